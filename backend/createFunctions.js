@@ -1,0 +1,24 @@
+// Must be evaluated before the routes: a function reads the global options when it is defined.
+import './config/globalOptions.js';
+import * as accountRoutes from './routes/account.js';
+import * as boundaryRoutes from './routes/boundaries.js';
+import * as fieldRoutes from './routes/fields.js';
+import * as importPreviewRoutes from './routes/importPreview.js';
+import * as importRoutes from './routes/imports.js';
+import * as memberRoutes from './routes/members.js';
+import * as recordRoutes from './routes/records.js';
+import { createWeatherRoutes } from './routes/weather.js';
+
+/** Returns every Cloud Function by name. `weatherProvider` is null when none is configured. */
+export function createFunctions({ weatherProvider }) {
+  return {
+    ...accountRoutes,
+    ...boundaryRoutes,
+    ...fieldRoutes,
+    ...importPreviewRoutes,
+    ...importRoutes,
+    ...memberRoutes,
+    ...recordRoutes,
+    ...createWeatherRoutes({ weatherProvider }),
+  };
+}

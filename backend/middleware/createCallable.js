@@ -1,0 +1,49 @@
+import { DomainError } from '@barazda/core';
+import { onCall } from 'firebase-functions/https';
+import { ValidationError } from 'yup';
+import { createHttpsError } from './createHttpsError.js';
+
+const REASON_PATTERN = /^[a-z][A-Za-z0-9]*$/;
+
+function getCaller(auth) {
+  if (!auth) {
+    throw createHttpsError('unauthenticated', 'signInRequired', 'The request has no ID token.');
+  }
+  return {
+    uid: auth.uid,
+    email: auth.token.email?.toLowerCase() ?? null,
+    isEmailVerified: auth.token.email_verified === true,
+    displayName: auth.token.name ?? auth.token.email ?? '',
+    authTimeMs: auth.token.auth_time * 1000,
+  };
+}
+
+function convertError(error) {
+  if (error instanceof DomainError) {
+    return createHttpsError('invalid-argument', error.reason, error.message, error.details);
+  }
+  if (ValidationError.isError(error)) {
+    // Yup's default messages are sentences that can quote a 10 MB value, so they are not returned.
+    const reason = REASON_PATTERN.test(error.message) ? error.message : 'invalidRequest';
+    const path = error.path || 'data';
+    return createHttpsError('invalid-argument', reason, `Invalid ${path}: ${reason}.`, { path });
+  }
+  return error;
+}
+
+/**
+ * Defines a callable that requires a signed-in caller and validates the request against `schema`.
+ * A DomainError or Yup error, from `handleRequest` too, becomes `invalid-argument` with its reason.
+ */
+export function createCallable({ schema, ...onCallOptions }, handleRequest) {
+  return onCall(onCallOptions, async (request) => {
+    const caller = getCaller(request.auth);
+    try {
+      const payload = request.data ?? {};
+      const data = schema ? await schema.validate(payload) : payload;
+      return (await handleRequest({ data, caller })) ?? {};
+    } catch (error) {
+      throw convertError(error);
+    }
+  });
+}

@@ -1,0 +1,22 @@
+import { collections } from '../models/collections.js';
+import { createHttpsError } from './createHttpsError.js';
+
+function hasRole(field, uid, role) {
+  return role === 'member' ? field.memberIds.includes(uid) : field.ownerId === uid;
+}
+
+/**
+ * Returns the field, with its boundary parsed, if `caller` has `role` ('member' or 'owner') on it.
+ * The owner is a member too. A deleted or unknown field is refused like someone else's.
+ */
+export async function requireFieldRole(caller, fieldId, role) {
+  const field = (await collections.fields().doc(fieldId).get()).data();
+  if (!field || field.deleted || !hasRole(field, caller.uid, role)) {
+    throw createHttpsError(
+      'permission-denied',
+      'forbidden',
+      `The caller does not have the role "${role}" on field ${fieldId}.`,
+    );
+  }
+  return { ...field, id: fieldId, boundary: JSON.parse(field.boundary) };
+}

@@ -1,0 +1,9 @@
+import { connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFunctionsEmulator } from 'firebase/functions';
+
+export function connectEmulators({ auth, firestore, functions }, host, ports) {
+  connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+  connectFirestoreEmulator(firestore, host, ports.firestore);
+  connectFunctionsEmulator(functions, host, ports.functions);
+}

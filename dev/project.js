@@ -1,0 +1,8 @@
+// The `demo-` prefix keeps the Firebase CLI and SDKs away from any real project.
+export const PROJECT_ID = 'demo-barazda';
+export const FUNCTIONS_REGION = 'europe-west1';
+export const FIREBASE_CONFIG = { projectId: PROJECT_ID, apiKey: 'demo-api-key' };
+
+export function getWebsiteUrl(host, functionsPort) {
+  return `http://${host}:${functionsPort}/${PROJECT_ID}/${FUNCTIONS_REGION}/website`;
+}
