@@ -1,0 +1,35 @@
+import { MAX_BATCH_FIELD_COUNT, fieldDetailsSchema } from '@barazda/core';
+import { array, mixed, object, string } from 'yup';
+import { createCallable } from '../middleware/createCallable.js';
+import { documentIdSchema } from '../middleware/documentIdSchema.js';
+import { requireFieldRole } from '../middleware/requireFieldRole.js';
+import { createFields } from '../services/fields/createFields.js';
+import { updateField } from '../services/fields/updateField.js';
+
+const newFieldSchema = fieldDetailsSchema.shape({
+  boundary: mixed().required('polygonMalformed'),
+  idempotencyKey: string().strict().nullable().min(1).max(200),
+});
+
+export const saveField = createCallable(
+  {
+    schema: newFieldSchema.shape({ fieldId: documentIdSchema.optional().nullable() }),
+    memory: '512MiB',
+  },
+  async ({ data, caller }) => {
+    if (!data.fieldId) return (await createFields(caller, [data]))[0];
+    await requireFieldRole(caller, data.fieldId, 'owner');
+    return updateField(data.fieldId, data);
+  },
+);
+
+/** `saveField` for a batch of new fields: all of them are created, or none. */
+export const importFields = createCallable(
+  {
+    schema: object({
+      fields: array(newFieldSchema.required()).required().min(1).max(MAX_BATCH_FIELD_COUNT),
+    }),
+    memory: '512MiB',
+  },
+  async ({ data, caller }) => ({ fields: await createFields(caller, data.fields) }),
+);

@@ -1,0 +1,32 @@
+import { SCHEMA_VERSION, computeCentroid, serializeGrid, validateBoundary } from '@barazda/core';
+import { FieldValue } from 'firebase-admin/firestore';
+
+async function findTimeZone([longitude, latitude]) {
+  // The default data set merges zones that agree since 1970; this one keeps each country's name.
+  const { find } = await import('geo-tz/all');
+  return find(latitude, longitude)[0];
+}
+
+/**
+ * Validates the boundary and returns what a request determines of the `fields` and `gridCells`
+ * documents. An absent `crop` is left out; an empty one becomes null.
+ */
+export async function buildFieldDocuments({ name, boundary, cellSizeM, crop }) {
+  const { areaHa, cellCount, grid, error } = validateBoundary(boundary, cellSizeM);
+  if (error) throw error;
+  const coordinates = boundary.coordinates.map((ring) => ring.map(([lon, lat]) => [lon, lat]));
+  return {
+    fieldData: {
+      name,
+      boundary: JSON.stringify({ type: 'Polygon', coordinates }),
+      areaHa,
+      cellSizeM,
+      cellCount,
+      ...(crop !== undefined && { crop: crop || null }),
+      timeZone: await findTimeZone(computeCentroid(boundary)),
+      updatedAt: FieldValue.serverTimestamp(),
+      schemaVersion: SCHEMA_VERSION,
+    },
+    gridData: { ...serializeGrid(grid), schemaVersion: SCHEMA_VERSION },
+  };
+}

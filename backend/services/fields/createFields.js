@@ -1,0 +1,87 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { DomainError, MAX_BATCH_VERTEX_COUNT, countPolygonVertices } from '@barazda/core';
+import { FieldValue } from 'firebase-admin/firestore';
+import { collections } from '../../models/collections.js';
+import { getDatabase } from '../../models/database.js';
+import { buildMembership, getOwnerMembershipReference } from '../../models/membership.js';
+import { buildFieldDocuments } from './buildFieldDocuments.js';
+
+/**
+ * Reads the document that each of `idempotencyKeys` maps to. A deleted field releases its key: the
+ * key then maps to the id of the next `generation`.
+ */
+async function readTargets(transaction, ownerId, idempotencyKeys, generation = 0) {
+  if (idempotencyKeys.length === 0) return [];
+  const references = idempotencyKeys.map((key) => {
+    const hash = createHash('sha256').update(JSON.stringify([ownerId, key, generation]));
+    return collections.fields().doc(hash.digest('hex').slice(0, 24));
+  });
+  const snapshots = await transaction.getAll(...references, {
+    fieldMask: ['deleted', 'areaHa', 'cellCount'],
+  });
+  const releasedKeys = idempotencyKeys.filter((key, index) => snapshots[index].get('deleted'));
+  const successors = await readTargets(transaction, ownerId, releasedKeys, generation + 1);
+  return snapshots.map((snapshot) => (snapshot.get('deleted') ? successors.shift() : snapshot));
+}
+
+function writeField(transaction, caller, fieldId, { fieldData, gridData, idempotencyKey }) {
+  transaction.create(collections.fields().doc(fieldId), {
+    crop: null,
+    ...fieldData,
+    idempotencyKey,
+    ownerId: caller.uid,
+    memberIds: [caller.uid],
+    lastEventAt: null,
+    createdAt: FieldValue.serverTimestamp(),
+    deleted: false,
+  });
+  transaction.set(collections.gridCells().doc(fieldId), { ...gridData, fieldId });
+  transaction.set(
+    getOwnerMembershipReference(fieldId),
+    buildMembership({ fieldId, role: 'owner', email: caller.email, user: caller }),
+  );
+}
+
+async function buildDrafts(requests) {
+  const draftsByKey = new Map();
+  let vertexCount = 0;
+  for (const request of requests) {
+    const { idempotencyKey } = request;
+    const documents = await buildFieldDocuments(request);
+    if (!draftsByKey.has(idempotencyKey)) {
+      draftsByKey.set(idempotencyKey, { ...documents, idempotencyKey });
+    }
+    vertexCount += countPolygonVertices(request.boundary);
+    if (vertexCount > MAX_BATCH_VERTEX_COUNT) {
+      throw new DomainError(
+        'invalidRequest',
+        `fields has over ${MAX_BATCH_VERTEX_COUNT} vertices.`,
+      );
+    }
+  }
+  return draftsByKey;
+}
+
+/**
+ * Creates fields with their grids and owner memberships in one commit. A request whose
+ * `idempotencyKey` already created a field changes nothing and returns it with `isExisting`.
+ */
+export async function createFields(caller, requests) {
+  const keyedRequests = requests.map((request) => ({
+    ...request,
+    idempotencyKey: request.idempotencyKey ?? randomUUID(),
+  }));
+  const draftsByKey = await buildDrafts(keyedRequests);
+  const keys = [...draftsByKey.keys()];
+
+  return getDatabase().runTransaction(async (transaction) => {
+    const targets = await readTargets(transaction, caller.uid, keys);
+    const results = targets.map((target, index) => {
+      const draft = draftsByKey.get(keys[index]);
+      if (!target.exists) writeField(transaction, caller, target.id, draft);
+      const { areaHa, cellCount } = target.data() ?? draft.fieldData;
+      return { fieldId: target.id, areaHa, cellCount, isExisting: target.exists };
+    });
+    return keyedRequests.map(({ idempotencyKey }) => results[keys.indexOf(idempotencyKey)]);
+  });
+}

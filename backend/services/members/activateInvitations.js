@@ -1,0 +1,52 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import { collections } from '../../models/collections.js';
+import { getDatabase } from '../../models/database.js';
+import { buildMembership } from '../../models/membership.js';
+
+const INVITATIONS_PER_TRANSACTION = 100;
+
+async function activateBatch(transaction, caller, references) {
+  // The owner can cancel an invitation after the query, so each one is read again under a lock.
+  const invitations = (await transaction.getAll(...references)).filter(
+    (snapshot) => snapshot.get('status') === 'invited',
+  );
+  if (invitations.length === 0) return 0;
+  const fields = await transaction.getAll(
+    ...invitations.map((invitation) => collections.fields().doc(invitation.get('fieldId'))),
+    { fieldMask: ['deleted', 'memberIds'] },
+  );
+
+  let acceptedCount = 0;
+  invitations.forEach((invitation, index) => {
+    const field = fields[index];
+    if (!field.exists || field.get('deleted') || field.get('memberIds').includes(caller.uid)) {
+      transaction.delete(invitation.ref);
+      return;
+    }
+    transaction.set(
+      invitation.ref,
+      buildMembership({ fieldId: field.id, role: 'member', email: caller.email, user: caller }),
+    );
+    transaction.update(field.ref, { memberIds: FieldValue.arrayUnion(caller.uid) });
+    acceptedCount += 1;
+  });
+  return acceptedCount;
+}
+
+/** Activates every invitation of `caller.email`, which must be verified. Returns their count. */
+export async function activateInvitations(caller) {
+  const { docs } = await collections
+    .memberships()
+    .where('invitedEmail', '==', caller.email)
+    .where('status', '==', 'invited')
+    .select()
+    .get();
+  let acceptedCount = 0;
+  for (let start = 0; start < docs.length; start += INVITATIONS_PER_TRANSACTION) {
+    const references = docs.slice(start, start + INVITATIONS_PER_TRANSACTION).map(({ ref }) => ref);
+    acceptedCount += await getDatabase().runTransaction((transaction) =>
+      activateBatch(transaction, caller, references),
+    );
+  }
+  return acceptedCount;
+}

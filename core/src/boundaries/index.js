@@ -1,0 +1,9 @@
+export { chooseCellSize, listValidCellSizes } from './chooseCellSize.js';
+export * from './limits.js';
+export { validateBoundary } from './validateBoundary.js';
+export {
+  countPolygonVertices,
+  isGeographicPosition,
+  isRingList,
+  validatePolygonShape,
+} from './validatePolygonShape.js';
