@@ -1,5 +1,7 @@
 import '../stack/disableMetadataLookup.js';
 import { createFunctions } from '@barazda/backend/createFunctions.js';
+import { createWeatherProviderFromEnvironment } from '@barazda/backend/services/weather/createWeatherProviderFromEnvironment.js';
+import { createFakeWeatherProvider } from '../../test/fakes/createFakeWeatherProvider.js';
 
 export const {
   acceptInvites,
@@ -15,4 +17,6 @@ export const {
   updateLastEventAt,
   updateRecordAsFieldOwner,
   website,
-} = createFunctions({ weatherProvider: null });
+} = createFunctions({
+  weatherProvider: createWeatherProviderFromEnvironment(process.env) ?? createFakeWeatherProvider(),
+});

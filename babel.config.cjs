@@ -1,0 +1,2 @@
+// Read by Jest only; Metro applies the same preset by default.
+module.exports = { presets: ['babel-preset-expo'] };
