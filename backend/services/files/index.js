@@ -1,0 +1,4 @@
+export { isZipArchive, packArchive, unpackArchive } from './archive.js';
+export { decodeText } from './decodeText.js';
+export { decodeUpload } from './decodeUpload.js';
+export { isIsoxmlArchive, readIsoxmlArchive } from './readIsoxmlArchive.js';
