@@ -1,0 +1,235 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+
+import { HOUR_MS } from '../time/index.js';
+import {
+  accumulateWeather,
+  assessSprayHours,
+  findFrostWarning,
+  findSprayWindows,
+  getDayCondition,
+  getHourCondition,
+  listWeatherDays,
+  mergeWeatherDays,
+  summarizeWeatherDays,
+} from './index.js';
+
+const TIME_ZONE = 'Europe/Budapest';
+const START_TIME = '2026-05-09T22:00:00Z'; // Midnight of 10 May in Budapest.
+const START_MS = Date.parse(START_TIME);
+const MILD_HOUR = { tempC: 15, precipMm: 0, windMs: 2, windGustMs: 4, humidityPct: 70 };
+
+function createHours(startTime, hourCount, getOverrides = () => ({})) {
+  return Array.from({ length: hourCount }, (_, index) => ({
+    time: new Date(Date.parse(startTime) + index * HOUR_MS).toISOString(),
+    ...MILD_HOUR,
+    ...getOverrides(index),
+  }));
+}
+
+describe('summarizeWeatherDays', () => {
+  it('gives precipitation and gusts stamped at midnight to the day that ends then', () => {
+    const overrides = {
+      0: { precipMm: 9 },
+      5: { tempC: 3 },
+      24: { precipMm: 2, windGustMs: 20, tempC: 30 },
+    };
+    const hours = createHours(START_TIME, 49, (index) => overrides[index]);
+    const [firstDay, secondDay] = summarizeWeatherDays(hours, TIME_ZONE);
+
+    assert.deepEqual(firstDay, {
+      dayKey: '2026-05-10',
+      minTempC: 3,
+      maxTempC: 15,
+      meanTempC: 14.5,
+      precipMm: 2,
+      meanWindMs: 2,
+      maxGustMs: 20,
+      meanHumidityPct: 70,
+      hourCount: 24,
+      isComplete: true,
+    });
+    assert.deepEqual([secondDay.precipMm, secondDay.maxGustMs, secondDay.maxTempC], [0, 4, 30]);
+  });
+
+  it('reports a missing value as null, never as zero', () => {
+    const hours = createHours(START_TIME, 25, (index) => ({
+      precipMm: null,
+      tempC: index < 12 ? null : 20,
+    }));
+    const [day] = summarizeWeatherDays(hours, TIME_ZONE);
+    assert.deepEqual(
+      [day.precipMm, day.minTempC, day.meanTempC, day.hourCount, day.isComplete],
+      [null, 20, 20, 12, false],
+    );
+  });
+
+  it('leaves out a day without values', () => {
+    const hours = createHours(START_TIME, 24, () => ({ precipMm: null, tempC: null }));
+    assert.deepEqual(summarizeWeatherDays(hours, TIME_ZONE), []);
+  });
+
+  it('counts 24 hours in a zone with a half-hour offset', () => {
+    const hours = createHours('2026-07-15T00:00:00Z', 72, () => ({ precipMm: 1 }));
+    const day = summarizeWeatherDays(hours, 'Australia/Adelaide')[1];
+    assert.deepEqual([day.dayKey, day.precipMm, day.isComplete], ['2026-07-16', 24, true]);
+  });
+});
+
+describe('mergeWeatherDays', () => {
+  it('replaces stored days, except a complete one by an incomplete one', () => {
+    const createDay = (dayKey, precipMm, isComplete) => ({ dayKey, precipMm, isComplete });
+    const mergedDays = mergeWeatherDays(
+      [createDay('2026-05-02', 1, true), createDay('2026-05-03', 2, false)],
+      [
+        createDay('2026-05-01', 7, true),
+        createDay('2026-05-02', 8, false),
+        createDay('2026-05-03', 9, false),
+      ],
+    );
+    assert.deepEqual(
+      mergedDays.map((day) => day.precipMm),
+      [7, 1, 9],
+    );
+  });
+});
+
+describe('listWeatherDays', () => {
+  it('labels days relative to the fetch and ends after seven days of forecast', () => {
+    const hours = createHours(START_TIME, 10 * 24);
+    const days = summarizeWeatherDays(hours.slice(0, 31), TIME_ZONE);
+    const listedDays = listWeatherDays(
+      { days, hours, fetchedAt: START_MS + 30 * HOUR_MS },
+      TIME_ZONE,
+    );
+    assert.deepEqual(
+      listedDays.map((day) => day.period),
+      ['past', 'partlyForecast', ...Array(6).fill('forecast')],
+    );
+    assert.equal(listedDays[1].hourCount, 24);
+  });
+});
+
+describe('weather conditions', () => {
+  it('is unknown without a weather code', () => {
+    assert.equal(getHourCondition({ weatherCode: null }), 'unknown');
+    assert.equal(getDayCondition([], '2026-05-10', TIME_ZONE), 'unknown');
+  });
+
+  it('prefers precipitation, then the daylight sky', () => {
+    const hours = createHours(START_TIME, 25, (index) => {
+      const isDay = index > 8 && index < 16;
+      return { isDay, weatherCode: isDay ? 0 : 3 };
+    });
+    assert.equal(getDayCondition(hours, '2026-05-10', TIME_ZONE), 'clear');
+    hours[22].weatherCode = 95;
+    assert.equal(getDayCondition(hours, '2026-05-10', TIME_ZONE), 'thunderstorm');
+  });
+});
+
+describe('spray windows', () => {
+  const assessHours = (getOverrides) =>
+    assessSprayHours(createHours(START_TIME, 60, getOverrides), START_MS + HOUR_MS / 2);
+
+  it('accepts values that equal the limits', () => {
+    const sprayHours = assessHours((index) => ({
+      windMs: 4,
+      windGustMs: 7,
+      humidityPct: 45,
+      tempC: index % 2 ? 8 : 25,
+    }));
+    assert.deepEqual(findSprayWindows(sprayHours), [
+      { startMs: START_MS, endMs: START_MS + 48 * HOUR_MS, hourCount: 48 },
+    ]);
+  });
+
+  for (const [overrides, expectedReasons] of [
+    [{ windMs: 4.1 }, ['wind']],
+    [{ windGustMs: 7.1 }, ['gusts']],
+    [{ tempC: 7.9 }, ['cold']],
+    [{ tempC: 25.1, humidityPct: 44 }, ['heat', 'dryAir']],
+    [{ tempC: null }, ['noData']],
+    [{ precipMm: null }, ['noData']],
+    [{ windGustMs: undefined }, ['noData']],
+  ]) {
+    it(`gives ${expectedReasons} for ${Object.entries(overrides).join(' ')}`, () => {
+      assert.deepEqual(assessHours(() => overrides)[0].reasons, expectedReasons);
+    });
+  }
+
+  it('rules out the hour before a rain timestamp and the three hours before that', () => {
+    const sprayHours = assessHours((index) => ({ precipMm: index === 10 ? 0.1 : 0 }));
+    assert.deepEqual(
+      sprayHours.slice(5, 11).map((hour) => hour.reasons),
+      [[], ['rainAfter'], ['rainAfter'], ['rainAfter'], ['rain'], []],
+    );
+    assert.deepEqual(
+      findSprayWindows(sprayHours).map((window) => window.hourCount),
+      [6, 38],
+    );
+  });
+
+  it('finds no window in an expired forecast', () => {
+    const sprayHours = assessSprayHours(createHours(START_TIME, 60), START_MS + 100 * HOUR_MS);
+    assert.deepEqual(findSprayWindows(sprayHours), []);
+  });
+});
+
+describe('findFrostWarning', () => {
+  const findWarning = (temperatures) =>
+    findFrostWarning(
+      createHours(START_TIME, temperatures.length, (index) => ({ tempC: temperatures[index] })),
+      START_MS + 1.5 * HOUR_MS,
+    );
+
+  it('ignores past hours and missing values', () => {
+    assert.equal(findWarning([-5, 4, null, 3.1]), null);
+  });
+
+  it('reports the most severe level with its onset and minimum', () => {
+    assert.equal(findWarning([9, 9, 3]).level, 'groundFrost');
+    assert.deepEqual(findWarning([9, 2, 0, -2, 1]), {
+      level: 'airFrost',
+      firstTimeMs: START_MS + 2 * HOUR_MS,
+      minTempC: -2,
+      minTimeMs: START_MS + 3 * HOUR_MS,
+    });
+  });
+});
+
+describe('accumulateWeather', () => {
+  const days = [
+    { dayKey: '2026-04-28', minTempC: 10, maxTempC: 30, precipMm: 50, isComplete: true },
+    { dayKey: '2026-04-29', minTempC: 8, maxTempC: 22, precipMm: 4, isComplete: true },
+    { dayKey: '2026-05-02', minTempC: 2, maxTempC: 12, precipMm: 0, isComplete: true },
+    { dayKey: '2026-05-03', minTempC: 20, maxTempC: 30, precipMm: 1, isComplete: false },
+    { dayKey: '2026-05-04', minTempC: 20, maxTempC: 30, precipMm: 2, isComplete: false },
+  ];
+
+  it('sums from the start day and lists absent and incomplete days', () => {
+    assert.deepEqual(
+      accumulateWeather(days, { startDayKey: '2026-04-29', todayKey: '2026-05-04', baseTempC: 10 }),
+      {
+        precipMm: 7,
+        degreeDaysC: 5,
+        missingDayCount: 3,
+        missingRanges: [
+          { firstDayKey: '2026-04-30', lastDayKey: '2026-05-01' },
+          { firstDayKey: '2026-05-03', lastDayKey: '2026-05-03' },
+        ],
+      },
+    );
+  });
+
+  it('has no totals when every day is missing', () => {
+    const totals = accumulateWeather(days, {
+      startDayKey: '2026-06-01',
+      todayKey: '2026-06-03',
+      baseTempC: 0,
+    });
+    assert.deepEqual(
+      [totals.precipMm, totals.degreeDaysC, totals.missingDayCount],
+      [null, null, 2],
+    );
+  });
+});
