@@ -1,0 +1,216 @@
+rules_version = '2';
+
+// Clients write only their own profile, markers, entries and photos, and an owner's soft delete.
+// Cloud Functions write everything else. The limits match core/src/records/recordLimits.js.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function isUser(uid) {
+      return request.auth != null && request.auth.uid == uid;
+    }
+
+    function canReadField(field) {
+      return request.auth != null && request.auth.uid in field.memberIds && field.deleted == false;
+    }
+
+    function getField(fieldId) {
+      return get(/databases/$(database)/documents/fields/$(fieldId)).data;
+    }
+
+    function isFieldMember(fieldId) {
+      return request.auth != null && canReadField(getField(fieldId));
+    }
+
+    function getChangedKeys() {
+      return request.resource.data.diff(resource.data).affectedKeys();
+    }
+
+    function isString(value, minLength, maxLength) {
+      return value is string && value.size() >= minLength && value.size() <= maxLength;
+    }
+
+    function isAbsent(data, key) {
+      return data.get(key, null) == null;
+    }
+
+    function isOptionalString(data, key, maxLength) {
+      return isAbsent(data, key) || isString(data[key], 0, maxLength);
+    }
+
+    function isOptionalMatch(data, key, pattern) {
+      return isAbsent(data, key) || data[key].matches(pattern);
+    }
+
+    function isOptionalAmount(data, key, maxValue) {
+      return isAbsent(data, key) || (data[key] is number && data[key] > 0 && data[key] <= maxValue);
+    }
+
+    // Server ids start with "weather_" or "import_", so a UUID can never occupy one.
+    function isUuid(value) {
+      return value.matches('^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$');
+    }
+
+    function isOwnRecord(recordId, record) {
+      return isUser(record.createdBy)
+        && isUuid(recordId)
+        && record.schemaVersion == 1
+        && isString(record.createdByName, 0, 254)
+        && record.deleted is bool
+        && record.updatedAt is timestamp
+        && record.updatedAt <= request.time + duration.value(1, 'd')
+        && record.fieldId.matches('^[A-Za-z0-9_-]{1,128}$')
+        && isFieldMember(record.fieldId);
+    }
+
+    // Last write wins. An equal updatedAt is accepted, which makes a replay idempotent.
+    function isLatestVersion() {
+      return !getChangedKeys().hasAny(['fieldId', 'source', 'createdBy', 'createdByName', 'createdAt'])
+        && request.resource.data.updatedAt >= resource.data.updatedAt;
+    }
+
+    match /users/{uid} {
+      function isValidProfile(profile) {
+        return profile.keys().hasOnly(['schemaVersion', 'email', 'displayName', 'locale', 'units'])
+          && profile.schemaVersion == 1
+          && isOptionalString(profile, 'email', 254)
+          && isOptionalString(profile, 'displayName', 254)
+          && profile.get('locale', 'en') in ['en', 'hu']
+          && profile.get('units', 'metric') in ['metric', 'imperial'];
+      }
+
+      allow get: if isUser(uid);
+      allow create, update: if isUser(uid) && isValidProfile(request.resource.data);
+    }
+
+    match /fields/{fieldId} {
+      allow read: if canReadField(resource.data);
+      allow update: if isUser(resource.data.ownerId)
+        && request.resource.data.deleted == true
+        && getChangedKeys().hasOnly(['deleted', 'updatedAt'])
+        && request.resource.data.get('updatedAt', request.time) is timestamp;
+    }
+
+    match /memberships/{membershipId} {
+      allow read: if isFieldMember(resource.data.fieldId)
+        && isUser(getField(resource.data.fieldId).ownerId);
+    }
+
+    match /gridCells/{fieldId} {
+      allow get: if isFieldMember(fieldId);
+      allow list: if isFieldMember(resource.data.fieldId);
+    }
+
+    match /weatherCache/{fieldId} {
+      allow get: if isFieldMember(fieldId);
+      allow list: if isFieldMember(resource.data.fieldId);
+    }
+
+    match /imports/{importId} {
+      allow read: if isFieldMember(resource.data.fieldId);
+    }
+
+    match /readings/{chunkId} {
+      allow read: if isFieldMember(resource.data.fieldId);
+    }
+
+    match /markers/{markerId} {
+      function isValidMarker(marker) {
+        return marker.keys().hasOnly([
+            'schemaVersion', 'fieldId', 'createdBy', 'createdByName', 'createdAt', 'updatedAt',
+            'deleted', 'kind', 'geometry', 'name', 'note'
+          ])
+          && marker.kind in ['point', 'polygon']
+          && isString(marker.geometry, 1, 50000)
+          && isString(marker.name, 1, 40)
+          && isOptionalString(marker, 'note', 2000)
+          && marker.createdAt is timestamp
+          && isOwnRecord(markerId, marker);
+      }
+
+      allow read: if isFieldMember(resource.data.fieldId);
+      allow create: if isValidMarker(request.resource.data);
+      allow update: if isLatestVersion() && isValidMarker(request.resource.data);
+    }
+
+    match /events/{eventId} {
+      function isPosition(position) {
+        return position is list && position.size() == 2
+          && position[0] is number && position[0] >= -180 && position[0] <= 180
+          && position[1] is number && position[1] >= -90 && position[1] <= 90;
+      }
+
+      function isTreatment(treatment) {
+        return treatment is map
+          && treatment.keys().hasOnly([
+            'product', 'authorisationNumber', 'dose', 'doseUnit', 'areaHa', 'crop', 'eppoCode',
+            'growthStage'
+          ])
+          && isOptionalString(treatment, 'product', 100)
+          && isOptionalString(treatment, 'authorisationNumber', 60)
+          && isOptionalAmount(treatment, 'dose', 100000)
+          && (isAbsent(treatment, 'dose') || !isAbsent(treatment, 'doseUnit'))
+          && isOptionalMatch(treatment, 'doseUnit', '^((l|kg|ml|g|t)/ha|(fl oz|pt|gal|oz|lb)/ac)$')
+          && isOptionalAmount(treatment, 'areaHa', 5000)
+          && isOptionalString(treatment, 'crop', 60)
+          && isOptionalMatch(treatment, 'eppoCode', '^[0-9A-Z]{5,6}$')
+          && isOptionalMatch(treatment, 'growthStage', '^[0-9]{2}$');
+      }
+
+      function isValidEntry(event) {
+        return event.keys().hasOnly([
+            'schemaVersion', 'fieldId', 'createdBy', 'createdByName', 'updatedAt', 'deleted',
+            'source', 'category', 'occurredAt', 'text', 'photoUrl', 'cellId', 'position',
+            'markerId', 'treatment'
+          ])
+          && event.source == 'user'
+          && event.category in ['observation', 'treatment', 'harvest', 'other']
+          && event.occurredAt is timestamp
+          && isOptionalString(event, 'text', 2000)
+          && (isAbsent(event, 'photoUrl') || event.photoUrl == 'photos/' + eventId)
+          && isOptionalMatch(event, 'cellId', '^[0-9]{1,7}_[0-9]{1,7}$')
+          && (isAbsent(event, 'position') || isPosition(event.position))
+          && (isAbsent(event, 'markerId') || isUuid(event.markerId))
+          && (isAbsent(event, 'treatment') || isTreatment(event.treatment))
+          && isOwnRecord(eventId, event);
+      }
+
+      function leavesNoOrphanPhoto(event) {
+        return hasPhoto(event) || !existsAfter(/databases/$(database)/documents/photos/$(eventId));
+      }
+
+      allow read: if isFieldMember(resource.data.fieldId);
+      allow create: if isValidEntry(request.resource.data);
+      allow update: if isLatestVersion()
+        && isValidEntry(request.resource.data)
+        && leavesNoOrphanPhoto(request.resource.data);
+    }
+
+    function hasPhoto(event) {
+      return event.deleted == false && !isAbsent(event, 'photoUrl');
+    }
+
+    // A photo is authorised by its event as it will be after the same commit.
+    match /photos/{eventId} {
+      function getEventAfter() {
+        return getAfter(/databases/$(database)/documents/events/$(eventId)).data;
+      }
+
+      function isOwnEntry(event) {
+        return isUser(event.createdBy) && event.source == 'user' && isFieldMember(event.fieldId);
+      }
+
+      function isValidPhoto(photo, event) {
+        return photo.keys().hasOnly(['schemaVersion', 'fieldId', 'createdBy', 'contentBase64'])
+          && photo.schemaVersion == 1
+          && photo.fieldId == event.fieldId
+          && photo.createdBy == event.createdBy
+          && isString(photo.contentBase64, 1, 900000)
+          && hasPhoto(event);
+      }
+
+      allow read: if isFieldMember(resource.data.fieldId);
+      allow create, update: if isOwnEntry(getEventAfter())
+        && isValidPhoto(request.resource.data, getEventAfter());
+      allow delete: if isOwnEntry(getEventAfter()) && !hasPhoto(getEventAfter());
+    }
+  }
+}

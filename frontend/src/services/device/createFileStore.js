@@ -1,0 +1,39 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+// The document directory, because the system may empty the cache directory at any time.
+const getFile = (path) => new File(Paths.document, path);
+
+/** Writes to a temporary file and renames it, so that a crash leaves no truncated file. */
+async function writeFile(path, content) {
+  const temporaryFile = getFile(`${path}.tmp`);
+  temporaryFile.create({ intermediates: true, overwrite: true });
+  try {
+    temporaryFile.write(content);
+  } catch (error) {
+    temporaryFile.delete();
+    throw error;
+  }
+  temporaryFile.moveSync(getFile(path), { overwrite: true });
+}
+
+async function readFile(path, readContent) {
+  const file = getFile(path);
+  return file.exists ? readContent(file) : null;
+}
+
+async function deleteIfExists(entry) {
+  if (entry.exists) entry.delete();
+}
+
+/** Persistent files by relative path. Reading a missing file resolves to null. */
+export function createFileStore() {
+  return {
+    readText: (path) => readFile(path, (file) => file.text()),
+    readBytes: (path) => readFile(path, (file) => file.bytes()),
+    getUri: (path) => readFile(path, (file) => file.uri),
+    writeText: writeFile,
+    writeBytes: writeFile,
+    remove: (path) => deleteIfExists(getFile(path)),
+    removeDirectory: (path) => deleteIfExists(new Directory(Paths.document, path)),
+  };
+}

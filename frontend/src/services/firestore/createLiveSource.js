@@ -1,0 +1,63 @@
+import { createStore } from '../../utils/createStore';
+
+// Going back and forth between screens reuses the listener instead of reading everything again.
+export const KEEP_ALIVE_MS = 30_000;
+
+export const LOADING_STATE = {
+  data: undefined,
+  status: 'loading',
+  isFromCache: false,
+  error: null,
+};
+
+/**
+ * A reference-counted store. `connect(store)` runs for the first subscriber and returns a function
+ * that disconnects, which runs `KEEP_ALIVE_MS` after the last subscriber has left.
+ */
+export function createLiveSource(connect) {
+  const store = createStore(LOADING_STATE);
+  let subscriberCount = 0;
+  let disconnect = null;
+  let idleTimer = null;
+  let isDisposed = false;
+
+  function stopConnection() {
+    clearTimeout(idleTimer);
+    disconnect?.();
+    disconnect = null;
+  }
+
+  function resetSource() {
+    stopConnection();
+    store.setState(LOADING_STATE);
+  }
+
+  function subscribe(listener) {
+    const unsubscribe = store.subscribe(listener);
+    subscriberCount += 1;
+    clearTimeout(idleTimer);
+    if (!disconnect && !isDisposed) disconnect = connect(store);
+
+    return () => {
+      unsubscribe();
+      subscriberCount -= 1;
+      if (subscriberCount > 0 || isDisposed) return;
+      if (store.getState().status === 'error') resetSource();
+      else idleTimer = setTimeout(resetSource, KEEP_ALIVE_MS);
+    };
+  }
+
+  // A failure is not kept for the next subscriber, who may have regained access.
+  store.subscribe(({ status }) => {
+    if (status === 'error' && subscriberCount === 0) resetSource();
+  });
+
+  return {
+    getState: store.getState,
+    subscribe,
+    dispose() {
+      isDisposed = true;
+      stopConnection();
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import { doc } from 'firebase/firestore';
+import { connectSnapshots } from './connectSnapshots';
+import { createLiveSource } from './createLiveSource';
+
+function createSourceRegistry() {
+  const sources = new Map();
+  return { sources, dispose: () => sources.forEach((source) => source.dispose()) };
+}
+
+function getSource(session, createReference, options) {
+  const { sources } = session.getService(createSourceRegistry);
+  if (!sources.has(options.cacheKey)) {
+    const connect = (store) => {
+      const reference = createReference(session.services.firestore);
+      return connectSnapshots(session, store, { ...options, reference });
+    };
+    sources.set(options.cacheKey, createLiveSource(connect));
+  }
+  return sources.get(options.cacheKey);
+}
+
+/**
+ * The session's one live source for `cacheKey`, for `useLiveValue`. Its data is an array.
+ *
+ * @param {object} session
+ * @param {object} options
+ * @param {string} options.cacheKey identifies the query; options of later calls are ignored
+ * @param {Function} options.createQuery `(firestore) => Query`
+ * @param {Function} [options.parse] maps one document `{ id, ...data }` to its value
+ * @param {Function} [options.onServerData] `(data, previousData)`, when the server's data differs
+ * @param {boolean} [options.isPersisted] false keeps no stored copy
+ */
+export function getLiveQuery(session, { createQuery, ...options }) {
+  return getSource(session, createQuery, { ...options, isQuery: true });
+}
+
+/** Like `getLiveQuery`, for the document at `path`. Its data is null if there is no such document. */
+export function getLiveDocument(session, { path, ...options }) {
+  return getSource(session, (firestore) => doc(firestore, path), { ...options, isQuery: false });
+}

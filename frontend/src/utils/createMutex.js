@@ -1,0 +1,10 @@
+/** Returns `runExclusive(task)`, which runs asynchronous tasks one at a time, in call order. */
+export function createMutex() {
+  let lastTask = Promise.resolve();
+
+  return function runExclusive(task) {
+    const result = lastTask.then(task);
+    lastTask = result.catch(() => {});
+    return result;
+  };
+}
