@@ -1,0 +1,18 @@
+import { DomainError } from '@barazda/core';
+import { Timestamp } from 'firebase-admin/firestore';
+
+export const IMPORT_TIMEOUT_SECONDS = 180;
+
+/** Outlasts the function that holds it, so an expired lease has no writer left. */
+const LEASE_DURATION_MS = (IMPORT_TIMEOUT_SECONDS + 10) * 1000;
+
+export function createLeaseExpiry() {
+  return Timestamp.fromMillis(Date.now() + LEASE_DURATION_MS);
+}
+
+/** Keeps the writing and the removal of one import's chunks from running at the same time. */
+export function assertLeaseExpired(importId, record) {
+  if (record.leaseExpiresAt?.toMillis() > Date.now()) {
+    throw new DomainError('importBusy', `Import ${importId} is leased by another request.`);
+  }
+}

@@ -1,0 +1,11 @@
+export { decodeReadingChunk, getReadingChunkId } from './chunks.js';
+export { locateReadings } from './locateReadings.js';
+export { createManifestOverlapTest, packReadings } from './manifests.js';
+export { mergeReadingChunks } from './mergeReadingChunks.js';
+export { buildMetricCatalog, findMetricChunks } from './metricCatalog.js';
+export {
+  READING_STATISTICS,
+  createDayPeriod,
+  resolveReadingSelection,
+} from './resolveReadingSelection.js';
+export { summarizeReadings } from './summarizeReadings.js';
