@@ -1,0 +1,3 @@
+export * from './distance.js';
+export * from './localFrame.js';
+export * from './polygon.js';

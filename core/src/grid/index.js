@@ -1,0 +1,2 @@
+export * from './buildGrid.js';
+export * from './cells.js';

@@ -1,0 +1,3 @@
+export * from './colorScale.js';
+export * from './createLayer.js';
+export * from './gridPaths.js';

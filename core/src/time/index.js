@@ -1,0 +1,2 @@
+export * from './dayKeys.js';
+export * from './timeZones.js';
