@@ -29,9 +29,9 @@ function planFirstDays({ field, previousCache, weatherProvider, todayKey }) {
   const recentDayKey = addDaysToKey(todayKey, -RECENT_DAY_COUNT);
   if (!previousCache) return { requestDayKey: earliestDayKey, eventDayKey: recentDayKey };
 
-  const eventDayKey = addDaysToKey(getDayKey(previousCache.fetchedAt, field.timeZone), -1);
-  const requestDayKey = getLaterKey(getEarlierKey(eventDayKey, recentDayKey), earliestDayKey);
-  return { requestDayKey, eventDayKey };
+  const resumeDayKey = addDaysToKey(getDayKey(previousCache.fetchedAt, field.timeZone), -1);
+  const eventDayKey = getLaterKey(resumeDayKey, earliestDayKey);
+  return { requestDayKey: getEarlierKey(eventDayKey, recentDayKey), eventDayKey };
 }
 
 /** Requests the weather at `position` and returns the next `cache` and its `eventDays`. */
