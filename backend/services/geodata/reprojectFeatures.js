@@ -1,0 +1,72 @@
+import { DomainError, isGeographicPosition } from '@barazda/core';
+
+export const WORLD_BOUNDS = [-180, -90, 180, 90];
+
+/** Lets a national grid extend about 100 km beyond its country. */
+const REGION_MARGIN_DEGREES = 1;
+const WGS84_REGIONS = [{ bounds: WORLD_BOUNDS, convertPoint: (point) => point }];
+
+function containsPoint({ bounds: [west, south, east, north], convertPoint }, point, margin) {
+  const position = convertPoint(point);
+  const [lon, lat] = position;
+  const isEastOfWest = lon >= west - margin;
+  const isWestOfEast = lon <= east + margin;
+  const containsLon = west <= east ? isEastOfWest && isWestOfEast : isEastOfWest || isWestOfEast;
+  return (
+    isGeographicPosition(position) && containsLon && lat >= south - margin && lat <= north + margin
+  );
+}
+
+function convertCoordinates(coordinates, convertPoint) {
+  if (typeof coordinates[0] !== 'number') {
+    return coordinates.map((child) => convertCoordinates(child, convertPoint));
+  }
+  const position = convertPoint([coordinates[0], coordinates[1]]);
+  return coordinates.length > 2 ? [position[0], position[1], coordinates[2]] : position;
+}
+
+function reprojectGeometry({ type, coordinates }, regions) {
+  try {
+    let firstPoint = coordinates;
+    while (Array.isArray(firstPoint[0])) [firstPoint] = firstPoint;
+    const findRegion = (margin) =>
+      regions.find((region) => containsPoint(region, firstPoint.slice(0, 2), margin));
+    const region = findRegion(0) ?? findRegion(REGION_MARGIN_DEGREES);
+    return region
+      ? { type, coordinates: convertCoordinates(coordinates, region.convertPoint) }
+      : null;
+  } catch {
+    // proj4 throws for a non-finite coordinate and for one outside the domain of the projection.
+    return null;
+  }
+}
+
+function createPlacementError(system) {
+  if (!system) {
+    return new DomainError(
+      'missingCoordinateSystem',
+      'The coordinates are not degrees, and the file has no .prj or crs member.',
+    );
+  }
+  return new DomainError(
+    'coordinatesOutsideSystem',
+    `The coordinates are outside the area of use of "${system.name}".`,
+    { systemName: system.name },
+  );
+}
+
+/**
+ * Converts `features` from `system` (null if the file declares none) to WGS 84. A geometry outside
+ * the system's area of use becomes null; if most are, the system is wrong and the file is refused.
+ */
+export function reprojectFeatures(features, system) {
+  const countGeometries = (list) => list.filter((feature) => feature.geometry).length;
+  const reprojected = features.map((feature) => ({
+    ...feature,
+    geometry:
+      feature.geometry && reprojectGeometry(feature.geometry, system?.regions ?? WGS84_REGIONS),
+  }));
+  if (2 * countGeometries(reprojected) < countGeometries(features))
+    throw createPlacementError(system);
+  return reprojected;
+}
