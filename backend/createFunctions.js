@@ -8,9 +8,10 @@ import * as importRoutes from './routes/imports.js';
 import * as memberRoutes from './routes/members.js';
 import * as recordRoutes from './routes/records.js';
 import { createWeatherRoutes } from './routes/weather.js';
+import { createWebsiteRoutes } from './routes/website.js';
 
 /** Returns every Cloud Function by name. `weatherProvider` is null when none is configured. */
-export function createFunctions({ weatherProvider }) {
+export function createFunctions({ weatherProvider, loadWebsiteBundle }) {
   return {
     ...accountRoutes,
     ...boundaryRoutes,
@@ -20,5 +21,6 @@ export function createFunctions({ weatherProvider }) {
     ...memberRoutes,
     ...recordRoutes,
     ...createWeatherRoutes({ weatherProvider }),
+    ...createWebsiteRoutes({ loadWebsiteBundle }),
   };
 }

@@ -2,12 +2,14 @@ import '../stack/disableMetadataLookup.js';
 import { createFunctions } from '@barazda/backend/createFunctions.js';
 import { createWeatherProviderFromEnvironment } from '@barazda/backend/services/weather/createWeatherProviderFromEnvironment.js';
 import { createFakeWeatherProvider } from '../../test/fakes/createFakeWeatherProvider.js';
+import { loadWebsiteBundle } from './loadWebsiteBundle.js';
 
 export const {
   acceptInvites,
   deleteAccount,
   deleteImport,
   importCsv,
+  importFields,
   inviteMember,
   parseBoundaryFile,
   previewImport,
@@ -19,4 +21,5 @@ export const {
   website,
 } = createFunctions({
   weatherProvider: createWeatherProviderFromEnvironment(process.env) ?? createFakeWeatherProvider(),
+  loadWebsiteBundle,
 });

@@ -1,0 +1,26 @@
+import { readFile } from 'node:fs/promises';
+import { createFunctions } from './createFunctions.js';
+import { createWeatherProviderFromEnvironment } from './services/weather/createWeatherProviderFromEnvironment.js';
+
+// `npm run build:functions` writes this file beside the bundle.
+const WEBSITE_BUNDLE_URL = new URL('./website.json', import.meta.url);
+
+export const {
+  acceptInvites,
+  deleteAccount,
+  deleteImport,
+  importCsv,
+  importFields,
+  inviteMember,
+  parseBoundaryFile,
+  previewImport,
+  refreshWeather,
+  removeMember,
+  saveField,
+  updateLastEventAt,
+  updateRecordAsFieldOwner,
+  website,
+} = createFunctions({
+  weatherProvider: createWeatherProviderFromEnvironment(process.env),
+  loadWebsiteBundle: async () => JSON.parse(await readFile(WEBSITE_BUNDLE_URL, 'utf8')),
+});

@@ -1,0 +1,29 @@
+import { object, string } from 'yup';
+
+export const emailSchema = string()
+  .trim()
+  .lowercase()
+  .required('emailRequired')
+  .max(254, 'emailInvalid')
+  .email('emailInvalid')
+  .matches(/@.+\../, { message: 'emailInvalid', excludeEmptyString: true });
+
+const currentPassword = string().required('passwordRequired');
+const newPassword = string()
+  .required('passwordTooShort')
+  .min(8, 'passwordTooShort')
+  .max(128, 'passwordTooLong');
+
+export const signInSchema = object({ email: emailSchema, password: currentPassword });
+
+export const passwordConfirmationSchema = object({ password: currentPassword });
+
+export const registrationSchema = object({
+  displayName: string().trim().required('displayNameRequired').max(60, 'displayNameTooLong'),
+  email: emailSchema,
+  password: newPassword,
+});
+
+export const resetRequestSchema = object({ email: emailSchema });
+
+export const newPasswordSchema = object({ password: newPassword });
