@@ -1,0 +1,23 @@
+export { buildGroundPath, projectGroundPoint, unprojectGroundPoint } from './arCamera.js';
+export { renderArFrame } from './arFrame.js';
+export { findBoundaryCorners, findLabelAt, layoutArLabels } from './arLabels.js';
+export { buildBlockTree, computeBlockClasses, MARGIN_CLASS } from './blockTree.js';
+export {
+  computeDeclinationDegrees,
+  computeDeviceRotation,
+  computeHeadingDegrees,
+} from './deviceRotation.js';
+export { estimateFocalLengthPx } from './focalLength.js';
+export {
+  buildTerrainPath,
+  createOrbitView,
+  DEFAULT_ORBIT,
+  panOrbit,
+  projectTerrainPosition,
+  rotateOrbit,
+  zoomOrbit,
+} from './orbit.js';
+export { createPoseFilter } from './poseFilter.js';
+export { createTerrain } from './terrain.js';
+export { findTerrainCellIndex, renderTerrainFrame, SOIL_CLASS } from './terrainFrame.js';
+export { PATH_UNITS_PER_PIXEL } from './view.js';

@@ -1,0 +1,91 @@
+// A ring is an open list of vertices [x, y, z, isOutline]. `isOutline` tells whether the edge that
+// ends at the vertex belongs to the original polygon, rather than to a cut made by clipping.
+
+function interpolateVertex(start, end, fraction, isOutline) {
+  return [
+    start[0] + (end[0] - start[0]) * fraction,
+    start[1] + (end[1] - start[1]) * fraction,
+    start[2] + (end[2] - start[2]) * fraction,
+    isOutline,
+  ];
+}
+
+/** Keeps the part of `ring` where a·x + b·y + c·z + d ≥ 0 (Sutherland–Hodgman). */
+export function clipRing(ring, { a, b, c, d }) {
+  if (ring.length === 0) return ring;
+  const clippedRing = [];
+  let start = ring[ring.length - 1];
+  let startDistance = a * start[0] + b * start[1] + c * start[2] + d;
+  for (let index = 0; index < ring.length; index++) {
+    const end = ring[index];
+    const endDistance = a * end[0] + b * end[1] + c * end[2] + d;
+    if (startDistance < 0 !== endDistance < 0) {
+      const fraction = startDistance / (startDistance - endDistance);
+      clippedRing.push(interpolateVertex(start, end, fraction, endDistance < 0 && end[3]));
+    }
+    if (endDistance >= 0) clippedRing.push(end);
+    start = end;
+    startDistance = endDistance;
+  }
+  return clippedRing;
+}
+
+/** Positive for a ring that runs clockwise when y points down. */
+export function computeSignedArea(ring) {
+  let doubleArea = 0;
+  let start = ring[ring.length - 1];
+  for (let index = 0; index < ring.length; index++) {
+    const end = ring[index];
+    doubleArea += (start[0] - end[0]) * (start[1] + end[1]);
+    start = end;
+  }
+  return doubleArea / 2;
+}
+
+/** Calls `visitEdge(start, end)` for each edge of the original polygon. */
+export function visitOutlineEdges(ring, visitEdge) {
+  let start = ring[ring.length - 1];
+  for (let index = 0; index < ring.length; index++) {
+    if (ring[index][3]) visitEdge(start, ring[index]);
+    start = ring[index];
+  }
+}
+
+/** Drops outline vertices within `tolerance` of the previous one. The ends of cuts are kept. */
+export function simplifyRing(ring, tolerance) {
+  let previous = ring[ring.length - 1];
+  return ring.filter((vertex, index) => {
+    const isInterior = vertex[3] && ring[(index + 1) % ring.length][3];
+    const distance = Math.hypot(vertex[0] - previous[0], vertex[1] - previous[1]);
+    if (isInterior && distance < tolerance) return false;
+    previous = vertex;
+    return true;
+  });
+}
+
+/** Splits edges longer than `maxLength`, so that the ring can follow a surface. */
+export function subdivideRing(ring, maxLength) {
+  return ring.flatMap((end, index) => {
+    const start = ring[(index + ring.length - 1) % ring.length];
+    const length = Math.ceil(Math.hypot(end[0] - start[0], end[1] - start[1]) / maxLength);
+    return Array.from({ length }, (_, step) =>
+      interpolateVertex(start, end, (step + 1) / length, end[3]),
+    );
+  });
+}
+
+/** Returns the fractional [column, row] of a position. */
+export function convertToGridPoint(grid, [lon, lat]) {
+  return [(lon - grid.origin[0]) / grid.lonStep, (grid.origin[1] - lat) / grid.latStep];
+}
+
+/** Converts a GeoJSON Polygon to rings in grid coordinates: exterior clockwise, holes reversed. */
+export function convertToGridRings(grid, polygon) {
+  return polygon.coordinates.map((positions, ringIndex) => {
+    const ring = positions
+      .slice(1)
+      .map((position) => [...convertToGridPoint(grid, position), 0, true]);
+    const isClockwise = computeSignedArea(ring) > 0;
+    return isClockwise === (ringIndex === 0) ? ring : ring.reverse();
+  });
+}

@@ -1,0 +1,65 @@
+import { Circle, G, Line } from 'react-native-svg';
+import { spatialColors } from '../../constants/spatialColors';
+
+// Bounds the dash count when the user is far outside the viewport.
+const MAX_DASHED_LENGTH_PX = 4000;
+
+function RouteLine({ from: [x1, y1], to: [x2, y2] }) {
+  const line = { x1, y1, x2, y2, strokeLinecap: 'round' };
+  const isDashed = Math.hypot(x2 - x1, y2 - y1) < MAX_DASHED_LENGTH_PX;
+  const strokeDasharray = isDashed ? '0.1 10' : undefined;
+  return (
+    <G strokeDasharray={strokeDasharray}>
+      <Line {...line} stroke={spatialColors.outline} strokeWidth={7.5} />
+      <Line {...line} stroke={spatialColors.position} strokeWidth={5} />
+    </G>
+  );
+}
+
+/** Map overlay: the user's position with its accuracy circle, and the line to `walkTarget`. */
+export default function PositionOverlay({ viewport, fix, walkTarget }) {
+  const user = fix && viewport.project(fix.position);
+  const target = walkTarget && viewport.project(walkTarget.position);
+
+  return (
+    <G>
+      {user && target && <RouteLine from={target} to={user} />}
+      {target && (
+        <G fill="none" testID="walk-target">
+          <Circle
+            cx={target[0]}
+            cy={target[1]}
+            r={11}
+            stroke={spatialColors.outline}
+            strokeWidth={6}
+          />
+          <Circle
+            cx={target[0]}
+            cy={target[1]}
+            r={11}
+            stroke={spatialColors.position}
+            strokeWidth={3}
+          />
+        </G>
+      )}
+      {user && (
+        <G fill={spatialColors.position}>
+          <Circle
+            cx={user[0]}
+            cy={user[1]}
+            r={fix.accuracyM / viewport.metersPerPixel}
+            fillOpacity={0.18}
+          />
+          <Circle
+            testID="my-position"
+            cx={user[0]}
+            cy={user[1]}
+            r={7}
+            stroke={spatialColors.outline}
+            strokeWidth={2.5}
+          />
+        </G>
+      )}
+    </G>
+  );
+}

@@ -1,0 +1,4 @@
+export const spatialColors = {
+  position: '#2563EB',
+  outline: '#FFFFFF',
+};

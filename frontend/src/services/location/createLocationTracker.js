@@ -1,0 +1,81 @@
+import { DomainError } from '@barazda/core';
+
+const FIX_TIMEOUT_MS = 20_000;
+
+/** Shares one position watch among all subscribers, and stops it when the last one leaves. */
+export function createLocationTracker({ services: { location } }) {
+  const listeners = new Set();
+  let state = { permission: 'undetermined', isPermissionKnown: false, fix: null, hasFailed: false };
+  let stopPermissionWatch = null;
+  let stopPositionWatch = null;
+
+  function updateState(changes) {
+    state = { ...state, ...changes };
+    listeners.forEach((listener) => listener());
+  }
+
+  function setFix(fix) {
+    if (listeners.size > 0) updateState({ fix, hasFailed: false });
+  }
+
+  // The fix is dropped with the watch, so that an old position never passes for the current one.
+  function stopTracking() {
+    stopPositionWatch?.();
+    stopPositionWatch = null;
+    state = { ...state, fix: null, hasFailed: false };
+  }
+
+  function setPermission(permission) {
+    // A watch that failed because location was switched off does not resume by itself.
+    if (permission !== 'granted' || state.hasFailed) stopTracking();
+    updateState({ permission, isPermissionKnown: true });
+    if (permission === 'granted' && listeners.size > 0) {
+      stopPositionWatch ??= location.watchPosition(setFix, () =>
+        updateState({ fix: null, hasFailed: true }),
+      );
+    }
+  }
+
+  async function requestPermission() {
+    const permission = await location.requestPermission();
+    setPermission(permission);
+    return permission;
+  }
+
+  async function requestFix() {
+    const isTracking = stopPositionWatch !== null;
+    if (!isTracking && (await requestPermission()) !== 'granted') {
+      throw new DomainError('locationDenied', 'Location permission is not granted');
+    }
+    let timeoutId;
+    const timeout = new Promise((resolve, reject) => {
+      timeoutId = setTimeout(reject, FIX_TIMEOUT_MS, new Error(`no fix in ${FIX_TIMEOUT_MS} ms`));
+    });
+    try {
+      const fix = await Promise.race([location.getCurrentFix(), timeout]);
+      setFix(fix);
+      return fix;
+    } catch (error) {
+      throw new DomainError('locationUnavailable', `Position request failed: ${error.message}`);
+    } finally {
+      clearTimeout(timeoutId);
+    }
+  }
+
+  function dispose() {
+    stopPermissionWatch?.();
+    stopPermissionWatch = null;
+    stopTracking();
+  }
+
+  function subscribe(listener) {
+    listeners.add(listener);
+    if (listeners.size === 1) stopPermissionWatch = location.watchPermission(setPermission);
+    return () => {
+      listeners.delete(listener);
+      if (listeners.size === 0) dispose();
+    };
+  }
+
+  return { getState: () => state, subscribe, requestPermission, requestFix, dispose };
+}
