@@ -5,7 +5,8 @@
 const TOLERANCE_M2 = 0.05;
 const OUTER_RING_INDEX = 0;
 
-function getOrientation(ring) {
+/** 1 for a counter-clockwise closed ring, -1 for a clockwise one. */
+export function getRingOrientation(ring) {
   let doubleArea = 0;
   for (let index = 1; index < ring.length; index += 1) {
     doubleArea += ring[index - 1][0] * ring[index][1] - ring[index][0] * ring[index - 1][1];
@@ -17,7 +18,7 @@ function getOrientation(ring) {
 function createEdges(rings) {
   const edges = [];
   rings.forEach((ring, ringIndex) => {
-    const orientation = getOrientation(ring);
+    const orientation = getRingOrientation(ring);
     for (let index = 1; index < ring.length; index += 1) {
       const isDescending = ring[index][1] < ring[index - 1][1];
       const lower = ring[isDescending ? index : index - 1];

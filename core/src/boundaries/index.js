@@ -7,3 +7,5 @@ export {
   isRingList,
   validatePolygonShape,
 } from './validatePolygonShape.js';
+export * from './formatBoundaries.js';
+export * from './parcels.js';

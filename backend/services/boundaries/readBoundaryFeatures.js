@@ -1,0 +1,54 @@
+import { DomainError } from '@barazda/core';
+import { decodeText, isIsoxmlArchive, isZipArchive, unpackArchive } from '../files/index.js';
+import { readShapefiles } from '../geodata/index.js';
+import { readGeoJsonFeatures } from './readGeoJsonFeatures.js';
+import { readPartfieldFeatures } from './readPartfieldFeatures.js';
+
+const createFormatError = () =>
+  new DomainError(
+    'unsupportedBoundaryFormat',
+    'Expected GeoJSON, KML, KMZ, a zipped shapefile or ISOXML task data.',
+  );
+
+async function readTextFeatures(bytes) {
+  const text = decodeText(bytes).trim();
+  if (text.startsWith('{')) return readGeoJsonFeatures(text);
+  if (text.includes('<ISO11783_TaskData')) {
+    return readPartfieldFeatures([{ path: 'TASKDATA/TASKDATA.XML', bytes: Buffer.from(text) }]);
+  }
+  if (!/<(\w+:)?(kml|Placemark)\b/.test(text)) throw createFormatError();
+  const { readKmlFeatures } = await import('./readKmlFeatures.js');
+  return readKmlFeatures(text);
+}
+
+/** An export often holds the same parcels in several formats, so only one format is read. */
+async function readArchiveFeatures(entries) {
+  const findEntries = (pattern) => entries.filter(({ path }) => pattern.test(path));
+  if (isIsoxmlArchive(entries)) return readPartfieldFeatures(entries);
+
+  const addSourcePath = ({ path, features }) =>
+    features.map((feature) => ({ ...feature, sourcePath: path }));
+  if (findEntries(/\.shp$/i).length > 0)
+    return (await readShapefiles(entries)).flatMap(addSourcePath);
+
+  const textEntries = [/\.kml$/i, /\.geojson$/i, /\.json$/i]
+    .map(findEntries)
+    .find((matches) => matches.length > 0);
+  if (!textEntries) throw createFormatError();
+  const layers = await Promise.all(
+    textEntries.map(async ({ path, bytes }) => ({ path, features: await readTextFeatures(bytes) })),
+  );
+  return layers.flatMap(addSourcePath);
+}
+
+/** Returns `[{ geometry, properties, sourcePath? }]` in WGS 84. The content decides the format. */
+export async function readBoundaryFeatures({ bytes, fileName }) {
+  if (isZipArchive(bytes)) return readArchiveFeatures(unpackArchive(bytes));
+  if (/\.(shp|shx|dbf|prj)$/i.test(fileName)) {
+    throw new DomainError(
+      'boundaryShapefileNotZipped',
+      'A shapefile must be a ZIP archive of its .shp, .dbf and .prj files.',
+    );
+  }
+  return readTextFeatures(bytes);
+}

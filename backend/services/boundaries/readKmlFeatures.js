@@ -1,0 +1,49 @@
+import { DomainError } from '@barazda/core';
+import { kml } from '@tmcw/togeojson';
+import { DOMParser } from '@xmldom/xmldom';
+import { convertFeaturesToWgs84 } from '../geodata/index.js';
+import { mergeGeometryCollection } from './extractPolygons.js';
+
+/** ArcGIS uses these prefixes without declaring them, and Google Earth accepts that. */
+const IMPLICIT_NAMESPACES = {
+  atom: 'http://www.w3.org/2005/Atom',
+  gx: 'http://www.google.com/kml/ext/2.2',
+  xsi: 'http://www.w3.org/2001/XMLSchema-instance',
+};
+const STYLE_PROPERTY_PATTERN = /^(style[A-Z]|(stroke|fill|icon)(-|$)|label-|visibility$|open$)/;
+
+function parseDocument(text) {
+  // togeojson matches unprefixed tag names only.
+  const prefix = /<(\w+):kml\b/.exec(text)?.[1];
+  const source = prefix ? text.replace(new RegExp(`(</?)${prefix}:`, 'g'), '$1') : text;
+  const parser = new DOMParser({ xmlns: IMPLICIT_NAMESPACES, onError: () => {} });
+  const document = parser.parseFromString(source, 'text/xml');
+  // togeojson splits at whitespace, so it would misread "20.1, 47.1, 0".
+  for (const element of Array.from(document.getElementsByTagName('coordinates'))) {
+    element.textContent = element.textContent.replace(/\s+/g, ' ').replace(/ ?, ?/g, ',');
+  }
+  return document;
+}
+
+function parseFeatures(text) {
+  try {
+    return kml(parseDocument(text)).features;
+  } catch (error) {
+    throw new DomainError(
+      'invalidKmlFile',
+      `The KML is unreadable: ${error.message.slice(0, 200)}.`,
+    );
+  }
+}
+
+export async function readKmlFeatures(text) {
+  const features = parseFeatures(text)
+    .filter(({ properties }) => properties['@geometry-type'] !== 'groundoverlay')
+    .map(({ geometry, properties }) => ({
+      geometry: mergeGeometryCollection(geometry),
+      properties: Object.fromEntries(
+        Object.entries(properties).filter(([key]) => !STYLE_PROPERTY_PATTERN.test(key)),
+      ),
+    }));
+  return convertFeaturesToWgs84(features, 'EPSG:4326');
+}

@@ -1,0 +1,60 @@
+import { getRingOrientation } from './findRingConflict.js';
+
+const XML_ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;' };
+
+/** KML colours are aabbggrr. */
+const KML_STYLE =
+  '<Style id="field"><LineStyle><color>ff4dd9c8</color><width>2</width></LineStyle>' +
+  '<PolyStyle><color>4d3d8015</color></PolyStyle></Style>';
+
+/** Both formats require a counter-clockwise outer ring; RFC 7946 also requires clockwise holes. */
+function getOrientedRings(boundary) {
+  return boundary.coordinates.map((ring, index) =>
+    getRingOrientation(ring) === (index === 0 ? 1 : -1) ? ring : [...ring].reverse(),
+  );
+}
+
+function getProperties({ name, crop, areaHa, cellSizeM }) {
+  return { name, crop: crop ?? null, areaHa: Number(areaHa.toFixed(4)), cellSizeM };
+}
+
+export function formatBoundariesAsGeoJson(fields) {
+  const features = fields.map((field) => ({
+    type: 'Feature',
+    properties: getProperties(field),
+    geometry: { type: 'Polygon', coordinates: getOrientedRings(field.boundary) },
+  }));
+  return `${JSON.stringify({ type: 'FeatureCollection', features })}\n`;
+}
+
+/** XML 1.0 cannot represent control characters, even as references. */
+function escapeXmlText(value) {
+  return String(value)
+    .replace(/[^\u0020-\uFFFD]/g, ' ')
+    .replace(/[&<>]/g, (character) => XML_ENTITIES[character]);
+}
+
+function formatPlacemark(field) {
+  const { name, ...properties } = getProperties(field);
+  const data = Object.entries(properties).map(
+    ([key, value]) => `<Data name="${key}"><value>${escapeXmlText(value ?? '')}</value></Data>`,
+  );
+  const rings = getOrientedRings(field.boundary).map((ring, index) => {
+    const tag = index === 0 ? 'outerBoundaryIs' : 'innerBoundaryIs';
+    return `<${tag}><LinearRing><coordinates>${ring.join(' ')}</coordinates></LinearRing></${tag}>`;
+  });
+  return (
+    `<Placemark><name>${escapeXmlText(name)}</name><styleUrl>#field</styleUrl>` +
+    `<ExtendedData>${data.join('')}</ExtendedData><Polygon>${rings.join('')}</Polygon></Placemark>`
+  );
+}
+
+export function formatBoundariesAsKml(fields) {
+  return [
+    '<?xml version="1.0" encoding="UTF-8"?>',
+    '<kml xmlns="http://www.opengis.net/kml/2.2"><Document>',
+    KML_STYLE,
+    ...fields.map(formatPlacemark),
+    '</Document></kml>\n',
+  ].join('\n');
+}

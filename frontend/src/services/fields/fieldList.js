@@ -1,0 +1,74 @@
+import { buildGrid, computeBounds } from '@barazda/core';
+import { collection, query, where } from 'firebase/firestore';
+import { createCache } from '../cache/createCache';
+import { getLiveQuery } from '../firestore/liveSources';
+
+const LISTING_TIMEOUT_MS = 5000;
+
+const gridsByBoundary = new WeakMap();
+
+/** Keeps `boundary` identical when only another key changes, so that layers are not recomputed. */
+function createFieldParser() {
+  const geometriesById = new Map();
+  function parseField(document) {
+    if (geometriesById.get(document.id)?.text !== document.boundary) {
+      const boundary = JSON.parse(document.boundary);
+      const bounds = computeBounds(boundary);
+      geometriesById.set(document.id, { text: document.boundary, boundary, bounds });
+    }
+    const { boundary, bounds } = geometriesById.get(document.id);
+    return { ...document, boundary, bounds };
+  }
+  return { parseField };
+}
+
+function purgeUnlistedFields(session, fields, previousFields = []) {
+  const fieldIds = new Set(fields.map((field) => field.id));
+  previousFields
+    .filter((field) => !fieldIds.has(field.id))
+    .forEach((field) => session.getService(createCache).purgeField(field.id));
+}
+
+/** The live source of every field that the user owns or is a member of. */
+export function getFieldListSource(session) {
+  return getLiveQuery(session, {
+    cacheKey: 'fieldList',
+    createQuery: (firestore) =>
+      query(
+        collection(firestore, 'fields'),
+        where('memberIds', 'array-contains', session.user.uid),
+        where('deleted', '==', false),
+      ),
+    parse: session.getService(createFieldParser).parseField,
+    onServerData: (fields, previousFields) => purgeUnlistedFields(session, fields, previousFields),
+  });
+}
+
+/**
+ * Builds the grid with the code that wrote the `gridCells` document. That needs no read, works for
+ * a field never opened online, and cannot disagree with the boundary after an edit.
+ */
+export function getFieldGrid({ boundary, cellSizeM }) {
+  if (gridsByBoundary.get(boundary)?.cellSizeM !== cellSizeM) {
+    gridsByBoundary.set(boundary, buildGrid(boundary, cellSizeM));
+  }
+  return gridsByBoundary.get(boundary);
+}
+
+/** A callable's response can overtake the snapshot; opening the field before it would fail. */
+export function waitUntilFieldListed(session, fieldId) {
+  const source = getFieldListSource(session);
+  return new Promise((resolve) => {
+    const unsubscribe = source.subscribe(checkList);
+    const timer = setTimeout(stopWaiting, LISTING_TIMEOUT_MS);
+    function stopWaiting() {
+      clearTimeout(timer);
+      unsubscribe();
+      resolve();
+    }
+    function checkList() {
+      if (source.getState().data?.some((field) => field.id === fieldId)) stopWaiting();
+    }
+    checkList();
+  });
+}
