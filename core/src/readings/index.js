@@ -1,4 +1,5 @@
 export { decodeReadingChunk, getReadingChunkId } from './chunks.js';
+export { createReadingsLayer } from './createReadingsLayer.js';
 export { locateReadings } from './locateReadings.js';
 export { createManifestOverlapTest, packReadings } from './manifests.js';
 export { mergeReadingChunks } from './mergeReadingChunks.js';

@@ -34,6 +34,17 @@ function createMetric(seriesList, timeZone) {
   };
 }
 
+/** A label is the name, followed by the unit where that is all that separates two metrics. */
+function labelMetrics(metrics) {
+  const namesakeGroups = group(metrics, ({ source, name }) => `${source}|${getMetricKey(name)}`);
+  return [...namesakeGroups.values()].flatMap((namesakes) =>
+    namesakes.map((metric) => ({
+      ...metric,
+      label: namesakes.length > 1 && metric.unit ? `${metric.name} (${metric.unit})` : metric.name,
+    })),
+  );
+}
+
 function compareMetrics(first, second) {
   return (
     METRIC_ROLES.indexOf(first.role) - METRIC_ROLES.indexOf(second.role) ||
@@ -49,7 +60,7 @@ function compareMetrics(first, second) {
  */
 export function buildMetricCatalog(imports, timeZone) {
   const newestFirst = sort(
-    imports,
+    imports.filter((record) => record.manifest),
     (first, second) => second.completedAt - first.completedAt || ascending(first.id, second.id),
   );
   const seriesList = newestFirst.flatMap(({ id, kind, deviceId, completedAt, manifest }) =>
@@ -62,7 +73,8 @@ export function buildMetricCatalog(imports, timeZone) {
     })),
   );
   const seriesGroups = group(seriesList, ({ source, key }) => `${source}|${key}`).values();
-  return Array.from(seriesGroups, (series) => createMetric(series, timeZone)).sort(compareMetrics);
+  const metrics = Array.from(seriesGroups, (series) => createMetric(series, timeZone));
+  return labelMetrics(metrics).sort(compareMetrics);
 }
 
 /** The chunks of `metric` that can hold readings in the interval [startMs, endMs). */

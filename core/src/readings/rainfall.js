@@ -1,4 +1,4 @@
-import { group, mean, range, sum } from 'd3-array';
+import { group, mean, range, rollup, sum } from 'd3-array';
 import { computeDistanceM } from '../geometry/index.js';
 import { getPositionKey } from './columns.js';
 import { getDayNumber } from './dayNumbers.js';
@@ -49,24 +49,28 @@ function addDailyCellTotals(cellTotals, gauges) {
   }
 }
 
+/** Maps each day number to the `{ cellIndex, total }` of every gauge on the field that reported. */
+export function sumGaugesByDay(readings, timeZone) {
+  return rollup(
+    range(readings.times.length),
+    (dayIndexes) =>
+      [...group(dayIndexes, (index) => readings.deviceIndexes[index]).values()]
+        .flatMap((indexes) => sumGauges(readings, indexes))
+        .filter((gauge) => gauge.isOnField),
+    (index) => getDayNumber(readings.times[index], timeZone),
+  );
+}
+
 /**
  * Rainfall of located readings. Each day is summed per gauge and averaged over the gauges, so a
- * second gauge does not double the rain; the days are then added. `fieldTotal` is null, and a cell's
- * total NaN, without a gauge.
+ * second gauge does not double the rain; the days are then added. Without a gauge, `fieldTotal` is
+ * null and a cell's total is NaN.
  */
 export function computeRainfallTotals(readings, cellCount, timeZone) {
-  const indexesByDayAndDevice = group(
-    range(readings.times.length),
-    (index) => getDayNumber(readings.times[index], timeZone),
-    (index) => readings.deviceIndexes[index],
-  );
   const cellTotals = new Float64Array(cellCount).fill(NaN);
   let fieldTotal = null;
   let gaugeCount = 0;
-  for (const indexesByDevice of indexesByDayAndDevice.values()) {
-    const gauges = [...indexesByDevice.values()]
-      .flatMap((indexes) => sumGauges(readings, indexes))
-      .filter((gauge) => gauge.isOnField);
+  for (const gauges of sumGaugesByDay(readings, timeZone).values()) {
     if (gauges.length === 0) continue;
     addDailyCellTotals(cellTotals, gauges);
     fieldTotal = (fieldTotal ?? 0) + mean(gauges, (gauge) => gauge.total);

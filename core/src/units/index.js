@@ -1,3 +1,3 @@
-export { getDisplayConversion } from './convertUnit.js';
+export { createUnitConverter, getDisplayConversion } from './convertUnit.js';
 export { isKnownUnit, normalizeUnit } from './normalizeUnit.js';
 export { parseDecimalInput } from './parseDecimalInput.js';

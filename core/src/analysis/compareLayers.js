@@ -1,0 +1,89 @@
+import { extent, mean, quantile, range, tickStep } from 'd3-array';
+import { PALETTES, createFixedScale, createLayer } from '../layers/index.js';
+import { createUnitConverter } from '../units/convertUnit.js';
+import { getUnitDimension } from '../units/normalizeUnit.js';
+
+/** Two points always lie on a line. */
+const MIN_CORRELATION_CELL_COUNT = 3;
+const STRENGTH_THRESHOLDS = [
+  [0.7, 'strong'],
+  [0.4, 'moderate'],
+  [0.2, 'weak'],
+  [0, 'none'],
+];
+
+/** Single precision hides the rounding noise between means of equal readings. */
+function hasVariation(values) {
+  const [minimum, maximum] = extent(values);
+  return Math.fround(minimum) !== Math.fround(maximum);
+}
+
+function computeCorrelation(xValues, yValues) {
+  const xMean = mean(xValues);
+  const yMean = mean(yValues);
+  let productSum = 0;
+  let xSquareSum = 0;
+  let ySquareSum = 0;
+  for (let index = 0; index < xValues.length; index++) {
+    const x = xValues[index] - xMean;
+    const y = yValues[index] - yMean;
+    productSum += x * y;
+    xSquareSum += x * x;
+    ySquareSum += y * y;
+  }
+  return Math.max(-1, Math.min(1, productSum / Math.sqrt(xSquareSum * ySquareSum)));
+}
+
+/**
+ * Pearson's correlation over the cells that have a value in both layers. `outcome` is its strength
+ * or, when `correlation` is null, the reason: noOverlap, tooFewCells or noVariation.
+ */
+export function compareLayers(firstLayer, secondLayer) {
+  const cellIndexes = range(firstLayer.values.length).filter((cellIndex) =>
+    Number.isFinite(firstLayer.values[cellIndex] + secondLayer.values[cellIndex]),
+  );
+  const createResult = (outcome, correlation = null) => ({ cellIndexes, outcome, correlation });
+  if (cellIndexes.length === 0) return createResult('noOverlap');
+  if (cellIndexes.length < MIN_CORRELATION_CELL_COUNT) return createResult('tooFewCells');
+  const columns = [firstLayer, secondLayer].map(({ values }) =>
+    cellIndexes.map((cellIndex) => values[cellIndex]),
+  );
+  const correlation = columns.every(hasVariation) ? computeCorrelation(...columns) : NaN;
+  if (Number.isNaN(correlation)) return createResult('noVariation');
+  const [, strength] = STRENGTH_THRESHOLDS.find(([limit]) => Math.abs(correlation) >= limit);
+  return createResult(strength, correlation);
+}
+
+/** Symmetric around zero, so the two hues always mean "less" and "more". */
+function createDifferenceScale(differences) {
+  const magnitudes = differences.filter(Number.isFinite).map(Math.abs);
+  const limit = quantile(magnitudes, 0.98) || quantile(magnitudes, 1);
+  if (!limit) return createFixedScale([], PALETTES.diverging);
+  const step = tickStep(0, limit, 4);
+  const breaks = range(-3, 4).map((multiple) => Number((multiple * step).toPrecision(12)));
+  return createFixedScale(breaks, PALETTES.diverging);
+}
+
+/** Yields in t/ha and kg/ha can be subtracted; rainfall in mm and elevation in m cannot. */
+function canSubtractUnits(firstUnit, secondUnit) {
+  return (
+    firstUnit === secondUnit ||
+    [firstUnit, secondUnit].every((unit) => getUnitDimension(unit) === 'massPerArea')
+  );
+}
+
+/** `firstLayer` minus `secondLayer`, or null if their units do not match. */
+export function createDifferenceLayer(firstLayer, secondLayer, label) {
+  if (!canSubtractUnits(firstLayer.unit, secondLayer.unit)) return null;
+  const convertValue = createUnitConverter(secondLayer.unit, firstLayer.unit);
+  const values = firstLayer.values.map((firstValue, cellIndex) => {
+    const secondValue = convertValue(secondLayer.values[cellIndex]);
+    return Math.fround(firstValue) === Math.fround(secondValue) ? 0 : firstValue - secondValue;
+  });
+  return createLayer({
+    label,
+    unit: firstLayer.unit,
+    values,
+    scale: createDifferenceScale(values),
+  });
+}

@@ -1,0 +1,77 @@
+import { bisectLeft, range, rollup, sort, sum } from 'd3-array';
+import { convertDayNumberToKey, getDayNumber } from '../readings/dayNumbers.js';
+import { createDayPeriod, findMetricChunks } from '../readings/index.js';
+import { WHOLE_FIELD } from '../readings/locateReadings.js';
+import { sumGaugesByDay } from '../readings/rainfall.js';
+
+const MAX_HISTORY_DAY_COUNT = 64;
+const MAX_HISTORY_READING_COUNT = 300000;
+
+/**
+ * The days of a cell's chart: the block of data days that contains `dayKey`. Blocks are counted
+ * from the latest day, so neighbouring days share one, and are halved until their readings fit.
+ */
+export function selectHistoryPeriod(metric, dayKey, timeZone) {
+  const { dayKeys } = metric;
+  const laterDayCount = Math.max(0, dayKeys.length - 1 - bisectLeft(dayKeys, dayKey));
+  for (let dayCount = MAX_HISTORY_DAY_COUNT; ; dayCount /= 2) {
+    const blockEnd = dayKeys.length - Math.floor(laterDayCount / dayCount) * dayCount;
+    const startIndex = Math.max(0, blockEnd - dayCount);
+    const block = dayKeys.slice(startIndex, startIndex + dayCount);
+    const period = createDayPeriod(block[0], block.at(-1), timeZone);
+    const readingCount = sum(findMetricChunks(metric, period), (chunk) => chunk.readingCount);
+    if (readingCount <= MAX_HISTORY_READING_COUNT || dayCount === 2) return period;
+  }
+}
+
+function createDailySums() {
+  const sumsByCell = new Map();
+  const fieldSum = { total: 0, count: 0 };
+  const addValue = (value, cellIndex, isInField) => {
+    if (!sumsByCell.has(cellIndex)) sumsByCell.set(cellIndex, { total: 0, count: 0 });
+    const cellSum = sumsByCell.get(cellIndex);
+    cellSum.total += value;
+    cellSum.count++;
+    if (!isInField) return;
+    fieldSum.total += value;
+    fieldSum.count++;
+  };
+  return { sumsByCell, fieldSum, addValue };
+}
+
+function sumReadingsByDay({ times, values, cellIndexes, fieldFlags }, timeZone) {
+  const sumDay = (indexes) => {
+    const sums = createDailySums();
+    indexes.forEach((index) => sums.addValue(values[index], cellIndexes[index], fieldFlags[index]));
+    return sums;
+  };
+  return rollup(range(times.length), sumDay, (index) => getDayNumber(times[index], timeZone));
+}
+
+function sumRainfallByDay(readings, timeZone) {
+  return Array.from(sumGaugesByDay(readings, timeZone), ([dayNumber, gauges]) => {
+    const sums = createDailySums();
+    gauges.forEach((gauge) => sums.addValue(gauge.total, gauge.cellIndex, true));
+    return [dayNumber, sums];
+  });
+}
+
+function averageSums(sums) {
+  const count = sum(sums, (entry) => entry?.count);
+  return count > 0 ? sum(sums, (entry) => entry?.total) / count : null;
+}
+
+/**
+ * Returns a function from a cell index to its `[{ dayKey, cellValue, fieldValue }]`: daily means,
+ * or daily totals for rainfall, with null where there is no reading.
+ */
+export function indexCellHistories(locatedReadings, { role, timeZone }) {
+  const sumByDay = role === 'rainfall' ? sumRainfallByDay : sumReadingsByDay;
+  const days = sort(sumByDay(locatedReadings, timeZone), ([dayNumber]) => dayNumber);
+  return (cellIndex) =>
+    days.map(([dayNumber, { sumsByCell, fieldSum }]) => ({
+      dayKey: convertDayNumberToKey(dayNumber),
+      cellValue: averageSums([sumsByCell.get(cellIndex), sumsByCell.get(WHOLE_FIELD)]),
+      fieldValue: averageSums([fieldSum]),
+    }));
+}

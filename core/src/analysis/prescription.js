@@ -1,0 +1,60 @@
+import { sum } from 'd3-array';
+import { NO_DATA_CLASS } from '../layers/index.js';
+import { getDisplayConversion, parseDecimalInput } from '../units/index.js';
+import { findCellRegions, traceRegionPolygon } from './cellRegions.js';
+
+/** The zone number of the cells without data, which get the default rate. */
+export const NO_DATA_ZONE_NUMBER = 0;
+
+export const RATE_UNITS = {
+  metric: ['kg/ha', 'l/ha', 't/ha', 'seeds/ha'],
+  imperial: ['lb/ac', 'gal/ac', 'seeds/ac'],
+};
+
+const MAX_RATE = 100000000;
+
+/** The attribute table of a shapefile is written with three decimals. */
+const roundAttribute = (value) => Number(value.toFixed(3));
+
+/** Returns the error reason for a typed rate, or undefined. */
+export function validateRateInput(text) {
+  if (!text?.trim()) return 'rateRequired';
+  const rate = parseDecimalInput(text);
+  if (!(rate >= 0 && rate <= MAX_RATE && roundAttribute(rate) === rate)) return 'invalidRate';
+  // "80,000" seeds could be eighty or eighty thousand.
+  return /^[1-9]\d{0,2}[.,]\d\d0$/.test(text.trim()) ? 'ambiguousRate' : undefined;
+}
+
+/** The `{ zoneNumber, areaHa }` of everything that needs a rate. The areas sum to the grid's. */
+export function listPrescriptionZones({ zones, noDataAreaHa }) {
+  const noDataZone = { zoneNumber: NO_DATA_ZONE_NUMBER, areaHa: noDataAreaHa };
+  return noDataAreaHa > 0 ? [...zones, noDataZone] : zones;
+}
+
+/** The `{ amount, unit }` of product needed. `rates` is keyed by zone number. */
+export function computeProductTotal(zoning, { rates, rateUnit }) {
+  const [unit, areaUnit] = rateUnit.split('/');
+  const { convert } = getDisplayConversion('ha', areaUnit === 'ac' ? 'imperial' : 'metric');
+  const amount = sum(
+    listPrescriptionZones(zoning),
+    ({ zoneNumber, areaHa }) => convert(areaHa) * rates[zoneNumber],
+  );
+  return { amount, unit };
+}
+
+/** A GeoJSON FeatureCollection that covers the grid, with one Polygon per contiguous zone part. */
+export function buildPrescription(grid, { zoneLayer }, { rates, rateUnit }) {
+  const features = findCellRegions(grid, zoneLayer.classIndexes).map((region) => {
+    const zoneNumber =
+      region.classIndex === NO_DATA_CLASS ? NO_DATA_ZONE_NUMBER : region.classIndex + 1;
+    if (!Number.isFinite(rates[zoneNumber])) {
+      throw new RangeError(`rates has no finite value for zone ${zoneNumber}`);
+    }
+    return {
+      type: 'Feature',
+      properties: { ZONE: zoneNumber, RATE: rates[zoneNumber], UNIT: rateUnit },
+      geometry: traceRegionPolygon(grid, region),
+    };
+  });
+  return { type: 'FeatureCollection', features };
+}

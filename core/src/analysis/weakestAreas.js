@@ -1,0 +1,34 @@
+import { least, mean, sort } from 'd3-array';
+import { getCell } from '../grid/index.js';
+import { findCellRegions, traceRegionPolygon } from './cellRegions.js';
+import { computeCellAreaHa } from './layerStatistics.js';
+
+const MAX_AREA_COUNT = 5;
+
+/** The centre of mass of a curved area can lie outside it, so this picks the cell nearest to it. */
+function findCentralCell(cells) {
+  const row = mean(cells, (cell) => cell.row);
+  const column = mean(cells, (cell) => cell.column);
+  return least(cells, (cell) => Math.hypot(cell.row - row, cell.column - column));
+}
+
+/**
+ * The contiguous parts of the lowest zone, ranked by shortfall: their area times the distance of
+ * their mean from the layer's mean. A layer with a single zone has none.
+ */
+export function findWeakestAreas(layer, grid, { zones, zoneLayer }) {
+  if (zones.length < 2) return [];
+  const layerMean = mean(layer.values);
+  const regions = findCellRegions(grid, zoneLayer.classIndexes)
+    .filter((region) => region.classIndex === 0)
+    .map(({ cells }) => ({ cells, mean: mean(cells, (cell) => layer.values[cell.cellIndex]) }));
+  return sort(regions, (region) => (region.mean - layerMean) * region.cells.length)
+    .slice(0, MAX_AREA_COUNT)
+    .map((region, index) => ({
+      rank: index + 1,
+      areaHa: region.cells.length * computeCellAreaHa(grid),
+      mean: region.mean,
+      position: getCell(grid, findCentralCell(region.cells).cellIndex).centroid,
+      polygon: traceRegionPolygon(grid, region),
+    }));
+}
