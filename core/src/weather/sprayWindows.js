@@ -3,7 +3,7 @@ import { range } from 'd3-array';
 import { HOUR_MS } from '../time/index.js';
 import { findWeatherHour } from './weatherCache.js';
 
-export const SPRAY_HORIZON_HOURS = 48;
+const SPRAY_HORIZON_HOURS = 48;
 
 /** General guidance for boom spraying. Wind is the forecast at 10 m, above that at boom height. */
 export const SPRAY_LIMITS = {
@@ -55,18 +55,17 @@ export function assessSprayHours(hours, nowMs) {
   });
 }
 
-/** Runs of consecutive suitable hours, as `{ startMs, endMs, hourCount }`. */
-export function findSprayWindows(sprayHours) {
-  const windows = [];
-  for (const { startMs, endMs, reasons } of sprayHours) {
-    if (reasons.length > 0) continue;
-    const lastWindow = windows.at(-1);
-    if (lastWindow?.endMs === startMs) {
-      lastWindow.endMs = endMs;
-      lastWindow.hourCount += 1;
+/** Runs of consecutive hours with equal reasons, as `{ startMs, endMs, hourCount, reasons }`. */
+export function mergeSprayPeriods(sprayHours) {
+  const periods = [];
+  for (const hour of sprayHours) {
+    const lastPeriod = periods.at(-1);
+    if (lastPeriod?.reasons.join() === hour.reasons.join()) {
+      lastPeriod.endMs = hour.endMs;
+      lastPeriod.hourCount += 1;
     } else {
-      windows.push({ startMs, endMs, hourCount: 1 });
+      periods.push({ ...hour, hourCount: 1 });
     }
   }
-  return windows;
+  return periods;
 }

@@ -6,10 +6,10 @@ import {
   accumulateWeather,
   assessSprayHours,
   findFrostWarning,
-  findSprayWindows,
   getDayCondition,
   getHourCondition,
   listWeatherDays,
+  mergeSprayPeriods,
   mergeWeatherDays,
   summarizeWeatherDays,
 } from './index.js';
@@ -128,6 +128,8 @@ describe('weather conditions', () => {
 });
 
 describe('spray windows', () => {
+  const findSprayWindows = (sprayHours) =>
+    mergeSprayPeriods(sprayHours).filter(({ reasons }) => reasons.length === 0);
   const assessHours = (getOverrides) =>
     assessSprayHours(createHours(START_TIME, 60, getOverrides), START_MS + HOUR_MS / 2);
 
@@ -139,7 +141,7 @@ describe('spray windows', () => {
       tempC: index % 2 ? 8 : 25,
     }));
     assert.deepEqual(findSprayWindows(sprayHours), [
-      { startMs: START_MS, endMs: START_MS + 48 * HOUR_MS, hourCount: 48 },
+      { startMs: START_MS, endMs: START_MS + 48 * HOUR_MS, hourCount: 48, reasons: [] },
     ]);
   });
 

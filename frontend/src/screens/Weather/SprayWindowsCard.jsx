@@ -1,0 +1,104 @@
+import { SPRAY_LIMITS, assessSprayHours, getDayKey, mergeSprayPeriods } from '@barazda/core';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import AppText from '../../components/AppText';
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import ListRow from '../../components/ListRow';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useWeatherFormatters } from '../../hooks/weather/useWeatherFormatters';
+import CardHeader from './CardHeader';
+import SprayTimeline from './SprayTimeline';
+
+const REASON_ICONS = {
+  rain: 'rainy-outline',
+  rainAfter: 'rainy-outline',
+  wind: 'speedometer-outline',
+  gusts: 'speedometer-outline',
+  cold: 'thermometer-outline',
+  heat: 'thermometer-outline',
+  dryAir: 'water-outline',
+  noData: 'help',
+};
+
+function SprayPeriodRow({ period: { startMs, endMs, hourCount, reasons }, timeZone, todayKey }) {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const { formatRelativeTime } = useWeatherFormatters();
+  const isSuitable = reasons.length === 0;
+  const isWithinDay = getDayKey(startMs, timeZone) === getDayKey(endMs, timeZone);
+  const endText = isWithinDay
+    ? formatTime(endMs, timeZone)
+    : formatRelativeTime(endMs, timeZone, todayKey);
+
+  return (
+    <ListRow
+      role="listitem"
+      icon={isSuitable ? 'checkmark' : REASON_ICONS[reasons[0]]}
+      tone={isSuitable ? 'success' : 'neutral'}
+      title={`${formatRelativeTime(startMs, timeZone, todayKey)} – ${endText}`}
+      subtitle={
+        isSuitable
+          ? t('weather.spray.suitableHours', { count: hourCount })
+          : reasons.map((reason) => t(`weather.spray.reasons.${reason}`)).join(' · ')
+      }
+    />
+  );
+}
+
+export default function SprayWindowsCard({
+  field: { timeZone },
+  weatherState: { weather, nowMs, todayKey },
+}) {
+  const { t } = useTranslation();
+  const { formatWind, formatTemperature, formatHumidity } = useWeatherFormatters();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const sprayHours = useMemo(() => assessSprayHours(weather.hours, nowMs), [weather.hours, nowMs]);
+  const periods = mergeSprayPeriods(sprayHours);
+  const windows = periods.filter(({ reasons }) => reasons.length === 0);
+  const listedPeriods = isExpanded ? periods : windows;
+
+  return (
+    <Card>
+      <CardHeader title={t('weather.spray.title')} badgeLabel={t('weather.spray.horizon')} />
+      {windows.length === 0 ? (
+        <Banner tone="neutral" icon="close-circle-outline" message={t('weather.spray.noWindow')} />
+      ) : null}
+      <SprayTimeline sprayHours={sprayHours} timeZone={timeZone} todayKey={todayKey} />
+      {listedPeriods.length > 0 ? (
+        <View role="list">
+          {listedPeriods.map((period) => (
+            <SprayPeriodRow
+              key={period.startMs}
+              period={period}
+              timeZone={timeZone}
+              todayKey={todayKey}
+            />
+          ))}
+        </View>
+      ) : null}
+      {windows.length < periods.length ? (
+        <Button
+          isCompact
+          variant="secondary"
+          icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+          label={t(isExpanded ? 'weather.spray.hideUnsuitable' : 'weather.spray.showUnsuitable')}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      ) : null}
+      <AppText variant="caption">
+        {t('weather.spray.limits', {
+          maxWind: formatWind(SPRAY_LIMITS.maxWindMs),
+          maxGust: formatWind(SPRAY_LIMITS.maxGustMs),
+          dryHours: SPRAY_LIMITS.dryHoursAfter,
+          minTemperature: formatTemperature(SPRAY_LIMITS.minTempC),
+          maxTemperature: formatTemperature(SPRAY_LIMITS.maxTempC),
+          minHumidity: formatHumidity(SPRAY_LIMITS.minHumidityPct),
+        })}
+      </AppText>
+    </Card>
+  );
+}
