@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import path from 'node:path';
+import { findExecutable } from './stack/prerequisites.js';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 const APPLICATION_PATHS = [
@@ -8,10 +8,11 @@ const APPLICATION_PATHS = [
 ];
 
 export function findChromium() {
-  const searchPaths = process.env.PATH.split(path.delimiter).flatMap((directory) =>
-    EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
+  return (
+    process.env.CHROMIUM_PATH ??
+    findExecutable(...EXECUTABLE_NAMES) ??
+    APPLICATION_PATHS.find(existsSync)
   );
-  return process.env.CHROMIUM_PATH ?? [...searchPaths, ...APPLICATION_PATHS].find(existsSync);
 }
 
 /** Playwright launch options for the installed Chromium, restricted to loopback addresses. */

@@ -1,0 +1,87 @@
+// Usage: node test/run.js [unit|screens|emulators|e2e] [arguments for that suite's runner]
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import { context as createEsbuildContext } from 'esbuild';
+import { findChromium } from '../dev/chromium.js';
+import { getPorts, LOOPBACK_HOST, ROOT_DIRECTORY } from '../dev/stack/config.js';
+import { addCleanupTask, CommandError, runCommand, startProcess } from '../dev/stack/processes.js';
+import { startEmulators } from '../dev/stack/startEmulators.js';
+import { startExpo } from '../dev/stack/startExpo.js';
+
+const TEST_PORT_OFFSET = 10_000;
+const UNIT_DIRECTORIES = ['core', 'backend', 'dev', 'bench', 'test/fakes'];
+const EMULATOR_DIRECTORIES = ['test/rules', 'test/integration'];
+
+let emulators;
+const ensureEmulators = () => (emulators ??= startEmulators());
+
+function findTestFiles(directory) {
+  return readdirSync(path.join(ROOT_DIRECTORY, directory), { recursive: true })
+    .filter((file) => file.endsWith('.test.js') && !file.includes('node_modules'))
+    .map((file) => path.join(directory, file));
+}
+
+function runNodeTests(directories, filters) {
+  const files = directories
+    .flatMap(findTestFiles)
+    .filter((file) => filters.length === 0 || filters.some((filter) => file.includes(filter)));
+  if (files.length === 0) throw new CommandError(`No test file matches "${filters.join(' ')}".`);
+  return startProcess(process.execPath, [
+    '--test',
+    '--test-reporter=spec',
+    '--test-concurrency=2',
+    ...files,
+  ]).exited;
+}
+
+function runPackageBinary(name, args) {
+  return startProcess(path.join(ROOT_DIRECTORY, 'node_modules/.bin', name), args).exited;
+}
+
+/** Exports the dev app as a minified static site and serves it until the command ends. */
+async function serveAppExport() {
+  const exitCode = await startExpo(['export', '--platform=web']).exited;
+  if (exitCode !== 0) throw new CommandError(`expo export exited with code ${exitCode}.`);
+  const server = await createEsbuildContext({});
+  addCleanupTask(() => server.dispose());
+  await server.serve({
+    servedir: path.join(ROOT_DIRECTORY, 'dev/dist'),
+    host: LOOPBACK_HOST,
+    port: getPorts().app,
+  });
+}
+
+/** Each suite resolves to its exit code. */
+const SUITES = {
+  unit: (args) => runNodeTests(UNIT_DIRECTORIES, args),
+  screens: (args) => runPackageBinary('jest', args),
+  async emulators(args) {
+    await ensureEmulators();
+    return runNodeTests(EMULATOR_DIRECTORIES, args);
+  },
+  async e2e(args) {
+    await Promise.all([ensureEmulators(), serveAppExport()]);
+    return runPackageBinary('playwright', ['test', ...args]);
+  },
+};
+
+runCommand(async () => {
+  process.env.BARAZDA_PORT_OFFSET ??= TEST_PORT_OFFSET;
+  const [selectedName, ...args] = process.argv.slice(2);
+  const allNames = Object.keys(SUITES);
+  if (selectedName && !allNames.includes(selectedName)) {
+    throw new CommandError(`Unknown suite "${selectedName}"; expected ${allNames.join(', ')}.`);
+  }
+  const names = selectedName ? [selectedName] : allNames;
+  if (names.includes('e2e') && !findChromium()) {
+    throw new CommandError('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  }
+
+  const failedNames = [];
+  for (const name of names) {
+    console.error(`\n== Suite: ${name} ==`);
+    if ((await SUITES[name](args)) !== 0) failedNames.push(name);
+  }
+  if (failedNames.length > 0) throw new CommandError(`\nFailed suites: ${failedNames.join(', ')}`);
+  console.error(`\nPassed suites: ${names.join(', ')}`);
+});
