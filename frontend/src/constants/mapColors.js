@@ -1,0 +1,17 @@
+export const MAP_COLORS = {
+  background: '#E9EFE0',
+  graticule: '#D8E1CB',
+  border: '#7C6F8F',
+  borderOnImagery: '#FDF6D8',
+  halo: '#FFFFFF',
+  panel: 'rgba(255, 255, 255, 0.88)',
+  casing: 'rgba(1, 43, 19, 0.75)',
+  drawing: '#E4F75A',
+  drawingFill: 'rgba(200, 217, 77, 0.3)',
+  invalid: '#F87171',
+  invalidFill: 'rgba(239, 68, 68, 0.25)',
+  handle: '#FFFFFF',
+  selectedHandle: '#EA580C',
+  otherField: '#FFFFFF',
+  otherFieldFill: 'rgba(255, 255, 255, 0.22)',
+};

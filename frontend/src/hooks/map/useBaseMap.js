@@ -1,0 +1,50 @@
+import { listTiles } from '@barazda/core';
+import { useMemo } from 'react';
+import { MAP_OVERSCAN_PX, MIN_DETAIL_ZOOM } from '../../constants/map';
+import { useIsOnline } from '../useIsOnline';
+import { useOverviewMap } from './useOverviewMap';
+import { useTileImages } from './useTileImages';
+import { useTileLoader } from './useTileLoader';
+
+// Beyond these zoom levels the overview imagery is a blur, the borders are visibly misplaced, and
+// a settlement is larger than the view.
+const MAX_OVERVIEW_IMAGERY_ZOOM = 5.8;
+const MAX_BORDER_ZOOM = 10.5;
+const MAX_SETTLEMENT_ZOOM = 14.5;
+
+/** Decides what lies under a map's overlays in `viewport`, with its attribution and notice. */
+export function useBaseMap(viewport, defaultTileSource) {
+  const isOnline = useIsOnline();
+  const loader = useTileLoader(defaultTileSource);
+  const tiles = useMemo(() => {
+    if (!loader || !viewport) return [];
+    const z = Math.min(loader.maxZoom, Math.round(viewport.zoom));
+    return z < loader.minZoom ? [] : listTiles(viewport.getBounds(MAP_OVERSCAN_PX), z);
+  }, [loader, viewport]);
+  const { images, hasFailed } = useTileImages(loader, tiles);
+
+  // Every comparison with `zoom` is false until the map has been laid out.
+  const zoom = viewport?.zoom ?? NaN;
+  const { data: overview } = useOverviewMap(zoom <= MAX_SETTLEMENT_ZOOM);
+  const isOverviewShown = (maxZoom) => Boolean(overview) && zoom <= maxZoom;
+  const hasOverviewImagery = images.length === 0 && isOverviewShown(MAX_OVERVIEW_IMAGERY_ZOOM);
+  const hasBorders = isOverviewShown(MAX_BORDER_ZOOM);
+  const hasSettlements = isOverviewShown(MAX_SETTLEMENT_ZOOM);
+
+  const attribution = [
+    images.length > 0 && loader.attribution,
+    hasOverviewImagery && 'NASA',
+    hasBorders && 'Natural Earth',
+    hasSettlements && 'GeoNames',
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+  let notice = null;
+  if (zoom >= MIN_DETAIL_ZOOM) {
+    if (loader === null) notice = 'noSource';
+    else if (hasFailed) notice = isOnline ? 'failed' : 'offline';
+  }
+
+  return { images, overview, hasOverviewImagery, hasBorders, hasSettlements, attribution, notice };
+}

@@ -1,0 +1,44 @@
+import { SCHEMA_VERSION } from '@barazda/core';
+import { createMutex } from '../../utils/createMutex';
+import { createStore } from '../../utils/createStore';
+import { getUserDirectory } from '../cache/storageKeys';
+
+/** Resolves to the stored value, or to null if the file is missing, unreadable or outdated. */
+export async function readVersionedFile(fileStore, path) {
+  try {
+    const stored = JSON.parse(await fileStore.readText(path));
+    return stored?.schemaVersion === SCHEMA_VERSION ? stored.value : null;
+  } catch {
+    return null;
+  }
+}
+
+export function writeVersionedFile(fileStore, path, value) {
+  return fileStore.writeText(path, JSON.stringify({ schemaVersion: SCHEMA_VERSION, value }));
+}
+
+/**
+ * An observable `{ value, isLoaded }` that is kept in the user's directory, which the cache never
+ * evicts. `setValue` takes effect at once and rejects if the file cannot be written.
+ */
+export function createFileBackedStore(session, fileName, defaultValue) {
+  const { fileStore } = session.services;
+  const path = `${getUserDirectory(session)}/${fileName}`;
+  const store = createStore({ value: defaultValue, isLoaded: false });
+  const runExclusive = createMutex();
+
+  const loaded = runExclusive(async () => {
+    const value = (await readVersionedFile(fileStore, path)) ?? defaultValue;
+    if (!store.getState().isLoaded) store.setState({ value, isLoaded: true });
+  });
+
+  return {
+    loaded,
+    getState: store.getState,
+    subscribe: store.subscribe,
+    setValue(value) {
+      store.setState({ value, isLoaded: true });
+      return runExclusive(() => writeVersionedFile(fileStore, path, value));
+    },
+  };
+}

@@ -1,0 +1,88 @@
+import { DomainError, getTileKey, isTileInArea, listAreaTiles } from '@barazda/core';
+import { createMutex } from '../../utils/createMutex';
+import { createStore } from '../../utils/createStore';
+import { createCache } from '../cache/createCache';
+import { getFieldDirectory } from '../cache/storageKeys';
+import {
+  createFileBackedStore,
+  readVersionedFile,
+  writeVersionedFile,
+} from './createFileBackedStore';
+import { downloadTiles } from './downloadTiles';
+
+/**
+ * The tiles that a user saved around fields. The state is the list of saved areas, null until it is
+ * read. An area's manifest and tiles are in its field's directory and are purged with the field.
+ */
+export function createOfflineTiles(session) {
+  const { fileStore } = session.services;
+  const fieldIndex = createFileBackedStore(session, 'offline-maps.json', []);
+  const store = createStore(null);
+  const runExclusive = createMutex();
+
+  const getDirectory = (fieldId) => `${getFieldDirectory(session, fieldId)}/tiles`;
+  const getManifestPath = (fieldId) => `${getDirectory(fieldId)}/manifest.json`;
+  const getSlotDirectory = ({ fieldId, slot }) => `${getDirectory(fieldId)}/${slot}`;
+  const getTilePath = (area, tile) => `${getSlotDirectory(area)}/${getTileKey(tile)}.tile`;
+  const getOtherAreas = (fieldId) => store.getState().filter((area) => area.fieldId !== fieldId);
+
+  const loaded = runExclusive(async () => {
+    await fieldIndex.loaded;
+    const manifests = await Promise.all(
+      fieldIndex.getState().value.map((id) => readVersionedFile(fileStore, getManifestPath(id))),
+    );
+    store.setState(manifests.filter(Boolean));
+  });
+
+  // Two slots alternate, so the previous download stays usable until the new one is complete.
+  async function saveArea({ fieldId, plan, urlTemplate, onProgress, signal }) {
+    const previousArea = store.getState().find((area) => area.fieldId === fieldId);
+    const area = { ...plan, fieldId, urlTemplate, slot: previousArea?.slot === 0 ? 1 : 0 };
+    const getAreas = () => [...getOtherAreas(fieldId), area];
+    try {
+      await fileStore.removeDirectory(getSlotDirectory(area));
+      const writeTile = (tile, bytes) => fileStore.writeBytes(getTilePath(area, tile), bytes);
+      const tiles = listAreaTiles(plan);
+      const result = await downloadTiles({ tiles, urlTemplate, writeTile, onProgress, signal });
+      Object.assign(area, result, { savedAtMs: Date.now() });
+      await fieldIndex.setValue(getAreas().map((savedArea) => savedArea.fieldId));
+      await writeVersionedFile(fileStore, getManifestPath(fieldId), area);
+    } catch (error) {
+      await fileStore.removeDirectory(getSlotDirectory(area));
+      if (error instanceof DomainError) throw error;
+      throw new DomainError('mapStorageFailed', `Writing tiles failed: ${error.message}`);
+    }
+    store.setState(getAreas());
+    if (previousArea) await fileStore.removeDirectory(getSlotDirectory(previousArea));
+  }
+
+  function forgetArea(fieldId) {
+    const otherAreas = getOtherAreas(fieldId);
+    if (otherAreas.length < store.getState().length) store.setState(otherAreas);
+  }
+
+  session.getService(createCache).addPurgeListener((id) => runExclusive(() => forgetArea(id)));
+
+  return {
+    getAreas: store.getState,
+    subscribe: store.subscribe,
+    saveArea: (request) => runExclusive(() => saveArea(request)),
+
+    removeArea: (fieldId) =>
+      runExclusive(async () => {
+        await fileStore.removeDirectory(getDirectory(fieldId));
+        forgetArea(fieldId);
+      }),
+
+    /** Resolves to the URI of a saved tile, or null. */
+    async findTileUri(urlTemplate, tile) {
+      await loaded;
+      for (const area of store.getState()) {
+        if (area.urlTemplate !== urlTemplate || !isTileInArea(tile, area)) continue;
+        const uri = await fileStore.getUri(getTilePath(area, tile));
+        if (uri) return uri;
+      }
+      return null;
+    },
+  };
+}
