@@ -163,7 +163,8 @@ service cloud.firestore {
           ])
           && event.source == 'user'
           && event.category in ['observation', 'treatment', 'harvest', 'other']
-          && event.occurredAt is timestamp
+          && event.occurredAt >= timestamp.date(1970, 1, 1)
+          && event.occurredAt <= timestamp.date(2100, 1, 1)
           && isOptionalString(event, 'text', 2000)
           && (isAbsent(event, 'photoUrl') || event.photoUrl == 'photos/' + eventId)
           && isOptionalMatch(event, 'cellId', '^[0-9]{1,7}_[0-9]{1,7}$')

@@ -1,0 +1,32 @@
+import { RECORD_CONTENT_KEYS } from '@barazda/core';
+import { onDocumentWritten } from 'firebase-functions/firestore';
+import { object, string } from 'yup';
+import { createCallable } from '../middleware/createCallable.js';
+import { createHttpsError } from '../middleware/createHttpsError.js';
+import { documentIdSchema } from '../middleware/documentIdSchema.js';
+import { requireFieldRole } from '../middleware/requireFieldRole.js';
+import { refreshLastEventAt } from '../services/records/refreshLastEventAt.js';
+import { findRecordFieldId, updateRecord } from '../services/records/updateRecord.js';
+
+export const updateRecordAsFieldOwner = createCallable(
+  {
+    schema: object({
+      collectionName: string().required().oneOf(Object.keys(RECORD_CONTENT_KEYS)),
+      recordId: documentIdSchema,
+      changes: object().strict().required(),
+    }),
+  },
+  async ({ data, caller }) => {
+    const fieldId = await findRecordFieldId(data);
+    if (!fieldId) {
+      const message = `${data.collectionName}/${data.recordId} is not a marker or a user event.`;
+      throw createHttpsError('permission-denied', 'forbidden', message);
+    }
+    await requireFieldRole(caller, fieldId, 'owner');
+    await updateRecord(data);
+  },
+);
+
+export const updateLastEventAt = onDocumentWritten('events/{eventId}', ({ data }) =>
+  refreshLastEventAt(data.before.data(), data.after.data()),
+);

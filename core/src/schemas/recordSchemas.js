@@ -1,0 +1,55 @@
+import { number, object, string, tuple } from 'yup';
+import { getMarkerKind, parseMarkerGeometry } from '../records/markerGeometry.js';
+import {
+  MAX_ENTRY_TEXT_LENGTH,
+  MAX_MARKER_GEOMETRY_LENGTH,
+  MAX_MARKER_NAME_LENGTH,
+  MAX_MARKER_NOTE_LENGTH,
+} from '../records/recordLimits.js';
+import { ENTRY_CATEGORIES, getPhotoPath } from '../records/recordTypes.js';
+import { treatmentSchema } from './treatmentSchema.js';
+
+const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+const MAX_OCCURRED_AT_MS = Date.UTC(2100, 0, 1);
+
+export const markerDetailsSchema = object({
+  name: string()
+    .trim()
+    .required('markerNameRequired')
+    .max(MAX_MARKER_NAME_LENGTH, 'markerNameTooLong'),
+  note: string().trim().max(MAX_MARKER_NOTE_LENGTH, 'markerNoteTooLong'),
+});
+
+export const entryDetailsSchema = object({
+  category: string().required('recordInvalid').oneOf(ENTRY_CATEGORIES, 'recordInvalid'),
+  occurredAt: number()
+    .typeError('entryTimeInvalid')
+    .required('entryTimeInvalid')
+    .min(0, 'entryTimeInvalid')
+    .max(MAX_OCCURRED_AT_MS, 'entryTimeInvalid'),
+  text: string().trim().max(MAX_ENTRY_TEXT_LENGTH, 'entryTextTooLong'),
+  treatment: treatmentSchema,
+});
+
+/** By collection, the content of a record with its `id`, times in ms and geometry as a string. */
+export const recordContentSchemas = {
+  markers: markerDetailsSchema.shape({
+    geometry: string()
+      .required('recordInvalid')
+      .max(MAX_MARKER_GEOMETRY_LENGTH, 'markerTooDetailed')
+      .test('matchesKind', 'recordInvalid', (json, { parent }) => {
+        const geometry = parseMarkerGeometry(json);
+        return geometry !== null && getMarkerKind(geometry) === parent.kind;
+      }),
+  }),
+  events: entryDetailsSchema.shape({
+    photoUrl: string().test(
+      'isOwnPhoto',
+      'recordInvalid',
+      (photoUrl, { parent }) => photoUrl === undefined || photoUrl === getPhotoPath(parent.id),
+    ),
+    cellId: string().matches(/^\d{1,7}_\d{1,7}$/, 'recordInvalid'),
+    position: tuple([number().required().min(-180).max(180), number().required().min(-90).max(90)]),
+    markerId: string().matches(UUID_PATTERN, 'recordInvalid'),
+  }),
+};

@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import Badge from '../Badge';
+
+const BADGE_PROPS = {
+  pending: { tone: 'warning', icon: 'time-outline' },
+  failed: { tone: 'error', icon: 'alert-circle' },
+};
+
+/** Renders nothing for a synced record. */
+export default function SyncBadge({ syncStatus, style }) {
+  const { t } = useTranslation();
+  if (!BADGE_PROPS[syncStatus]) return null;
+  return <Badge label={t(`log.sync.${syncStatus}`)} style={style} {...BADGE_PROPS[syncStatus]} />;
+}

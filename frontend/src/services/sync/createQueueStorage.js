@@ -1,0 +1,56 @@
+import { DomainError, SCHEMA_VERSION } from '@barazda/core';
+import { createCache } from '../cache/createCache';
+import { getQueuePrefix, getUserDirectory } from '../cache/storageKeys';
+
+/** An unreadable item is skipped but never deleted: a later release may be able to read it. */
+function parseItem(json) {
+  try {
+    const item = JSON.parse(json);
+    return item.schemaVersion === SCHEMA_VERSION && item.record.id ? item : null;
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * Stores each queue item under its own key, so that a write is atomic and neither a damaged item
+ * nor a second browser tab affects the others. Photos are files.
+ */
+export function createQueueStorage(session) {
+  const { storage, fileStore } = session.services;
+  const prefix = getQueuePrefix(session);
+
+  async function writeDurably(write) {
+    try {
+      await session.getService(createCache).retryWithEviction(write);
+    } catch (error) {
+      throw new DomainError('storageFull', `Cannot store the record: ${error.message}`);
+    }
+  }
+
+  return {
+    async readItems() {
+      const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+      const pairs = keys.length > 0 ? await storage.multiGet(keys) : [];
+      return pairs.map(([, json]) => parseItem(json)).filter(Boolean);
+    },
+    readItem: async (recordId) => parseItem(await storage.getItem(prefix + recordId)),
+    writeItem(item) {
+      const json = JSON.stringify({ ...item, schemaVersion: SCHEMA_VERSION });
+      return writeDurably(() => storage.setItem(prefix + item.record.id, json));
+    },
+    removeItem: (recordId) => storage.removeItem(prefix + recordId),
+
+    /** Each version has its own file, so a failed save leaves the previous photo intact. */
+    async writePhoto(record, photoBase64) {
+      const photoPath = `${getUserDirectory(session)}/queue/${record.id}_${record.updatedAt}`;
+      await writeDurably(() => fileStore.writeText(photoPath, photoBase64));
+      return photoPath;
+    },
+    readPhoto: async (photoPath) => (photoPath ? fileStore.readText(photoPath) : null),
+    async removePhoto(photoPath) {
+      // A leftover file wastes space, which is no reason to fail a save.
+      if (photoPath) await fileStore.remove(photoPath).catch(() => {});
+    },
+  };
+}
