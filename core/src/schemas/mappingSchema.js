@@ -52,8 +52,7 @@ export const COLUMN_ROLES = [
 /** Every other role belongs to at most one column. */
 export const REPEATABLE_COLUMN_ROLES = ['measurement', 'ignore', 'metricName'];
 
-/** Loggers often keep one offset all year, which no IANA zone of their region describes. */
-export const FIXED_OFFSET_ZONE_PATTERN = /^UTC[+-](0\d|1[0-4]):[0-5]\d$/;
+export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'];
 
 export const columnMappingSchema = object({
   role: string().oneOf(COLUMN_ROLES, 'invalidMapping').required('invalidMapping'),
@@ -77,9 +76,9 @@ export const mappingSchema = object({
   timeZone: string().test(
     'timeZone',
     'invalidTimeZone',
-    (zone) => zone === undefined || FIXED_OFFSET_ZONE_PATTERN.test(zone) || isValidTimeZone(zone),
+    (zone) => zone === undefined || isValidTimeZone(zone),
   ),
-  dateOrder: string().oneOf(['dayFirst', 'monthFirst', 'yearFirst'], 'invalidMapping').nullable(),
+  dateOrder: string().oneOf(DATE_ORDERS, 'invalidMapping').nullable(),
   decimalMark: string().oneOf(['.', ','], 'invalidMapping').nullable(),
   coordinateSystem: string()
     .matches(/^(EPSG:\d{4,5}|none)$/, 'invalidMapping')
@@ -95,4 +94,6 @@ export const mappingSchema = object({
     .nullable()
     .test('fixedDayKey', 'invalidMapping', (key) => typeof key !== 'string' || isCalendarDay(key)),
   isMidnightEndOfDay: boolean().nullable(),
-}).default(undefined);
+})
+  .nullable()
+  .default(undefined);

@@ -1,0 +1,68 @@
+import { DomainError } from '@barazda/core';
+import Papa from 'papaparse';
+import { decodeText } from '../../../files/index.js';
+import { assertRowCount } from '../limits.js';
+import { detectDelimiter } from './detectDelimiter.js';
+import { repairQuotes } from './repairQuotes.js';
+
+const DELIMITER_SAMPLE_LINE_COUNT = 40;
+const SIGNATURE_LENGTH = 4096;
+// A spreadsheet can save every one of its rows, most of them as bare delimiters.
+const MAX_LINE_COUNT = 2 ** 20;
+const CONTROL_CHARACTER_PATTERN = /[\u0000-\u0008\u000e-\u0019]/g;
+
+function assertTableText(text) {
+  if (!/\S/.test(text)) throw new DomainError('emptyFile', 'The file is empty.');
+  const signature = text.slice(0, SIGNATURE_LENGTH);
+  const controlCount = signature.match(CONTROL_CHARACTER_PATTERN)?.length ?? 0;
+  if (controlCount > signature.length * 0.03 || signature.startsWith('%PDF')) {
+    throw new DomainError('binaryFile', 'The file is binary, not delimited text, XLSX or ZIP.');
+  }
+  if (/^\s*(<[?!a-z]|\{\s*"|\[\s*[[{])/i.test(signature)) {
+    throw new DomainError('markupFile', 'The file is XML, HTML or JSON, not a table.');
+  }
+}
+
+/** Returns the offset of each line's start, then that of a line after the last. */
+function findLineOffsets(text) {
+  const offsets = [0];
+  let lineCount = 1;
+  for (let index = text.indexOf('\n'); index >= 0; index = text.indexOf('\n', index + 1)) {
+    if (++lineCount <= MAX_LINE_COUNT) offsets.push(index + 1);
+  }
+  if (lineCount > MAX_LINE_COUNT) assertRowCount(lineCount);
+  offsets.push(text.length + 1);
+  return offsets;
+}
+
+function sampleLines(text) {
+  const lines = [];
+  const stepLength = Math.floor(text.length / DELIMITER_SAMPLE_LINE_COUNT);
+  const findLineEnd = (offset) => text.indexOf('\n', offset) + 1 || text.length + 1;
+  for (let offset = 0; offset < text.length; offset = findLineEnd(offset + stepLength)) {
+    lines.push(text.slice(offset, Math.min(findLineEnd(offset) - 1, offset + SIGNATURE_LENGTH)));
+  }
+  return lines.filter((line) => /\S/.test(line) && !line.startsWith('#'));
+}
+
+/** Returns a row source that parses lines on demand, so that no more than a block is in memory. */
+export function readDelimitedText(bytes, name = null) {
+  let decodedText = decodeText(bytes).replace(/\r\n?/g, '\n').trimEnd();
+  assertTableText(decodedText);
+  const delimiter = detectDelimiter(sampleLines(decodedText));
+  if (delimiter === ' ') decodedText = decodedText.replace(/[ \t]+/g, ' ').replace(/^ | $/gm, '');
+  const { text, unclosedQuoteLines } = repairQuotes(decodedText, delimiter);
+  const lineOffsets = findLineOffsets(text);
+  const rowCount = lineOffsets.length - 1;
+
+  function readRows(startIndex, endIndex) {
+    const block = text.slice(
+      lineOffsets[startIndex],
+      lineOffsets[Math.min(endIndex, rowCount)] - 1,
+    );
+    // The "fast" mode uses String.split, which is slower than Papa Parse's own scanner.
+    return Papa.parse(block, { delimiter, newline: '\n', fastMode: false }).data;
+  }
+
+  return { name, delimiter, unclosedQuoteLines, rowCount, readRows };
+}

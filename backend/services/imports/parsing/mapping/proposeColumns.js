@@ -1,0 +1,115 @@
+import { MAX_METRIC_NAME_LENGTH, MAX_UNIT_LENGTH, normalizeUnit } from '@barazda/core';
+import { truncateText } from '../cells/text.js';
+import { hasMeaning } from '../table/columnNames.js';
+import { isUnitText } from '../table/headingUnits.js';
+import { getSampleNumbers } from './columnValues.js';
+import { findNumericTimestampFormat } from '../cells/numericTimestamps.js';
+import { proposePositionColumns } from './proposePositionColumns.js';
+import { proposeTimeColumns } from './proposeTimeColumns.js';
+
+const POSITION_MEANINGS = ['latitude', 'longitude', 'x', 'y'];
+const LABEL_MEANINGS = [
+  'identifier',
+  'year',
+  'month',
+  'day',
+  'dayOfYear',
+  'hour',
+  'clockTime',
+  'utcOffset',
+];
+
+function isCounter(column) {
+  const values = getSampleNumbers(column).slice(0, 50);
+  return values.length > 2 && values.every((value, index) => value === values[0] + index);
+}
+
+function isMeasurement(column, hasPosition) {
+  const { name, unit, type } = column;
+  if (hasPosition && POSITION_MEANINGS.some((meaning) => hasMeaning(name, meaning))) return false;
+  // A named column that is empty in this file stays selected for the next export.
+  if (type === 'missing' ? !name : type !== 'number') {
+    return type === 'text' && isUnitText(unit) && getSampleNumbers(column).length > 0;
+  }
+  if (isUnitText(unit)) return true;
+  if (LABEL_MEANINGS.some((meaning) => hasMeaning(name, meaning))) return name === 'mm';
+  if (hasMeaning(name, 'timestamp') && findNumericTimestampFormat(getSampleNumbers(column))) {
+    return false;
+  }
+  return !((!name || column.index === 0) && isCounter(column));
+}
+
+/** Returns `[role, column]` pairs for a file with one value per row, or null for a wide file. */
+function proposeLongLayout(columns) {
+  const findColumn = (meaning) => columns.find(({ name }) => hasMeaning(name, meaning));
+  const textColumns = columns.filter(({ type }) => type === 'text');
+  const hasUnitContents = ({ sampleCells }) =>
+    sampleCells.filter((cell) => isUnitText(String(cell).trim())).length > sampleCells.length / 2;
+  const unit = findColumn('unit') ?? textColumns.find(hasUnitContents);
+  const numberColumns = columns.filter(
+    (column) => column.type === 'number' && isMeasurement(column, true),
+  );
+  const namedMetric = columns.find(
+    ({ name, type }) => type !== 'number' && hasMeaning(name, 'metricName'),
+  );
+  const value =
+    findColumn('value') ??
+    ((unit || namedMetric) && numberColumns.length === 1 ? numberColumns[0] : null);
+  if (!value) return null;
+
+  const nameColumns = textColumns.filter((column) => column !== unit && column !== value);
+  const metricName =
+    namedMetric ??
+    columns.find((column) => column !== value && hasMeaning(column.name, 'metricName')) ??
+    nameColumns.find(({ name }) => hasMeaning(name, 'sensorName')) ??
+    nameColumns.find(
+      ({ name, sampleCells }) =>
+        !hasMeaning(name, 'note') && (unit || new Set(sampleCells).size > 1),
+    );
+  if (!metricName && !unit) return null;
+  return [
+    ['value', value],
+    ['unit', unit],
+    ['metricName', metricName],
+    ['metricName', metricName && findColumn('depth')],
+  ];
+}
+
+/** Repeated names stay separate metrics: they are usually the depths of one probe. */
+function makeNamesUnique(columnMappings) {
+  const usedNames = new Set();
+  for (const column of columnMappings.filter(({ role }) => role === 'measurement')) {
+    const baseName = column.name;
+    for (let number = 2; usedNames.has(column.name.toLowerCase()); number++) {
+      column.name = `${baseName} (${number})`;
+    }
+    usedNames.add(column.name.toLowerCase());
+  }
+  return columnMappings;
+}
+
+/** Returns a `{ role, name, unit }` for each of the table's `columns`. */
+export function proposeColumns(columns, referencePosition) {
+  const roles = new Map();
+  const assignRoles = (pairs) =>
+    pairs.forEach(([role, column]) => column && roles.set(column, role));
+  const getUnassignedColumns = () => columns.filter((column) => !roles.has(column));
+
+  assignRoles(Object.entries(proposeTimeColumns(columns)));
+  const positionColumns = proposePositionColumns(getUnassignedColumns(), referencePosition);
+  assignRoles(Object.entries(positionColumns ?? {}));
+  assignRoles(
+    proposeLongLayout(getUnassignedColumns()) ??
+      getUnassignedColumns()
+        .filter((column) => isMeasurement(column, positionColumns !== null))
+        .map((column) => ['measurement', column]),
+  );
+
+  return makeNamesUnique(
+    columns.map((column) => ({
+      role: roles.get(column) ?? 'ignore',
+      name: truncateText(column.name, MAX_METRIC_NAME_LENGTH - 6) || `#${column.index + 1}`,
+      unit: truncateText(normalizeUnit(column.unit), MAX_UNIT_LENGTH),
+    })),
+  );
+}

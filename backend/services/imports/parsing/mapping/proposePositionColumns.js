@@ -1,0 +1,70 @@
+import { computeDistanceM } from '@barazda/core';
+import { hasMeaning } from '../table/columnNames.js';
+import { getMedianCoordinate, getSampleNumbers } from './columnValues.js';
+import { isEovPosition } from './coordinateSystems.js';
+
+const MAX_SPREAD_DEGREES = 0.2;
+
+/** Degrees within one farm have many decimals and barely vary. */
+function hasCoordinateContents(column) {
+  if (column.type !== 'number' || column.unit) return false;
+  const median = getMedianCoordinate(column);
+  const values = getSampleNumbers(column).filter(Boolean);
+  const isCoordinate = (value) =>
+    Math.abs(value - median) < MAX_SPREAD_DEGREES && /\.\d{5}/.test(String(value));
+  return Math.abs(median) <= 180 && values.filter(isCoordinate).length > values.length * 0.7;
+}
+
+function findNamedPair(columns, xMeaning, yMeaning) {
+  const [longitude, latitude] = [xMeaning, yMeaning].map((meaning) => {
+    const matches = columns.filter(({ name }) => hasMeaning(name, meaning));
+    // In Hungarian and German, latitude and longitude also mean width and length.
+    return matches.find(
+      (column) => !/^(c?m|ft)$/.test(column.unit) || getMedianCoordinate(column) > 1e4,
+    );
+  });
+  return longitude && latitude ? { longitude, latitude } : null;
+}
+
+function findAxisPair(columns) {
+  const pair = findNamedPair(columns, 'x', 'y');
+  if (!pair) return null;
+  const [x, y] = [pair.longitude, pair.latitude].map(getMedianCoordinate);
+  const isProjected = Math.max(Math.abs(x), Math.abs(y)) > 1e4;
+  const hasDecimals = (column) => column.sampleCells.some((cell) => /[.,]\d{4}/.test(cell));
+  if (!isProjected && !Object.values(pair).some(hasDecimals)) return null;
+  // Hungarian surveyors call the easting Y and the northing X.
+  return isEovPosition([y, x]) ? { longitude: pair.latitude, latitude: pair.longitude } : pair;
+}
+
+function findPairByContents(columns, referencePosition) {
+  for (let index = 1; index < columns.length; index++) {
+    const [first, second] = [columns[index - 1], columns[index]];
+    if (!hasCoordinateContents(first) || !hasCoordinateContents(second)) continue;
+    const [a, b] = [first, second].map(getMedianCoordinate);
+    // Two water contents or vegetation indexes would be a position in the Gulf of Guinea.
+    if (Math.max(Math.abs(a), Math.abs(b)) < 5) continue;
+    const distancesM =
+      referencePosition &&
+      [
+        [a, b],
+        [b, a],
+      ].map((position) => computeDistanceM(referencePosition, position));
+    const isLatitudeFirst = distancesM
+      ? distancesM[1] < distancesM[0]
+      : Math.abs(b) > 90 || (Math.abs(a) <= 70 && a > b);
+    return isLatitudeFirst
+      ? { latitude: first, longitude: second }
+      : { longitude: first, latitude: second };
+  }
+  return null;
+}
+
+/** Returns the `longitude` and `latitude` columns, which may hold projected metres, or null. */
+export function proposePositionColumns(columns, referencePosition) {
+  return (
+    findNamedPair(columns, 'longitude', 'latitude') ??
+    findAxisPair(columns) ??
+    findPairByContents(columns, referencePosition)
+  );
+}

@@ -1,0 +1,101 @@
+import { findNumericTimestampFormat } from '../cells/numericTimestamps.js';
+import { parseUtcOffset, splitDateTime } from '../cells/times.js';
+import { hasMeaning } from '../table/columnNames.js';
+import { getSampleNumbers } from './columnValues.js';
+import { DAY_MS } from '@barazda/core';
+
+const isConstant = (column) => new Set(column.sampleCells).size === 1;
+
+function describeTextTimestamps(column) {
+  const parts = [...new Set(column.sampleCells)]
+    .slice(0, 30)
+    .map((cell) => splitDateTime(String(cell)));
+  return {
+    hasTime: parts.some(({ timeOfDayMs }) => timeOfDayMs),
+    isAbsolute: parts.some(({ offsetMs }) => offsetMs !== null) || /utc|gmt/i.test(column.label),
+  };
+}
+
+function describeNumericTimestamps(column, isNamed) {
+  if (!isNamed && (column.unit || hasMeaning(column.name, 'value'))) return null;
+  if (!isNamed && hasMeaning(column.name, 'identifier')) return null;
+  const values = getSampleNumbers(column);
+  const format = findNumericTimestampFormat(values);
+  // A yield of 45,000 kg/ha is a valid serial date, so only the name can tell.
+  if (!format || (!isNamed && format.name === 'spreadsheetSerial')) return null;
+  return {
+    hasTime: values.some((value) => format.parse(value) % DAY_MS),
+    isAbsolute: format.isUtc,
+  };
+}
+
+function findTimestampCandidate(columns) {
+  const hasDateColumn = columns.some(({ type }) => type === 'date');
+  const candidates = columns.flatMap((column) => {
+    const isNamed = hasMeaning(column.name, 'timestamp');
+    let traits = null;
+    if (column.type === 'date') traits = describeTextTimestamps(column);
+    else if (column.type === 'number' && (isNamed || !hasDateColumn)) {
+      traits = describeNumericTimestamps(column, isNamed);
+    }
+    if (!traits) return [];
+    const score = 4 * !isConstant(column) + 3 * isNamed + 1.5 * traits.isAbsolute + traits.hasTime;
+    return [{ column, score, isNamed, ...traits }];
+  });
+  return candidates.sort((a, b) => b.score - a.score)[0];
+}
+
+function findTimeOfDayColumns(columns, findNumberColumn, dateColumn) {
+  const clockColumns = columns.filter(({ type }) => type === 'time');
+  const isTimeName = ({ name }) => hasMeaning(name, 'clockTime') || hasMeaning(name, 'hour');
+  const time =
+    clockColumns.find(isTimeName) ??
+    clockColumns.find(({ name, index }) => !name || Math.abs(index - dateColumn.index) === 1) ??
+    columns.find(
+      (column) =>
+        column !== dateColumn && isTimeName(column) && ['number', 'date'].includes(column.type),
+    );
+  if (time?.type !== 'number') return { time };
+  const minute = findNumberColumn('minute');
+  return minute?.index === time.index + 1 || minute?.index === time.index - 1
+    ? { time, minute, second: findNumberColumn('second') }
+    : { time };
+}
+
+function findDatePartColumns(findNumberColumn) {
+  const [year, month, day, dayOfYear] = ['year', 'month', 'day', 'dayOfYear'].map(findNumberColumn);
+  if (year && month && day) return { year, month, day };
+  return year && (dayOfYear || day) ? { year, dayOfYear: dayOfYear ?? day } : null;
+}
+
+/** Returns the columns that make up the timestamp, by role. */
+export function proposeTimeColumns(columns) {
+  const findNumberColumn = (meaning) =>
+    columns.find(({ name, type }) => type === 'number' && hasMeaning(name, meaning));
+  const utcOffset = columns.find(
+    ({ name, sampleCells }) =>
+      hasMeaning(name, 'utcOffset') && !Number.isNaN(parseUtcOffset(String(sampleCells[0]))),
+  );
+  const candidate = findTimestampCandidate(columns);
+  const dateParts = findDatePartColumns(findNumberColumn);
+
+  if (candidate && (!dateParts || candidate.isNamed)) {
+    const timestamp = candidate.column;
+    if (candidate.hasTime) return { timestamp, utcOffset };
+    return { timestamp, utcOffset, ...findTimeOfDayColumns(columns, findNumberColumn, timestamp) };
+  }
+  if (dateParts) {
+    const lastPart = dateParts.day ?? dateParts.dayOfYear;
+    return {
+      ...dateParts,
+      utcOffset,
+      ...findTimeOfDayColumns(columns, findNumberColumn, lastPart),
+    };
+  }
+  // Unreadable dates are rejected row by row, which shows the user an example.
+  const timestamp = columns.find(
+    ({ name, type }) =>
+      /^timestamp$/i.test(name) || (type === 'text' && hasMeaning(name, 'timestamp')),
+  );
+  return { timestamp, time: columns.find(({ type }) => type === 'time') };
+}

@@ -1,0 +1,107 @@
+import { countValueCells } from '../cells/cellTypes.js';
+import { getCellText, truncateText } from '../cells/text.js';
+import { hasAnyMeaning } from './columnNames.js';
+import { findLegendUnit, isUnitText, splitHeading, stripBrackets } from './headingUnits.js';
+
+const MAX_HEADER_ROW_COUNT = 6;
+const MAX_HEADING_LENGTH = 300;
+const STATISTIC_PATTERN = /^(avg|aver|average|mean|min|max|sum|last|time|átlag|összeg)\.?$/i;
+
+const countFilledCells = (row) => row.filter(Boolean).length;
+const countDistinctCells = (row) => new Set(row.filter(Boolean)).size;
+
+function isUnitRow(row) {
+  const unitCount = row.filter(
+    (cell) => /^\[.*\]$/.test(cell) || isUnitText(stripBrackets(cell)),
+  ).length;
+  return unitCount > 0 && unitCount >= countFilledCells(row) / 4;
+}
+
+/** Names cover the data's columns, differ from each other and include familiar words. */
+function scoreNameRow(row, usedIndexes) {
+  const cells = usedIndexes.map((index) => row[index] ?? '');
+  const filledCount = countFilledCells(cells);
+  if (filledCount < Math.min(usedIndexes.length, Math.max(2, usedIndexes.length / 2))) {
+    // A data frame's index column has no name.
+    const lacksOnlyFirstName = filledCount > 0 && cells.slice(1).every(Boolean);
+    if (!lacksOnlyFirstName) return 0;
+  }
+  const hasFamiliarName = cells.some((cell) => hasAnyMeaning(splitHeading(cell).name));
+  const unitCount = cells.filter((cell) => isUnitText(stripBrackets(cell))).length;
+  const nameCount = countDistinctCells(cells) - (unitCount + countValueCells(cells)) / 2;
+  return Math.max(nameCount, 0.1) / usedIndexes.length + (hasFamiliarName ? 1 : 0);
+}
+
+function findNameRowIndex(rows, usedIndexes) {
+  let bestIndex = -1;
+  let bestScore = 0;
+  for (let index = Math.max(0, rows.length - MAX_HEADER_ROW_COUNT); index < rows.length; index++) {
+    const score = scoreNameRow(rows[index], usedIndexes);
+    if (score > 0 && score >= bestScore) [bestIndex, bestScore] = [index, score];
+  }
+  return bestIndex;
+}
+
+/** A merged group cell is saved in its first column only. */
+function fillGroupRow(row, names) {
+  const isSparse = countFilledCells(row) <= names.length * 0.6;
+  let group = '';
+  return names.map((name, index) => {
+    if (row[index] || !(isSparse || STATISTIC_PATTERN.test(name))) group = row[index] ?? '';
+    return group;
+  });
+}
+
+/** Returns the header row that best tells repeated names apart, such as ports or probe depths. */
+function findQualifierRow(candidateRows, labels, names) {
+  const countNames = (row) => new Set(labels.map((label, index) => label + row[index])).size;
+  const hasBareStatistic = names.some(
+    (name) => STATISTIC_PATTERN.test(name) && !/time/i.test(name),
+  );
+  const hasRepeatedName = countDistinctCells(labels) < countFilledCells(labels);
+  if (!hasBareStatistic && !hasRepeatedName) return [];
+  return candidateRows
+    .filter((row) => row.slice(1).some(Boolean))
+    .map((row) => fillGroupRow(row, names))
+    .reduce((best, row) => (best.length && countNames(best) >= countNames(row) ? best : row), []);
+}
+
+/**
+ * Combines the rows above the data into `headings`, one `{ label, name, unit }` per named column,
+ * and returns the rest as `titleLines`. `columnTypes` are the types of the data's columns.
+ */
+export function readHeadings(rowsAboveData, columnTypes) {
+  const rows = rowsAboveData
+    .map((cells) => cells.map((cell) => truncateText(getCellText(cell), MAX_HEADING_LENGTH)))
+    .map(([first = '', ...rest]) => [first.replace(/^#+ ?(?=\S)/, ''), ...rest])
+    .filter(countFilledCells);
+  const usedIndexes = [...columnTypes.keys()].filter((index) => columnTypes[index] !== 'missing');
+  const nameRowIndex = findNameRowIndex(rows, usedIndexes);
+  const rowsAbove = nameRowIndex < 0 ? rows : rows.slice(0, nameRowIndex);
+  const titleLines = rowsAbove.map((row) => row.join(' ').trim());
+  if (nameRowIndex < 0) return { headings: [], titleLines };
+
+  const labels = rows[nameRowIndex];
+  const parts = labels.map(splitHeading);
+  const rowsBelow = rows.slice(nameRowIndex + 1);
+  const unitRow = rowsBelow.find(isUnitRow);
+  const qualifierRow = findQualifierRow(
+    [...rowsBelow.filter((row) => row !== unitRow), ...rowsAbove.slice(-3).reverse()],
+    labels,
+    parts.map(({ name }) => name),
+  );
+
+  const headings = parts.map(({ name, unit }, index) => {
+    const isMeasured = ['number', 'missing'].includes(columnTypes[index]);
+    const isQualified = isMeasured && (STATISTIC_PATTERN.test(name) || !hasAnyMeaning(name));
+    const qualifierLabel = (isQualified && qualifierRow[index]) || '';
+    const qualifier = splitHeading(qualifierLabel);
+    const unitBelow = stripBrackets(unitRow?.[index] ?? '').replace(/^-+$/, '');
+    return {
+      label: `${qualifierLabel} ${labels[index]}`.trim(),
+      name: `${qualifier.name} ${name}`.trim(),
+      unit: unit || unitBelow || qualifier.unit || findLegendUnit(name, titleLines),
+    };
+  });
+  return { headings, titleLines };
+}

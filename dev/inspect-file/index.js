@@ -1,0 +1,37 @@
+import { readFile } from 'node:fs/promises';
+import { basename, resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+import { assertUploadSize, DomainError, isValidTimeZone, mappingSchema } from '@barazda/core';
+import { parseBoundaryFile } from '../../backend/services/boundaries/parseBoundaryFile.js';
+import { parseDataFile } from '../../backend/services/imports/parsing/parseDataFile.js';
+import { summarizeReadings } from '../../backend/services/imports/preview/summarizeReadings.js';
+
+const USAGE =
+  'Usage: npm run --silent inspect-file -- data|boundary FILE [--time-zone ZONE] [--mapping JSON]';
+const OPTIONS = {
+  'time-zone': { type: 'string', default: 'UTC' },
+  mapping: { type: 'string', default: '{}' },
+};
+
+async function inspectFile() {
+  const { positionals, values } = parseArgs({ options: OPTIONS, allowPositionals: true });
+  const [kind, path] = positionals;
+  if (positionals.length !== 2 || !['data', 'boundary'].includes(kind)) throw new Error(USAGE);
+  const timeZone = values['time-zone'];
+  if (!isValidTimeZone(timeZone)) throw new Error(`--time-zone "${timeZone}" is not a time zone.`);
+
+  // npm runs scripts in the project's root and passes the caller's directory in INIT_CWD.
+  const bytes = await readFile(resolve(process.env.INIT_CWD ?? '.', path));
+  assertUploadSize(bytes.length);
+  const file = { bytes, fileName: basename(path) };
+  if (kind === 'boundary') return parseBoundaryFile(file);
+  const mapping = await mappingSchema.validate(JSON.parse(values.mapping));
+  return summarizeReadings(await parseDataFile({ ...file, timeZone, mapping }));
+}
+
+try {
+  console.log(JSON.stringify(await inspectFile(), null, 2));
+} catch (error) {
+  console.error(error instanceof DomainError ? `${error.reason}: ${error.message}` : error.message);
+  process.exitCode = 1;
+}
