@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { useErrorMessage } from '../hooks/useErrorMessage';
+import { getErrorReason } from '../utils/errorReason';
+import Banner from './Banner';
+
+const OFFLINE_PROPS = { tone: 'warning', icon: 'cloud-offline' };
+
+/** Renders nothing without an `error`. */
+export default function ErrorBanner({ error, onRetry, style }) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  if (!error) return null;
+  return (
+    <Banner
+      tone="error"
+      message={getErrorMessage(error)}
+      actionLabel={t('common.retry')}
+      onAction={onRetry}
+      style={style}
+      {...(getErrorReason(error) === 'offline' && OFFLINE_PROPS)}
+    />
+  );
+}

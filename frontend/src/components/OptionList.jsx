@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../constants/theme';
+import { matchesSearch } from '../utils/searchText';
+import AppText from './AppText';
+import CheckboxRow from './CheckboxRow';
+import SearchField from './SearchField';
+
+export const MAX_OPTIONS_WITHOUT_SEARCH = 10;
+
+/** Radio rows for `options` of { value, label, subtitle?, icon? }, with search when there are many. */
+export default function OptionList({ label, options, value, onChange }) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const matches = options.filter((option) =>
+    matchesSearch(`${option.label} ${option.subtitle ?? ''}`, query),
+  );
+  return (
+    <>
+      {options.length > MAX_OPTIONS_WITHOUT_SEARCH ? (
+        <SearchField label={t('common.search')} value={query} onChangeText={setQuery} />
+      ) : null}
+      <View role="radiogroup" aria-label={label} style={styles.list}>
+        {matches.map((option) => (
+          <CheckboxRow
+            key={option.value}
+            role="radio"
+            icon={option.icon}
+            title={option.label}
+            subtitle={option.subtitle}
+            isChecked={option.value === value}
+            isDisabled={option.isDisabled}
+            onChange={() => onChange(option.value)}
+          />
+        ))}
+      </View>
+      {matches.length === 0 ? <AppText variant="secondary">{t('common.noMatches')}</AppText> : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: SPACING.tiny } });

@@ -1,0 +1,48 @@
+import { buildClassPaths, buildGridLinePath, getGridPosition } from '@barazda/core';
+import { memo, useMemo } from 'react';
+import { G, Path } from 'react-native-svg';
+import { COLORS } from '../../constants/theme';
+
+/** Below this cell width in pixels, lines would wash out the colours. */
+const MIN_OUTLINED_CELL_PX = 7;
+
+const ClassPaths = memo(function ClassPaths({ grid, layer }) {
+  return buildClassPaths(grid, layer?.classIndexes).map(({ classIndex, path }) => (
+    <Path
+      key={classIndex}
+      testID={`grid-class-${classIndex}`}
+      d={path}
+      fill={layer?.scale.colors[classIndex] ?? COLORS.noData}
+      shapeRendering="crispEdges"
+    />
+  ));
+});
+
+function GridLines({ grid, cellWidthPx }) {
+  const path = useMemo(() => buildGridLinePath(grid), [grid]);
+  return (
+    <Path
+      d={path}
+      fill="none"
+      stroke={COLORS.gridLine}
+      strokeOpacity={0.4}
+      strokeWidth={0.75 / cellWidthPx}
+    />
+  );
+}
+
+/** One path per colour class, in cell units, so that panning and zooming change one transform. */
+export default function GridCells({ grid, layer, viewport }) {
+  const [left, top] = viewport.project(grid.origin);
+  const [right, bottom] = viewport.project(getGridPosition(grid, grid.rowCount, grid.columnCount));
+  const cellWidthPx = (right - left) / grid.columnCount;
+  const cellHeightPx = (bottom - top) / grid.rowCount;
+  return (
+    <G testID="grid-cells" transform={`matrix(${cellWidthPx} 0 0 ${cellHeightPx} ${left} ${top})`}>
+      <ClassPaths grid={grid} layer={layer} />
+      {cellWidthPx >= MIN_OUTLINED_CELL_PX ? (
+        <GridLines grid={grid} cellWidthPx={cellWidthPx} />
+      ) : null}
+    </G>
+  );
+}

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { COLORS, SPACING } from '../../constants/theme';
+import { useFormatters } from '../../hooks/useFormatters';
+import AppText from '../AppText';
+
+/** Characters of break labels that fit under the bar on a 360-point screen. */
+const MAX_LABEL_CHARACTER_COUNT = 30;
+
+/** The colour classes of `layer`. Each number marks the boundary between two classes. */
+export default function Legend({ layer }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const { breaks, colors } = layer.scale;
+  const labels =
+    breaks.length > 0
+      ? breaks.map((value) => formatNumber(value, 8))
+      : [formatNumber(layer.values.find(Number.isFinite))];
+  const labelStep = Math.ceil(labels.join('').length / MAX_LABEL_CHARACTER_COUNT);
+  return (
+    <View testID="legend" style={styles.legend}>
+      <View style={styles.header}>
+        <AppText variant="caption" color={COLORS.label} numberOfLines={2} style={styles.title}>
+          {layer.unit ? `${layer.label} (${layer.unit})` : layer.label}
+        </AppText>
+        <View style={styles.noDataSwatch} />
+        <AppText variant="caption">{t('common.noData')}</AppText>
+      </View>
+      <View style={styles.bar}>
+        {colors.map((backgroundColor, classIndex) => (
+          <View key={classIndex} style={[styles.swatch, { backgroundColor }]} />
+        ))}
+      </View>
+      <View style={styles.labels}>
+        {labels.map((label, index) =>
+          index % labelStep === 0 ? (
+            <AppText
+              key={index}
+              variant="caption"
+              color={COLORS.label}
+              maxFontSizeMultiplier={1.15}
+              style={[styles.label, { left: `${(100 * (index + 1)) / (labels.length + 1)}%` }]}
+            >
+              {label}
+            </AppText>
+          ) : null,
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { gap: 3 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
+  title: { flex: 1, fontWeight: '700' },
+  noDataSwatch: { width: 10, height: 10, borderRadius: 2, backgroundColor: COLORS.noData },
+  bar: { flexDirection: 'row', overflow: 'hidden', borderRadius: 5 },
+  swatch: { flex: 1, height: 10 },
+  labels: { height: 16 },
+  label: { position: 'absolute', width: 76, marginLeft: -38, textAlign: 'center' },
+});

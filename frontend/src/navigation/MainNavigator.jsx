@@ -1,0 +1,38 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+import { useQueueReplay } from '../hooks/log/useQueueReplay';
+import { useProfileSync } from '../hooks/useProfileSync';
+import { HEADER_OPTIONS } from './navigationOptions';
+import routes from './routes';
+import TabNavigator from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+export default function MainNavigator() {
+  const { t } = useTranslation();
+  useProfileSync();
+  useQueueReplay();
+  return (
+    <Stack.Navigator
+      screenOptions={{
+        ...HEADER_OPTIONS,
+        headerBackButtonDisplayMode: 'minimal',
+        headerBackButtonMenuEnabled: false,
+      }}
+    >
+      <Stack.Screen
+        name="Tabs"
+        component={TabNavigator}
+        options={{ headerShown: false, title: t('tabs.fields') }}
+      />
+      {routes.map(({ name, component, titleKey, options }) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{ title: t(titleKey), ...options }}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,38 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import { openBrowserAsync } from 'expo-web-browser';
+import { initializeApp } from 'firebase/app';
+import { initializeAuth } from 'firebase/auth';
+import { getFirestore } from 'firebase/firestore';
+import { getFunctions } from 'firebase/functions';
+import { createAuthPersistence } from './account/authPersistence';
+import { createAccountService } from './account/createAccountService';
+import { createPreferenceService } from './account/createPreferenceService';
+import { createOfflineServices } from './device/createOfflineServices';
+import { createSensorServices } from './device/createSensorServices';
+import { files } from './device/files';
+
+const FUNCTIONS_REGION = 'europe-west1';
+
+/** The Firebase clients and device services. The entry point adds `MapView`. */
+export function createServices({ firebaseConfig, settings }) {
+  const app = initializeApp(firebaseConfig);
+  const auth = initializeAuth(app, { persistence: createAuthPersistence() });
+  const storage = AsyncStorage;
+  const preferences = createPreferenceService({ storage, deviceLocale: getLocales()[0] });
+  return {
+    auth,
+    firestore: getFirestore(app),
+    functions: getFunctions(app, FUNCTIONS_REGION),
+    storage,
+    settings,
+    preferences,
+    account: createAccountService({ auth, storage, preferences }),
+    files,
+    openUrl: (url) => openBrowserAsync(url),
+    createUuid: () => randomUUID().toLowerCase(),
+    ...createOfflineServices(),
+    ...createSensorServices(),
+  };
+}
