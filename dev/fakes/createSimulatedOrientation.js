@@ -17,8 +17,6 @@ export function createSimulatedOrientation(store) {
   }
 
   return {
-    requestPermission: async () => 'granted',
-
     watchOrientation(onSample) {
       const intervalId = setInterval(() => {
         if (store.getState().headingDegrees !== null) onSample(readSample());

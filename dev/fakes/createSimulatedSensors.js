@@ -108,7 +108,7 @@ export function createSimulatedSensors(initialState) {
         watchPosition: forwardWatch('location', 'watchPosition'),
       },
       orientation: {
-        requestPermission: forwardCall('orientation', 'requestPermission'),
+        requestPermission: device.orientation.requestPermission,
         watchOrientation: forwardWatch('orientation', 'watchOrientation'),
         watchCompassQuality: forwardWatch('orientation', 'watchCompassQuality'),
       },

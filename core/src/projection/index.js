@@ -21,3 +21,4 @@ export { createPoseFilter } from './poseFilter.js';
 export { createTerrain } from './terrain.js';
 export { findTerrainCellIndex, renderTerrainFrame, SOIL_CLASS } from './terrainFrame.js';
 export { PATH_UNITS_PER_PIXEL } from './view.js';
+export { convertToGridPoint } from './rings.js';

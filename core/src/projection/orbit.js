@@ -88,15 +88,12 @@ export function zoomOrbit(orbit, factor, { terrain, viewport, focus }) {
   return panOrbit({ ...orbit, zoom }, shift, { terrain, viewport });
 }
 
-/** Returns the pixel of a position on the surface, or at `height` cells if given. */
-export function projectTerrainPosition(terrain, view, position, height) {
+/** Returns the pixel `[x, y]` of a position on the surface. */
+export function projectTerrainPosition(terrain, view, position) {
   const [column, row] = convertToGridPoint(terrain.tree.grid, position);
-  const [x, y] = vec3.transformMat4(
-    [],
-    [column, row, height ?? terrain.getHeight(column, row)],
-    view.matrix,
-  );
-  return { x, y };
+  return vec3
+    .transformMat4([], [column, row, terrain.getHeight(column, row)], view.matrix)
+    .slice(0, 2);
 }
 
 /** A GeoJSON Polygon laid over the surface, in path units. */

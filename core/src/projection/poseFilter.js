@@ -68,6 +68,7 @@ export function createPoseFilter() {
       if (!orientation || !acceptedFix) return null;
       advancePosition(timeMs);
       return {
+        fix: acceptedFix,
         position,
         rotation: offsetHeading(orientation.rotation, declinationDegrees + correctionDegrees),
         correctionDegrees,

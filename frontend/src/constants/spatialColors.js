@@ -1,4 +1,10 @@
-export const spatialColors = {
+export const SPATIAL_COLORS = {
   position: '#2563EB',
-  outline: '#FFFFFF',
+  /** White text on it keeps 4.5:1 even over a white sky. */
+  panel: 'rgba(1, 30, 14, 0.78)',
+  backdrop: '#0A2114',
+  ground: '#3C5A3E',
+  soil: '#6F4E33',
+  margin: '#9BA58F',
+  shadow: '#000000',
 };

@@ -1,5 +1,6 @@
 import { Circle, G, Line } from 'react-native-svg';
-import { spatialColors } from '../../constants/spatialColors';
+import { SPATIAL_COLORS } from '../../constants/spatialColors';
+import { COLORS } from '../../constants/theme';
 
 // Bounds the dash count when the user is far outside the viewport.
 const MAX_DASHED_LENGTH_PX = 4000;
@@ -10,8 +11,8 @@ function RouteLine({ from: [x1, y1], to: [x2, y2] }) {
   const strokeDasharray = isDashed ? '0.1 10' : undefined;
   return (
     <G strokeDasharray={strokeDasharray}>
-      <Line {...line} stroke={spatialColors.outline} strokeWidth={7.5} />
-      <Line {...line} stroke={spatialColors.position} strokeWidth={5} />
+      <Line {...line} stroke={COLORS.card} strokeWidth={7.5} />
+      <Line {...line} stroke={SPATIAL_COLORS.position} strokeWidth={5} />
     </G>
   );
 }
@@ -26,24 +27,18 @@ export default function PositionOverlay({ viewport, fix, walkTarget }) {
       {user && target && <RouteLine from={target} to={user} />}
       {target && (
         <G fill="none" testID="walk-target">
+          <Circle cx={target[0]} cy={target[1]} r={11} stroke={COLORS.card} strokeWidth={6} />
           <Circle
             cx={target[0]}
             cy={target[1]}
             r={11}
-            stroke={spatialColors.outline}
-            strokeWidth={6}
-          />
-          <Circle
-            cx={target[0]}
-            cy={target[1]}
-            r={11}
-            stroke={spatialColors.position}
+            stroke={SPATIAL_COLORS.position}
             strokeWidth={3}
           />
         </G>
       )}
       {user && (
-        <G fill={spatialColors.position}>
+        <G fill={SPATIAL_COLORS.position}>
           <Circle
             cx={user[0]}
             cy={user[1]}
@@ -55,7 +50,7 @@ export default function PositionOverlay({ viewport, fix, walkTarget }) {
             cx={user[0]}
             cy={user[1]}
             r={7}
-            stroke={spatialColors.outline}
+            stroke={COLORS.card}
             strokeWidth={2.5}
           />
         </G>

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { createLocationTracker } from '../../services/location/createLocationTracker';
-import { useSessionService } from '../useSessionService';
+import { useSessionService } from '../useSession';
 
 const skipSubscription = () => () => {};
 

@@ -20,7 +20,7 @@ async function subscribeToMotion(onSample) {
 
 export const orientation = {
   // Attitude needs no permission; DeviceMotion's own request is for activity recognition.
-  requestPermission: async () => 'granted',
+  requestPermission: null,
 
   watchOrientation: (onSample) => createUnsubscribe(subscribeToMotion(onSample)),
 

@@ -20,11 +20,10 @@ function convertToSample({ absolute, alpha, beta, gamma, webkitCompassHeading })
 }
 
 export const orientation = {
-  // Safari asks for permission, and only during a tap.
-  async requestPermission() {
-    const request = window.DeviceOrientationEvent?.requestPermission?.();
-    return request ? request.catch(() => 'denied') : 'granted';
-  },
+  // Safari withholds events until asked during a tap. null where there is nothing to ask for.
+  requestPermission: window.DeviceOrientationEvent?.requestPermission
+    ? () => window.DeviceOrientationEvent.requestPermission().catch(() => 'denied')
+    : null,
 
   watchOrientation(onSample) {
     const eventName =

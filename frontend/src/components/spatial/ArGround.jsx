@@ -1,0 +1,40 @@
+import { MARGIN_CLASS, NO_DATA_CLASS, PATH_UNITS_PER_PIXEL } from '@barazda/core';
+import { Path } from 'react-native-svg';
+import { SPATIAL_COLORS } from '../../constants/spatialColors';
+import { COLORS } from '../../constants/theme';
+import CasedPath from './CasedPath';
+import { getFillColor } from './getFillColor';
+
+// The crop stays visible through the colours, and more so where there is nothing to show.
+const DATA_OPACITY = 0.62;
+const OPACITIES_BY_CLASS = { [NO_DATA_CLASS]: 0.3, [MARGIN_CLASS]: 0.2 };
+const LINE_PROPS_BY_STRENGTH = [
+  {},
+  { stroke: COLORS.card, strokeOpacity: 0.35, strokeWidth: 0.5 * PATH_UNITS_PER_PIXEL },
+  { stroke: COLORS.card, strokeOpacity: 0.75, strokeWidth: 1.1 * PATH_UNITS_PER_PIXEL },
+];
+
+/** Draws the result of `renderArFrame`, in path units. */
+export default function ArGround({ frame, layer }) {
+  return (
+    <>
+      {frame.fills.map((fill) => (
+        <Path
+          key={fill.key}
+          testID="ar-cells"
+          d={fill.path}
+          fill={getFillColor(layer, fill)}
+          fillOpacity={OPACITIES_BY_CLASS[fill.classIndex] ?? DATA_OPACITY}
+          {...LINE_PROPS_BY_STRENGTH[fill.lineStrength]}
+        />
+      ))}
+      <CasedPath
+        testID="ar-boundary"
+        path={frame.boundaryPath}
+        color={COLORS.lime}
+        casingColor={SPATIAL_COLORS.panel}
+        widthPx={1.75}
+      />
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import { getCell } from '@barazda/core';
+import { COLORS } from '../../constants/theme';
+import CasedPath from './CasedPath';
+
+/** Polygon markers and the selected cell. `buildPath(polygon)` projects one into path units. */
+export default function SurfaceShapes({ grid, markers, selectedCellIndex, buildPath }) {
+  const hasSelection =
+    Number.isInteger(selectedCellIndex) &&
+    selectedCellIndex >= 0 &&
+    selectedCellIndex < grid.cellCount;
+  return (
+    <>
+      {markers
+        .filter(({ geometry }) => geometry.type === 'Polygon')
+        .map(({ id, geometry }) => (
+          <CasedPath key={id} path={buildPath(geometry)} color={COLORS.marker} />
+        ))}
+      {hasSelection && (
+        <CasedPath
+          testID="selected-cell"
+          path={buildPath(getCell(grid, selectedCellIndex).polygon)}
+          color={COLORS.text}
+        />
+      )}
+    </>
+  );
+}

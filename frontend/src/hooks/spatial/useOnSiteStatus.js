@@ -1,0 +1,54 @@
+import { createOnSiteDetector } from '@barazda/core';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { createLocationTracker } from '../../services/location/createLocationTracker';
+import { useSessionService } from '../useSession';
+import { useIsScreenActive } from './useIsScreenActive';
+
+const INITIAL_STATUS = { isOnSite: false, reason: 'noFix' };
+
+/** Two significant digits, so that GPS noise rarely changes it; up, so that it exceeds the limit. */
+function roundFigure(value) {
+  if (value === undefined) return undefined;
+  const step = 10 ** (Math.floor(Math.log10(value)) - 1);
+  return Math.ceil(value / step - 1e-6) * step;
+}
+
+/**
+ * Returns `{ isOnSite, reason, distanceM?, accuracyM?, requestPermission }`. It re-renders only when
+ * one of these changes, not on every fix.
+ */
+export function useOnSiteStatus({ boundary }, { isArActive }) {
+  const tracker = useSessionService(createLocationTracker);
+  const isScreenActive = useIsScreenActive();
+  const [detectOnSite] = useState(createOnSiteDetector);
+  const [status, setStatus] = useState(INITIAL_STATUS);
+  const statusKeyRef = useRef(null);
+  const isArActiveRef = useRef(isArActive);
+  isArActiveRef.current = isArActive;
+
+  useEffect(() => {
+    if (!isScreenActive) return undefined;
+    function updateStatus() {
+      const { permission, isPermissionKnown, fix, hasFailed } = tracker.getState();
+      if (!isPermissionKnown) return;
+      const result = detectOnSite({ boundary, permission, fix, isArActive: isArActiveRef.current });
+      const nextStatus = {
+        isOnSite: result.isOnSite,
+        reason: result.reason === 'noFix' && hasFailed ? 'unavailable' : result.reason,
+        distanceM: roundFigure(result.distanceM),
+        accuracyM: roundFigure(result.accuracyM),
+      };
+      const statusKey = JSON.stringify(nextStatus);
+      if (statusKey !== statusKeyRef.current) setStatus(nextStatus);
+      statusKeyRef.current = statusKey;
+    }
+    const unsubscribe = tracker.subscribe(updateStatus);
+    updateStatus();
+    return unsubscribe;
+  }, [boundary, detectOnSite, isScreenActive, tracker]);
+
+  return useMemo(
+    () => ({ ...status, requestPermission: tracker.requestPermission }),
+    [status, tracker],
+  );
+}

@@ -1,0 +1,148 @@
+import {
+  buildGroundPath,
+  computeHeadingDegrees,
+  computeWalkGuidance,
+  estimateFocalLengthPx,
+  findBoundaryCorners,
+  findCellIndex,
+  findLabelAt,
+  layoutArLabels,
+  projectGroundPoint,
+  renderArFrame,
+  unprojectGroundPoint,
+} from '@barazda/core';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Svg, { G } from 'react-native-svg';
+import ArGround from '../../components/spatial/ArGround';
+import ArLabels from '../../components/spatial/ArLabels';
+import CornerFlag from '../../components/spatial/CornerFlag';
+import DirectionArrow from '../../components/spatial/DirectionArrow';
+import OverviewMap from '../../components/spatial/OverviewMap';
+import PathUnitGroup from '../../components/spatial/PathUnitGroup';
+import SurfaceShapes from '../../components/spatial/SurfaceShapes';
+import { SPATIAL_COLORS } from '../../constants/spatialColors';
+import { COLORS } from '../../constants/theme';
+import { useArGesture } from '../../hooks/spatial/useArGesture';
+import { useArPins, useValueLabels } from '../../hooks/spatial/useArLabels';
+import { useFieldBlocks } from '../../hooks/spatial/useFieldBlocks';
+import { usePose } from '../../hooks/spatial/usePoseTracker';
+import { AR_INSET, getControlBoxes, getOverviewSize, getWalkArrowBox } from './arLayout';
+
+/** Everything that moves with the sensors: the only part of the AR view drawn for every frame. */
+export default function ArOverlay({
+  field,
+  grid,
+  layer,
+  markers,
+  selectedCellIndex,
+  onSelectCell,
+  walkTarget,
+  tracker,
+  viewport,
+}) {
+  const { t } = useTranslation();
+  const screen = useWindowDimensions();
+  const { position, rotation, heightM, fix } = usePose(tracker);
+  const { tree, blockClasses } = useFieldBlocks({ field, grid, layer });
+  const corners = useMemo(() => findBoundaryCorners(field.boundary), [field.boundary]);
+  const pins = useArPins({ markers, walkTarget, position: fix.position });
+  const getValueLabel = useValueLabels(layer);
+  const labels = useMemo(
+    () => ({ scene: t('spatial.ar.scene'), overview: t('spatial.ar.overview') }),
+    [t],
+  );
+
+  const focalLengthPx = estimateFocalLengthPx(viewport, screen.width > screen.height);
+  const camera = {
+    cameraPosition: position,
+    cameraHeightM: heightM,
+    rotation,
+    viewport,
+    focalLengthPx,
+  };
+  const frame = renderArFrame({ tree, blockClasses, camera });
+  const headingDegrees = computeHeadingDegrees(rotation);
+  const guidance = walkTarget && computeWalkGuidance(fix, walkTarget);
+  const arrowBox = guidance && !guidance.hasArrived ? getWalkArrowBox(viewport) : null;
+  const { pinLabels, valueLabels } = layoutArLabels({
+    grid,
+    camera,
+    pins,
+    nearCells: frame.nearCells,
+    getValueLabel,
+    reservedBoxes: getControlBoxes(viewport).concat(arrowBox ?? []),
+  });
+
+  // Near the horizon a label covers several cells, and a tap on it means the labelled one.
+  function selectCellAt(pixel) {
+    const point = findLabelAt(pinLabels, pixel)?.position ?? unprojectGroundPoint(pixel, camera);
+    const cellIndex =
+      findLabelAt(valueLabels, pixel)?.cellIndex ?? (point ? findCellIndex(grid, ...point) : -1);
+    onSelectCell(cellIndex >= 0 ? cellIndex : null);
+  }
+  const gesture = useArGesture({ tracker, viewport, focalLengthPx, onTap: selectCellAt });
+
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View
+          collapsable={false}
+          accessible
+          role="img"
+          aria-label={labels.scene}
+          style={StyleSheet.absoluteFill}
+        >
+          <Svg {...viewport} style={styles.drawing}>
+            <PathUnitGroup>
+              <ArGround frame={frame} layer={layer} />
+              <SurfaceShapes
+                grid={grid}
+                markers={markers}
+                selectedCellIndex={selectedCellIndex}
+                buildPath={(polygon) => buildGroundPath(grid, frame.view, polygon)}
+              />
+            </PathUnitGroup>
+            {corners.map((point, index) => {
+              const pixel = projectGroundPoint({ point, ...camera });
+              return pixel && <CornerFlag key={index} {...pixel} />;
+            })}
+            <ArLabels pinLabels={pinLabels} valueLabels={valueLabels} />
+            {arrowBox && (
+              <G
+                testID="ar-walk-arrow"
+                transform={`translate(${arrowBox.x} ${arrowBox.y}) scale(2.9 2)`}
+              >
+                <DirectionArrow
+                  angleDegrees={guidance.bearingDegrees - headingDegrees}
+                  fill={SPATIAL_COLORS.position}
+                  stroke={COLORS.card}
+                  strokeWidth={1.1}
+                />
+              </G>
+            )}
+          </Svg>
+        </View>
+      </GestureDetector>
+      <View style={styles.overview}>
+        <OverviewMap
+          boundary={field.boundary}
+          grid={grid}
+          layer={layer}
+          position={fix.position}
+          headingDegrees={headingDegrees}
+          halfViewTangent={viewport.width / 2 / focalLengthPx}
+          size={getOverviewSize(viewport)}
+          label={labels.overview}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  drawing: { pointerEvents: 'none' },
+  overview: { position: 'absolute', left: AR_INSET, bottom: AR_INSET },
+});

@@ -1,0 +1,99 @@
+import {
+  buildTerrainPath,
+  computeCentroid,
+  createOrbitView,
+  findTerrainCellIndex,
+  projectTerrainPosition,
+  renderTerrainFrame,
+} from '@barazda/core';
+import { useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Svg from 'react-native-svg';
+import MarkerOverlay from '../../components/field/MarkerOverlay';
+import PathUnitGroup from '../../components/spatial/PathUnitGroup';
+import SurfaceShapes from '../../components/spatial/SurfaceShapes';
+import TerrainGround from '../../components/spatial/TerrainGround';
+import TerrainSurface from '../../components/spatial/TerrainSurface';
+import { useOrbit } from '../../hooks/spatial/useOrbit';
+import { useOrbitGesture } from '../../hooks/spatial/useOrbitGesture';
+import TerrainControls from './TerrainControls';
+
+/** The part of the 3D view that is redrawn as the camera moves. */
+export default function TerrainScene({
+  field,
+  layer,
+  markers,
+  selectedCellIndex,
+  onSelectCell,
+  terrain,
+  blockClasses,
+  tiles,
+  viewport,
+}) {
+  const { t } = useTranslation();
+  const surfaceRef = useRef(null);
+  const { orbit, isGestureActive, controller } = useOrbit({ terrain, viewport });
+  const view = useMemo(() => createOrbitView(terrain, orbit, viewport), [terrain, orbit, viewport]);
+  const frame = useMemo(
+    () => renderTerrainFrame({ terrain, blockClasses, view, isGestureActive }),
+    [terrain, blockClasses, view, isGestureActive],
+  );
+  // SurfaceShapes drapes the outlines over the relief, so MarkerOverlay gets only the pins.
+  const pins = useMemo(
+    () =>
+      markers.map((marker) => ({
+        ...marker,
+        geometry: { type: 'Point', coordinates: computeCentroid(marker.geometry) },
+      })),
+    [markers],
+  );
+
+  function selectCellAt(pixel) {
+    const cellIndex = findTerrainCellIndex(terrain, view, pixel);
+    onSelectCell(cellIndex >= 0 ? cellIndex : null);
+  }
+  const gesture = useOrbitGesture({ surfaceRef, controller, onTap: selectCellAt });
+
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View
+          ref={surfaceRef}
+          collapsable={false}
+          accessible
+          tabIndex={0}
+          role="img"
+          aria-label={t('spatial.terrain.scene')}
+          style={StyleSheet.absoluteFill}
+        >
+          <Svg {...viewport} style={styles.drawing}>
+            <TerrainGround terrain={terrain} view={view} boundary={field.boundary} tiles={tiles} />
+            <PathUnitGroup>
+              <TerrainSurface frame={frame} view={view} layer={layer} />
+              <SurfaceShapes
+                grid={terrain.tree.grid}
+                markers={markers}
+                selectedCellIndex={selectedCellIndex}
+                buildPath={(polygon) => buildTerrainPath(terrain, view, polygon)}
+              />
+            </PathUnitGroup>
+            <MarkerOverlay
+              markers={pins}
+              viewport={{
+                ...viewport,
+                project: (position) => projectTerrainPosition(terrain, view, position),
+              }}
+            />
+          </Svg>
+        </View>
+      </GestureDetector>
+      <TerrainControls controller={controller} headingDegrees={orbit.headingDegrees} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  drawing: { pointerEvents: 'none' },
+});

@@ -1,0 +1,84 @@
+import { createTerrain } from '@barazda/core';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Chip from '../../components/Chip';
+import { SPATIAL_COLORS } from '../../constants/spatialColors';
+import { SHADOWS, SPACING } from '../../constants/theme';
+import { useElevation } from '../../hooks/readings/useElevation';
+import { useFieldBlocks } from '../../hooks/spatial/useFieldBlocks';
+import { useGroundTiles } from '../../hooks/spatial/useGroundTiles';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import TerrainCaption from './TerrainCaption';
+import TerrainScene from './TerrainScene';
+
+/** The field as a 3D model. Its height is the imported elevation, or the layer's values on request. */
+export default function TerrainView({ field, grid, layer, ...sceneProps }) {
+  const { t } = useTranslation();
+  const [viewport, onLayout] = useLayoutSize();
+  const [prefersValueHeight, setPrefersValueHeight] = useState(false);
+  const elevation = useElevation({ field, grid });
+  const { tree, blockClasses } = useFieldBlocks({ field, grid, layer });
+
+  const doValuesVary = useMemo(() => {
+    const firstValue = layer?.values.find(Number.isFinite);
+    return Boolean(layer?.values.some((value) => Number.isFinite(value) && value !== firstValue));
+  }, [layer]);
+  const isElevation = !(prefersValueHeight && doValuesVary);
+  // After a boundary edit, the previous grid's heights stay until the new ones have loaded.
+  const heightsM = elevation.heightsM?.length === grid.cellCount ? elevation.heightsM : null;
+  const values = isElevation ? heightsM : layer.values;
+  const terrain = useMemo(
+    () => createTerrain(tree, { values, isElevation }),
+    [tree, values, isElevation],
+  );
+  const { tiles, attribution } = useGroundTiles(terrain);
+
+  return (
+    <View testID="terrain-view" onLayout={onLayout} style={styles.container}>
+      {viewport.width > 0 && (
+        <TerrainScene
+          {...sceneProps}
+          field={field}
+          layer={layer}
+          terrain={terrain}
+          blockClasses={blockClasses}
+          tiles={tiles}
+          viewport={viewport}
+        />
+      )}
+      {doValuesVary && (
+        <Chip
+          role="checkbox"
+          icon="stats-chart"
+          label={t('spatial.terrain.valuesAsHeight')}
+          isSelected={prefersValueHeight}
+          onPress={() => setPrefersValueHeight(!prefersValueHeight)}
+          style={styles.heightChip}
+        />
+      )}
+      <TerrainCaption
+        terrain={terrain}
+        heightLayer={isElevation ? null : layer}
+        elevationStatus={elevation.status}
+        hasElevation={heightsM !== null}
+        attribution={attribution}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flex: 1,
+    overflow: 'hidden',
+    backgroundColor: SPATIAL_COLORS.backdrop,
+    userSelect: 'none',
+  },
+  heightChip: {
+    position: 'absolute',
+    top: SPACING.small,
+    left: SPACING.small,
+    ...SHADOWS.floating,
+  },
+});
