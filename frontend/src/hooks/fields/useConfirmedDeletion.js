@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { useDialog } from '../useDialog';
+import { useErrorMessage } from '../useErrorMessage';
+
+/**
+ * Returns a function that asks, then calls `deleteItem(item)`. It resolves to whether the item was
+ * deleted, and reports a failure itself. `keyPrefix` has the texts `title`, `message` and `done`.
+ */
+export function useConfirmedDeletion(keyPrefix, deleteItem) {
+  const { t } = useTranslation();
+  const { confirm, showToast } = useDialog();
+  const getErrorMessage = useErrorMessage();
+
+  return async function confirmAndDeleteItem(item) {
+    const isConfirmed = await confirm({
+      title: t(`${keyPrefix}.title`, { name: item.name }),
+      message: t(`${keyPrefix}.message`),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return false;
+    try {
+      await deleteItem(item);
+      showToast(t(`${keyPrefix}.done`));
+      return true;
+    } catch (error) {
+      showToast(getErrorMessage(error));
+      return false;
+    }
+  };
+}

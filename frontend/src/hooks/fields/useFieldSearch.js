@@ -1,0 +1,44 @@
+import { useMutation } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+import { matchesSearch } from '../../utils/searchText';
+import { sortFields } from '../../utils/sortFields';
+import { useLocation } from '../location/useLocation';
+import { usePreferences } from '../usePreferences';
+
+/** Filters `fields` by name or crop, and sorts them. `position` is set for the order 'nearest'. */
+export function useFieldSearch(fields) {
+  const { locale } = usePreferences();
+  const { requestFix } = useLocation({ isEnabled: false });
+  const [query, setQuery] = useState('');
+  const [sorting, setSorting] = useState({ order: 'name', position: null });
+  const positioning = useMutation({ mutationFn: () => requestFix() });
+
+  function selectOrder(order) {
+    positioning.reset();
+    if (order !== 'nearest') {
+      setSorting({ order, position: null });
+      return;
+    }
+    // One fix, not a watch: rows must not move under the user's finger.
+    positioning.mutate(undefined, { onSuccess: ({ position }) => setSorting({ order, position }) });
+  }
+
+  const sortedFields = useMemo(
+    () => sortFields(fields, { ...sorting, locale }),
+    [fields, sorting, locale],
+  );
+  const matches = useMemo(
+    () => sortedFields.filter(({ name, crop }) => matchesSearch(`${name} ${crop ?? ''}`, query)),
+    [sortedFields, query],
+  );
+
+  return {
+    matches,
+    query,
+    setQuery,
+    ...sorting,
+    selectOrder,
+    isLocating: positioning.isPending,
+    locationError: positioning.error,
+  };
+}

@@ -1,0 +1,63 @@
+import { buildGeometryPath, computeCentroid, doBoundsIntersect } from '@barazda/core';
+import { Path } from 'react-native-svg';
+import OutlinedPath from '../../components/field/OutlinedPath';
+import MapLabel from '../../components/map/MapLabel';
+import { MAP_OVERSCAN_PX } from '../../constants/map';
+import { COLORS } from '../../constants/theme';
+
+const MIN_OUTLINE_SIZE_PX = 6;
+const LABEL_CHARACTER_WIDTH_PX = 6;
+const MAX_LABEL_LENGTH = 24;
+
+const shortenName = (name) =>
+  name.length > MAX_LABEL_LENGTH ? `${name.slice(0, MAX_LABEL_LENGTH - 1)}…` : name;
+
+/** A field too small to see becomes a square, and one narrower than its name has no label. */
+function layOutField({ id, name, boundary, bounds }, viewport) {
+  const [left, bottom] = viewport.project([bounds[0], bounds[1]]);
+  const [right, top] = viewport.project([bounds[2], bounds[3]]);
+  if (Math.max(right - left, bottom - top) < MIN_OUTLINE_SIZE_PX) {
+    const size = MIN_OUTLINE_SIZE_PX;
+    return {
+      path: `M${(left + right - size) / 2} ${(top + bottom - size) / 2}h${size}v${size}h${-size}Z`,
+    };
+  }
+  const path = buildGeometryPath(boundary, viewport.project);
+  const text = shortenName(name);
+  if (right - left < Math.max(4, text.length) * LABEL_CHARACTER_WIDTH_PX) return { path };
+  const [x, y] = viewport.project(computeCentroid(boundary));
+  return { path, label: { id, x, y, text } };
+}
+
+/** Every visible field as one SVG path, with the names that fit. */
+export default function FarmOverlay({ fields, selectedField, viewport }) {
+  const visibleBounds = viewport.getBounds(MAP_OVERSCAN_PX);
+  const shapes = fields
+    .filter((field) => doBoundsIntersect(field.bounds, visibleBounds))
+    .map((field) => layOutField(field, viewport));
+  return (
+    <>
+      <Path
+        testID="farm-outlines"
+        d={shapes.map((shape) => shape.path).join('')}
+        fill={COLORS.lime}
+        fillOpacity={0.65}
+        fillRule="evenodd"
+        stroke={COLORS.header}
+        strokeWidth={1.5}
+        strokeLinejoin="round"
+      />
+      {selectedField ? (
+        <OutlinedPath
+          path={buildGeometryPath(selectedField.boundary, viewport.project)}
+          color={COLORS.marker}
+        />
+      ) : null}
+      {shapes
+        .filter((shape) => shape.label)
+        .map(({ label: { id, ...label } }) => (
+          <MapLabel key={id} {...label} />
+        ))}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import AppText from '../../components/AppText';
+import Badge from '../../components/Badge';
+import Card from '../../components/Card';
+import CheckboxRow from '../../components/CheckboxRow';
+import FieldOutline from '../../components/field/FieldOutline';
+import ListRow from '../../components/ListRow';
+import { COLORS, SPACING, TONES } from '../../constants/theme';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useFormatters } from '../../hooks/useFormatters';
+
+const STATUS_TONES = { new: 'success', existing: 'neutral', repeated: 'neutral', invalid: 'error' };
+
+export default function ParcelRow({ row, onToggle }) {
+  const { t } = useTranslation();
+  const { formatArea, formatDistance } = useFormatters();
+  const getErrorMessage = useErrorMessage();
+  const tone = STATUS_TONES[row.status];
+  const isNew = row.status === 'new';
+  const cellSize = isNew && t('fields.import.cellSize', { size: formatDistance(row.cellSizeM) });
+  const rowProps = {
+    tone,
+    icon: <FieldOutline boundary={row.boundary} size={32} color={TONES[tone].color} />,
+    title: row.name,
+    subtitle: [formatArea(row.areaHa), row.crop, cellSize].filter(Boolean).join(' · '),
+    style: styles.row,
+  };
+
+  function renderRow() {
+    if (isNew)
+      return (
+        <CheckboxRow
+          {...rowProps}
+          isChecked={row.isSelected}
+          onChange={() => onToggle(row.index)}
+        />
+      );
+    if (!row.error) {
+      return (
+        <ListRow
+          {...rowProps}
+          trailing={<Badge tone={tone} label={t(`fields.import.statuses.${row.status}`)} />}
+        />
+      );
+    }
+    return (
+      <ListRow {...rowProps}>
+        <AppText variant="secondary" color={COLORS.error}>
+          {getErrorMessage(row.error)}
+        </AppText>
+      </ListRow>
+    );
+  }
+
+  return <Card style={styles.card}>{renderRow()}</Card>;
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, marginBottom: SPACING.small },
+  row: { padding: SPACING.medium },
+});

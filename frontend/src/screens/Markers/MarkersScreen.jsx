@@ -1,0 +1,106 @@
+import { computeCentroid } from '@barazda/core';
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import EmptyState from '../../components/EmptyState';
+import FloatingAddButton, { FLOATING_BUTTON_CLEARANCE } from '../../components/FloatingAddButton';
+import LoadingState from '../../components/LoadingState';
+import { MAX_OPTIONS_WITHOUT_SEARCH } from '../../components/OptionList';
+import SearchField from '../../components/SearchField';
+import { READABLE_STYLE, SPACING } from '../../constants/theme';
+import { useConfirmedDeletion } from '../../hooks/fields/useConfirmedDeletion';
+import { useMarkers } from '../../hooks/log/useMarkers';
+import { useRecordActions } from '../../hooks/log/useRecordActions';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { matchesSearch } from '../../utils/searchText';
+import SyncBanner from '../Log/SyncBanner';
+import withField from '../withField';
+import MarkerCard from './MarkerCard';
+
+function MarkersScreen({ navigation, field }) {
+  const { t } = useTranslation();
+  const fieldId = field.id;
+  const getErrorMessage = useErrorMessage();
+  const paddingBottom = FLOATING_BUTTON_CLEARANCE + useBottomInset();
+  const { markers, status, error } = useMarkers(fieldId);
+  const { canModify, deleteMarker } = useRecordActions(field);
+  const confirmAndDeleteMarker = useConfirmedDeletion('markers.delete', deleteMarker);
+  const [query, setQuery] = useState('');
+
+  const addMarker = () => navigation.navigate('MarkerEditor', { fieldId });
+  const editMarker = ({ id }) => navigation.navigate('MarkerEditor', { fieldId, markerId: id });
+  const walkToMarker = ({ name, geometry }) =>
+    navigation.popTo('FieldView', {
+      fieldId,
+      walkTarget: { name, geometry, position: computeCentroid(geometry) },
+    });
+
+  if (status === 'loading') return <LoadingState />;
+  if (status === 'error') {
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="error"
+        title={t('markers.loadFailed')}
+        hint={getErrorMessage(error)}
+      />
+    );
+  }
+  if (markers.length === 0) {
+    return (
+      <View style={styles.screen}>
+        <SyncBanner />
+        <EmptyState
+          icon="location-outline"
+          title={t('markers.empty.title')}
+          hint={t('markers.empty.hint')}
+          actionLabel={t('markers.add')}
+          onAction={addMarker}
+        />
+      </View>
+    );
+  }
+  return (
+    <View style={styles.screen}>
+      <SyncBanner />
+      <View style={styles.list}>
+        {markers.length > MAX_OPTIONS_WITHOUT_SEARCH || query ? (
+          <SearchField
+            label={t('markers.search')}
+            value={query}
+            onChangeText={setQuery}
+            style={styles.search}
+          />
+        ) : null}
+        <FlashList
+          data={markers.filter(({ name, note }) => matchesSearch(`${name} ${note ?? ''}`, query))}
+          keyExtractor={(marker) => marker.id}
+          renderItem={({ item }) => (
+            <MarkerCard
+              marker={item}
+              isEditable={canModify(item)}
+              onWalkTo={walkToMarker}
+              onEdit={editMarker}
+              onDelete={confirmAndDeleteMarker}
+            />
+          )}
+          ListEmptyComponent={<EmptyState icon="search" title={t('common.noMatches')} />}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ padding: SPACING.page, paddingBottom }}
+        />
+      </View>
+      <FloatingAddButton label={t('markers.add')} onPress={addMarker} />
+    </View>
+  );
+}
+
+export default withField(MarkersScreen);
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  list: { ...READABLE_STYLE, flex: 1 },
+  search: { marginHorizontal: SPACING.page, marginTop: SPACING.medium },
+});

@@ -1,0 +1,3 @@
+import MembersScreen from './MembersScreen';
+
+export default [{ name: 'Members', component: MembersScreen, titleKey: 'members.title' }];

@@ -1,0 +1,41 @@
+import {
+  assertUploadSize,
+  formatBoundariesAsGeoJson,
+  formatBoundariesAsKml,
+  splitFieldRequests,
+} from '@barazda/core';
+import { waitUntilFieldListed } from './fieldList';
+
+/** Enough to upload 10 MB over a weak mobile connection. */
+const UPLOAD_TIMEOUT_MS = 300_000;
+
+const EXPORT_FORMATS = {
+  geojson: { mimeType: 'application/geo+json', formatContent: formatBoundariesAsGeoJson },
+  kml: { mimeType: 'application/vnd.google-earth.kml+xml', formatContent: formatBoundariesAsKml },
+};
+
+/** Resolves to the server's summary of a `file` from `files.pickFile()`. */
+export async function parseBoundaryFile(session, file) {
+  assertUploadSize(file.size);
+  const contentBase64 = await session.services.files.readBase64(file);
+  const request = { fileName: file.name, contentBase64 };
+  return session.callFunction('parseBoundaryFile', request, { timeoutMs: UPLOAD_TIMEOUT_MS });
+}
+
+/** Creates a field per request, and calls `onProgress` with the count created so far. */
+export async function importFields(session, requests, onProgress) {
+  const results = [];
+  for (const fields of splitFieldRequests(requests)) {
+    onProgress(results.length);
+    results.push(...(await session.callFunction('importFields', { fields })).fields);
+  }
+  onProgress(results.length);
+  await waitUntilFieldListed(session, results.at(-1).fieldId);
+}
+
+/** `extension` is 'geojson' or 'kml'. */
+export function shareBoundaries(session, { fields, baseName, extension }) {
+  const { mimeType, formatContent } = EXPORT_FORMATS[extension];
+  const name = `${baseName}.${extension}`;
+  return session.services.files.shareFile({ name, mimeType, content: formatContent(fields) });
+}

@@ -1,0 +1,45 @@
+import { collection, query, where } from 'firebase/firestore';
+import { getFieldCacheKey } from '../cache/storageKeys';
+import { getLiveQuery } from '../firestore/liveSources';
+
+const CONCURRENT_INVITATION_COUNT = 4;
+const DUPLICATE_REASONS = ['alreadyInvited', 'alreadyMember'];
+
+/** The live source of a field's members and invitations, which only its owner may read. */
+export function getMembershipsSource(session, fieldId) {
+  return getLiveQuery(session, {
+    cacheKey: getFieldCacheKey(fieldId, 'memberships'),
+    createQuery: (firestore) =>
+      query(collection(firestore, 'memberships'), where('fieldId', '==', fieldId)),
+  });
+}
+
+/**
+ * Invites `email` to each of `fieldIds` and resolves to the number of new invitations. Fields that
+ * already have the address are skipped, so a retry is safe; if all of them do, it rejects.
+ */
+export async function inviteToFields(session, { email, fieldIds, onProgress }) {
+  let invitedCount = 0;
+  let duplicateError;
+  async function inviteToField(fieldId) {
+    try {
+      await session.callFunction('inviteMember', { fieldId, email });
+      invitedCount += 1;
+    } catch (error) {
+      if (!DUPLICATE_REASONS.includes(error.reason)) throw error;
+      duplicateError = error;
+    }
+  }
+  for (let start = 0; start < fieldIds.length; start += CONCURRENT_INVITATION_COUNT) {
+    onProgress(start / fieldIds.length);
+    await Promise.all(
+      fieldIds.slice(start, start + CONCURRENT_INVITATION_COUNT).map(inviteToField),
+    );
+  }
+  if (invitedCount === 0) throw duplicateError;
+  return invitedCount;
+}
+
+export function removeMembership(session, { fieldId, invitedEmail }) {
+  return session.callFunction('removeMember', { fieldId, email: invitedEmail });
+}
