@@ -5,6 +5,8 @@ import { getUnitDimension } from '../units/normalizeUnit.js';
 
 /** Two points always lie on a line. */
 const MIN_CORRELATION_CELL_COUNT = 3;
+/** With fewer cells, unrelated layers often reach a high correlation by chance. */
+const MIN_STRENGTH_CELL_COUNT = 10;
 const STRENGTH_THRESHOLDS = [
   [0.7, 'strong'],
   [0.4, 'moderate'],
@@ -50,6 +52,7 @@ export function compareLayers(firstLayer, secondLayer) {
   );
   const correlation = columns.every(hasVariation) ? computeCorrelation(...columns) : NaN;
   if (Number.isNaN(correlation)) return createResult('noVariation');
+  if (cellIndexes.length < MIN_STRENGTH_CELL_COUNT) return createResult('uncertain', correlation);
   const [, strength] = STRENGTH_THRESHOLDS.find(([limit]) => Math.abs(correlation) >= limit);
   return createResult(strength, correlation);
 }

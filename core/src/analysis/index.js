@@ -1,4 +1,5 @@
 export { compareLayers, createDifferenceLayer } from './compareLayers.js';
+export { createMetricSelection, suggestComparison } from './defaultSelections.js';
 export { indexCellHistories, selectHistoryPeriod } from './history.js';
 export { computeLayerStatistics } from './layerStatistics.js';
 export * from './prescription.js';

@@ -1,15 +1,37 @@
 import { least, mean, sort } from 'd3-array';
+import { validatePolygonShape } from '../boundaries/validatePolygonShape.js';
 import { getCell } from '../grid/index.js';
 import { findCellRegions, traceRegionPolygon } from './cellRegions.js';
 import { computeCellAreaHa } from './layerStatistics.js';
 
-const MAX_AREA_COUNT = 5;
+const MAX_AREA_COUNT = 3;
+/** Keeps the GeoJSON of a marker under its length limit. */
+const MAX_MARKER_VERTEX_COUNT = 500;
 
 /** The centre of mass of a curved area can lie outside it, so this picks the cell nearest to it. */
 function findCentralCell(cells) {
   const row = mean(cells, (cell) => cell.row);
   const column = mean(cells, (cell) => cell.column);
   return least(cells, (cell) => Math.hypot(cell.row - row, cell.column - column));
+}
+
+/** The most exact shape that a marker accepts: the outline, its exterior ring, or one point. */
+function chooseMarkerGeometry(polygon, position) {
+  const exterior = { ...polygon, coordinates: polygon.coordinates.slice(0, 1) };
+  const isAccepted = (candidate) => !validatePolygonShape(candidate, MAX_MARKER_VERTEX_COUNT);
+  return [polygon, exterior].find(isAccepted) ?? { type: 'Point', coordinates: position };
+}
+
+function describeRegion(grid, region) {
+  const position = getCell(grid, findCentralCell(region.cells).cellIndex).centroid;
+  const polygon = traceRegionPolygon(grid, region);
+  return {
+    areaHa: region.cells.length * computeCellAreaHa(grid),
+    mean: region.mean,
+    position,
+    polygon,
+    markerGeometry: chooseMarkerGeometry(polygon, position),
+  };
 }
 
 /**
@@ -24,11 +46,5 @@ export function findWeakestAreas(layer, grid, { zones, zoneLayer }) {
     .map(({ cells }) => ({ cells, mean: mean(cells, (cell) => layer.values[cell.cellIndex]) }));
   return sort(regions, (region) => (region.mean - layerMean) * region.cells.length)
     .slice(0, MAX_AREA_COUNT)
-    .map((region, index) => ({
-      rank: index + 1,
-      areaHa: region.cells.length * computeCellAreaHa(grid),
-      mean: region.mean,
-      position: getCell(grid, findCentralCell(region.cells).cellIndex).centroid,
-      polygon: traceRegionPolygon(grid, region),
-    }));
+    .map((region, index) => ({ rank: index + 1, ...describeRegion(grid, region) }));
 }

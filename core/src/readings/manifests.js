@@ -4,6 +4,8 @@ import { encodeReadingChunks } from './chunks.js';
 import { computeDayRuns, expandDayRuns } from './dayNumbers.js';
 import { getMetricKey } from './metricNames.js';
 
+export const IMPORT_KINDS = ['sensor', 'machine'];
+
 /**
  * Turns a file's series into chunks and a manifest. The manifest lists each series with its days
  * and chunks, so the app can offer metrics and days without reading a chunk.

@@ -21,6 +21,7 @@ function createMetric(seriesList, timeZone) {
   const [{ key, source, metric: name, unit }] = seriesList;
   const dayNumbers = new Set(seriesList.flatMap((series) => listSeriesDays(series, timeZone)));
   return {
+    id: `${source}|${key}`,
     key,
     source,
     name,

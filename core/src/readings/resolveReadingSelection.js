@@ -6,16 +6,25 @@ export const READING_STATISTICS = ['mean', 'total', 'minimum', 'maximum'];
 /** Long enough for a harvest that rain interrupts, short enough to keep seasons apart. */
 const MAX_OPERATION_GAP_DAYS = 14;
 
-/** A sensor's whole period is every day; a machine's is the run of days around `dayIndex`. */
-function findWholePeriod({ source, dayKeys }, dayIndex) {
-  if (source !== 'machine') return [dayKeys[0], dayKeys.at(-1)];
-  const continuesAfter = (index) =>
-    dayKeys[index + 1] <= addDaysToKey(dayKeys[index], MAX_OPERATION_GAP_DAYS);
-  let firstIndex = dayIndex;
-  let lastIndex = dayIndex;
-  while (firstIndex > 0 && continuesAfter(firstIndex - 1)) firstIndex--;
-  while (lastIndex < dayKeys.length - 1 && continuesAfter(lastIndex)) lastIndex++;
-  return [dayKeys[firstIndex], dayKeys[lastIndex]];
+/** A sensor's days form one period; a machine's form one per operation. */
+function listWholePeriods({ source, dayKeys }) {
+  if (source !== 'machine') return [{ firstDayKey: dayKeys[0], lastDayKey: dayKeys.at(-1) }];
+  const periods = [];
+  for (const dayKey of dayKeys) {
+    const period = periods.at(-1);
+    if (period && dayKey <= addDaysToKey(period.lastDayKey, MAX_OPERATION_GAP_DAYS)) {
+      period.lastDayKey = dayKey;
+    } else periods.push({ firstDayKey: dayKey, lastDayKey: dayKey });
+  }
+  return periods;
+}
+
+/** Every `{ firstDayKey, lastDayKey }` that can be selected: whole periods, then days, newest first. */
+export function listMetricPeriods(metric) {
+  return [
+    ...metric.dayKeys.map((dayKey) => ({ firstDayKey: dayKey, lastDayKey: dayKey })),
+    ...listWholePeriods(metric).filter((period) => period.firstDayKey !== period.lastDayKey),
+  ].reverse();
 }
 
 /** The calendar days from `firstDayKey` to `lastDayKey`, with their interval [startMs, endMs). */
@@ -38,7 +47,9 @@ export function resolveReadingSelection(catalog, selection, timeZone) {
   const { dayKeys } = metric;
   const dayIndex = (bisectRight(dayKeys, selection.dayKey ?? '') || dayKeys.length) - 1;
   const dayKey = dayKeys[dayIndex];
-  const [firstDayKey, lastDayKey] = findWholePeriod(metric, dayIndex);
+  const { firstDayKey, lastDayKey } = listWholePeriods(metric).find(
+    (period) => period.lastDayKey >= dayKey,
+  );
   const hasWholePeriod = firstDayKey !== lastDayKey;
   const isWholePeriod = hasWholePeriod && Boolean(selection.isWholePeriod);
   const statistic = READING_STATISTICS.includes(selection.statistic) ? selection.statistic : 'mean';

@@ -3,8 +3,6 @@ import { useMemo } from 'react';
 import { loadCellHistories } from '../../services/readings/loadReadings';
 import { useReadingsQuery } from './useReadingsQuery';
 
-const HISTORY_LIFETIME_MS = 60_000;
-
 /** `days` is `[{ dayKey, cellValue, fieldValue }]` around `dayKey`, in the metric's own unit. */
 export function useCellHistory({ field, grid, metric, dayKey, cellIndex }) {
   const period = selectHistoryPeriod(metric, dayKey, field.timeZone);
@@ -12,8 +10,7 @@ export function useCellHistory({ field, grid, metric, dayKey, cellIndex }) {
     name: 'cellHistories',
     load: loadCellHistories,
     request: { field, grid, metric, period },
-    lifetimeMs: HISTORY_LIFETIME_MS,
   });
   const days = useMemo(() => data?.getCellHistory(cellIndex) ?? null, [data, cellIndex]);
-  return { days, error, retry: refetch };
+  return { days, period, error, retry: refetch };
 }

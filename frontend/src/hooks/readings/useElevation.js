@@ -4,8 +4,6 @@ import { useMemo } from 'react';
 import { useMetricCatalog } from './useMetricCatalog';
 import { useReadingSummary } from './useReadingSummary';
 
-const SUMMARY_LIFETIME_MS = 60_000;
-
 /**
  * The latest operation of the elevation metric with the most readings. Operations are not mixed,
  * because GPS heights from different days can differ by metres.
@@ -27,11 +25,7 @@ export function useElevation({ field, grid }) {
     () => selectElevation(catalog, field.timeZone),
     [catalog, field.timeZone],
   );
-  const {
-    data: summary,
-    error,
-    isLoading,
-  } = useReadingSummary({ field, grid, metric, period }, { lifetimeMs: SUMMARY_LIFETIME_MS });
+  const { data: summary, error, isLoading } = useReadingSummary({ field, grid, metric, period });
   const heightsM = useMemo(() => {
     if (!summary?.cells.mean.some(Number.isFinite)) return null;
     return summary.cells.mean.map(createUnitConverter(summary.metric.unit || 'm', 'm'));

@@ -33,7 +33,7 @@ export function useReadingsLayer({ field, grid, selection, isEnabled = true }) {
   const { metric, period } = resolved;
   const { statistic: resolvedStatistic, dayKey: resolvedDayKey } = resolved.selection;
 
-  const query = useReadingSummary({ field, grid, metric, period }, { keepsPreviousResult: true });
+  const query = useReadingSummary({ field, grid, metric, period }, { isLayerQuery: true });
   const summary = query.data ?? null;
   const error = catalogState.error ?? query.error;
   const isLoading = catalogState.status === 'loading' || query.isLoading;
@@ -70,6 +70,8 @@ export function useReadingsLayer({ field, grid, selection, isEnabled = true }) {
     dayKeys: metric?.dayKeys ?? NO_DAY_KEYS,
     wholePeriodLabel: resolved.hasWholePeriod ? t(`readings.wholePeriod.${source}`) : null,
     selection: resolved.selection,
+    metric,
+    period,
     layer,
     summary,
   };

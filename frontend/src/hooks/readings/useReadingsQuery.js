@@ -5,15 +5,17 @@ import { useIsOnline } from '../useIsOnline';
 import { useSession } from '../useSession';
 
 /** A summary of 20,000 cells takes about 1 MB, and dragging the slider creates one per day. */
-const UNUSED_RESULT_LIFETIME_MS = 3000;
+const LAYER_RESULT_LIFETIME_MS = 3000;
+const RESULT_LIFETIME_MS = 30_000;
 
 const getChunkKey = (chunk) => `${chunk.importId}/${chunk.completedAt}/${chunk.chunkIndex}`;
 
 /**
  * Runs `load(session, request)` for a request of `{ field, grid, metric, period }`, and again when
- * an import or a boundary edit changes its input. It is disabled without a metric.
+ * an import or a boundary edit changes its input. It is disabled without a metric. A layer query
+ * keeps its previous result while the next one loads.
  */
-export function useReadingsQuery({ name, load, request, keepsPreviousResult, lifetimeMs }) {
+export function useReadingsQuery({ name, load, request, isLayerQuery = false }) {
   const session = useSession();
   const isOnline = useIsOnline();
   const { field, grid, metric, period } = request;
@@ -28,10 +30,10 @@ export function useReadingsQuery({ name, load, request, keepsPreviousResult, lif
     queryFn: () => load(session, request),
     enabled: Boolean(metric),
     staleTime: Infinity,
-    gcTime: lifetimeMs ?? UNUSED_RESULT_LIFETIME_MS,
+    gcTime: isLayerQuery ? LAYER_RESULT_LIFETIME_MS : RESULT_LIFETIME_MS,
     structuralSharing: false,
     placeholderData: (previousData, previousQuery) =>
-      keepsPreviousResult && previousQuery?.queryKey[1] === scopeKey ? previousData : undefined,
+      isLayerQuery && previousQuery?.queryKey[1] === scopeKey ? previousData : undefined,
   });
 
   const isWaitingForNetwork = Boolean(error) && !isOnline;

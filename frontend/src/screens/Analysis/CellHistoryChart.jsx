@@ -1,0 +1,59 @@
+import { findNearestCellIndex, getDayKey, getDayRange, getDisplayConversion } from '@barazda/core';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import TimeSeriesChart from '../../components/charts/TimeSeriesChart';
+import ErrorBanner from '../../components/ErrorBanner';
+import LoadingState from '../../components/LoadingState';
+import SectionTitle from '../../components/SectionTitle';
+import { COLORS } from '../../constants/theme';
+import { useEvents } from '../../hooks/log/useEvents';
+import { useCellHistory } from '../../hooks/readings/useCellHistory';
+import { usePreferences } from '../../hooks/usePreferences';
+
+/** A cell's daily values against the field's, with entries on this cell or the whole field. */
+export default function CellHistoryChart({ field, grid, metric, dayKey, cellIndex }) {
+  const { t } = useTranslation();
+  const { unitSystem } = usePreferences();
+  const { days, period, error, retry } = useCellHistory({ field, grid, metric, dayKey, cellIndex });
+  const { startMs, endMs } = period;
+  const entryFilter = useMemo(() => ({ source: 'user', startMs, endMs }), [startMs, endMs]);
+  const { events } = useEvents(field.id, entryFilter);
+  const { unit, convert } = getDisplayConversion(metric.unit, unitSystem);
+  const title = t(`analysis.history.${metric.role === 'rainfall' ? 'dailyTotals' : 'dailyMeans'}`);
+
+  const getDayStartMs = (key) => getDayRange(key, field.timeZone).startMs;
+  const createPoints = (valueName) =>
+    days.map((day) => ({
+      timeMs: getDayStartMs(day.dayKey),
+      value: convert(day[valueName] ?? NaN),
+    }));
+  const entryTimesMs = events
+    .filter(({ position }) => !position || findNearestCellIndex(grid, position) === cellIndex)
+    .map((entry) => getDayStartMs(getDayKey(entry.occurredAt, field.timeZone)));
+
+  return (
+    <>
+      <SectionTitle>{title}</SectionTitle>
+      <ErrorBanner error={error} onRetry={retry} />
+      {days || error ? null : <LoadingState />}
+      {days ? (
+        <TimeSeriesChart
+          label={`${metric.name}: ${title}`}
+          height={160}
+          timeZone={field.timeZone}
+          unit={unit}
+          lines={[
+            { label: t('analysis.history.cell'), points: createPoints('cellValue') },
+            {
+              label: t('readings.fieldMean'),
+              color: COLORS.secondary,
+              isDashed: true,
+              points: createPoints('fieldValue'),
+            },
+          ]}
+          marks={{ label: t('analysis.history.entries'), timesMs: entryTimesMs }}
+        />
+      ) : null}
+    </>
+  );
+}

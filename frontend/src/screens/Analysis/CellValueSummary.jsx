@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import AppText from '../../components/AppText';
+import StatisticRow from '../../components/StatisticRow';
+import { useFormatPeriod } from '../../hooks/readings/useFormatPeriod';
+import { useFormatters } from '../../hooks/useFormatters';
+
+const LISTED_STATISTICS = ['minimum', 'mean', 'maximum'];
+
+export default function CellValueSummary({ layer, summary, cellIndex, timeZone }) {
+  const { t } = useTranslation();
+  const { formatDateTime, formatNumber, formatQuantity, formatValue } = useFormatters();
+  const formatPeriod = useFormatPeriod();
+  const { metric, period, cells, rainfall } = summary;
+  const count = cells.counts[cellIndex];
+  const totalKey = period.firstDayKey === period.lastDayKey ? 'dayTotal' : 'periodTotal';
+  const label = rainfall ? t(`readings.rainfall.${totalKey}`) : layer.label;
+  const caption = <AppText variant="secondary">{`${label} · ${formatPeriod(period)}`}</AppText>;
+
+  if (count === 0) {
+    return (
+      <View>
+        {caption}
+        <AppText variant="title">{t('readings.cell.noReadings')}</AppText>
+      </View>
+    );
+  }
+
+  const details = [
+    t('readings.readingCount', { count, number: formatNumber(count) }),
+    cells.fieldWideCount > 0 &&
+      t('readings.cell.fieldWide', { number: formatNumber(cells.fieldWideCount) }),
+    t('readings.cell.latest', { time: formatDateTime(cells.latestTimes[cellIndex], timeZone) }),
+  ];
+  return (
+    <>
+      <View>
+        {caption}
+        <AppText variant="statistic" testID="cell-value">
+          {rainfall
+            ? formatQuantity(cells.total[cellIndex], metric.unit)
+            : formatValue(layer.values[cellIndex], layer.unit)}
+        </AppText>
+        <AppText variant="caption">{details.filter(Boolean).join(' · ')}</AppText>
+      </View>
+      {count > 1 ? (
+        <StatisticRow
+          items={LISTED_STATISTICS.map((statistic) => ({
+            label: t(`readings.statistics.${statistic}`),
+            value: formatQuantity(cells[statistic][cellIndex], metric.unit),
+          }))}
+        />
+      ) : null}
+    </>
+  );
+}

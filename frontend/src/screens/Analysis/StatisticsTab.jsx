@@ -1,0 +1,93 @@
+import { computeLayerStatistics } from '@barazda/core';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import DetailRow from '../../components/DetailRow';
+import ProgressBar from '../../components/ProgressBar';
+import { useFormatters } from '../../hooks/useFormatters';
+import HistogramChart from './HistogramChart';
+import NoCellDataState from './NoCellDataState';
+
+function ReadingStatisticsCard({ summary }) {
+  const { t } = useTranslation();
+  const { formatNumber, formatQuantity } = useFormatters();
+  const { metric, field, cells, rainfall } = summary;
+  const formatReading = (value) => formatQuantity(value, metric.unit);
+  return (
+    <Card title={t(rainfall ? 'readings.rainfall.periodTotal' : 'readings.fieldMean')}>
+      <AppText variant="statistic">
+        {formatReading(rainfall ? rainfall.fieldTotal : field.mean)}
+      </AppText>
+      {rainfall ? (
+        <DetailRow label={t('analysis.statistics.readingMean')} value={formatReading(field.mean)} />
+      ) : null}
+      <DetailRow
+        label={t('analysis.statistics.readingRange')}
+        value={`${formatReading(field.minimum)} – ${formatReading(field.maximum)}`}
+      />
+      <DetailRow
+        label={t('analysis.statistics.readingCount')}
+        value={formatNumber(field.readingCount)}
+      />
+      {cells.outsideCount > 0 ? (
+        <DetailRow
+          label={t('analysis.statistics.outsideCount')}
+          value={formatNumber(cells.outsideCount)}
+        />
+      ) : null}
+    </Card>
+  );
+}
+
+function CellStatisticsCard({ layer, grid, statistics }) {
+  const { t } = useTranslation();
+  const { formatNumber, formatValue } = useFormatters();
+  const formatCellValue = (value) => formatValue(value, layer.unit);
+  const coverageLabel = t('analysis.statistics.coverage', {
+    percent: formatValue(Math.floor((1000 * statistics.cellCount) / grid.cellCount) / 10, '%'),
+    number: formatNumber(statistics.cellCount),
+    total: formatNumber(grid.cellCount),
+  });
+  return (
+    <Card title={t('analysis.statistics.cells')}>
+      <ProgressBar label={coverageLabel} progress={statistics.coverage} />
+      <DetailRow
+        label={t('analysis.statistics.cellMean')}
+        value={formatCellValue(statistics.mean)}
+      />
+      {layer.scale.breaks.length > 0 ? (
+        <>
+          <DetailRow
+            label={t('analysis.statistics.cellRange')}
+            value={`${formatCellValue(statistics.minimum)} – ${formatCellValue(statistics.maximum)}`}
+          />
+          <DetailRow
+            label={t('analysis.statistics.standardDeviation')}
+            value={formatCellValue(statistics.standardDeviation)}
+          />
+          <HistogramChart layer={layer} classAreasHa={statistics.classAreasHa} />
+        </>
+      ) : (
+        <AppText variant="secondary">
+          {t('analysis.uniform', { count: statistics.cellCount })}
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+export default function StatisticsTab({ grid, layerState }) {
+  const { layer, summary } = layerState;
+  const statistics = useMemo(() => computeLayerStatistics(layer, grid), [layer, grid]);
+  return (
+    <>
+      {summary.field ? <ReadingStatisticsCard summary={summary} /> : null}
+      {statistics ? (
+        <CellStatisticsCard layer={layer} grid={grid} statistics={statistics} />
+      ) : (
+        <NoCellDataState />
+      )}
+    </>
+  );
+}

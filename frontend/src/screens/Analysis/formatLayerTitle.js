@@ -1,0 +1,3 @@
+export function formatLayerTitle({ label, unit }) {
+  return unit ? `${label} (${unit})` : label;
+}

@@ -1,0 +1,57 @@
+import { IMPORT_KINDS } from '@barazda/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../components/AppText';
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import ChoicePicker from '../../components/ChoicePicker';
+import ErrorBanner from '../../components/ErrorBanner';
+import { useUploadActions } from '../../hooks/readings/useUploadActions';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { KIND_ICONS } from './ImportSummaryRow';
+
+export default function NewUploadCard({ field, grid, onFilePicked }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const [kind, setKind] = useState(IMPORT_KINDS[0]);
+  const { filePicking, templateSharing } = useUploadActions({
+    field,
+    grid,
+    onFilePicked: (file) => onFilePicked({ kind, file }),
+  });
+  const kindOptions = IMPORT_KINDS.map((value) => ({
+    value,
+    label: t(`readings.kinds.${value}`),
+    icon: KIND_ICONS[value],
+  }));
+  return (
+    <Card title={t('readings.upload.title')}>
+      <ChoicePicker
+        label={t('readings.upload.kind')}
+        hint={t(`readings.upload.kindHints.${kind}`)}
+        options={kindOptions}
+        value={kind}
+        onChange={setKind}
+      />
+      {isOnline ? null : (
+        <Banner tone="warning" icon="cloud-offline" message={t('errors.offline')} />
+      )}
+      <ErrorBanner error={filePicking.error ?? templateSharing.error} />
+      <Button
+        label={t('readings.upload.chooseFile')}
+        icon="cloud-upload-outline"
+        isDisabled={!isOnline}
+        onPress={() => filePicking.mutate()}
+      />
+      <AppText variant="caption">{t('readings.upload.formats')}</AppText>
+      <Button
+        label={t('readings.upload.downloadTemplate')}
+        icon="download-outline"
+        variant="text"
+        isCompact
+        onPress={() => templateSharing.mutate()}
+      />
+    </Card>
+  );
+}
