@@ -1,1 +1,3 @@
-export default [];
+import WeatherScreen from './WeatherScreen';
+
+export default [{ name: 'Weather', component: WeatherScreen, titleKey: 'weather.title' }];

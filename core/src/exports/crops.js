@@ -1,0 +1,52 @@
+/** Common crops with their EPPO codes, and their names by locale. */
+export const CROPS = [
+  ['TRZAW', 'Winter wheat', 'Őszi búza'],
+  ['TRZAS', 'Spring wheat', 'Tavaszi búza'],
+  ['TRZDU', 'Durum wheat', 'Durumbúza'],
+  ['TRZSP', 'Spelt', 'Tönkölybúza'],
+  ['HORVW', 'Winter barley', 'Őszi árpa'],
+  ['HORVS', 'Spring barley', 'Tavaszi árpa'],
+  ['SECCW', 'Winter rye', 'Őszi rozs'],
+  ['TTLWI', 'Winter triticale', 'Őszi tritikálé'],
+  ['AVESA', 'Oats', 'Zab'],
+  ['ZEAMX', 'Maize', 'Kukorica'],
+  ['ZEAMS', 'Sweet corn', 'Csemegekukorica'],
+  ['SORVU', 'Grain sorghum', 'Szemes cirok'],
+  ['PANMI', 'Millet', 'Köles'],
+  ['ORYSA', 'Rice', 'Rizs'],
+  ['FAGES', 'Buckwheat', 'Hajdina'],
+  ['HELAN', 'Sunflower', 'Napraforgó'],
+  ['BRSNW', 'Winter rapeseed', 'Őszi káposztarepce'],
+  ['BRSNS', 'Spring rapeseed', 'Tavaszi káposztarepce'],
+  ['GLXMA', 'Soybean', 'Szója'],
+  ['LIUUT', 'Flax', 'Len'],
+  ['PAPSO', 'Poppy', 'Mák'],
+  ['SINAL', 'White mustard', 'Fehér mustár'],
+  ['PIBSX', 'Pea', 'Borsó'],
+  ['PHSVX', 'Common bean', 'Bab'],
+  ['VICFX', 'Faba bean', 'Lóbab'],
+  ['BEAVA', 'Sugar beet', 'Cukorrépa'],
+  ['SOLTU', 'Potato', 'Burgonya'],
+  ['MEDSA', 'Alfalfa', 'Lucerna'],
+  ['TRFPR', 'Red clover', 'Vöröshere'],
+  ['NIOTA', 'Tobacco', 'Dohány'],
+  ['CPSAN', 'Sweet pepper', 'Paprika'],
+  ['LYPES', 'Tomato', 'Paradicsom'],
+  ['ALLCE', 'Onion', 'Vöröshagyma'],
+  ['ALLSA', 'Garlic', 'Fokhagyma'],
+  ['DAUCS', 'Carrot', 'Sárgarépa'],
+  ['BRSOL', 'Head cabbage', 'Fejes káposzta'],
+  ['CUUPE', 'Pumpkin', 'Tök'],
+  ['CUMSA', 'Cucumber', 'Uborka'],
+  ['CITLA', 'Watermelon', 'Görögdinnye'],
+  ['VITVI', 'Grapevine', 'Szőlő'],
+  ['MABSD', 'Apple', 'Alma'],
+  ['PRNCE', 'Sour cherry', 'Meggy'],
+  ['PRNDO', 'Plum', 'Szilva'],
+].map(([eppoCode, en, hu]) => ({ eppoCode, names: { en, hu } }));
+
+/** The code of the listed crop with this name in either language and any letter case, if any. */
+export function findEppoCode(cropName) {
+  const isSameName = (name) => name.toLowerCase() === cropName.trim().toLowerCase();
+  return CROPS.find(({ names }) => Object.values(names).some(isSameName))?.eppoCode;
+}

@@ -1,0 +1,3 @@
+import ExportScreen from './ExportScreen';
+
+export default [{ name: 'Export', component: ExportScreen, titleKey: 'exports.title' }];
