@@ -16,6 +16,7 @@ export default function ChoicePicker({
   label,
   isLabelHidden = false,
   isCompact = false,
+  isIconOnly = false,
   options,
   value,
   onChange,
@@ -24,6 +25,7 @@ export default function ChoicePicker({
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const hasSearch = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
+  const selectedOption = options.find((option) => option.value === value);
   const selectFromSheet = (selectedValue) => {
     setIsOpen(false);
     onChange(selectedValue);
@@ -33,7 +35,8 @@ export default function ChoicePicker({
       {isCompact || hasSearch ? (
         <SelectButton
           label={label}
-          text={options.find((option) => option.value === value)?.label ?? t('common.choose')}
+          text={selectedOption?.label ?? t('common.choose')}
+          valueIcon={isIconOnly ? selectedOption.icon : undefined}
           onPress={() => setIsOpen(true)}
         />
       ) : (

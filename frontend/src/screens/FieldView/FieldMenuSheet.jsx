@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import ListRow from '../../components/ListRow';
+import Sheet from '../../components/Sheet';
+import { useFieldActions } from '../../hooks/fields/useFieldActions';
+
+const LINKS = [
+  { routeName: 'Weather', icon: 'partly-sunny-outline', labelKey: 'weather' },
+  { routeName: 'Export', icon: 'download-outline', labelKey: 'export' },
+  { routeName: 'OfflineMap', icon: 'cloud-download-outline', labelKey: 'offlineMap' },
+  { routeName: 'FieldEditor', icon: 'create-outline', labelKey: 'edit', isOwnerOnly: true },
+];
+
+export default function FieldMenuSheet({ isOpen, field, isOwner, onNavigate, onDeleted, onClose }) {
+  const { t } = useTranslation();
+  const { confirmAndDeleteField } = useFieldActions();
+
+  function openLink(routeName) {
+    onClose();
+    onNavigate(routeName);
+  }
+
+  async function deleteField() {
+    onClose();
+    if (await confirmAndDeleteField(field)) onDeleted();
+  }
+
+  return (
+    <Sheet isOpen={isOpen} title={field.name} onClose={onClose}>
+      {LINKS.filter((link) => isOwner || !link.isOwnerOnly).map(({ routeName, icon, labelKey }) => (
+        <ListRow
+          key={routeName}
+          icon={icon}
+          title={t(`fieldView.menu.${labelKey}`)}
+          onPress={() => openLink(routeName)}
+        />
+      ))}
+      {isOwner ? (
+        <ListRow
+          icon="trash-outline"
+          tone="error"
+          title={t('fieldView.menu.delete')}
+          trailing={null}
+          onPress={deleteField}
+        />
+      ) : null}
+    </Sheet>
+  );
+}

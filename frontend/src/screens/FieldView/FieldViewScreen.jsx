@@ -1,0 +1,106 @@
+import { useCallback } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { COLORS } from '../../constants/theme';
+import { useFieldViewState } from '../../hooks/fieldView/useFieldViewState';
+import { useLayerState } from '../../hooks/fieldView/useLayerState';
+import { useRecentEventsPrefetch } from '../../hooks/log/useEventHistory';
+import { useMarkers } from '../../hooks/log/useMarkers';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import SyncBanner from '../Log/SyncBanner';
+import withField from '../withField';
+import CellDetailSheet from './CellDetailSheet';
+import FieldActionBar from './FieldActionBar';
+import FieldHeader from './FieldHeader';
+import FieldModes from './FieldModes';
+import LayerControls from './LayerControls';
+
+function FieldViewScreen({ navigation, route, field, grid, isOwner }) {
+  const { focus, walkTarget } = route.params;
+  const isWide = useIsWideLayout();
+  const [screenSize, onLayout] = useLayoutSize();
+  const { selection, selectSource, updateSelection, cellIndex, selectCell } = useFieldViewState({
+    field,
+    grid,
+    focus,
+  });
+  const layerState = useLayerState({ field, grid, selection });
+  const { markers } = useMarkers(field.id);
+  useRecentEventsPrefetch(field.id);
+
+  const openScreen = useCallback(
+    (name, params) => navigation.navigate(name, { fieldId: field.id, ...params }),
+    [navigation, field.id],
+  );
+  const closeCellDetail = useCallback(() => selectCell(null), [selectCell]);
+
+  function openAction(name) {
+    openScreen(name, name === 'Analysis' ? { selection: layerState.selection } : {});
+  }
+
+  function setWalkTarget(target) {
+    closeCellDetail();
+    navigation.setParams({ walkTarget: target });
+  }
+
+  const cellDetail =
+    cellIndex === null ? null : (
+      <CellDetailSheet
+        isInline={isWide}
+        screenHeight={screenSize.height}
+        field={field}
+        grid={grid}
+        cellIndex={cellIndex}
+        source={selection.source}
+        layerState={layerState}
+        markers={markers}
+        onNavigate={openScreen}
+        onWalkTo={setWalkTarget}
+        onClose={closeCellDetail}
+      />
+    );
+
+  return (
+    <View style={styles.screen} onLayout={onLayout}>
+      <FieldHeader field={field} grid={grid} isOwner={isOwner} onNavigate={openScreen} />
+      <SyncBanner />
+      <View style={[styles.screen, isWide && styles.wideBody]}>
+        <FieldModes
+          field={field}
+          grid={grid}
+          layer={layerState.layer}
+          markers={markers}
+          selectedCellIndex={cellIndex}
+          onSelectCell={selectCell}
+          walkTarget={walkTarget}
+          onStopWalk={() => setWalkTarget(undefined)}
+        />
+        <View style={[styles.panel, isWide ? styles.sidePanel : styles.bottomPanel]}>
+          <ScrollView alwaysBounceVertical={false}>
+            <LayerControls
+              field={field}
+              source={selection.source}
+              layerState={layerState}
+              onSelectSource={selectSource}
+              onChange={updateSelection}
+              onNavigate={openScreen}
+            />
+            {isWide ? cellDetail : null}
+          </ScrollView>
+          <FieldActionBar isOwner={isOwner} onNavigate={openAction} />
+        </View>
+      </View>
+      {!isWide && screenSize.height > 0 ? cellDetail : null}
+    </View>
+  );
+}
+
+export default withField(FieldViewScreen);
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  wideBody: { flexDirection: 'row' },
+  panel: { borderColor: COLORS.inputBorder, backgroundColor: COLORS.card },
+  bottomPanel: { maxHeight: '55%' },
+  sidePanel: { width: 400, borderLeftWidth: 1 },
+});
