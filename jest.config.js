@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGES = [
   'd3-',
   'internmap',
   'magvar',
+  'p-map',
   'robust-predicates',
   'standard-navigation',
 ];

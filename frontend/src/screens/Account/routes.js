@@ -1,0 +1,5 @@
+import DeleteAccountScreen from './DeleteAccountScreen';
+
+export default [
+  { name: 'DeleteAccount', component: DeleteAccountScreen, titleKey: 'account.title' },
+];
