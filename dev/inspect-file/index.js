@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 import { assertUploadSize, DomainError, isValidTimeZone, mappingSchema } from '@barazda/core';
 import { parseBoundaryFile } from '../../backend/services/boundaries/parseBoundaryFile.js';
 import { parseDataFile } from '../../backend/services/imports/parsing/parseDataFile.js';
-import { summarizeReadings } from '../../backend/services/imports/preview/summarizeReadings.js';
+import { summarizeDataFile } from '../../backend/services/imports/preview/summarizeDataFile.js';
 
 const USAGE =
   'Usage: npm run --silent inspect-file -- data|boundary FILE [--time-zone ZONE] [--mapping JSON]';
@@ -26,7 +26,7 @@ async function inspectFile() {
   const file = { bytes, fileName: basename(path) };
   if (kind === 'boundary') return parseBoundaryFile(file);
   const mapping = await mappingSchema.validate(JSON.parse(values.mapping));
-  return summarizeReadings(await parseDataFile({ ...file, timeZone, mapping }));
+  return summarizeDataFile(await parseDataFile({ ...file, timeZone, mapping }));
 }
 
 try {

@@ -26,7 +26,7 @@ export async function openDataFile({
   const headerHash = computeHeaderHash(table);
   // The standard header identifies no device, so one file's settings must not reach the next.
   const saved = isStandardFormat(table) ? null : await findSavedMapping?.(headerHash);
-  const { mapping, ambiguities } = await resolveMapping({
+  const { mapping, questions, ambiguities } = await resolveMapping({
     ...context,
     table,
     tableNames,
@@ -35,5 +35,13 @@ export async function openDataFile({
   });
   const missingColumn =
     requested.columns || saved ? null : findMissingStandardColumn(table, mapping.columns);
-  return { table, mapping, ambiguities, headerHash, missingColumn, isMappingSaved: Boolean(saved) };
+  return {
+    table,
+    mapping,
+    questions,
+    ambiguities,
+    headerHash,
+    missingColumn,
+    isMappingSaved: Boolean(saved),
+  };
 }

@@ -1,13 +1,12 @@
-import { computeCentroid, DomainError } from '@barazda/core';
+import { computeCentroid, DomainError, IMPORT_KINDS } from '@barazda/core';
 import { collections } from '../../../models/collections.js';
-import { hasOnlyMidnightTimestamps } from '../parsing/mapping/resolveMapping.js';
 import { openDataFile } from '../parsing/openDataFile.js';
 import { formatExample } from '../parsing/rows/createRowReader.js';
 import { extractReadings } from '../parsing/rows/extractReadings.js';
-import { findOverlappingImports, findSavedMapping } from '../storage/index.js';
+import { computeImportId, findOverlappingImports, findSavedMapping } from '../storage/index.js';
 import { checkPositions } from './checkPositions.js';
 import { readPreviewRows } from './readPreviewRows.js';
-import { summarizeReadings } from './summarizeReadings.js';
+import { summarizeDataFile } from './summarizeDataFile.js';
 
 const EXAMPLE_COUNT = 3;
 
@@ -28,12 +27,12 @@ async function loadOtherFields(caller, fieldId) {
 }
 
 /** What the mapping editor needs, whether or not the mapping yields readings. */
-function describeMapping({ table, mapping, ambiguities, isMappingSaved }) {
+function describeMapping({ table, mapping, questions, ambiguities, isMappingSaved }) {
   return {
     mapping,
     ambiguities,
     isMappingSaved,
-    hasOnlyMidnightTimestamps: hasOnlyMidnightTimestamps(table, mapping.columns),
+    questions,
     columns: table.columns.map(({ label, sampleCells }) => ({
       label,
       examples: [...new Set(sampleCells)].slice(0, EXAMPLE_COUNT).map(formatExample),
@@ -70,13 +69,19 @@ export async function createImportPreview({ caller, field, bytes, fileName, mapp
     }),
     findOverlappingImports({ field, series }),
   ]);
+  const isImportedAs = (kind) => {
+    const importId = computeImportId({ fieldId: field.id, kind, bytes, mapping: file.mapping });
+    return overlappingImports.some((item) => item.importId === importId);
+  };
   return {
-    ...summarizeReadings(readings),
+    ...summarizeDataFile(readings),
     ...draft,
     rows,
     rejectedRows: readings.rejectedRows,
     firstInvalidValue: readings.firstInvalidValue,
     positionCheck,
+    hasFieldWideReadings: series.some(({ longitudes }) => longitudes.includes(NaN)),
     overlappingImports,
+    importedKinds: overlappingImports.length > 0 ? IMPORT_KINDS.filter(isImportedAs) : [],
   };
 }

@@ -31,6 +31,12 @@ export function getTimeOfDayMs(hour, minute, second) {
   return timeMs >= 0 && timeMs <= DAY_MS && minute < 60 && second < 61 ? timeMs : NaN;
 }
 
+/** Hungarian writes "de." and "du." before or after the time. */
+function translateMeridiem(text) {
+  const match = /\bd([eu])\. ?/.exec(text);
+  return match ? `${text.replace(match[0], '').trim()} ${match[1] === 'e' ? 'am' : 'pm'}` : text;
+}
+
 function convertTo24Hours(hour, meridiem) {
   if (!meridiem || hour > 12) return hour;
   return (hour % 12) + (meridiem.toLowerCase() === 'p' ? 12 : 0);
@@ -50,7 +56,7 @@ export function splitDateTime(cellText) {
   } else if (text.length > 14 && !text.includes(':')) {
     text = text.replace(DOTTED_TIME_PATTERN, '$1$2:$3:$4');
   }
-  const match = TIME_PATTERN.exec(text);
+  const match = TIME_PATTERN.exec(text.includes('d') ? translateMeridiem(text) : text);
   if (!match) return { dateText: text, timeOfDayMs: null, offsetMs: null };
   const [, hour, minute, second = '0', meridiem, zone] = match;
   return {

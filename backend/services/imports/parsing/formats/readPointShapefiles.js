@@ -44,15 +44,15 @@ function createLayerSource({ path, features }, entries) {
   const units = readDeereUnits(entries, path);
   const names = Object.keys(features[0].properties ?? {});
   assertColumnCount(names.length);
-  const rows = features.map(({ geometry, properties }) => {
+  const getCells = ({ geometry, properties }) => {
     const [longitude, latitude] = getPointPosition(geometry) ?? NO_FIX_POSITION;
     return [latitude, longitude, ...names.map((name) => convertAttribute(properties?.[name]))];
-  });
+  };
   const headings = ['Latitude', 'Longitude', ...names].map((name) => ({
     name,
     unit: units.get(name.toLowerCase()),
   }));
-  return createRowSource(path, rows, headings);
+  return createRowSource({ name: path, headings, records: features, getCells });
 }
 
 export function hasShapefile(entries) {

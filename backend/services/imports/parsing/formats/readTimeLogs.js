@@ -1,4 +1,4 @@
-import { DomainError, MAX_IMPORT_READINGS } from '@barazda/core';
+import { DomainError, MAX_IMPORT_READINGS, MAX_IMPORT_ROWS } from '@barazda/core';
 import { readIsoxmlArchive } from '../../../files/index.js';
 import { assertColumnCount, assertReadingCount, assertRowCount } from '../limits.js';
 import { createRowSource } from './rowSource.js';
@@ -11,8 +11,9 @@ const FIXED_HEADINGS = [
 ];
 // ISO 11783 marks a signed 32-bit value as unavailable with one of its extremes.
 const UNAVAILABLE_MAGNITUDE = 2 ** 31 - 1;
-// The user can bring a file under the reading limit by leaving columns out.
-const MAX_LOGGED_VALUES = 5 * MAX_IMPORT_READINGS;
+// The user can bring an archive under the limits by choosing one task and leaving columns out.
+const MAX_LOGGED_RECORDS = 4 * MAX_IMPORT_ROWS;
+const MAX_LOGGED_VALUES = 4 * MAX_IMPORT_READINGS;
 
 const TIME_BYTE_COUNT = 6;
 const VALUE_BYTE_COUNT = 5;
@@ -22,8 +23,8 @@ const POSITION_BYTE_COUNTS = {
   NumberOfSatellites: 1, GpsUtcTime: 4, GpsUtcDate: 2,
 };
 
-/** Counts the records before the library allocates objects for each of them. */
-function assertTimeLogSizes(timeLogs) {
+/** Refuses an oversized archive before the library allocates objects for each record. */
+function countRecords(timeLogs) {
   let recordCount = 0;
   let valueCount = 0;
   for (const { binaryData, timeLogHeader } of timeLogs) {
@@ -36,8 +37,9 @@ function assertTimeLogSizes(timeLogs) {
       offset += 1 + binaryData[offset] * VALUE_BYTE_COUNT + prefixByteCount;
     }
   }
-  assertRowCount(recordCount);
+  if (recordCount > MAX_LOGGED_RECORDS) assertRowCount(recordCount);
   if (valueCount > MAX_LOGGED_VALUES) assertReadingCount(valueCount);
+  return recordCount;
 }
 
 function parseTimeLog(timeLog) {
@@ -59,7 +61,7 @@ function createHeading(info, valuesInfo, manager) {
   );
   return {
     name: isRepeated ? `${name} (${info.deviceElementDesignator || info.deviceElementId})` : name,
-    unit: info.unit ?? '',
+    unit: info.unit === 'n.a.' ? '' : info.unit,
     key: [info.DDIString, info.unit, name, isRepeated && info.deviceElementId].join(),
   };
 }
@@ -69,46 +71,59 @@ function scaleValue(rawValue, { offset = 0, scale = 1 }) {
   return Number(((rawValue + offset) * scale).toPrecision(12));
 }
 
-/** Returns the time logs of every task as one row source. No value is carried forward. */
-export async function readTimeLogs(entries) {
-  const manager = await readIsoxmlArchive(entries);
-  const timeLogs = (manager.rootElement.attributes.Task ?? [])
-    .flatMap((task) => task.attributes.TimeLog ?? [])
-    .filter((timeLog) => timeLog.binaryData?.length && timeLog.timeLogHeader);
-  if (timeLogs.length === 0) {
-    throw new DomainError('noTimeLogs', 'The ISOXML task data has no time logs.');
-  }
-  assertTimeLogSizes(timeLogs);
+/** No value is carried forward: a record gives only the readings that it logged. */
+function getCells({ record, valueColumns, fileName }) {
+  if (!record) return [fileName];
+  const { time, position = {}, values } = record;
+  const cells = [
+    // The time is the terminal's local time, which the library encodes as UTC.
+    time.toISOString().slice(0, -1),
+    position.PositionNorth,
+    position.PositionEast,
+    scaleValue(position.PositionUp, { scale: 0.001 }),
+  ];
+  for (const { info, index } of valueColumns)
+    cells[index] = scaleValue(values[info.valueKey], info);
+  return cells;
+}
 
+function createTimeLogSource(name, timeLogs, manager) {
   const headings = [...FIXED_HEADINGS];
-  const rows = [];
+  const allRecords = [];
   for (const timeLog of timeLogs) {
     const { valuesInfo, timeLogs: records } = parseTimeLog(timeLog);
     const loggedKeys = new Set();
     for (const { values } of records) for (const key in values) loggedKeys.add(key);
     const loggedInfo = valuesInfo.filter((info) => loggedKeys.has(info.valueKey));
-    const columnIndexes = loggedInfo.map((info) => {
+    const valueColumns = loggedInfo.map((info) => {
       const heading = createHeading(info, loggedInfo, manager);
       const index = headings.findIndex(({ key }) => key === heading.key);
-      return index < 0 ? headings.push(heading) - 1 : index;
+      return { info, index: index < 0 ? headings.push(heading) - 1 : index };
     });
     assertColumnCount(headings.length);
 
-    for (const { time, position, values } of records) {
-      // The time is the terminal's local time, which the library encodes as UTC.
-      const cells = [
-        time.toISOString().slice(0, -1),
-        position?.PositionNorth,
-        position?.PositionEast,
-      ];
-      cells.push(scaleValue(position?.PositionUp, { scale: 0.001 }));
-      loggedInfo.forEach((info, index) => {
-        cells[columnIndexes[index]] = scaleValue(values[info.valueKey], info);
-      });
-      rows.push(cells);
-    }
+    for (const record of records) allRecords.push({ record, valueColumns });
     // A truncated record becomes a rejected row, so that it is counted.
-    if (timeLog.parsingErrors.length > 0) rows.push([`${timeLog.attributes.Filename}.bin`]);
+    if (timeLog.parsingErrors.length > 0)
+      allRecords.push({ fileName: timeLog.attributes.Filename });
   }
-  return [createRowSource(null, rows, headings)];
+  return createRowSource({ name, headings, records: allRecords, getCells });
+}
+
+/** Returns all tasks as one row source or, when they exceed the row limit together, one each. */
+export async function readTimeLogs(entries) {
+  const manager = await readIsoxmlArchive(entries);
+  const tasks = (manager.rootElement.attributes.Task ?? []).map(({ attributes }, index) => ({
+    name: `${index + 1}. ${attributes.TaskDesignator ?? ''}`.trim(),
+    timeLogs: (attributes.TimeLog ?? []).filter(
+      (log) => log.binaryData?.length && log.timeLogHeader,
+    ),
+  }));
+  const allTimeLogs = tasks.flatMap(({ timeLogs }) => timeLogs);
+  if (allTimeLogs.length === 0) {
+    throw new DomainError('noTimeLogs', 'The ISOXML task data has no time logs.');
+  }
+  return countRecords(allTimeLogs) <= MAX_IMPORT_ROWS
+    ? [createTimeLogSource(null, allTimeLogs, manager)]
+    : tasks.map(({ name, timeLogs }) => createTimeLogSource(name, timeLogs, manager));
 }

@@ -14,11 +14,9 @@ function formatWallTime(date) {
   return !day || time === '00:00:00' ? day : `${day} ${time}`;
 }
 
-function convertCells(cells) {
-  cells.forEach((cell, index) => {
-    if (cell instanceof Date) cells[index] = formatWallTime(cell);
-    else if (typeof cell === 'boolean') cells[index] = String(cell);
-  });
+function convertCell(cell) {
+  if (cell instanceof Date) return formatWallTime(cell);
+  return typeof cell === 'boolean' ? String(cell) : cell;
 }
 
 export function isWorkbook(entries) {
@@ -31,8 +29,7 @@ export async function readWorkbook(entries) {
   const sheets = await readExcelFile(packArchive(entries)).catch((error) => {
     throw new DomainError('invalidWorkbook', `The XLSX workbook is unreadable: ${error.message}`);
   });
-  return sheets.map(({ sheet, data }) => {
-    data.forEach(convertCells);
-    return createRowSource(sheet, data);
-  });
+  return sheets.map(({ sheet, data }) =>
+    createRowSource({ name: sheet, records: data, getCells: (cells) => cells.map(convertCell) }),
+  );
 }

@@ -6,11 +6,11 @@
  * - `headings`: `[{ name, unit }]`, when the format declares its columns.
  * - `delimiter` and `unclosedQuoteLines`: for delimited text.
  */
-export function createRowSource(name, rows, headings) {
+export function createRowSource({ name, headings, records, getCells }) {
   return {
     name,
     headings,
-    rowCount: rows.length,
-    readRows: (startIndex, endIndex) => rows.slice(startIndex, endIndex),
+    rowCount: records.length,
+    readRows: (startIndex, endIndex) => records.slice(startIndex, endIndex).map(getCells),
   };
 }

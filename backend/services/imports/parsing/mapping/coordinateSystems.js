@@ -2,9 +2,19 @@ import { computeDistanceM, DomainError } from '@barazda/core';
 import { findRoleIndex, getMedianCoordinate } from './columnValues.js';
 
 const EOV_CODE = 23700;
-// Web Mercator and the grids of Czechia and Slovakia, Romania, Croatia, Poland, France, Great
-// Britain, the Netherlands and New Zealand.
-const OTHER_GRID_CODES = [3857, 5514, 3844, 3765, 2180, 2154, 27700, 28992, 2193];
+const GRID_NAMES_BY_CODE = {
+  2154: 'Lambert-93',
+  2180: 'PL-1992',
+  2193: 'NZTM2000',
+  3006: 'SWEREF 99 TM',
+  3765: 'HTRS96/TM',
+  3844: 'Stereo 70',
+  3857: 'Web Mercator',
+  5514: 'S-JTSK',
+  [EOV_CODE]: 'EOV',
+  27700: 'British National Grid',
+  28992: 'RD New',
+};
 const MAX_DISTANCE_FROM_FIELD_M = 100_000;
 const MAX_DEGREES = 360;
 
@@ -43,21 +53,27 @@ export async function detectCoordinateSystem(table, columnMappings, referencePos
   const point = indexes.map((index) => getMedianCoordinate(table.columns[index]));
   if (!point.every((value) => Math.abs(value) > MAX_DEGREES)) return { candidates: [] };
 
-  const codes = isEovPosition(point) ? [EOV_CODE] : [];
-  if (referencePosition) codes.push(...listNearbyUtmCodes(referencePosition), ...OTHER_GRID_CODES);
+  const codeColumn = table.columns.find(({ name }) => /^epsg$/i.test(name));
+  const statedCode = /\b\d{4,5}$/.exec(codeColumn?.sampleCells[0])?.[0];
+  if (statedCode) return { candidates: [{ value: `EPSG:${statedCode}` }] };
+
+  const codes = referencePosition
+    ? [...listNearbyUtmCodes(referencePosition), ...Object.keys(GRID_NAMES_BY_CODE).map(Number)]
+    : [EOV_CODE];
   const candidates = [];
   for (const code of codes) {
     const position = (await createPositionConverter(`EPSG:${code}`))(point);
     if (!position) continue;
-    if (
-      code === EOV_CODE ||
-      computeDistanceM(referencePosition, position) < MAX_DISTANCE_FROM_FIELD_M
-    ) {
-      candidates.push({ value: `EPSG:${code}`, result: position });
-    }
+    const isPlausible =
+      code === EOV_CODE
+        ? isEovPosition(point)
+        : computeDistanceM(referencePosition, position) < MAX_DISTANCE_FROM_FIELD_M;
+    const name = GRID_NAMES_BY_CODE[code] ?? `UTM ${code % 100}`;
+    if (isPlausible) candidates.push({ value: `EPSG:${code}`, result: name });
   }
   return {
     candidates: [...candidates, { value: 'none', result: null }],
     example: point.join('; '),
+    isUnsettled: true,
   };
 }

@@ -8,16 +8,7 @@ import { proposePositionColumns } from './proposePositionColumns.js';
 import { proposeTimeColumns } from './proposeTimeColumns.js';
 
 const POSITION_MEANINGS = ['latitude', 'longitude', 'x', 'y'];
-const LABEL_MEANINGS = [
-  'identifier',
-  'year',
-  'month',
-  'day',
-  'dayOfYear',
-  'hour',
-  'clockTime',
-  'utcOffset',
-];
+const TIME_MEANINGS = ['year', 'month', 'day', 'dayOfYear', 'hour', 'clockTime', 'utcOffset'];
 
 function isCounter(column) {
   const values = getSampleNumbers(column).slice(0, 50);
@@ -32,7 +23,9 @@ function isMeasurement(column, hasPosition) {
     return type === 'text' && isUnitText(unit) && getSampleNumbers(column).length > 0;
   }
   if (isUnitText(unit)) return true;
-  if (LABEL_MEANINGS.some((meaning) => hasMeaning(name, meaning))) return name === 'mm';
+  if (hasMeaning(name, 'identifier')) return false;
+  // Beside a full date, "DD" is a wind direction and "mm" is rain.
+  if (name.length > 2 && TIME_MEANINGS.some((meaning) => hasMeaning(name, meaning))) return false;
   if (hasMeaning(name, 'timestamp') && findNumericTimestampFormat(getSampleNumbers(column))) {
     return false;
   }

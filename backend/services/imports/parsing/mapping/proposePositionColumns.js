@@ -4,6 +4,9 @@ import { getMedianCoordinate, getSampleNumbers } from './columnValues.js';
 import { isEovPosition } from './coordinateSystems.js';
 
 const MAX_SPREAD_DEGREES = 0.2;
+const MAX_DISTANCE_FROM_FIELD_M = 20_000;
+const UNINFORMATIVE_NAME_PATTERN =
+  /^([a-z]?|(col|column|field|var|oszlop)[ _]?\w{1,2})$|[ck]oord|gps|pos|lat|lon/i;
 
 /** Degrees within one farm have many decimals and barely vary. */
 function hasCoordinateContents(column) {
@@ -42,14 +45,19 @@ function findPairByContents(columns, referencePosition) {
     const [first, second] = [columns[index - 1], columns[index]];
     if (!hasCoordinateContents(first) || !hasCoordinateContents(second)) continue;
     const [a, b] = [first, second].map(getMedianCoordinate);
-    // Two water contents or vegetation indexes would be a position in the Gulf of Guinea.
-    if (Math.max(Math.abs(a), Math.abs(b)) < 5) continue;
     const distancesM =
       referencePosition &&
       [
         [a, b],
         [b, a],
       ].map((position) => computeDistanceM(referencePosition, position));
+    // A probe's depths also have many decimals and barely vary, so a name needs more evidence.
+    const isNearReference = distancesM && Math.min(...distancesM) < MAX_DISTANCE_FROM_FIELD_M;
+    if (
+      !isNearReference &&
+      ![first, second].every(({ name }) => UNINFORMATIVE_NAME_PATTERN.test(name))
+    )
+      continue;
     const isLatitudeFirst = distancesM
       ? distancesM[1] < distancesM[0]
       : Math.abs(b) > 90 || (Math.abs(a) <= 70 && a > b);

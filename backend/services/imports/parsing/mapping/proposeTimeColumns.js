@@ -45,6 +45,18 @@ function findTimestampCandidate(columns) {
   return candidates.sort((a, b) => b.score - a.score)[0];
 }
 
+/** Rules out a duration, and "HR" as relative humidity. */
+function hasClockContents(column) {
+  if (column.type !== 'number') return column.sampleCells.some((cell) => /\d[:.]\d\d/.test(cell));
+  const values = getSampleNumbers(column);
+  const isClockDigits = (value) => Number.isInteger(value) && value % 100 < 60 && value <= 240000;
+  return (
+    !/^(s|sec|min)$/.test(column.unit) &&
+    (values.every((value) => value <= 24) ||
+      (values.every(isClockDigits) && Math.max(...values) >= 100))
+  );
+}
+
 function findTimeOfDayColumns(columns, findNumberColumn, dateColumn) {
   const clockColumns = columns.filter(({ type }) => type === 'time');
   const isTimeName = ({ name }) => hasMeaning(name, 'clockTime') || hasMeaning(name, 'hour');
@@ -52,8 +64,7 @@ function findTimeOfDayColumns(columns, findNumberColumn, dateColumn) {
     clockColumns.find(isTimeName) ??
     clockColumns.find(({ name, index }) => !name || Math.abs(index - dateColumn.index) === 1) ??
     columns.find(
-      (column) =>
-        column !== dateColumn && isTimeName(column) && ['number', 'date'].includes(column.type),
+      (column) => column !== dateColumn && isTimeName(column) && hasClockContents(column),
     );
   if (time?.type !== 'number') return { time };
   const minute = findNumberColumn('minute');

@@ -10,6 +10,8 @@ import { proposeColumns } from './proposeColumns.js';
 
 const DATE_IN_TEXT_PATTERN = /(?<!\d)(20\d\d)([-_.]?)(\d\d)\2(\d\d)(?!\d)/;
 
+const listCandidates = (values) => values.map((value) => ({ value }));
+
 function proposeDayKey(texts, timeZone) {
   const dayKeys = texts.map((text) => {
     const [, year, , month, day] = DATE_IN_TEXT_PATTERN.exec(text) ?? [];
@@ -19,13 +21,13 @@ function proposeDayKey(texts, timeZone) {
 }
 
 /** A logger's daily table is written at midnight and summarises the day that has just ended. */
-export function hasOnlyMidnightTimestamps(table, columnMappings) {
+function findMidnightExample(table, columnMappings) {
   const cells = table.columns[findRoleIndex(columnMappings, 'timestamp')]?.sampleCells ?? [];
-  return (
+  const isDailyTable =
     findRoleIndexes(columnMappings, 'time', 'value').length === 0 &&
     new Set(cells).size > 1 &&
-    cells.every((cell) => splitDateTime(String(cell)).timeOfDayMs === 0)
-  );
+    cells.every((cell) => splitDateTime(String(cell)).timeOfDayMs === 0);
+  return isDailyTable ? String(cells[0]).trim() : null;
 }
 
 function resolveColumns(table, chosenColumns, referencePosition) {
@@ -41,8 +43,8 @@ function resolveColumns(table, chosenColumns, referencePosition) {
 
 /**
  * Completes a mapping. Each setting comes from `requested`, else from the file where it settles
- * it, else from `saved`; what remains becomes an ambiguity and takes its first candidate.
- * An ambiguity is `{ reason, key, example, candidates: [{ value, result }] }`.
+ * it, else from `saved`, else from the first candidate. What the file cannot settle is listed in
+ * `questions`, each `{ reason, key, example, candidates: [{ value, result }], isAnswered }`.
  */
 export async function resolveMapping({
   table,
@@ -53,27 +55,24 @@ export async function resolveMapping({
   timeZone,
   referencePosition,
 }) {
-  const ambiguities = [];
-  function askQuestion(reason, key, { candidates, example = null }) {
-    ambiguities.push({ reason, key, example, candidates });
-    return candidates[0]?.value;
+  const questions = [];
+  function askQuestion(reason, key, { candidates, example = null }, savedAnswer = saved?.[key]) {
+    const answer = requested[key] ?? candidates.find(({ value }) => value === savedAnswer)?.value;
+    questions.push({ reason, key, example, candidates, isAnswered: answer !== undefined });
+    return answer ?? candidates[0]?.value;
   }
-  function resolveSetting(reason, key, detection, isAlwaysAsked = false) {
-    const values = detection.candidates.map(({ value }) => value);
-    if (requested[key]) return requested[key];
-    if (values.length < (isAlwaysAsked ? 1 : 2)) return values[0] ?? null;
-    return values.includes(saved?.[key]) ? saved[key] : askQuestion(reason, key, detection);
+  function resolveSetting(key, detection) {
+    if (detection.candidates.length > 1 || detection.isUnsettled)
+      return askQuestion(key, key, detection);
+    return requested[key] ?? detection.candidates[0]?.value ?? null;
   }
 
-  if (tableNames.length > 1 && requested.tableName !== table.name) {
-    askQuestion('severalTables', 'tableName', {
-      candidates: tableNames.map((value) => ({ value })),
-    });
+  if (tableNames.length > 1) {
+    askQuestion('severalTables', 'tableName', { candidates: listCandidates(tableNames) }, null);
   }
-  const chosenColumns = requested.columns ?? saved?.columns;
-  const columns = resolveColumns(table, chosenColumns, referencePosition);
+  const columns = resolveColumns(table, requested.columns ?? saved?.columns, referencePosition);
   const valueIndexes = findRoleIndexes(columns, 'measurement', 'value');
-  if (!chosenColumns && valueIndexes.some((index) => !table.columns[index].label)) {
+  if (!saved && valueIndexes.some((index) => !table.columns[index].label)) {
     askQuestion('headerlessColumns', 'columns', { candidates: [] });
   }
 
@@ -83,26 +82,32 @@ export async function resolveMapping({
     timeZone: requested.timeZone ?? detectTimeZone(table, columns) ?? saved?.timeZone ?? timeZone,
     dateOrder: resolveSetting(
       'dateOrder',
-      'dateOrder',
       detectDateOrder(table, findRoleIndex(columns, 'timestamp')),
     ),
-    decimalMark: resolveSetting('decimalMark', 'decimalMark', detectDecimalMark(table, columns)),
+    decimalMark: resolveSetting('decimalMark', detectDecimalMark(table, columns)),
     coordinateSystem: resolveSetting(
       'coordinateSystem',
-      'coordinateSystem',
       await detectCoordinateSystem(table, columns, referencePosition),
-      true,
     ),
     missingCodes: requested.missingCodes ?? saved?.missingCodes ?? [],
     fixedPosition:
       (requested.fixedPosition === undefined ? saved : requested)?.fixedPosition ?? null,
     fixedDayKey: null,
-    isMidnightEndOfDay: requested.isMidnightEndOfDay ?? saved?.isMidnightEndOfDay ?? null,
+    isMidnightEndOfDay: null,
   };
   if (findRoleIndexes(columns, 'timestamp', 'year').length === 0) {
-    const candidates = [{ value: proposeDayKey([fileName, ...table.titleLines], timeZone) }];
-    mapping.fixedDayKey =
-      requested.fixedDayKey ?? askQuestion('missingDate', 'fixedDayKey', { candidates });
+    const candidates = listCandidates([proposeDayKey([fileName, ...table.titleLines], timeZone)]);
+    mapping.fixedDayKey = askQuestion('missingDate', 'fixedDayKey', { candidates }, null);
   }
-  return { mapping, ambiguities };
+  const example = findMidnightExample(table, columns);
+  if (example) {
+    const detection = { candidates: listCandidates([false, true]), example };
+    mapping.isMidnightEndOfDay = askQuestion('midnightTimestamps', 'isMidnightEndOfDay', detection);
+  }
+
+  // Midnight is an exact instant whichever day it is counted in, so that question blocks no import.
+  const ambiguities = questions.filter(
+    ({ reason, isAnswered }) => !isAnswered && reason !== 'midnightTimestamps',
+  );
+  return { mapping, questions, ambiguities };
 }

@@ -1,9 +1,11 @@
-import { DomainError } from '@barazda/core';
+import { DomainError, MAX_IMPORT_ROWS } from '@barazda/core';
 import { createTable } from '../table/createTable.js';
 import { findRoleIndexes } from './columnValues.js';
 import { proposeColumns } from './proposeColumns.js';
 
 const MAX_TABLE_COUNT = 50;
+
+const getImportableRowCount = ({ rowCount }) => (rowCount > MAX_IMPORT_ROWS + 1 ? 0 : rowCount);
 
 function hasReadings(table) {
   const columns = proposeColumns(table.columns);
@@ -17,7 +19,7 @@ function hasReadings(table) {
  */
 export function selectTable(sources, tableName) {
   const tables = sources
-    .toSorted((a, b) => b.rowCount - a.rowCount)
+    .toSorted((a, b) => getImportableRowCount(b) - getImportableRowCount(a))
     .slice(0, MAX_TABLE_COUNT)
     .map(createTable)
     .filter((table) => table.hasRows);

@@ -35,9 +35,9 @@ const NAME_PATTERNS = {
   identifier: new RegExp(
     [
       '\\b(id|fid|oid|uid|uuid|no|nr|sn|serial|code|kod|flag|status|azonosito|sorszam)$',
-      '(object|section|station|device|sensor|logger|machine|product|record|pass|row|line|load|port) ?(id|num|number|hash)$',
+      '(object|serial|section|station|device|sensor|logger|machine|product|record|pass|row|line|load|port) ?(id|num|number|hash)$',
       '^(#|n?index|idx|rec|record|row|seq|sequence|counter|unnamed \\d+|stn|station|allomas\\w*)$',
-      '^(crop|field|farm|load|pass|machine|variety|product|dataset|device|sensor|logger|eor)$',
+      '^(crop|field|farm|load|pass|machine|variety|product|dataset|device|sensor|logger|session|fix|epsg|eor)$',
       '^(q|qn|qc) |quality|\\b(sats|satellites|[hpv]dop)\\b',
     ].join('|'),
   ),

@@ -46,12 +46,13 @@ function splitAdjacentUnit(text) {
   const words = text.split(' ');
   if (words.length < 2) return null;
   const isUnitWord = (word) => isUnitText(word) && !/^([a-z]|in|bar)$/i.test(word);
-  const isDepth = /^[cm]m$/i.test(words.at(-1)) && /\d$/.test(words.at(-2));
-  if (isUnitWord(words.at(-1)) && !isDepth) {
-    return { name: words.slice(0, -1).join(' '), unit: words.at(-1) };
+  if (/[°%/]|^(mm|mV|[hk]Pa|degrees)$/.test(words[0]) && isUnitWord(words[0])) {
+    return { name: words.slice(1).join(' '), unit: words[0] };
   }
-  const isLeadingUnit = isUnitWord(words[0]) && !/^[A-Z][a-z]+$/.test(words[0]);
-  return isLeadingUnit ? { name: words.slice(1).join(' '), unit: words[0] } : null;
+  const isDepth = /^[cm]m$/i.test(words.at(-1)) && /\d$/.test(words.at(-2));
+  return isUnitWord(words.at(-1)) && !isDepth
+    ? { name: words.slice(0, -1).join(' '), unit: words.at(-1) }
+    : null;
 }
 
 function findSuffixUnit(text) {

@@ -47,7 +47,9 @@ function fillGroupRow(row, names) {
   const isSparse = countFilledCells(row) <= names.length * 0.6;
   let group = '';
   return names.map((name, index) => {
-    if (row[index] || !(isSparse || STATISTIC_PATTERN.test(name))) group = row[index] ?? '';
+    // A group with a unit is one metric, which spans only its own statistics.
+    const isInGroup = STATISTIC_PATTERN.test(name) || (isSparse && !splitHeading(group).unit);
+    if (row[index] || !isInGroup) group = row[index] ?? '';
     return group;
   });
 }
@@ -100,7 +102,11 @@ export function readHeadings(rowsAboveData, columnTypes) {
     return {
       label: `${qualifierLabel} ${labels[index]}`.trim(),
       name: `${qualifier.name} ${name}`.trim(),
-      unit: unit || unitBelow || qualifier.unit || findLegendUnit(name, titleLines),
+      unit:
+        unit ||
+        unitBelow ||
+        qualifier.unit ||
+        (hasAnyMeaning(name) ? '' : findLegendUnit(name, titleLines)),
     };
   });
   return { headings, titleLines };

@@ -11,7 +11,7 @@ function computeRange(values) {
 }
 
 /** Summarises the result of `parseDataFile` in the file's own units. */
-export function summarizeReadings({ rowsOk, rowsRejected, series, ambiguities, ...details }) {
+export function summarizeDataFile({ rowsOk, rowsRejected, series, ambiguities, ...details }) {
   const timeRanges = series.map(({ times }) => computeRange(times));
   return {
     rowsOk,

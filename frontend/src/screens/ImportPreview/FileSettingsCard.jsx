@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import Card from '../../components/Card';
+import ChoicePicker from '../../components/ChoicePicker';
+import MissingCodesField from './MissingCodesField';
+import ProbePositionField from './ProbePositionField';
+
+const WHOLE_HOUR_OFFSETS = Array.from({ length: 27 }, (_, index) => index - 12)
+  .filter(Boolean)
+  .map((hours) => `${hours < 0 ? '-' : '+'}${String(Math.abs(hours)).padStart(2, '0')}:00`);
+const FIXED_OFFSETS = [
+  ...WHOLE_HOUR_OFFSETS,
+  '-03:30',
+  '+03:30',
+  '+04:30',
+  '+05:30',
+  '+05:45',
+  '+09:30',
+  '+10:30',
+].sort();
+
+export default function FileSettingsCard({ field, grid, mapping, hasFieldWideReadings, onChange }) {
+  const { t } = useTranslation();
+  const zones = new Set([field.timeZone, 'UTC', ...FIXED_OFFSETS, mapping.timeZone]);
+  const zoneOptions = [...zones].map((zone) => ({
+    value: zone,
+    label: zone.replace(/^[+-]/, 'UTC$&'),
+    subtitle: zone === field.timeZone ? t('mapping.settings.fieldZone') : undefined,
+  }));
+
+  return (
+    <Card title={t('mapping.settings.title')}>
+      <ChoicePicker
+        label={t('mapping.settings.timeZone')}
+        hint={t('mapping.settings.timeZoneHint')}
+        options={zoneOptions}
+        value={mapping.timeZone}
+        onChange={(timeZone) => onChange({ timeZone })}
+      />
+      <MissingCodesField
+        codes={mapping.missingCodes}
+        onChange={(missingCodes) => onChange({ missingCodes })}
+      />
+      {hasFieldWideReadings || mapping.fixedPosition ? (
+        <ProbePositionField
+          field={field}
+          grid={grid}
+          position={mapping.fixedPosition}
+          onChange={(fixedPosition) => onChange({ fixedPosition })}
+        />
+      ) : null}
+    </Card>
+  );
+}

@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
+import { useFormatters } from '../../hooks/useFormatters';
+import DateAnswer from './DateAnswer';
+import QuestionCard from './QuestionCard';
+
+export function countOpenQuestions({ questions }) {
+  return questions.filter(({ isAnswered }) => !isAnswered).length;
+}
+
+/** What the file cannot settle. An answered question stays, so that the answer can be changed. */
+export default function MappingQuestions({ preview, choices, onChange, onEditColumns }) {
+  const { t } = useTranslation();
+  const { formatDay, formatNumber } = useFormatters();
+
+  function describeCandidate(reason, { value, result }) {
+    const translateOption = (key, values) => t(`mapping.questions.${reason}.${key}`, values);
+    switch (reason) {
+      case 'dateOrder':
+        return { label: translateOption(value), subtitle: result && formatDay(result) };
+      case 'decimalMark':
+        return {
+          label: translateOption('about', { number: formatNumber(result, 0) }),
+          subtitle: translateOption(value === ',' ? 'comma' : 'point'),
+        };
+      case 'coordinateSystem':
+        return value === 'none'
+          ? { label: translateOption('none'), subtitle: translateOption('noneHint') }
+          : { label: result, subtitle: value };
+      case 'midnightTimestamps':
+        return { label: translateOption(value ? 'previousDay' : 'sameDay') };
+      default:
+        return { label: value };
+    }
+  }
+
+  return preview.questions.map(({ reason, key, example, candidates, ...question }) => {
+    // A choice shows at once, before the server has applied it.
+    const isAnswered = question.isAnswered || key in choices;
+    const value = choices[key] ?? preview.mapping[key];
+    const answerQuestion = (answer) => onChange({ [key]: answer });
+    const cardProps = {
+      title: t(`mapping.questions.${reason}.title`, { example }),
+      hint: t(`mapping.questions.${reason}.hint`, { example }),
+      isAnswered,
+    };
+    if (reason === 'headerlessColumns') {
+      return isAnswered ? null : (
+        <QuestionCard key={reason} {...cardProps}>
+          <Button
+            variant="secondary"
+            label={t('mapping.questions.headerlessColumns.action')}
+            onPress={onEditColumns}
+          />
+        </QuestionCard>
+      );
+    }
+    if (reason === 'missingDate') {
+      return (
+        <QuestionCard key={reason} {...cardProps}>
+          <DateAnswer dayKey={value} isAnswered={isAnswered} onAnswer={answerQuestion} />
+        </QuestionCard>
+      );
+    }
+    return (
+      <QuestionCard
+        key={reason}
+        {...cardProps}
+        options={candidates.map((candidate) => ({
+          value: candidate.value,
+          ...describeCandidate(reason, candidate),
+        }))}
+        value={isAnswered ? value : undefined}
+        onChange={answerQuestion}
+      />
+    );
+  });
+}
