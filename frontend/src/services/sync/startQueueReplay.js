@@ -1,12 +1,15 @@
 import { least } from 'd3-array';
 import { getRetryDelayMs } from '../../utils/getRetryDelayMs';
+import { createRecordQueue } from './createRecordQueue';
+import { syncQueueItem } from './syncQueueItem';
 
 /**
- * Sends the queue's pending items one at a time, whenever there are some and the device is online.
- * `sendItem(item, photoBase64)` resolves to `{ failureReason? }` once the server has decided, and
- * rejects if it has not, in which case the item is retried with backoff. Returns a stop function.
+ * Sends the queue's pending items one at a time, whenever there are some and the device is online,
+ * with backoff while the server does not answer. Returns a function that stops it.
  */
-export function startQueueReplay({ queue, network, sendItem }) {
+export function startQueueReplay(session) {
+  const queue = session.getService(createRecordQueue);
+  const { network } = session.services;
   const attemptCounts = new Map();
   let failureCount = 0;
   let retryTimer = null;
@@ -24,7 +27,7 @@ export function startQueueReplay({ queue, network, sendItem }) {
 
   async function replayItem(item) {
     attemptCounts.set(item.record.id, getAttemptCount(item) + 1);
-    const { failureReason } = await sendItem(item, await queue.readPhoto(item));
+    const { failureReason } = await syncQueueItem(session, item, await queue.readPhoto(item));
     await (failureReason ? queue.markFailed(item, failureReason) : queue.markSynced(item));
     attemptCounts.delete(item.record.id);
     failureCount = 0;

@@ -31,8 +31,12 @@ async function resolveRefusal(session, { collectionName, record }, error) {
   return {};
 }
 
-/** The `sendItem` of `startQueueReplay`. A synced record enters the record store before it leaves the queue. */
+/**
+ * Sends one queue item. Resolves to `{ failureReason? }` once the server has decided, and rejects
+ * if the item should be sent again. A synced record is in the record store before this resolves.
+ */
 export async function syncQueueItem(session, item, photoBase64) {
+  await session.services.auth.authStateReady();
   if (!isSessionActive(session)) throw new DomainError('signInRequired', 'The session has ended');
   try {
     const timeoutMs = photoBase64 ? PHOTO_TIMEOUT_MS : RECORD_TIMEOUT_MS;

@@ -1,0 +1,168 @@
+import { createRecordDocument } from '@barazda/core';
+import fc from 'fast-check';
+import { createFakeDevice } from '../../../../test/jest/createFakeDevice';
+import { advanceTime } from '../../../../test/jest/fakeClock';
+import { createFakeServer } from '../../../../test/jest/fakeFirestore';
+import { startFakeApp } from '../../../../test/jest/startFakeApp';
+import { convertSnapshot } from '../firestore/convertSnapshot';
+
+jest.mock('firebase/firestore', () => require('../../../../test/jest/fakeFirestore'));
+jest.useFakeTimers();
+
+const SCHEDULE_COUNT = 1000;
+const SEED = 20260501;
+
+const defineStep = (weight, type, parameters) => ({
+  weight,
+  arbitrary: fc.record({ type: fc.constant(type), ...parameters }),
+});
+
+const stepArbitrary = fc.oneof(
+  defineStep(3, 'create', { hasPhoto: fc.boolean() }),
+  defineStep(3, 'edit', {
+    index: fc.nat(9),
+    photoChange: fc.constantFrom('keep', 'replace', 'remove'),
+  }),
+  defineStep(1, 'delete', { index: fc.nat(9) }),
+  defineStep(1, 'editElsewhere', { index: fc.nat(9), deleted: fc.boolean() }),
+  defineStep(6, 'deliver', {
+    index: fc.nat(9),
+    fault: fc.constantFrom(undefined, undefined, 'lostRequest', 'lostAcknowledgement'),
+  }),
+  defineStep(2, 'setOnline', { isOnline: fc.boolean() }),
+  defineStep(1, 'setQuota', { quota: fc.constantFrom(0, 1500, Infinity) }),
+  defineStep(2, 'wait', { durationMs: fc.constantFrom(1, 2000, 200_000) }),
+  defineStep(1, 'scheduleCrash', { operationCount: fc.nat(8) }),
+  defineStep(2, 'restart'),
+);
+
+function createSimulation() {
+  const device = createFakeDevice();
+  const server = createFakeServer();
+  let app = startFakeApp(device, server);
+  // By `occurredAt`, which is unique to an entry: its last version, and the versions it may end as.
+  const entries = new Map();
+  let versionCount = 0;
+
+  const selectEntry = (index) => [...entries.values()][index % entries.size];
+  const readServerRecord = (id) =>
+    convertSnapshot({ id, data: () => server.documents.get(`events/${id}`) });
+
+  /** A confirmed save must survive. One cut short by a crash may or may not; a refused one must not. */
+  function trackSave(entry, version, saving) {
+    entry.unconfirmed.add(version);
+    saving.then(
+      (record) => Object.assign(entry, { record, confirmed: version, unconfirmed: new Set() }),
+      (error) => {
+        entry.unconfirmed.delete(version);
+        entry.unexpectedError ??= error.reason === 'storageFull' ? undefined : error;
+      },
+    );
+  }
+
+  function saveEntry(entry, photoBase64) {
+    const version = { text: `Version ${++versionCount}`, deleted: false, photoBase64 };
+    // After an interrupted save it is unknown which photo an edit keeps.
+    if (photoBase64 === undefined && entry.unconfirmed.size === 0)
+      version.photoBase64 = entry.confirmed.photoBase64;
+    const draft = {
+      category: 'observation',
+      occurredAt: entry.occurredAt,
+      text: version.text,
+      photoBase64,
+    };
+    trackSave(entry, version, app.saveEntry(draft, entry.record));
+  }
+
+  const steps = {
+    create({ hasPhoto }) {
+      const entry = { occurredAt: entries.size, unconfirmed: new Set() };
+      entries.set(entry.occurredAt, entry);
+      saveEntry(entry, hasPhoto ? `photo${versionCount}` : null);
+    },
+    edit({ index, photoChange }) {
+      const photoBase64 = { replace: `photo${versionCount}`, remove: null }[photoChange];
+      if (selectEntry(index)?.record) saveEntry(selectEntry(index), photoBase64);
+    },
+    delete({ index }) {
+      const entry = selectEntry(index);
+      if (!entry?.record) return;
+      trackSave(
+        entry,
+        { text: entry.record.text, deleted: true, photoBase64: null },
+        app.deleteEntry(entry.record),
+      );
+    },
+    editElsewhere({ index, deleted }) {
+      const entry = selectEntry(index);
+      if (!server.documents.has(`events/${entry?.record?.id}`)) return;
+      // The two devices never write in the same millisecond, so one version is always the last.
+      jest.setSystemTime(Date.now() + 100);
+      const stored = readServerRecord(entry.record.id);
+      entry.remote = { text: `Version ${++versionCount}`, deleted, updatedAt: Date.now() };
+      server.commitWrites([
+        [`events/${stored.id}`, createRecordDocument({ ...stored, ...entry.remote })],
+      ]);
+      jest.setSystemTime(Date.now() + 100);
+    },
+    deliver: ({ index, fault }) =>
+      server.requests.length > 0 && server.deliverRequest(index % server.requests.length, fault),
+    setOnline: ({ isOnline }) => device.connectivity.setState(isOnline),
+    setQuota: ({ quota }) => (device.quota = quota),
+    wait: ({ durationMs }) => jest.advanceTimersByTime(durationMs),
+    scheduleCrash: ({ operationCount }) => app.session.killAfter(operationCount),
+    restart() {
+      app.kill();
+      app = startFakeApp(device, server);
+    },
+  };
+  return { server, entries, steps, getApp: () => app };
+}
+
+function expectLastVersion(
+  server,
+  { occurredAt, record, confirmed, unconfirmed, remote, unexpectedError },
+) {
+  expect(unexpectedError).toBeUndefined();
+  const copies = [...server.documents].filter(
+    ([, document]) => document.occurredAt?.toMillis() === occurredAt,
+  );
+  if (!confirmed && copies.length === 0) return;
+  expect(copies).toHaveLength(1);
+
+  const [[path, { text, deleted, photoUrl }]] = copies;
+  const photoBase64 = server.documents.get(path.replace('events', 'photos'))?.contentBase64 ?? null;
+  const lastVersion = remote?.updatedAt > record?.updatedAt ? remote : confirmed;
+  const allowedVersions = [lastVersion, ...unconfirmed].filter(Boolean).map((version) => ({
+    text: version.text,
+    deleted: version.deleted,
+    photoBase64: version.photoBase64 === undefined ? photoBase64 : version.photoBase64,
+  }));
+  expect(allowedVersions).toContainEqual({ text, deleted, photoBase64 });
+  if (photoBase64) expect(photoUrl).toBeDefined();
+}
+
+test(`no entry or photo is lost or duplicated in ${SCHEDULE_COUNT} schedules of faults`, async () => {
+  const property = fc.asyncProperty(
+    fc.array(stepArbitrary, { minLength: 10, maxLength: 40, size: 'max' }),
+    async (schedule) => {
+      const { server, entries, steps, getApp } = createSimulation();
+      const recovery = [
+        { type: 'setQuota', quota: Infinity },
+        { type: 'restart' },
+        { type: 'setOnline', isOnline: true },
+      ];
+      for (const step of [...schedule, ...recovery]) {
+        steps[step.type](step);
+        await advanceTime();
+      }
+      await getApp().finishSync();
+      getApp().kill();
+      jest.clearAllTimers();
+
+      expect(getApp().getItems()).toEqual([]);
+      entries.forEach((entry) => expectLastVersion(server, entry));
+    },
+  );
+  await fc.assert(property, { seed: SEED, numRuns: SCHEDULE_COUNT });
+});

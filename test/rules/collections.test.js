@@ -1,0 +1,211 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { describe, test } from 'node:test';
+import { createRecordDocument } from '@barazda/core';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  serverTimestamp,
+  setDoc,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
+import { buildEntry, buildMarker } from '../support/records.js';
+import {
+  callers,
+  isAllowed,
+  listAllowedCallers,
+  seedDocuments,
+  seedField,
+} from './rulesEnvironment.js';
+
+const { owner, member, nonMember, unverifiedInvitee } = callers;
+const MEMBER_UIDS = ['owner', 'member', 'otherMember'];
+const SERVER_COLLECTIONS = ['gridCells', 'weatherCache', 'imports', 'readings', 'memberships'];
+const FIELD_COLLECTIONS = [...SERVER_COLLECTIONS, 'markers', 'events', 'photos'];
+
+/** A field with one document in every collection, each under the field's id. */
+async function seedPopulatedField() {
+  const fieldId = await seedField();
+  await seedDocuments({
+    ...Object.fromEntries(FIELD_COLLECTIONS.map((name) => [`${name}/${fieldId}`, { fieldId }])),
+    [`memberships/${fieldId}`]: {
+      fieldId,
+      status: 'invited',
+      invitedEmail: unverifiedInvitee.email,
+    },
+    [`markers/${fieldId}`]: createRecordDocument(buildMarker(member, fieldId)),
+    [`events/${fieldId}`]: createRecordDocument(
+      buildEntry(member, fieldId, { photoUrl: `photos/${fieldId}` }),
+    ),
+  });
+  return fieldId;
+}
+
+const readDocument = (path) => (caller) => getDoc(doc(caller.firestore, path));
+const updateDocument = (path, changes) => (caller) =>
+  updateDoc(doc(caller.firestore, path), changes);
+const listDocuments =
+  (name, ...constraints) =>
+  (caller) =>
+    getDocs(query(collection(caller.firestore, name), ...constraints));
+const listFieldsOf = (uid) =>
+  listDocuments('fields', where('memberIds', 'array-contains', uid), where('deleted', '==', false));
+
+async function listReadableCollections(caller, fieldId) {
+  const names = [];
+  for (const name of ['fields', ...FIELD_COLLECTIONS]) {
+    const canGet = await isAllowed(readDocument(`${name}/${fieldId}`)(caller));
+    const canList = await isAllowed(listDocuments(name, where('fieldId', '==', fieldId))(caller));
+    if (canGet || canList) names.push(name);
+  }
+  return names;
+}
+
+const fieldId = await seedPopulatedField();
+
+for (const name of FIELD_COLLECTIONS) {
+  describe(name, () => {
+    const path = `${name}/${fieldId}`;
+    const readerUids = name === 'memberships' ? ['owner'] : MEMBER_UIDS;
+
+    test(`is read and listed only by ${readerUids.join(', ')}`, async () => {
+      assert.deepEqual(await listAllowedCallers(readDocument(path)), readerUids);
+      assert.deepEqual(
+        await listAllowedCallers(listDocuments(name, where('fieldId', '==', fieldId))),
+        readerUids,
+      );
+    });
+
+    test('cannot be listed across fields', async () => {
+      assert.deepEqual(await listAllowedCallers(listDocuments(name)), []);
+    });
+
+    test('cannot be deleted outright', async () => {
+      assert.deepEqual(
+        await listAllowedCallers(({ firestore }) => deleteDoc(doc(firestore, path))),
+        [],
+      );
+    });
+
+    if (SERVER_COLLECTIONS.includes(name)) {
+      test('is written by no client', async () => {
+        const createDocument = ({ firestore, uid }) =>
+          setDoc(doc(firestore, name, randomUUID()), {
+            fieldId,
+            userId: uid,
+            createdBy: uid,
+            role: 'owner',
+          });
+        assert.deepEqual(await listAllowedCallers(createDocument), []);
+        assert.deepEqual(
+          await listAllowedCallers(updateDocument(path, { status: 'active', role: 'owner' })),
+          [],
+        );
+      });
+    }
+  });
+}
+
+describe('fields', () => {
+  const path = `fields/${fieldId}`;
+
+  test("is read by members, and nobody lists another user's fields", async () => {
+    assert.deepEqual(await listAllowedCallers(readDocument(path)), MEMBER_UIDS);
+    assert.deepEqual(await listAllowedCallers(listFieldsOf('member')), ['member']);
+    assert.deepEqual(await listAllowedCallers(listDocuments('fields')), []);
+    assert.equal((await listFieldsOf('nonMember')(nonMember)).size, 0);
+  });
+
+  test('is created, edited and removed by no client', async () => {
+    const createField = ({ firestore, uid }) =>
+      setDoc(doc(firestore, 'fields', randomUUID()), {
+        ownerId: uid,
+        memberIds: [uid],
+        deleted: false,
+      });
+    assert.deepEqual(await listAllowedCallers(createField), []);
+    assert.deepEqual(
+      await listAllowedCallers(({ firestore }) => deleteDoc(doc(firestore, path))),
+      [],
+    );
+    for (const changes of [
+      { name: 'Renamed' },
+      { ownerId: 'member' },
+      { deleted: true, memberIds: ['nonMember'] },
+    ]) {
+      assert.deepEqual(await listAllowedCallers(updateDocument(path, changes)), []);
+    }
+  });
+
+  test('is soft-deleted only by its owner, and then cannot be read or restored', async () => {
+    const deletedId = await seedPopulatedField();
+    const softDelete = updateDocument(`fields/${deletedId}`, {
+      deleted: true,
+      updatedAt: serverTimestamp(),
+    });
+    assert.equal(await isAllowed(softDelete(member)), false);
+    assert.deepEqual(await listAllowedCallers(softDelete), ['owner']);
+    assert.deepEqual(await listReadableCollections(owner, deletedId), []);
+    assert.deepEqual(
+      await listAllowedCallers(updateDocument(`fields/${deletedId}`, { deleted: false })),
+      [],
+    );
+  });
+
+  test('a removed member reads nothing, not even their own records', async () => {
+    const formerId = await seedPopulatedField();
+    assert.equal((await listReadableCollections(member, formerId)).length, 8);
+    await seedDocuments({ [`fields/${formerId}`]: { memberIds: ['owner'] } });
+    assert.deepEqual(await listReadableCollections(member, formerId), []);
+  });
+
+  test('members can wait for a weather cache that does not exist yet', async () => {
+    assert.deepEqual(
+      await listAllowedCallers(readDocument(`weatherCache/${await seedField()}`)),
+      MEMBER_UIDS,
+    );
+  });
+});
+
+describe('users', () => {
+  const profile = {
+    schemaVersion: 1,
+    email: member.email,
+    displayName: 'Member',
+    locale: 'hu',
+    units: 'metric',
+  };
+  const writeProfile = (overrides) => (caller) =>
+    setDoc(doc(caller.firestore, 'users/member'), { ...profile, ...overrides });
+
+  test('a profile is written and read only by its user, and never listed', async () => {
+    assert.deepEqual(await listAllowedCallers(writeProfile()), ['member']);
+    assert.deepEqual(await listAllowedCallers(readDocument('users/member')), ['member']);
+    assert.deepEqual(await listAllowedCallers(listDocuments('users')), []);
+  });
+
+  test('a profile takes no role, paid feature or unknown value', async () => {
+    for (const overrides of [{ role: 'admin' }, { plan: 'paid' }, { locale: 'de' }, { units: 1 }]) {
+      assert.equal(
+        await isAllowed(writeProfile(overrides)(member)),
+        false,
+        JSON.stringify(overrides),
+      );
+    }
+  });
+});
+
+test('an unknown collection is closed', async () => {
+  assert.deepEqual(await listAllowedCallers(readDocument('roles/member')), []);
+  assert.deepEqual(
+    await listAllowedCallers(({ firestore, uid }) =>
+      setDoc(doc(firestore, 'roles', uid), { fieldId }),
+    ),
+    [],
+  );
+});
