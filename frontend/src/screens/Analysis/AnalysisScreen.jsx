@@ -13,6 +13,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { usePreferences } from '../../hooks/usePreferences';
 import withField from '../withField';
 import CompareTab from './CompareTab';
+import ExportLinkButton from './ExportLinkButton';
 import LayerPicker from './LayerPicker';
 import StatisticsTab from './StatisticsTab';
 import ZonesTab from './ZonesTab';
@@ -90,6 +91,9 @@ function AnalysisTabs({ field, grid, catalog, params }) {
         />
       ) : null}
       {renderTab()}
+      {tab === 'statistics' ? (
+        <ExportLinkButton fieldId={field.id} selection={firstState.selection} />
+      ) : null}
     </ScrollScreen>
   );
 }
@@ -112,7 +116,9 @@ function AnalysisScreen({ navigation, route, field, grid }) {
         hint={t('analysis.empty.hint')}
         actionLabel={t('readings.upload.title')}
         onAction={() => navigation.replace('Uploads', { fieldId: field.id })}
-      />
+      >
+        <ExportLinkButton fieldId={field.id} />
+      </EmptyState>
     );
   }
   return <AnalysisTabs field={field} grid={grid} catalog={catalog} params={route.params} />;

@@ -11,10 +11,10 @@ import { useUploadActions } from '../../hooks/readings/useUploadActions';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { KIND_ICONS } from './ImportSummaryRow';
 
-export default function NewUploadCard({ field, grid, onFilePicked }) {
+export default function NewUploadCard({ field, grid, initialKind, onFilePicked }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const [kind, setKind] = useState(IMPORT_KINDS[0]);
+  const [kind, setKind] = useState(initialKind ?? IMPORT_KINDS[0]);
   const { filePicking, templateSharing } = useUploadActions({
     field,
     grid,

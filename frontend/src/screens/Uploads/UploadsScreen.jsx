@@ -27,7 +27,7 @@ function HistoryPlaceholder({ status, error }) {
   );
 }
 
-function UploadsScreen({ navigation, field, grid }) {
+function UploadsScreen({ navigation, route, field, grid }) {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
   const fieldId = field.id;
@@ -59,6 +59,7 @@ function UploadsScreen({ navigation, field, grid }) {
           <NewUploadCard
             field={field}
             grid={grid}
+            initialKind={route.params.kind}
             onFilePicked={(upload) => navigation.navigate('ImportPreview', { fieldId, ...upload })}
           />
           <SectionTitle>{t('readings.history.title')}</SectionTitle>
