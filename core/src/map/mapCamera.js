@@ -15,20 +15,24 @@ export function createMapCamera(center, zoom) {
   return { x, y, zoom: clampZoom(zoom) };
 }
 
-/** Returns the camera that shows `bounds` in a view of `size`, with `paddingPx` on every side. */
-export function fitMapCamera([west, south, east, north], size, paddingPx) {
-  const [left, top] = projectToWorld([west, north]);
-  const [right, bottom] = projectToWorld([east, south]);
-  const getUsablePx = (lengthPx) => Math.max(lengthPx - 2 * paddingPx, lengthPx / 2);
+/**
+ * Returns the camera that shows `bounds` in a view of `size`. `padding` is in pixels: one number,
+ * or `{ top, right, bottom, left }`.
+ */
+export function fitMapCamera([west, south, east, north], size, padding) {
+  const { top = padding, right = padding, bottom = padding, left = padding } = padding;
+  const [minX, minY] = projectToWorld([west, north]);
+  const [maxX, maxY] = projectToWorld([east, south]);
+  // In a small view the padding shrinks to at most half of each dimension.
+  const scaleX = Math.min(1, size.width / 2 / (left + right));
+  const scaleY = Math.min(1, size.height / 2 / (top + bottom));
   const worldSizePx = Math.min(
-    getUsablePx(size.width) / (right - left),
-    getUsablePx(size.height) / (bottom - top),
+    (size.width - (left + right) * scaleX) / (maxX - minX),
+    (size.height - (top + bottom) * scaleY) / (maxY - minY),
   );
-  return {
-    x: (left + right) / 2,
-    y: (top + bottom) / 2,
-    zoom: clampValue(Math.log2(worldSizePx / TILE_SIZE_PX), MIN_MAP_ZOOM, MAX_FIT_ZOOM),
-  };
+  const zoom = clampValue(Math.log2(worldSizePx / TILE_SIZE_PX), MIN_MAP_ZOOM, MAX_FIT_ZOOM);
+  const offset = [((left - right) * scaleX) / 2, ((top - bottom) * scaleY) / 2];
+  return panMapCamera({ x: (minX + maxX) / 2, y: (minY + maxY) / 2, zoom }, offset);
 }
 
 /** Moves the map content by a pixel offset. */

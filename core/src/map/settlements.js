@@ -3,7 +3,7 @@ import { doBoundsIntersect } from './mapViewport.js';
 // `settlements` holds parallel arrays in descending order of population:
 // `{ names, longitudes, latitudes, regionIndexes, regions }`.
 
-const MIN_QUERY_LENGTH = 2;
+export const MIN_SETTLEMENT_QUERY_LENGTH = 2;
 const LABEL_CHARACTER_WIDTH_PX = 7;
 const LABEL_GAP_PX = 18;
 const LABEL_ROW_HEIGHT_PX = 34;
@@ -44,7 +44,7 @@ function getSettlement({ names, longitudes, latitudes, regionIndexes, regions },
  */
 export function searchSettlements(settlements, query, { preferredBounds, maxResultCount }) {
   const queryKey = normalizeNames(query).trim();
-  if (queryKey.length < MIN_QUERY_LENGTH) return [];
+  if (queryKey.length < MIN_SETTLEMENT_QUERY_LENGTH) return [];
   const matchesByRank = [[], [], [], [], [], []];
   getSearchKeys(settlements).forEach((key, index) => {
     if (!key.includes(queryKey)) return;

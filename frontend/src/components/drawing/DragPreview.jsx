@@ -1,6 +1,6 @@
 import { Circle } from 'react-native-svg';
 import { MAP_COLORS } from '../../constants/mapColors';
-import OutlinePath from '../map/OutlinePath';
+import OutlinedPath from '../field/OutlinedPath';
 
 const CROSSHAIR_RADIUS_PX = 44;
 
@@ -13,8 +13,19 @@ export default function DragPreview({ viewport, position, neighbors }) {
     `M${x} ${y - CROSSHAIR_RADIUS_PX}v${2 * CROSSHAIR_RADIUS_PX}`;
   return (
     <>
-      {edgePath ? <OutlinePath path={edgePath} color={MAP_COLORS.selectedHandle} /> : null}
-      <OutlinePath path={crosshairPath} color={MAP_COLORS.handle} width={1} />
+      {edgePath ? (
+        <OutlinedPath
+          casingColor={MAP_COLORS.casing}
+          path={edgePath}
+          color={MAP_COLORS.selectedHandle}
+        />
+      ) : null}
+      <OutlinedPath
+        casingColor={MAP_COLORS.casing}
+        path={crosshairPath}
+        color={MAP_COLORS.handle}
+        width={1}
+      />
       <Circle
         cx={x}
         cy={y}

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { Path } from 'react-native-svg';
 import { MAP_COLORS } from '../../constants/mapColors';
 import { COLORS } from '../../constants/theme';
-import OutlinePath from '../map/OutlinePath';
+import OutlinedPath from '../field/OutlinedPath';
 
 const MAX_LARGE_HANDLE_COUNT = 24;
 
@@ -38,10 +38,12 @@ function DrawingOverlay({ drawing, viewport, isInvalid = false }) {
   return (
     <>
       {drawnRings.length > 0 ? (
-        <OutlinePath
+        <OutlinedPath
+          casingColor={MAP_COLORS.casing}
           path={buildGeometryPath(createPolygon(drawnRings), viewport.project)}
           color={isInvalid ? MAP_COLORS.invalid : MAP_COLORS.drawing}
           fill={isInvalid ? MAP_COLORS.invalidFill : MAP_COLORS.drawingFill}
+          fillRule="evenodd"
         />
       ) : null}
       <MidpointHandles points={handles.filter((handle) => handle.isMidpoint)} />

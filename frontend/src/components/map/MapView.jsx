@@ -33,6 +33,7 @@ const OverlayLayer = memo(function OverlayLayer({ viewport, renderOverlay }) {
 export default function MapView({
   ref,
   initialBounds,
+  fitPadding,
   defaultTileSource,
   onPress,
   findDragTarget,
@@ -44,7 +45,7 @@ export default function MapView({
 }) {
   const { t } = useTranslation();
   const surfaceRef = useRef(null);
-  const [controller] = useState(createCameraController);
+  const [controller] = useState(() => createCameraController(fitPadding));
   const [dragStore] = useState(() => createStore(null));
   const viewport = useSyncExternalStore(controller.subscribe, controller.getDrawnViewport);
   const { attribution, notice, ...baseMap } = useBaseMap(viewport, defaultTileSource);
@@ -63,7 +64,11 @@ export default function MapView({
   useEffect(() => controller.dispose, [controller]);
   useImperativeHandle(
     ref,
-    () => ({ fitBounds: controller.fitBounds, centerOn: controller.centerOn }),
+    () => ({
+      fitBounds: controller.fitBounds,
+      centerOn: controller.centerOn,
+      followInitialBounds: controller.followInitialBounds,
+    }),
     [controller],
   );
 

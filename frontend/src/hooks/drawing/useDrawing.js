@@ -74,6 +74,7 @@ function createDrawingEditor(initialShape) {
     mapProps: { onPress, findDragTarget },
     setKind: (kind) => kind !== store.getState().shape.kind && editShape(() => createDrawing(kind)),
     setGeometry: (geometry) => editShape(({ kind }) => createDrawing(kind, geometry)),
+    addPosition: (position) => editShape(addVertex, position),
     deleteSelectedVertex: () => editShape(deleteVertex, store.getState().selectedVertex),
     deleteSelectedHole: () => editShape(deleteHole, store.getState().selectedVertex.ringIndex),
     startHole: () => editShape(startHole),

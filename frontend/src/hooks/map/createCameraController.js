@@ -9,7 +9,7 @@ import {
 import { DEFAULT_MAP_BOUNDS, FIELD_ZOOM, MAP_OVERSCAN_PX } from '../../constants/map';
 import { createStore } from '../../utils/createStore';
 
-const FIT_PADDING_PX = 28;
+const DEFAULT_FIT_PADDING = { top: 20, right: 24, bottom: 34, left: 24 };
 const MIN_REDRAW_INTERVAL_MS = 200;
 const IDLE_REDRAW_DELAY_MS = 150;
 const FLING_TIME_CONSTANT_MS = 220;
@@ -20,13 +20,13 @@ const MIN_FLING_SPEED_PX_PER_MS = 0.05;
  * for which tiles and overlays are rendered, catches up when the gesture pauses or ends, or when
  * the transformed layer stops covering the view.
  */
-export function createCameraController() {
+export function createCameraController(fitPadding = DEFAULT_FIT_PADDING) {
   const revision = createStore(0);
   let size = null;
   let camera = null;
   let drawnViewport = null;
-  let fittedBounds = DEFAULT_MAP_BOUNDS;
-  let isFollowingInitialBounds = true;
+  let initialBounds = DEFAULT_MAP_BOUNDS;
+  let fittedBounds = initialBounds;
   let drawnAtMs = 0;
   let idleTimeout;
   let flingFrame;
@@ -36,7 +36,7 @@ export function createCameraController() {
   function redrawLayer() {
     clearTimeout(idleTimeout);
     if (!size) return;
-    if (fittedBounds) camera = fitMapCamera(fittedBounds, size, FIT_PADDING_PX);
+    if (fittedBounds) camera = fitMapCamera(fittedBounds, size, fitPadding);
     if (camera === drawnViewport?.camera) return;
     drawnViewport = createMapViewport(camera, size);
     drawnAtMs = Date.now();
@@ -53,7 +53,6 @@ export function createCameraController() {
   /** Stops refitting: the camera then survives a resize and a change of the initial bounds. */
   function releaseBounds() {
     fittedBounds = null;
-    isFollowingInitialBounds = false;
   }
 
   function moveCamera(getNextCamera) {
@@ -84,7 +83,15 @@ export function createCameraController() {
     });
   }
 
+  function fitBounds(bounds) {
+    stopFling();
+    fittedBounds = bounds;
+    redrawLayer();
+  }
+
   return {
+    fitBounds,
+    followInitialBounds: () => fitBounds(initialBounds),
     panBy,
     redrawLayer,
     releaseBounds,
@@ -109,9 +116,9 @@ export function createCameraController() {
     },
 
     setInitialBounds(bounds) {
-      if (!isFollowingInitialBounds) return;
-      fittedBounds = bounds;
-      redrawLayer();
+      const isFollowing = fittedBounds === initialBounds;
+      initialBounds = bounds;
+      if (isFollowing) fitBounds(bounds);
     },
 
     /** Zooms around `focus`, a pixel of the view, or around its centre. */
@@ -120,13 +127,6 @@ export function createCameraController() {
         const offset = focus && [focus[0] - size.width / 2, focus[1] - size.height / 2];
         return zoomMapCamera(current, zoomDelta, offset);
       });
-    },
-
-    fitBounds(bounds) {
-      stopFling();
-      releaseBounds();
-      fittedBounds = bounds;
-      redrawLayer();
     },
 
     /** Keeps the zoom level, but zooms in to field scale from further out. */

@@ -15,7 +15,7 @@ import { downloadTiles } from './downloadTiles';
  * read. An area's manifest and tiles are in its field's directory and are purged with the field.
  */
 export function createOfflineTiles(session) {
-  const { fileStore } = session.services;
+  const { fileStore, network } = session.services;
   const fieldIndex = createFileBackedStore(session, 'offline-maps.json', []);
   const store = createStore(null);
   const runExclusive = createMutex();
@@ -36,6 +36,7 @@ export function createOfflineTiles(session) {
 
   // Two slots alternate, so the previous download stays usable until the new one is complete.
   async function saveArea({ fieldId, plan, urlTemplate, onProgress, signal }) {
+    if (!network.isOnline()) throw new DomainError('offline', 'Saving tiles needs a connection');
     const previousArea = store.getState().find((area) => area.fieldId === fieldId);
     const area = { ...plan, fieldId, urlTemplate, slot: previousArea?.slot === 0 ? 1 : 0 };
     const getAreas = () => [...getOtherAreas(fieldId), area];

@@ -6,7 +6,7 @@ import { createTileLoader } from './createTileLoader';
 const MAX_XYZ_ZOOM = 19;
 
 /** Loads a tile into the platform's image cache, which needs no CORS, and resolves to its URL. */
-export async function prefetchTile(urlTemplate, tile) {
+async function prefetchTile(urlTemplate, tile) {
   const url = formatTileUrl(urlTemplate, tile);
   await Image.prefetch(url);
   return url;

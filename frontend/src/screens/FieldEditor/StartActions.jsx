@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Chip from '../../components/Chip';
+import Sheet from '../../components/Sheet';
+import { SHADOWS, SPACING } from '../../constants/theme';
+import { useStoredTrack } from '../../hooks/map/useStoredTrack';
+import PlaceSearch from './PlaceSearch';
+
+/** The ways to begin a boundary other than tapping: find its place, or record it with GPS. */
+export default function StartActions({ onPlaceFound }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { hasTrack } = useStoredTrack();
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+
+  function selectPlace(position, zoom) {
+    setIsSearchOpen(false);
+    onPlaceFound(position, zoom);
+  }
+
+  return (
+    <View style={styles.row}>
+      <Chip
+        role="button"
+        icon="search"
+        label={t('common.search')}
+        onPress={() => setIsSearchOpen(true)}
+        style={styles.action}
+      />
+      <Chip
+        role="button"
+        icon="walk"
+        label={t(hasTrack ? 'boundaryWalk.continue' : 'boundaryWalk.open')}
+        isSelected={hasTrack}
+        onPress={() => navigation.navigate('BoundaryWalk')}
+        style={styles.action}
+      />
+      <Sheet
+        isOpen={isSearchOpen}
+        isFullHeight
+        title={t('placeSearch.title')}
+        onClose={() => setIsSearchOpen(false)}
+      >
+        <PlaceSearch onSelect={selectPlace} />
+      </Sheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, pointerEvents: 'box-none' },
+  action: { borderWidth: 0, paddingHorizontal: SPACING.medium, ...SHADOWS.floating },
+});
