@@ -32,7 +32,11 @@ const SHIFT_QUERY = `
   JOIN extent ON extent.auth_name = extent_auth_name AND extent.code = extent_code
   LEFT JOIN unit_of_measure rotationUnit ON rotationUnit.code = rotation_uom_code
   LEFT JOIN unit_of_measure scaleUnit ON scaleUnit.code = scale_difference_uom_code
-  WHERE shift.auth_name = 'EPSG' AND target_crs_code = 4326 AND NOT shift.deprecated
+  WHERE shift.auth_name = 'EPSG' AND NOT shift.deprecated
+    -- The target is WGS 84 (4326) or, for a datum that has no such shift, ETRS89 (4258).
+    AND target_crs_code = (SELECT max(target_crs_code) FROM helmert_transformation_table
+      WHERE auth_name = 'EPSG' AND source_crs_code = shift.source_crs_code
+        AND target_crs_code IN (4258, 4326) AND NOT deprecated)
     AND translation_uom_code = 9001 AND accuracy <= ${MAX_ERROR_M}
     AND method_code IN (${Object.values(METHOD_CODES)})
     AND shift.code NOT IN (SELECT superseded_code FROM supersession WHERE same_source_target_crs

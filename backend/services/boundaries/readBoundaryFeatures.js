@@ -1,8 +1,12 @@
+import { isUtf8 } from 'node:buffer';
 import { DomainError } from '@barazda/core';
+import iconv from 'iconv-lite';
 import { decodeText, isIsoxmlArchive, isZipArchive, unpackArchive } from '../files/index.js';
 import { readShapefiles } from '../geodata/index.js';
 import { readGeoJsonFeatures } from './readGeoJsonFeatures.js';
 import { readPartfieldFeatures } from './readPartfieldFeatures.js';
+
+const XML_CODE_PAGE_PATTERN = /encoding=["'](windows-125[0-8]|iso-8859-[2-9])["']/i;
 
 const createFormatError = () =>
   new DomainError(
@@ -10,8 +14,14 @@ const createFormatError = () =>
     'Expected GeoJSON, KML, KMZ, a zipped shapefile or ISOXML task data.',
   );
 
+/** An XML declaration names its code page. It is stale if the file was saved again as UTF-8. */
+function decodeDocument(bytes) {
+  const codePage = XML_CODE_PAGE_PATTERN.exec(bytes.toString('latin1', 0, 100))?.[1];
+  return codePage && !isUtf8(bytes) ? iconv.decode(bytes, codePage) : decodeText(bytes);
+}
+
 async function readTextFeatures(bytes) {
-  const text = decodeText(bytes).trim();
+  const text = decodeDocument(bytes).trim();
   if (text.startsWith('{')) return readGeoJsonFeatures(text);
   if (text.includes('<ISO11783_TaskData')) {
     return readPartfieldFeatures([{ path: 'TASKDATA/TASKDATA.XML', bytes: Buffer.from(text) }]);

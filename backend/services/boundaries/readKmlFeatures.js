@@ -12,15 +12,30 @@ const IMPLICIT_NAMESPACES = {
 };
 const STYLE_PROPERTY_PATTERN = /^(style[A-Z]|(stroke|fill|icon)(-|$)|label-|visibility$|open$)/;
 
+/** togeojson splits at any whitespace, even after a comma, and drops tuples that it cannot read. */
+function normalizeCoordinates(text) {
+  const tuples = text.replace(/\s+/g, ' ').replace(/ ?, ?/g, ',').split(' ').filter(Boolean);
+  for (const tuple of tuples) {
+    const values = tuple.split(',');
+    if (
+      values.length < 2 ||
+      values.length > 3 ||
+      !values.every((value) => value && Number.isFinite(Number(value)))
+    ) {
+      throw new Error(`"${tuple}" is not longitude,latitude[,altitude]`);
+    }
+  }
+  return tuples.join(' ');
+}
+
 function parseDocument(text) {
   // togeojson matches unprefixed tag names only.
   const prefix = /<(\w+):kml\b/.exec(text)?.[1];
   const source = prefix ? text.replace(new RegExp(`(</?)${prefix}:`, 'g'), '$1') : text;
   const parser = new DOMParser({ xmlns: IMPLICIT_NAMESPACES, onError: () => {} });
   const document = parser.parseFromString(source, 'text/xml');
-  // togeojson splits at whitespace, so it would misread "20.1, 47.1, 0".
   for (const element of Array.from(document.getElementsByTagName('coordinates'))) {
-    element.textContent = element.textContent.replace(/\s+/g, ' ').replace(/ ?, ?/g, ',');
+    element.textContent = normalizeCoordinates(element.textContent);
   }
   return document;
 }

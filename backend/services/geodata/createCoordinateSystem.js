@@ -5,9 +5,30 @@ import { findDatumShifts } from './findDatumShifts.js';
 import { WORLD_BOUNDS } from './reprojectFeatures.js';
 
 const MAX_NAME_LENGTH = 80;
-const DATUM_NAME_PATTERN = /\b(?:DATUM|ENSEMBLE)\s*\[\s*"([^"]*)"/;
+const DATUM_NAME_PATTERN = /\bDATUM\s*\[\s*"([^"]*)"/;
 const WEB_MERCATOR_PATTERN =
   /(pseudo|web|visualisation.crs.*?).mercator|mercator.auxiliary.sphere/i;
+
+/** proj4 accepts more methods, but misreads the WKT parameters of some by kilometres. */
+const SUPPORTED_PROJECTIONS = [
+  'albers',
+  'albers_conic_equal_area',
+  'cassini',
+  'cassini_soldner',
+  'double_stereographic',
+  'gauss_kruger',
+  'krovak',
+  'lambert_azimuthal_equal_area',
+  'lambert_conformal_conic',
+  'lambert_conformal_conic_1sp',
+  'lambert_conformal_conic_2sp',
+  'longlat',
+  'oblique_stereographic',
+  'somerc',
+  'transverse_mercator',
+];
+
+const getSystemName = (wkt) => /"([^"]+)"/.exec(wkt)?.[1] ?? wkt;
 
 function createUnknownSystemError(name, cause) {
   const systemName = name.trim().slice(0, MAX_NAME_LENGTH);
@@ -26,17 +47,19 @@ function normalizeKrovakPoint([x, y]) {
   return [-Math.min(Math.abs(x), Math.abs(y)), -Math.max(Math.abs(x), Math.abs(y))];
 }
 
+/** WKT usually writes the Swiss oblique Mercator, which EOV uses, as Hotine's at an azimuth of 90°. */
+function isSwissMercator({ projName, alpha }) {
+  return (
+    /^swiss/i.test(projName) || (/^hotine/i.test(projName) && Math.abs(alpha - Math.PI / 2) < 1e-9)
+  );
+}
+
 function createConverter(definition, toWgs84) {
   if (definition.projName === 'longlat' && !definition.from_greenwich && !toWgs84.some(Boolean)) {
     return (point) => point;
   }
-  // WKT can only approximate the Swiss oblique Mercator, which EOV uses, by Hotine's at 90°.
-  const isSwissMercator =
-    /hotine.*(center|variant b)/i.test(definition.projName) &&
-    Math.abs(definition.alpha - Math.PI / 2) < 1e-9;
   const projection = new proj4.Proj({
     ...definition,
-    ...(isSwissMercator && { projName: 'somerc' }),
     datumCode: 'none',
     datum_params: toWgs84,
   });
@@ -62,6 +85,10 @@ function createRegions(wkt) {
     return [{ bounds: WORLD_BOUNDS, convertPoint: (point) => forward(point) }];
   }
   const definition = parseWkt(wkt);
+  if (isSwissMercator(definition)) definition.projName = 'somerc';
+  if (!SUPPORTED_PROJECTIONS.includes(definition.projName?.toLowerCase())) {
+    throw new Error(`its projection is ${definition.projName}`);
+  }
   if (definition.projName === 'longlat' && /UNIT\["(grad|radian)/i.test(wkt)) {
     throw new Error('its angular unit is not the degree');
   }
@@ -75,8 +102,8 @@ function createRegions(wkt) {
  * Builds `{ name, regions: [{ bounds, convertPoint }] }` from ESRI or OGC WKT. proj4 alone would
  * treat a datum without TOWGS84 as WGS 84, which misplaces EOV by 90 m.
  */
-export function createSystemFromWkt(wkt) {
-  const name = /"([^"]+)"/.exec(wkt)?.[1] ?? wkt;
+function createSystemFromWkt(wkt) {
+  const name = getSystemName(wkt);
   try {
     return { name: name.slice(0, MAX_NAME_LENGTH), regions: createRegions(wkt.trim()) };
   } catch (error) {
@@ -92,4 +119,13 @@ export async function createSystemFromIdentifier(identifier) {
   const wkt = code && lookup(code)?.wkt;
   if (!wkt) throw createUnknownSystemError(identifier, 'it is not an EPSG or ESRI code');
   return createSystemFromWkt(wkt);
+}
+
+/** proj4 misreads some projections in WKT 2, EOV among them, so that is resolved by its code. */
+export async function createSystemFromPrj(text) {
+  if (!/^[A-Z]+CRS\s*\[/i.test(text)) return createSystemFromWkt(text);
+  const code = /\bID\["EPSG",\s*(\d+)\]\s*\]$/.exec(text)?.[1];
+  if (!code)
+    throw createUnknownSystemError(getSystemName(text), 'it is WKT 2 without an EPSG code');
+  return createSystemFromIdentifier(`EPSG:${code}`);
 }

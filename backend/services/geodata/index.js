@@ -10,9 +10,11 @@ const WGS84_IDENTIFIER_PATTERN = /CRS:?84$|\b4326$|^WGS.?84$/i;
  */
 export async function readShapefiles(entries) {
   const { readShapefile } = await import('./readShapefile.js');
-  return entries
-    .filter(({ path }) => /\.shp$/i.test(path))
-    .map((entry) => ({ path: entry.path, features: readShapefile(entry, entries) }));
+  return Promise.all(
+    entries
+      .filter(({ path }) => /\.shp$/i.test(path))
+      .map(async (entry) => ({ path: entry.path, features: await readShapefile(entry, entries) })),
+  );
 }
 
 /** Converts `features` to WGS 84 from a system such as "EPSG:23700"; null means undeclared. */

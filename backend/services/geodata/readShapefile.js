@@ -1,7 +1,7 @@
 import { DomainError } from '@barazda/core';
 import { parseShp } from 'shpjs';
 import { decodeText } from '../files/index.js';
-import { createSystemFromWkt } from './createCoordinateSystem.js';
+import { createSystemFromPrj } from './createCoordinateSystem.js';
 import { readDbfRecords } from './readDbfRecords.js';
 import { reprojectFeatures } from './reprojectFeatures.js';
 
@@ -26,7 +26,7 @@ function readFeatures(shp, dbf, cpgText) {
 }
 
 /** Reads the .shp entry `{ path, bytes }`, with its companion files among `entries`, in WGS 84. */
-export function readShapefile({ path, bytes }, entries) {
+export async function readShapefile({ path, bytes }, entries) {
   const findCompanion = (extension) => {
     const companionPath = path.toLowerCase().replace(/shp$/, extension);
     return entries.find((entry) => entry.path.toLowerCase() === companionPath)?.bytes;
@@ -41,5 +41,5 @@ export function readShapefile({ path, bytes }, entries) {
     throw new DomainError('invalidShapefile', `${path} is unreadable: ${error.message}.`, { path });
   }
   const wkt = readCompanionText('prj');
-  return reprojectFeatures(features, wkt ? createSystemFromWkt(wkt) : null);
+  return reprojectFeatures(features, wkt ? await createSystemFromPrj(wkt) : null);
 }

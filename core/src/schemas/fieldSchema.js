@@ -1,9 +1,9 @@
 import { number, object, string } from 'yup';
 import { CELL_SIZES_M } from '../boundaries/limits.js';
+import { emailSchema } from './accountSchemas.js';
 
 export const MAX_FIELD_NAME_LENGTH = 60;
 const MAX_FIELD_CROP_LENGTH = 60;
-const MAX_EMAIL_LENGTH = 254;
 
 export const fieldDetailsSchema = object({
   name: string()
@@ -18,12 +18,4 @@ export const fieldDetailsSchema = object({
 });
 
 /** Firebase Authentication lower-cases addresses, so invitations do too. */
-export const invitationSchema = object({
-  email: string()
-    .trim()
-    .lowercase()
-    .required('invitedEmailRequired')
-    .max(MAX_EMAIL_LENGTH, 'invitedEmailInvalid')
-    .email('invitedEmailInvalid')
-    .matches(/@.+\./, { message: 'invitedEmailInvalid', excludeEmptyString: true }),
-});
+export const invitationSchema = object({ email: emailSchema.lowercase() });
