@@ -8,6 +8,7 @@ import CheckboxRow from './CheckboxRow';
 import SearchField from './SearchField';
 
 export const MAX_OPTIONS_WITHOUT_SEARCH = 10;
+const MAX_RENDERED_OPTIONS = 100;
 
 /** Radio rows for `options` of { value, label, subtitle?, icon? }, with search when there are many. */
 export default function OptionList({ label, options, value, onChange }) {
@@ -22,7 +23,7 @@ export default function OptionList({ label, options, value, onChange }) {
         <SearchField label={t('common.search')} value={query} onChangeText={setQuery} />
       ) : null}
       <View role="radiogroup" aria-label={label} style={styles.list}>
-        {matches.map((option) => (
+        {matches.slice(0, MAX_RENDERED_OPTIONS).map((option) => (
           <CheckboxRow
             key={option.value}
             role="radio"
@@ -35,6 +36,9 @@ export default function OptionList({ label, options, value, onChange }) {
           />
         ))}
       </View>
+      {matches.length > MAX_RENDERED_OPTIONS ? (
+        <AppText variant="secondary">{t('common.moreMatches')}</AppText>
+      ) : null}
       {matches.length === 0 ? <AppText variant="secondary">{t('common.noMatches')}</AppText> : null}
     </>
   );

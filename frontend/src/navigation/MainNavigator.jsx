@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import IconButton from '../components/IconButton';
 import { useQueueReplay } from '../hooks/log/useQueueReplay';
 import { useProfileSync } from '../hooks/useProfileSync';
 import { HEADER_OPTIONS } from './navigationOptions';
@@ -14,11 +16,22 @@ export default function MainNavigator() {
   useQueueReplay();
   return (
     <Stack.Navigator
-      screenOptions={{
+      screenOptions={({ navigation }) => ({
         ...HEADER_OPTIONS,
         headerBackButtonDisplayMode: 'minimal',
         headerBackButtonMenuEnabled: false,
-      }}
+        // The library's web button is 30 points wide and labelled in English.
+        headerLeft: Platform.select({
+          web: () => (
+            <IconButton
+              icon="arrow-back"
+              variant="header"
+              label={t('common.back')}
+              onPress={() => navigation.goBack()}
+            />
+          ),
+        }),
+      })}
     >
       <Stack.Screen
         name="Tabs"

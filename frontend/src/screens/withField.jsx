@@ -1,18 +1,28 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../components/EmptyState';
 import LoadingState from '../components/LoadingState';
 import { useField } from '../hooks/fields/useField';
 import { useErrorMessage } from '../hooks/useErrorMessage';
 
-/** Gives `Screen` the `field`, `grid` and `isOwner` of the route's `fieldId`, once they exist. */
-export default function withField(Screen) {
+/**
+ * Gives `Screen` the `field`, `grid` and `isOwner` of the route's `fieldId`, once they exist.
+ * `isKeptAfterAccessLoss` keeps a form and its text on screen if the field is deleted meanwhile.
+ */
+export default function withField(Screen, { isKeptAfterAccessLoss = false } = {}) {
   return function FieldScreen(props) {
     const { t } = useTranslation();
     const getErrorMessage = useErrorMessage();
     const { field, grid, isOwner, status, error } = useField(props.route.params.fieldId);
-    if (status === 'loading') return <LoadingState />;
-    if (status === 'ready')
-      return <Screen {...props} field={field} grid={grid} isOwner={isOwner} />;
+    const [fieldProps, setFieldProps] = useState(null);
+    const isReady = status === 'ready';
+    if (isReady && (fieldProps?.field !== field || fieldProps.grid !== grid)) {
+      setFieldProps({ field, grid, isOwner });
+    }
+    if (fieldProps && (isReady || isKeptAfterAccessLoss)) {
+      return <Screen {...props} {...fieldProps} />;
+    }
+    if (isReady || status === 'loading') return <LoadingState />;
     return (
       <EmptyState
         icon="lock-closed-outline"

@@ -1,5 +1,5 @@
-import { Platform } from 'react-native';
 import { Circle, G, Path, Text } from 'react-native-svg';
+import { SVG_FONT_FAMILY } from '../../constants/svgFont';
 import { COLORS } from '../../constants/theme';
 
 const PIN_PATH = 'M0 0C-3-5-8-9-8-15a8 8 0 0 1 16 0C8-9 3-5 0 0z';
@@ -8,7 +8,7 @@ const TEXT_PROPS = {
   textAnchor: 'middle',
   fontSize: 13,
   fontWeight: '700',
-  fontFamily: Platform.select({ web: '-apple-system, "Segoe UI", Roboto, sans-serif' }),
+  fontFamily: SVG_FONT_FAMILY,
 };
 
 /** An SVG pin whose tip is at `x`, `y`, with `text` outlined to read on any colour. */

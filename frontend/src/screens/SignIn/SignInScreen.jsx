@@ -43,9 +43,7 @@ export default function SignInScreen() {
             isCompact
             onPress={() => openWebsite('reset')}
           />
-          <AppText variant="secondary" style={styles.centered}>
-            {t('signIn.noAccount')}
-          </AppText>
+
           <Button
             label={t('signIn.register')}
             icon="open-outline"
@@ -88,6 +86,6 @@ const styles = StyleSheet.create({
     gap: SPACING.medium,
     padding: SPACING.large,
   },
-  centered: { textAlign: 'center' },
+
   languages: { alignSelf: 'center', marginTop: SPACING.small },
 });
