@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { readRowSources } from './formats/readRowSources.js';
 import { resolveMapping } from './mapping/resolveMapping.js';
 import { selectTable } from './mapping/selectTable.js';
-import { findMissingStandardColumn, isStandardFormat } from './mapping/standardFormat.js';
+import { findMissingStandardColumn, findStandardRoles } from './mapping/standardFormat.js';
 import { assertTableRowCount } from './table/createTable.js';
 
 /** Identifies an export format. A column without a name is described by its contents. */
@@ -25,7 +25,7 @@ export async function openDataFile({
   assertTableRowCount(table);
   const headerHash = computeHeaderHash(table);
   // The standard header identifies no device, so one file's settings must not reach the next.
-  const saved = isStandardFormat(table) ? null : await findSavedMapping?.(headerHash);
+  const saved = findStandardRoles(table.columns) ? null : await findSavedMapping?.(headerHash);
   const { mapping, questions, ambiguities } = await resolveMapping({
     ...context,
     table,

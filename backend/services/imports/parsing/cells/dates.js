@@ -31,6 +31,7 @@ function parseNumericDate([, first, second, third], dateOrder) {
   if (year.length !== 2 && year.length !== 4) return NaN;
   if (year.length === 4 && year < MIN_YEAR) return NaN;
   if (isYearFirst) return getCalendarDayMs(+year, +second, +third);
+  if (!dateOrder) return NaN;
   return dateOrder === 'monthFirst'
     ? getCalendarDayMs(+year, +first, +second)
     : getCalendarDayMs(+year, +second, +first);
@@ -49,8 +50,8 @@ function parseDateWithMonthName(text) {
 }
 
 /**
- * Returns the date's midnight as a wall time, or NaN. `dateOrder` applies to numeric dates that do
- * not start with a four-digit year.
+ * Returns the date's midnight as a wall time, or NaN. A numeric date needs a `dateOrder` unless it
+ * starts with a four-digit year.
  */
 export function parseDate(text, dateOrder) {
   if (text.length > MAX_DATE_LENGTH) return NaN;

@@ -20,8 +20,8 @@ export function detectDelimiter(sampleLines) {
   );
   if (best.delimiter !== ',' && best.rowCount >= lines.length / 2) return best.delimiter;
 
-  // A comma that is not a decimal mark rules out a space-separated line.
-  const spacedLines = lines.filter((line) => !/\D,|,\D|,\S*[,.]|[.:/]\d*,/.test(line));
+  // Another delimiter, or a comma that is not a decimal mark, rules out a space-separated line.
+  const spacedLines = lines.filter((line) => !/[\t;|]|\D,|,\D|,\S*[,.]|[.:/]\d*,/.test(line));
   const compactLines = spacedLines.map((line) => line.trim().replace(/ +/g, ' '));
   return scoreDelimiter(compactLines, ' ').score > best.score ? ' ' : best.delimiter;
 }

@@ -10,15 +10,20 @@ const SIGNATURE_LENGTH = 4096;
 // A spreadsheet can save every one of its rows, most of them as bare delimiters.
 const MAX_LINE_COUNT = 2 ** 20;
 const CONTROL_CHARACTER_PATTERN = /[\u0000-\u0008\u000e-\u0019]/g;
+const UTF16_MARK_PATTERN = /^(\xff\xfe|\xfe\xff)/;
 
-function assertTableText(text) {
-  if (!/\S/.test(text)) throw new DomainError('emptyFile', 'The file is empty.');
-  const signature = text.slice(0, SIGNATURE_LENGTH);
+function assertTextBytes(bytes) {
+  const signature = bytes.toString('latin1', 0, SIGNATURE_LENGTH);
+  if (UTF16_MARK_PATTERN.test(signature)) return;
   const controlCount = signature.match(CONTROL_CHARACTER_PATTERN)?.length ?? 0;
   if (controlCount > signature.length * 0.03 || signature.startsWith('%PDF')) {
     throw new DomainError('binaryFile', 'The file is binary, not delimited text, XLSX or ZIP.');
   }
-  if (/^\s*(<[?!a-z]|\{\s*"|\[\s*[[{])/i.test(signature)) {
+}
+
+function assertTableText(text) {
+  if (text === '') throw new DomainError('emptyFile', 'The file is empty.');
+  if (/^\s*(<[?!a-z]|\{\s*"|\[\s*[[{])/i.test(text)) {
     throw new DomainError('markupFile', 'The file is XML, HTML or JSON, not a table.');
   }
 }
@@ -47,7 +52,9 @@ function sampleLines(text) {
 
 /** Returns a row source that parses lines on demand, so that no more than a block is in memory. */
 export function readDelimitedText(bytes, name = null) {
-  let decodedText = decodeText(bytes).replace(/\r\n?/g, '\n').trimEnd();
+  assertTextBytes(bytes);
+  let decodedText = decodeText(bytes).trimEnd();
+  if (decodedText.includes('\r')) decodedText = decodedText.replace(/\r\n?/g, '\n');
   assertTableText(decodedText);
   const delimiter = detectDelimiter(sampleLines(decodedText));
   if (delimiter === ' ') decodedText = decodedText.replace(/[ \t]+/g, ' ').replace(/^ | $/gm, '');

@@ -5,6 +5,7 @@ import { hasShapefile, readPointShapefiles } from './readPointShapefiles.js';
 import { readTimeLogs } from './readTimeLogs.js';
 import { isWorkbook, readWorkbook } from './readWorkbook.js';
 
+const SPACE_CODE = 0x20;
 const REFUSALS_BY_SIGNATURE = {
   d0cf11e0: ['legacyWorkbook', 'The file is a binary XLS or encrypted workbook; save it as XLSX.'],
   '0000270a': ['unzippedShapefile', 'The file is a binary .shp; zip it with its .dbf and .prj.'],
@@ -12,7 +13,8 @@ const REFUSALS_BY_SIGNATURE = {
 
 function readZippedTextFiles(entries) {
   const textEntries = entries.filter(
-    ({ path, bytes }) => /\.(csv|tsv|txt|dat)$/i.test(path) && bytes.length > 0,
+    ({ path, bytes }) =>
+      /\.(csv|tsv|txt|dat)$/i.test(path) && bytes.some((byte) => byte > SPACE_CODE),
   );
   if (textEntries.length === 0) {
     throw new DomainError(

@@ -29,7 +29,7 @@ export async function readWorkbook(entries) {
   const sheets = await readExcelFile(packArchive(entries)).catch((error) => {
     throw new DomainError('invalidWorkbook', `The XLSX workbook is unreadable: ${error.message}`);
   });
-  return sheets.map(({ sheet, data }) =>
+  return sheets.map(({ sheet, data = [] }) =>
     createRowSource({ name: sheet, records: data, getCells: (cells) => cells.map(convertCell) }),
   );
 }

@@ -1,4 +1,5 @@
 const MAX_CONTINUATION_LINES = 20;
+const SAMPLE_LINE_COUNT = 100;
 
 /** Returns whether `line` ends inside a quoted cell. A quote inside an unquoted cell is text. */
 function endsInsideQuotes(line, delimiter) {
@@ -11,24 +12,38 @@ function endsInsideQuotes(line, delimiter) {
   return isInside;
 }
 
+/** Papa Parse takes a quote after a space as text. */
+function trimQuotedCells(text, delimiter) {
+  if (delimiter === ' ' || !/ "|" /.test(text)) return text;
+  const quotedCell = '"[^"\\n]*(?:""[^"\\n]*){0,100}"';
+  return text.replace(
+    new RegExp(`(?<=^|[${delimiter}]) *(${quotedCell}) *(?=$|[${delimiter}])`, 'gm'),
+    '$1',
+  );
+}
+
 const countDelimiters = (line, delimiter) => line.split(delimiter).length - 1;
 
+/** Returns the fewest delimiters that an ordinary row has. */
+function countRowDelimiters(lines, delimiter) {
+  const counts = lines
+    .slice(-SAMPLE_LINE_COUNT)
+    .filter((line) => line.includes(delimiter) && line.split('"').length % 2 === 1)
+    .map((line) => countDelimiters(line, delimiter))
+    .sort((a, b) => a - b);
+  return counts[Math.floor(counts.length / 10)] ?? 1;
+}
+
 /** Returns the index of the line that closes a cell with line breaks, or -1. */
-function findClosingLineIndex(lines, startIndex, delimiter) {
+function findClosingLineIndex(lines, startIndex, delimiter, rowDelimiterCount) {
   const endIndex = Math.min(lines.length, startIndex + MAX_CONTINUATION_LINES + 1);
-  const rowDelimiterCount = Math.max(
-    1,
-    countDelimiters(lines[startIndex], delimiter),
-    countDelimiters(lines[startIndex - 1] ?? '', delimiter),
-  );
-  let record = lines[startIndex];
-  const openingIndex = record.lastIndexOf(`${delimiter}"`) + 1;
-  for (let index = startIndex + 1; index < endIndex; index++) {
-    record += ` ${lines[index]}`;
-    if (!lines[index].includes('"') || endsInsideQuotes(record, delimiter)) continue;
-    // Two stray quotes also pair up, but then the "cell" holds a whole row's delimiters.
-    const cellText = record.slice(openingIndex, record.indexOf('"', lines[startIndex].length));
-    return countDelimiters(cellText, delimiter) < rowDelimiterCount ? index : -1;
+  let record = '';
+  let wholeRowCount = 0;
+  for (let index = startIndex; index < endIndex; index++) {
+    // Two stray quotes also pair up, but then they join lines that are whole rows.
+    if (countDelimiters(lines[index], delimiter) >= rowDelimiterCount && ++wholeRowCount > 1) break;
+    record += index === startIndex ? lines[index] : ` ${lines[index]}`;
+    if (!endsInsideQuotes(record, delimiter)) return index;
   }
   return -1;
 }
@@ -40,14 +55,11 @@ function findClosingLineIndex(lines, startIndex, delimiter) {
 export function repairQuotes(text, delimiter) {
   const unclosedQuoteLines = new Set();
   if (!text.includes('"')) return { text, unclosedQuoteLines };
-  const paddingPattern = new RegExp(
-    `(?<=^|[${delimiter}]) +(?=")|(?<=") +(?=$|[${delimiter}])`,
-    'gm',
-  );
-  const lines = (delimiter === ' ' ? text : text.replace(paddingPattern, '')).split('\n');
+  const lines = trimQuotedCells(text, delimiter).split('\n');
+  const rowDelimiterCount = countRowDelimiters(lines, delimiter);
   lines.forEach((line, index) => {
     if (!endsInsideQuotes(line, delimiter)) return;
-    const closingIndex = findClosingLineIndex(lines, index, delimiter);
+    const closingIndex = findClosingLineIndex(lines, index, delimiter, rowDelimiterCount);
     if (closingIndex < 0) {
       unclosedQuoteLines.add(index + 1);
       lines[index] = line.replaceAll('"', '');

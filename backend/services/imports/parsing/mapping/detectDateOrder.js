@@ -35,7 +35,8 @@ function findPlausibleOrders(dateTexts) {
 export function detectDateOrder(table, columnIndex) {
   const sampleCells = table.columns[columnIndex]?.sampleCells ?? [];
   const isUnordered = (cell) => !/^\d{4}/.test(cell) && dependsOnDateOrder(getDateText(cell));
-  if (!sampleCells.some(isUnordered)) return { candidates: [] };
+  // A stray "01/02/2026" among ISO dates is a bad row, not a question.
+  if (sampleCells.filter(isUnordered).length <= sampleCells.length / 3) return { candidates: [] };
 
   const distinctTexts = new Set();
   let previousCell;

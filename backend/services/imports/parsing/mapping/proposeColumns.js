@@ -1,4 +1,5 @@
 import { MAX_METRIC_NAME_LENGTH, MAX_UNIT_LENGTH, normalizeUnit } from '@barazda/core';
+import { getCellType } from '../cells/cellTypes.js';
 import { truncateText } from '../cells/text.js';
 import { hasMeaning } from '../table/columnNames.js';
 import { isUnitText } from '../table/headingUnits.js';
@@ -6,6 +7,7 @@ import { getSampleNumbers } from './columnValues.js';
 import { findNumericTimestampFormat } from '../cells/numericTimestamps.js';
 import { proposePositionColumns } from './proposePositionColumns.js';
 import { proposeTimeColumns } from './proposeTimeColumns.js';
+import { findStandardRoles } from './standardFormat.js';
 
 const POSITION_MEANINGS = ['latitude', 'longitude', 'x', 'y'];
 const TIME_MEANINGS = ['year', 'month', 'day', 'dayOfYear', 'hour', 'clockTime', 'utcOffset'];
@@ -15,13 +17,18 @@ function isCounter(column) {
   return values.length > 2 && values.every((value, index) => value === values[0] + index);
 }
 
+/** A sensor that is mostly out of order fills its column with one or two error codes. */
+function hasNumericContents(column) {
+  if (column.type !== 'text') return column.type === 'number';
+  const texts = new Set(column.sampleCells.filter((cell) => getCellType(cell) !== 'number'));
+  return getSampleNumbers(column).length > 0 && (texts.size <= 2 || isUnitText(column.unit));
+}
+
 function isMeasurement(column, hasPosition) {
   const { name, unit, type } = column;
   if (hasPosition && POSITION_MEANINGS.some((meaning) => hasMeaning(name, meaning))) return false;
   // A named column that is empty in this file stays selected for the next export.
-  if (type === 'missing' ? !name : type !== 'number') {
-    return type === 'text' && isUnitText(unit) && getSampleNumbers(column).length > 0;
-  }
+  if (type === 'missing' ? !name : !hasNumericContents(column)) return false;
   if (isUnitText(unit)) return true;
   if (hasMeaning(name, 'identifier')) return false;
   // Beside a full date, "DD" is a wind direction and "mm" is rain.
@@ -48,7 +55,7 @@ function proposeLongLayout(columns) {
   const value =
     findColumn('value') ??
     ((unit || namedMetric) && numberColumns.length === 1 ? numberColumns[0] : null);
-  if (!value) return null;
+  if (!value || (!unit && !namedMetric && numberColumns.length > 1)) return null;
 
   const nameColumns = textColumns.filter((column) => column !== unit && column !== value);
   const metricName =
@@ -88,11 +95,13 @@ export function proposeColumns(columns, referencePosition) {
     pairs.forEach(([role, column]) => column && roles.set(column, role));
   const getUnassignedColumns = () => columns.filter((column) => !roles.has(column));
 
-  assignRoles(Object.entries(proposeTimeColumns(columns)));
+  const standardRoles = findStandardRoles(columns);
+  assignRoles(standardRoles ?? Object.entries(proposeTimeColumns(columns)));
   const positionColumns = proposePositionColumns(getUnassignedColumns(), referencePosition);
   assignRoles(Object.entries(positionColumns ?? {}));
   assignRoles(
-    proposeLongLayout(getUnassignedColumns()) ??
+    standardRoles ??
+      proposeLongLayout(getUnassignedColumns()) ??
       getUnassignedColumns()
         .filter((column) => isMeasurement(column, positionColumns !== null))
         .map((column) => ['measurement', column]),

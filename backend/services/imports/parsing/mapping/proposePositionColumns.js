@@ -68,11 +68,21 @@ function findPairByContents(columns, referencePosition) {
   return null;
 }
 
+/** Its role makes the import name the other, missing column instead of dropping the positions. */
+function findLoneCoordinate(columns) {
+  const column = columns.find(
+    ({ name, type }) => type === 'number' && /^(lat|latitude|lon|longitude)$/i.test(name),
+  );
+  if (!column) return null;
+  return hasMeaning(column.name, 'latitude') ? { latitude: column } : { longitude: column };
+}
+
 /** Returns the `longitude` and `latitude` columns, which may hold projected metres, or null. */
 export function proposePositionColumns(columns, referencePosition) {
   return (
     findNamedPair(columns, 'longitude', 'latitude') ??
     findAxisPair(columns) ??
-    findPairByContents(columns, referencePosition)
+    findPairByContents(columns, referencePosition) ??
+    findLoneCoordinate(columns)
   );
 }

@@ -5,18 +5,22 @@ const STANDARD_COLUMN_ROLES = {
   unit: 'unit',
 };
 
-function listAbsentStandardNames(table) {
-  const labels = table.columns.map(({ label }) => label.toLowerCase());
-  return Object.keys(STANDARD_COLUMN_ROLES).filter((name) => !labels.includes(name));
-}
+const findColumn = (columns, name) => columns.find(({ label }) => label.toLowerCase() === name);
 
-export function isStandardFormat(table) {
-  return listAbsentStandardNames(table).length === 0;
+/** Returns `[role, column]` pairs when the four standard columns are present, or else null. */
+export function findStandardRoles(columns) {
+  const pairs = Object.entries(STANDARD_COLUMN_ROLES).map(([name, role]) => [
+    role,
+    findColumn(columns, name),
+  ]);
+  return pairs.every(([, column]) => column) ? pairs : null;
 }
 
 /** Returns the one column that keeps the table from being in the standard format, or null. */
 export function findMissingStandardColumn(table, columnMappings) {
-  const [name, ...otherNames] = listAbsentStandardNames(table);
+  const [name, ...otherNames] = Object.keys(STANDARD_COLUMN_ROLES).filter(
+    (key) => !findColumn(table.columns, key),
+  );
   const roles = columnMappings.map(({ role }) => (role === 'year' ? 'timestamp' : role));
   return name && otherNames.length === 0 && !roles.includes(STANDARD_COLUMN_ROLES[name])
     ? name

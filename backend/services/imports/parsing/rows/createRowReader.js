@@ -50,7 +50,7 @@ export async function createRowReader(table, mapping, collector) {
   const counts = { missingValueCount: 0, invalidValueCount: 0, firstInvalidValue: null };
   const readTimestamp = createTimestampReader(table, mapping);
   const readPosition = await createPositionReader(mapping);
-  const readValues = createValueReader(mapping, collector, counts);
+  const readValues = createValueReader(table, mapping, collector, counts);
   const isShiftedRow = createShiftTest(table, mapping.columns);
   const timeIndexes = findRoleIndexes(mapping.columns, ...TIME_ROLES);
   const { unclosedQuoteLines } = table;

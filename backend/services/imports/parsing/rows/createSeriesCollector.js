@@ -3,7 +3,7 @@ import { assertMetricCount, assertReadingCount } from '../limits.js';
 
 const ARRAY_NAMES = ['times', 'values', 'longitudes', 'latitudes'];
 const INITIAL_CAPACITY = 1024;
-const GROWTH_FACTOR = 4;
+const GROWTH_FACTOR = 10;
 const EMPTY_ARRAY = new Float64Array(0);
 
 function growArrays(series, capacity) {
@@ -15,7 +15,7 @@ function growArrays(series, capacity) {
 }
 
 /** Collects readings by metric and unit. Past a limit it only counts, to report the figure. */
-export function createSeriesCollector() {
+export function createSeriesCollector(maxRowCount) {
   const seriesByKey = new Map();
   const filledSeries = [];
   let readingCount = 0;
@@ -33,8 +33,10 @@ export function createSeriesCollector() {
     const index = series.length++;
     if (index === 0) filledSeries.push(series);
     if (++readingCount > MAX_IMPORT_READINGS || filledSeries.length > MAX_IMPORT_METRICS) return;
-    if (index === series.times.length)
-      growArrays(series, index * GROWTH_FACTOR || INITIAL_CAPACITY);
+    if (index === series.times.length) {
+      const capacity = index * GROWTH_FACTOR || INITIAL_CAPACITY;
+      growArrays(series, index < maxRowCount ? Math.min(capacity, maxRowCount) : capacity);
+    }
     series.times[index] = row.timeMs;
     series.values[index] = value;
     series.longitudes[index] = row.longitude;

@@ -3,6 +3,10 @@ import { createMissingValueMatcher } from '../cells/missingValues.js';
 import { parseNumber } from '../cells/numbers.js';
 import { getCellText } from '../cells/text.js';
 import { findRoleIndex, findRoleIndexes } from '../mapping/columnValues.js';
+import { findColumnDecimalMark } from '../mapping/detectDecimalMark.js';
+
+/** A CSV export puts an apostrophe before text that a spreadsheet would run as a formula. */
+const getUnguardedText = (cell) => getCellText(cell).replace(/^'(?=[=+@-])/, '');
 
 /** Returns a function from a long file's row to `{ series }` or `{ rejection }`. */
 function createSeriesLookup(columns, collector) {
@@ -12,8 +16,8 @@ function createSeriesLookup(columns, collector) {
   const resultsByName = new Map();
 
   function findSeries(nameCell, unitCell) {
-    const metric = getCellText(nameCell);
-    const unit = normalizeUnit(getCellText(unitCell));
+    const metric = getUnguardedText(nameCell);
+    const unit = normalizeUnit(getUnguardedText(unitCell));
     if (!metric) return { rejection: { reason: 'missingMetric' } };
     if (metric.length > MAX_METRIC_NAME_LENGTH) {
       return { rejection: { reason: 'metricNameTooLong', value: metric } };
@@ -48,7 +52,12 @@ function createSeriesLookup(columns, collector) {
  * Returns `readValues(cells, row)`, which adds a row's readings to `collector` and returns null, or
  * returns a rejection. `counts` tallies the cells that did not become readings.
  */
-export function createValueReader({ columns, decimalMark, missingCodes }, collector, counts) {
+export function createValueReader(
+  table,
+  { columns, decimalMark, missingCodes },
+  collector,
+  counts,
+) {
   const isMissingValue = createMissingValueMatcher(missingCodes);
   const lookUpSeries = createSeriesLookup(columns, collector);
   const valueColumns = findRoleIndexes(columns, 'value', 'measurement').map((index) => {
@@ -57,7 +66,8 @@ export function createValueReader({ columns, decimalMark, missingCodes }, collec
       role === 'value'
         ? null
         : collector.getSeries(getCellText(name), normalizeUnit(getCellText(unit)));
-    return { index, series, rejection: null };
+    const columnMark = findColumnDecimalMark(table.columns[index], unit) ?? decimalMark;
+    return { index, series, decimalMark: columnMark, rejection: null };
   });
 
   return function readValues(cells, row) {
@@ -66,7 +76,7 @@ export function createValueReader({ columns, decimalMark, missingCodes }, collec
     let rejection = null;
     for (const column of valueColumns) {
       const cell = cells[column.index];
-      const value = parseNumber(cell, decimalMark);
+      const value = parseNumber(cell, column.decimalMark);
       if (isMissingValue(cell, value)) {
         counts.missingValueCount++;
         if (!column.series) rejection = { reason: 'missingValue', value: cell };

@@ -19,7 +19,7 @@ function createNoReadingsError({ rowsOk, rowsRejected, rejectedRows, rejectionCo
 export async function extractReadings({ table, mapping, missingColumn }) {
   if (missingColumn) throw createMissingColumnError(missingColumn);
   assertUsableMapping(mapping);
-  const collector = createSeriesCollector();
+  const collector = createSeriesCollector(table.maxRowCount);
   const { readRow, counts } = await createRowReader(table, mapping, collector);
   const tally = { rowsOk: 0, rowsRejected: 0, rejectedRows: [], rejectionCounts: {} };
 

@@ -2,6 +2,8 @@ import { MAX_IMPORT_ROWS } from '@barazda/core';
 import { getCellType, getDominantType } from '../cells/cellTypes.js';
 import { getCellText, isEmptyCell, isEmptyRow } from '../cells/text.js';
 import { assertColumnCount, assertRowCount } from '../limits.js';
+import { findCellUnit, stripCellUnit } from './cellUnits.js';
+import { hasMeaning } from './columnNames.js';
 import { findDataStart, inferColumnTypes } from './findDataStart.js';
 import { splitHeading } from './headingUnits.js';
 import { readHeadings } from './readHeadings.js';
@@ -40,33 +42,22 @@ function readHeader(source, sample) {
   }
   const headRows = sample.slice(0, HEAD_ROW_COUNT).map(({ cells }) => cells);
   const columnTypes = inferColumnTypes(sample.map(({ types }) => types));
-  const startIndex = findDataStart(headRows, columnTypes);
-  if (startIndex >= 0) {
-    return { startIndex, ...readHeadings(headRows.slice(0, startIndex), columnTypes) };
-  }
-  // No row looks like data. Taking the first as the header lets each be rejected with its reason.
-  const headerIndex = Math.max(
-    0,
-    headRows.findIndex((cells) => cells.length > 1),
-  );
-  const header = headRows[headerIndex] ?? [];
-  return {
-    startIndex: headerIndex + 1,
-    ...readHeadings(
-      [header],
-      header.map(() => 'text'),
-    ),
-  };
+  return readHeadings(headRows.slice(0, findDataStart(headRows, columnTypes)), columnTypes);
 }
 
 function createColumn(index, heading, dataSample) {
   const filledRows = dataSample.filter(({ types }) => (types[index] ?? 'missing') !== 'missing');
-  return {
+  const column = {
     index,
     ...(heading ?? { label: '', name: '', unit: '' }),
     type: getDominantType(filledRows.map(({ types }) => types[index])),
     sampleCells: filledRows.map(({ cells }) => cells[index]),
   };
+  const cellUnit =
+    column.type === 'text' && !hasMeaning(column.name, 'depth') && findCellUnit(column.sampleCells);
+  if (!cellUnit) return column;
+  const sampleCells = column.sampleCells.map((cell) => stripCellUnit(cell, cellUnit));
+  return { ...column, type: 'number', unit: cellUnit, cellUnit, sampleCells };
 }
 
 /**
@@ -86,9 +77,15 @@ export function createTable(source) {
     (_, index) => createColumn(index, headings[index], dataSample),
   );
 
+  const columnsWithCellUnit = columns.filter(({ cellUnit }) => cellUnit);
+
   function forEachRow(visitRow) {
     for (let index = startIndex; index < source.rowCount; index += READ_BLOCK_ROW_COUNT) {
       const rows = source.readRows(index, index + READ_BLOCK_ROW_COUNT);
+      for (const column of columnsWithCellUnit) {
+        for (const cells of rows)
+          cells[column.index] = stripCellUnit(cells[column.index], column.cellUnit);
+      }
       for (let offset = 0; offset < rows.length; offset++) {
         if (isEmptyRow(rows[offset])) continue;
         if (visitRow(rows[offset], index + offset + 1) === false) return;

@@ -1,4 +1,5 @@
 import { getCellType, getDominantType, isValueType } from '../cells/cellTypes.js';
+import { hasMeaning } from './columnNames.js';
 
 /** Returns the type of each column, judged by the rows that are richest in numbers and dates. */
 export function inferColumnTypes(typeRows) {
@@ -39,21 +40,43 @@ function isDamagedDataRow(cells, nextRows, columnTypes) {
   return hasDate || (matchCount > 0 && conflictCount > 0) || columnTypes.some(repeatsText);
 }
 
-/** Returns the index of the first data row among `headRows`, or -1. */
+function isNameRow(cells, columnTypes) {
+  const types = Array.from(cells, getCellType);
+  return (
+    types.filter((type) => type !== 'missing').length >= Math.max(2, columnTypes.length * 0.6) &&
+    !types.includes('date') &&
+    !types.includes('time') &&
+    cells.some(
+      (cell, index) =>
+        types[index] === 'text' &&
+        (hasMeaning(cell, 'timestamp') || hasMeaning(cell, 'year') || hasMeaning(cell, 'latitude')),
+    ) &&
+    !isIntactDataRow(cells, columnTypes)
+  );
+}
+
+/** Returns the index of the first data row among `headRows`. */
 export function findDataStart(headRows, columnTypes) {
-  const intactIndex = headRows.findIndex((cells) => isIntactDataRow(cells, columnTypes));
-  if (intactIndex <= 0) return intactIndex;
+  const isIntact = (cells) => isIntactDataRow(cells, columnTypes);
+  let nameRowIndex = headRows.findIndex((cells) => isNameRow(cells, columnTypes));
+  const hasDataAboveNames = headRows
+    .slice(0, nameRowIndex + 1)
+    .some((cells) => cells.length > 1 && isIntact(cells));
+  if (hasDataAboveNames && isIntact(headRows[0])) nameRowIndex = -1;
+
+  const intactIndex = headRows.findIndex((cells, index) => index > nameRowIndex && isIntact(cells));
+  // When no row looks like data, each is still read, so that it is rejected with its reason.
+  if (intactIndex < 0) return Math.max(nameRowIndex, 0) + 1;
+
   const nextRows = headRows.slice(intactIndex, intactIndex + 20);
-  const valueColumnCount = columnTypes.filter(isValueType).length;
   let startIndex = intactIndex;
-  for (let index = intactIndex - 1; index >= 0; index--) {
+  for (let index = intactIndex - 1; index > nameRowIndex; index--) {
     const cells = headRows[index];
     const { matchCount, conflictCount } = compareRow(cells, columnTypes);
     if (isDamagedDataRow(cells, nextRows, columnTypes)) {
       startIndex = index;
     } else if (conflictCount > 0) {
-      // Without a header above them, the rows were the header: "Date, 10, 20, 30".
-      return conflictCount > valueColumnCount / 2 ? startIndex : intactIndex;
+      return conflictCount > columnTypes.filter(isValueType).length / 2 ? startIndex : intactIndex;
     } else if (matchCount > 0) {
       // Numbers without a date are probe depths if the names above them repeat.
       const names = (headRows[index - 1] ?? []).filter(Boolean);
@@ -61,5 +84,6 @@ export function findDataStart(headRows, columnTypes) {
       startIndex = index;
     }
   }
-  return intactIndex;
+  // Without a header above them, the damaged rows were the header: "When, 10, 20, 30".
+  return nameRowIndex < 0 ? intactIndex : startIndex;
 }

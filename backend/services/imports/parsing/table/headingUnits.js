@@ -1,6 +1,6 @@
 import { isKnownUnit } from '@barazda/core';
 
-const BRACKET_PATTERN = /\(([^()]*)\)|\[([^[\]]*)\]/g;
+const BRACKET_PATTERN = /[(（]([^()（）]*)[)）]|\[([^[\]]*)\]/g;
 const SERIAL_NUMBER_PATTERN = /\(?(LGR|SEN) S\/N:.*$/;
 // Units that the app does not convert but still has to tell from a name.
 const UNIT_WORD_PATTERN =

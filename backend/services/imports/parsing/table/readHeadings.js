@@ -1,20 +1,26 @@
 import { countValueCells } from '../cells/cellTypes.js';
 import { getCellText, truncateText } from '../cells/text.js';
-import { hasAnyMeaning } from './columnNames.js';
+import { hasAnyMeaning, hasMeaning } from './columnNames.js';
 import { findLegendUnit, isUnitText, splitHeading, stripBrackets } from './headingUnits.js';
 
 const MAX_HEADER_ROW_COUNT = 6;
 const MAX_HEADING_LENGTH = 300;
+const STRAY_ROW_PENALTY = 0.15;
 const STATISTIC_PATTERN = /^(avg|aver|average|mean|min|max|sum|last|time|átlag|összeg)\.?$/i;
 
 const countFilledCells = (row) => row.filter(Boolean).length;
 const countDistinctCells = (row) => new Set(row.filter(Boolean)).size;
 
-function isUnitRow(row) {
-  const unitCount = row.filter(
-    (cell) => /^\[.*\]$/.test(cell) || isUnitText(stripBrackets(cell)),
-  ).length;
-  return unitCount > 0 && unitCount >= countFilledCells(row) / 4;
+function isUnitRow(row, columnTypes) {
+  const cells = row.filter((_, index) => columnTypes[index] !== 'text');
+  const units = cells.filter((cell) => /^\[.*\]$/.test(cell) || isUnitText(stripBrackets(cell)));
+  return units.length > 0 && units.length >= countFilledCells(cells) / 4;
+}
+
+/** Under the names, only units and rows that leave the date blank belong to the header. */
+function isSubheaderRow(row, columnTypes) {
+  const dateCell = row[Math.max(0, columnTypes.indexOf('date'))] ?? '';
+  return /^([#-]*|TS|depth|mélység)$|yy|éé|^[([]/i.test(dateCell) || isUnitRow(row, columnTypes);
 }
 
 /** Names cover the data's columns, differ from each other and include familiar words. */
@@ -26,20 +32,28 @@ function scoreNameRow(row, usedIndexes) {
     const lacksOnlyFirstName = filledCount > 0 && cells.slice(1).every(Boolean);
     if (!lacksOnlyFirstName) return 0;
   }
-  const hasFamiliarName = cells.some((cell) => hasAnyMeaning(splitHeading(cell).name));
+  const familiarCount = cells.filter((cell) => hasAnyMeaning(splitHeading(cell).name)).length;
   const unitCount = cells.filter((cell) => isUnitText(stripBrackets(cell))).length;
   const nameCount = countDistinctCells(cells) - (unitCount + countValueCells(cells)) / 2;
-  return Math.max(nameCount, 0.1) / usedIndexes.length + (hasFamiliarName ? 1 : 0);
+  return (
+    (Math.max(nameCount, 0.1) + familiarCount / 4) / usedIndexes.length + Math.sign(familiarCount)
+  );
 }
 
-function findNameRowIndex(rows, usedIndexes) {
-  let bestIndex = -1;
-  let bestScore = 0;
-  for (let index = Math.max(0, rows.length - MAX_HEADER_ROW_COUNT); index < rows.length; index++) {
-    const score = scoreNameRow(rows[index], usedIndexes);
-    if (score > 0 && score >= bestScore) [bestIndex, bestScore] = [index, score];
-  }
-  return bestIndex;
+function findNameRowIndex(rows, columnTypes) {
+  const columnCount = columnTypes.length || (rows.at(-1)?.length ?? 0);
+  const usedIndexes = [...Array(columnCount).keys()].filter(
+    (index) => columnTypes[index] !== 'missing',
+  );
+  const candidates = [...rows.keys()].slice(-MAX_HEADER_ROW_COUNT).flatMap((index) => {
+    const nameScore = scoreNameRow(rows[index], usedIndexes);
+    const namesDateColumn = hasMeaning(rows[index][columnTypes.indexOf('date')] ?? '', 'timestamp');
+    const strayRows = rows.slice(index + 1).filter((row) => !isSubheaderRow(row, columnTypes));
+    return nameScore > 0
+      ? { index, score: nameScore + namesDateColumn - STRAY_ROW_PENALTY * strayRows.length }
+      : [];
+  });
+  return candidates.sort((a, b) => b.score - a.score || b.index - a.index)[0]?.index ?? -1;
 }
 
 /** A merged group cell is saved in its first column only. */
@@ -69,24 +83,25 @@ function findQualifierRow(candidateRows, labels, names) {
 }
 
 /**
- * Combines the rows above the data into `headings`, one `{ label, name, unit }` per named column,
- * and returns the rest as `titleLines`. `columnTypes` are the types of the data's columns.
+ * Combines the rows above the data into `headings`, one `{ label, name, unit }` per named column.
+ * Also returns the `titleLines` above the header and the `startIndex` of the row after it.
  */
 export function readHeadings(rowsAboveData, columnTypes) {
-  const rows = rowsAboveData
+  const textRows = rowsAboveData
     .map((cells) => cells.map((cell) => truncateText(getCellText(cell), MAX_HEADING_LENGTH)))
-    .map(([first = '', ...rest]) => [first.replace(/^#+ ?(?=\S)/, ''), ...rest])
-    .filter(countFilledCells);
-  const usedIndexes = [...columnTypes.keys()].filter((index) => columnTypes[index] !== 'missing');
-  const nameRowIndex = findNameRowIndex(rows, usedIndexes);
+    .map(([first = '', ...rest]) => [first.replace(/^#+ ?(?=\S)/, ''), ...rest]);
+  const rows = textRows.filter(countFilledCells);
+  const nameRowIndex = findNameRowIndex(rows, columnTypes);
   const rowsAbove = nameRowIndex < 0 ? rows : rows.slice(0, nameRowIndex);
   const titleLines = rowsAbove.map((row) => row.join(' ').trim());
-  if (nameRowIndex < 0) return { headings: [], titleLines };
+  if (nameRowIndex < 0) return { headings: [], titleLines, startIndex: textRows.length };
 
   const labels = rows[nameRowIndex];
   const parts = labels.map(splitHeading);
   const rowsBelow = rows.slice(nameRowIndex + 1);
-  const unitRow = rowsBelow.find(isUnitRow);
+  const dataRow = rowsBelow.find((row) => !isSubheaderRow(row, columnTypes));
+  if (dataRow) rowsBelow.length = rowsBelow.indexOf(dataRow);
+  const unitRow = rowsBelow.find((row) => isUnitRow(row, columnTypes));
   const qualifierRow = findQualifierRow(
     [...rowsBelow.filter((row) => row !== unitRow), ...rowsAbove.slice(-3).reverse()],
     labels,
@@ -109,5 +124,9 @@ export function readHeadings(rowsAboveData, columnTypes) {
         (hasAnyMeaning(name) ? '' : findLegendUnit(name, titleLines)),
     };
   });
-  return { headings, titleLines };
+  return {
+    headings,
+    titleLines,
+    startIndex: dataRow ? textRows.indexOf(dataRow) : textRows.length,
+  };
 }
