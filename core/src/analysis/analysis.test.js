@@ -205,8 +205,13 @@ test('another shapefile reader gets the same polygons and rates back', async () 
     // shpjs keeps the shapefile's winding, which is the reverse of GeoJSON's.
     for (const ring of parsed.features.flatMap(({ geometry }) => geometry.coordinates))
       ring.reverse();
+    // shpjs passes every position through proj4, which can change the last bit.
+    const formatRing = (ring) => ring.flat().map((degrees) => degrees.toFixed(10));
     const listContents = ({ features }) =>
-      features.map(({ properties, geometry }) => [properties, geometry.coordinates]);
+      features.map(({ properties, geometry }) => [
+        properties,
+        geometry.coordinates.map(formatRing),
+      ]);
     assert.deepEqual(listContents(parsed), listContents(prescription));
   });
   await fc.assert(property, { seed: 1, numRuns: 10 });

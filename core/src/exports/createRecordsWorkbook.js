@@ -88,6 +88,7 @@ function buildWeatherSheet(fieldRecords, localization) {
       (row) => (row.weatherSummary.isComplete ? null : translate('weather.summary.incomplete')),
       50,
     ),
+    createTextColumn('source', (row) => row.weatherSummary.attribution, 34),
   ];
   return { name: translate('exports.sheets.weather'), rows, columns };
 }

@@ -3,7 +3,7 @@ import { getBlockRings, visitVisibleBlocks } from './blockTree.js';
 import { convertToGridPoint } from './rings.js';
 import { formatAreaPath, formatOutlinePath, projectRing } from './view.js';
 
-const MIN_CELL_AREA_PX = 4;
+const MIN_CELL_AREA_PX = 12;
 // Bounds the size of a frame from a raised viewpoint, where many more cells are large enough.
 const MAX_DETAIL_RADIUS_CELLS = 16;
 // A cell whose picture is shallower than these gets faint lines, or none.
@@ -45,10 +45,11 @@ export function renderArFrame({ tree, blockClasses, camera }) {
     return 4 * distance * distance * distance < cubedDetailRadius * block.size * block.size;
   }
 
-  function visitBlock(block, needsClipping) {
+  function visitBlock(block, clipMask) {
     let path = '';
-    for (const ring of getBlockRings(block)) {
-      const screenRing = projectRing(view, ring, needsClipping);
+    const rings = getBlockRings(block);
+    for (let index = 0; index < rings.length; index++) {
+      const screenRing = projectRing(view, rings[index], clipMask);
       path += formatAreaPath(screenRing);
       if (block.rings) boundaryPath += formatOutlinePath(screenRing);
     }

@@ -4,14 +4,14 @@ import {
   getOpenRings,
   wrapDegrees,
 } from '../geometry/index.js';
-import { getGridPosition } from '../grid/index.js';
-import { projectGroundPoint } from './arCamera.js';
+import { findCellIndex, getGridPosition } from '../grid/index.js';
+import { projectGroundPoint, unprojectGroundPoint } from './arCamera.js';
 
 const LABEL_GAP_PX = 3;
 const PIN_STEM_PX = 20;
 const MAX_PIN_TIER_COUNT = 3;
 const MAX_PIN_COUNT = 30;
-const MAX_VALUE_LABEL_COUNT = 12;
+const MAX_VALUE_LABEL_COUNT = 18;
 const MAX_VALUE_CANDIDATE_COUNT = 36;
 const MIN_CORNER_TURN_DEGREES = 30;
 const MAX_CORNER_COUNT = 12;
@@ -32,10 +32,30 @@ function projectIntoViewport(point, camera) {
     : null;
 }
 
+function clampCenter(center, length, viewportLength) {
+  const inset = length / 2 + LABEL_GAP_PX;
+  return Math.max(inset, Math.min(viewportLength - inset, center));
+}
+
+/** The box at a cell's centre, moved into the viewport provided that it stays on the cell. */
+function listValueBoxes({ cellIndex, row, column }, { width, height }, grid, camera) {
+  const center = projectGroundPoint({
+    point: getGridPosition(grid, row + 0.5, column + 0.5),
+    ...camera,
+  });
+  if (!center) return [];
+  const x = clampCenter(center.x, width, camera.viewport.width);
+  const y = clampCenter(center.y, height, camera.viewport.height);
+  if (x !== center.x || y !== center.y) {
+    const position = unprojectGroundPoint({ x, y }, camera);
+    if (!position || findCellIndex(grid, ...position) !== cellIndex) return [];
+  }
+  return [{ x, y, width, height }];
+}
+
 /** The boxes that a pin's label may take, best first: stacked above the anchor, then below it. */
 function listPinBoxes(anchor, { width, height }, viewport) {
-  const inset = width / 2 + LABEL_GAP_PX;
-  const x = Math.max(inset, Math.min(viewport.width - inset, anchor.x));
+  const x = clampCenter(anchor.x, width, viewport.width);
   const offsets = Array.from(
     { length: MAX_PIN_TIER_COUNT },
     (_, tier) => PIN_STEM_PX + height / 2 + tier * (height + LABEL_GAP_PX + 1),
@@ -77,19 +97,12 @@ export function layoutArLabels({
   pinLabels.forEach(({ anchor }) => occupiedBoxes.push({ ...anchor, width: 4, height: 4 }));
 
   const valueLabels = [];
-  let candidateCount = 0;
-  for (const { cellIndex, row, column } of nearCells) {
-    const label = getValueLabel(cellIndex);
-    if (!label) continue;
-    const anchor = projectIntoViewport(getGridPosition(grid, row + 0.5, column + 0.5), camera);
-    const box = anchor && claimBox([{ ...anchor, width: label.width, height: label.height }]);
-    if (box) valueLabels.push({ ...label, cellIndex, box });
-    candidateCount += 1;
-    if (
-      valueLabels.length === MAX_VALUE_LABEL_COUNT ||
-      candidateCount === MAX_VALUE_CANDIDATE_COUNT
-    )
-      break;
+  const cellsWithValues = nearCells.filter(({ cellIndex }) => getValueLabel(cellIndex));
+  for (const cell of cellsWithValues.slice(0, MAX_VALUE_CANDIDATE_COUNT)) {
+    const label = getValueLabel(cell.cellIndex);
+    const box = claimBox(listValueBoxes(cell, label, grid, camera));
+    if (box) valueLabels.push({ ...label, cellIndex: cell.cellIndex, box });
+    if (valueLabels.length === MAX_VALUE_LABEL_COUNT) break;
   }
   return { pinLabels, valueLabels };
 }

@@ -1,6 +1,7 @@
 import { findCellIndexAt } from '../grid/index.js';
 import { NO_DATA_CLASS } from '../layers/index.js';
 import { clipRing, computeSignedArea, convertToGridRings, simplifyRing } from './rings.js';
+import { ALL_PLANES } from './view.js';
 
 /** The class of ground that lies inside the boundary but in no cell. */
 export const MARGIN_CLASS = 254;
@@ -110,9 +111,10 @@ export function computeBlockClasses({ blocks }, classIndexes) {
 }
 
 /**
- * Calls `visitBlock(block, needsClipping)` for the blocks that may be visible in `view`, splitting
+ * Calls `visitBlock(block, clipMask)` for the blocks that may be visible in `view`, splitting
  * them while `shouldSplit(block)`. Starting at the quadrant farthest from an orthographic camera
- * visits them back to front. `maxHeight` bounds the surface, in cells.
+ * visits them back to front. `clipMask` has a bit for each plane of the view that crosses the block.
+ * `maxHeight` bounds the surface, in cells.
  */
 export function visitVisibleBlocks(
   tree,
@@ -128,23 +130,24 @@ export function visitVisibleBlocks(
     minOffset: d + Math.min(c * maxHeight, 0),
   }));
 
-  function visitSubtree(block, parentNeedsClipping) {
-    let needsClipping = false;
-    for (let index = 0; parentNeedsClipping && index < planes.length; index++) {
+  function visitSubtree(block, parentClipMask) {
+    let clipMask = 0;
+    for (let index = 0; parentClipMask >> index !== 0; index++) {
+      if ((parentClipMask & (1 << index)) === 0) continue;
       const plane = planes[index];
       const distance = plane.a * block.column + plane.b * block.row;
       if (distance + plane.maxPerSize * block.size + plane.maxOffset < 0) return;
-      needsClipping ||= distance + plane.minPerSize * block.size + plane.minOffset < 0;
+      if (distance + plane.minPerSize * block.size + plane.minOffset < 0) clipMask |= 1 << index;
     }
     if (block.children === null || !shouldSplit(block)) {
-      visitBlock(block, needsClipping);
+      visitBlock(block, clipMask);
       return;
     }
     for (let order = 0; order < 4; order++) {
       const child = block.children[order ^ farQuadrant];
-      if (child) visitSubtree(child, needsClipping);
+      if (child) visitSubtree(child, clipMask);
     }
   }
 
-  visitSubtree(tree.root, true);
+  visitSubtree(tree.root, ALL_PLANES);
 }

@@ -46,7 +46,7 @@ function buildWalls(terrain, view, face, allocator) {
       terrain.baseHeight,
       false,
     ]);
-    const screenRing = projectRing(view, [end, start, baseVertices[0], baseVertices[1]], false);
+    const screenRing = projectRing(view, [end, start, baseVertices[0], baseVertices[1]]);
     if (screenRing[0][0] >= screenRing[1][0]) {
       allocator.addBackFace(screenRing[1][0], screenRing[0][0]);
     } else {
@@ -71,7 +71,7 @@ export function renderTerrainFrame({ terrain, blockClasses, view, isGestureActiv
   const allocator = createBandAllocator(view.viewport.width);
   const bands = [];
 
-  function visitBlock(block, needsClipping) {
+  function visitBlock(block, clipMask) {
     const face = terrain.getFace(block);
     const walls = block.rings && buildWalls(terrain, view, face, allocator);
     let left = Infinity;
@@ -81,14 +81,14 @@ export function renderTerrainFrame({ terrain, blockClasses, view, isGestureActiv
     let outlinePath = '';
     for (let ringIndex = 0; ringIndex < face.rings.length; ringIndex++) {
       // Nothing is behind an orthographic camera, so faces are culled whole instead of being cut.
-      const screenRing = projectRing(view, face.rings[ringIndex], false);
+      const screenRing = projectRing(view, face.rings[ringIndex]);
       for (let index = 0; index < screenRing.length; index++) {
         const x = screenRing[index][0];
         if (x < left) left = x;
         if (x > right) right = x;
       }
       area += computeSignedArea(screenRing);
-      if (needsClipping && isAboveOrBelowViewport(screenRing, view.viewport)) continue;
+      if (clipMask !== 0 && isAboveOrBelowViewport(screenRing, view.viewport)) continue;
       areaPath += formatAreaPath(screenRing);
       if (walls) outlinePath += formatOutlinePath(screenRing);
     }

@@ -3,6 +3,8 @@ import { clipRing, visitOutlineEdges } from './rings.js';
 /** Path data is in whole quarter pixels, because integers are short and quick to format. */
 export const PATH_UNITS_PER_PIXEL = 4;
 
+export const ALL_PLANES = 0b1111;
+
 // Keeps the strokes of clipped edges outside the viewport.
 const CLIP_MARGIN_PX = 8;
 
@@ -32,8 +34,8 @@ export function createView(
   return { matrix, screenPlanes, planes };
 }
 
-/** Projects a ring from grid coordinates to path units. */
-export function projectRing({ matrix, screenPlanes }, ring, needsClipping) {
+/** Projects a ring from grid coordinates to path units, cut by the planes in `clipMask`. */
+export function projectRing({ matrix, screenPlanes }, ring, clipMask = 0) {
   let screenRing = new Array(ring.length);
   for (let index = 0; index < ring.length; index++) {
     const vertex = ring[index];
@@ -47,14 +49,27 @@ export function projectRing({ matrix, screenPlanes }, ring, needsClipping) {
       vertex[3],
     ];
   }
-  if (needsClipping) screenRing = screenPlanes.reduce(clipRing, screenRing);
+  for (let index = 0; clipMask >> index !== 0; index++) {
+    if (clipMask & (1 << index)) screenRing = clipRing(screenRing, screenPlanes[index]);
+  }
   for (let index = 0; index < screenRing.length; index++) {
     const vertex = screenRing[index];
     const scale = PATH_UNITS_PER_PIXEL / vertex[2];
-    vertex[0] = Math.round(vertex[0] * scale) | 0;
-    vertex[1] = Math.round(vertex[1] * scale) | 0;
+    vertex[0] = (vertex[0] * scale + 0.5) | 0;
+    vertex[1] = (vertex[1] * scale + 0.5) | 0;
   }
   return screenRing;
+}
+
+// Short lines recur from cell to cell, and a look-up is several times faster than formatting one.
+const MAX_CACHED_OFFSET = 127;
+const lineCommands = new Array(256 * 256).fill('');
+
+function formatLine(start, end) {
+  const x = end[0] - start[0];
+  const y = end[1] - start[1];
+  if (((x + MAX_CACHED_OFFSET) | (y + MAX_CACHED_OFFSET)) >> 8 !== 0) return `l${x} ${y}`;
+  return (lineCommands[((x + MAX_CACHED_OFFSET) << 8) + y + MAX_CACHED_OFFSET] ||= `l${x} ${y}`);
 }
 
 export function formatAreaPath(screenRing) {
@@ -63,7 +78,7 @@ export function formatAreaPath(screenRing) {
   let path = 'M' + previous[0] + ' ' + previous[1];
   for (let index = 1; index < screenRing.length; index++) {
     const vertex = screenRing[index];
-    path += 'l' + (vertex[0] - previous[0]) + ' ' + (vertex[1] - previous[1]);
+    path += formatLine(previous, vertex);
     previous = vertex;
   }
   return path + 'z';
@@ -75,12 +90,12 @@ export function formatOutlinePath(screenRing) {
   let previousEnd = null;
   visitOutlineEdges(screenRing, (start, end) => {
     if (start !== previousEnd) path += 'M' + start[0] + ' ' + start[1];
-    path += 'l' + (end[0] - start[0]) + ' ' + (end[1] - start[1]);
+    path += formatLine(start, end);
     previousEnd = end;
   });
   return path;
 }
 
 export function buildClippedPath(view, rings) {
-  return rings.map((ring) => formatAreaPath(projectRing(view, ring, true))).join('');
+  return rings.map((ring) => formatAreaPath(projectRing(view, ring, ALL_PLANES))).join('');
 }

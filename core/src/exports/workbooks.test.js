@@ -1,0 +1,206 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+
+import { strFromU8, unzipSync } from 'fflate';
+
+import { readSheetRecords } from '../../../test/support/readSheetRecords.js';
+import { createPolygon } from '../geometry/index.js';
+import { buildGrid, getCell } from '../grid/index.js';
+import { locateReadings, summarizeReadings } from '../readings/index.js';
+import { DOSE_UNITS, treatmentSchema } from '../schemas/index.js';
+import {
+  CROPS,
+  computeProductAmounts,
+  createCellValuesWorkbook,
+  createRecordsWorkbook,
+  createSprayDiary,
+  findEppoCode,
+} from './index.js';
+
+const METRIC = { translate: (key) => key.split('.').at(-1), unitSystem: 'metric' };
+const IMPERIAL = { ...METRIC, unitSystem: 'imperial' };
+const field = {
+  name: 'Nagy-dűlő',
+  timeZone: 'Europe/Budapest',
+  boundary: createPolygon([
+    [
+      [20, 47],
+      [20.002, 47],
+      [20.002, 47.002],
+      [20, 47.002],
+    ],
+  ]),
+};
+const createEvent = (time, properties) => ({
+  source: 'user',
+  category: 'treatment',
+  occurredAt: Date.parse(time),
+  createdByName: 'Owner',
+  ...properties,
+});
+
+describe('createSprayDiary', () => {
+  it('lists treatments oldest first, with typed cells and local times', async () => {
+    const treatment = {
+      product: 'Herbicide',
+      authorisationNumber: '0042',
+      dose: 250,
+      doseUnit: 'ml/ha',
+      crop: 'Őszi búza',
+      eppoCode: 'TRZAW',
+      growthStage: '09',
+    };
+    const events = [
+      createEvent('2026-06-01T04:00Z', {
+        treatment: { ...treatment, areaHa: 2.5 },
+        markerId: 'marker',
+        position: [20.0005, 47.0015],
+        syncStatus: 'pending',
+      }),
+      createEvent('2026-04-01T10:00Z', { category: 'observation' }),
+      createEvent('2026-03-01T11:00Z', { text: 'Only a note' }),
+    ];
+    const markers = [{ id: 'marker', name: 'Wet corner' }];
+    const [firstRow, ...otherRows] = await readSheetRecords(
+      await createSprayDiary([{ field, events, markers }], METRIC),
+    );
+
+    assert.deepEqual(
+      [firstRow.time, firstRow.note, firstRow.dose, firstRow.latitude],
+      ['2026-03-01T12:00:00', 'Only a note', null, 47.001],
+    );
+    assert.deepEqual(otherRows, [
+      {
+        ...treatment,
+        time: '2026-06-01T06:00:00',
+        field: 'Nagy-dűlő',
+        marker: 'Wet corner',
+        treatedAreaHa: 2.5,
+        amountPerHectare: 0.25,
+        totalAmount: 0.625,
+        amountUnit: 'l',
+        latitude: 47.0015,
+        longitude: 20.0005,
+        note: null,
+        author: 'Owner',
+        syncStatus: 'notSynced',
+      },
+    ]);
+  });
+
+  it('keeps text that looks like a formula or markup as text', async () => {
+    const texts = ['=1+1', '+36 30 123', '-5', '@SUM(A1)', '<f>1</f> & "quoted"', 'first\nsecond'];
+    const events = texts.map((text) => createEvent('2026-06-01T04:00Z', { text }));
+    const workbook = await createSprayDiary([{ field, events, markers: [] }], METRIC);
+
+    assert.deepEqual(
+      (await readSheetRecords(workbook)).map((row) => row.note),
+      texts,
+    );
+    assert.doesNotMatch(strFromU8(unzipSync(workbook)['xl/worksheets/sheet1.xml']), /<f[ >]/);
+  });
+});
+
+describe('createRecordsWorkbook', () => {
+  it('has a sheet each for events, markers and weather, in the chosen units', async () => {
+    const events = [
+      createEvent('2026-05-01T10:00Z', {
+        source: 'sensor',
+        category: 'import',
+        importSummary: { fileName: 'probe.csv', rowsOk: 48, rowsRejected: 0 },
+      }),
+      createEvent('2026-05-02T10:00Z', {
+        source: 'weather',
+        weatherSummary: { dayKey: '2026-05-02', minTempC: 10, maxTempC: null, precipMm: 0 },
+      }),
+    ];
+    const markers = [
+      {
+        name: 'Well',
+        kind: 'point',
+        geometry: { type: 'Point', coordinates: [20.001, 47.0005] },
+        createdAt: 0,
+      },
+    ];
+    const workbook = await createRecordsWorkbook([{ field, events, markers }], IMPERIAL);
+    const [[event], [marker], [day]] = await Promise.all(
+      ['events', 'markers', 'weather'].map((name) => readSheetRecords(workbook, name)),
+    );
+
+    assert.deepEqual([event.uploadedFile, event.rowsOk, event.rowsRejected], ['probe.csv', 48, 0]);
+    assert.deepEqual(
+      [marker.marker, marker.latitude, marker['area (ac)']],
+      ['Well', 47.0005, null],
+    );
+    assert.deepEqual(
+      [day['minTempC (°F)'], day['maxTempC (°F)'], day['precipMm (in)']],
+      [50, null, 0],
+    );
+  });
+});
+
+describe('createCellValuesWorkbook', () => {
+  it('has a row per cell, empty where there is no reading', async () => {
+    const grid = buildGrid(field.boundary, 50);
+    const [longitude, latitude] = getCell(grid, 1).centroid;
+    const readings = {
+      times: [0, 1],
+      values: [6, 9],
+      longitudes: [longitude, longitude],
+      latitudes: [latitude, latitude],
+    };
+    const { cells } = summarizeReadings(locateReadings(readings, field.boundary, grid), grid);
+    const period = { firstDayKey: '2026-07-01', lastDayKey: '2026-07-02' };
+    const rows = await readSheetRecords(
+      await createCellValuesWorkbook(
+        { field, grid, cells, period, metric: { name: 'Yield', unit: 't/ha' } },
+        METRIC,
+      ),
+    );
+
+    assert.equal(rows.length, grid.cellCount);
+    assert.deepEqual(
+      rows.slice(0, 2).map((row) => [row.cell, row['mean (t/ha)'], row.readingCount]),
+      [
+        ['0_0', null, 0],
+        ['0_1', 7.5, 2],
+      ],
+    );
+  });
+});
+
+describe('computeProductAmounts', () => {
+  it('converts every dose unit to litres or kilograms per hectare', () => {
+    const amounts = Object.values(DOSE_UNITS)
+      .flat()
+      .map((doseUnit) => {
+        const { perHectare, unit } = computeProductAmounts({ dose: 1, doseUnit });
+        return `${doseUnit} = ${Number(perHectare.toPrecision(4))} ${unit}`;
+      });
+    assert.deepEqual(amounts, [
+      'l/ha = 1 l',
+      'kg/ha = 1 kg',
+      'ml/ha = 0.001 l',
+      'g/ha = 0.001 kg',
+      't/ha = 1000 kg',
+      'fl oz/ac = 0.07308 l',
+      'pt/ac = 1.169 l',
+      'gal/ac = 9.354 l',
+      'oz/ac = 0.07005 kg',
+      'lb/ac = 1.121 kg',
+    ]);
+  });
+});
+
+describe('findEppoCode', () => {
+  it('finds every listed crop by either name, and guesses no other', () => {
+    for (const { eppoCode, names } of CROPS) {
+      assert.ok(treatmentSchema.isValidSync({ eppoCode }));
+      assert.deepEqual([names.en, ` ${names.hu.toUpperCase()}`].map(findEppoCode), [
+        eppoCode,
+        eppoCode,
+      ]);
+    }
+    assert.equal(findEppoCode('Wheat'), undefined);
+  });
+});
