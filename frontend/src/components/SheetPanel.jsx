@@ -9,7 +9,7 @@ const renderHandle = () => <View style={styles.handle} />;
 const renderBackground = ({ style }) => <View style={[style, styles.background]} />;
 
 /** A bottom sheet of `height` points over its parent, open for as long as it is mounted. */
-export default function SheetPanel({ height, onClose, children, ...headerProps }) {
+export default function SheetPanel({ height, footer, onClose, children, ...headerProps }) {
   const insets = useSafeAreaInsets();
   return (
     <BottomSheet
@@ -25,10 +25,15 @@ export default function SheetPanel({ height, onClose, children, ...headerProps }
     >
       <PanelHeader onClose={onClose} {...headerProps} />
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View style={[styles.content, { paddingBottom: SPACING.page + insets.bottom }]}>
+        <View
+          style={[styles.content, { paddingBottom: SPACING.page + (footer ? 0 : insets.bottom) }]}
+        >
           {children}
         </View>
       </BottomSheetScrollView>
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: insets.bottom }]}>{footer}</View>
+      ) : null}
     </BottomSheet>
   );
 }
@@ -49,5 +54,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
     ...SHADOWS.floating,
   },
+  footer: { borderTopWidth: 1, borderTopColor: COLORS.inputBorder },
   content: { gap: SPACING.medium, paddingHorizontal: SPACING.page, paddingTop: 2 },
 });

@@ -1,10 +1,7 @@
-import { Platform } from 'react-native';
 import { Text } from 'react-native-svg';
 import { MAP_COLORS } from '../../constants/mapColors';
+import { SVG_FONT_FAMILY } from '../../constants/svgFont';
 import { COLORS, FONT_SIZES } from '../../constants/theme';
-
-// SVG text defaults to the system font on phones, but to a serif in browsers.
-const FONT_FAMILY = Platform.select({ web: 'system-ui, sans-serif' });
 
 /** SVG text with a halo, readable on imagery and on the plain background. */
 export default function MapLabel({ x, y, text, anchor = 'middle', fontSize = FONT_SIZES.caption }) {
@@ -12,7 +9,7 @@ export default function MapLabel({ x, y, text, anchor = 'middle', fontSize = FON
     x,
     y,
     fontSize,
-    fontFamily: FONT_FAMILY,
+    fontFamily: SVG_FONT_FAMILY,
     fontWeight: '600',
     textAnchor: anchor,
   };

@@ -1,12 +1,14 @@
 import { MARGIN_CLASS, NO_DATA_CLASS, PATH_UNITS_PER_PIXEL } from '@barazda/core';
-import { Path } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 import { SPATIAL_COLORS } from '../../constants/spatialColors';
 import { COLORS } from '../../constants/theme';
 import CasedPath from './CasedPath';
 import { getFillColor } from './getFillColor';
 
 // The crop stays visible through the colours, and more so where there is nothing to show.
-const DATA_OPACITY = 0.62;
+const DATA_OPACITY = 0.66;
+// From a raised viewpoint the picture no longer matches the cells, so the colours take over.
+const RAISED_DATA_OPACITY = 0.92;
 const OPACITIES_BY_CLASS = { [NO_DATA_CLASS]: 0.3, [MARGIN_CLASS]: 0.2 };
 const LINE_PROPS_BY_STRENGTH = [
   {},
@@ -15,19 +17,21 @@ const LINE_PROPS_BY_STRENGTH = [
 ];
 
 /** Draws the result of `renderArFrame`, in path units. */
-export default function ArGround({ frame, layer }) {
+export default function ArGround({ frame, layer, isRaised }) {
+  const dataOpacity = isRaised ? RAISED_DATA_OPACITY : DATA_OPACITY;
   return (
     <>
-      {frame.fills.map((fill) => (
-        <Path
-          key={fill.key}
-          testID="ar-cells"
-          d={fill.path}
-          fill={getFillColor(layer, fill)}
-          fillOpacity={OPACITIES_BY_CLASS[fill.classIndex] ?? DATA_OPACITY}
-          {...LINE_PROPS_BY_STRENGTH[fill.lineStrength]}
-        />
-      ))}
+      <G testID="ar-cells">
+        {frame.fills.map((fill) => (
+          <Path
+            key={fill.key}
+            d={fill.path}
+            fill={getFillColor(layer, fill)}
+            fillOpacity={OPACITIES_BY_CLASS[fill.classIndex] ?? dataOpacity}
+            {...LINE_PROPS_BY_STRENGTH[fill.lineStrength]}
+          />
+        ))}
+      </G>
       <CasedPath
         testID="ar-boundary"
         path={frame.boundaryPath}

@@ -8,7 +8,7 @@ import { useTileLoader } from './useTileLoader';
 
 // Beyond these zoom levels the overview imagery is a blur, the borders are visibly misplaced, and
 // a settlement is larger than the view.
-const MAX_OVERVIEW_IMAGERY_ZOOM = 5.8;
+const MAX_OVERVIEW_IMAGERY_ZOOM = 6.3;
 const MAX_BORDER_ZOOM = 10.5;
 const MAX_SETTLEMENT_ZOOM = 14.5;
 

@@ -3,13 +3,15 @@ import { useMemo } from 'react';
 import { useFormatters } from '../useFormatters';
 
 // SVG text cannot be measured on a phone, so label widths are estimated, generously.
-const WIDE_CHARACTER_PATTERN = /[A-ZÁÉÓÖŐÚÜŰmw%]/g;
+const WIDE_CHARACTER_PATTERN = /[A-ZÁÉÓÖŐÚÜŰmw%…]/g;
+const NARROW_CHARACTER_PATTERN = /[fiíjlrt.,\s]/g;
 const MAX_NAME_LENGTH = 22;
 const SAME_TARGET_DISTANCE_M = 0.1;
 
 function estimateTextWidth(text, fontSize) {
   const wideCount = text.match(WIDE_CHARACTER_PATTERN)?.length ?? 0;
-  return fontSize * (0.57 * text.length + 0.25 * wideCount);
+  const narrowCount = text.match(NARROW_CHARACTER_PATTERN)?.length ?? 0;
+  return fontSize * (0.59 * text.length + 0.25 * (wideCount - narrowCount));
 }
 
 function truncateName(name) {

@@ -24,7 +24,14 @@ function LivePosition({ viewport }) {
 }
 
 /** The editor's map. `children` go in its top left corner. */
-export default function BoundaryMap({ field, drawing, validation, walkedBoundary, children }) {
+export default function BoundaryMap({
+  field,
+  drawing,
+  validation,
+  walkedBoundary,
+  searchResult,
+  children,
+}) {
   const { t } = useTranslation();
   const { MapView } = useServices();
   const mapRef = useRef(null);
@@ -43,6 +50,10 @@ export default function BoundaryMap({ field, drawing, validation, walkedBoundary
     setGeometry(walkedBoundary);
     mapRef.current.fitBounds(computeBounds(walkedBoundary));
   }, [setGeometry, walkedBoundary]);
+
+  useEffect(() => {
+    if (searchResult) mapRef.current.centerOn(searchResult.position, searchResult.zoom);
+  }, [searchResult]);
 
   const centerMap = (position, zoom) => mapRef.current?.centerOn(position, zoom);
 
@@ -89,7 +100,7 @@ export default function BoundaryMap({ field, drawing, validation, walkedBoundary
       }
     >
       <View style={styles.corner}>
-        {isEmpty ? <StartActions onPlaceFound={centerMap} /> : null}
+        {isEmpty ? <StartActions /> : null}
         {children}
       </View>
     </MapView>

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
-import Banner from '../../components/Banner';
-import { COLORS, RADII, SHADOWS, SPACING } from '../../constants/theme';
+import Icon from '../../components/Icon';
+import { COLORS, RADII, SHADOWS, SPACING, TONES } from '../../constants/theme';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -27,33 +27,42 @@ function Measurements({ areaHa, cellCount, grid }) {
   );
 }
 
+/** Half the height of a Banner, which would hide the vertices that the user has to correct. */
+function StatusMessage({ message, isError }) {
+  const { color, backgroundColor, icon } = isError ? TONES.error : TONES.warning;
+  return (
+    <View
+      accessible
+      role={isError ? 'alert' : 'status'}
+      style={[styles.message, { backgroundColor }]}
+    >
+      <Icon name={icon} size={16} color={color} />
+      <AppText variant="caption" color={color} style={styles.messageText}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
 /** The live area and cell count, and why the field cannot be saved. Taps pass through to the map. */
 export default function BoundaryStatus({ hasBoundary, validation, saveError }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
 
-  function getBannerProps() {
-    if (saveError?.reason === 'offline') {
-      return { tone: 'error', icon: 'cloud-offline', message: t('fieldEditor.offline') };
-    }
-    if (saveError) {
-      return {
-        tone: 'error',
-        title: t('fieldEditor.notSaved'),
-        message: getErrorMessage(saveError),
-      };
-    }
-    if (hasBoundary && validation.error) return { message: getErrorMessage(validation.error) };
-    return isOnline ? null : { icon: 'cloud-offline', message: t('fieldEditor.needsConnection') };
+  function getMessage() {
+    if (saveError?.reason === 'offline') return t('fieldEditor.offline');
+    if (saveError) return t('fieldEditor.notSaved', { reason: getErrorMessage(saveError) });
+    if (hasBoundary && validation.error) return getErrorMessage(validation.error);
+    return isOnline ? null : t('fieldEditor.needsConnection');
   }
 
-  const bannerProps = getBannerProps();
+  const message = getMessage();
   const isMeasurable = validation.grid || MEASURABLE_REASONS.includes(validation.error.reason);
   return (
     <View style={styles.container}>
       {isMeasurable ? <Measurements {...validation} /> : null}
-      {bannerProps ? <Banner tone="warning" style={styles.banner} {...bannerProps} /> : null}
+      {message ? <StatusMessage message={message} isError={Boolean(saveError)} /> : null}
     </View>
   );
 }
@@ -72,5 +81,15 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.header,
     ...SHADOWS.floating,
   },
-  banner: { maxWidth: 420, padding: SPACING.small, ...SHADOWS.floating },
+  message: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    gap: 6,
+    paddingHorizontal: SPACING.small,
+    paddingVertical: 6,
+    borderRadius: RADII.input,
+    ...SHADOWS.floating,
+  },
+  messageText: { flexShrink: 1, fontWeight: '600' },
 });

@@ -65,6 +65,7 @@ function FieldEditor({ navigation, route, field }) {
           drawing={editor.drawing}
           validation={editor.validation}
           walkedBoundary={route.params?.walkedBoundary}
+          searchResult={route.params?.searchResult}
         >
           <BoundaryStatus
             hasBoundary={Boolean(editor.drawing.geometry)}

@@ -1,32 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Chip from '../../components/Chip';
-import Sheet from '../../components/Sheet';
 import { SHADOWS, SPACING } from '../../constants/theme';
 import { useStoredTrack } from '../../hooks/map/useStoredTrack';
-import PlaceSearch from './PlaceSearch';
 
 /** The ways to begin a boundary other than tapping: find its place, or record it with GPS. */
-export default function StartActions({ onPlaceFound }) {
+export default function StartActions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { hasTrack } = useStoredTrack();
-  const [isSearchOpen, setIsSearchOpen] = useState(false);
-
-  function selectPlace(position, zoom) {
-    setIsSearchOpen(false);
-    onPlaceFound(position, zoom);
-  }
-
   return (
     <View style={styles.row}>
       <Chip
         role="button"
         icon="search"
         label={t('common.search')}
-        onPress={() => setIsSearchOpen(true)}
+        onPress={() => navigation.navigate('PlaceSearch')}
         style={styles.action}
       />
       <Chip
@@ -37,14 +27,6 @@ export default function StartActions({ onPlaceFound }) {
         onPress={() => navigation.navigate('BoundaryWalk')}
         style={styles.action}
       />
-      <Sheet
-        isOpen={isSearchOpen}
-        isFullHeight
-        title={t('placeSearch.title')}
-        onClose={() => setIsSearchOpen(false)}
-      >
-        <PlaceSearch onSelect={selectPlace} />
-      </Sheet>
     </View>
   );
 }

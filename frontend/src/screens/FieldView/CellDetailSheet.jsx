@@ -1,8 +1,9 @@
-import { getCell } from '@barazda/core';
+import { computeCentroid, getCell } from '@barazda/core';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import PanelHeader from '../../components/PanelHeader';
 import SheetPanel from '../../components/SheetPanel';
@@ -12,7 +13,13 @@ import CellDetail from './CellDetail';
 const COLLAPSED_HEIGHT = 320;
 
 /** A bottom sheet that leaves the field tappable above it, or with `isInline` a plain panel. */
-export default function CellDetailSheet({ isInline, screenHeight, onClose, ...detailProps }) {
+export default function CellDetailSheet({
+  isInline,
+  screenHeight,
+  onWalkTo,
+  onClose,
+  ...detailProps
+}) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const cell = getCell(detailProps.grid, detailProps.cellIndex);
@@ -22,7 +29,28 @@ export default function CellDetailSheet({ isInline, screenHeight, onClose, ...de
     subtitle: `${cell.centroid[1].toFixed(5)}, ${cell.centroid[0].toFixed(5)}`,
     onClose,
   };
-  const detail = <CellDetail cell={cell} title={title} {...detailProps} />;
+  const walkTo = (name, geometry) =>
+    onWalkTo({ name, geometry, position: computeCentroid(geometry) });
+  const detail = <CellDetail {...detailProps} onWalkTo={walkTo} />;
+  const actions = (
+    <View style={styles.actions}>
+      <Button
+        label={t('fieldView.cell.addEntry')}
+        icon="add"
+        isCompact
+        onPress={() => detailProps.onNavigate('EntryEditor', { cellIndex: detailProps.cellIndex })}
+        style={styles.action}
+      />
+      <Button
+        label={t('fieldView.cell.walkTo')}
+        icon="walk"
+        variant="secondary"
+        isCompact
+        onPress={() => walkTo(title, cell.polygon)}
+        style={styles.action}
+      />
+    </View>
+  );
 
   useFocusEffect(
     useCallback(() => {
@@ -39,6 +67,7 @@ export default function CellDetailSheet({ isInline, screenHeight, onClose, ...de
     return (
       <View style={styles.panel}>
         <PanelHeader {...headerProps} />
+        {actions}
         <View style={styles.panelContent}>{detail}</View>
       </View>
     );
@@ -46,6 +75,7 @@ export default function CellDetailSheet({ isInline, screenHeight, onClose, ...de
   return (
     <SheetPanel
       {...headerProps}
+      footer={actions}
       height={
         isExpanded ? screenHeight - SPACING.small : Math.min(COLLAPSED_HEIGHT, screenHeight / 2)
       }
@@ -69,5 +99,12 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: COLORS.inputBorder,
   },
+  actions: {
+    flexDirection: 'row',
+    gap: SPACING.small,
+    paddingHorizontal: SPACING.page,
+    paddingVertical: SPACING.small,
+  },
+  action: { flexGrow: 1, flexShrink: 1 },
   panelContent: { paddingHorizontal: SPACING.page, paddingBottom: SPACING.page },
 });

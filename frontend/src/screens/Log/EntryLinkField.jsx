@@ -20,7 +20,7 @@ function EntryLinkField({ field, grid, markers, link, defaultLink, error, onChan
   function getHint() {
     if (link.type !== 'cell') return undefined;
     if (cellIndex < 0) return t('errors.entryCellRequired');
-    const cellName = t('log.link.cellName', getCell(grid, cellIndex));
+    const cellName = t('fieldView.cell.title', getCell(grid, cellIndex));
     return link.isFromGps ? t('log.link.currentCell', { cellName }) : cellName;
   }
 

@@ -22,7 +22,7 @@ export default function EventCard({ field, grid, event, cellIndex }) {
 
   function getLinkName() {
     if (marker) return marker.name;
-    if (cellIndex >= 0) return t('log.link.cellName', getCell(grid, cellIndex));
+    if (cellIndex >= 0) return t('fieldView.cell.title', getCell(grid, cellIndex));
     return t(event.position ? 'log.link.outsideGrid' : 'log.link.types.field');
   }
 

@@ -45,7 +45,7 @@ export default function ArOverlay({
 }) {
   const { t } = useTranslation();
   const screen = useWindowDimensions();
-  const { position, rotation, heightM, fix } = usePose(tracker);
+  const { position, rotation, heightM, raisedHeightM, fix } = usePose(tracker);
   const { tree, blockClasses } = useFieldBlocks({ field, grid, layer });
   const corners = useMemo(() => findBoundaryCorners(field.boundary), [field.boundary]);
   const pins = useArPins({ markers, walkTarget, position: fix.position });
@@ -97,7 +97,7 @@ export default function ArOverlay({
         >
           <Svg {...viewport} style={styles.drawing}>
             <PathUnitGroup>
-              <ArGround frame={frame} layer={layer} />
+              <ArGround frame={frame} layer={layer} isRaised={raisedHeightM !== null} />
               <SurfaceShapes
                 grid={grid}
                 markers={markers}

@@ -57,13 +57,11 @@ export default function HourlyChartCard({ field, weatherState: { weather, nowMs 
     label: t('weather.metrics.precipitation'),
     unit: barConversion.unit,
     minAxisValue: barConversion.convert(MIN_PRECIPITATION_AXIS_MM),
-    points: hours
-      .slice(1)
-      .map(({ timeMs, precipMm }) => ({
-        startMs: timeMs - HOUR_MS,
-        endMs: timeMs,
-        value: barConversion.convert(precipMm ?? NaN),
-      })),
+    points: hours.slice(1).map(({ timeMs, precipMm }) => ({
+      startMs: timeMs - HOUR_MS,
+      endMs: timeMs,
+      value: barConversion.convert(precipMm ?? NaN),
+    })),
   };
   const missingHourCount = bars.points.filter(({ value }) => Number.isNaN(value)).length;
 

@@ -1,12 +1,13 @@
 import { SPRAY_LIMITS, assessSprayHours, getDayKey, mergeSprayPeriods } from '@barazda/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
+import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useWeatherFormatters } from '../../hooks/weather/useWeatherFormatters';
 import CardHeader from './CardHeader';
@@ -68,7 +69,7 @@ export default function SprayWindowsCard({
       ) : null}
       <SprayTimeline sprayHours={sprayHours} timeZone={timeZone} todayKey={todayKey} />
       {listedPeriods.length > 0 ? (
-        <View role="list">
+        <View role="list" style={styles.periods}>
           {listedPeriods.map((period) => (
             <SprayPeriodRow
               key={period.startMs}
@@ -102,3 +103,7 @@ export default function SprayWindowsCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  periods: { gap: SPACING.medium },
+});

@@ -32,6 +32,9 @@ export default function WeatherSummaryDetails({ weatherSummary }) {
           {t('weather.summary.incomplete')}
         </AppText>
       )}
+      {weatherSummary.attribution ? (
+        <AppText variant="caption">{weatherSummary.attribution}</AppText>
+      ) : null}
     </View>
   );
 }

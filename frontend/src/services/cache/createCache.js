@@ -9,7 +9,7 @@ export const MAX_CACHE_BYTES = 4_000_000;
 
 /**
  * The signed-in user's LRU cache of JSON values. Only field keys (`getFieldCacheKey`) are evicted,
- * so the field list always survives. A cache failure is a miss: only `retryWithEviction` rejects.
+ * so the field list always survives. A cache failure is a miss: only the `retry…` methods reject.
  */
 export function createCache(session) {
   const entries = createEntryStorage(session);
@@ -79,6 +79,15 @@ export function createCache(session) {
     await session.services.fileStore.removeDirectory(getFieldDirectory(session, fieldId));
   }
 
+  async function evictField() {
+    const fieldIdsByRecency = new Set(
+      [...index.keys()].reverse().map(parseFieldId).filter(Boolean),
+    );
+    const fieldId = [...fieldIdsByRecency].pop();
+    if (fieldId) await removeFieldData(fieldId);
+    return Boolean(fieldId);
+  }
+
   return {
     /** Resolves to the value, or null if it is missing or corrupt. */
     read: (key) => runOperation(() => readEntry(key), null),
@@ -91,8 +100,10 @@ export function createCache(session) {
       return runOperation(() => removeFieldData(fieldId));
     },
     addPurgeListener: (listener) => purgeListeners.add(listener),
-    /** Runs a write that outranks the cache, evicting entries for as long as it fails. */
+    /** Runs an AsyncStorage write that outranks the cache, evicting entries while it fails. */
     retryWithEviction: (write) => retryWhile(write, () => runOperation(() => freeSpace(), false)),
+    /** The same for a file write, which only evicting a field with its files makes room for. */
+    retryWithFieldEviction: (write) => retryWhile(write, () => runOperation(evictField, false)),
     /** Resolves when earlier operations have finished. Later ones do nothing. */
     dispose: () =>
       runExclusive(() => {

@@ -12,6 +12,10 @@ function parseItem(json) {
   }
 }
 
+function throwStorageFull(error) {
+  throw new DomainError('storageFull', `Cannot store the record: ${error.message}`);
+}
+
 /**
  * Stores each queue item under its own key, so that a write is atomic and neither a damaged item
  * nor a second browser tab affects the others. Photos are files.
@@ -19,14 +23,7 @@ function parseItem(json) {
 export function createQueueStorage(session) {
   const { storage, fileStore } = session.services;
   const prefix = getQueuePrefix(session);
-
-  async function writeDurably(write) {
-    try {
-      await session.getService(createCache).retryWithEviction(write);
-    } catch (error) {
-      throw new DomainError('storageFull', `Cannot store the record: ${error.message}`);
-    }
-  }
+  const cache = session.getService(createCache);
 
   return {
     async readItems() {
@@ -37,14 +34,18 @@ export function createQueueStorage(session) {
     readItem: async (recordId) => parseItem(await storage.getItem(prefix + recordId)),
     writeItem(item) {
       const json = JSON.stringify({ ...item, schemaVersion: SCHEMA_VERSION });
-      return writeDurably(() => storage.setItem(prefix + item.record.id, json));
+      return cache
+        .retryWithEviction(() => storage.setItem(prefix + item.record.id, json))
+        .catch(throwStorageFull);
     },
     removeItem: (recordId) => storage.removeItem(prefix + recordId),
 
     /** Each version has its own file, so a failed save leaves the previous photo intact. */
     async writePhoto(record, photoBase64) {
       const photoPath = `${getUserDirectory(session)}/queue/${record.id}_${record.updatedAt}`;
-      await writeDurably(() => fileStore.writeText(photoPath, photoBase64));
+      await cache
+        .retryWithFieldEviction(() => fileStore.writeText(photoPath, photoBase64))
+        .catch(throwStorageFull);
       return photoPath;
     },
     readPhoto: async (photoPath) => (photoPath ? fileStore.readText(photoPath) : null),

@@ -5,7 +5,7 @@ import { createFakeServer } from '../../../../test/jest/fakeFirestore';
 import { FIELD, startFakeApp } from '../../../../test/jest/startFakeApp';
 import { clearUserData } from '../cache/clearUserData';
 import { createCache } from '../cache/createCache';
-import { getFieldCacheKey } from '../cache/storageKeys';
+import { getFieldCacheKey, getFieldDirectory } from '../cache/storageKeys';
 import { createRecordStore } from '../log/createRecordStore';
 import { loadPhoto } from '../log/loadPhoto';
 
@@ -123,6 +123,19 @@ test('on full storage the cache makes room for the queue, but keeps the field li
   expect(app.getItems()).toHaveLength(1);
   expect(await cache.read(getFieldCacheKey(FIELD.id, 'grid'))).toBeNull();
   expect(await cache.read('fieldList')).toEqual(['North field']);
+});
+
+test("on a full disk a photo displaces the least recently used field's files", async () => {
+  for (const fieldId of ['older', 'newer']) {
+    await app.session.getService(createCache).write(getFieldCacheKey(fieldId, 'imports'), []);
+    device.files.set(`${getFieldDirectory(app.session, fieldId)}/chunk`, fieldId.repeat(1000));
+  }
+  device.quota = 11_000;
+  await app.saveEntry({ ...DRAFT, photoBase64: 'photo'.repeat(1000) });
+  expect([...device.files.values()].map((content) => content.slice(0, 5))).toEqual([
+    'newer',
+    'photo',
+  ]);
 });
 
 test('a save that cannot be stored rejects, and leaves the previous version and photo', async () => {

@@ -1,12 +1,13 @@
 import { MIN_SETTLEMENT_QUERY_LENGTH, parseCoordinateText, searchSettlements } from '@barazda/core';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
+import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import ListRow from '../../components/ListRow';
 import LoadingState from '../../components/LoadingState';
+import ScrollScreen from '../../components/ScrollScreen';
 import SearchField from '../../components/SearchField';
 import { DEFAULT_MAP_BOUNDS, FIELD_ZOOM } from '../../constants/map';
 import { useOverviewMap } from '../../hooks/map/useOverviewMap';
@@ -20,18 +21,21 @@ function CoordinateResult({ position, onSelect }) {
   const { formatNumber } = useFormatters();
   const [longitude, latitude] = position.map((degrees) => `${formatNumber(degrees, 5)}°`);
   return (
-    <ListRow
-      icon="navigate-outline"
-      title={t('placeSearch.coordinates')}
-      subtitle={t('placeSearch.position', { latitude, longitude })}
-      onPress={() => onSelect(position, FIELD_ZOOM)}
-    />
+    <Card>
+      <ListRow
+        icon="navigate-outline"
+        title={t('placeSearch.coordinates')}
+        subtitle={t('placeSearch.position', { latitude, longitude })}
+        onPress={() => onSelect(position, FIELD_ZOOM)}
+      />
+    </Card>
   );
 }
 
 function SettlementResults({ query, onSelect }) {
   const { t } = useTranslation();
-  const { data: overview, isError, refetch } = useOverviewMap(true);
+  const hasQuery = query.trim().length >= MIN_SETTLEMENT_QUERY_LENGTH;
+  const { data: overview, isError, refetch } = useOverviewMap(hasQuery);
   const results = useMemo(
     () => overview && searchSettlements(overview.settlements, query, SEARCH_OPTIONS),
     [overview, query],
@@ -47,7 +51,7 @@ function SettlementResults({ query, onSelect }) {
       />
     );
   }
-  if (query.trim().length < MIN_SETTLEMENT_QUERY_LENGTH) {
+  if (!hasQuery) {
     return <AppText variant="secondary">{t('placeSearch.hint')}</AppText>;
   }
   if (!results) return <LoadingState />;
@@ -61,7 +65,7 @@ function SettlementResults({ query, onSelect }) {
     );
   }
   return (
-    <View>
+    <Card>
       {results.map(({ id, name, region, position }) => (
         <ListRow
           key={id}
@@ -71,24 +75,25 @@ function SettlementResults({ query, onSelect }) {
           onPress={() => onSelect(position, SETTLEMENT_ZOOM)}
         />
       ))}
-    </View>
+    </Card>
   );
 }
 
-/** Searches the bundled settlements, or reads coordinates, and calls `onSelect(position, zoom)`. */
-export default function PlaceSearch({ onSelect }) {
+/** Searches the bundled settlements, or reads coordinates, and shows the result in the editor. */
+export default function PlaceSearchScreen({ navigation }) {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
-  const query = useDeferredValue(text);
-  const position = parseCoordinateText(query);
+  const [query, setQuery] = useState('');
+  const parsedPosition = parseCoordinateText(query);
+  const showInEditor = (position, zoom) =>
+    navigation.popTo('FieldEditor', { searchResult: { position, zoom } }, { merge: true });
   return (
-    <>
-      <SearchField autoFocus label={t('placeSearch.label')} value={text} onChangeText={setText} />
-      {position ? (
-        <CoordinateResult position={position} onSelect={onSelect} />
+    <ScrollScreen>
+      <SearchField autoFocus label={t('placeSearch.label')} value={query} onChangeText={setQuery} />
+      {parsedPosition ? (
+        <CoordinateResult position={parsedPosition} onSelect={showInEditor} />
       ) : (
-        <SettlementResults query={query} onSelect={onSelect} />
+        <SettlementResults query={query} onSelect={showInEditor} />
       )}
-    </>
+    </ScrollScreen>
   );
 }
