@@ -1,4 +1,5 @@
 import { createSensorServices } from '@barazda/frontend/src/services/device/createSensorServices';
+import { createStore } from '@barazda/frontend/src/utils/createStore';
 import { createElement, useSyncExternalStore } from 'react';
 import { createSimulatedLocation } from './createSimulatedLocation';
 import { createSimulatedOrientation } from './createSimulatedOrientation';
@@ -22,26 +23,16 @@ const DEFAULT_STATE = {
 };
 
 function createSensorStore(initialState) {
-  const listeners = new Set();
-  let state = initialState;
-
-  function subscribe(listener) {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  }
-
+  const { getState, setState, subscribe } = createStore(initialState);
   return {
+    getState,
     subscribe,
-    getState: () => state,
-    setState(changes) {
-      state = { ...state, ...changes };
-      listeners.forEach((listener) => listener());
-    },
+    setState: (changes) => setState({ ...getState(), ...changes }),
     /** Calls `listener` with the value of `key` now and after each change. */
     watchValue(key, listener) {
-      let value = state[key];
+      let value = getState()[key];
       listener(value);
-      return subscribe(() => {
+      return subscribe((state) => {
         if (state[key] === value) return;
         value = state[key];
         listener(value);

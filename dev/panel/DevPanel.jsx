@@ -8,6 +8,7 @@ import { I18nextProvider } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import EmailLinks from './EmailLinks';
+import SensorControls from './SensorControls';
 
 /** Not modal, so the app stays visible and usable while a simulated sensor is changed. */
 export default function DevPanel({ services, simulator }) {
@@ -33,6 +34,7 @@ export default function DevPanel({ services, simulator }) {
             <PanelHeader title="Dev panel" onClose={() => setIsOpen(false)} />
             <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
               <EmailLinks openUrl={services.openUrl} />
+              <SensorControls simulator={simulator} services={services} />
             </ScrollView>
           </View>
         ) : null}

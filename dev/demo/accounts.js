@@ -1,0 +1,6 @@
+export const DEMO_PASSWORD = 'barazda-demo';
+
+export const DEMO_ACCOUNTS = {
+  owner: { email: 'owner@example.com', displayName: 'Demo owner' },
+  member: { email: 'member@example.com', displayName: 'Demo member' },
+};

@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+import {
+  buildGrid,
+  computeAreaHa,
+  computeCentroid,
+  createRecordDocument,
+  createRecordIdentity,
+  createRecordVersion,
+  findCellIndex,
+  findEppoCode,
+  getCell,
+} from '@barazda/core';
+import { doc, setDoc } from 'firebase/firestore';
+import { closeClients, createUserClient } from '../stack/userClients.js';
+import { DEMO_ACCOUNTS, DEMO_PASSWORD } from './accounts.js';
+import { DEMO_FIELDS } from './demoFields.js';
+import { getDemoTimeMs } from './demoTime.js';
+import { formatReadingsCsv } from './formatReadingsCsv.js';
+import { convertToPosition } from './landscape.js';
+
+async function saveRecord(user, collectionName, fieldId, content) {
+  const nowMs = Date.now();
+  const identity = createRecordIdentity(collectionName, { id: randomUUID(), fieldId, user, nowMs });
+  const record = createRecordVersion(collectionName, identity, content, nowMs);
+  await setDoc(doc(user.firestore, collectionName, record.id), createRecordDocument(record));
+  return record;
+}
+
+function createCellLink({ boundary, cellSizeM }, point) {
+  const grid = buildGrid(boundary, cellSizeM);
+  const { cellId, centroid } = getCell(grid, findCellIndex(grid, ...convertToPosition(point)));
+  return { cellId, position: centroid };
+}
+
+function createEntryContent(field, marker, { daysAgo, category, text, point, treatment }) {
+  return {
+    category,
+    text,
+    occurredAt: getDemoTimeMs(daysAgo, category === 'harvest' ? 18.5 : 9 + (daysAgo % 5)),
+    ...(point && createCellLink(field, point)),
+    ...(marker && { markerId: marker.id, position: computeCentroid(marker.geometry) }),
+    treatment: treatment && {
+      ...treatment,
+      crop: field.crop,
+      eppoCode: findEppoCode(field.crop),
+      areaHa: Number(computeAreaHa(marker?.geometry ?? field.boundary).toFixed(2)),
+    },
+  };
+}
+
+async function seedField(users, { isShared, uploads = [], markers = [], entries = [], ...field }) {
+  const { fieldId } = await users.owner.call('saveField', field);
+  if (isShared) {
+    await users.owner.call('inviteMember', { fieldId, email: users.member.email });
+    await users.member.call('acceptInvites');
+  }
+
+  for (const { kind, fileName, createReadings } of uploads) {
+    const contentBase64 = Buffer.from(formatReadingsCsv(createReadings(field))).toString('base64');
+    await users.owner.call('importCsv', { fieldId, kind, fileName, contentBase64 });
+  }
+
+  const markersByName = new Map();
+  for (const { author = 'owner', ...marker } of markers) {
+    const content = { ...marker, kind: marker.geometry.type.toLowerCase() };
+    markersByName.set(marker.name, await saveRecord(users[author], 'markers', fieldId, content));
+  }
+  for (const { author = 'owner', markerName, ...entry } of entries) {
+    const content = createEntryContent(field, markersByName.get(markerName), entry);
+    await saveRecord(users[author], 'events', fieldId, content);
+  }
+}
+
+/** Creates the demo accounts and their farm through the real functions and security rules. */
+export async function seedDemoFarm() {
+  const users = {};
+  for (const [role, account] of Object.entries(DEMO_ACCOUNTS)) {
+    users[role] = await createUserClient({
+      ...account,
+      password: DEMO_PASSWORD,
+      isEmailVerified: true,
+    });
+  }
+  for (const field of DEMO_FIELDS) await seedField(users, field);
+  await closeClients();
+}
