@@ -4,15 +4,15 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { collections } from './collections.js';
 import { getDatabase } from './database.js';
 
-function buildWeatherEvent(field, weatherSummary, fetchedAt) {
+function buildWeatherEvent(field, day, { fetchedAt, attribution }) {
   // Noon keeps the event on its day if the field's time zone changes.
-  const noonMs = getDayRange(weatherSummary.dayKey, field.timeZone).startMs + 12 * HOUR_MS;
+  const noonMs = getDayRange(day.dayKey, field.timeZone).startMs + 12 * HOUR_MS;
   return {
     fieldId: field.id,
     source: 'weather',
     category: 'weather',
     occurredAt: Timestamp.fromMillis(Math.min(noonMs, fetchedAt)),
-    weatherSummary,
+    weatherSummary: { ...day, attribution },
     createdBy: 'system',
     createdByName: '',
     updatedAt: Timestamp.fromMillis(fetchedAt),
@@ -38,7 +38,7 @@ export async function writeWeather({ field, cache, eventDays }) {
   });
   for (const day of eventDays) {
     const reference = collections.events().doc(`weather_${field.id}_${day.dayKey}`);
-    batch.set(reference, buildWeatherEvent(field, day, cache.fetchedAt));
+    batch.set(reference, buildWeatherEvent(field, day, cache));
   }
   await batch.commit();
 }

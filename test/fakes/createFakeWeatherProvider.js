@@ -1,14 +1,15 @@
 import { appendFileSync, existsSync, mkdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { simulateWeatherHour } from './simulateWeatherHour.js';
 
 const HOUR_MS = 3_600_000;
+// Not os.tmpdir(): the emulators run with a TMPDIR of their own.
+const CONTROL_DIRECTORY = join(import.meta.dirname, '../../node_modules/.cache/fake-weather');
 
 function getControlPaths([longitude, latitude]) {
   const locationKey = `${longitude.toFixed(5)}_${latitude.toFixed(5)}`;
-  const directory = join(tmpdir(), `barazda-fake-weather_${locationKey}`);
+  const directory = join(CONTROL_DIRECTORY, locationKey);
   return {
     directory,
     failureFlag: join(directory, 'failure'),
@@ -19,7 +20,7 @@ function getControlPaths([longitude, latitude]) {
 /** A weather provider with deterministic, seasonally plausible hours for any time and location. */
 export function createFakeWeatherProvider() {
   return {
-    attribution: 'Simulated weather · Szimulált időjárás',
+    attribution: 'Simulated weather',
     attributionUrl: null,
     maxPastDayCount: 92,
 
@@ -42,7 +43,7 @@ export function createFakeWeatherProvider() {
 }
 
 /**
- * Controls every fake provider on this machine, such as the one in the Functions emulator, for one
+ * Controls every fake provider of this checkout, such as the one in the Functions emulator, for one
  * location only. The state is in temporary files named after `position`, so tests that run in
  * parallel must give their fields distinct centres.
  *

@@ -90,6 +90,7 @@ describe('refreshWeather', () => {
             Date.parse(time) >= startMs && Date.parse(time) < endMs && time <= fetchedAt,
         )
         .map((hour) => hour.tempC);
+      assert.match(weatherSummary.attribution, /Simulated/);
       assert.equal(weatherSummary.hourCount, temperatures.length);
       assert.equal(weatherSummary.maxTempC, Math.max(...temperatures));
       assert.equal(weatherSummary.isComplete, endMs <= Date.parse(fetchedAt));
