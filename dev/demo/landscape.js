@@ -9,7 +9,7 @@ const frame = createLocalFrame([20.2, 47.1]);
 const ANCHOR_POINT = [453, 199];
 const getNoise = createNoise2D(randomLcg(0.42));
 
-export const DEPRESSION_POINT = [385, 345];
+const DEPRESSION_POINT = [385, 345];
 export const SAND_RIDGE_POINT = [640, 560];
 
 function rotatePoint([x, y], angle) {

@@ -57,7 +57,7 @@ export function createFakeWeatherControl(position) {
   const { directory, failureFlag, requestLog } = getControlPaths(position);
   const dispose = () => rmSync(directory, { recursive: true, force: true });
   dispose();
-  mkdirSync(directory);
+  mkdirSync(directory, { recursive: true });
   writeFileSync(requestLog, '');
 
   return {

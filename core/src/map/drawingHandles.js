@@ -1,6 +1,6 @@
 import simplify from 'simplify-js';
 
-export const HANDLE_SPACING_PX = 24;
+const HANDLE_SPACING_PX = 24;
 
 const HIT_RADIUS_PX = 22;
 const MIN_MIDPOINT_EDGE_PX = 72;

@@ -2,8 +2,8 @@ import { TILE_SIZE_PX, getWorldSizePx, projectToWorld } from './mercator.js';
 
 // A map camera is `{ x, y, zoom }`: the view's centre in world coordinates and a fractional zoom.
 
-export const MIN_MAP_ZOOM = 2;
-export const MAX_MAP_ZOOM = 22;
+const MIN_MAP_ZOOM = 2;
+const MAX_MAP_ZOOM = 22;
 
 const MAX_FIT_ZOOM = 19;
 

@@ -3,7 +3,7 @@ import { padBounds } from './mapViewport.js';
 import { countTiles, isTileInBounds, listTiles } from './tiles.js';
 
 export const MAX_OFFLINE_AREA_BYTES = 50 * 1000 * 1000;
-export const MAX_OFFLINE_TILE_COUNT = 1000;
+const MAX_OFFLINE_TILE_COUNT = 1000;
 export const OFFLINE_AREA_MARGIN_M = 250;
 
 const MIN_OFFLINE_ZOOM = 11;

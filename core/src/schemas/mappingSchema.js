@@ -54,7 +54,7 @@ export const REPEATABLE_COLUMN_ROLES = ['measurement', 'ignore', 'metricName'];
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'];
 
-export const columnMappingSchema = object({
+const columnMappingSchema = object({
   role: string().oneOf(COLUMN_ROLES, 'invalidMapping').required('invalidMapping'),
   name: string()
     .max(MAX_METRIC_NAME_LENGTH, 'metricNameTooLong')

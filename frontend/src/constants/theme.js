@@ -56,5 +56,5 @@ export const DISABLED_STYLE = { opacity: 0.45 };
 
 export const TOUCH_TARGET = 44;
 export const WIDE_LAYOUT_WIDTH = 900;
-export const READABLE_WIDTH = 680;
+const READABLE_WIDTH = 680;
 export const READABLE_STYLE = { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' };

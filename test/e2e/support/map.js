@@ -10,7 +10,7 @@ export async function readMetersPerPixel(page) {
 }
 
 /** Converts `[eastM, northM]` from the centre of the visible map to a page pixel. */
-export async function getMapPixel(page, [eastM, northM]) {
+async function getMapPixel(page, [eastM, northM]) {
   const metersPerPixel = await readMetersPerPixel(page);
   const { x, y, width, height } = await getMap(page).boundingBox();
   return [x + width / 2 + eastM / metersPerPixel, y + height / 2 - northM / metersPerPixel];

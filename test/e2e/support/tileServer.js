@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import { PNG } from 'pngjs';
 import { LOOPBACK_HOST } from '../../../dev/stack/config.js';
 
-export const GROUND_COLOR = [96, 128, 80];
+const GROUND_COLOR = [96, 128, 80];
 export const LANDMARK_COLOR = [255, 0, 255];
 
 const TILE_SIZE_PX = 256;

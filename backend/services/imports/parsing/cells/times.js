@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@barazda/core';
 
 export const SECOND_MS = 1000;
-export const MINUTE_MS = 60 * SECOND_MS;
+const MINUTE_MS = 60 * SECOND_MS;
 
 const MAX_DATE_TIME_LENGTH = 70;
 // prettier-ignore
