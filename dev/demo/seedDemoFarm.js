@@ -48,7 +48,11 @@ function createEntryContent(field, marker, { daysAgo, category, text, point, tre
   };
 }
 
-async function seedField(users, { isShared, uploads = [], markers = [], entries = [], ...field }) {
+/** Creates one of DEMO_FIELDS with its data, as `users.owner` and `users.member`. */
+export async function seedField(
+  users,
+  { isShared, uploads = [], markers = [], entries = [], ...field },
+) {
   const { fieldId } = await users.owner.call('saveField', field);
   if (isShared) {
     await users.owner.call('inviteMember', { fieldId, email: users.member.email });

@@ -1,13 +1,20 @@
-import { readFile } from 'node:fs/promises';
 import { buildGrid, getCell } from '@barazda/core';
 import { range } from 'd3-array';
 import readShapefile from 'shpjs';
 import { createTestField, createTestUser } from '../support/index.js';
 import { readSheetRecords } from '../support/readSheetRecords.js';
-import { expect, expectAccessible, openField, pickFile, signIn, test } from './support/index.js';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-const getInput = (page, name) => page.getByRole('textbox', { name, exact: true });
+import {
+  downloadFile,
+  expect,
+  expectAccessible,
+  getButton,
+  getInput,
+  openField,
+  pickFile,
+  pressButton,
+  signIn,
+  test,
+} from './support/index.js';
 
 /** One reading per cell, except in the easternmost of the test field's 16 columns. */
 function formatCellCsv(field, { metric, unit, getValue }) {
@@ -25,14 +32,6 @@ async function importFile(page, kindName, content) {
   await pickFile(page, 'Choose file', { name: `${kindName}.csv`, content });
   await getButton(page, 'Import').click();
   await getButton(page, 'Show on grid').click();
-}
-
-async function downloadFile(page, buttonName) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getButton(page, buttonName).click(),
-  ]);
-  return readFile(await download.path());
 }
 
 test(
@@ -87,6 +86,7 @@ test(
       await getButton(page, 'Add entry').click();
       await page.getByRole('radio', { name: 'Treatment' }).click();
       await page.getByRole('radio', { name: 'Marker', exact: true }).click();
+      await pressButton(page, /^Marker:/);
       await page.getByRole('radio', { name: 'Weak area 1' }).click();
       await getInput(page, 'Product').fill('Foliar feed');
       await getInput(page, 'Dose').fill('2');

@@ -1,17 +1,22 @@
-import { readFile } from 'node:fs/promises';
 import { strFromU8, unzipSync } from 'fflate';
 import { createTestField, createTestUser, importTestCsv } from '../support/index.js';
 import { readSheetRecords } from '../support/readSheetRecords.js';
-import { expect, expectAccessible, openField, signIn, test } from './support/index.js';
+import {
+  downloadFile,
+  expect,
+  expectAccessible,
+  getButton,
+  getInput,
+  openField,
+  signIn,
+  test,
+} from './support/index.js';
 
 const READING_LINES = [
   'timestamp,metric,value,unit,lat,lon',
   '2026-05-01T08:00:00Z,Soil moisture,21.5,%,47.1001,20.2001',
   '2026-05-01T09:00:00Z,Soil moisture,22,%,47.1001,20.2001',
 ];
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-const getInput = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 async function openTreatmentForm(page) {
   await getButton(page, 'Add entry').click();
@@ -20,11 +25,7 @@ async function openTreatmentForm(page) {
 
 async function downloadExport(page, typeName) {
   await page.getByRole('radio', { name: typeName }).click();
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getButton(page, 'Export').click(),
-  ]);
-  return readFile(await download.path());
+  return downloadFile(page, 'Export');
 }
 
 test('a treatment logged offline reaches the spray diary, and the field exports', async ({

@@ -5,7 +5,7 @@ import {
   createTestUser,
   getAdminDatabase,
 } from '../support/index.js';
-import { expect, expectAccessible, openField, signIn, test } from './support/index.js';
+import { expect, expectAccessible, openField, pressButton, signIn, test } from './support/index.js';
 import { dragOnMap, readMetersPerPixel, searchPlace, tapMap } from './support/map.js';
 import { setSensors } from './support/sensors.js';
 
@@ -15,7 +15,6 @@ const NORTH_EAST = [200, 150];
 const SOUTH_EAST = [200, -150];
 const SOUTH_WEST = [-200, -150];
 
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).first().click();
 const fillName = (page, name) => page.getByRole('textbox', { name: 'Field name' }).fill(name);
 
 async function loadStoredFields({ uid }) {

@@ -11,8 +11,8 @@ import {
   importTestCsv,
 } from '../support/index.js';
 import { buildEntry, buildMarker, writeTestRecord } from '../support/records.js';
-import { expect, expectAccessible, openField, signIn, test } from './support/index.js';
-import { addObservation, getButton } from './support/log.js';
+import { expect, expectAccessible, getButton, openField, signIn, test } from './support/index.js';
+import { addObservation } from './support/log.js';
 import { setSensors } from './support/sensors.js';
 
 const EVENT_COUNT = 10_000;

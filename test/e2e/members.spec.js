@@ -1,8 +1,6 @@
 import { deleteDoc, doc, updateDoc } from 'firebase/firestore';
 import { addTestMember, createTestField, createTestUser, getAdminAuth } from '../support/index.js';
-import { expect, expectAccessible, openField, signIn, test } from './support/index.js';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+import { expect, expectAccessible, getButton, openField, signIn, test } from './support/index.js';
 
 test('Acceptance check 11: member rights', async ({ page, secondPage: memberPage }) => {
   const owner = await createTestUser();
@@ -59,7 +57,7 @@ test('an invitation to two fields waits for verification, and removal ends acces
   await expectAccessible(page);
 
   await getButton(memberPage, 'Resend link').click();
-  await expect(memberPage.getByText('Link sent')).toBeVisible();
+  await expect(memberPage.getByText('Link sent.')).toBeVisible();
   await getButton(memberPage, 'I have verified').click();
   await expect(memberPage.getByText('Not verified yet')).toBeVisible();
   await expect(memberPage.getByText('No fields yet')).toBeVisible();

@@ -7,8 +7,17 @@ import {
   importTestCsv,
 } from '../support/index.js';
 import { buildEntry, buildMarker, writeTestRecord } from '../support/records.js';
-import { expect, expectAccessible, openField, pickFile, signIn, test } from './support/index.js';
-import { addObservation, getButton, goBack, restartOffline } from './support/log.js';
+import {
+  expect,
+  expectAccessible,
+  getButton,
+  goBack,
+  openField,
+  pickFile,
+  signIn,
+  test,
+} from './support/index.js';
+import { addObservation, restartOffline } from './support/log.js';
 
 // An APP1 segment with EXIF orientation 6, which phones write for a portrait photo.
 const ROTATION_SEGMENT = Buffer.from(

@@ -13,14 +13,13 @@ import {
   importTestCsv,
   TEST_CENTER,
 } from '../support/index.js';
-import { expect, expectAccessible, openField, signIn, test } from './support/index.js';
+import { expect, expectAccessible, getButton, openField, signIn, test } from './support/index.js';
 import { setSensors } from './support/sensors.js';
 
 // The test field spans ±200 m east and ±150 m north of this frame's origin, in 25 m cells.
 const { toPosition } = createLocalFrame(TEST_CENTER);
 
 const getTab = (page, name) => page.getByRole('tab', { name, exact: true });
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function openNewField(page, prepareField) {
   const owner = await createTestUser();

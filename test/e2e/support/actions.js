@@ -1,5 +1,23 @@
+import { readFile } from 'node:fs/promises';
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+
+export const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+
+export const getInput = (page, name) => page.getByRole('textbox', { name, exact: true });
+
+export const pressButton = (page, name) => getButton(page, name).first().click();
+
+export const goBack = (page) => getButton(page, 'Back').click();
+
+/** Presses a button, and resolves to the bytes of the download that it starts. */
+export async function downloadFile(page, buttonName) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, buttonName).click(),
+  ]);
+  return readFile(await download.path());
+}
 
 /** Opens the app and signs in through its form, in either language. */
 export async function signIn(page, { email, password }) {

@@ -1,8 +1,5 @@
 import { expect } from '@playwright/test';
-
-export const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-
-export const goBack = (page) => getButton(page, 'Back').click();
+import { getButton } from './actions.js';
 
 /** From Field view or Calendar: two taps, plus typing into the input that has the focus. */
 export async function addObservation(page, text) {
@@ -14,6 +11,8 @@ export async function addObservation(page, text) {
 
 /** Restarts the app with no network. Only its own files still load, as on a phone. */
 export async function restartOffline(page) {
+  // Chromium counts a fulfilled page as public, and would block its requests to loopback.
+  await page.context().grantPermissions(['local-network-access']);
   await page.route(`${new URL(page.url()).origin}/**`, async (route) =>
     route.fulfill({ response: await route.fetch({ timeout: 0 }) }),
   );

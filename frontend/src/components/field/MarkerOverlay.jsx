@@ -19,7 +19,8 @@ function layOutPins(markers, viewport) {
     );
     pins.push({ id, x, y, text: isOverlapping ? null : name });
   }
-  return pins;
+  // From the top down, so that no pin is drawn over the label of the pin below it.
+  return pins.sort((first, second) => first.y - second.y);
 }
 
 export default function MarkerOverlay({ markers, viewport }) {

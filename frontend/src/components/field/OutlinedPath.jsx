@@ -7,22 +7,24 @@ export default function OutlinedPath({
   color,
   casingColor = COLORS.card,
   width = 2,
+  unitsPerPixel = 1,
   ...pathProps
 }) {
+  if (!path) return null;
   return (
     <>
       <Path
         d={path}
         fill="none"
         stroke={casingColor}
-        strokeWidth={width + 2}
+        strokeWidth={(width + 2) * unitsPerPixel}
         strokeLinejoin="round"
       />
       <Path
         d={path}
         fill="none"
         stroke={color}
-        strokeWidth={width}
+        strokeWidth={width * unitsPerPixel}
         strokeLinejoin="round"
         {...pathProps}
       />

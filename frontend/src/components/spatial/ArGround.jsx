@@ -2,7 +2,7 @@ import { MARGIN_CLASS, NO_DATA_CLASS, PATH_UNITS_PER_PIXEL } from '@barazda/core
 import { G, Path } from 'react-native-svg';
 import { SPATIAL_COLORS } from '../../constants/spatialColors';
 import { COLORS } from '../../constants/theme';
-import CasedPath from './CasedPath';
+import OutlinedPath from '../field/OutlinedPath';
 import { getFillColor } from './getFillColor';
 
 // The crop stays visible through the colours, and more so where there is nothing to show.
@@ -32,12 +32,13 @@ export default function ArGround({ frame, layer, isRaised }) {
           />
         ))}
       </G>
-      <CasedPath
+      <OutlinedPath
+        unitsPerPixel={PATH_UNITS_PER_PIXEL}
         testID="ar-boundary"
         path={frame.boundaryPath}
         color={COLORS.lime}
         casingColor={SPATIAL_COLORS.panel}
-        widthPx={1.75}
+        width={1.75}
       />
     </>
   );

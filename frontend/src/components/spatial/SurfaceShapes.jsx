@@ -1,6 +1,6 @@
-import { getCell } from '@barazda/core';
+import { PATH_UNITS_PER_PIXEL, getCell } from '@barazda/core';
 import { COLORS } from '../../constants/theme';
-import CasedPath from './CasedPath';
+import OutlinedPath from '../field/OutlinedPath';
 
 /** Polygon markers and the selected cell. `buildPath(polygon)` projects one into path units. */
 export default function SurfaceShapes({ grid, markers, selectedCellIndex, buildPath }) {
@@ -13,10 +13,16 @@ export default function SurfaceShapes({ grid, markers, selectedCellIndex, buildP
       {markers
         .filter(({ geometry }) => geometry.type === 'Polygon')
         .map(({ id, geometry }) => (
-          <CasedPath key={id} path={buildPath(geometry)} color={COLORS.marker} />
+          <OutlinedPath
+            unitsPerPixel={PATH_UNITS_PER_PIXEL}
+            key={id}
+            path={buildPath(geometry)}
+            color={COLORS.marker}
+          />
         ))}
       {hasSelection && (
-        <CasedPath
+        <OutlinedPath
+          unitsPerPixel={PATH_UNITS_PER_PIXEL}
           testID="selected-cell"
           path={buildPath(getCell(grid, selectedCellIndex).polygon)}
           color={COLORS.text}

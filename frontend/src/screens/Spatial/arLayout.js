@@ -2,7 +2,7 @@ import { SPACING, TOUCH_TARGET } from '../../constants/theme';
 
 export const AR_INSET = SPACING.small;
 
-const STATUS_PILL = { width: 84, height: 26 };
+const STATUS_BAR_HEIGHT = 26;
 
 export function getOverviewSize({ height }) {
   return Math.round(Math.min(150, Math.max(72, height * 0.24)));
@@ -21,7 +21,7 @@ export function getControlBoxes(viewport) {
   const size = getOverviewSize(viewport);
   const bottom = viewport.height - AR_INSET;
   return [
-    createBox(AR_INSET, AR_INSET, STATUS_PILL),
+    createBox(0, AR_INSET, { width: viewport.width, height: STATUS_BAR_HEIGHT }),
     createBox(AR_INSET, bottom - size, { width: size, height: size }),
     createBox(0, bottom - TOUCH_TARGET, { width: viewport.width, height: TOUCH_TARGET }),
   ];
