@@ -1,12 +1,11 @@
 // Usage: node test/run.js [unit|screens|emulators|e2e] [arguments for that suite's runner]
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
-import { context as createEsbuildContext } from 'esbuild';
 import { findChromium } from '../dev/chromium.js';
-import { getPorts, LOOPBACK_HOST, ROOT_DIRECTORY } from '../dev/stack/config.js';
-import { addCleanupTask, CommandError, runCommand, startProcess } from '../dev/stack/processes.js';
+import { ROOT_DIRECTORY } from '../dev/stack/config.js';
+import { CommandError, runCommand, startProcess } from '../dev/stack/processes.js';
+import { serveAppExport } from '../dev/stack/serveAppExport.js';
 import { startEmulators } from '../dev/stack/startEmulators.js';
-import { startExpo } from '../dev/stack/startExpo.js';
 
 const TEST_PORT_OFFSET = 10_000;
 const UNIT_DIRECTORIES = ['core', 'backend', 'dev', 'bench', 'test/fakes'];
@@ -36,19 +35,6 @@ function runNodeTests(directories, filters) {
 
 function runPackageBinary(name, args) {
   return startProcess(path.join(ROOT_DIRECTORY, 'node_modules/.bin', name), args).exited;
-}
-
-/** Exports the dev app as a minified static site and serves it until the command ends. */
-async function serveAppExport() {
-  const exitCode = await startExpo(['export', '--platform=web']).exited;
-  if (exitCode !== 0) throw new CommandError(`expo export exited with code ${exitCode}.`);
-  const server = await createEsbuildContext({});
-  addCleanupTask(() => server.dispose());
-  await server.serve({
-    servedir: path.join(ROOT_DIRECTORY, 'dev/dist'),
-    host: LOOPBACK_HOST,
-    port: getPorts().app,
-  });
 }
 
 /** Each suite resolves to its exit code. */
@@ -82,6 +68,9 @@ runCommand(async () => {
     console.error(`\n== Suite: ${name} ==`);
     if ((await SUITES[name](args)) !== 0) failedNames.push(name);
   }
+  // Last, because it checks the queries that the suites have sent to the emulator.
+  if (!selectedName && (await runNodeTests(['test/indexes'], [])) !== 0)
+    failedNames.push('indexes');
   if (failedNames.length > 0) throw new CommandError(`\nFailed suites: ${failedNames.join(', ')}`);
   console.error(`\nPassed suites: ${names.join(', ')}`);
 });

@@ -23,7 +23,10 @@ body {
   background: var(--page);
   color: var(--label);
   font:
-    15px/1.45 system-ui,
+    15px/1.45 -apple-system,
+    BlinkMacSystemFont,
+    'Segoe UI',
+    Roboto,
     sans-serif;
   overflow-wrap: anywhere;
 }

@@ -66,6 +66,8 @@ export async function startEmulators({ host = LOOPBACK_HOST, extraArguments = []
       env: {
         TMPDIR: temporaryDirectory,
         FUNCTIONS_DISCOVERY_TIMEOUT: START_TIMEOUT_S,
+        // Each concurrent invocation is a Node process; the default of 50 can exhaust the memory.
+        FUNCTIONS_EMULATOR_PARALLEL: 8,
         NO_UPDATE_NOTIFIER: '1',
       },
     },

@@ -9,6 +9,7 @@ import {
 import {
   expect,
   expectAccessible,
+  goBack,
   openField,
   pickFile,
   pressButton,
@@ -89,8 +90,16 @@ test('300 parcels are created in one flow, then sorted, searched and mapped', as
   // 300 m × (200 + … + 499) m, within the accuracy of createRectangle.
   await expect(page.getByText(/^3,145\.[4-6]\sha$/)).toBeVisible();
   expect(await countFields(user)).toBe(300);
-  expect(await page.getByRole('button', { name: /Owner/ }).count()).toBeLessThan(30);
   await expectAccessible(page);
+
+  const cards = page.getByRole('button', { name: /Owner/ });
+  await cards.first().hover();
+  await page.mouse.wheel(0, 5000);
+  await expect.poll(() => readFirstCard(page)).toMatch(/^Dűlő [34]\d/);
+  await openField(page, 'Dűlő 48');
+  await goBack(page);
+  await expect.poll(() => readFirstCard(page)).toMatch(/^Dűlő [34]\d/);
+  expect(await cards.count()).toBeLessThan(30);
 
   for (const [order, expectedText] of [
     [/^Area/, /^Dűlő 300/],

@@ -14,6 +14,7 @@ import { buildEntry, buildMarker, writeTestRecord } from '../support/records.js'
 import { expect, expectAccessible, getButton, openField, signIn, test } from './support/index.js';
 import { addObservation } from './support/log.js';
 import { setSensors } from './support/sensors.js';
+import { recordListenStream } from './support/recordListenStream.js';
 
 const EVENT_COUNT = 10_000;
 const PAGE_SIZE = 50;
@@ -104,23 +105,6 @@ async function seedSeparateProject(fieldId, events) {
   }
   await deleteApp(app);
   return projectId;
-}
-
-function recordListenStream() {
-  const { fetch } = window;
-  window.listenStreamText = '';
-  window.fetch = async (...args) => {
-    const response = await fetch(...args);
-    if (response.url.includes('/Listen/channel')) {
-      const sink = new WritableStream({ write: (text) => void (window.listenStreamText += text) });
-      response
-        .clone()
-        .body.pipeThrough(new TextDecoderStream())
-        .pipeTo(sink)
-        .catch(() => {});
-    }
-    return response;
-  };
 }
 
 test('with 10,000 events the list reads one page and the calendar one month', async ({ page }) => {

@@ -13,6 +13,9 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 
+// The Android preset lacks a mock of the light sensor, which this package loads too.
+jest.mock('expo-sensors', () => ({ DeviceMotion: {} }));
+
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: 'DateTimePicker',

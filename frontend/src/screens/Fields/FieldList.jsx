@@ -1,15 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Banner from '../../components/Banner';
 import EmptyState from '../../components/EmptyState';
 import ErrorBanner from '../../components/ErrorBanner';
 import { FLOATING_BUTTON_CLEARANCE } from '../../components/FloatingAddButton';
+import ScreenList from '../../components/ScreenList';
 import { SPACING } from '../../constants/theme';
 import FieldCard from './FieldCard';
-
-/** FlashList otherwise follows the first visible row to its new index after sorting. */
-const FIXED_SCROLL_POSITION = { disabled: true };
 
 /** The matches of `search`, from `useFieldSearch`, under `header`. */
 export default function FieldList({ search, header, onOpenField }) {
@@ -25,7 +22,7 @@ export default function FieldList({ search, header, onOpenField }) {
     );
   }
   return (
-    <FlashList
+    <ScreenList
       key={search.order}
       data={search.matches}
       keyExtractor={(field) => field.id}
@@ -46,8 +43,6 @@ export default function FieldList({ search, header, onOpenField }) {
           <ErrorBanner error={search.locationError} />
         </View>
       }
-      maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
   );

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { sum } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import CheckboxRow from '../../components/CheckboxRow';
 import ErrorBanner from '../../components/ErrorBanner';
 import ProgressBar from '../../components/ProgressBar';
 import ScreenFooter from '../../components/ScreenFooter';
+import ScreenList from '../../components/ScreenList';
 import { READABLE_STYLE, SPACING } from '../../constants/theme';
 import { useParcelImport } from '../../hooks/fields/useParcelImport';
 import { useParcelSelection } from '../../hooks/fields/useParcelSelection';
@@ -61,7 +61,7 @@ export default function ParcelPreview({ fileName, summary, onPickFile, onDone })
   return (
     <View style={styles.screen}>
       <View style={[styles.list, progress && styles.locked]}>
-        <FlashList
+        <ScreenList
           data={rows}
           keyExtractor={(row) => String(row.index)}
           renderItem={({ item }) => <ParcelRow row={item} onToggle={selection.toggleRow} />}

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Card from '../../components/Card';
 import { FLOATING_BUTTON_CLEARANCE } from '../../components/FloatingAddButton';
+import ScreenList from '../../components/ScreenList';
 import SectionTitle from '../../components/SectionTitle';
 import { READABLE_STYLE, SPACING } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -11,9 +11,6 @@ import { useFormatters } from '../../hooks/useFormatters';
 import EventRow from './EventRow';
 
 const isDayKey = (item) => typeof item === 'string';
-
-// FlashList would otherwise keep the first row in place, hiding a new event above it.
-const SCROLL_ANCHORING = { disabled: true };
 
 /** Events under a heading for each day. `eventsByDay` yields `[dayKey, events]` pairs. */
 export default function EventList({ field, eventsByDay, header, footer, ...listProps }) {
@@ -42,12 +39,11 @@ export default function EventList({ field, eventsByDay, header, footer, ...listP
   );
 
   return (
-    <FlashList
+    <ScreenList
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => (isDayKey(item) ? item : item.id)}
       getItemType={(item) => (isDayKey(item) ? 'heading' : 'event')}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
       ListHeaderComponent={<View style={[styles.item, styles.header]}>{header}</View>}
       ListFooterComponent={<View style={[styles.item, { paddingBottom }]}>{footer}</View>}
       {...listProps}

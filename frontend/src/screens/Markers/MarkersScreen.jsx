@@ -1,5 +1,4 @@
 import { computeCentroid } from '@barazda/core';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import EmptyState from '../../components/EmptyState';
 import FloatingAddButton, { FLOATING_BUTTON_CLEARANCE } from '../../components/FloatingAddButton';
 import LoadingState from '../../components/LoadingState';
 import { MAX_OPTIONS_WITHOUT_SEARCH } from '../../components/OptionList';
+import ScreenList from '../../components/ScreenList';
 import SearchField from '../../components/SearchField';
 import { READABLE_STYLE, SPACING } from '../../constants/theme';
 import { useConfirmedDeletion } from '../../hooks/fields/useConfirmedDeletion';
@@ -74,7 +74,7 @@ function MarkersScreen({ navigation, field }) {
             style={styles.search}
           />
         ) : null}
-        <FlashList
+        <ScreenList
           data={markers.filter(({ name, note }) => matchesSearch(`${name} ${note ?? ''}`, query))}
           keyExtractor={(marker) => marker.id}
           renderItem={({ item }) => (
@@ -87,8 +87,6 @@ function MarkersScreen({ navigation, field }) {
             />
           )}
           ListEmptyComponent={<EmptyState icon="search" title={t('common.noMatches')} />}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ padding: SPACING.page, paddingBottom }}
         />
       </View>

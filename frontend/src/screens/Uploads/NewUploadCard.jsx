@@ -1,5 +1,4 @@
 import { IMPORT_KINDS } from '@barazda/core';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
@@ -11,15 +10,10 @@ import { useUploadActions } from '../../hooks/readings/useUploadActions';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { KIND_ICONS } from './ImportSummaryRow';
 
-export default function NewUploadCard({ field, grid, initialKind, onFilePicked }) {
+export default function NewUploadCard({ field, grid, kind, onChangeKind, onFilePicked }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const [kind, setKind] = useState(initialKind ?? IMPORT_KINDS[0]);
-  const { filePicking, templateSharing } = useUploadActions({
-    field,
-    grid,
-    onFilePicked: (file) => onFilePicked({ kind, file }),
-  });
+  const { filePicking, templateSharing } = useUploadActions({ field, grid, onFilePicked });
   const kindOptions = IMPORT_KINDS.map((value) => ({
     value,
     label: t(`readings.kinds.${value}`),
@@ -32,7 +26,7 @@ export default function NewUploadCard({ field, grid, initialKind, onFilePicked }
         hint={t(`readings.upload.kindHints.${kind}`)}
         options={kindOptions}
         value={kind}
-        onChange={setKind}
+        onChange={onChangeKind}
       />
       {isOnline ? null : (
         <Banner tone="warning" icon="cloud-offline" message={t('errors.offline')} />

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import ErrorBanner from '../../components/ErrorBanner';
 import LoadingState from '../../components/LoadingState';
+import ScreenList from '../../components/ScreenList';
 import SectionTitle from '../../components/SectionTitle';
 import { READABLE_STYLE, SPACING } from '../../constants/theme';
 import { useImports } from '../../hooks/readings/useImports';
@@ -30,7 +30,7 @@ function HistoryPlaceholder({ status, error }) {
 function UploadsScreen({ navigation, route, field, grid }) {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
-  const fieldId = field.id;
+  const { fieldId, kind = 'sensor' } = route.params;
   const { imports, status, error } = useImports(fieldId);
 
   const renderImport = ({ item: record }) => (
@@ -48,19 +48,19 @@ function UploadsScreen({ navigation, route, field, grid }) {
   );
 
   return (
-    <FlashList
+    <ScreenList
       data={imports}
       keyExtractor={(record) => record.id}
       renderItem={renderImport}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: bottomInset + SPACING.tiny }}
       ListHeaderComponent={
         <View style={[styles.item, styles.header]}>
           <NewUploadCard
             field={field}
             grid={grid}
-            initialKind={route.params.kind}
-            onFilePicked={(upload) => navigation.navigate('ImportPreview', { fieldId, ...upload })}
+            kind={kind}
+            onChangeKind={(selectedKind) => navigation.setParams({ kind: selectedKind })}
+            onFilePicked={(file) => navigation.navigate('ImportPreview', { fieldId, kind, file })}
           />
           <SectionTitle>{t('readings.history.title')}</SectionTitle>
         </View>

@@ -1,0 +1,70 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { FUNCTIONS_REGION, PROJECT_ID } from '../../dev/project.js';
+import { getPorts, LOOPBACK_HOST } from '../../dev/stack/config.js';
+import {
+  addTestMember,
+  assertCallableError,
+  createAnonymousClient,
+  createTestField,
+  createTestUser,
+  getAdminAuth,
+  getAdminDatabase,
+  importTestCsv,
+} from '../support/index.js';
+import { buildEntry, buildMarker, writeTestRecord } from '../support/records.js';
+
+const CSV = 'timestamp,metric,value,unit\n2026-05-01T10:00:00Z,moisture,31,%';
+const readDocument = async (path) => (await getAdminDatabase().doc(path).get()).data();
+
+async function listCollectionsOfField(fieldId) {
+  const names = [];
+  for (const collection of await getAdminDatabase().listCollections()) {
+    if (!(await collection.where('fieldId', '==', fieldId).get()).empty) names.push(collection.id);
+  }
+  return names;
+}
+
+test("erases the caller's fields, and keeps their records on other farms without the name", async () => {
+  const neighbour = await createTestUser();
+  const { fieldId: sharedFieldId } = await createTestField(neighbour);
+  const user = await addTestMember(neighbour, sharedFieldId, { locale: 'hu' });
+  const entry = await writeTestRecord(user, 'events', buildEntry(user, sharedFieldId));
+  const { fieldId } = await createTestField(user);
+  await writeTestRecord(user, 'markers', buildMarker(user, fieldId));
+  await importTestCsv(user, fieldId, CSV);
+  await user.call('refreshWeather', { fieldId });
+  assert.equal((await listCollectionsOfField(fieldId)).length, 7);
+
+  await user.call('deleteAccount');
+
+  assert.deepEqual(await listCollectionsOfField(fieldId), []);
+  assert.equal(await readDocument(`fields/${fieldId}`), undefined);
+  assert.equal(await readDocument(`users/${user.uid}`), undefined);
+  await assert.rejects(getAdminAuth().getUser(user.uid), { code: 'auth/user-not-found' });
+  assert.deepEqual((await readDocument(`fields/${sharedFieldId}`)).memberIds, [neighbour.uid]);
+  const { text, createdByName } = await readDocument(`events/${entry.id}`);
+  assert.deepEqual({ text, createdByName }, { text: entry.text, createdByName: '' });
+});
+
+test('refuses a signed-out caller, and one who signed in an hour ago', async () => {
+  await assertCallableError(createAnonymousClient().call('deleteAccount'), 'unauthenticated');
+
+  // The emulator's ID tokens are unsigned, so the test can age one instead of waiting.
+  const user = await createTestUser();
+  const { token, claims } = await user.auth.currentUser.getIdTokenResult();
+  const payload = Buffer.from(JSON.stringify({ ...claims, auth_time: claims.auth_time - 3600 }));
+  const response = await fetch(
+    `http://${LOOPBACK_HOST}:${getPorts().functions}/${PROJECT_ID}/${FUNCTIONS_REGION}/deleteAccount`,
+    {
+      method: 'POST',
+      headers: {
+        'Content-Type': 'application/json',
+        Authorization: `Bearer ${token.split('.')[0]}.${payload.toString('base64url')}.`,
+      },
+      body: JSON.stringify({ data: {} }),
+    },
+  );
+  assert.equal((await response.json()).error.details.reason, 'recentSignInRequired');
+  assert.equal((await getAdminAuth().getUser(user.uid)).email, user.email);
+});
