@@ -24,7 +24,7 @@ export function readAttributes(properties) {
       truncateParcelText(
         String(value)
           .normalize()
-          .replace(/[\t\r\n]+/g, ' ')
+          .replace(/[\p{Cc}\u00a0]+/gu, ' ')
           .trim(),
       ),
     ])

@@ -47,6 +47,9 @@ function createRing(...coordinates) {
 describe('the same farm in every format', () => {
   const contents = {
     GeoJSON: GEOJSON,
+    'GeoJSON with quoted coordinates': JSON.stringify(JSON.parse(GEOJSON), (key, value) =>
+      typeof value === 'number' ? String(value) : value,
+    ),
     'GeoJSON with a byte order mark': `\uFEFF${GEOJSON}`,
     'GeoJSON in Windows-1250': iconv.encode(String(GEOJSON), 'windows-1250'),
     'KML with altitudes, line breaks and spaces after commas': KML,

@@ -2,6 +2,12 @@ import { DomainError } from '@barazda/core';
 import { convertFeaturesToWgs84 } from '../geodata/index.js';
 import { mergeGeometryCollection } from './extractPolygons.js';
 
+/** Some exporters quote their coordinates. */
+function convertQuotedNumbers(value) {
+  if (Array.isArray(value)) return value.map(convertQuotedNumbers);
+  return typeof value === 'string' && /\d/.test(value) ? Number(value) : value;
+}
+
 function parseJson(text) {
   try {
     return JSON.parse(text);
@@ -25,6 +31,11 @@ function getSystemIdentifier(crs) {
   return typeof identifier === 'string' ? identifier : JSON.stringify(identifier);
 }
 
+function readGeometry(feature) {
+  const geometry = mergeGeometryCollection(feature?.geometry);
+  return geometry && { ...geometry, coordinates: convertQuotedNumbers(geometry.coordinates) };
+}
+
 export async function readGeoJsonFeatures(text) {
   const root = parseJson(text);
   const features = listFeatures(root);
@@ -32,7 +43,7 @@ export async function readGeoJsonFeatures(text) {
   return convertFeaturesToWgs84(
     features.map((feature) => ({
       properties: feature?.properties,
-      geometry: mergeGeometryCollection(feature?.geometry),
+      geometry: readGeometry(feature),
     })),
     getSystemIdentifier(crs),
   );

@@ -92,6 +92,16 @@ test('another column’s decimal point does not turn "7,870" into thousands unas
   ]);
 });
 
+test('accounting negatives are read as negative numbers', async () => {
+  const result = await parseContent([
+    'Date;Balance',
+    '2026-05-01;(1,5)',
+    '2026-05-02;2,5-',
+    '2026-05-03;4',
+  ]);
+  assert.deepEqual([...result.series[0].values], [-1.5, -2.5, 4]);
+});
+
 test('a missing or bad value in a wide file is counted and keeps its row', async () => {
   const lines = [
     'Date,Rain,Wind',

@@ -5,8 +5,14 @@ const DECIMAL_PATTERN = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i;
 const GROUPED_PATTERN = /^[+-]?[1-9]\d{0,2}([.,' ])\d{3}(?:\1\d{3})*(?:(?!\1)([.,])\d+)?$/;
 const AMBIGUOUS_PATTERN = /^[+-]?[1-9]\d{0,2}([.,])\d{3}$/;
 
+const ACCOUNTING_NEGATIVE_PATTERN = /^(?:\(([\d.,' ]+)\)|([\d.,' ]*\d)-)$/;
+
 function normalizeNumberText(text) {
-  return text.normalize('NFKC').replace('−', '-').trim();
+  return text
+    .normalize('NFKC')
+    .replace('−', '-')
+    .trim()
+    .replace(ACCOUNTING_NEGATIVE_PATTERN, '-$1$2');
 }
 
 function parseFormattedNumber(cell, decimalMark) {
