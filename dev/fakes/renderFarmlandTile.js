@@ -1,6 +1,8 @@
-import { TILE_SIZE_PX } from '@barazda/core';
+import { TILE_SIZE_PX as CORE_TILE_SIZE_PX } from '@barazda/core';
 import { fromByteArray } from 'base64-js';
 
+// Metro turns each use of an imported name into getter calls, which would dominate the pixel loop.
+const TILE_SIZE_PX = CORE_TILE_SIZE_PX;
 // Ground metres around the world at 47° north, where the demo farm is.
 const WORLD_SIZE_M = 27300000;
 const ROTATION_RADIANS = 0.33;

@@ -14,7 +14,7 @@ import { buildEntry, buildMarker, writeTestRecord } from '../support/records.js'
 import { expect, expectAccessible, getButton, openField, signIn, test } from './support/index.js';
 import { addObservation } from './support/log.js';
 import { setSensors } from './support/sensors.js';
-import { recordListenStream } from './support/recordListenStream.js';
+import { recordFirestoreResponses } from './support/recordFirestoreResponses.js';
 
 const EVENT_COUNT = 10_000;
 const PAGE_SIZE = 50;
@@ -130,9 +130,11 @@ test('with 10,000 events the list reads one page and the calendar one month', as
     });
   });
   await page.clock.setSystemTime(nowMs);
-  await page.addInitScript(recordListenStream);
+  await page.addInitScript(recordFirestoreResponses);
   const countEventsRead = () =>
-    page.evaluate(() => new Set(window.listenStreamText.match(/documents\/events\/[\w-]+/g)).size);
+    page.evaluate(
+      () => new Set(window.firestoreResponseText.match(/documents\/events\/[\w-]+/g)).size,
+    );
 
   await signIn(page, owner);
   await openField(page, 'Test field');

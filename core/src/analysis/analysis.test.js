@@ -4,6 +4,7 @@ import { range, sum } from 'd3-array';
 import fc from 'fast-check';
 import readShapefile from 'shpjs';
 import {
+  addDaysToKey,
   buildGrid,
   buildPrescription,
   classifyZones,
@@ -15,6 +16,7 @@ import {
   createDifferenceLayer,
   createLayer,
   createLocalFrame,
+  createMetricSelection,
   createPolygon,
   findWeakestAreas,
   getCell,
@@ -228,4 +230,14 @@ test('a typed rate must be an unambiguous, non-negative number', () => {
   }
   for (const text of ['0', '1,5', '0.125', '0,250', '80 000'])
     assert.equal(validateRateInput(text), undefined, text);
+});
+
+test("a harvest opens as one map, and a machine's season of daily logs on its last day", () => {
+  const selectDays = (dayCount) =>
+    createMetricSelection({
+      source: 'machine',
+      dayKeys: range(dayCount).map((index) => addDaysToKey('2026-05-01', index)),
+    });
+  assert.equal(selectDays(3).isWholePeriod, true);
+  assert.equal(selectDays(120).isWholePeriod, false);
 });

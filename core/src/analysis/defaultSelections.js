@@ -1,11 +1,18 @@
-/** A metric's latest data: a machine's whole operation, or a sensor's last day. */
+import { listMetricPeriods } from '../readings/index.js';
+
+/** A machine that logs for longer, such as an irrigator, is not doing one operation. */
+const MAX_OPERATION_DAY_COUNT = 31;
+
+/** A metric's latest data: a machine's whole operation, or else the last day. */
 export function createMetricSelection(metric) {
+  const [{ firstDayKey }] = listMetricPeriods(metric);
+  const dayCount = metric.dayKeys.length - metric.dayKeys.indexOf(firstDayKey);
   return {
     source: metric.source,
     metricKey: metric.key,
     statistic: metric.role === 'rainfall' ? 'total' : 'mean',
     dayKey: metric.dayKeys.at(-1),
-    isWholePeriod: metric.source === 'machine',
+    isWholePeriod: metric.source === 'machine' && dayCount <= MAX_OPERATION_DAY_COUNT,
   };
 }
 

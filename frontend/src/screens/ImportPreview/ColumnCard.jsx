@@ -106,5 +106,5 @@ const styles = StyleSheet.create({
   card: { padding: SPACING.medium },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
   summary: { flex: 1 },
-  badge: { marginTop: SPACING.tiny },
+  badge: { alignSelf: 'flex-start', marginTop: SPACING.tiny },
 });

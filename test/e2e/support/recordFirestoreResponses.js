@@ -1,11 +1,13 @@
-/** An init script that collects Firestore's responses in `window.listenStreamText`. */
-export function recordListenStream() {
+/** An init script that collects Firestore's responses in `window.firestoreResponseText`. */
+export function recordFirestoreResponses() {
   const { fetch } = window;
-  window.listenStreamText = '';
+  window.firestoreResponseText = '';
   window.fetch = async (...args) => {
     const response = await fetch(...args);
     if (response.url.includes('/Listen/channel')) {
-      const sink = new WritableStream({ write: (text) => void (window.listenStreamText += text) });
+      const sink = new WritableStream({
+        write: (text) => void (window.firestoreResponseText += text),
+      });
       response
         .clone()
         .body.pipeThrough(new TextDecoderStream())
