@@ -77,6 +77,10 @@ const UNITS_BY_DIMENSION = {
     'm³/ha': { factor: 1000, imperial: 'gal/ac' },
     'gal/ac': { factor: LITERS_PER_US_GALLON / HECTARES_PER_ACRE, metric: 'l/ha' },
   },
+  seedsPerArea: {
+    'seeds/ha': { factor: 1, imperial: 'seeds/ac' },
+    'seeds/ac': { factor: 1 / HECTARES_PER_ACRE, metric: 'seeds/ha' },
+  },
   // A bushel is a volume whose mass depends on the crop, so it has no metric counterpart.
   bushelsPerArea: { 'bu/ac': { factor: 1 } },
   pressure: {
@@ -108,6 +112,7 @@ export const TERM_ALIASES = {
   mi: ['mile', 'miles'],
   ha: ['hectare', 'hectares', 'hektár'],
   ac: ['acre', 'acres'],
+  seeds: ['seed', 'sds'],
   '°c': ['c', 'oc', 'c°', 'degc', 'degreec', 'degreesc', 'celsius', 'degreescelsius'],
   '°f': ['f', 'degf', 'degreef', 'degreesf', 'fahrenheit', 'degreesfahrenheit'],
   s: ['sec', 'second', 'mp'],

@@ -40,6 +40,7 @@ test('getDisplayConversion matches published conversion factors', () => {
     [10, 'm/s', 'imperial', '22.3694 mph'],
     [1, 't/ha', 'imperial', '0.4461 US ton/ac'],
     [1, 'lb1ac-1', 'metric', '1.1209 kg/ha'],
+    [1, 'seeds1ac-1', 'metric', '2.4711 seeds/ha'],
     [100, 'l/ha', 'imperial', '10.6907 gal/ac'],
     [7, 'tonne/ha', 'metric', '7.0000 t/ha'],
   ];

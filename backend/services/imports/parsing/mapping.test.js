@@ -92,6 +92,27 @@ test('another column’s decimal point does not turn "7,870" into thousands unas
   ]);
 });
 
+test('unquoted decimal commas between comma separators are refused by name', () =>
+  assert.rejects(
+    parseContent(['Time,Temp,RH', '2026-05-01 10:00,17,9,53,2', '2026-05-01 11:00,18,4,51,7']),
+    { reason: 'splitDecimalCommas' },
+  ));
+
+test('a seconds column gives the time only if it agrees with the written date', async () => {
+  const readFirstTime = async (seconds) => {
+    const lines = [
+      'Datestamp,Clock,Time,Yield',
+      `21/05/2026,13:30:00,${seconds},7.5`,
+      `21/05/2026,13:30:03,${seconds + 3},7.7`,
+    ];
+    return (await parseContent(lines, { timeZone: 'UTC' })).series[0].times[0];
+  };
+  const unixMs = Date.UTC(2026, 4, 21, 11, 30);
+  assert.equal(await readFirstTime(unixMs / 1000), unixMs);
+  const gpsSeconds = (unixMs - Date.UTC(1980, 0, 6)) / 1000;
+  assert.equal(await readFirstTime(gpsSeconds), Date.UTC(2026, 4, 21, 13, 30));
+});
+
 test('accounting negatives are read as negative numbers', async () => {
   const result = await parseContent([
     'Date;Balance',

@@ -3,6 +3,7 @@ import { readRowSources } from './formats/readRowSources.js';
 import { resolveMapping } from './mapping/resolveMapping.js';
 import { selectTable } from './mapping/selectTable.js';
 import { findMissingStandardColumn, findStandardRoles } from './mapping/standardFormat.js';
+import { assertUnsplitNumbers } from './table/assertUnsplitNumbers.js';
 import { assertTableRowCount } from './table/createTable.js';
 
 /** Identifies an export format. A column without a name is described by its contents. */
@@ -23,6 +24,7 @@ export async function openDataFile({
   const requested = requestedMapping ?? {};
   const { table, tableNames } = selectTable(await readRowSources(bytes), requested.tableName);
   assertTableRowCount(table);
+  assertUnsplitNumbers(table);
   const headerHash = computeHeaderHash(table);
   // The standard header identifies no device, so one file's settings must not reach the next.
   const saved = findStandardRoles(table.columns) ? null : await findSavedMapping?.(headerHash);

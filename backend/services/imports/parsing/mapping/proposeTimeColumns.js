@@ -1,8 +1,9 @@
+import { DATE_ORDERS, DAY_MS } from '@barazda/core';
+import { parseDate } from '../cells/dates.js';
 import { findNumericTimestampFormat } from '../cells/numericTimestamps.js';
 import { parseUtcOffset, splitDateTime } from '../cells/times.js';
 import { hasMeaning } from '../table/columnNames.js';
 import { getSampleNumbers } from './columnValues.js';
-import { DAY_MS } from '@barazda/core';
 
 const isConstant = (column) => new Set(column.sampleCells).size === 1;
 
@@ -16,13 +17,24 @@ function describeTextTimestamps(column) {
   };
 }
 
-function describeNumericTimestamps(column, isNamed) {
+/** A counter from another epoch, such as GPS seconds, passes for Unix time but is years off. */
+function contradictsWrittenDate(timeMs, columns) {
+  const dateColumn = columns.find(
+    ({ type, index }) => type === 'date' && columns[index + 1]?.type === 'time',
+  );
+  if (!dateColumn) return false;
+  const { dateText } = splitDateTime(String(dateColumn.sampleCells[0]));
+  return !DATE_ORDERS.some((order) => Math.abs(parseDate(dateText, order) - timeMs) < 2 * DAY_MS);
+}
+
+function describeNumericTimestamps(column, isNamed, columns) {
   if (!isNamed && (column.unit || hasMeaning(column.name, 'value'))) return null;
   if (!isNamed && hasMeaning(column.name, 'identifier')) return null;
   const values = getSampleNumbers(column);
   const format = findNumericTimestampFormat(values);
   // A yield of 45,000 kg/ha is a valid serial date, so only the name can tell.
   if (!format || (!isNamed && format.name === 'spreadsheetSerial')) return null;
+  if (contradictsWrittenDate(format.parse(values[0]), columns)) return null;
   return {
     hasTime: values.some((value) => format.parse(value) % DAY_MS),
     isAbsolute: format.isUtc,
@@ -36,7 +48,7 @@ function findTimestampCandidate(columns) {
     let traits = null;
     if (column.type === 'date') traits = describeTextTimestamps(column);
     else if (column.type === 'number' && (isNamed || !hasDateColumn)) {
-      traits = describeNumericTimestamps(column, isNamed);
+      traits = describeNumericTimestamps(column, isNamed, columns);
     }
     if (!traits) return [];
     const score = 4 * !isConstant(column) + 3 * isNamed + 1.5 * traits.isAbsolute + traits.hasTime;
