@@ -4,14 +4,18 @@ import { renderFarmlandTile } from './renderFarmlandTile';
 
 const runExclusive = createMutex();
 
+// Safari has no requestIdleCallback.
+const scheduleWhenIdle = (callback) =>
+  globalThis.requestIdleCallback?.(callback, { timeout: 300 }) ?? setTimeout(callback);
+
 const farmlandTileSource = {
   attribution: 'Simulated imagery',
   minZoom: 11,
   maxZoom: 18,
-  // One tile per task, so that input is handled between tiles.
+  // One tile per idle period, so that input and the field's data come first.
   loadTile: (tile) =>
     runExclusive(async () => {
-      await new Promise((resolve) => setTimeout(resolve));
+      await new Promise(scheduleWhenIdle);
       return renderFarmlandTile(tile);
     }),
 };

@@ -9,6 +9,10 @@ import {
 
 /** The first timestamp, the values and the ambiguities of each fixture. */
 const EXPECTED_RESULTS = {
+  'annotated-database-export.csv': [
+    '2026-05-13T10:00:00Z',
+    { moisture: [31.5, 30.5], temperature: [14.2] },
+  ],
   'commented-header-and-hour.txt': [
     '2026-05-01T23:00:00Z',
     { DD: [200, 220], 'T [0.1 degrees Celsius]': [120, 110, 100] },

@@ -49,10 +49,12 @@ function proposeLongLayout(columns) {
   const numberColumns = columns.filter(
     (column) => column.type === 'number' && isMeasurement(column, true),
   );
-  const namedMetric = columns.find(
-    ({ name, type }) => type !== 'number' && hasMeaning(name, 'metricName'),
-  );
+  // In an InfluxDB export, "_measurement" is a group of metrics and "_field" names each.
+  const namedMetric =
+    columns.find(({ label }) => label === '_field') ??
+    columns.find(({ name, type }) => type !== 'number' && hasMeaning(name, 'metricName'));
   const value =
+    columns.find(({ name, type }) => type === 'number' && hasMeaning(name, 'value')) ??
     findColumn('value') ??
     ((unit || namedMetric) && numberColumns.length === 1 ? numberColumns[0] : null);
   if (!value || (!unit && !namedMetric && numberColumns.length > 1)) return null;

@@ -47,7 +47,9 @@ function findNameRowIndex(rows, columnTypes) {
   );
   const candidates = [...rows.keys()].slice(-MAX_HEADER_ROW_COUNT).flatMap((index) => {
     const nameScore = scoreNameRow(rows[index], usedIndexes);
-    const namesDateColumn = hasMeaning(rows[index][columnTypes.indexOf('date')] ?? '', 'timestamp');
+    const namesDateColumn = rows[index].some(
+      (cell, columnIndex) => columnTypes[columnIndex] === 'date' && hasMeaning(cell, 'timestamp'),
+    );
     const strayRows = rows.slice(index + 1).filter((row) => !isSubheaderRow(row, columnTypes));
     return nameScore > 0
       ? { index, score: nameScore + namesDateColumn - STRAY_ROW_PENALTY * strayRows.length }
