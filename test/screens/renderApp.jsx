@@ -24,6 +24,8 @@ const FIREBASE_USER = {
   stsTokenManager: { refreshToken: 'token', accessToken: 'token', expirationTime: 0 },
 };
 
+// The libraries leave clean-up timers of several minutes, which would keep Jest running.
+jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'queueMicrotask'] });
 setLogLevel('silent');
 afterEach(() => Promise.all(getApps().map(deleteApp)));
 
