@@ -40,6 +40,6 @@ test('twenty members write and import at once, and nothing is lost', async () =>
   assert.equal(await countDocuments('events'), 2 * MEMBER_COUNT);
   assert.equal(await countDocuments('markers'), MEMBER_COUNT);
   const grid = buildGrid(field.boundary, field.cellSizeM);
-  const { count, mean } = (await loadTestLayer(owner, { ...field, grid })).field;
-  assert.deepEqual({ count, mean }, { count: MEMBER_COUNT * ROW_COUNT, mean: 10.5 });
+  const { readingCount, mean } = (await loadTestLayer(owner, { ...field, grid })).field;
+  assert.deepEqual({ readingCount, mean }, { readingCount: MEMBER_COUNT * ROW_COUNT, mean: 10.5 });
 });

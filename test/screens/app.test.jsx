@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { createSimulatedSensors } from '../../dev/fakes/createSimulatedSensors';
 import { findElement, findText, pressControl, renderApp, typeText } from './renderApp';
 
 const readQueueKeys = async () =>
@@ -39,6 +40,21 @@ test('the stored readings open in Grid, 3D, AR and Analysis', async () => {
   expect(await findText('0.32')).toBeVisible();
   await pressControl('tab', 'Zones');
   expect(await findText(/mean 5\.75\st\/ha/)).toBeVisible();
+});
+
+test('turning the phone in AR redraws the overlay, and not the view around it', async () => {
+  const sensors = createSimulatedSensors();
+  const Preview = jest.fn(() => null);
+  await openStoredField({ ...sensors.services, camera: { ...sensors.services.camera, Preview } });
+  await pressControl('tab', 'AR');
+  await findElement(() => screen.getAllByTestId('ar-boundary'));
+  const readBoundaryPath = () => screen.getByTestId('ar-boundary').props.d;
+  const pathBefore = readBoundaryPath();
+  Preview.mockClear();
+
+  act(() => sensors.setState({ headingDegrees: 40 }));
+  await waitFor(() => expect(readBoundaryPath()).not.toBe(pathBefore));
+  expect(Preview).not.toHaveBeenCalled();
 });
 
 test('the stored entries, photos, marker, import and weather open', async () => {

@@ -15,6 +15,11 @@ export default function ScreenList(listProps) {
   const offsetRef = useRef(0);
   if (!useIsFocused() && Platform.OS === 'web') return null;
 
+  function saveOffset({ nativeEvent }) {
+    // The web's delayed last scroll event can follow the unmount, and then reports 0.
+    if (listRef.current) offsetRef.current = nativeEvent.contentOffset.y;
+  }
+
   function restoreOffset() {
     if (offsetRef.current > 0) listRef.current?.scrollToOffset({ offset: offsetRef.current });
   }
@@ -24,7 +29,7 @@ export default function ScreenList(listProps) {
       ref={listRef}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
-      onScroll={({ nativeEvent }) => (offsetRef.current = nativeEvent.contentOffset.y)}
+      onScroll={saveOffset}
       onLoad={restoreOffset}
       {...listProps}
     />
