@@ -15,26 +15,29 @@ function unzip(bytes, filter) {
   }
 }
 
-function assertUnpackedSize(bytes) {
+export function assertUnpackedSize(byteCount, maxByteCount = MAX_UNPACKED_BYTES) {
+  if (byteCount <= maxByteCount) return;
+  const sizeMb = Math.ceil(byteCount / BYTES_PER_MEGABYTE);
+  const limitMb = maxByteCount / BYTES_PER_MEGABYTE;
+  throw new DomainError(
+    'archiveTooLarge',
+    `The archive unpacks to ${sizeMb} MB; the limit is ${limitMb} MB.`,
+    { sizeMb, limitMb },
+  );
+}
+
+function countUnpackedBytes(bytes) {
   let byteCount = 0;
   unzip(bytes, ({ size, originalSize }) => {
     byteCount += Math.max(size, originalSize);
     return false;
   });
-  if (byteCount > MAX_UNPACKED_BYTES) {
-    const sizeMb = Math.ceil(byteCount / BYTES_PER_MEGABYTE);
-    const limitMb = MAX_UNPACKED_BYTES / BYTES_PER_MEGABYTE;
-    throw new DomainError(
-      'archiveTooLarge',
-      `The archive unpacks to ${sizeMb} MB; the limit is ${limitMb} MB.`,
-      { sizeMb, limitMb },
-    );
-  }
+  return byteCount;
 }
 
 /** Returns `[{ path, bytes }]`. No entry is inflated beyond the size that it declares. */
 export function unpackArchive(bytes) {
-  assertUnpackedSize(bytes);
+  assertUnpackedSize(countUnpackedBytes(bytes));
   const files = unzip(bytes, ({ name }) => !DIRECTORY_OR_METADATA_PATTERN.test(name));
   return Object.entries(files).map(([path, content]) => ({
     path: path.replaceAll('\\', '/'),

@@ -1,4 +1,5 @@
-export { isZipArchive, packArchive, unpackArchive } from './archive.js';
+export { assertUnpackedSize, isZipArchive, packArchive, unpackArchive } from './archive.js';
+export { assertTableSize } from './assertTableSize.js';
 export { decodeText } from './decodeText.js';
 export { decodeUpload } from './decodeUpload.js';
 export { isIsoxmlArchive, readIsoxmlArchive } from './readIsoxmlArchive.js';

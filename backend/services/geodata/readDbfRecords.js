@@ -1,7 +1,9 @@
 import { isUtf8 } from 'node:buffer';
 import { parseDbf } from 'shpjs';
+import { assertTableSize } from '../files/index.js';
 
 const LANGUAGE_DRIVER_OFFSET = 29;
+const DESCRIPTOR_BYTES = 32;
 const DELETED_RECORD_FLAG = 0x2a;
 const CODE_PAGES_BY_LANGUAGE_DRIVER = { 0x03: '1252', 0xc8: '1250', 0xc9: '1251' };
 
@@ -25,6 +27,7 @@ export function readDbfRecords(dbf, cpgText) {
   if (recordLength === 0 || byteCount > dbf.length) {
     throw new Error(`the .dbf file is shorter than its ${recordCount} records`);
   }
+  assertTableSize(recordCount, Math.floor(headerLength / DESCRIPTOR_BYTES) - 1);
   const encoding = getEncoding(dbf, dbf.subarray(headerLength, byteCount), cpgText);
   return parseDbf(dbf, encoding).map((record, index) =>
     dbf[headerLength + index * recordLength] === DELETED_RECORD_FLAG ? null : record,

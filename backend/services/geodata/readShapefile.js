@@ -38,6 +38,7 @@ export async function readShapefile({ path, bytes }, entries) {
   try {
     features = readFeatures(bytes, findCompanion('dbf'), readCompanionText('cpg'));
   } catch (error) {
+    if (error instanceof DomainError) throw error;
     throw new DomainError('invalidShapefile', `${path} is unreadable: ${error.message}.`, { path });
   }
   const wkt = readCompanionText('prj');

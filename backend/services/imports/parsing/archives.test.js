@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS, HOUR_MS } from '@barazda/core';
+import { zipSync } from 'fflate';
 import {
   getTimestamps,
   getValuesByMetric,
@@ -111,5 +112,24 @@ test('an archive that declares over 200 MB is refused with the figure', async ()
   await assert.rejects(parseContent(archive), {
     reason: 'archiveTooLarge',
     message: /201 MB.*200 MB/,
+  });
+});
+
+test('a workbook that would exhaust the memory is refused with its size', () => {
+  const archive = zipSync({ 'xl/workbook.xml': new Uint8Array(101 * 2 ** 20) }, { level: 1 });
+  return assert.rejects(parseContent(Buffer.from(archive)), {
+    reason: 'archiveTooLarge',
+    details: { sizeMb: 101, limitMb: 100 },
+  });
+});
+
+test('a stray cell in the last column is refused before every row is padded to it', () => {
+  const archive = createArchive({
+    'xl/workbook.xml': '',
+    'xl/worksheets/sheet1.xml': '<c r="XFD20000"><v>1</v></c><c r="A99999" s="1"/>',
+  });
+  return assert.rejects(parseContent(archive), {
+    reason: 'tableTooLarge',
+    details: { rowCount: 20000, columnCount: 16384, limit: 5_000_000 },
   });
 });
