@@ -11,7 +11,7 @@ const CONFIGURATIONS = [
   { viewport: { width: 1280, height: 800 }, locale: 'en', units: 'imperial' },
 ];
 const BROKEN_TEXT = /\bNaN\b|undefined|\[object|\{\{|\b[a-z]{3,}\.[a-z]\w+\.[a-z]\w+\b|\berrors\./;
-const METRIC_QUANTITY = /\d\s?(ha|mm|km|m|°C|t\/ha|m\/s)(?![\w/])/;
+const METRIC_QUANTITY = /\d\s?(ha|mm|km|m|°C|t\/ha|m\/s)(?![\p{L}/])/u;
 
 function createTour(page, { locale, units }) {
   const t = createTranslator(locale);

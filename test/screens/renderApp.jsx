@@ -25,7 +25,10 @@ const FIREBASE_USER = {
 };
 
 // The libraries leave clean-up timers of several minutes, which would keep Jest running.
-jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'queueMicrotask'] });
+jest.useFakeTimers({
+  now: Date.parse('2027-01-08T10:00:00Z'),
+  doNotFake: ['nextTick', 'queueMicrotask'],
+});
 setLogLevel('silent');
 afterEach(() => Promise.all(getApps().map(deleteApp)));
 
