@@ -10,6 +10,7 @@ export * from './map/index.js';
 export * from './projection/index.js';
 export * from './readings/index.js';
 export * from './records/index.js';
+export * from './removeAccents.js';
 export * from './schemas/index.js';
 export * from './time/index.js';
 export * from './units/index.js';

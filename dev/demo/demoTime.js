@@ -1,8 +1,6 @@
-import { addDaysToKey, getDayKey, getDayRange } from '@barazda/core';
+import { addDaysToKey, getDayKey, getDayRange, HOUR_MS } from '@barazda/core';
 
 const TIME_ZONE = 'Europe/Budapest';
-
-export const HOUR_MS = 3_600_000;
 
 /** Epoch milliseconds of `hour` o'clock on the demo farm, `daysAgo` days before today. */
 export function getDemoTimeMs(daysAgo, hour) {

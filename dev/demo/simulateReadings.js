@@ -1,8 +1,8 @@
-import { buildGrid, computeCentroid, containsPosition, getCell } from '@barazda/core';
+import { buildGrid, computeCentroid, containsPosition, getCell, HOUR_MS } from '@barazda/core';
 import { extent, range, sum } from 'd3-array';
 import { randomLcg, randomNormal } from 'd3-random';
 import { simulateWeatherHour } from '../../test/fakes/simulateWeatherHour.js';
-import { getDemoTimeMs, HOUR_MS } from './demoTime.js';
+import { getDemoTimeMs } from './demoTime.js';
 import { convertToPoint, convertToPosition, getGroundProperties } from './landscape.js';
 
 const SWATH_WIDTH_M = 9;

@@ -6,6 +6,7 @@ const APP_PORT = 8081;
 
 export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 export const LOOPBACK_HOST = '127.0.0.1';
+export const BENCH_PORT_OFFSET = 20_000;
 
 /** Added to every port, so that tests and benchmarks can run beside `npm run dev`. */
 export const getPortOffset = () => Number(process.env.BARAZDA_PORT_OFFSET ?? 0);

@@ -13,7 +13,7 @@ const CONFIGURATIONS = [
 const BROKEN_TEXT = /\bNaN\b|undefined|\[object|\{\{|\b[a-z]{3,}\.[a-z]\w+\.[a-z]\w+\b|\berrors\./;
 const METRIC_QUANTITY = /\d\s?(ha|mm|km|m|°C|t\/ha|m\/s)(?![\p{L}/])/u;
 
-function createTour(page, { locale, units }) {
+function createScreenDriver(page, { locale, units }) {
   const t = createTranslator(locale);
   let screenCount = 0;
   return {
@@ -130,17 +130,17 @@ for (const configuration of CONFIGURATIONS) {
       const owner = await createTestUser();
       const member = await createTestUser({ displayName: 'Test member' });
       await seedField({ owner, member }, DEMO_FIELDS[0]);
-      const tour = createTour(page, configuration);
+      const driver = createScreenDriver(page, configuration);
 
       await signIn(page, owner);
-      await tour.press('tab', 'tabs.settings');
-      await page.getByText(tour.t(`settings.${units}`), { exact: true }).click();
-      await tour.checkScreen('settings', tour.t('settings.units'));
-      await tour.press('tab', 'tabs.fields');
-      await tour.checkScreen('fields', DEMO_FIELDS[0].name);
+      await driver.press('tab', 'tabs.settings');
+      await page.getByText(driver.t(`settings.${units}`), { exact: true }).click();
+      await driver.checkScreen('settings', driver.t('settings.units'));
+      await driver.press('tab', 'tabs.fields');
+      await driver.checkScreen('fields', DEMO_FIELDS[0].name);
       await openField(page, DEMO_FIELDS[0].name);
-      await visitLayers(page, tour);
-      await visitActions(page, tour);
+      await visitLayers(page, driver);
+      await visitActions(page, driver);
       expect(warnings).toEqual([]);
     });
   });

@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { buildGrid, getCell } from '@barazda/core';
 import { range } from 'd3-array';
 import { createTestField, createTestUser, importTestCsv } from '../support/index.js';
@@ -10,6 +9,7 @@ import {
   pickFile,
   signIn,
   test,
+  downloadFile,
 } from './support/index.js';
 
 const HEADER = 'timestamp,metric,value,unit,lat,lon';
@@ -88,11 +88,7 @@ test('the template imports, and its readings stay available without the server',
   await expect(page.getByText('Rainfall in the period: 8 mm')).toBeVisible();
 
   await getButton(page, 'Uploads').click();
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getButton(page, 'Download CSV template').click(),
-  ]);
-  await importTestCsv(owner, field.fieldId, await readFile(await download.path()));
+  await importTestCsv(owner, field.fieldId, await downloadFile(page, 'Download CSV template'));
   await expect(page.getByText('3 rows imported')).toHaveCount(2);
   await context.setOffline(true);
   await expect(page.getByText('Offline — try again later').filter({ visible: true })).toBeVisible();

@@ -26,9 +26,9 @@ async function listCollectionsOfField(fieldId) {
 }
 
 test("erases the caller's fields, and keeps their records on other farms without the name", async () => {
-  const neighbour = await createTestUser();
-  const { fieldId: sharedFieldId } = await createTestField(neighbour);
-  const user = await addTestMember(neighbour, sharedFieldId, { locale: 'hu' });
+  const otherOwner = await createTestUser();
+  const { fieldId: sharedFieldId } = await createTestField(otherOwner);
+  const user = await addTestMember(otherOwner, sharedFieldId, { locale: 'hu' });
   const entry = await writeTestRecord(user, 'events', buildEntry(user, sharedFieldId));
   const { fieldId } = await createTestField(user);
   await writeTestRecord(user, 'markers', buildMarker(user, fieldId));
@@ -42,7 +42,7 @@ test("erases the caller's fields, and keeps their records on other farms without
   assert.equal(await readDocument(`fields/${fieldId}`), undefined);
   assert.equal(await readDocument(`users/${user.uid}`), undefined);
   await assert.rejects(getAdminAuth().getUser(user.uid), { code: 'auth/user-not-found' });
-  assert.deepEqual((await readDocument(`fields/${sharedFieldId}`)).memberIds, [neighbour.uid]);
+  assert.deepEqual((await readDocument(`fields/${sharedFieldId}`)).memberIds, [otherOwner.uid]);
   const { text, createdByName } = await readDocument(`events/${entry.id}`);
   assert.deepEqual({ text, createdByName }, { text: entry.text, createdByName: '' });
 });

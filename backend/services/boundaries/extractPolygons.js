@@ -1,11 +1,16 @@
-import { computeAreaHa, containsPosition, createPolygon, isRingList } from '@barazda/core';
+import {
+  computeAreaHa,
+  containsPosition,
+  createPolygon,
+  isRingList,
+  isSamePosition,
+} from '@barazda/core';
 
 /** Seven decimals resolve 1 cm and take half the space of a reprojected double. */
 const COORDINATE_SCALE = 1e7;
 const CONTAINMENT_SAMPLE_COUNT = 5;
 
 const roundCoordinate = (degrees) => Math.round(degrees * COORDINATE_SCALE) / COORDINATE_SCALE;
-const isSamePosition = (first, second) => first[0] === second[0] && first[1] === second[1];
 const toArray = (value) => (Array.isArray(value) ? value : []);
 
 function listParts(geometry, partType) {

@@ -1,10 +1,10 @@
 import {
   DomainError,
   MAX_CLOCK_SKEW_MS,
-  RECORD_CONTENT_KEYS,
   createRecordVersion,
   createTombstone,
   recordContentSchemas,
+  getEditableRecordKeys,
 } from '@barazda/core';
 
 const TIME_KEYS = ['occurredAt', 'updatedAt'];
@@ -17,7 +17,7 @@ function normalizeChange(key, value) {
 }
 
 function normalizeChanges(collectionName, changes) {
-  const editableKeys = [...RECORD_CONTENT_KEYS[collectionName], 'deleted', 'updatedAt'];
+  const editableKeys = getEditableRecordKeys(collectionName);
   const entries = Object.entries(changes).map(([key, value]) => {
     if (!editableKeys.includes(key)) {
       throw new DomainError('recordInvalid', `changes may only have ${editableKeys.join(', ')}.`);

@@ -1,11 +1,9 @@
 import { DomainError } from '../DomainError.js';
-import { computeAreaHa, createLocalFrame } from '../geometry/index.js';
+import { computeAreaHa, createLocalFrame, isSamePosition } from '../geometry/index.js';
 import { findRingConflict } from './findRingConflict.js';
 import { MAX_VERTEX_COUNT } from './limits.js';
 
 const MIN_SHAPE_AREA_HA = 0.00001;
-
-const isSamePosition = (first, second) => first[0] === second[0] && first[1] === second[1];
 
 const isPosition = (position) =>
   Array.isArray(position) && Number.isFinite(position[0]) && Number.isFinite(position[1]);

@@ -1,3 +1,4 @@
+import { removeAccents } from '../removeAccents.js';
 import { getDayKey } from '../time/index.js';
 
 const MAX_PART_LENGTH = 40;
@@ -6,9 +7,7 @@ const MAX_PART_LENGTH = 40;
 export function createFileName(...parts) {
   return parts
     .map((part) =>
-      part
-        .normalize('NFD')
-        .replace(/[\u0300-\u036f]/g, '')
+      removeAccents(part)
         .replace(/[^A-Za-z0-9]+/g, '-')
         .slice(0, MAX_PART_LENGTH)
         .replace(/^-|-$/g, ''),

@@ -9,6 +9,8 @@ export function createPolygon(openRings) {
   };
 }
 
+export const isSamePosition = (first, second) => first[0] === second[0] && first[1] === second[1];
+
 export function getOpenRings(polygon) {
   return polygon.coordinates.map((ring) => ring.slice(0, -1));
 }

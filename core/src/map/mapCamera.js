@@ -1,3 +1,4 @@
+import { clampValue } from '../clampValue.js';
 import { TILE_SIZE_PX, getWorldSizePx, projectToWorld } from './mercator.js';
 
 // A map camera is `{ x, y, zoom }`: the view's centre in world coordinates and a fractional zoom.
@@ -7,7 +8,6 @@ const MAX_MAP_ZOOM = 22;
 
 const MAX_FIT_ZOOM = 19;
 
-const clampValue = (value, min, max) => Math.max(min, Math.min(max, value));
 const clampZoom = (zoom) => clampValue(zoom, MIN_MAP_ZOOM, MAX_MAP_ZOOM);
 
 export function createMapCamera(center, zoom) {

@@ -1,3 +1,4 @@
+import { removeAccents } from '../removeAccents.js';
 import { doBoundsIntersect } from './mapViewport.js';
 
 // `settlements` holds parallel arrays in descending order of population:
@@ -12,10 +13,8 @@ const VIEW_AREA_PER_CANDIDATE_PX2 = 5000;
 const searchKeyCache = new WeakMap();
 
 function normalizeNames(text) {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
+  return removeAccents(text.toLowerCase())
+    .replace(/['’]/g, '')
     .replace(/đ/g, 'd')
     .replace(/ł/g, 'l')
     .replace(/[- ]+/g, ' ');

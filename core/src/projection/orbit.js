@@ -1,4 +1,5 @@
 import { mat4, vec2, vec3 } from 'gl-matrix';
+import { clampValue } from '../clampValue.js';
 import { RADIANS_PER_DEGREE, wrapDegrees } from '../geometry/index.js';
 import { convertToGridPoint, convertToGridRings, subdivideRing } from './rings.js';
 import { buildClippedPath, createView } from './view.js';
@@ -16,8 +17,6 @@ const MIN_VISIBLE_RADIUS_CELLS = 3;
 // The share of the viewport's width and height that the field's radius takes at zoom 1.
 const RADIUS_PER_WIDTH = 0.48;
 const RADIUS_PER_HEIGHT = 0.56;
-
-const clampValue = (value, min, max) => Math.min(max, Math.max(min, value));
 
 function computePixelsPerCell(terrain, orbit, { width, height }) {
   return (

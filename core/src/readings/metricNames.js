@@ -1,3 +1,4 @@
+import { removeAccents } from '../removeAccents.js';
 import { getUnitDimension, normalizeUnit } from '../units/normalizeUnit.js';
 
 // The patterns match lower-case words without accents, in English and Hungarian.
@@ -34,10 +35,7 @@ export const METRIC_ROLES = [
 ];
 
 export function getMetricRole(name, unit) {
-  const words = name
-    .replace(/([a-z])([A-Z])/g, '$1 $2')
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
+  const words = removeAccents(name.replace(/([a-z])([A-Z])/g, '$1 $2'))
     .toLowerCase()
     .replace(/[^a-z0-9]+/g, ' ')
     .trim();

@@ -18,3 +18,10 @@ export const RECORD_CONTENT_KEYS = {
 
 /** The Firestore path of an event's photo, which is the only valid value of its `photoUrl`. */
 export const getPhotoPath = (eventId) => `photos/${eventId}`;
+
+/** The keys that `updateRecordAsFieldOwner` accepts. */
+export const getEditableRecordKeys = (collectionName) => [
+  ...RECORD_CONTENT_KEYS[collectionName],
+  'deleted',
+  'updatedAt',
+];

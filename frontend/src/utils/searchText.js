@@ -1,10 +1,8 @@
+import { removeAccents } from '@barazda/core';
+
 /** Lower-cases and strips accents, so that "dulo" finds "Dűlő". */
 export function normalizeSearchText(text) {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .trim();
+  return removeAccents(text).toLowerCase().trim();
 }
 
 export function matchesSearch(text, query) {

@@ -1,4 +1,4 @@
-import { MAX_ACCURACY_M, containsPosition } from '@barazda/core';
+import { containsPosition, isAccurateFix } from '@barazda/core';
 import { useState } from 'react';
 import { useLocation } from '../location/useLocation';
 
@@ -7,7 +7,7 @@ export function usePositionInField(field, isEnabled) {
   const [position, setPosition] = useState(null);
   const { fix } = useLocation({ isEnabled: isEnabled && !position });
 
-  const isAccurate = isEnabled && fix && fix.accuracyM <= MAX_ACCURACY_M;
+  const isAccurate = isEnabled && fix && isAccurateFix(fix);
   if (!position && isAccurate && containsPosition(field.boundary, fix.position)) {
     setPosition(fix.position);
   }

@@ -4,11 +4,12 @@ import ChoicePicker from '../../components/ChoicePicker';
 import SegmentedControl from '../../components/SegmentedControl';
 import { SPACING } from '../../constants/theme';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { SOURCE_ICONS } from '../Log/eventPresentation';
 
-const SOURCE_ICONS = {
-  weather: 'partly-sunny-outline',
-  sensor: 'hardware-chip-outline',
-  machine: 'cog-outline',
+const LAYER_ICONS = {
+  weather: SOURCE_ICONS.weather,
+  sensor: SOURCE_ICONS.sensor,
+  machine: SOURCE_ICONS.machine,
   entries: 'document-text-outline',
 };
 
@@ -23,7 +24,7 @@ export default function LayerPickers({ source, layerState, onSelectSource, onCha
   const hasTabs = isWide || height >= MIN_HEIGHT_FOR_TABS || metrics.length === 0;
   const sourceProps = {
     label: t('fieldView.layer'),
-    options: Object.entries(SOURCE_ICONS).map(([value, icon]) => ({
+    options: Object.entries(LAYER_ICONS).map(([value, icon]) => ({
       value,
       label: t(`fieldView.sources.${value}`),
       icon: hasTabs ? undefined : icon,

@@ -5,7 +5,7 @@ export const CATEGORY_ICONS = {
   other: 'document-text-outline',
 };
 
-const SOURCE_ICONS = {
+export const SOURCE_ICONS = {
   sensor: 'hardware-chip-outline',
   machine: 'cog-outline',
   weather: 'partly-sunny-outline',

@@ -4,10 +4,8 @@ import {
   formatBoundariesAsKml,
   splitFieldRequests,
 } from '@barazda/core';
+import { uploadFile } from '../uploadFile';
 import { waitUntilFieldListed } from './fieldList';
-
-/** Enough to upload 10 MB over a weak mobile connection. */
-const UPLOAD_TIMEOUT_MS = 300_000;
 
 const EXPORT_FORMATS = {
   geojson: { mimeType: 'application/geo+json', formatContent: formatBoundariesAsGeoJson },
@@ -17,9 +15,7 @@ const EXPORT_FORMATS = {
 /** Resolves to the server's summary of a `file` from `files.pickFile()`. */
 export async function parseBoundaryFile(session, file) {
   assertUploadSize(file.size);
-  const contentBase64 = await session.services.files.readBase64(file);
-  const request = { fileName: file.name, contentBase64 };
-  return session.callFunction('parseBoundaryFile', request, { timeoutMs: UPLOAD_TIMEOUT_MS });
+  return uploadFile(session, 'parseBoundaryFile', { file });
 }
 
 /** Creates a field per request, and calls `onProgress` with the count created so far. */

@@ -7,16 +7,18 @@ function createSourceRegistry() {
   return { sources, dispose: () => sources.forEach((source) => source.dispose()) };
 }
 
-function getSource(session, createReference, options) {
+/** The session's one live source for `cacheKey`; `connect` is that of `createLiveSource`. */
+export function getLiveSource(session, cacheKey, connect) {
   const { sources } = session.getService(createSourceRegistry);
-  if (!sources.has(options.cacheKey)) {
-    const connect = (store) => {
-      const reference = createReference(session.services.firestore);
-      return connectSnapshots(session, store, { ...options, reference });
-    };
-    sources.set(options.cacheKey, createLiveSource(connect));
-  }
-  return sources.get(options.cacheKey);
+  if (!sources.has(cacheKey)) sources.set(cacheKey, createLiveSource(connect));
+  return sources.get(cacheKey);
+}
+
+function getSnapshotSource(session, createReference, options) {
+  return getLiveSource(session, options.cacheKey, (store) => {
+    const reference = createReference(session.services.firestore);
+    return connectSnapshots(session, store, { ...options, reference });
+  });
 }
 
 /**
@@ -31,10 +33,13 @@ function getSource(session, createReference, options) {
  * @param {boolean} [options.isPersisted] false keeps no stored copy
  */
 export function getLiveQuery(session, { createQuery, ...options }) {
-  return getSource(session, createQuery, { ...options, isQuery: true });
+  return getSnapshotSource(session, createQuery, { ...options, isQuery: true });
 }
 
 /** Like `getLiveQuery`, for the document at `path`. Its data is null if there is no such document. */
 export function getLiveDocument(session, { path, ...options }) {
-  return getSource(session, (firestore) => doc(firestore, path), { ...options, isQuery: false });
+  return getSnapshotSource(session, (firestore) => doc(firestore, path), {
+    ...options,
+    isQuery: false,
+  });
 }

@@ -5,9 +5,9 @@ import { createCache } from '../cache/createCache';
 import { getFieldCacheKey } from '../cache/storageKeys';
 import { convertFirestoreError } from '../firestore/convertFirestoreError';
 import { createDocumentParser } from '../firestore/createDocumentParser';
-import { createLiveSource } from '../firestore/createLiveSource';
 import { isSessionActive } from '../firestore/isSessionActive';
 import { listenWithRetry } from '../firestore/listenWithRetry';
+import { getLiveSource } from '../firestore/liveSources';
 import { createQueryReader } from '../firestore/snapshotReaders';
 import { createChunkStore } from './createChunkStore';
 
@@ -27,10 +27,9 @@ function queryChangedImports(firestore, fieldId, cursorMs) {
 }
 
 /** Publishes the stored imports, then listens only to those changed since the stored cursor. */
-function connectImports(session, fieldId, store) {
+function connectImports(session, store, { fieldId, cacheKey }) {
   const { firestore, network } = session.services;
   const cache = session.getService(createCache);
-  const cacheKey = getFieldCacheKey(fieldId, 'imports');
   const parseDocuments = createDocumentParser(parseImport);
   const readSnapshot = createQueryReader();
   const documentsById = new Map();
@@ -105,19 +104,10 @@ function connectImports(session, fieldId, store) {
   };
 }
 
-function createImportSources() {
-  const sources = new Map();
-  return { sources, dispose: () => sources.forEach((source) => source.dispose()) };
-}
-
 /** The live source of a field's imports, newest first, for `useLiveValue`. */
 export function getLiveImports(session, fieldId) {
-  const { sources } = session.getService(createImportSources);
-  if (!sources.has(fieldId)) {
-    sources.set(
-      fieldId,
-      createLiveSource((store) => connectImports(session, fieldId, store)),
-    );
-  }
-  return sources.get(fieldId);
+  const cacheKey = getFieldCacheKey(fieldId, 'imports');
+  return getLiveSource(session, cacheKey, (store) =>
+    connectImports(session, store, { fieldId, cacheKey }),
+  );
 }

@@ -1,8 +1,8 @@
 import {
-  RECORD_CONTENT_KEYS,
   SCHEMA_VERSION,
   createRecordDocument,
   getPhotoPath,
+  getEditableRecordKeys,
 } from '@barazda/core';
 import { doc, runTransaction } from 'firebase/firestore';
 import { convertFirestoreError } from '../firestore/convertFirestoreError';
@@ -36,7 +36,7 @@ function writeOwnRecord(session, { collectionName, record, isEdit }, photoBase64
 }
 
 function writeAsFieldOwner(session, { collectionName, record }) {
-  const keys = [...RECORD_CONTENT_KEYS[collectionName], 'deleted', 'updatedAt'];
+  const keys = getEditableRecordKeys(collectionName);
   return session.callFunction('updateRecordAsFieldOwner', {
     collectionName,
     recordId: record.id,

@@ -1,16 +1,14 @@
 import { DATE_ORDERS } from '@barazda/core';
 import { parseDate } from './dates.js';
-import { createMissingValueMatcher } from './missingValues.js';
+import { isStandardMissingValue } from './missingValues.js';
 import { parseNumber } from './numbers.js';
 import { splitDateTime } from './times.js';
-
-const isMissingValue = createMissingValueMatcher([]);
 
 /** @returns {'missing' | 'number' | 'date' | 'time' | 'text'} A date may have a time too. */
 export function getCellType(cell) {
   const value = parseNumber(cell, null);
   if (!Number.isNaN(value)) return 'number';
-  if (isMissingValue(cell, value)) return 'missing';
+  if (isStandardMissingValue(cell, value)) return 'missing';
   if (!/\d/.test(cell)) return 'text';
   const { dateText, timeOfDayMs, offsetMs } = splitDateTime(cell);
   if (Number.isNaN(timeOfDayMs) || Number.isNaN(offsetMs)) return 'text';

@@ -18,3 +18,5 @@ export function createMissingValueMatcher(extraCodes) {
     return MISSING_TEXT_PATTERN.test(text) || extraTexts.includes(text);
   };
 }
+
+export const isStandardMissingValue = createMissingValueMatcher([]);

@@ -1,12 +1,10 @@
-import { createMissingValueMatcher } from '../cells/missingValues.js';
+import { isStandardMissingValue } from '../cells/missingValues.js';
 import { parseDegrees, parseNumber } from '../cells/numbers.js';
-
-const isMissingValue = createMissingValueMatcher([]);
 
 export function getSampleNumbers(column) {
   return column.sampleCells
     .map((cell) => parseNumber(cell, null))
-    .filter((value) => !isMissingValue(null, value));
+    .filter((value) => !isStandardMissingValue(null, value));
 }
 
 /** Returns NaN for an empty column. Zeros are left out: receivers log them until they have a fix. */

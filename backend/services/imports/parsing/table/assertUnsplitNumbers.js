@@ -1,6 +1,6 @@
 import { DomainError } from '@barazda/core';
 
-const hasPoint = (cell) => /\d\.\d/.test(cell);
+const hasDecimalPoint = (cell) => /\d\.\d/.test(cell);
 
 /**
  * Some loggers write unquoted decimal commas between comma separators. Every such number becomes
@@ -10,7 +10,10 @@ export function assertUnsplitNumbers({ delimiter, columns, namedColumnCount }) {
   if (delimiter !== ',' || namedColumnCount === 0) return;
   const numberColumns = columns.filter(({ type }) => type === 'number');
   const hasSurplusNumbers = numberColumns.some(({ index }) => index >= namedColumnCount);
-  if (hasSurplusNumbers && numberColumns.every(({ sampleCells }) => !sampleCells.some(hasPoint))) {
+  if (
+    hasSurplusNumbers &&
+    numberColumns.every(({ sampleCells }) => !sampleCells.some(hasDecimalPoint))
+  ) {
     throw new DomainError(
       'splitDecimalCommas',
       `Rows have ${columns.length} cells under ${namedColumnCount} headings: ` +

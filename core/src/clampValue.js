@@ -1,0 +1,1 @@
+export const clampValue = (value, min, max) => Math.max(min, Math.min(max, value));
