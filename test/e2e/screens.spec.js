@@ -62,7 +62,7 @@ async function visitLayers(page, { t, press, goBack, checkScreen }) {
   await press('tab', 'fieldView.modes.grid');
   await checkScreen('machine', 'Yield');
   await selectLayer('entries');
-  await checkScreen('entries', t('log.categories.all'));
+  await checkScreen('entries', t('records.categories.all'));
   await selectLayer('weather');
   await checkScreen('weather-layer', t('weather.metrics.temperature'));
   await page.getByRole('button', { name: 'Simulated weather' }).click();
@@ -77,7 +77,7 @@ async function visitLayers(page, { t, press, goBack, checkScreen }) {
 
 async function visitActions(page, { t, press, goBack, checkScreen }) {
   await press('button', 'fieldView.actions.addEntry');
-  await checkScreen('entry', t('log.editor.category'));
+  await checkScreen('entry', t('records.editor.category'));
   await goBack();
   await press('button', 'fieldView.actions.addMarker');
   await checkScreen('marker', t('markers.editor.atMyPosition'));
@@ -86,18 +86,18 @@ async function visitActions(page, { t, press, goBack, checkScreen }) {
   await checkScreen('markers', 'Wet hollow');
   await goBack();
   await press('button', 'fieldView.actions.calendar');
-  await checkScreen('calendar', t('log.calendar.views.month'));
-  await press('tab', 'log.calendar.views.history');
+  await checkScreen('calendar', t('calendar.views.month'));
+  await press('tab', 'calendar.views.history');
   await checkScreen('events', 'Deep ruts');
-  await press('radio', 'log.sources.user');
+  await press('radio', 'records.sources.user');
   await page.getByRole('button', { name: /Spot spray|Demo herbicide/ }).click();
-  await checkScreen('event', t('log.event.author'));
+  await checkScreen('event', t('records.event.author'));
   await goBack();
   await goBack();
   await press('button', 'fieldView.actions.uploads');
   await checkScreen('uploads', 'rain-gauge.csv');
   await page.getByRole('button', { name: 'combine-yield.csv' }).click();
-  await checkScreen('import', t('readings.detail.metrics'));
+  await checkScreen('import', t('imports.detail.metrics'));
   await goBack();
   await goBack();
   await press('button', 'fieldView.actions.analysis');

@@ -1,4 +1,4 @@
-import { createRecordActions } from '../../frontend/src/services/log/createRecordActions';
+import { createRecordActions } from '../../frontend/src/services/records/createRecordActions';
 import { createRecordQueue } from '../../frontend/src/services/sync/createRecordQueue';
 import { startQueueReplay } from '../../frontend/src/services/sync/startQueueReplay';
 import { advanceTime } from './fakeClock';

@@ -9,3 +9,4 @@ export {
 } from './validatePolygonShape.js';
 export * from './formatBoundaries.js';
 export * from './parcels.js';
+export * from './track.js';

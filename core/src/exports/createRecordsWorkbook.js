@@ -18,9 +18,9 @@ function buildEventSheet(fieldRecords, localization) {
   const columns = [
     createTimeColumn('time', 'occurredAt'),
     createTextColumn('field', (row) => row.field.name),
-    createColumn('source', (row) => translate(`log.sources.${row.source}`)),
+    createColumn('source', (row) => translate(`records.sources.${row.source}`)),
     createColumn('category', (row) =>
-      row.source === 'user' ? translate(`log.categories.${row.category}`) : null,
+      row.source === 'user' ? translate(`records.categories.${row.category}`) : null,
     ),
     createTextColumn('note', (row) => row.text, 50),
     createTextColumn('product', (row) => row.treatment?.product),

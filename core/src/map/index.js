@@ -9,4 +9,3 @@ export * from './offlineArea.js';
 export * from './parseCoordinateText.js';
 export * from './settlements.js';
 export * from './tiles.js';
-export * from './track.js';

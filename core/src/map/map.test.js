@@ -7,7 +7,7 @@ import { computeAreaHa, createLocalFrame } from '../geometry/index.js';
 import { countAreaTiles, planOfflineArea } from './offlineArea.js';
 import { parseCoordinateText } from './parseCoordinateText.js';
 import { formatTileUrl, listTiles } from './tiles.js';
-import { convertTrackToBoundary } from './track.js';
+import { convertTrackToBoundary } from '../boundaries/track.js';
 
 test('pasted coordinates are read in their common spellings', () => {
   for (const text of [

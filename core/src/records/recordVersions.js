@@ -1,4 +1,4 @@
-import { SCHEMA_VERSION } from '../schemas/schemaVersion.js';
+import { SCHEMA_VERSION } from '../schemas/formats.js';
 import { MAX_AUTHOR_NAME_LENGTH } from './recordLimits.js';
 import { RECORD_CONTENT_KEYS } from './recordTypes.js';
 

@@ -3,4 +3,4 @@ export * from './fieldSchema.js';
 export * from './mappingSchema.js';
 export * from './recordSchemas.js';
 export * from './treatmentSchema.js';
-export * from './schemaVersion.js';
+export * from './formats.js';

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/Icon';
 import { COLORS, FONT_SIZES } from '../constants/theme';
 import FieldsScreen from '../screens/Fields/FieldsScreen';
-import SettingsScreen from '../screens/Settings/SettingsScreen';
+import SettingsScreen from '../screens/Account/SettingsScreen';
 import { HEADER_OPTIONS } from './navigationOptions';
 
 const TAB_BAR_HEIGHT = 58;

@@ -1,28 +1,30 @@
 import accountRoutes from '../screens/Account/routes';
 import analysisRoutes from '../screens/Analysis/routes';
+import boundariesRoutes from '../screens/Boundaries/routes';
+import calendarRoutes from '../screens/Calendar/routes';
 import exportsRoutes from '../screens/Exports/routes';
-import fieldEditorRoutes from '../screens/FieldEditor/routes';
-import fieldsRoutes from '../screens/Fields/routes';
 import fieldViewRoutes from '../screens/FieldView/routes';
-import importPreviewRoutes from '../screens/ImportPreview/routes';
-import logRoutes from '../screens/Log/routes';
+import importsRoutes from '../screens/Imports/routes';
+import mapRoutes from '../screens/Map/routes';
 import markersRoutes from '../screens/Markers/routes';
 import membersRoutes from '../screens/Members/routes';
-import uploadsRoutes from '../screens/Uploads/routes';
+import recordsRoutes from '../screens/Records/routes';
+import syncRoutes from '../screens/Sync/routes';
 import weatherRoutes from '../screens/Weather/routes';
 
 /** The screens above the tabs, as { name, component, titleKey, options? }. */
 export default [
   ...accountRoutes,
   ...analysisRoutes,
+  ...boundariesRoutes,
+  ...calendarRoutes,
   ...exportsRoutes,
-  ...fieldEditorRoutes,
-  ...fieldsRoutes,
   ...fieldViewRoutes,
-  ...importPreviewRoutes,
-  ...logRoutes,
+  ...importsRoutes,
+  ...mapRoutes,
   ...markersRoutes,
   ...membersRoutes,
-  ...uploadsRoutes,
+  ...recordsRoutes,
+  ...syncRoutes,
   ...weatherRoutes,
 ];

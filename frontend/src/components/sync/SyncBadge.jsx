@@ -10,5 +10,7 @@ const BADGE_PROPS = {
 export default function SyncBadge({ syncStatus, style }) {
   const { t } = useTranslation();
   if (!BADGE_PROPS[syncStatus]) return null;
-  return <Badge label={t(`log.sync.${syncStatus}`)} style={style} {...BADGE_PROPS[syncStatus]} />;
+  return (
+    <Badge label={t(`sync.status.${syncStatus}`)} style={style} {...BADGE_PROPS[syncStatus]} />
+  );
 }

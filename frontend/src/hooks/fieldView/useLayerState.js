@@ -1,4 +1,4 @@
-import { useEntriesLayer } from '../log/useEntriesLayer';
+import { useEntriesLayer } from '../records/useEntriesLayer';
 import { useReadingsLayer } from '../readings/useReadingsLayer';
 import { useWeatherLayer } from '../weather/useWeatherLayer';
 

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { shareBoundaries } from '../../services/fields/boundaryFiles';
+import { shareBoundaries } from '../../services/boundaries/boundaryFiles';
 import { useSession } from '../useSession';
 
 /** A mutation whose variable is the file extension: 'geojson' or 'kml'. */

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { acceptInvitations, subscribeToResumption } from '../../services/members/invitations';
-import { useAuth } from '../useAuth';
+import { useAuth } from '../account/useAuth';
 import { useDialog } from '../useDialog';
 import { useSession } from '../useSession';
 

@@ -1,5 +1,5 @@
 import { buildMetricCatalog } from '@barazda/core';
-import { getLiveImports } from '../../services/readings/getLiveImports';
+import { getLiveImports } from '../../services/imports/getLiveImports';
 import { useLiveValue } from '../useLiveValue';
 import { useSession } from '../useSession';
 

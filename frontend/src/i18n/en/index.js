@@ -1,31 +1,37 @@
 import accountTexts from './account.json';
 import analysisTexts from './analysis.json';
+import calendarTexts from './calendar.json';
 import commonTexts from './common.json';
 import exportsTexts from './exports.json';
 import fieldViewTexts from './fieldView.json';
 import fieldsTexts from './fields.json';
-import logTexts from './log.json';
+import importsTexts from './imports.json';
+import layersTexts from './layers.json';
 import mapTexts from './map.json';
-import mappingTexts from './mapping.json';
 import markersTexts from './markers.json';
 import membersTexts from './members.json';
 import readingsTexts from './readings.json';
+import recordsTexts from './records.json';
 import spatialTexts from './spatial.json';
+import syncTexts from './sync.json';
 import weatherTexts from './weather.json';
 
 export default [
   accountTexts,
   analysisTexts,
+  calendarTexts,
   commonTexts,
   exportsTexts,
   fieldViewTexts,
   fieldsTexts,
-  logTexts,
+  importsTexts,
+  layersTexts,
   mapTexts,
-  mappingTexts,
   markersTexts,
   membersTexts,
   readingsTexts,
+  recordsTexts,
   spatialTexts,
+  syncTexts,
   weatherTexts,
 ];

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
-import { useUnsyncedCount } from '../../hooks/log/useUnsyncedCount';
+import { useUnsyncedCount } from '../../hooks/sync/useUnsyncedCount';
 import { useSession } from '../../hooks/useSession';
 
 export default function DeletionEffectsCard({ fields }) {

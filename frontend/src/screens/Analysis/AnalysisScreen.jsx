@@ -114,7 +114,7 @@ function AnalysisScreen({ navigation, route, field, grid }) {
         icon="analytics-outline"
         title={t('analysis.empty.title')}
         hint={t('analysis.empty.hint')}
-        actionLabel={t('readings.upload.title')}
+        actionLabel={t('imports.upload.title')}
         onAction={() => navigation.replace('Uploads', { fieldId: field.id })}
       >
         <ExportLinkButton fieldId={field.id} />

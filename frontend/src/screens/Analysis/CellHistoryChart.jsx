@@ -6,7 +6,7 @@ import ErrorBanner from '../../components/ErrorBanner';
 import LoadingState from '../../components/LoadingState';
 import SectionTitle from '../../components/SectionTitle';
 import { COLORS } from '../../constants/theme';
-import { useEvents } from '../../hooks/log/useEvents';
+import { useEvents } from '../../hooks/records/useEvents';
 import { useCellHistory } from '../../hooks/readings/useCellHistory';
 import { usePreferences } from '../../hooks/usePreferences';
 

@@ -28,7 +28,7 @@ export default function CellValueOptions({
         options={catalog.map(({ label, source }, index) => ({
           value: index,
           label,
-          subtitle: t(`log.sources.${source}`),
+          subtitle: t(`records.sources.${source}`),
         }))}
         value={catalog.indexOf(metric)}
         onChange={(index) =>

@@ -7,7 +7,7 @@ import SyncBadge from '../../components/sync/SyncBadge';
 import { SPACING } from '../../constants/theme';
 import { isReadingSource } from '../../hooks/fieldView/useLayerState';
 import CellReadingsSection from '../Analysis/CellReadingsSection';
-import CellEntriesSection from '../Log/CellEntriesSection';
+import CellEntriesSection from '../Records/CellEntriesSection';
 import CellWeatherSection from '../Weather/CellWeatherSection';
 
 export default function CellDetail({ source, markers, onWalkTo, ...sectionProps }) {

@@ -4,7 +4,7 @@ import ChoicePicker from '../../components/ChoicePicker';
 import SegmentedControl from '../../components/SegmentedControl';
 import { SPACING } from '../../constants/theme';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
-import { SOURCE_ICONS } from '../Log/eventPresentation';
+import { SOURCE_ICONS } from '../Records/eventPresentation';
 
 const LAYER_ICONS = {
   weather: SOURCE_ICONS.weather,

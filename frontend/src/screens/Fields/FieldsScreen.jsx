@@ -7,7 +7,7 @@ import LoadingState from '../../components/LoadingState';
 import { useFields } from '../../hooks/fields/useFields';
 import { useInvitationAcceptance } from '../../hooks/members/useInvitationAcceptance';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
-import SyncBanner from '../Log/SyncBanner';
+import SyncBanner from '../Sync/SyncBanner';
 import EmptyFarm from './EmptyFarm';
 import FarmOverview from './FarmOverview';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import { COLORS, SPACING } from '../../constants/theme';
-import { useAuth } from '../../hooks/useAuth';
+import { useAuth } from '../../hooks/account/useAuth';
 import { useDialog } from '../../hooks/useDialog';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 

@@ -10,7 +10,7 @@ import ListRow from '../../components/ListRow';
 import SyncBadge from '../../components/sync/SyncBadge';
 import { COLORS, SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
-import SyncFailurePanel from '../Log/SyncFailurePanel';
+import SyncFailurePanel from '../Sync/SyncFailurePanel';
 
 export default function MarkerCard({ marker, isEditable, onWalkTo, onEdit, onDelete }) {
   const { t } = useTranslation();

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState';
 import LoadingState from '../../components/LoadingState';
-import { useMarkers } from '../../hooks/log/useMarkers';
-import { useRecordActions } from '../../hooks/log/useRecordActions';
+import { useMarkers } from '../../hooks/markers/useMarkers';
+import { useRecordActions } from '../../hooks/records/useRecordActions';
 import withField from '../withField';
 import MarkerEditor from './MarkerEditor';
 

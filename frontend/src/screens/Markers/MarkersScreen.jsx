@@ -10,12 +10,12 @@ import ScreenList from '../../components/ScreenList';
 import SearchField from '../../components/SearchField';
 import { READABLE_STYLE, SPACING } from '../../constants/theme';
 import { useConfirmedDeletion } from '../../hooks/fields/useConfirmedDeletion';
-import { useMarkers } from '../../hooks/log/useMarkers';
-import { useRecordActions } from '../../hooks/log/useRecordActions';
+import { useMarkers } from '../../hooks/markers/useMarkers';
+import { useRecordActions } from '../../hooks/records/useRecordActions';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { matchesSearch } from '../../utils/searchText';
-import SyncBanner from '../Log/SyncBanner';
+import SyncBanner from '../Sync/SyncBanner';
 import withField from '../withField';
 import MarkerCard from './MarkerCard';
 

@@ -10,8 +10,8 @@ import {
   getPhotoFileName,
 } from '@barazda/core';
 import { getFieldGrid } from '../fields/fieldList';
-import { loadPhoto } from '../log/loadPhoto';
-import { loadEvents, loadMarkers } from '../log/loadRecords';
+import { loadPhoto } from '../records/loadPhoto';
+import { loadEvents, loadMarkers } from '../records/loadRecords';
 import { loadAllReadings } from '../readings/loadAllReadings';
 import { loadReadingSummary } from '../readings/loadReadings';
 

@@ -1,5 +1,5 @@
 import { DomainError, buildMetricCatalog } from '@barazda/core';
-import { getLiveImports } from './getLiveImports';
+import { getLiveImports } from '../imports/getLiveImports';
 import { loadReadings } from './loadReadings';
 
 const ALL_TIME = { startMs: -Infinity, endMs: Infinity };

@@ -6,8 +6,8 @@ import { FIELD, startFakeApp } from '../../../../test/jest/startFakeApp';
 import { clearUserData } from '../cache/clearUserData';
 import { createCache } from '../cache/createCache';
 import { getFieldCacheKey, getFieldDirectory } from '../cache/storageKeys';
-import { createRecordStore } from '../log/createRecordStore';
-import { loadPhoto } from '../log/loadPhoto';
+import { createRecordStore } from '../records/createRecordStore';
+import { loadPhoto } from '../records/loadPhoto';
 
 jest.mock('firebase/firestore', () => require('../../../../test/jest/fakeFirestore'));
 jest.useFakeTimers();

@@ -1,9 +1,9 @@
 import { DomainError } from '@barazda/core';
 import { isSessionActive } from '../firestore/isSessionActive';
 import { loadDocument } from '../firestore/loadFromServer';
-import { createRecordStore } from '../log/createRecordStore';
-import { parseRecord } from '../log/parseRecord';
-import { writeCachedPhoto } from '../log/photoCache';
+import { createRecordStore } from '../records/createRecordStore';
+import { parseRecord } from '../records/parseRecord';
+import { writeCachedPhoto } from '../records/photoCache';
 import { writeRecord } from './writeRecord';
 
 const RECORD_TIMEOUT_MS = 30_000;

@@ -1,0 +1,29 @@
+import { getParcelKey } from '@barazda/core';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { importFields } from '../../services/boundaries/boundaryFiles';
+import { useDialog } from '../useDialog';
+import { useSession } from '../useSession';
+
+function buildRequest(row) {
+  const { name, boundary, cellSizeM, crop } = row;
+  return { name, boundary, cellSizeM, crop, idempotencyKey: getParcelKey(row) };
+}
+
+/** Creates a field per row of `useParcelSelection`. `progress` is null unless that is under way. */
+export function useParcelImport({ onSuccess }) {
+  const { t } = useTranslation();
+  const session = useSession();
+  const { showToast } = useDialog();
+  const [createdCount, setCreatedCount] = useState(0);
+  const mutation = useMutation({
+    mutationFn: (rows) => importFields(session, rows.map(buildRequest), setCreatedCount),
+    onSuccess: (result, rows) => showToast(t('fields.import.done', { count: rows.length })),
+  });
+  return {
+    importRows: (rows) => mutation.mutate(rows, { onSuccess }),
+    progress: mutation.isPending ? { createdCount, totalCount: mutation.variables.length } : null,
+    error: mutation.error,
+  };
+}

@@ -1,0 +1,48 @@
+import { compareEvents } from '@barazda/core';
+import { useMutation } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+import { getEventsSource, loadEventPage } from '../../services/records/recordSources';
+import { useLiveValue } from '../useLiveValue';
+import { useSession } from '../useSession';
+import { useEvents } from '../records/useEvents';
+
+const PAGE_SIZE = 50;
+
+const createPageFilter = (source) => ({ source, pageSize: PAGE_SIZE });
+
+/** Keeps the field's newest events on the device, so that its calendar works offline. */
+export function useRecentEventsPrefetch(fieldId) {
+  useLiveValue(getEventsSource(useSession(), fieldId, createPageFilter()));
+}
+
+/**
+ * The field's whole event list, newest first: a live first page, then older pages on demand.
+ * Without a connection it is every event on the device. Remount it when `source` changes.
+ */
+export function useEventHistory(fieldId, source) {
+  const session = useSession();
+  const filter = useMemo(() => createPageFilter(source), [source]);
+  const { events: knownEvents, serverRecords: firstPage, ...state } = useEvents(fieldId, filter);
+  const [oldestPage, setOldestPage] = useState(null);
+  const nextPage = useMutation({
+    mutationFn: (after) => loadEventPage(session, fieldId, { ...filter, after }),
+    onSuccess: setOldestPage,
+  });
+
+  // Stored events beyond the cursor are hidden, because there may be unread ones between them.
+  const cursor = state.isFromCache ? undefined : (oldestPage ?? firstPage)?.[PAGE_SIZE - 1];
+  const events = useMemo(
+    () => knownEvents.filter((event) => !cursor || compareEvents(event, cursor) <= 0),
+    [knownEvents, cursor],
+  );
+
+  return {
+    ...state,
+    events,
+    hasNextPage: Boolean(cursor),
+    nextPageError: nextPage.error,
+    loadNextPage() {
+      if (cursor && !nextPage.isPending) nextPage.mutate(cursor);
+    },
+  };
+}

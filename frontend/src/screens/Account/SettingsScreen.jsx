@@ -1,0 +1,94 @@
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import ChoicePicker from '../../components/ChoicePicker';
+import ListRow from '../../components/ListRow';
+import ScrollScreen from '../../components/ScrollScreen';
+import { LANGUAGE_OPTIONS } from '../../constants/languages';
+import { useUnsyncedCount } from '../../hooks/sync/useUnsyncedCount';
+import { useAuth } from '../../hooks/account/useAuth';
+import { useDialog } from '../../hooks/useDialog';
+import { usePreferences } from '../../hooks/usePreferences';
+import { useServices } from '../../hooks/useServices';
+
+const UNIT_SYSTEMS = ['metric', 'imperial'];
+
+export default function SettingsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { user, signOut } = useAuth();
+  const { confirm } = useDialog();
+  const { locale, unitSystem } = usePreferences();
+  const { preferences } = useServices();
+  const unsyncedCount = useUnsyncedCount();
+  const unsyncedText = t('settings.unsyncedCount', { count: unsyncedCount });
+
+  async function confirmAndSignOut() {
+    const isConfirmed =
+      unsyncedCount === 0 ||
+      (await confirm({
+        title: unsyncedText,
+        message: t('settings.signOutWarning'),
+        confirmLabel: t('settings.signOutAnyway'),
+      }));
+    if (isConfirmed) await signOut();
+  }
+
+  return (
+    <ScrollScreen>
+      <Card>
+        <ListRow icon="person" title={user.displayName} subtitle={user.email} />
+        <Button
+          label={t('settings.signOut')}
+          icon="log-out-outline"
+          variant="secondary"
+          isCompact
+          onPress={confirmAndSignOut}
+        />
+      </Card>
+      <Card>
+        <ChoicePicker
+          label={t('settings.language')}
+          options={LANGUAGE_OPTIONS}
+          value={locale}
+          onChange={(value) => preferences.updateValues({ locale: value })}
+        />
+        <ChoicePicker
+          label={t('settings.units')}
+          hint={t(`settings.unitExamples.${unitSystem}`)}
+          options={UNIT_SYSTEMS.map((value) => ({ value, label: t(`settings.${value}`) }))}
+          value={unitSystem}
+          onChange={(value) => preferences.updateValues({ unitSystem: value })}
+        />
+      </Card>
+      <Card>
+        <ListRow
+          icon="earth"
+          title={t('settings.mapImagery')}
+          subtitle={t('settings.mapImageryHint')}
+          onPress={() => navigation.navigate('MapSettings')}
+        />
+        <ListRow
+          icon="sync"
+          tone={unsyncedCount > 0 ? 'warning' : 'success'}
+          title={t('settings.unsynced')}
+          subtitle={unsyncedCount > 0 ? unsyncedText : t('settings.allSynced')}
+          onPress={() => navigation.navigate('UnsyncedRecords')}
+        />
+        <ListRow
+          icon="download-outline"
+          title={t('settings.export')}
+          subtitle={t('settings.exportHint')}
+          onPress={() => navigation.navigate('Export', {})}
+        />
+      </Card>
+      <Card>
+        <ListRow
+          icon="trash-outline"
+          tone="error"
+          title={t('settings.deleteAccount')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </Card>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,121 @@
+import { MAX_TRACK_ACCURACY_M, computeAreaHa } from '@barazda/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+import IconButton from '../../components/IconButton';
+import LoadingState from '../../components/LoadingState';
+import ScreenFooter from '../../components/ScreenFooter';
+import StatisticRow from '../../components/StatisticRow';
+import { COLORS, SPACING } from '../../constants/theme';
+import { useBoundaryWalk } from '../../hooks/boundaries/useBoundaryWalk';
+import { useDialog } from '../../hooks/useDialog';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useServices } from '../../hooks/useServices';
+import TrackMap from './TrackMap';
+
+const STATUS_APPEARANCE = {
+  ready: { tone: 'neutral', icon: 'walk' },
+  recording: { tone: 'success', icon: 'radio-button-on' },
+  paused: { tone: 'info', icon: 'pause-circle' },
+  waiting: { tone: 'warning', icon: 'locate' },
+  inaccurate: { tone: 'warning' },
+  denied: { tone: 'error' },
+  unsaved: { tone: 'error' },
+};
+
+function WalkSummary({ walk: { status, lengthM, boundary, fix } }) {
+  const { t } = useTranslation();
+  const { location } = useServices();
+  const { formatArea, formatDistance } = useFormatters();
+  const accuracy = formatDistance(fix?.accuracyM);
+  return (
+    <>
+      <StatisticRow
+        items={[
+          { label: t('boundaryWalk.distance'), value: formatDistance(lengthM) },
+          { label: t('boundaryWalk.area'), value: formatArea(boundary && computeAreaHa(boundary)) },
+          {
+            label: t('boundaryWalk.accuracy'),
+            value: Number.isFinite(fix?.accuracyM) ? `±${accuracy}` : accuracy,
+          },
+        ]}
+      />
+      <Banner
+        {...STATUS_APPEARANCE[status]}
+        message={t(`boundaryWalk.status.${status}`, {
+          accuracy: formatDistance(MAX_TRACK_ACCURACY_M),
+        })}
+        actionLabel={t('boundaryWalk.openSettings')}
+        onAction={status === 'denied' ? location.openSettings : null}
+      />
+    </>
+  );
+}
+
+export default function BoundaryWalkScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { confirm } = useDialog();
+  const { formatDistance } = useFormatters();
+  const walk = useBoundaryWalk();
+  if (!walk.isLoaded) return <LoadingState />;
+
+  async function confirmAndDiscardTrack() {
+    const isConfirmed = await confirm({
+      title: t('boundaryWalk.discardTitle'),
+      message: t('boundaryWalk.discardMessage', { distance: formatDistance(walk.lengthM) }),
+      confirmLabel: t('discard.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) walk.discardTrack();
+  }
+
+  // The track stays stored until the editor has saved the field.
+  const openInEditor = () =>
+    navigation.popTo('FieldEditor', { walkedBoundary: walk.boundary }, { merge: true });
+
+  const recordButtonProps = walk.isRecording
+    ? { icon: 'pause', label: t('boundaryWalk.pause'), onPress: walk.pauseRecording }
+    : {
+        icon: 'play',
+        label: t(walk.hasTrack ? 'boundaryWalk.resume' : 'boundaryWalk.start'),
+        onPress: walk.startRecording,
+      };
+
+  return (
+    <View style={styles.fill}>
+      <TrackMap positions={walk.positions} fix={walk.fix} />
+      <ScreenFooter>
+        <WalkSummary walk={walk} />
+        <View style={styles.actions}>
+          {walk.hasTrack ? (
+            <IconButton
+              icon="trash-outline"
+              color={COLORS.error}
+              label={t('boundaryWalk.discard')}
+              onPress={confirmAndDiscardTrack}
+            />
+          ) : null}
+          <Button
+            {...recordButtonProps}
+            variant={walk.hasTrack ? 'secondary' : 'primary'}
+            style={styles.fill}
+          />
+          {walk.hasTrack ? (
+            <Button
+              label={t('boundaryWalk.finish')}
+              isDisabled={!walk.boundary}
+              onPress={openInEditor}
+              style={styles.fill}
+            />
+          ) : null}
+        </View>
+      </ScreenFooter>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
+});

@@ -1,0 +1,102 @@
+import { sum } from 'd3-array';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+import CheckboxRow from '../../components/CheckboxRow';
+import ErrorBanner from '../../components/ErrorBanner';
+import ProgressBar from '../../components/ProgressBar';
+import ScreenFooter from '../../components/ScreenFooter';
+import ScreenList from '../../components/ScreenList';
+import { READABLE_STYLE, SPACING } from '../../constants/theme';
+import { useParcelImport } from '../../hooks/boundaries/useParcelImport';
+import { useParcelSelection } from '../../hooks/boundaries/useParcelSelection';
+import { useFormatters } from '../../hooks/useFormatters';
+import ParcelMap from './ParcelMap';
+import ParcelOptionsCard from './ParcelOptionsCard';
+import ParcelRow from './ParcelRow';
+
+export default function ParcelPreview({ fileName, summary, onPickFile, onDone }) {
+  const { t } = useTranslation();
+  const { formatArea } = useFormatters();
+  const selection = useParcelSelection(summary);
+  const { importRows, progress, error } = useParcelImport({ onSuccess: onDone });
+  const { rows, selectedRows, countRows } = selection;
+  const newCount = countRows('new');
+  const omissions = Object.entries({
+    existing: countRows('existing'),
+    repeated: countRows('repeated'),
+    invalid: countRows('invalid'),
+    skipped: summary.skippedCount,
+  })
+    .filter(([, count]) => count > 0)
+    .map(([status, count]) => t(`fields.import.omissions.${status}`, { count }));
+
+  const header = (
+    <View style={styles.header}>
+      <ParcelMap rows={rows} />
+      <ParcelOptionsCard
+        fileName={fileName}
+        summary={summary}
+        selection={selection}
+        onPickFile={onPickFile}
+      />
+      {omissions.length > 0 && !progress ? <Banner message={omissions.join(' ')} /> : null}
+      {newCount > 0 ? (
+        <CheckboxRow
+          title={t('fields.selectAll')}
+          subtitle={t('fields.import.selection', {
+            selectedCount: selectedRows.length,
+            totalCount: newCount,
+            area: formatArea(sum(selectedRows, (row) => row.areaHa)),
+          })}
+          isChecked={selectedRows.length === newCount}
+          onChange={selection.selectAll}
+          style={styles.selectAll}
+        />
+      ) : null}
+    </View>
+  );
+
+  return (
+    <View style={styles.screen}>
+      <View style={[styles.list, progress && styles.locked]}>
+        <ScreenList
+          data={rows}
+          keyExtractor={(row) => String(row.index)}
+          renderItem={({ item }) => <ParcelRow row={item} onToggle={selection.toggleRow} />}
+          ListHeaderComponent={header}
+          contentContainerStyle={styles.content}
+        />
+      </View>
+      <ScreenFooter>
+        <ErrorBanner error={error} />
+        {progress ? (
+          <ProgressBar
+            label={t('fields.import.progress', progress)}
+            progress={progress.createdCount / progress.totalCount}
+          />
+        ) : (
+          <Button
+            label={
+              newCount > 0
+                ? t('fields.import.create', { count: selectedRows.length })
+                : t('common.done')
+            }
+            isDisabled={newCount > 0 && selectedRows.length === 0}
+            onPress={() => (newCount > 0 ? importRows(selectedRows) : onDone())}
+          />
+        )}
+      </ScreenFooter>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  list: { ...READABLE_STYLE, flex: 1 },
+  locked: { pointerEvents: 'none' },
+  content: { padding: SPACING.page },
+  header: { gap: SPACING.medium, marginBottom: SPACING.medium },
+  selectAll: { paddingLeft: SPACING.tiny, paddingRight: SPACING.medium + 1 },
+});

@@ -1,0 +1,59 @@
+import { getCell } from '@barazda/core';
+import { useTranslation } from 'react-i18next';
+import Card from '../../components/Card';
+import DetailRow from '../../components/DetailRow';
+import ListRow from '../../components/ListRow';
+import SyncBadge from '../../components/sync/SyncBadge';
+import { useMarkers } from '../../hooks/markers/useMarkers';
+import { useFormatters } from '../../hooks/useFormatters';
+import WeatherSummaryDetails from '../Weather/WeatherSummaryDetails';
+import EntryContent from './EntryContent';
+import EventIcon from './EventIcon';
+import SyncFailurePanel from '../Sync/SyncFailurePanel';
+import { getEventTitle } from './eventPresentation';
+
+/** An event of any source in full. `cellIndex` is an entry's cell, or -1. */
+export default function EventCard({ field, grid, event, cellIndex }) {
+  const { t } = useTranslation();
+  const { formatDate, formatDateTime, formatNumber } = useFormatters();
+  const marker = useMarkers(field.id).markers.find(({ id }) => id === event.markerId);
+  const { importSummary, weatherSummary } = event;
+  const formatOccurredAt = weatherSummary ? formatDate : formatDateTime;
+
+  function getLinkName() {
+    if (marker) return marker.name;
+    if (cellIndex >= 0) return t('fieldView.cell.title', getCell(grid, cellIndex));
+    return t(event.position ? 'records.link.outsideGrid' : 'records.link.types.field');
+  }
+
+  return (
+    <Card>
+      <ListRow
+        icon={<EventIcon event={event} />}
+        title={getEventTitle(t, event)}
+        subtitle={formatOccurredAt(event.occurredAt, field.timeZone)}
+        trailing={<SyncBadge syncStatus={event.syncStatus} />}
+      />
+      <SyncFailurePanel recordId={event.id} />
+      {event.source === 'user' ? <EntryContent event={event} /> : null}
+      {weatherSummary ? <WeatherSummaryDetails weatherSummary={weatherSummary} /> : null}
+      {importSummary ? (
+        <>
+          <DetailRow label={t('records.event.file')} value={importSummary.fileName} />
+          <DetailRow label={t('records.event.rowsOk')} value={formatNumber(importSummary.rowsOk)} />
+          <DetailRow
+            label={t('records.event.rowsRejected')}
+            value={formatNumber(importSummary.rowsRejected)}
+          />
+        </>
+      ) : null}
+      <DetailRow label={t('records.event.field')} value={field.name} />
+      {event.source === 'user' ? (
+        <DetailRow label={t('records.link.label')} value={getLinkName()} />
+      ) : null}
+      {event.createdByName && !weatherSummary ? (
+        <DetailRow label={t('records.event.author')} value={event.createdByName} />
+      ) : null}
+    </Card>
+  );
+}

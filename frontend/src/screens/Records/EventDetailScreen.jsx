@@ -1,0 +1,104 @@
+import { findEntryCellIndex } from '@barazda/core';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Button from '../../components/Button';
+import ErrorBanner from '../../components/ErrorBanner';
+import LoadingState from '../../components/LoadingState';
+import ScrollScreen from '../../components/ScrollScreen';
+import { SPACING } from '../../constants/theme';
+import { useEvent } from '../../hooks/records/useEvent';
+import { useRecordActions } from '../../hooks/records/useRecordActions';
+import { useDialog } from '../../hooks/useDialog';
+import withField from '../withField';
+import EventCard from './EventCard';
+import MissingEvent from './MissingEvent';
+
+/** Field view's `focus` for the data or the cell of an event, or null if it has neither. */
+function getGridFocus({ source, importSummary }, cellIndex) {
+  if (importSummary)
+    return { source, metricKey: importSummary.metricKey, dayKey: importSummary.dayKey };
+  return cellIndex >= 0 ? { source: 'entries', cellIndex } : null;
+}
+
+function EventDetailScreen({ field, grid, route, navigation }) {
+  const { t } = useTranslation();
+  const { confirm, showToast } = useDialog();
+  const { fieldId, eventId } = route.params;
+  const { event, isLoading } = useEvent(fieldId, eventId);
+  const { canModify, deleteEntry } = useRecordActions(field);
+  const deletion = useMutation({
+    mutationFn: () => deleteEntry(event),
+    onSuccess() {
+      showToast(t('records.event.deleted'));
+      navigation.goBack();
+    },
+  });
+
+  if (!event && !deletion.isIdle && !deletion.isError) return null;
+  if (!event) return isLoading ? <LoadingState /> : <MissingEvent />;
+
+  const cellIndex = findEntryCellIndex(grid, event.position);
+  const focus = getGridFocus(event, cellIndex);
+
+  async function confirmDelete() {
+    const isConfirmed = await confirm({
+      title: t('records.event.deleteTitle'),
+      message: t('records.event.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deletion.mutate();
+  }
+
+  const footer = canModify(event) ? (
+    <>
+      <ErrorBanner error={deletion.error} />
+      <View style={styles.actions}>
+        <Button
+          variant="danger"
+          icon="trash-outline"
+          label={t('common.delete')}
+          onPress={confirmDelete}
+          style={styles.action}
+        />
+        <Button
+          icon="create-outline"
+          label={t('common.edit')}
+          onPress={() => navigation.navigate('EntryEditor', { fieldId, eventId })}
+          style={styles.action}
+        />
+      </View>
+    </>
+  ) : null;
+
+  return (
+    <ScrollScreen footer={footer} tabIndex={0}>
+      <EventCard field={field} grid={grid} event={event} cellIndex={cellIndex} />
+      {focus ? (
+        <Button
+          variant="secondary"
+          icon="grid-outline"
+          label={t('records.event.showOnGrid')}
+          onPress={() => navigation.popTo('FieldView', { fieldId, focus })}
+        />
+      ) : null}
+      {event.importSummary ? (
+        <Button
+          variant="text"
+          label={t('records.event.importDetails')}
+          onPress={() =>
+            navigation.navigate('ImportDetail', { fieldId, importId: event.importSummary.importId })
+          }
+        />
+      ) : null}
+    </ScrollScreen>
+  );
+}
+
+export default withField(EventDetailScreen);
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: SPACING.small },
+  action: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,124 @@
+import {
+  DOSE_UNITS,
+  computeAreaHa,
+  computeProductAmounts,
+  findEppoCode,
+  getDisplayConversion,
+} from '@barazda/core';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import ChoicePicker from '../../components/ChoicePicker';
+import DetailRow from '../../components/DetailRow';
+import FormTextField from '../../components/FormTextField';
+import { SPACING } from '../../constants/theme';
+import { useTreatmentValues } from '../../hooks/records/useTreatmentValues';
+import { useFormatters } from '../../hooks/useFormatters';
+import CropField from './CropField';
+import ProductField from './ProductField';
+import { formatAreaInput, parseTreatmentFormValues } from './treatmentFormValues';
+
+/** A point marker has no area, and the whole field's would overstate a spot treatment. */
+function getDefaultAreaHa(field, marker) {
+  if (!marker) return field.areaHa;
+  return marker.kind === 'polygon' ? computeAreaHa(marker.geometry) : undefined;
+}
+
+/** The spray diary part of the entry form, bound to the Formik values under `treatment`. */
+export default function TreatmentFields({ field, marker }) {
+  const { t } = useTranslation();
+  const { formatArea, formatQuantity } = useFormatters();
+  const [values, changeValues] = useTreatmentValues();
+  const { preferences, isAreaAutomatic, isCropAutomatic } = values;
+  const defaultAreaHa = getDefaultAreaHa(field, marker);
+  const defaultAreaText = formatAreaInput(defaultAreaHa, preferences);
+  const defaultCrop = field.crop ?? '';
+
+  useEffect(() => {
+    changeValues({
+      ...(isAreaAutomatic && { areaHa: defaultAreaText }),
+      ...(isCropAutomatic && { crop: defaultCrop, eppoCode: findEppoCode(defaultCrop) ?? '' }),
+    });
+  }, [changeValues, isAreaAutomatic, isCropAutomatic, defaultAreaText, defaultCrop]);
+
+  const doseUnits = new Set([
+    ...DOSE_UNITS[preferences.unitSystem],
+    ...DOSE_UNITS.metric,
+    values.doseUnit,
+  ]);
+  const amounts = computeProductAmounts(parseTreatmentFormValues(values));
+  const principalStage = /^(\d)\d$/.exec(values.growthStage)?.[1];
+
+  return (
+    <Card title={t('treatment.title')}>
+      <AppText variant="caption">{t('treatment.introduction')}</AppText>
+      <ProductField fieldId={field.id} />
+      <FormTextField
+        name="treatment.authorisationNumber"
+        label={t('treatment.authorisationNumber')}
+        autoCorrect={false}
+      />
+      <View style={styles.row}>
+        <FormTextField
+          name="treatment.dose"
+          label={t('treatment.dose')}
+          inputMode="decimal"
+          style={styles.column}
+        />
+        <ChoicePicker
+          isCompact
+          label={t('treatment.doseUnit')}
+          options={[...doseUnits].map((unit) => ({ value: unit, label: unit }))}
+          value={values.doseUnit}
+          onChange={(doseUnit) => changeValues({ doseUnit })}
+          style={styles.column}
+        />
+      </View>
+      <FormTextField
+        name="treatment.areaHa"
+        label={`${t('treatment.area')} (${getDisplayConversion('ha', preferences.unitSystem).unit})`}
+        hint={
+          defaultAreaHa
+            ? `${marker?.name ?? t('treatment.wholeField')}: ${formatArea(defaultAreaHa)}`
+            : undefined
+        }
+        inputMode="decimal"
+        onChangeText={(areaHa) => changeValues({ areaHa, isAreaAutomatic: false })}
+      />
+      {amounts?.total > 0 ? (
+        <DetailRow
+          label={t('treatment.totalAmount')}
+          value={formatQuantity(amounts.total, amounts.unit)}
+        />
+      ) : null}
+      <CropField />
+      <View style={styles.row}>
+        <FormTextField
+          name="treatment.eppoCode"
+          label={t('treatment.eppoCode')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          style={styles.column}
+        />
+        <FormTextField
+          name="treatment.growthStage"
+          label={t('treatment.growthStage')}
+          hint={t(
+            principalStage
+              ? `treatment.principalStages.${principalStage}`
+              : 'treatment.growthStageHint',
+          )}
+          inputMode="numeric"
+          style={styles.column}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.medium },
+  column: { flex: 1 },
+});

@@ -1,0 +1,37 @@
+import {
+  assertUploadSize,
+  formatBoundariesAsGeoJson,
+  formatBoundariesAsKml,
+  splitFieldRequests,
+} from '@barazda/core';
+import { uploadFile } from '../imports/uploadFile';
+import { waitUntilFieldListed } from '../fields/fieldList';
+
+const EXPORT_FORMATS = {
+  geojson: { mimeType: 'application/geo+json', formatContent: formatBoundariesAsGeoJson },
+  kml: { mimeType: 'application/vnd.google-earth.kml+xml', formatContent: formatBoundariesAsKml },
+};
+
+/** Resolves to the server's summary of a `file` from `files.pickFile()`. */
+export async function parseBoundaryFile(session, file) {
+  assertUploadSize(file.size);
+  return uploadFile(session, 'parseBoundaryFile', { file });
+}
+
+/** Creates a field per request, and calls `onProgress` with the count created so far. */
+export async function importFields(session, requests, onProgress) {
+  const results = [];
+  for (const fields of splitFieldRequests(requests)) {
+    onProgress(results.length);
+    results.push(...(await session.callFunction('importFields', { fields })).fields);
+  }
+  onProgress(results.length);
+  await waitUntilFieldListed(session, results.at(-1).fieldId);
+}
+
+/** `extension` is 'geojson' or 'kml'. */
+export function shareBoundaries(session, { fields, baseName, extension }) {
+  const { mimeType, formatContent } = EXPORT_FORMATS[extension];
+  const name = `${baseName}.${extension}`;
+  return session.services.files.shareFile({ name, mimeType, content: formatContent(fields) });
+}
