@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { SCHEMA_VERSION } from '@barazda/core';
+import { DOCUMENT_FORMAT } from '@barazda/core';
 import { FieldValue } from 'firebase-admin/firestore';
 import { collections } from './collections.js';
 
@@ -23,6 +23,6 @@ export function buildMembership({ fieldId, role, email, user }) {
     userId: user?.uid ?? null,
     displayName: user?.displayName ?? null,
     updatedAt: FieldValue.serverTimestamp(),
-    schemaVersion: SCHEMA_VERSION,
+    schemaVersion: DOCUMENT_FORMAT.version,
   };
 }

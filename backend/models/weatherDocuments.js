@@ -1,4 +1,4 @@
-import { HOUR_MS, SCHEMA_VERSION, getDayRange } from '@barazda/core';
+import { HOUR_MS, DOCUMENT_FORMAT, getDayRange } from '@barazda/core';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { collections } from './collections.js';
@@ -17,7 +17,7 @@ function buildWeatherEvent(field, day, { fetchedAt, attribution }) {
     createdByName: '',
     updatedAt: Timestamp.fromMillis(fetchedAt),
     deleted: false,
-    schemaVersion: SCHEMA_VERSION,
+    schemaVersion: DOCUMENT_FORMAT.version,
   };
 }
 
@@ -34,7 +34,7 @@ export async function writeWeather({ field, cache, eventDays }) {
     ...cache,
     fieldId: field.id,
     fetchedAt: Timestamp.fromMillis(cache.fetchedAt),
-    schemaVersion: SCHEMA_VERSION,
+    schemaVersion: DOCUMENT_FORMAT.version,
   });
   for (const day of eventDays) {
     const reference = collections.events().doc(`weather_${field.id}_${day.dayKey}`);

@@ -1,4 +1,4 @@
-import { RECORD_CONTENT_KEYS } from '@barazda/core';
+import { listRecordTypes } from '@barazda/core';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import { object, string } from 'yup';
 import { createCallable } from '../middleware/createCallable.js';
@@ -11,7 +11,9 @@ import { findRecordFieldId, updateRecord } from '../services/records/updateRecor
 export const updateRecordAsFieldOwner = createCallable(
   {
     schema: object({
-      collectionName: string().required().oneOf(Object.keys(RECORD_CONTENT_KEYS)),
+      collectionName: string()
+        .required()
+        .oneOf(listRecordTypes((type) => type.contentKeys).map((type) => type.collectionName)),
       recordId: documentIdSchema,
       changes: object().strict().required(),
     }),

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { SCHEMA_VERSION } from '@barazda/core';
+import { DOCUMENT_FORMAT } from '@barazda/core';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { getAuth, signInWithEmailAndPassword } from 'firebase/auth';
 import { getFirestore, setLogLevel } from 'firebase/firestore';
@@ -41,7 +41,7 @@ export async function createUserClient({ email, password, displayName, isEmailVe
   if (locale) {
     await getAdminDatabase()
       .doc(`users/${uid}`)
-      .set({ email, displayName, locale, units: 'metric', schemaVersion: SCHEMA_VERSION });
+      .set({ email, displayName, locale, units: 'metric', schemaVersion: DOCUMENT_FORMAT.version });
   }
   const client = createAnonymousClient();
   await signInWithEmailAndPassword(client.auth, email, password);

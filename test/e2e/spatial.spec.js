@@ -3,7 +3,7 @@ import {
   computeDeclinationDegrees,
   createLocalFrame,
   RADIANS_PER_DEGREE,
-  SCHEMA_VERSION,
+  DOCUMENT_FORMAT,
 } from '@barazda/core';
 import geographiclib from 'geographiclib-geodesic';
 import {
@@ -42,7 +42,7 @@ function addMarker(owner, fieldId, name, coordinates) {
       createdAt: new Date(),
       updatedAt: new Date(),
       deleted: false,
-      schemaVersion: SCHEMA_VERSION,
+      schemaVersion: DOCUMENT_FORMAT.version,
     });
 }
 

@@ -1,4 +1,4 @@
-import { SCHEMA_VERSION, computeCentroid, serializeGrid, validateBoundary } from '@barazda/core';
+import { DOCUMENT_FORMAT, computeCentroid, serializeGrid, validateBoundary } from '@barazda/core';
 import { FieldValue } from 'firebase-admin/firestore';
 
 async function findTimeZone([longitude, latitude]) {
@@ -25,8 +25,8 @@ export async function buildFieldDocuments({ name, boundary, cellSizeM, crop }) {
       ...(crop !== undefined && { crop: crop || null }),
       timeZone: await findTimeZone(computeCentroid(boundary)),
       updatedAt: FieldValue.serverTimestamp(),
-      schemaVersion: SCHEMA_VERSION,
+      schemaVersion: DOCUMENT_FORMAT.version,
     },
-    gridData: { ...serializeGrid(grid), schemaVersion: SCHEMA_VERSION },
+    gridData: { ...serializeGrid(grid), schemaVersion: DOCUMENT_FORMAT.version },
   };
 }

@@ -1,6 +1,7 @@
 export * from './createRecordDocument.js';
 export * from './entryCells.js';
 export * from './eventFilters.js';
+export * from './eventTypes.js';
 export * from './markerGeometry.js';
 export * from './recordLimits.js';
 export * from './recordTypes.js';

@@ -1,27 +1,53 @@
-export const EVENT_SOURCES = ['user', 'sensor', 'machine', 'weather'];
-export const ENTRY_CATEGORIES = ['observation', 'treatment', 'harvest', 'other'];
-
-/** By collection, the keys of a record that its editor may change. */
-export const RECORD_CONTENT_KEYS = {
-  markers: ['kind', 'geometry', 'name', 'note'],
-  events: [
-    'category',
-    'occurredAt',
-    'text',
-    'photoUrl',
-    'cellId',
-    'position',
-    'markerId',
-    'treatment',
-  ],
+/**
+ * Every collection, by name. The queue, exports and account erasure all follow this table.
+ *
+ * - `parent`: erasing this 'field' or 'user' erases the document.
+ * - `parentKey`: the key that holds the parent's id; without it, the document's id is the parent's.
+ * - `hasAuthor`: it has `createdByName`, which erasing the author's account clears.
+ * - `contentKeys`: it goes through the device's queue, and an edit may change these keys.
+ */
+export const RECORD_TYPES = {
+  users: { parent: 'user' },
+  fields: { parent: 'user', parentKey: 'ownerId' },
+  gridCells: { parent: 'field' },
+  weatherCache: { parent: 'field' },
+  memberships: { parent: 'field', parentKey: 'fieldId' },
+  markers: {
+    parent: 'field',
+    parentKey: 'fieldId',
+    hasAuthor: true,
+    contentKeys: ['kind', 'geometry', 'name', 'note'],
+  },
+  events: {
+    parent: 'field',
+    parentKey: 'fieldId',
+    hasAuthor: true,
+    contentKeys: [
+      'category',
+      'occurredAt',
+      'text',
+      'photoUrl',
+      'cellId',
+      'position',
+      'markerId',
+      'treatment',
+    ],
+  },
+  photos: { parent: 'field', parentKey: 'fieldId' },
+  imports: { parent: 'field', parentKey: 'fieldId', hasAuthor: true },
+  readings: { parent: 'field', parentKey: 'fieldId' },
 };
 
-/** The Firestore path of an event's photo, which is the only valid value of its `photoUrl`. */
-export const getPhotoPath = (eventId) => `photos/${eventId}`;
+/** The rows of `RECORD_TYPES` that satisfy `predicate`, each with its `collectionName`. */
+export function listRecordTypes(predicate) {
+  return Object.entries(RECORD_TYPES)
+    .map(([collectionName, recordType]) => ({ collectionName, ...recordType }))
+    .filter(predicate);
+}
 
 /** The keys that `updateRecordAsFieldOwner` accepts. */
 export const getEditableRecordKeys = (collectionName) => [
-  ...RECORD_CONTENT_KEYS[collectionName],
+  ...RECORD_TYPES[collectionName].contentKeys,
   'deleted',
   'updatedAt',
 ];

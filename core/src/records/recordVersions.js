@@ -1,6 +1,6 @@
-import { SCHEMA_VERSION } from '../schemas/formats.js';
+import { DOCUMENT_FORMAT } from '../schemas/formats.js';
 import { MAX_AUTHOR_NAME_LENGTH } from './recordLimits.js';
-import { RECORD_CONTENT_KEYS } from './recordTypes.js';
+import { RECORD_TYPES } from './recordTypes.js';
 
 const IDENTITY_KEYS = ['id', 'fieldId', 'source', 'createdBy', 'createdByName', 'createdAt'];
 
@@ -28,10 +28,10 @@ export function createRecordIdentity(collectionName, { id, fieldId, user, nowMs 
 /** The version after `previous` (a record or an identity), with all its content replaced. */
 export function createRecordVersion(collectionName, previous, content, nowMs) {
   return {
-    ...pickPresentValues(content, RECORD_CONTENT_KEYS[collectionName]),
+    ...pickPresentValues(content, RECORD_TYPES[collectionName].contentKeys),
     createdByName: '',
     ...pickPresentValues(previous, IDENTITY_KEYS),
-    schemaVersion: SCHEMA_VERSION,
+    schemaVersion: DOCUMENT_FORMAT.version,
     updatedAt: getNextUpdatedAt(nowMs, previous.updatedAt),
     deleted: false,
   };

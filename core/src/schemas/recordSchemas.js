@@ -6,7 +6,7 @@ import {
   MAX_MARKER_NAME_LENGTH,
   MAX_MARKER_NOTE_LENGTH,
 } from '../records/recordLimits.js';
-import { ENTRY_CATEGORIES, getPhotoPath } from '../records/recordTypes.js';
+import { ENTRY_CATEGORIES, getPhotoPath } from '../records/eventTypes.js';
 import { treatmentSchema } from './treatmentSchema.js';
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;

@@ -1,4 +1,4 @@
-import { SCHEMA_VERSION, getReadingChunkId } from '@barazda/core';
+import { DOCUMENT_FORMAT, getReadingChunkId } from '@barazda/core';
 import { Timestamp } from 'firebase-admin/firestore';
 import { collections } from '../../../models/collections.js';
 import { getDatabase } from '../../../models/database.js';
@@ -26,7 +26,7 @@ export async function writeChunks({ importId, fieldId, kind }, chunks) {
     for (const { firstMs, lastMs, ...chunk } of group) {
       batch.set(collections.readings().doc(getReadingChunkId(importId, chunk.chunkIndex)), {
         ...chunk,
-        schemaVersion: SCHEMA_VERSION,
+        schemaVersion: DOCUMENT_FORMAT.version,
         fieldId,
         importId,
         source: kind,

@@ -1,4 +1,4 @@
-import { DomainError, SCHEMA_VERSION, buildMetricCatalog, packReadings } from '@barazda/core';
+import { DomainError, DOCUMENT_FORMAT, buildMetricCatalog, packReadings } from '@barazda/core';
 import { FieldValue } from 'firebase-admin/firestore';
 import { collections } from '../../../models/collections.js';
 import { getDatabase } from '../../../models/database.js';
@@ -25,7 +25,7 @@ function claimImport(importId, properties) {
     if (record?.deleted) assertLeaseExpired(importId, record);
     transaction.set(reference, {
       ...properties,
-      schemaVersion: SCHEMA_VERSION,
+      schemaVersion: DOCUMENT_FORMAT.version,
       status: 'parsing',
       leaseExpiresAt: createLeaseExpiry(),
       deleted: false,
@@ -41,7 +41,7 @@ function createSummaryEvent(importId, record, manifest, now) {
   const [metric] = buildMetricCatalog([{ id: importId, kind, manifest }], manifest.timeZone);
   const dayKey = metric.dayKeys.at(-1);
   return {
-    schemaVersion: SCHEMA_VERSION,
+    schemaVersion: DOCUMENT_FORMAT.version,
     fieldId,
     source: kind,
     category: 'import',

@@ -1,4 +1,4 @@
-import { SCHEMA_VERSION } from '@barazda/core';
+import { DOCUMENT_FORMAT } from '@barazda/core';
 import { doc, getDocFromServer, setDoc } from 'firebase/firestore';
 
 /** Gives a new device the profile's preferences, and the profile this device's choices. */
@@ -11,7 +11,7 @@ export async function syncProfile({ user, services: { firestore, preferences } }
   });
   const { locale, unitSystem } = preferences.getValues();
   const profile = {
-    schemaVersion: SCHEMA_VERSION,
+    schemaVersion: DOCUMENT_FORMAT.version,
     email: user.email,
     displayName: user.displayName,
     locale,

@@ -1,9 +1,10 @@
-import { SCHEMA_VERSION } from '@barazda/core';
+import { defineFormat } from '@barazda/core';
 import { getCachePrefix, getUserDirectory } from './storageKeys';
 
 // Android cannot read an AsyncStorage value over 2 MB. A UTF-16 unit takes at most 3 bytes.
 const MAX_INLINE_LENGTH = 500_000;
 const FILE_POINTER = 'file';
+const CACHE_FORMAT = defineFormat('cache entry');
 
 /** Serialises cache entries to AsyncStorage; a large entry becomes a pointer to a file. */
 export function createEntryStorage(session) {
@@ -21,16 +22,16 @@ export function createEntryStorage(session) {
       const text = await storage.getItem(getStorageKey(key));
       if (text === null) return null;
       const json = text === FILE_POINTER ? await fileStore.readText(getFilePath(key)) : text;
-      const { schemaVersion, value } = JSON.parse(json);
-      if (schemaVersion !== SCHEMA_VERSION || value === undefined) {
-        throw new Error(`Cache entry ${key} has no value of schemaVersion ${SCHEMA_VERSION}`);
+      const { value } = CACHE_FORMAT.migrateValue(JSON.parse(json));
+      if (value === undefined) {
+        throw new Error(`Cache entry ${key} has no value`);
       }
       return value;
     },
 
     /** Returns the entry's size in AsyncStorage and a `commit` function that stores it. */
     prepareWrite(key, value) {
-      const json = JSON.stringify({ schemaVersion: SCHEMA_VERSION, value });
+      const json = JSON.stringify(CACHE_FORMAT.addVersion({ value }));
       const isInline = json.length <= MAX_INLINE_LENGTH;
       const text = isInline ? json : FILE_POINTER;
       return {

@@ -1,20 +1,21 @@
-import { SCHEMA_VERSION } from '@barazda/core';
+import { defineFormat } from '@barazda/core';
 import { createMutex } from '../../utils/createMutex';
 import { createStore } from '../../utils/createStore';
 import { getUserDirectory } from '../cache/storageKeys';
 
-/** Resolves to the stored value, or to null if the file is missing, unreadable or outdated. */
+const FILE_FORMAT = defineFormat('device file');
+
+/** Resolves to the stored value, or to null if the file is missing or unreadable. */
 export async function readVersionedFile(fileStore, path) {
   try {
-    const stored = JSON.parse(await fileStore.readText(path));
-    return stored?.schemaVersion === SCHEMA_VERSION ? stored.value : null;
+    return FILE_FORMAT.migrateValue(JSON.parse(await fileStore.readText(path))).value;
   } catch {
     return null;
   }
 }
 
 export function writeVersionedFile(fileStore, path, value) {
-  return fileStore.writeText(path, JSON.stringify({ schemaVersion: SCHEMA_VERSION, value }));
+  return fileStore.writeText(path, JSON.stringify(FILE_FORMAT.addVersion({ value })));
 }
 
 /**

@@ -1,12 +1,14 @@
-import { DomainError, SCHEMA_VERSION } from '@barazda/core';
+import { DomainError, defineFormat } from '@barazda/core';
 import { createCache } from '../cache/createCache';
 import { getQueuePrefix, getUserDirectory } from '../cache/storageKeys';
+
+const QUEUE_FORMAT = defineFormat('queue item');
 
 /** An unreadable item is skipped but never deleted: a later release may be able to read it. */
 function parseItem(json) {
   try {
-    const item = JSON.parse(json);
-    return item.schemaVersion === SCHEMA_VERSION && item.record.id ? item : null;
+    const item = QUEUE_FORMAT.migrateValue(JSON.parse(json));
+    return item.record.id ? item : null;
   } catch {
     return null;
   }
@@ -33,7 +35,7 @@ export function createQueueStorage(session) {
     },
     readItem: async (recordId) => parseItem(await storage.getItem(prefix + recordId)),
     writeItem(item) {
-      const json = JSON.stringify({ ...item, schemaVersion: SCHEMA_VERSION });
+      const json = JSON.stringify(QUEUE_FORMAT.addVersion(item));
       return cache
         .retryWithEviction(() => storage.setItem(prefix + item.record.id, json))
         .catch(throwStorageFull);

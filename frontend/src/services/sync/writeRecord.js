@@ -1,5 +1,5 @@
 import {
-  SCHEMA_VERSION,
+  DOCUMENT_FORMAT,
   createRecordDocument,
   getPhotoPath,
   getEditableRecordKeys,
@@ -24,7 +24,7 @@ function writeOwnRecord(session, { collectionName, record, isEdit }, photoBase64
     const photoReference = doc(firestore, getPhotoPath(record.id));
     if (photoBase64) {
       transaction.set(photoReference, {
-        schemaVersion: SCHEMA_VERSION,
+        schemaVersion: DOCUMENT_FORMAT.version,
         fieldId: record.fieldId,
         createdBy: record.createdBy,
         contentBase64: photoBase64,
