@@ -21,7 +21,7 @@ import {
   findWeakestAreas,
   getCell,
   listPrescriptionZones,
-  validateRateInput,
+  validateRate,
   writeShapefileArchive,
 } from '../index.js';
 
@@ -219,17 +219,10 @@ test('another shapefile reader gets the same polygons and rates back', async () 
   await fc.assert(property, { seed: 1, numRuns: 10 });
 });
 
-test('a typed rate must be an unambiguous, non-negative number', () => {
-  const inputsByReason = {
-    rateRequired: [undefined, ' '],
-    invalidRate: ['-1', 'ten', '0.0001', '1e9'],
-    ambiguousRate: ['80,000', '1.500'],
-  };
-  for (const [expected, inputs] of Object.entries(inputsByReason)) {
-    for (const text of inputs) assert.equal(validateRateInput(text), expected, text);
-  }
-  for (const text of ['0', '1,5', '0.125', '0,250', '80 000'])
-    assert.equal(validateRateInput(text), undefined, text);
+test('a rate is a non-negative number with at most three decimals', () => {
+  assert.equal(validateRate(undefined), 'rateRequired');
+  for (const rate of [-1, NaN, 0.0001, 1e9]) assert.equal(validateRate(rate), 'invalidRate');
+  for (const rate of [0, 1.5, 0.125, 80000]) assert.equal(validateRate(rate), undefined);
 });
 
 test("a harvest opens as one map, and a machine's season of daily logs on its last day", () => {

@@ -1,6 +1,6 @@
 import { sum } from 'd3-array';
 import { NO_DATA_CLASS } from '../layers/index.js';
-import { getDisplayConversion, parseDecimalInput } from '../units/index.js';
+import { getDisplayConversion } from '../units/index.js';
 import { findCellRegions, traceRegionPolygon } from './cellRegions.js';
 
 /** The zone number of the cells without data, which get the default rate. */
@@ -16,13 +16,10 @@ const MAX_RATE = 100000000;
 /** The attribute table of a shapefile is written with three decimals. */
 const roundAttribute = (value) => Number(value.toFixed(3));
 
-/** Returns the error reason for a typed rate, or undefined. */
-export function validateRateInput(text) {
-  if (!text?.trim()) return 'rateRequired';
-  const rate = parseDecimalInput(text);
-  if (!(rate >= 0 && rate <= MAX_RATE && roundAttribute(rate) === rate)) return 'invalidRate';
-  // "80,000" seeds could be eighty or eighty thousand.
-  return /^[1-9]\d{0,2}[.,]\d\d0$/.test(text.trim()) ? 'ambiguousRate' : undefined;
+/** Returns the error reason for a rate, or undefined. */
+export function validateRate(rate) {
+  if (rate === undefined) return 'rateRequired';
+  return rate >= 0 && rate <= MAX_RATE && roundAttribute(rate) === rate ? undefined : 'invalidRate';
 }
 
 /** The `{ zoneNumber, areaHa }` of everything that needs a rate. The areas sum to the grid's. */

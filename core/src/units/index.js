@@ -1,3 +1,3 @@
 export { createUnitConverter, getDisplayConversion } from './convertUnit.js';
 export { isKnownUnit, normalizeUnit } from './normalizeUnit.js';
-export { parseDecimalInput } from './parseDecimalInput.js';
+export * from './numberInput.js';

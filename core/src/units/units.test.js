@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createUnitConverter } from './convertUnit.js';
-import { getDisplayConversion, isKnownUnit, normalizeUnit, parseDecimalInput } from './index.js';
+import { getDisplayConversion, isKnownUnit, normalizeUnit, parseNumberInput } from './index.js';
 import { UNIT_DEFINITIONS } from './unitDefinitions.js';
 
 test('normalizeUnit recognises the spellings of machine and logger exports', () => {
@@ -64,10 +64,38 @@ test('bushels are never converted to a mass', () => {
   assert.throws(() => createUnitConverter('bu/ac', 't/ha'), RangeError);
 });
 
-test('parseDecimalInput accepts either decimal mark and rejects other text', () => {
-  const validInputs = ['1,5', ' 1.5 ', '-,5', '12 500,25', '3,'];
-  assert.deepEqual(validInputs.map(parseDecimalInput), [1.5, 1.5, -0.5, 12500.25, 3]);
-  for (const text of ['', ' ', '1,2,3', '1.000,5', '1 5', '0x10', '1e3', '2 kg', null]) {
-    assert.ok(Number.isNaN(parseDecimalInput(text)), String(text));
+test('parseNumberInput reads unambiguous text alike in both languages', () => {
+  const inputs = [
+    '1,5',
+    ' 1.5 ',
+    '-,5',
+    '12 500,25',
+    '3,',
+    '0,125',
+    '1.000,5',
+    '1,000.5',
+    '1,250,000',
+    ' ',
+  ];
+  for (const locale of ['en', 'hu']) {
+    assert.deepEqual(
+      inputs.map((text) => parseNumberInput(text, locale).value),
+      [1.5, 1.5, -0.5, 12500.25, 3, 0.125, 1000.5, 1000.5, 1250000, undefined],
+    );
+    for (const text of ['1,2,3', '1 5', '0x10', '1e3', '2 kg', '1,000,5']) {
+      assert.deepEqual(parseNumberInput(text, locale), {
+        value: NaN,
+        reason: 'invalidNumberInput',
+      });
+    }
   }
+});
+
+test('parseNumberInput settles a mark before three digits by language, or refuses it', () => {
+  const ambiguous = { value: NaN, reason: 'ambiguousNumberInput' };
+  assert.deepEqual(parseNumberInput('32,375', 'en'), { value: 32375 });
+  assert.deepEqual(parseNumberInput('32.375', 'en'), { value: 32.375 });
+  assert.deepEqual(parseNumberInput('32,375', 'hu'), { value: 32.375 });
+  assert.deepEqual(parseNumberInput('32.375', 'hu'), ambiguous);
+  assert.deepEqual(parseNumberInput('1,125', 'en', ','), ambiguous);
 });

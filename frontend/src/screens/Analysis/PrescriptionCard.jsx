@@ -3,10 +3,9 @@ import {
   RATE_UNITS,
   computeProductTotal,
   listPrescriptionZones,
-  parseDecimalInput,
-  validateRateInput,
+  validateRate,
 } from '@barazda/core';
-import { useField, useFormikContext } from 'formik';
+import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -14,7 +13,7 @@ import Card from '../../components/Card';
 import ChoicePicker from '../../components/ChoicePicker';
 import DetailRow from '../../components/DetailRow';
 import ErrorBanner from '../../components/ErrorBanner';
-import TextField from '../../components/TextField';
+import NumberField from '../../components/NumberField';
 import { usePrescriptionExport } from '../../hooks/analysis/usePrescriptionExport';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePreferences } from '../../hooks/usePreferences';
@@ -27,18 +26,13 @@ const getRateName = ({ zoneNumber }) => `rate${zoneNumber}`;
 function RateField({ zone, unitLabel }) {
   const { t } = useTranslation();
   const { zoneNumber } = zone;
-  const [{ value = '' }, { touched }, { setValue, setTouched }] = useField(getRateName(zone));
-  const reason = touched && validateRateInput(value);
   const labelKey = zoneNumber === NO_DATA_ZONE_NUMBER ? 'defaultRate' : 'zoneRate';
   return (
-    <TextField
+    <NumberField
+      name={getRateName(zone)}
       aria-label={t(`analysis.prescription.${labelKey}`, { zoneNumber })}
       placeholder={unitLabel}
-      inputMode="decimal"
-      value={value}
-      error={reason ? t(`errors.${reason}`) : undefined}
-      onChangeText={(text) => setValue(text)}
-      onBlur={() => value && setTouched(true)}
+      validate={validateRate}
     />
   );
 }
@@ -53,12 +47,10 @@ export default function PrescriptionCard({ field, grid, zoning }) {
   const zones = listPrescriptionZones(zoning);
   const translateUnit = (unit) => unit.replace('seeds', t('analysis.prescription.seeds'));
 
-  const isValid = zones.every((zone) => !validateRateInput(values[getRateName(zone)]));
+  const isValid = zones.every((zone) => !validateRate(values[getRateName(zone)]));
   const application = {
     rateUnit: values.rateUnit,
-    rates: Object.fromEntries(
-      zones.map((zone) => [zone.zoneNumber, parseDecimalInput(values[getRateName(zone)])]),
-    ),
+    rates: Object.fromEntries(zones.map((zone) => [zone.zoneNumber, values[getRateName(zone)]])),
   };
   const total = computeProductTotal(zoning, application);
 

@@ -21,7 +21,7 @@ export default function ProductField({ fieldId }) {
   function applySuggestion(productUse) {
     const { product, authorisationNumber, dose, doseUnit } = createTreatmentFormValues(
       productUse,
-      values.preferences,
+      values,
     );
     changeValues({ product, authorisationNumber, dose, doseUnit });
   }

@@ -13,12 +13,13 @@ import Card from '../../components/Card';
 import ChoicePicker from '../../components/ChoicePicker';
 import DetailRow from '../../components/DetailRow';
 import FormTextField from '../../components/FormTextField';
+import NumberField from '../../components/NumberField';
 import { SPACING } from '../../constants/theme';
 import { useTreatmentValues } from '../../hooks/records/useTreatmentValues';
 import { useFormatters } from '../../hooks/useFormatters';
 import CropField from './CropField';
 import ProductField from './ProductField';
-import { formatAreaInput, parseTreatmentFormValues } from './treatmentFormValues';
+import { convertAreaToInput, parseTreatmentFormValues } from './treatmentFormValues';
 
 /** A point marker has no area, and the whole field's would overstate a spot treatment. */
 function getDefaultAreaHa(field, marker) {
@@ -31,23 +32,19 @@ export default function TreatmentFields({ field, marker }) {
   const { t } = useTranslation();
   const { formatArea, formatQuantity } = useFormatters();
   const [values, changeValues] = useTreatmentValues();
-  const { preferences, isAreaAutomatic, isCropAutomatic } = values;
+  const { unitSystem, isAreaAutomatic, isCropAutomatic } = values;
   const defaultAreaHa = getDefaultAreaHa(field, marker);
-  const defaultAreaText = formatAreaInput(defaultAreaHa, preferences);
+  const defaultArea = convertAreaToInput(defaultAreaHa, unitSystem);
   const defaultCrop = field.crop ?? '';
 
   useEffect(() => {
     changeValues({
-      ...(isAreaAutomatic && { areaHa: defaultAreaText }),
+      ...(isAreaAutomatic && { areaHa: defaultArea }),
       ...(isCropAutomatic && { crop: defaultCrop, eppoCode: findEppoCode(defaultCrop) ?? '' }),
     });
-  }, [changeValues, isAreaAutomatic, isCropAutomatic, defaultAreaText, defaultCrop]);
+  }, [changeValues, isAreaAutomatic, isCropAutomatic, defaultArea, defaultCrop]);
 
-  const doseUnits = new Set([
-    ...DOSE_UNITS[preferences.unitSystem],
-    ...DOSE_UNITS.metric,
-    values.doseUnit,
-  ]);
+  const doseUnits = new Set([...DOSE_UNITS[unitSystem], ...DOSE_UNITS.metric, values.doseUnit]);
   const amounts = computeProductAmounts(parseTreatmentFormValues(values));
   const principalStage = /^(\d)\d$/.exec(values.growthStage)?.[1];
 
@@ -61,10 +58,10 @@ export default function TreatmentFields({ field, marker }) {
         autoCorrect={false}
       />
       <View style={styles.row}>
-        <FormTextField
+        <NumberField
           name="treatment.dose"
           label={t('treatment.dose')}
-          inputMode="decimal"
+          unit={values.doseUnit}
           style={styles.column}
         />
         <ChoicePicker
@@ -76,16 +73,15 @@ export default function TreatmentFields({ field, marker }) {
           style={styles.column}
         />
       </View>
-      <FormTextField
+      <NumberField
         name="treatment.areaHa"
-        label={`${t('treatment.area')} (${getDisplayConversion('ha', preferences.unitSystem).unit})`}
+        label={`${t('treatment.area')} (${getDisplayConversion('ha', unitSystem).unit})`}
         hint={
           defaultAreaHa
             ? `${marker?.name ?? t('treatment.wholeField')}: ${formatArea(defaultAreaHa)}`
             : undefined
         }
-        inputMode="decimal"
-        onChangeText={(areaHa) => changeValues({ areaHa, isAreaAutomatic: false })}
+        onChangeValue={() => changeValues({ isAreaAutomatic: false })}
       />
       {amounts?.total > 0 ? (
         <DetailRow
