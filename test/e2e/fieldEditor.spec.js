@@ -153,7 +153,7 @@ test('records a walked boundary across a pause, weak signal and restart', async 
   await walkTo(SOUTH_EAST, /^±4\sm$/);
   await expectAccessible(page);
 
-  await page.reload();
+  await page.goto('/');
   await openNewFieldEditor(page);
   await fillName(page, 'Walked field');
   await pressButton(page, 'Continue walk');

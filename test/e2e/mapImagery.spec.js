@@ -124,7 +124,7 @@ test('shows saved tiles offline after a restart, until they are removed', async 
   await pressButton(page, 'Save again');
   await expect(page.getByText(/could not be downloaded/)).toBeVisible();
 
-  await page.reload();
+  await page.goto('/');
   await expect(page.getByRole('button', { name: /Far field/ })).toBeVisible();
   await context.setOffline(true);
   await pressButton(page, 'Add field');

@@ -36,7 +36,7 @@ test('language and units apply at once, survive a restart and reach a new device
   const readProfile = async () => (await getAdminDatabase().doc(`users/${user.uid}`).get()).data();
   await expect.poll(readProfile).toMatchObject({ locale: 'hu', units: 'imperial' });
 
-  await page.reload();
+  await page.goto('/');
   await expect(page.getByRole('button', { name: 'North' })).toContainText('29,65 ac');
   await signIn(secondPage, user);
   await expect(secondPage.getByRole('button', { name: 'North' })).toContainText('29,65 ac');
@@ -54,6 +54,6 @@ test('the stored session opens while the sign-in service does not answer', async
     .poll(() => page.evaluate(() => JSON.stringify(globalThis.localStorage)))
     .toContain('North');
   await page.route(/identitytoolkit/, () => {});
-  await page.reload();
+  await page.goto('/');
   await expect(page.getByRole('button', { name: 'North' })).toBeVisible();
 });

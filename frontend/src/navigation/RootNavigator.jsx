@@ -6,8 +6,9 @@ import LoadingState from '../components/LoadingState';
 import { useAuth } from '../hooks/account/useAuth';
 import { usePreferences } from '../hooks/usePreferences';
 import SignInScreen from '../screens/Account/SignInScreen';
+import { LINKING, clearAddress } from './linking';
 import MainNavigator from './MainNavigator';
-import { LINKING, NAVIGATION_THEME } from './navigationOptions';
+import { NAVIGATION_THEME } from './navigationOptions';
 import SessionProvider from './SessionProvider';
 
 export default function RootNavigator() {
@@ -18,6 +19,9 @@ export default function RootNavigator() {
   useEffect(() => {
     if (Platform.OS === 'web') document.documentElement.lang = locale;
   }, [locale]);
+
+  const uid = user?.uid;
+  useEffect(() => (uid ? clearAddress : undefined), [uid]);
 
   if (!isLoaded || user === undefined) return <LoadingState />;
   if (!user) return <SignInScreen />;

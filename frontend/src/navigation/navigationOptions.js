@@ -1,5 +1,4 @@
 import { DefaultTheme } from '@react-navigation/native';
-import { Platform } from 'react-native';
 import { SVG_FONT_FAMILY } from '../constants/svgFont';
 import { COLORS } from '../constants/theme';
 
@@ -28,20 +27,4 @@ export const HEADER_OPTIONS = {
   headerTintColor: COLORS.lime,
   headerTitleStyle: { fontSize: 20, fontWeight: '700' },
   headerShadowVisible: false,
-};
-
-/**
- * Gives each screen a history entry, so that the browser's Back button works. Route parameters stay
- * out of the address, and a reload opens the field list.
- */
-export const LINKING = {
-  enabled: Platform.OS === 'web',
-  prefixes: [],
-  getStateFromPath: () => undefined,
-  getPathFromState(state) {
-    const query = new URLSearchParams(window.location.search);
-    const route = state.routes[state.index ?? state.routes.length - 1];
-    query.set('screen', route.state?.routes[route.state.index ?? 0].name ?? route.name);
-    return `${window.location.pathname}?${query}`;
-  },
 };

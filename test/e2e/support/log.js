@@ -17,5 +17,5 @@ export async function restartOffline(page) {
     route.fulfill({ response: await route.fetch({ timeout: 0 }) }),
   );
   await page.context().setOffline(true);
-  await page.reload();
+  await page.goto('/');
 }
