@@ -10,8 +10,10 @@ const TRANSFORMED_PACKAGES = [
   'internmap',
   'magvar',
   'p-map',
+  'polylabel',
   'robust-predicates',
   'standard-navigation',
+  'tinyqueue',
 ];
 
 const defineProject = (platform) => ({
