@@ -8,9 +8,11 @@ function hasRole(field, uid, role) {
 /**
  * Returns the field, with its boundary parsed, if `caller` has `role` ('member' or 'owner') on it.
  * The owner is a member too. A deleted or unknown field is refused like someone else's.
+ * With `transaction`, the role holds until that transaction commits.
  */
-export async function requireFieldRole(caller, fieldId, role) {
-  const field = (await collections.fields().doc(fieldId).get()).data();
+export async function requireFieldRole(caller, fieldId, role, transaction) {
+  const reference = collections.fields().doc(fieldId);
+  const field = (await (transaction ? transaction.get(reference) : reference.get())).data();
   if (!field || field.deleted || !hasRole(field, caller.uid, role)) {
     throw createHttpsError(
       'permission-denied',
