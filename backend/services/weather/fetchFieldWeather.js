@@ -5,9 +5,10 @@ import {
   addDaysToKey,
   getDayKey,
   getDayRange,
-  mergeWeatherDays,
   summarizeWeatherDays,
 } from '@barazda/core';
+
+import { mergeWeatherDays, mergeWeatherHours } from './mergeWeather.js';
 
 /** Past days in every request. A request of up to two weeks counts as one Open-Meteo call. */
 const RECENT_DAY_COUNT = 6;
@@ -15,23 +16,21 @@ const MAX_CACHED_HOUR_COUNT = 15 * 24;
 /** Longer than a winter crop's season from sowing to harvest. */
 const MAX_CACHED_DAY_COUNT = 400;
 
-const getEarlierKey = (firstKey, secondKey) => (firstKey < secondKey ? firstKey : secondKey);
-const getLaterKey = (firstKey, secondKey) => (firstKey > secondKey ? firstKey : secondKey);
-
-/**
- * The first day to request and the first to write as an Event. A first fetch takes all the history
- * that the provider has, for season totals, but adds only the last week to the calendar. A later
- * one resumes from the day before the previous fetch.
- */
-function planFirstDays({ field, previousCache, weatherProvider, todayKey }) {
-  // Local midnight can fall on the previous UTC day, by which the provider counts.
-  const earliestDayKey = addDaysToKey(todayKey, 1 - weatherProvider.maxPastDayCount);
+/** The earliest day within the provider's history that is not stored complete, or a recent one. */
+function findFirstRequestDay({ field, previousCache, weatherProvider, todayKey }) {
   const recentDayKey = addDaysToKey(todayKey, -RECENT_DAY_COUNT);
-  if (!previousCache) return { requestDayKey: earliestDayKey, eventDayKey: recentDayKey };
+  // Days that the provider cannot fill are requested once a day, since long requests cost more.
+  if (previousCache && getDayKey(previousCache.fetchedAt, field.timeZone) === todayKey) {
+    return recentDayKey;
+  }
 
-  const resumeDayKey = addDaysToKey(getDayKey(previousCache.fetchedAt, field.timeZone), -1);
-  const eventDayKey = getLaterKey(resumeDayKey, earliestDayKey);
-  return { requestDayKey: getEarlierKey(eventDayKey, recentDayKey), eventDayKey };
+  const completeDayKeys = new Set(
+    previousCache?.days.filter((day) => day.isComplete).map((day) => day.dayKey),
+  );
+  // Local midnight can fall on the previous UTC day, by which the provider counts.
+  let dayKey = addDaysToKey(todayKey, 1 - weatherProvider.maxPastDayCount);
+  while (dayKey < recentDayKey && completeDayKeys.has(dayKey)) dayKey = addDaysToKey(dayKey, 1);
+  return dayKey;
 }
 
 /** Requests the weather at `position` and returns the next `cache` and its `eventDays`. */
@@ -44,22 +43,15 @@ export async function fetchFieldWeather({
 }) {
   const todayKey = getDayKey(nowMs, field.timeZone);
   const lastDayKey = addDaysToKey(todayKey, FORECAST_DAY_COUNT - 1);
-  const { requestDayKey, eventDayKey } = planFirstDays({
-    field,
-    previousCache,
-    weatherProvider,
-    todayKey,
-  });
+  const requestDayKey = findFirstRequestDay({ field, previousCache, weatherProvider, todayKey });
 
-  const hours = await weatherProvider.fetchHourlyWeather({
+  const fetchedHours = await weatherProvider.fetchHourlyWeather({
     longitude: position[0],
     latitude: position[1],
     startTime: new Date(getDayRange(requestDayKey, field.timeZone).startMs).toISOString(),
     endTime: new Date(getDayRange(lastDayKey, field.timeZone).endMs).toISOString(),
   });
-  if (!hours.some((hour) => Number.isFinite(hour.tempC) || Number.isFinite(hour.precipMm))) {
-    throw new Error(`The provider returned ${hours.length} hours without any value`);
-  }
+  const hours = mergeWeatherHours(previousCache, fetchedHours, nowMs);
 
   const storedDays = previousCache?.days ?? [];
   const elapsedHours = hours.filter((hour) => Date.parse(hour.time) <= nowMs);
@@ -67,10 +59,9 @@ export async function fetchFieldWeather({
     (day) => day.dayKey >= requestDayKey,
   );
   const days = mergeWeatherDays(storedDays, fetchedDays);
-  const isRevised = (day) =>
-    storedDays.some(
-      (storedDay) => storedDay.dayKey === day.dayKey && !isDeepStrictEqual(storedDay, day),
-    );
+  const writtenDays = new Map(
+    previousCache?.hasEventPerDay ? storedDays.map((day) => [day.dayKey, day]) : [],
+  );
 
   return {
     cache: {
@@ -78,9 +69,10 @@ export async function fetchFieldWeather({
       position,
       hours: hours.slice(-MAX_CACHED_HOUR_COUNT),
       days: days.slice(-MAX_CACHED_DAY_COUNT),
+      hasEventPerDay: true,
       attribution: weatherProvider.attribution,
       attributionUrl: weatherProvider.attributionUrl,
     },
-    eventDays: days.filter((day) => day.dayKey >= eventDayKey || isRevised(day)),
+    eventDays: days.filter((day) => !isDeepStrictEqual(day, writtenDays.get(day.dayKey))),
   };
 }

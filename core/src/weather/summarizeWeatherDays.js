@@ -52,12 +52,3 @@ export function summarizeWeatherDays(hours, timeZone) {
     )
     .filter((day) => day.hourCount > 0 || day.precipMm !== null);
 }
-
-/** Adds `fetchedDays` to `storedDays`. A complete day is never replaced by an incomplete one. */
-export function mergeWeatherDays(storedDays, fetchedDays) {
-  const daysByKey = new Map(storedDays.map((day) => [day.dayKey, day]));
-  for (const day of fetchedDays) {
-    if (day.isComplete || !daysByKey.get(day.dayKey)?.isComplete) daysByKey.set(day.dayKey, day);
-  }
-  return [...daysByKey.keys()].sort().map((dayKey) => daysByKey.get(dayKey));
-}

@@ -31,6 +31,11 @@ export function listWeatherDays({ days, hours, fetchedAt }, timeZone) {
   return [...pastDays, ...forecastDays];
 }
 
+/** False when `hours` has no temperature after `nowMs`, as in a forecast that has expired. */
+export function hasForecast(hours, nowMs) {
+  return hours.some(({ time, tempC }) => Number.isFinite(tempC) && Date.parse(time) > nowMs);
+}
+
 /** The hour in progress at `timeMs`, or undefined when `hours` does not reach it. */
 export function findWeatherHour(hours, timeMs) {
   return hours.find((hour) => {

@@ -2,6 +2,7 @@ import {
   WEATHER_MAX_AGE_MS,
   computeCentroid,
   getDayKey,
+  hasForecast,
   isWeatherForPosition,
   listWeatherDays,
 } from '@barazda/core';
@@ -20,6 +21,7 @@ const RETRY_INTERVAL_MS = 5 * 60_000;
 /**
  * The field's stored weather, renewed when it is older than an hour.
  * `failureReason` says why it is old or absent, and is 'offline' whenever the device is.
+ * `isExpired` is true once its forecast has no hour left.
  */
 export function useWeather(field, { isEnabled = true } = {}) {
   const session = useSession();
@@ -63,6 +65,7 @@ export function useWeather(field, { isEnabled = true } = {}) {
     todayKey: getDayKey(nowMs, field.timeZone),
     failureReason,
     isOutdated: Boolean(weather) && !isFresh(weather),
+    isExpired: Boolean(weather) && !hasForecast(weather.hours, nowMs),
     isRefreshing: refresh.isFetching,
     retry: refresh.refetch,
   };

@@ -11,7 +11,7 @@ import WeatherValue from './WeatherValue';
 
 export default function CurrentWeatherCard({
   field,
-  weatherState: { weather, days, nowMs, todayKey },
+  weatherState: { weather, days, nowMs, todayKey, isExpired },
 }) {
   const { t } = useTranslation();
   const {
@@ -43,7 +43,9 @@ export default function CurrentWeatherCard({
             {formatTemperature(hour?.tempC, 0)}
           </AppText>
           <AppText color={color}>
-            {hour ? t(`weather.conditions.${condition}`) : t('weather.noCurrentHour')}
+            {hour
+              ? t(`weather.conditions.${condition}`)
+              : t(isExpired ? 'weather.expired' : 'weather.noCurrentHour')}
           </AppText>
         </View>
         <View style={styles.statisticsColumn}>
@@ -66,7 +68,7 @@ export default function CurrentWeatherCard({
       </View>
       <View style={styles.today}>
         <AppText variant="label" color={color}>
-          {t('weather.expectedToday')}
+          {t(today.isComplete === false ? 'weather.expectedPartOfToday' : 'weather.expectedToday')}
         </AppText>
         <View style={styles.todayValues}>
           <WeatherValue

@@ -17,7 +17,7 @@ const FORECAST_HOUR_COUNT = 48;
 const MIN_PRECIPITATION_AXIS_MM = 2;
 const HOUR_KEYS = { temperature: 'tempC', wind: 'windMs', humidity: 'humidityPct' };
 
-export default function HourlyChartCard({ field, weatherState: { weather, nowMs } }) {
+export default function HourlyChartCard({ field, weatherState: { weather, nowMs, isExpired } }) {
   const { t } = useTranslation();
   const { unitSystem } = usePreferences();
   const [metricKey, setMetricKey] = useState('temperature');
@@ -68,7 +68,7 @@ export default function HourlyChartCard({ field, weatherState: { weather, nowMs 
   return (
     <Card>
       <CardHeader title={t('weather.hourly.title')} badgeLabel={t('weather.periods.forecast')} />
-      {hours.length === 0 ? (
+      {isExpired || hours.length === 0 ? (
         <AppText variant="secondary">{t('weather.forecastExpired')}</AppText>
       ) : (
         <>
@@ -91,7 +91,7 @@ export default function HourlyChartCard({ field, weatherState: { weather, nowMs 
           />
         </>
       )}
-      {missingHourCount > 0 ? (
+      {!isExpired && missingHourCount > 0 ? (
         <AppText variant="caption" color={COLORS.warning}>
           {t('weather.hourly.missingPrecipitation', { count: missingHourCount })}
         </AppText>

@@ -1,4 +1,4 @@
-import { FROST_LIMITS_C, getDayCondition } from '@barazda/core';
+import { FORECAST_DAY_COUNT, FROST_LIMITS_C, getDayCondition } from '@barazda/core';
 import { extent } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 import { useTranslation } from 'react-i18next';
@@ -23,6 +23,7 @@ function OutlookRow({ day, condition, todayKey, percentScale }) {
   const hasFrost = hasTemperature && day.minTempC <= FROST_LIMITS_C.airFrost;
   const description = [
     formatRelativeDay(day.dayKey, todayKey),
+    ...(day.isComplete ? [] : [t('weather.partOfDay')]),
     t(`weather.conditions.${condition}`),
     formatTemperatureRange(day, 0),
     formatPrecipitation(day.precipMm),
@@ -35,6 +36,11 @@ function OutlookRow({ day, condition, todayKey, percentScale }) {
           {day.dayKey === todayKey ? t('weather.today') : formatWeekday(day.dayKey)}
         </AppText>
         <AppText variant="caption">{formatShortDay(day.dayKey)}</AppText>
+        {day.isComplete ? null : (
+          <AppText variant="caption" color={COLORS.warning}>
+            {t('weather.outlook.partial')}
+          </AppText>
+        )}
       </View>
       <View style={styles.precipitation}>
         <Icon name={icon} size={22} color={listIcon} />
@@ -69,10 +75,14 @@ function OutlookRow({ day, condition, todayKey, percentScale }) {
   );
 }
 
-export default function OutlookCard({ field, weatherState: { weather, days, todayKey } }) {
+export default function OutlookCard({
+  field,
+  weatherState: { weather, days, todayKey, isExpired },
+}) {
   const { t } = useTranslation();
   const { formatTemperature } = useWeatherFormatters();
   const outlookDays = days.filter(({ dayKey }) => dayKey >= todayKey);
+  const missingDayCount = FORECAST_DAY_COUNT - outlookDays.filter((day) => day.isComplete).length;
   const percentScale = scaleLinear(
     extent(outlookDays.flatMap((day) => [day.minTempC, day.maxTempC])),
     [0, 100],
@@ -81,27 +91,34 @@ export default function OutlookCard({ field, weatherState: { weather, days, toda
   return (
     <Card>
       <CardHeader title={t('weather.outlook.title')} badgeLabel={t('weather.periods.forecast')} />
-      {outlookDays.length === 0 ? (
+      {isExpired || outlookDays.length === 0 ? (
         <AppText variant="secondary">{t('weather.forecastExpired')}</AppText>
       ) : (
-        <View role="list">
-          {outlookDays.map((day) => (
-            <OutlookRow
-              key={day.dayKey}
-              day={day}
-              condition={getDayCondition(weather.hours, day.dayKey, field.timeZone)}
-              todayKey={todayKey}
-              percentScale={percentScale}
-            />
-          ))}
-        </View>
+        <>
+          <View role="list">
+            {outlookDays.map((day) => (
+              <OutlookRow
+                key={day.dayKey}
+                day={day}
+                condition={getDayCondition(weather.hours, day.dayKey, field.timeZone)}
+                todayKey={todayKey}
+                percentScale={percentScale}
+              />
+            ))}
+          </View>
+          {missingDayCount > 0 ? (
+            <AppText variant="caption" color={COLORS.warning}>
+              {t('weather.outlook.missingDays', { count: missingDayCount })}
+            </AppText>
+          ) : null}
+          <AppText variant="caption">
+            {t('weather.outlook.frostLimits', {
+              airLimit: formatTemperature(FROST_LIMITS_C.airFrost),
+              groundLimit: formatTemperature(FROST_LIMITS_C.groundFrost),
+            })}
+          </AppText>
+        </>
       )}
-      <AppText variant="caption">
-        {t('weather.outlook.frostLimits', {
-          airLimit: formatTemperature(FROST_LIMITS_C.airFrost),
-          groundLimit: formatTemperature(FROST_LIMITS_C.groundFrost),
-        })}
-      </AppText>
     </Card>
   );
 }

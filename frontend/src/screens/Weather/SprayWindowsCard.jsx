@@ -51,20 +51,47 @@ function SprayPeriodRow({ period: { startMs, endMs, hourCount, reasons }, timeZo
 
 export default function SprayWindowsCard({
   field: { timeZone },
-  weatherState: { weather, nowMs, todayKey },
+  weatherState: { weather, nowMs, todayKey, isOutdated, isExpired },
 }) {
   const { t } = useTranslation();
-  const { formatWind, formatTemperature, formatHumidity } = useWeatherFormatters();
+  const { formatWind, formatTemperature, formatHumidity, formatRelativeTime } =
+    useWeatherFormatters();
   const [isExpanded, setIsExpanded] = useState(false);
   const sprayHours = useMemo(() => assessSprayHours(weather.hours, nowMs), [weather.hours, nowMs]);
   const periods = mergeSprayPeriods(sprayHours);
   const windows = periods.filter(({ reasons }) => reasons.length === 0);
   const listedPeriods = isExpanded ? periods : windows;
+  const missingHourCount = sprayHours.filter(({ reasons }) => reasons.includes('noData')).length;
+
+  if (isExpired || missingHourCount === sprayHours.length) {
+    return (
+      <Card title={t('weather.spray.title')}>
+        <AppText variant="secondary">
+          {t(isExpired ? 'weather.forecastExpired' : 'weather.spray.noValues')}
+        </AppText>
+      </Card>
+    );
+  }
 
   return (
     <Card>
       <CardHeader title={t('weather.spray.title')} badgeLabel={t('weather.spray.horizon')} />
-      {windows.length === 0 ? (
+      {isOutdated ? (
+        <Banner
+          tone="warning"
+          message={t('weather.spray.outdated', {
+            time: formatRelativeTime(weather.fetchedAt, timeZone, todayKey),
+          })}
+        />
+      ) : null}
+      {missingHourCount > 0 ? (
+        <Banner
+          tone="neutral"
+          icon="help-circle-outline"
+          message={t('weather.spray.missingHours', { count: missingHourCount })}
+        />
+      ) : null}
+      {missingHourCount === 0 && windows.length === 0 ? (
         <Banner tone="neutral" icon="close-circle-outline" message={t('weather.spray.noWindow')} />
       ) : null}
       <SprayTimeline sprayHours={sprayHours} timeZone={timeZone} todayKey={todayKey} />

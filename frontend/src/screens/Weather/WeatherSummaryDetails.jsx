@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
+import Badge from '../../components/Badge';
 import DetailRow from '../../components/DetailRow';
 import { COLORS, SPACING } from '../../constants/theme';
 import { useWeatherFormatters } from '../../hooks/weather/useWeatherFormatters';
@@ -14,6 +15,7 @@ export default function WeatherSummaryDetails({ weatherSummary }) {
     formatWind,
     formatHumidity,
   } = useWeatherFormatters();
+  const { isComplete, attribution, period = 'past' } = weatherSummary;
   const values = {
     temperatureRange: formatTemperatureRange(weatherSummary),
     meanTemperature: formatTemperature(weatherSummary.meanTempC),
@@ -27,13 +29,16 @@ export default function WeatherSummaryDetails({ weatherSummary }) {
       {Object.entries(values).map(([key, value]) => (
         <DetailRow key={key} label={t(`weather.summary.${key}`)} value={value} />
       ))}
-      {weatherSummary.isComplete ? null : (
+      {isComplete ? null : (
         <AppText variant="caption" color={COLORS.warning}>
           {t('weather.summary.incomplete')}
         </AppText>
       )}
-      {weatherSummary.attribution ? (
-        <AppText variant="caption">{weatherSummary.attribution}</AppText>
+      {attribution ? (
+        <View style={styles.source}>
+          {period === 'past' ? null : <Badge tone="info" label={t(`weather.periods.${period}`)} />}
+          <AppText variant="caption">{attribution}</AppText>
+        </View>
       ) : null}
     </View>
   );
@@ -41,4 +46,5 @@ export default function WeatherSummaryDetails({ weatherSummary }) {
 
 const styles = StyleSheet.create({
   rows: { gap: SPACING.small },
+  source: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.small },
 });
