@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { getEventsSource, loadEventPage } from '../../services/records/recordSources';
 import { useLiveValue } from '../useLiveValue';
 import { useSession } from '../useSession';
-import { useEvents } from '../records/useEvents';
+import { useCalendarEvents } from './useCalendarEvents';
 
 const PAGE_SIZE = 50;
 
@@ -19,13 +19,17 @@ export function useRecentEventsPrefetch(fieldId) {
  * The field's whole event list, newest first: a live first page, then older pages on demand.
  * Without a connection it is every event on the device. Remount it when `source` changes.
  */
-export function useEventHistory(fieldId, source) {
+export function useEventHistory(field, source) {
   const session = useSession();
   const filter = useMemo(() => createPageFilter(source), [source]);
-  const { events: knownEvents, serverRecords: firstPage, ...state } = useEvents(fieldId, filter);
+  const {
+    events: knownEvents,
+    serverRecords: firstPage,
+    ...state
+  } = useCalendarEvents(field, filter);
   const [oldestPage, setOldestPage] = useState(null);
   const nextPage = useMutation({
-    mutationFn: (after) => loadEventPage(session, fieldId, { ...filter, after }),
+    mutationFn: (after) => loadEventPage(session, field.id, { ...filter, after }),
     onSuccess: setOldestPage,
   });
 

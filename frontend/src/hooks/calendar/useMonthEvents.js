@@ -1,11 +1,12 @@
 import { getMonthRange, groupEventsByDay, matchesEventFilter } from '@barazda/core';
 import { useMemo } from 'react';
-import { useEvents } from '../records/useEvents';
+import { useCalendarEvents } from './useCalendarEvents';
 
 /** One month's events by dayKey. `source` filters on the device, so changing it reads nothing. */
-export function useMonthEvents({ id: fieldId, timeZone }, monthKey, source) {
+export function useMonthEvents(field, monthKey, source) {
+  const { timeZone } = field;
   const filter = useMemo(() => getMonthRange(monthKey, timeZone), [monthKey, timeZone]);
-  const { events, ...state } = useEvents(fieldId, filter);
+  const { events, ...state } = useCalendarEvents(field, filter);
   const eventsByDay = useMemo(() => {
     const matchingEvents = events.filter((event) => matchesEventFilter(event, { source }));
     return groupEventsByDay(matchingEvents, timeZone);

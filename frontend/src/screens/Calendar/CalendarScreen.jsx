@@ -1,8 +1,7 @@
 import { getDayKey } from '@barazda/core';
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import FloatingAddButton from '../../components/FloatingAddButton';
+import IconButton from '../../components/IconButton';
 import SegmentedControl from '../../components/SegmentedControl';
 import withField from '../withField';
 import HistoryView from './HistoryView';
@@ -17,6 +16,22 @@ function CalendarScreen({ field, navigation }) {
   const [source, setSource] = useState();
   const [dayKey, setDayKey] = useState(() => getDayKey(Date.now(), field.timeZone));
   const isMonthView = view === 'month';
+
+  // In the header, because a floating button covers the month's last days on a small phone.
+  useLayoutEffect(() => {
+    const params = { fieldId: field.id, ...(isMonthView && { dayKey }) };
+    navigation.setOptions({
+      headerRight: () => (
+        <IconButton
+          variant="header"
+          icon="add-circle"
+          label={t('records.editor.addTitle')}
+          onPress={() => navigation.navigate('EntryEditor', params)}
+        />
+      ),
+    });
+    return () => navigation.setOptions({ headerRight: undefined });
+  }, [navigation, field.id, isMonthView, dayKey, t]);
 
   const viewOptions = Object.entries(VIEW_ICONS).map(([value, icon]) => ({
     value,
@@ -34,29 +49,18 @@ function CalendarScreen({ field, navigation }) {
       <SourceFilter value={source} onChange={setSource} />
     </>
   );
-  const addEntry = () =>
-    navigation.navigate('EntryEditor', { fieldId: field.id, ...(isMonthView && { dayKey }) });
 
-  return (
-    <View style={styles.screen}>
-      {isMonthView ? (
-        <MonthView
-          field={field}
-          source={source}
-          dayKey={dayKey}
-          onSelectDay={setDayKey}
-          controls={controls}
-        />
-      ) : (
-        <HistoryView key={source} field={field} source={source} controls={controls} />
-      )}
-      <FloatingAddButton label={t('records.editor.addTitle')} onPress={addEntry} />
-    </View>
+  return isMonthView ? (
+    <MonthView
+      field={field}
+      source={source}
+      dayKey={dayKey}
+      onSelectDay={setDayKey}
+      controls={controls}
+    />
+  ) : (
+    <HistoryView key={source} field={field} source={source} controls={controls} />
   );
 }
 
 export default withField(CalendarScreen);
-
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-});

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Card from '../../components/Card';
-import { FLOATING_BUTTON_CLEARANCE } from '../../components/FloatingAddButton';
 import ScreenList from '../../components/ScreenList';
 import SectionTitle from '../../components/SectionTitle';
 import { READABLE_STYLE, SPACING } from '../../constants/theme';
@@ -12,11 +12,21 @@ import EventRow from '../Records/EventRow';
 
 const isDayKey = (item) => typeof item === 'string';
 
+/** Marks a weather day whose values are not the record of a whole day. */
+function getWeatherNote(t, { isComplete, period = 'past' }) {
+  const notes = [
+    period !== 'past' && t(`weather.periods.${period}`),
+    !isComplete && t('weather.partOfDay'),
+  ];
+  return notes.filter(Boolean).join(' · ');
+}
+
 /** Events under a heading for each day. `eventsByDay` yields `[dayKey, events]` pairs. */
 export default function EventList({ field, eventsByDay, header, footer, ...listProps }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDay } = useFormatters();
-  const paddingBottom = FLOATING_BUTTON_CLEARANCE + useBottomInset();
+  const paddingBottom = SPACING.page + useBottomInset();
   const items = useMemo(() => [...eventsByDay].flat(2), [eventsByDay]);
 
   const renderItem = ({ item }) => (
@@ -28,6 +38,7 @@ export default function EventList({ field, eventsByDay, header, footer, ...listP
           <EventRow
             event={item}
             timeZone={field.timeZone}
+            subtitle={item.weatherSummary && getWeatherNote(t, item.weatherSummary)}
             style={styles.row}
             onPress={() =>
               navigation.navigate('EventDetail', { fieldId: field.id, eventId: item.id })

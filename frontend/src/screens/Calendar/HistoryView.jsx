@@ -11,7 +11,7 @@ import EventListNotice from './EventListNotice';
 export default function HistoryView({ field, source, controls }) {
   const { t } = useTranslation();
   const { events, hasNextPage, nextPageError, loadNextPage, ...state } = useEventHistory(
-    field.id,
+    field,
     source,
   );
   const eventsByDay = useMemo(
@@ -23,6 +23,7 @@ export default function HistoryView({ field, source, controls }) {
     if (nextPageError) return <ErrorBanner error={nextPageError} onRetry={loadNextPage} />;
     if (state.status === 'loading' || hasNextPage) return <LoadingState />;
     if (state.status === 'error' || events.length > 0) return null;
+    if (source === 'weather' && state.weatherState.status === 'loading') return <LoadingState />;
     const hint = t(`calendar.emptyHints.${source ?? 'user'}`);
     return <EmptyState icon="calendar-outline" title={t('calendar.emptyTitle')} hint={hint} />;
   }
@@ -34,7 +35,7 @@ export default function HistoryView({ field, source, controls }) {
       header={
         <>
           {controls}
-          <EventListNotice {...state} />
+          <EventListNotice source={source} {...state} />
         </>
       }
       footer={renderFooter()}

@@ -18,14 +18,23 @@ export default function MonthView({ field, source, dayKey, onSelectDay, controls
   const todayKey = getDayKey(Date.now(), field.timeZone);
   const lastEventDayKey = field.lastEventAt ? getDayKey(field.lastEventAt, field.timeZone) : dayKey;
 
-  const emptyDay =
-    state.status === 'loading' ? (
-      <LoadingState />
-    ) : (
+  function renderFooter() {
+    const events = eventsByDay.get(dayKey) ?? [];
+    // Nearly every day has weather, which must not take away the shortcut to the last event.
+    if (state.status === 'error' || events.some((event) => event.source !== 'weather')) return null;
+    if (state.status === 'loading') return <LoadingState />;
+
+    const { status, isRefreshing } = state.weatherState;
+    const expectsWeather = dayKey <= todayKey && (!source || source === 'weather');
+    return (
       <View style={styles.emptyDay}>
-        <AppText variant="secondary">
-          {t(source ? 'calendar.emptyFilteredDay' : 'calendar.emptyDay')}
-        </AppText>
+        {events.length > 0 ? null : (
+          <AppText variant="secondary">
+            {expectsWeather && (status === 'loading' || isRefreshing)
+              ? t('weather.loading')
+              : t(source ? 'calendar.emptyFilteredDay' : 'calendar.emptyDay')}
+          </AppText>
+        )}
         {source || lastEventDayKey === dayKey ? null : (
           <Button
             isCompact
@@ -36,6 +45,7 @@ export default function MonthView({ field, source, dayKey, onSelectDay, controls
         )}
       </View>
     );
+  }
 
   return (
     <EventList
@@ -44,7 +54,7 @@ export default function MonthView({ field, source, dayKey, onSelectDay, controls
       header={
         <>
           {controls}
-          <EventListNotice {...state} />
+          <EventListNotice source={source} {...state} />
           <MonthCalendar
             dayKey={dayKey}
             todayKey={todayKey}
@@ -53,7 +63,7 @@ export default function MonthView({ field, source, dayKey, onSelectDay, controls
           />
         </>
       }
-      footer={eventsByDay.has(dayKey) || state.status === 'error' ? null : emptyDay}
+      footer={renderFooter()}
     />
   );
 }
