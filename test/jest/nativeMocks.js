@@ -37,3 +37,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: createMeasurement(80),
   };
 });
+
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./ModalModel'));

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { COLORS, RADII, SPACING } from '../constants/theme';
 import AppText from './AppText';
 import Button from './Button';
@@ -15,32 +15,23 @@ export default function ConfirmDialog({
 }) {
   const { t } = useTranslation();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={() => onResolve(false)}
-    >
-      <View style={styles.backdrop}>
-        <Card title={title} style={styles.dialog}>
-          {message ? <AppText color={COLORS.label}>{message}</AppText> : null}
-          <View style={styles.actions}>
-            <Button
-              label={confirmLabel}
-              variant={isDestructive ? 'danger' : 'primary'}
-              onPress={() => onResolve(true)}
-            />
-            <Button
-              label={cancelLabel ?? t('common.cancel')}
-              variant="text"
-              onPress={() => onResolve(false)}
-            />
-          </View>
-        </Card>
-      </View>
-    </Modal>
+    <View style={styles.backdrop}>
+      <Card title={title} style={styles.dialog}>
+        {message ? <AppText color={COLORS.label}>{message}</AppText> : null}
+        <View style={styles.actions}>
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            onPress={() => onResolve(true)}
+          />
+          <Button
+            label={cancelLabel ?? t('common.cancel')}
+            variant="text"
+            onPress={() => onResolve(false)}
+          />
+        </View>
+      </Card>
+    </View>
   );
 }
 

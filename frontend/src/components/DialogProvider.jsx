@@ -1,15 +1,18 @@
 import { useEffect, useState } from 'react';
 import { DialogContext } from '../hooks/useDialog';
+import AppModal from './AppModal';
 import ConfirmDialog from './ConfirmDialog';
 import Toast from './Toast';
 
 const TOAST_DURATION_MS = 3000;
 
 export default function DialogProvider({ children }) {
-  const [request, setRequest] = useState(null);
+  const [[request], setRequests] = useState([]);
+  const [answer, setAnswer] = useState(null);
   const [toast, setToast] = useState(null);
   const [dialog] = useState(() => ({
-    confirm: (options) => new Promise((resolve) => setRequest({ options, resolve })),
+    confirm: (options) =>
+      new Promise((resolve) => setRequests((requests) => [...requests, { options, resolve }])),
     showToast: (text) => setToast({ text }),
   }));
 
@@ -19,16 +22,24 @@ export default function DialogProvider({ children }) {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  const resolveRequest = (isConfirmed) => {
-    setRequest(null);
-    request.resolve(isConfirmed);
-  };
+  function resolveRequest() {
+    setRequests((requests) => requests.slice(1));
+    setAnswer(null);
+    request.resolve(answer);
+  }
 
   return (
     <DialogContext value={dialog}>
       {children}
       {toast ? <Toast text={toast.text} /> : null}
-      {request ? <ConfirmDialog {...request.options} onResolve={resolveRequest} /> : null}
+      <AppModal
+        isOpen={Boolean(request) && answer === null}
+        label={request?.options.title}
+        onRequestClose={() => setAnswer(false)}
+        onClosed={resolveRequest}
+      >
+        <ConfirmDialog {...request?.options} onResolve={setAnswer} />
+      </AppModal>
     </DialogContext>
   );
 }

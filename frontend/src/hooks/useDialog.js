@@ -4,8 +4,8 @@ export const DialogContext = createContext(null);
 
 /**
  * Returns `showToast(text)` and `confirm({ title, message, confirmLabel, cancelLabel,
- * isDestructive })`, which resolves to a boolean. iOS presents one modal at a time, so close an
- * open Sheet before calling `confirm`.
+ * isDestructive })`, which resolves to a boolean. Modals take turns, so the question waits
+ * until an open Sheet is closed.
  */
 export function useDialog() {
   return useContext(DialogContext);
