@@ -1,4 +1,5 @@
 import expoConfig from 'eslint-config-expo/flat.js';
+import esX from 'eslint-plugin-es-x';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 
@@ -39,6 +40,13 @@ function defineImportBoundary(files, ...patterns) {
     },
   };
 }
+
+/** Node and Chromium have these built-ins, so no test would notice that Hermes lacks them. */
+const HERMES_RULES = Object.keys(esX.rules).filter((name) =>
+  /^no-(array-prototype-tosorted|array-fromasync|(object|map)-groupby|promise-(try|withresolvers)|regexp-(escape|v-flag)|set-prototype-|uint8array-|arraybuffer-prototype-transfer|resizable-and-growable|iterator|math-sumprecise|intl-(displaynames|durationformat|listformat|locale|pluralrules|relativetimeformat|segmenter|supportedvaluesof)$)/.test(
+    name,
+  ),
+);
 
 const FRONTEND_DIRECTION = 'Imports go one way: screens → hooks → services → core.';
 const BACKEND_DIRECTION = 'Imports go one way: routes → services → models → core.';
@@ -92,6 +100,21 @@ export default defineConfig([
     rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
   },
 
+  {
+    files: ['{core,frontend}/src/**'],
+    ignores: TEST_FILES,
+    plugins: { 'es-x': esX },
+    rules: {
+      ...Object.fromEntries(HERMES_RULES.map((name) => [`es-x/${name}`, 'error'])),
+      // Without type information, a method is otherwise found only on a literal.
+      ...Object.fromEntries(
+        HERMES_RULES.filter((name) => /^no-(array|set|uint8array)-prototype/.test(name)).map(
+          (name) => [`es-x/${name}`, ['error', { aggressive: true }]],
+        ),
+      ),
+    },
+  },
+
   defineImportBoundary(['core/**'], PLATFORM_MODULES),
   defineImportBoundary(['backend/**', 'frontend/**']),
   defineImportBoundary(['backend/services/**'], restrictDirectories(['routes'], BACKEND_DIRECTION)),
@@ -122,13 +145,17 @@ export default defineConfig([
 
   {
     files: ['frontend/src/{screens,components}/**'],
-    ignores: TEST_FILES,
+    ignores: [...TEST_FILES, '**/AppModal.jsx'],
     rules: {
       'no-restricted-syntax': [
         'error',
         {
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\\()/i]',
           message: 'Use a colour token from constants/.',
+        },
+        {
+          selector: 'ImportSpecifier[imported.name="Modal"]',
+          message: 'Use AppModal, which waits for the previous modal to be dismissed.',
         },
       ],
     },
