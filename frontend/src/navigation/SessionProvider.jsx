@@ -1,5 +1,5 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { SessionContext, useNewSession } from '../hooks/useSession';
 
 // Services decide what works offline, so queries must run whatever the browser reports.
@@ -17,6 +17,17 @@ const QUERY_DEFAULTS = {
 export default function SessionProvider({ user, children }) {
   const session = useNewSession(user);
   const [queryClient] = useState(() => new QueryClient({ defaultOptions: QUERY_DEFAULTS }));
+
+  // A load that failed is repeated on reconnecting, which clears its message.
+  useEffect(
+    () =>
+      session.services.network.subscribe((isOnline) => {
+        if (isOnline)
+          queryClient.invalidateQueries({ predicate: ({ state }) => state.status === 'error' });
+      }),
+    [session, queryClient],
+  );
+
   return (
     <SessionContext value={session}>
       <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { createStore } from '../../utils/createStore';
 
 /** Connectivity as the operating system reports it. A listener receives `isOnline` on each change. */
@@ -8,6 +9,8 @@ export function createNetworkService() {
 
   const store = createStore(true);
   NetInfo.addEventListener(({ isConnected }) => store.setState(isConnected !== false));
+  // iOS sends no network events while the app is in the background.
+  AppState.addEventListener('change', (appState) => appState === 'active' && NetInfo.refresh());
 
   return { isOnline: store.getState, subscribe: store.subscribe };
 }
