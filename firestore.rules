@@ -112,6 +112,10 @@ service cloud.firestore {
       allow read: if isFieldMember(resource.data.fieldId);
     }
 
+    match /cellValues/{inputHash} {
+      allow get: if isFieldMember(resource.data.fieldId);
+    }
+
     match /markers/{markerId} {
       function isValidMarker(marker) {
         return marker.keys().hasOnly([

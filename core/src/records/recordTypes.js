@@ -4,10 +4,14 @@
  * - `parent`: erasing this 'field' or 'user' erases the document.
  * - `parentKey`: the key that holds the parent's id; without it, the document's id is the parent's.
  * - `hasAuthor`: it has `createdByName`, which erasing the author's account clears.
+ * - `hasStoredBytes`: its `storedBytes` counts towards the quota of the account in `createdBy`.
  * - `contentKeys`: it goes through the device's queue, and an edit may change these keys.
  */
 export const RECORD_TYPES = {
   users: { parent: 'user' },
+  quotas: { parent: 'user' },
+  // Outlives the account, until its last ID token has expired.
+  deletedAccounts: {},
   fields: { parent: 'user', parentKey: 'ownerId' },
   gridCells: { parent: 'field' },
   weatherCache: { parent: 'field' },
@@ -34,8 +38,9 @@ export const RECORD_TYPES = {
     ],
   },
   photos: { parent: 'field', parentKey: 'fieldId' },
-  imports: { parent: 'field', parentKey: 'fieldId', hasAuthor: true },
+  imports: { parent: 'field', parentKey: 'fieldId', hasAuthor: true, hasStoredBytes: true },
   readings: { parent: 'field', parentKey: 'fieldId' },
+  cellValues: { parent: 'field', parentKey: 'fieldId' },
 };
 
 /** The rows of `RECORD_TYPES` that satisfy `predicate`, each with its `collectionName`. */
