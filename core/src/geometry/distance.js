@@ -31,9 +31,8 @@ export function computeBearingDegrees(from, to) {
   return (Math.atan2(eastM, northM) / RADIANS_PER_DEGREE + 360) % 360;
 }
 
-/** Distance to the nearest edge, or 0 inside the polygon. A hole counts as outside. */
-export function computeDistanceToPolygonM(polygon, position) {
-  if (containsPosition(polygon, position)) return 0;
+/** The position on any ring of `polygon` that is nearest to `position`. */
+export function findNearestEdgePosition(polygon, position) {
   const frame = createLocalFrame(position);
   let nearestPoint = null;
   let nearestSquaredDistance = Infinity;
@@ -54,5 +53,12 @@ export function computeDistanceToPolygonM(polygon, position) {
       }
     }
   }
-  return computeDistanceM(position, frame.toPosition(nearestPoint));
+  return frame.toPosition(nearestPoint);
+}
+
+/** Distance to the nearest edge, or 0 inside the polygon. A hole counts as outside. */
+export function computeDistanceToPolygonM(polygon, position) {
+  return containsPosition(polygon, position)
+    ? 0
+    : computeDistanceM(position, findNearestEdgePosition(polygon, position));
 }
