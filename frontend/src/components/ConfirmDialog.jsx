@@ -9,6 +9,7 @@ export default function ConfirmDialog({
   title,
   message,
   confirmLabel,
+  alternativeLabel,
   cancelLabel,
   isDestructive,
   onResolve,
@@ -24,6 +25,13 @@ export default function ConfirmDialog({
             variant={isDestructive ? 'danger' : 'primary'}
             onPress={() => onResolve(true)}
           />
+          {alternativeLabel ? (
+            <Button
+              label={alternativeLabel}
+              variant="secondary"
+              onPress={() => onResolve('alternative')}
+            />
+          ) : null}
           <Button
             label={cancelLabel ?? t('common.cancel')}
             variant="text"

@@ -4,8 +4,8 @@ export const DialogContext = createContext(null);
 
 /**
  * Returns `showToast(text)` and `confirm({ title, message, confirmLabel, cancelLabel,
- * isDestructive })`, which resolves to a boolean. Modals take turns, so the question waits
- * until an open Sheet is closed.
+ * isDestructive })`, which resolves to a boolean, or to 'alternative' for the optional button
+ * `alternativeLabel`. Modals take turns, so the question waits until an open Sheet is closed.
  */
 export function useDialog() {
   return useContext(DialogContext);
