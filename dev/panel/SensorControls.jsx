@@ -26,6 +26,12 @@ const FAULTS = [
     normalValue: 'granted',
   },
   {
+    name: 'locationPermission',
+    title: 'Approximate location',
+    faultValue: 'approximate',
+    normalValue: 'granted',
+  },
+  {
     name: 'cameraPermission',
     title: 'Camera denied',
     faultValue: 'denied',
@@ -71,7 +77,7 @@ export default function SensorControls({ simulator, services }) {
           <View>
             {FAULTS.map(({ name, title, faultValue, normalValue }) => (
               <CheckboxRow
-                key={name}
+                key={title}
                 title={title}
                 isChecked={state[name] === faultValue}
                 onChange={(isFaulty) => setState({ [name]: isFaulty ? faultValue : normalValue })}

@@ -1,3 +1,3 @@
 export { isAccurateFix, MAX_ACCURACY_M } from './accuracy.js';
 export { createOnSiteDetector, MAX_ON_SITE_DISTANCE_M } from './onSite.js';
-export { computeTargetDistanceM, computeWalkGuidance } from './walkGuidance.js';
+export { computeWalkGuidance } from './walkGuidance.js';

@@ -4,7 +4,7 @@ import { computeCentroid, createLocalFrame, createPolygon } from '../geometry/in
 import { assessOnSite, createOnSiteDetector } from './onSite.js';
 import { computeWalkGuidance } from './walkGuidance.js';
 
-const { toPosition } = createLocalFrame([20.2, 47.1]);
+const { toLocal, toPosition } = createLocalFrame([20.2, 47.1]);
 const createArea = (points) => createPolygon([points.map(toPosition)]);
 const boundary = createArea([
   [-400, -150],
@@ -39,6 +39,7 @@ test('the reason names what the user can change', () => {
   assert.equal(getReason(createFix(5000, 60)), 'distance');
   assert.equal(getReason(createFix(130, 60)), 'accuracy');
   assert.equal(getReason(null), 'noFix');
+  assert.equal(getReason(createFix(0, 2000), 'approximate'), 'permissionApproximate');
   assert.equal(getReason(null, 'denied'), 'permissionDenied');
   assert.equal(getReason(null, 'undetermined'), 'permissionUndetermined');
 });
@@ -88,7 +89,31 @@ test('an area is reached at its edge, even when its centroid lies outside it', (
   const { distanceM, bearingDegrees, hasArrived } = computeWalkGuidance(createFix(0), target);
   assert.deepEqual(
     [Math.round(distanceM), Math.round(bearingDegrees), hasArrived],
-    [20, 117, false],
+    [20, 90, false],
   );
   assert.equal(computeWalkGuidance(createFix(25), target).hasArrived, true);
+});
+
+test('distance, bearing and destination all refer to the nearest edge, also of a hole', () => {
+  const createRectangle = (west, south, east, north) =>
+    [
+      [west, south],
+      [east, south],
+      [east, north],
+      [west, north],
+    ].map(toPosition);
+  const strip = createPolygon([createRectangle(10, 10, 390, 20)]);
+  const ring = createPolygon([createRectangle(0, 0, 400, 400), createRectangle(50, 50, 350, 350)]);
+  for (const [geometry, start, expected] of [
+    [strip, [15, -10], [20, 0, 15, 10]],
+    [strip, [420, 60], [50, 217, 390, 20]],
+    [ring, [80, 200], [30, 270, 50, 200]],
+  ]) {
+    const { distanceM, bearingDegrees, destination } = computeWalkGuidance(
+      { position: toPosition(start), accuracyM: 5 },
+      { geometry, position: computeCentroid(geometry) },
+    );
+    const actual = [distanceM, Math.round(bearingDegrees) % 360, ...toLocal(destination)];
+    assert.deepEqual(actual.map(Math.round), expected);
+  }
 });

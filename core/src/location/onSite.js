@@ -5,17 +5,19 @@ export const MAX_ON_SITE_DISTANCE_M = 100;
 
 const GRACE_PERIOD_MS = 10_000;
 const GRACE_FIX_COUNT = 3;
+const REASONS_BY_PERMISSION = {
+  undetermined: 'permissionUndetermined',
+  denied: 'permissionDenied',
+  approximate: 'permissionApproximate',
+};
 
 /**
- * Returns `{ isOnSite, reason }`. The reason is null, 'permissionUndetermined', 'permissionDenied',
- * 'noFix', 'distance' (with `distanceM`) or 'accuracy' (with `accuracyM`).
+ * Returns `{ isOnSite, reason }`. The reason is null, one of `REASONS_BY_PERMISSION`, 'noFix',
+ * 'distance' (with `distanceM`) or 'accuracy' (with `accuracyM`).
  */
 export function assessOnSite({ boundary, permission, fix }) {
   if (permission !== 'granted') {
-    return {
-      isOnSite: false,
-      reason: permission === 'denied' ? 'permissionDenied' : 'permissionUndetermined',
-    };
+    return { isOnSite: false, reason: REASONS_BY_PERMISSION[permission] };
   }
   if (!fix) return { isOnSite: false, reason: 'noFix' };
   const distanceM = computeDistanceToPolygonM(boundary, fix.position);

@@ -1,9 +1,8 @@
-import { least } from 'd3-array';
 import {
   computeBearingDegrees,
   computeDistanceM,
-  computeDistanceToPolygonM,
   containsPosition,
+  findNearestEdgePosition,
 } from '../geometry/index.js';
 import { isAccurateFix } from './accuracy.js';
 
@@ -13,27 +12,27 @@ const MAX_ARRIVAL_RADIUS_M = 10;
 // A target is { position, geometry? }. An area is reached at its edge.
 const isArea = (target) => target.geometry?.type === 'Polygon';
 
-export function computeTargetDistanceM(position, target) {
-  return isArea(target)
-    ? computeDistanceToPolygonM(target.geometry, position)
-    : computeDistanceM(position, target.position);
-}
-
-/** The centroid of a concave area can lie outside it; its nearest vertex is used then. */
 function findDestination(position, target) {
-  if (!isArea(target) || containsPosition(target.geometry, target.position)) return target.position;
-  return least(target.geometry.coordinates.flat(), (vertex) => computeDistanceM(position, vertex));
+  if (!isArea(target)) return target.position;
+  return containsPosition(target.geometry, position)
+    ? position
+    : findNearestEdgePosition(target.geometry, position);
 }
 
-/** Returns `{ distanceM, bearingDegrees, hasArrived }`. A poor fix never counts as arrival. */
+/**
+ * Returns `{ destination, distanceM, bearingDegrees, hasArrived }` for the nearest position of
+ * `target`. A poor fix never counts as arrival.
+ */
 export function computeWalkGuidance(fix, target) {
-  const distanceM = computeTargetDistanceM(fix.position, target);
+  const destination = findDestination(fix.position, target);
+  const distanceM = computeDistanceM(fix.position, destination);
   const arrivalRadiusM = isArea(target)
     ? 0
     : Math.min(MAX_ARRIVAL_RADIUS_M, Math.max(MIN_ARRIVAL_RADIUS_M, fix.accuracyM));
   return {
+    destination,
     distanceM,
-    bearingDegrees: computeBearingDegrees(fix.position, findDestination(fix.position, target)),
+    bearingDegrees: computeBearingDegrees(fix.position, destination),
     hasArrived: isAccurateFix(fix) && distanceM <= arrivalRadiusM,
   };
 }

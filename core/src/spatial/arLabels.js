@@ -17,7 +17,7 @@ const MIN_CORNER_TURN_DEGREES = 30;
 const MAX_CORNER_COUNT = 12;
 
 // A box is { x, y, width, height } in pixels, with x and y at its centre.
-function doBoxesOverlap(first, second) {
+export function doBoxesOverlap(first, second) {
   return (
     Math.abs(first.x - second.x) < (first.width + second.width) / 2 + LABEL_GAP_PX &&
     Math.abs(first.y - second.y) < (first.height + second.height) / 2 + LABEL_GAP_PX

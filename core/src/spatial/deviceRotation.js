@@ -12,7 +12,7 @@ const PLATFORM_CONVENTIONS = {
 /**
  * Returns the row-major 3 × 3 matrix from device axes (x right, y top edge, z out of the screen) to
  * true East/North/Up. Angles are as the platform reports them: radians on phones, degrees on web.
- * `screenAngleDegrees` is the display's rotation, which only a browser changes.
+ * `screenAngleDegrees` is the display's rotation, which browsers and Android tablets change.
  */
 export function computeDeviceRotation({
   platform,

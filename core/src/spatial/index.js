@@ -17,6 +17,7 @@ export {
   rotateOrbit,
   zoomOrbit,
 } from './orbit.js';
+export { findPinAt, layoutPins } from './pins.js';
 export { createPoseFilter } from './poseFilter.js';
 export { createTerrain } from './terrain.js';
 export { findTerrainCellIndex, renderTerrainFrame, SOIL_CLASS } from './terrainFrame.js';

@@ -1,19 +1,32 @@
-import { buildGeometryPath, computeBounds, findCellIndex, getCell } from '@barazda/core';
+import {
+  buildGeometryPath,
+  computeBounds,
+  findCellIndex,
+  findPinAt,
+  getCell,
+  layoutPins,
+} from '@barazda/core';
 import { useMemo } from 'react';
+import { MAP_OVERSCAN_PX } from '../../constants/map';
 import { COLORS } from '../../constants/theme';
 import { useServices } from '../../hooks/useServices';
 import GridCells from './GridCells';
-import MarkerOverlay from './MarkerOverlay';
+import MarkerPins from './MarkerPins';
 import OutlinedPath from './OutlinedPath';
 
-/** A field's grid on the map. `onSelectCell` gets null for a tap outside the grid. */
+/**
+ * A field's grid on the map. `onSelectCell` gets null for a tap outside the grid. If given,
+ * `onSelectMarkers` gets the marker ids of a tapped pin instead.
+ */
 export default function GridMap({
   field,
   grid,
   layer,
   markers = [],
   selectedCellIndex = null,
+  selectedMarkerIds,
   onSelectCell,
+  onSelectMarkers,
   renderOverlay,
   ...mapProps
 }) {
@@ -22,9 +35,13 @@ export default function GridMap({
   const hasSelection =
     selectedCellIndex !== null && selectedCellIndex >= 0 && selectedCellIndex < grid.cellCount;
 
-  const selectCellAt = (position) => {
+  const listPins = (viewport) => layoutPins(markers, viewport, MAP_OVERSCAN_PX);
+
+  const handlePress = (position, { viewport, ...pixel }) => {
+    const pin = onSelectMarkers && findPinAt(listPins(viewport), pixel);
     const cellIndex = findCellIndex(grid, ...position);
-    onSelectCell?.(cellIndex >= 0 ? cellIndex : null);
+    if (pin) onSelectMarkers(pin.markerIds);
+    else onSelectCell?.(cellIndex >= 0 ? cellIndex : null);
   };
 
   const renderField = (viewport) => (
@@ -43,7 +60,16 @@ export default function GridMap({
           color={COLORS.text}
         />
       ) : null}
-      <MarkerOverlay markers={markers} viewport={viewport} />
+      {markers
+        .filter(({ geometry }) => geometry.type === 'Polygon')
+        .map(({ id, geometry }) => (
+          <OutlinedPath
+            key={id}
+            path={buildGeometryPath(geometry, viewport.project)}
+            color={COLORS.marker}
+          />
+        ))}
+      <MarkerPins pins={listPins(viewport)} selectedMarkerIds={selectedMarkerIds} />
       {renderOverlay?.(viewport)}
     </>
   );
@@ -51,7 +77,7 @@ export default function GridMap({
   return (
     <MapView
       initialBounds={bounds}
-      onPress={selectCellAt}
+      onPress={handlePress}
       renderOverlay={renderField}
       {...mapProps}
     />

@@ -1,6 +1,8 @@
+import { computeWalkGuidance } from '@barazda/core';
 import { Circle, G, Line } from 'react-native-svg';
 import { SPATIAL_COLORS } from '../../constants/spatialColors';
 import { COLORS } from '../../constants/theme';
+import DestinationRing from './DestinationRing';
 
 // Bounds the dash count when the user is far outside the viewport.
 const MAX_DASHED_LENGTH_PX = 4000;
@@ -20,23 +22,13 @@ function RouteLine({ from: [x1, y1], to: [x2, y2] }) {
 /** Map overlay: the user's position with its accuracy circle, and the line to `walkTarget`. */
 export default function PositionOverlay({ viewport, fix, walkTarget }) {
   const user = fix && viewport.project(fix.position);
-  const target = walkTarget && viewport.project(walkTarget.position);
+  const guidance = fix && walkTarget && computeWalkGuidance(fix, walkTarget);
+  const target = walkTarget && viewport.project(guidance?.destination ?? walkTarget.position);
 
   return (
     <G>
       {user && target && <RouteLine from={target} to={user} />}
-      {target && (
-        <G fill="none" testID="walk-target">
-          <Circle cx={target[0]} cy={target[1]} r={11} stroke={COLORS.card} strokeWidth={6} />
-          <Circle
-            cx={target[0]}
-            cy={target[1]}
-            r={11}
-            stroke={SPATIAL_COLORS.position}
-            strokeWidth={3}
-          />
-        </G>
-      )}
+      {target && <DestinationRing x={target[0]} y={target[1]} />}
       {user && (
         <G fill={SPATIAL_COLORS.position}>
           <Circle

@@ -1,4 +1,4 @@
-import { computeCentroid, computeDistanceM, computeTargetDistanceM } from '@barazda/core';
+import { computeInteriorPoint, computeWalkGuidance } from '@barazda/core';
 import { useMemo } from 'react';
 import { useFormatters } from '../useFormatters';
 
@@ -6,7 +6,6 @@ import { useFormatters } from '../useFormatters';
 const WIDE_CHARACTER_PATTERN = /[A-ZÁÉÓÖŐÚÜŰmw%…]/g;
 const NARROW_CHARACTER_PATTERN = /[fiíjlrt.,\s]/g;
 const MAX_NAME_LENGTH = 22;
-const SAME_TARGET_DISTANCE_M = 0.1;
 
 function estimateTextWidth(text, fontSize) {
   const wideCount = text.match(WIDE_CHARACTER_PATTERN)?.length ?? 0;
@@ -21,37 +20,29 @@ function truncateName(name) {
     : name;
 }
 
-/** The markers and the walk target as pins for `layoutArLabels`: the target first, then by distance. */
-export function useArPins({ markers, walkTarget, position }) {
+/**
+ * The markers and the walk target as pins for `layoutArLabels`: the target first, then by distance
+ * from `fix`, which is shown only while `isFixCurrent`.
+ */
+export function useArPins({ markers, walkTarget, fix, isFixCurrent }) {
   const { formatDistance } = useFormatters();
   return useMemo(() => {
-    function createPin(target) {
-      const name = truncateName(target.name);
-      const distanceM = computeTargetDistanceM(position, target);
-      const distanceText = formatDistance(distanceM);
+    function createPin({ id, name: fullName, geometry }) {
+      const name = truncateName(fullName);
+      const position = computeInteriorPoint(geometry);
+      const { distanceM } = computeWalkGuidance(fix, { geometry, position });
+      const distanceText = isFixCurrent ? formatDistance(distanceM) : '–';
       const width = Math.max(estimateTextWidth(name, 13), estimateTextWidth(distanceText, 12)) + 18;
-      return {
-        id: target.id,
-        position: target.position,
-        name,
-        distanceM,
-        distanceText,
-        width,
-        height: 36,
-      };
+      return { id, markerId: id, position, name, distanceM, distanceText, width, height: 36 };
     }
     const pins = markers
-      .map((marker) => createPin({ ...marker, position: computeCentroid(marker.geometry) }))
-      .filter(
-        (pin) =>
-          !walkTarget ||
-          computeDistanceM(pin.position, walkTarget.position) > SAME_TARGET_DISTANCE_M,
-      )
+      .filter(({ id }) => id !== walkTarget?.id)
+      .map(createPin)
       .sort((first, second) => first.distanceM - second.distanceM);
     return walkTarget
       ? [{ ...createPin(walkTarget), id: 'walkTarget', isTarget: true }, ...pins]
       : pins;
-  }, [markers, walkTarget, position, formatDistance]);
+  }, [markers, walkTarget, fix, isFixCurrent, formatDistance]);
 }
 
 /** Returns `getValueLabel(cellIndex)`. It caches, since number formatting is slow on Hermes. */

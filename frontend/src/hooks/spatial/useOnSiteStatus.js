@@ -1,5 +1,5 @@
 import { createOnSiteDetector } from '@barazda/core';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { createLocationTracker } from '../../services/location/createLocationTracker';
 import { useSessionService } from '../useSession';
 import { useIsScreenActive } from './useIsScreenActive';
@@ -14,8 +14,8 @@ function roundFigure(value) {
 }
 
 /**
- * Returns `{ isOnSite, reason, distanceM?, accuracyM?, requestPermission }`. It re-renders only when
- * one of these changes, not on every fix.
+ * Returns `{ isOnSite, reason, distanceM?, accuracyM?, permission, requestPermission }`. It
+ * re-renders only when one of these changes, not on every fix.
  */
 export function useOnSiteStatus({ boundary }, { isArActive }) {
   const tracker = useSessionService(createLocationTracker);
@@ -23,29 +23,31 @@ export function useOnSiteStatus({ boundary }, { isArActive }) {
   const [detectOnSite] = useState(createOnSiteDetector);
   const [status, setStatus] = useState(INITIAL_STATUS);
   const statusKeyRef = useRef(null);
-  const isArActiveRef = useRef(isArActive);
-  isArActiveRef.current = isArActive;
 
+  const updateStatus = useEffectEvent(() => {
+    const { permission, isPermissionKnown, fix, hasFailed } = tracker.getState();
+    if (!isPermissionKnown) return;
+    const result = detectOnSite({ boundary, permission, fix, isArActive });
+    const nextStatus = {
+      isOnSite: result.isOnSite,
+      reason: result.reason === 'noFix' && hasFailed ? 'unavailable' : result.reason,
+      distanceM: roundFigure(result.distanceM),
+      accuracyM: roundFigure(result.accuracyM),
+      permission,
+    };
+    const statusKey = JSON.stringify(nextStatus);
+    if (statusKey !== statusKeyRef.current) setStatus(nextStatus);
+    statusKeyRef.current = statusKey;
+  });
+
+  useEffect(
+    () => (isScreenActive ? tracker.subscribe(() => updateStatus()) : undefined),
+    [isScreenActive, tracker],
+  );
+  // Leaving AR ends its grace period, even if no further fix arrives.
   useEffect(() => {
-    if (!isScreenActive) return undefined;
-    function updateStatus() {
-      const { permission, isPermissionKnown, fix, hasFailed } = tracker.getState();
-      if (!isPermissionKnown) return;
-      const result = detectOnSite({ boundary, permission, fix, isArActive: isArActiveRef.current });
-      const nextStatus = {
-        isOnSite: result.isOnSite,
-        reason: result.reason === 'noFix' && hasFailed ? 'unavailable' : result.reason,
-        distanceM: roundFigure(result.distanceM),
-        accuracyM: roundFigure(result.accuracyM),
-      };
-      const statusKey = JSON.stringify(nextStatus);
-      if (statusKey !== statusKeyRef.current) setStatus(nextStatus);
-      statusKeyRef.current = statusKey;
-    }
-    const unsubscribe = tracker.subscribe(updateStatus);
-    updateStatus();
-    return unsubscribe;
-  }, [boundary, detectOnSite, isScreenActive, tracker]);
+    if (isScreenActive) updateStatus();
+  }, [boundary, isArActive, isScreenActive]);
 
   return useMemo(
     () => ({ ...status, requestPermission: tracker.requestPermission }),

@@ -1,12 +1,14 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { COLORS } from '../../constants/theme';
 import { useFieldViewState } from '../../hooks/fieldView/useFieldViewState';
 import { useLayerState } from '../../hooks/fieldView/useLayerState';
 import { useRecentEventsPrefetch } from '../../hooks/calendar/useEventHistory';
 import { useMarkers } from '../../hooks/markers/useMarkers';
+import { createWalkParams, useWalkTarget } from '../../hooks/markers/useWalkTarget';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
+import MarkerDetailSheet from '../Markers/MarkerDetailSheet';
 import SyncBanner from '../Sync/SyncBanner';
 import withField from '../withField';
 import CellDetailSheet from './CellDetailSheet';
@@ -16,7 +18,7 @@ import FieldModes from './FieldModes';
 import LayerControls from './LayerControls';
 
 function FieldViewScreen({ navigation, route, field, grid, isOwner }) {
-  const { focus, walkTarget } = route.params;
+  const { focus } = route.params;
   const isWide = useIsWideLayout();
   const [screenSize, onLayout] = useLayoutSize();
   const { selection, selectSource, updateSelection, cellIndex, selectCell } = useFieldViewState({
@@ -26,39 +28,56 @@ function FieldViewScreen({ navigation, route, field, grid, isOwner }) {
   });
   const layerState = useLayerState({ field, grid, selection });
   const { markers } = useMarkers(field.id);
+  const [selectedMarkerIds, setSelectedMarkerIds] = useState([]);
+  const walkTarget = useWalkTarget(markers);
   useRecentEventsPrefetch(field.id);
 
   const openScreen = useCallback(
     (name, params) => navigation.navigate(name, { fieldId: field.id, ...params }),
     [navigation, field.id],
   );
-  const closeCellDetail = useCallback(() => selectCell(null), [selectCell]);
+  const showDetail = useCallback(
+    (selectedCellIndex = null, markerIds = []) => {
+      selectCell(selectedCellIndex);
+      setSelectedMarkerIds(markerIds);
+    },
+    [selectCell],
+  );
+  const closeDetail = useCallback(() => showDetail(), [showDetail]);
 
   function openAction(name) {
     openScreen(name, name === 'Analysis' ? { selection: layerState.selection } : {});
   }
 
   function setWalkTarget(target) {
-    closeCellDetail();
-    navigation.setParams({ walkTarget: target });
+    closeDetail();
+    navigation.setParams(createWalkParams(target));
   }
 
-  const cellDetail =
-    cellIndex === null ? null : (
-      <CellDetailSheet
-        isInline={isWide}
-        screenHeight={screenSize.height}
-        field={field}
-        grid={grid}
-        cellIndex={cellIndex}
-        source={selection.source}
-        layerState={layerState}
-        markers={markers}
-        onNavigate={openScreen}
-        onWalkTo={setWalkTarget}
-        onClose={closeCellDetail}
-      />
-    );
+  function renderDetail() {
+    const detailProps = {
+      panelProps: { isInline: isWide, screenHeight: screenSize.height, onClose: closeDetail },
+      field,
+      grid,
+      onNavigate: openScreen,
+      onWalkTo: setWalkTarget,
+    };
+    if (cellIndex !== null) {
+      return (
+        <CellDetailSheet
+          {...detailProps}
+          cellIndex={cellIndex}
+          source={selection.source}
+          layerState={layerState}
+          markers={markers}
+        />
+      );
+    }
+    const selectedMarkers = markers.filter(({ id }) => selectedMarkerIds.includes(id));
+    return selectedMarkers.length > 0 ? (
+      <MarkerDetailSheet {...detailProps} markers={selectedMarkers} onSelectCell={showDetail} />
+    ) : null;
+  }
 
   return (
     <View style={styles.screen} onLayout={onLayout}>
@@ -71,7 +90,9 @@ function FieldViewScreen({ navigation, route, field, grid, isOwner }) {
           layer={layerState.layer}
           markers={markers}
           selectedCellIndex={cellIndex}
-          onSelectCell={selectCell}
+          selectedMarkerIds={selectedMarkerIds}
+          onSelectCell={showDetail}
+          onSelectMarkers={(markerIds) => showDetail(null, markerIds)}
           walkTarget={walkTarget}
           onStopWalk={() => setWalkTarget(undefined)}
         />
@@ -85,12 +106,12 @@ function FieldViewScreen({ navigation, route, field, grid, isOwner }) {
               onChange={updateSelection}
               onNavigate={openScreen}
             />
-            {isWide ? cellDetail : null}
+            {isWide ? renderDetail() : null}
           </ScrollView>
           <FieldActionBar isOwner={isOwner} onNavigate={openAction} />
         </View>
       </View>
-      {!isWide && screenSize.height > 0 ? cellDetail : null}
+      {!isWide && screenSize.height > 0 ? renderDetail() : null}
     </View>
   );
 }

@@ -5,8 +5,14 @@ import { useIsScreenActive } from '../../hooks/spatial/useIsScreenActive';
 
 /** Subscribes on its own, so that a new fix does not redraw the grid. */
 function CurrentPosition({ viewport, walkTarget }) {
-  const { fix } = useLocation({ isEnabled: useIsScreenActive() });
-  return <PositionOverlay viewport={viewport} fix={fix} walkTarget={walkTarget} />;
+  const { fix, permission } = useLocation({ isEnabled: useIsScreenActive() });
+  return (
+    <PositionOverlay
+      viewport={viewport}
+      fix={permission === 'granted' ? fix : null}
+      walkTarget={walkTarget}
+    />
+  );
 }
 
 export default function GridView({ walkTarget, ...mapProps }) {

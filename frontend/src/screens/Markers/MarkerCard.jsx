@@ -1,4 +1,3 @@
-import { computeAreaHa } from '@barazda/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
@@ -9,21 +8,20 @@ import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import SyncBadge from '../../components/sync/SyncBadge';
 import { COLORS, SPACING } from '../../constants/theme';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useMarkerSummary } from '../../hooks/markers/useMarkerSummary';
 import SyncFailurePanel from '../Sync/SyncFailurePanel';
 
 export default function MarkerCard({ marker, isEditable, onWalkTo, onEdit, onDelete }) {
   const { t } = useTranslation();
-  const { formatArea } = useFormatters();
+  const formatSummary = useMarkerSummary();
   const { name, note, geometry } = marker;
   const isPolygon = marker.kind === 'polygon';
-  const shape = isPolygon ? formatArea(computeAreaHa(geometry)) : t('markers.kinds.point');
   return (
     <Card style={styles.card}>
       <ListRow
         icon={isPolygon ? <FieldOutline boundary={geometry} size={30} /> : 'location'}
         title={name}
-        subtitle={[shape, marker.createdByName].filter(Boolean).join(' · ')}
+        subtitle={formatSummary(marker)}
         trailing={<SyncBadge syncStatus={marker.syncStatus} />}
       />
       {note ? <AppText>{note}</AppText> : null}

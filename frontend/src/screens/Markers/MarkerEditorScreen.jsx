@@ -1,3 +1,4 @@
+import { decodeGeometry } from '@barazda/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState';
@@ -37,7 +38,7 @@ function MarkerEditorScreen({ navigation, route, field, grid }) {
       grid={grid}
       marker={marker}
       otherMarkers={markers.filter(({ id }) => id !== markerId)}
-      initialGeometry={initialGeometry}
+      initialGeometry={decodeGeometry(initialGeometry)}
       initialName={initialName}
     />
   );

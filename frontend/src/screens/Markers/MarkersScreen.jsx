@@ -1,4 +1,3 @@
-import { computeCentroid } from '@barazda/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +10,7 @@ import SearchField from '../../components/SearchField';
 import { READABLE_STYLE, SPACING } from '../../constants/theme';
 import { useConfirmedDeletion } from '../../hooks/fields/useConfirmedDeletion';
 import { useMarkers } from '../../hooks/markers/useMarkers';
+import { createWalkParams } from '../../hooks/markers/useWalkTarget';
 import { useRecordActions } from '../../hooks/records/useRecordActions';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
@@ -31,11 +31,8 @@ function MarkersScreen({ navigation, field }) {
 
   const addMarker = () => navigation.navigate('MarkerEditor', { fieldId });
   const editMarker = ({ id }) => navigation.navigate('MarkerEditor', { fieldId, markerId: id });
-  const walkToMarker = ({ name, geometry }) =>
-    navigation.popTo('FieldView', {
-      fieldId,
-      walkTarget: { name, geometry, position: computeCentroid(geometry) },
-    });
+  const walkToMarker = (marker) =>
+    navigation.popTo('FieldView', { fieldId, ...createWalkParams(marker) }, { merge: true });
 
   if (status === 'loading') return <LoadingState />;
   if (status === 'error') {

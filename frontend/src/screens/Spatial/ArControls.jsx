@@ -8,6 +8,7 @@ import { getFillColor } from '../../components/spatial/getFillColor';
 import Touchable from '../../components/Touchable';
 import { SPATIAL_COLORS } from '../../constants/spatialColors';
 import { COLORS, RADII, SPACING, TOUCH_TARGET } from '../../constants/theme';
+import { useLocation } from '../../hooks/location/useLocation';
 import { usePose } from '../../hooks/spatial/usePoseTracker';
 import { useDialog } from '../../hooks/useDialog';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
@@ -24,7 +25,8 @@ function UnderfootCell({ grid, layer, tracker, onSelectCell }) {
   const { t } = useTranslation();
   const { formatValue } = useFormatters();
   const cellIndex = usePose(tracker, ({ position }) => findCellIndex(grid, ...position));
-  if (cellIndex < 0) return null;
+  const { fix } = useLocation();
+  if (!fix || cellIndex < 0) return null;
   const value = layer?.values[cellIndex];
   const valueText = Number.isFinite(value)
     ? formatValue(value, layer.unit)

@@ -2,11 +2,13 @@ import {
   buildGroundPath,
   computeHeadingDegrees,
   computeWalkGuidance,
+  createPolygon,
   estimateFocalLengthPx,
   findBoundaryCorners,
   findCellIndex,
   findLabelAt,
   layoutArLabels,
+  PATH_UNITS_PER_PIXEL,
   projectGroundPoint,
   renderArFrame,
   unprojectGroundPoint,
@@ -16,15 +18,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { G } from 'react-native-svg';
+import OutlinedPath from '../../components/field/OutlinedPath';
 import ArGround from '../../components/spatial/ArGround';
 import ArLabels from '../../components/spatial/ArLabels';
 import CornerFlag from '../../components/spatial/CornerFlag';
+import DestinationRing from '../../components/spatial/DestinationRing';
 import DirectionArrow from '../../components/spatial/DirectionArrow';
 import OverviewMap from '../../components/spatial/OverviewMap';
 import PathUnitGroup from '../../components/spatial/PathUnitGroup';
 import SurfaceShapes from '../../components/spatial/SurfaceShapes';
 import { SPATIAL_COLORS } from '../../constants/spatialColors';
 import { COLORS } from '../../constants/theme';
+import { useLocation } from '../../hooks/location/useLocation';
 import { useArGesture } from '../../hooks/spatial/useArGesture';
 import { useArPins, useValueLabels } from '../../hooks/spatial/useArLabels';
 import { useFieldBlocks } from '../../hooks/spatial/useFieldBlocks';
@@ -39,6 +44,7 @@ export default function ArOverlay({
   markers,
   selectedCellIndex,
   onSelectCell,
+  onSelectMarkers,
   walkTarget,
   tracker,
   viewport,
@@ -48,7 +54,8 @@ export default function ArOverlay({
   const { position, rotation, heightM, raisedHeightM, fix } = usePose(tracker);
   const { tree, blockClasses } = useFieldBlocks({ field, grid, layer });
   const corners = useMemo(() => findBoundaryCorners(field.boundary), [field.boundary]);
-  const pins = useArPins({ markers, walkTarget, position: fix.position });
+  const isFixCurrent = useLocation().fix !== null;
+  const pins = useArPins({ markers, walkTarget, fix, isFixCurrent });
   const getValueLabel = useValueLabels(layer);
   const labels = useMemo(
     () => ({ scene: t('spatial.ar.scene'), overview: t('spatial.ar.overview') }),
@@ -65,8 +72,10 @@ export default function ArOverlay({
   };
   const frame = renderArFrame({ tree, blockClasses, camera });
   const headingDegrees = computeHeadingDegrees(rotation);
-  const guidance = walkTarget && computeWalkGuidance(fix, walkTarget);
-  const arrowBox = guidance && !guidance.hasArrived ? getWalkArrowBox(viewport) : null;
+  const guidance = walkTarget && isFixCurrent ? computeWalkGuidance(fix, walkTarget) : null;
+  const destination = guidance && !guidance.hasArrived ? guidance.destination : null;
+  const destinationPixel = destination && projectGroundPoint({ point: destination, ...camera });
+  const arrowBox = destination && getWalkArrowBox(viewport);
   const { pinLabels, valueLabels } = layoutArLabels({
     grid,
     camera,
@@ -77,13 +86,15 @@ export default function ArOverlay({
   });
 
   // Near the horizon a label covers several cells, and a tap on it means the labelled one.
-  function selectCellAt(pixel) {
-    const point = findLabelAt(pinLabels, pixel)?.position ?? unprojectGroundPoint(pixel, camera);
+  function handleTap(pixel) {
+    const pin = findLabelAt(pinLabels, pixel);
+    const point = pin?.position ?? unprojectGroundPoint(pixel, camera);
     const cellIndex =
       findLabelAt(valueLabels, pixel)?.cellIndex ?? (point ? findCellIndex(grid, ...point) : -1);
-    onSelectCell(cellIndex >= 0 ? cellIndex : null);
+    if (pin?.markerId) onSelectMarkers([pin.markerId]);
+    else onSelectCell(cellIndex >= 0 ? cellIndex : null);
   }
-  const gesture = useArGesture({ tracker, viewport, focalLengthPx, onTap: selectCellAt });
+  const gesture = useArGesture({ tracker, viewport, focalLengthPx, onTap: handleTap });
 
   return (
     <>
@@ -104,7 +115,19 @@ export default function ArOverlay({
                 selectedCellIndex={selectedCellIndex}
                 buildPath={(polygon) => buildGroundPath(grid, frame.view, polygon)}
               />
+              {destination && (
+                <OutlinedPath
+                  unitsPerPixel={PATH_UNITS_PER_PIXEL}
+                  path={buildGroundPath(
+                    grid,
+                    frame.view,
+                    createPolygon([[position, destination, destination]]),
+                  )}
+                  color={SPATIAL_COLORS.position}
+                />
+              )}
             </PathUnitGroup>
+            {destinationPixel && <DestinationRing {...destinationPixel} />}
             {corners.map((point, index) => {
               const pixel = projectGroundPoint({ point, ...camera });
               return pixel && <CornerFlag key={index} {...pixel} />;

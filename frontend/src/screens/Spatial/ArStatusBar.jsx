@@ -10,21 +10,6 @@ import { AR_INSET } from './arLayout';
 
 const HINT_DURATION_MS = 7000;
 
-function AccuracyPill() {
-  const { t } = useTranslation();
-  const { formatDistance } = useFormatters();
-  const { fix } = useLocation();
-  const text = fix ? `±${formatDistance(Math.ceil(fix.accuracyM))}` : t('spatial.ar.noFix');
-  return (
-    <OverlayPill
-      icon="locate"
-      text={text}
-      isWarning={!fix || !isAccurateFix(fix)}
-      style={styles.accuracy}
-    />
-  );
-}
-
 function useIsHintVisible() {
   const [isVisible, setIsVisible] = useState(true);
   useEffect(() => {
@@ -38,6 +23,7 @@ function useIsHintVisible() {
 export default function ArStatusBar({ tracker, hasCameraFailed }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
+  const { fix } = useLocation();
   const isHintVisible = useIsHintVisible();
   const compassState = useCompassState(tracker);
   const hasPose = usePose(tracker, Boolean);
@@ -45,6 +31,7 @@ export default function ArStatusBar({ tracker, hasCameraFailed }) {
   const correctionDegrees = usePose(tracker, (pose) => Math.round(pose?.correctionDegrees ?? 0));
 
   function listNotices() {
+    if (!fix) return [{ icon: 'warning', text: t('spatial.ar.fixLost'), isWarning: true }];
     if (!hasPose) return [{ icon: 'compass', text: t('spatial.ar.starting') }];
     if (compassState === 'poor')
       return [{ icon: 'infinite', text: t('spatial.ar.calibrate'), isWarning: true }];
@@ -65,7 +52,12 @@ export default function ArStatusBar({ tracker, hasCameraFailed }) {
 
   return (
     <View style={styles.bar}>
-      <AccuracyPill />
+      <OverlayPill
+        icon="locate"
+        text={fix ? `±${formatDistance(Math.ceil(fix.accuracyM))}` : t('spatial.ar.noFix')}
+        isWarning={!fix || !isAccurateFix(fix)}
+        style={styles.accuracy}
+      />
       <View role="status" style={styles.notices}>
         {listNotices().map((notice) => (
           <OverlayPill key={notice.icon} {...notice} />

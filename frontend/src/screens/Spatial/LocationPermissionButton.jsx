@@ -2,17 +2,18 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import { useServices } from '../../hooks/useServices';
 
-/** Asks for location access or, once it is denied, opens the settings where the platform can. */
+/** Asks for location access or, if it is denied or approximate, opens the phone's settings. */
 export default function LocationPermissionButton({ permission, onRequest }) {
   const { t } = useTranslation();
   const { location } = useServices();
-  const action = { undetermined: onRequest, denied: location.openSettings }[permission];
-  if (!action) return null;
+  const canRequest = permission === 'undetermined';
+  const action = canRequest ? onRequest : location.openSettings;
+  if (!permission || permission === 'granted' || !action) return null;
   return (
     <Button
       isCompact
       variant="text"
-      label={t(`spatial.permissionAction.${permission}`)}
+      label={t(canRequest ? 'spatial.allowLocation' : 'spatial.openSettings')}
       onPress={() => action()}
     />
   );

@@ -7,17 +7,12 @@ import { COLORS } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import LocationPermissionButton from './LocationPermissionButton';
 
-const PERMISSIONS_BY_REASON = {
-  permissionUndetermined: 'undetermined',
-  permissionDenied: 'denied',
-};
-
 /** Says why AR is disabled. `status` comes from `useOnSiteStatus`. */
 export default function OnSiteNotice({ status, style }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   if (status.isOnSite) return null;
-  const { reason, distanceM, accuracyM, requestPermission } = status;
+  const { reason, distanceM, accuracyM, permission, requestPermission } = status;
 
   return (
     <View style={[styles.notice, style]}>
@@ -28,10 +23,7 @@ export default function OnSiteNotice({ status, style }) {
           limit: formatDistance(reason === 'distance' ? MAX_ON_SITE_DISTANCE_M : MAX_ACCURACY_M),
         })}
       </AppText>
-      <LocationPermissionButton
-        permission={PERMISSIONS_BY_REASON[reason]}
-        onRequest={requestPermission}
-      />
+      <LocationPermissionButton permission={permission} onRequest={requestPermission} />
     </View>
   );
 }

@@ -1,8 +1,9 @@
 import {
   buildTerrainPath,
-  computeCentroid,
   createOrbitView,
+  findPinAt,
   findTerrainCellIndex,
+  layoutPins,
   projectTerrainPosition,
   renderTerrainFrame,
 } from '@barazda/core';
@@ -11,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
-import MarkerOverlay from '../../components/field/MarkerOverlay';
+import MarkerPins from '../../components/field/MarkerPins';
 import PathUnitGroup from '../../components/spatial/PathUnitGroup';
 import SurfaceShapes from '../../components/spatial/SurfaceShapes';
 import TerrainGround from '../../components/spatial/TerrainGround';
@@ -26,7 +27,9 @@ export default function TerrainScene({
   layer,
   markers,
   selectedCellIndex,
+  selectedMarkerIds,
   onSelectCell,
+  onSelectMarkers,
   terrain,
   blockClasses,
   tiles,
@@ -40,21 +43,18 @@ export default function TerrainScene({
     () => renderTerrainFrame({ terrain, blockClasses, view, isGestureActive }),
     [terrain, blockClasses, view, isGestureActive],
   );
-  // SurfaceShapes drapes the outlines over the relief, so MarkerOverlay gets only the pins.
-  const pins = useMemo(
-    () =>
-      markers.map((marker) => ({
-        ...marker,
-        geometry: { type: 'Point', coordinates: computeCentroid(marker.geometry) },
-      })),
-    [markers],
-  );
+  const pins = layoutPins(markers, {
+    ...viewport,
+    project: (position) => projectTerrainPosition(terrain, view, position),
+  });
 
-  function selectCellAt(pixel) {
+  function handleTap(pixel) {
+    const pin = findPinAt(pins, pixel);
     const cellIndex = findTerrainCellIndex(terrain, view, pixel);
-    onSelectCell(cellIndex >= 0 ? cellIndex : null);
+    if (pin) onSelectMarkers(pin.markerIds);
+    else onSelectCell(cellIndex >= 0 ? cellIndex : null);
   }
-  const gesture = useOrbitGesture({ surfaceRef, controller, onTap: selectCellAt });
+  const gesture = useOrbitGesture({ surfaceRef, controller, onTap: handleTap });
 
   return (
     <>
@@ -79,13 +79,7 @@ export default function TerrainScene({
                 buildPath={(polygon) => buildTerrainPath(terrain, view, polygon)}
               />
             </PathUnitGroup>
-            <MarkerOverlay
-              markers={pins}
-              viewport={{
-                ...viewport,
-                project: (position) => projectTerrainPosition(terrain, view, position),
-              }}
-            />
+            <MarkerPins pins={pins} selectedMarkerIds={selectedMarkerIds} />
           </Svg>
         </View>
       </GestureDetector>

@@ -43,16 +43,19 @@ export default function WalkGuidanceCard({ walkTarget, onStop, style }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const isActive = useIsScreenActive();
-  const { fix, permission, requestPermission } = useLocation({ isEnabled: isActive });
-  const guidance = fix && computeWalkGuidance(fix, walkTarget);
-  const isWalking = Boolean(guidance && !guidance.hasArrived);
+  const { fix, permission, hasFailed, requestPermission } = useLocation({ isEnabled: isActive });
+  const guidance = fix && permission === 'granted' ? computeWalkGuidance(fix, walkTarget) : null;
+  const isWalking = guidance?.distanceM > 0 && !guidance.hasArrived;
   const { color, backgroundColor } = guidance?.hasArrived ? TONES.success : TONES.info;
   useKeepAwake(isWalking);
 
   function describeProgress() {
+    if (permission === 'approximate') return t('spatial.walk.needsPreciseLocation');
     if (permission !== 'granted') return t('spatial.walk.needsLocation');
+    if (hasFailed) return t('spatial.walk.unavailable');
     if (!guidance) return t('spatial.walk.waitingForFix');
     if (guidance.hasArrived) return t('spatial.walk.arrived');
+    if (!isWalking) return t('spatial.walk.nearby');
     const compassPoint =
       COMPASS_POINTS[Math.round(guidance.bearingDegrees / 45) % COMPASS_POINTS.length];
     return t(`spatial.walk.towards.${compassPoint}`, {
@@ -66,7 +69,7 @@ export default function WalkGuidanceCard({ walkTarget, onStop, style }) {
         {isWalking ? (
           <GuidanceArrow bearingDegrees={guidance.bearingDegrees} isActive={isActive} />
         ) : (
-          <Icon name={guidance ? 'checkmark' : 'walk'} size={22} color={COLORS.card} />
+          <Icon name={guidance?.hasArrived ? 'checkmark' : 'walk'} size={22} color={COLORS.card} />
         )}
       </View>
       <View style={styles.text}>
@@ -78,7 +81,7 @@ export default function WalkGuidanceCard({ walkTarget, onStop, style }) {
           {describeProgress()}
         </AppText>
         <AppText variant="caption" color={COLORS.label} numberOfLines={1}>
-          {fix
+          {guidance
             ? `${walkTarget.name} · GPS ±${formatDistance(Math.ceil(fix.accuracyM))}`
             : walkTarget.name}
         </AppText>

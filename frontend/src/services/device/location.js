@@ -10,12 +10,21 @@ const FIX_OPTIONS = {
   timeInterval: 1000,
 };
 
+// Android's dialog pauses the app, and resuming restarts the watch, which would open it again.
+const WATCH_OPTIONS = { ...FIX_OPTIONS, mayShowUserSettingsDialog: false };
+
+/** Both platforms report approximate access as 'granted', with the accuracy beside it. */
+function convertToPermission({ status, android, ios }) {
+  const isApproximate = android?.accuracy === 'coarse' || ios?.accuracy === 'reduced';
+  return status === 'granted' && isApproximate ? 'approximate' : status;
+}
+
 export const location = {
   /** Reports the permission now, and whenever the user may have changed it in the settings. */
   watchPermission(onPermission) {
     const reportPermission = () =>
       Location.getForegroundPermissionsAsync().then(
-        ({ status }) => onPermission(status),
+        (response) => onPermission(convertToPermission(response)),
         () => onPermission('denied'),
       );
     reportPermission();
@@ -25,7 +34,7 @@ export const location = {
     return () => subscription.remove();
   },
 
-  requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+  requestPermission: () => Location.requestForegroundPermissionsAsync().then(convertToPermission),
 
   openSettings: () => Linking.openSettings(),
 
@@ -33,8 +42,12 @@ export const location = {
 
   watchPosition(onFix, onError) {
     const reportPosition = (position) => onFix(convertToFix(position));
+    // With location off, Android's watch starts without an error and waits for it to be turned on.
+    Location.hasServicesEnabledAsync().then((isEnabled) => {
+      if (!isEnabled) onError(new Error('Location services are disabled'));
+    }, onError);
     return createUnsubscribe(
-      Location.watchPositionAsync(FIX_OPTIONS, reportPosition, onError),
+      Location.watchPositionAsync(WATCH_OPTIONS, reportPosition, onError),
       onError,
     );
   },

@@ -3,6 +3,7 @@ import { convertToFix } from './convertToFix';
 // expo-location's web watcher drops errors, so this adapter uses the Geolocation API directly.
 const FIX_OPTIONS = { enableHighAccuracy: true, maximumAge: 0 };
 const PERMISSION_PROBE_OPTIONS = { maximumAge: Infinity, timeout: 1000 };
+const WATCH_RESTART_DELAY_MS = 4000;
 const PERMISSIONS_BY_STATE = { granted: 'granted', denied: 'denied', prompt: 'undetermined' };
 
 function getCurrentPosition(options) {
@@ -34,9 +35,36 @@ export const location = {
 
   getCurrentFix: async () => convertToFix(await getCurrentPosition(FIX_OPTIONS)),
 
+  // A browser reports only changes of position; a new watch confirms that of a user standing still.
   watchPosition(onFix, onError) {
-    const reportPosition = (position) => onFix(convertToFix(position));
-    const watchId = navigator.geolocation.watchPosition(reportPosition, onError, FIX_OPTIONS);
-    return () => navigator.geolocation.clearWatch(watchId);
+    let watchId = null;
+    let timeoutId = null;
+
+    function reportPosition(position) {
+      clearTimeout(timeoutId);
+      timeoutId = setTimeout(restartWatch, WATCH_RESTART_DELAY_MS);
+      onFix(convertToFix(position));
+    }
+
+    function startWatch() {
+      watchId = navigator.geolocation.watchPosition(reportPosition, onError, FIX_OPTIONS);
+    }
+
+    function stopWatch() {
+      clearTimeout(timeoutId);
+      navigator.geolocation.clearWatch(watchId);
+      watchId = null;
+    }
+
+    // Without a lasting permission, a new watch could prompt again.
+    async function restartWatch() {
+      const status = await navigator.permissions?.query({ name: 'geolocation' });
+      if (watchId === null || status?.state !== 'granted') return;
+      stopWatch();
+      startWatch();
+    }
+
+    startWatch();
+    return stopWatch;
   },
 };

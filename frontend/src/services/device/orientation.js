@@ -10,11 +10,14 @@ const MIN_COMPASS_ACCURACY = 2;
 async function subscribeToMotion(onSample) {
   if (!(await DeviceMotion.isAvailableAsync())) throw new Error('DeviceMotion is unavailable');
   DeviceMotion.setUpdateInterval(SAMPLE_INTERVAL_MS);
-  return DeviceMotion.addListener(({ rotation }) => {
+  return DeviceMotion.addListener(({ rotation, orientation: angleDegrees }) => {
     // Android's first events can lack `rotation`.
     if (!rotation) return;
     const { alpha, beta, gamma } = rotation;
-    onSample({ platform: Platform.OS, alpha, beta, gamma });
+    // Android reports the display's rotation, which large screens change despite the portrait lock.
+    // iOS reports how the device is held, while the display stays in portrait.
+    const screenAngleDegrees = Platform.OS === 'android' ? angleDegrees : 0;
+    onSample({ platform: Platform.OS, alpha, beta, gamma, screenAngleDegrees });
   });
 }
 

@@ -1,6 +1,11 @@
 import { DomainError } from '@barazda/core';
 
 const FIX_TIMEOUT_MS = 20_000;
+// Receivers report once a second, and neither platform reports that the signal is lost.
+const MAX_FIX_AGE_MS = 10_000;
+
+// An approximate position still centres a map and finds the nearest field.
+const canLocate = (permission) => permission === 'granted' || permission === 'approximate';
 
 /** Shares one position watch among all subscribers, and stops it when the last one leaves. */
 export function createLocationTracker({ services: { location } }) {
@@ -8,6 +13,7 @@ export function createLocationTracker({ services: { location } }) {
   let state = { permission: 'undetermined', isPermissionKnown: false, fix: null, hasFailed: false };
   let stopPermissionWatch = null;
   let stopPositionWatch = null;
+  let expiryTimeoutId = null;
 
   function updateState(changes) {
     state = { ...state, ...changes };
@@ -15,11 +21,15 @@ export function createLocationTracker({ services: { location } }) {
   }
 
   function setFix(fix) {
-    if (listeners.size > 0) updateState({ fix, hasFailed: false });
+    if (listeners.size === 0) return;
+    clearTimeout(expiryTimeoutId);
+    expiryTimeoutId = setTimeout(updateState, MAX_FIX_AGE_MS, { fix: null });
+    updateState({ fix, hasFailed: false });
   }
 
   // The fix is dropped with the watch, so that an old position never passes for the current one.
   function stopTracking() {
+    clearTimeout(expiryTimeoutId);
     stopPositionWatch?.();
     stopPositionWatch = null;
     state = { ...state, fix: null, hasFailed: false };
@@ -27,9 +37,9 @@ export function createLocationTracker({ services: { location } }) {
 
   function setPermission(permission) {
     // A watch that failed because location was switched off does not resume by itself.
-    if (permission !== 'granted' || state.hasFailed) stopTracking();
+    if (!canLocate(permission) || state.hasFailed) stopTracking();
     updateState({ permission, isPermissionKnown: true });
-    if (permission === 'granted' && listeners.size > 0) {
+    if (canLocate(permission) && listeners.size > 0) {
       stopPositionWatch ??= location.watchPosition(setFix, () =>
         updateState({ fix: null, hasFailed: true }),
       );
@@ -44,7 +54,7 @@ export function createLocationTracker({ services: { location } }) {
 
   async function requestFix() {
     const isTracking = stopPositionWatch !== null;
-    if (!isTracking && (await requestPermission()) !== 'granted') {
+    if (!isTracking && !canLocate(await requestPermission())) {
       throw new DomainError('locationDenied', 'Location permission is not granted');
     }
     let timeoutId;
