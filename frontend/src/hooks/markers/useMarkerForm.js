@@ -56,7 +56,7 @@ export function useMarkerForm({ field, marker, initialGeometry, initialName, onL
 
   const positioning = useMutation({
     async mutationFn() {
-      const fix = await requestFix();
+      const fix = await requestFix({ isPrecise: true });
       if (!isAccurateFix(fix)) {
         throw new DomainError('markerFixInaccurate', `accuracyM ${fix.accuracyM} is too large.`, {
           accuracy: formatDistance(fix.accuracyM),

@@ -1,5 +1,5 @@
 import { createOnSiteDetector } from '@barazda/core';
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { createLocationTracker } from '../../services/location/createLocationTracker';
 import { useSessionService } from '../useSession';
 import { useIsScreenActive } from './useIsScreenActive';
@@ -23,11 +23,13 @@ export function useOnSiteStatus({ boundary }, { isArActive }) {
   const [detectOnSite] = useState(createOnSiteDetector);
   const [status, setStatus] = useState(INITIAL_STATUS);
   const statusKeyRef = useRef(null);
+  const isArActiveRef = useRef(isArActive);
+  isArActiveRef.current = isArActive;
 
-  const updateStatus = useEffectEvent(() => {
+  const updateStatus = useCallback(() => {
     const { permission, isPermissionKnown, fix, hasFailed } = tracker.getState();
     if (!isPermissionKnown) return;
-    const result = detectOnSite({ boundary, permission, fix, isArActive });
+    const result = detectOnSite({ boundary, permission, fix, isArActive: isArActiveRef.current });
     const nextStatus = {
       isOnSite: result.isOnSite,
       reason: result.reason === 'noFix' && hasFailed ? 'unavailable' : result.reason,
@@ -38,16 +40,16 @@ export function useOnSiteStatus({ boundary }, { isArActive }) {
     const statusKey = JSON.stringify(nextStatus);
     if (statusKey !== statusKeyRef.current) setStatus(nextStatus);
     statusKeyRef.current = statusKey;
-  });
+  }, [boundary, detectOnSite, tracker]);
 
   useEffect(
-    () => (isScreenActive ? tracker.subscribe(() => updateStatus()) : undefined),
-    [isScreenActive, tracker],
+    () => (isScreenActive ? tracker.subscribe(updateStatus) : undefined),
+    [isScreenActive, tracker, updateStatus],
   );
   // Leaving AR ends its grace period, even if no further fix arrives.
   useEffect(() => {
     if (isScreenActive) updateStatus();
-  }, [boundary, isArActive, isScreenActive]);
+  }, [isArActive, isScreenActive, updateStatus]);
 
   return useMemo(
     () => ({ ...status, requestPermission: tracker.requestPermission }),

@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import Banner from '../../components/Banner';
 import DrawingOverlay from '../../components/drawing/DrawingOverlay';
 import DrawingToolbar from '../../components/drawing/DrawingToolbar';
-import ErrorBanner from '../../components/ErrorBanner';
 import GridMap from '../../components/field/GridMap';
 import SegmentedControl from '../../components/SegmentedControl';
 import { SPACING } from '../../constants/theme';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useServices } from '../../hooks/useServices';
 
 const KIND_ICONS = { point: 'location', polygon: 'shapes' };
 
@@ -24,8 +25,11 @@ export default function MarkerDrawingMap({
 }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
+  const { location } = useServices();
+  const getErrorMessage = useErrorMessage();
   const { geometry } = drawing;
   const error = positionError ?? geometryError;
+  const openSettings = error?.reason === 'locationApproximate' ? location.openSettings : null;
   const distanceM =
     geometry?.type === 'Point'
       ? computeDistanceToPolygonM(gridProps.field.boundary, geometry.coordinates)
@@ -60,7 +64,15 @@ export default function MarkerDrawingMap({
         {...drawing.mapProps}
       >
         {/* Over the map, because a banner in the layout would move it in mid-drawing. */}
-        <ErrorBanner error={error} style={styles.notice} />
+        {error ? (
+          <Banner
+            tone="error"
+            message={getErrorMessage(error)}
+            actionLabel={t('spatial.openSettings')}
+            onAction={openSettings}
+            style={[styles.notice, openSettings && styles.tappable]}
+          />
+        ) : null}
         {!error && distanceM > OUTSIDE_NOTICE_DISTANCE_M ? (
           <Banner
             tone="warning"
@@ -75,7 +87,8 @@ export default function MarkerDrawingMap({
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, overflow: 'hidden' },
+  // On a small phone the form scrolls instead of taking the map's height.
+  container: { flex: 1, minHeight: 390, overflow: 'hidden' },
   kinds: { marginHorizontal: SPACING.page, marginVertical: SPACING.tiny },
   notice: {
     position: 'absolute',
@@ -85,4 +98,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.small,
     pointerEvents: 'none',
   },
+  tappable: { pointerEvents: 'auto' },
 });

@@ -18,6 +18,7 @@ export default function MarkerEditor({ navigation, grid, otherMarkers, ...formOp
   const { field, marker } = formOptions;
   const isWideLayout = useIsWideLayout();
   const mapRef = useRef(null);
+  const scrollRef = useRef(null);
   const form = useMarkerForm({
     ...formOptions,
     onLocated: (position) =>
@@ -29,27 +30,45 @@ export default function MarkerEditor({ navigation, grid, otherMarkers, ...formOp
     if (marker) navigation.setOptions({ title: t('markers.editor.editTitle') });
   }, [navigation, marker, t]);
 
+  const map = (
+    <MarkerDrawingMap
+      mapRef={mapRef}
+      field={field}
+      grid={grid}
+      markers={otherMarkers}
+      drawing={form.drawing}
+      geometryError={form.geometryError}
+      positionError={form.positionError}
+    />
+  );
+
+  function submitForm() {
+    // The errors of the drawing and of the name are above the note.
+    scrollRef.current?.scrollTo({ y: 0 });
+    form.formik.submitForm();
+  }
+
   return (
     <KeyboardScreen style={isWideLayout && styles.wideScreen}>
-      <MarkerDrawingMap
-        mapRef={mapRef}
-        field={field}
-        grid={grid}
-        markers={otherMarkers}
-        drawing={form.drawing}
-        geometryError={form.geometryError}
-        positionError={form.positionError}
-      />
-      <View style={isWideLayout ? styles.sidePanel : styles.bottomPanel}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.inputs}>
-          <FormikProvider value={form.formik}>
-            <FormTextField
-              name="name"
-              label={t('markers.editor.name')}
-              placeholder={t('markers.editor.namePlaceholder')}
-            />
-            <FormTextField name="note" label={t('markers.editor.note')} multiline={isWideLayout} />
-          </FormikProvider>
+      {isWideLayout ? map : null}
+      <View style={isWideLayout ? styles.sidePanel : styles.phonePanel}>
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
+          {isWideLayout ? null : map}
+          <View style={styles.inputs}>
+            <FormikProvider value={form.formik}>
+              <FormTextField
+                name="name"
+                label={t('markers.editor.name')}
+                placeholder={t('markers.editor.namePlaceholder')}
+              />
+              <FormTextField name="note" label={t('markers.editor.note')} multiline />
+            </FormikProvider>
+          </View>
         </ScrollView>
         <ScreenFooter>
           <ErrorBanner error={form.saveError} />
@@ -66,7 +85,7 @@ export default function MarkerEditor({ navigation, grid, otherMarkers, ...formOp
             <Button
               label={t('markers.editor.save')}
               isLoading={form.isSaving}
-              onPress={form.formik.submitForm}
+              onPress={submitForm}
               style={styles.action}
             />
           </View>
@@ -79,8 +98,9 @@ export default function MarkerEditor({ navigation, grid, otherMarkers, ...formOp
 const styles = StyleSheet.create({
   wideScreen: { flexDirection: 'row' },
   sidePanel: { width: 380 },
-  bottomPanel: { flexShrink: 1 },
-  inputs: { gap: SPACING.small, paddingHorizontal: SPACING.page, paddingVertical: SPACING.medium },
+  phonePanel: { flex: 1 },
+  content: { flexGrow: 1 },
+  inputs: { gap: SPACING.small, paddingHorizontal: SPACING.page, paddingVertical: SPACING.small },
   actions: { flexDirection: 'row', gap: SPACING.small },
   action: { flexGrow: 1, flexShrink: 1 },
 });

@@ -52,10 +52,14 @@ export function createLocationTracker({ services: { location } }) {
     return permission;
   }
 
-  async function requestFix() {
+  /** With `isPrecise`, approximate access is an error instead of a fix that is kilometres off. */
+  async function requestFix({ isPrecise = false } = {}) {
     const isTracking = stopPositionWatch !== null;
     if (!isTracking && !canLocate(await requestPermission())) {
       throw new DomainError('locationDenied', 'Location permission is not granted');
+    }
+    if (isPrecise && state.permission === 'approximate') {
+      throw new DomainError('locationApproximate', 'Location permission is approximate');
     }
     let timeoutId;
     const timeout = new Promise((resolve, reject) => {
