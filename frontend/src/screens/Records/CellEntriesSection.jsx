@@ -13,23 +13,25 @@ import EventRow from './EventRow';
 
 const PAGE_SIZE = 10;
 
-/** The entries in a cell, and those linked to a marker that touches it. */
-export default function CellEntriesSection({ field, grid, cellIndex, onNavigate }) {
+/** The entries of `markerId`, or else those in a cell and those of the markers that touch it. */
+export default function CellEntriesSection({ field, grid, cellIndex, markerId, onNavigate }) {
   const { t } = useTranslation();
   const { entries, status, error } = useLocatedEntries(field.id);
   const { markers } = useMarkers(field.id);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
 
   const cellEntries = useMemo(() => {
+    if (markerId) return entries.filter((entry) => entry.markerId === markerId);
     const cellMarkers = markers.filter(({ geometry }) =>
       doesGeometryTouchCell(grid, cellIndex, geometry),
     );
     return entries.filter(
-      ({ markerId, position }) =>
-        cellMarkers.some(({ id }) => id === markerId) ||
-        findEntryCellIndex(grid, position) === cellIndex,
+      (entry) =>
+        cellMarkers.some(({ id }) => id === entry.markerId) ||
+        findEntryCellIndex(grid, entry.position) === cellIndex,
     );
-  }, [entries, markers, grid, cellIndex]);
+  }, [entries, markers, grid, cellIndex, markerId]);
+  const emptyKey = markerId ? 'records.cell.emptyMarker' : 'records.cell.empty';
 
   return (
     <View style={styles.section}>
@@ -37,7 +39,7 @@ export default function CellEntriesSection({ field, grid, cellIndex, onNavigate 
       {status === 'error' ? <ErrorBanner error={error} /> : null}
       {status !== 'error' && cellEntries.length === 0 ? (
         <AppText variant="secondary">
-          {t(status === 'loading' ? 'common.loading' : 'records.cell.empty')}
+          {t(status === 'loading' ? 'common.loading' : emptyKey)}
         </AppText>
       ) : null}
       {cellEntries.slice(0, visibleCount).map((event) => (

@@ -6,15 +6,17 @@ import IconButton from '../../components/IconButton';
 import OptionList from '../../components/OptionList';
 import Sheet from '../../components/Sheet';
 import { useTreatmentValues } from '../../hooks/records/useTreatmentValues';
+import { usePreferences } from '../../hooks/usePreferences';
 
 /** Free text, or a crop from the list, which also sets its EPPO code. */
 export default function CropField() {
   const { t } = useTranslation();
+  const { locale } = usePreferences();
   const [values, changeValues] = useTreatmentValues();
   const [isListOpen, setIsListOpen] = useState(false);
   const options = CROPS.map(({ eppoCode, names }) => ({
     value: eppoCode,
-    label: names[values.preferences.locale],
+    label: names[locale],
     subtitle: eppoCode,
   }));
 

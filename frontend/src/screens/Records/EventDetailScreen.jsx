@@ -1,4 +1,4 @@
-import { findEntryCellIndex } from '@barazda/core';
+import { findEntryCellIndex, getCell } from '@barazda/core';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,25 +7,25 @@ import ErrorBanner from '../../components/ErrorBanner';
 import LoadingState from '../../components/LoadingState';
 import ScrollScreen from '../../components/ScrollScreen';
 import { SPACING } from '../../constants/theme';
-import { useEvent } from '../../hooks/records/useEvent';
+import { useCalendarEvent } from '../../hooks/calendar/useCalendarEvents';
 import { useRecordActions } from '../../hooks/records/useRecordActions';
 import { useDialog } from '../../hooks/useDialog';
 import withField from '../withField';
 import EventCard from './EventCard';
 import MissingEvent from './MissingEvent';
 
-/** Field view's `focus` for the data or the cell of an event, or null if it has neither. */
-function getGridFocus({ source, importSummary }, cellIndex) {
+/** Field view's parameters for the data or the cell of an event, or null if it has neither. */
+function getGridFocus({ source, importSummary }, grid, cellIndex) {
   if (importSummary)
     return { source, metricKey: importSummary.metricKey, dayKey: importSummary.dayKey };
-  return cellIndex >= 0 ? { source: 'entries', cellIndex } : null;
+  return cellIndex >= 0 ? { source: 'entries', cellId: getCell(grid, cellIndex).cellId } : null;
 }
 
 function EventDetailScreen({ field, grid, route, navigation }) {
   const { t } = useTranslation();
   const { confirm, showToast } = useDialog();
   const { fieldId, eventId } = route.params;
-  const { event, isLoading } = useEvent(fieldId, eventId);
+  const { event, isLoading } = useCalendarEvent(field, eventId);
   const { canModify, deleteEntry } = useRecordActions(field);
   const deletion = useMutation({
     mutationFn: () => deleteEntry(event),
@@ -39,7 +39,7 @@ function EventDetailScreen({ field, grid, route, navigation }) {
   if (!event) return isLoading ? <LoadingState /> : <MissingEvent />;
 
   const cellIndex = findEntryCellIndex(grid, event.position);
-  const focus = getGridFocus(event, cellIndex);
+  const focus = getGridFocus(event, grid, cellIndex);
 
   async function confirmDelete() {
     const isConfirmed = await confirm({
@@ -80,7 +80,7 @@ function EventDetailScreen({ field, grid, route, navigation }) {
           variant="secondary"
           icon="grid-outline"
           label={t('records.event.showOnGrid')}
-          onPress={() => navigation.popTo('FieldView', { fieldId, focus })}
+          onPress={() => navigation.popTo('FieldView', { fieldId, ...focus })}
         />
       ) : null}
       {event.importSummary ? (
