@@ -17,7 +17,7 @@ export default function CellDetailSheet({ panelProps, onWalkTo, ...detailProps }
         {
           label: t('fieldView.cell.addEntry'),
           icon: 'add',
-          onPress: () => onNavigate('EntryEditor', { cellIndex }),
+          onPress: () => onNavigate('EntryEditor', { cellId: cell.cellId }),
         },
         {
           label: t('fieldView.cell.walkTo'),
