@@ -46,6 +46,12 @@ const APPLICATION = {
   rateUnit: 'kg/ha',
 };
 
+/** Cells of a north-up grid differ from 0.25 ha in the sixth decimal. */
+const roundNumbers = (result) =>
+  JSON.parse(JSON.stringify(result), (key, value) =>
+    typeof value === 'number' ? Number(value.toPrecision(4)) : value,
+  );
+
 function assertFiniteNumbers(result) {
   JSON.stringify(result, (key, value) => {
     assert.ok(typeof value !== 'number' || Number.isFinite(value), `${key} is ${value}`);
@@ -58,7 +64,7 @@ test('layer statistics leave out cells without data', () => {
     createTestLayer([2, 4, 6, NaN]),
     createGrid(2, 2),
   );
-  assert.deepEqual(statistics, {
+  assert.deepEqual(roundNumbers(statistics), {
     cellCount: 3,
     coverage: 0.75,
     mean: 4,
@@ -66,7 +72,7 @@ test('layer statistics leave out cells without data', () => {
     maximum: 6,
     standardDeviation: 2,
   });
-  assert.equal(sum(classAreasHa), 0.75);
+  assert.equal(roundNumbers(sum(classAreasHa)), 0.75);
 });
 
 test("the correlation of Anscombe's first data set is 0.816", () => {
@@ -131,11 +137,11 @@ test('zones have equal areas, and the product total includes the default rate', 
     3,
   );
   assert.deepEqual(
-    zoning.zones.map(({ areaHa, mean }) => `${areaHa} ha: ${mean}`),
+    roundNumbers(zoning.zones).map(({ areaHa, mean }) => `${areaHa} ha: ${mean}`),
     ['0.5 ha: 1.5', '0.5 ha: 3.5', '0.5 ha: 302.5'],
   );
   const rates = { 0: 10, 1: 100, 2: 200, 3: 300 };
-  assert.deepEqual(computeProductTotal(zoning, { rates, rateUnit: 'l/ha' }), {
+  assert.deepEqual(roundNumbers(computeProductTotal(zoning, { rates, rateUnit: 'l/ha' })), {
     amount: 305,
     unit: 'l',
   });
@@ -160,7 +166,7 @@ test('the weakest areas are contiguous and ranked by shortfall', () => {
   );
   const areas = findWeakestAreas(layer, grid, classifyZones(layer, grid, 3));
   assert.deepEqual(
-    areas.map(({ areaHa, mean }) => `${areaHa} ha: ${mean}`),
+    roundNumbers(areas).map(({ areaHa, mean }) => `${areaHa} ha: ${mean}`),
     ['0.75 ha: 2', '0.25 ha: 1'],
   );
   for (const { markerGeometry, position } of areas)
@@ -177,10 +183,7 @@ test("a prescription covers each cell exactly once with its zone's rate", () => 
   const property = fc.property(randomValues, (values) => {
     const zoning = classifyZones(createTestLayer(values), randomGrid, 3);
     const { features } = buildPrescription(randomGrid, zoning, APPLICATION);
-    assert.equal(
-      sum(listPrescriptionZones(zoning), (zone) => zone.areaHa),
-      14,
-    );
+    assert.equal(roundNumbers(sum(listPrescriptionZones(zoning), (zone) => zone.areaHa)), 14);
     assert.ok(Math.abs(sum(features, ({ geometry }) => computeAreaHa(geometry)) - 14) < 0.001);
     for (const ring of features.flatMap(({ geometry }) => geometry.coordinates)) {
       assert.equal(new Set(ring.map(String)).size, ring.length - 1, 'A ring touches itself');

@@ -1,26 +1,34 @@
-import { deviation, extent, mean } from 'd3-array';
-import { NO_DATA_CLASS } from '../layers/index.js';
+import { extent, sum } from 'd3-array';
+import { getCellGround, measureCells } from '../grid/index.js';
 
-export function computeCellAreaHa(grid) {
-  return grid.cellSizeM ** 2 / 10000;
+/** The indexes of the cells in each class of the layer's legend. */
+export function groupCellsByClass({ scale, classIndexes }) {
+  const cellIndexesByClass = scale.colors.map(() => []);
+  classIndexes.forEach((classIndex, cellIndex) => cellIndexesByClass[classIndex]?.push(cellIndex));
+  return cellIndexesByClass;
 }
 
-/** Statistics of a layer's cell values, with the area of each legend class; null without data. */
+/** The `{ areaHa, mean }` of `values` in each class of the legend of `layer`. */
+export function measureClasses(layer, grid, values = layer.values) {
+  return groupCellsByClass(layer).map((cellIndexes) => measureCells(grid, values, cellIndexes));
+}
+
+/** Area-weighted statistics of a layer's cell values; null without data. */
 export function computeLayerStatistics(layer, grid) {
   const values = layer.values.filter(Number.isFinite);
-  if (values.length === 0) return null;
-  const classCellCounts = layer.scale.colors.map(() => 0);
-  for (const classIndex of layer.classIndexes) {
-    if (classIndex !== NO_DATA_CLASS) classCellCounts[classIndex]++;
-  }
+  const cellCount = values.length;
+  if (cellCount === 0) return null;
+  const { areaHa, mean } = measureCells(grid, layer.values);
+  const squaredDeviations = layer.values.map((value) => (value - mean) ** 2);
+  const besselFactor = cellCount > 1 ? cellCount / (cellCount - 1) : 0;
   const [minimum, maximum] = extent(values);
   return {
-    cellCount: values.length,
-    coverage: values.length / grid.cellCount,
-    mean: mean(values),
+    cellCount,
+    coverage: areaHa / sum(getCellGround(grid).areasHa),
+    mean,
     minimum,
     maximum,
-    standardDeviation: deviation(values) ?? 0,
-    classAreasHa: classCellCounts.map((cellCount) => cellCount * computeCellAreaHa(grid)),
+    standardDeviation: Math.sqrt(besselFactor * measureCells(grid, squaredDeviations).mean),
+    classAreasHa: measureClasses(layer, grid).map((measurement) => measurement.areaHa),
   };
 }

@@ -1,7 +1,7 @@
-import { sum } from 'd3-array';
+import { groups, sum } from 'd3-array';
+import { findCellRegions, outlineRegions } from '../grid/index.js';
 import { NO_DATA_CLASS } from '../layers/index.js';
 import { getDisplayConversion } from '../units/index.js';
-import { findCellRegions, traceRegionPolygon } from './cellRegions.js';
 
 /** The zone number of the cells without data, which get the default rate. */
 export const NO_DATA_ZONE_NUMBER = 0;
@@ -22,7 +22,7 @@ export function validateRate(rate) {
   return rate >= 0 && rate <= MAX_RATE && roundAttribute(rate) === rate ? undefined : 'invalidRate';
 }
 
-/** The `{ zoneNumber, areaHa }` of everything that needs a rate. The areas sum to the grid's. */
+/** The `{ zoneNumber, areaHa }` of everything that needs a rate. The areas sum to the field's. */
 export function listPrescriptionZones({ zones, noDataAreaHa }) {
   const noDataZone = { zoneNumber: NO_DATA_ZONE_NUMBER, areaHa: noDataAreaHa };
   return noDataAreaHa > 0 ? [...zones, noDataZone] : zones;
@@ -39,19 +39,21 @@ export function computeProductTotal(zoning, { rates, rateUnit }) {
   return { amount, unit };
 }
 
-/** A GeoJSON FeatureCollection that covers the grid, with one Polygon per contiguous zone part. */
+/** A GeoJSON FeatureCollection that equals the field, with one Polygon per contiguous zone part. */
 export function buildPrescription(grid, { zoneLayer }, { rates, rateUnit }) {
-  const features = findCellRegions(grid, zoneLayer.classIndexes).map((region) => {
-    const zoneNumber =
-      region.classIndex === NO_DATA_CLASS ? NO_DATA_ZONE_NUMBER : region.classIndex + 1;
+  const regionsByZone = groups(findCellRegions(grid, zoneLayer.classIndexes), ({ classIndex }) =>
+    classIndex === NO_DATA_CLASS ? NO_DATA_ZONE_NUMBER : classIndex + 1,
+  );
+  const features = regionsByZone.flatMap(([zoneNumber, regions]) => {
     if (!Number.isFinite(rates[zoneNumber])) {
       throw new RangeError(`rates has no finite value for zone ${zoneNumber}`);
     }
-    return {
+    const properties = { ZONE: zoneNumber, RATE: rates[zoneNumber], UNIT: rateUnit };
+    return outlineRegions(grid, regions).map((geometry) => ({
       type: 'Feature',
-      properties: { ZONE: zoneNumber, RATE: rates[zoneNumber], UNIT: rateUnit },
-      geometry: traceRegionPolygon(grid, region),
-    };
+      properties,
+      geometry,
+    }));
   });
   return { type: 'FeatureCollection', features };
 }

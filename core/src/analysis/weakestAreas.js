@@ -1,8 +1,6 @@
 import { least, mean, sort } from 'd3-array';
 import { validatePolygonShape } from '../boundaries/validatePolygonShape.js';
-import { getCell } from '../grid/index.js';
-import { findCellRegions, traceRegionPolygon } from './cellRegions.js';
-import { computeCellAreaHa } from './layerStatistics.js';
+import { findCellRegions, getCell, measureCells, outlineRegion } from '../grid/index.js';
 
 const MAX_AREA_COUNT = 3;
 /** Keeps the GeoJSON of a marker under its length limit. */
@@ -24,9 +22,9 @@ function chooseMarkerGeometry(polygon, position) {
 
 function describeRegion(grid, region) {
   const position = getCell(grid, findCentralCell(region.cells).cellIndex).centroid;
-  const polygon = traceRegionPolygon(grid, region);
+  const polygon = outlineRegion(grid, region);
   return {
-    areaHa: region.cells.length * computeCellAreaHa(grid),
+    areaHa: region.areaHa,
     mean: region.mean,
     position,
     polygon,
@@ -36,15 +34,22 @@ function describeRegion(grid, region) {
 
 /**
  * The contiguous parts of the lowest zone, ranked by shortfall: their area times the distance of
- * their mean from the layer's mean. A layer with a single zone has none.
+ * their mean from the layer's mean. A categorical layer, or one with a single zone, has none.
  */
 export function findWeakestAreas(layer, grid, { zones, zoneLayer }) {
-  if (zones.length < 2) return [];
-  const layerMean = mean(layer.values);
+  if (zones.length < 2 || layer.scaleType === 'categorical') return [];
+  const layerMean = measureCells(grid, layer.values).mean;
   const regions = findCellRegions(grid, zoneLayer.classIndexes)
     .filter((region) => region.classIndex === 0)
-    .map(({ cells }) => ({ cells, mean: mean(cells, (cell) => layer.values[cell.cellIndex]) }));
-  return sort(regions, (region) => (region.mean - layerMean) * region.cells.length)
+    .map(({ cells }) => ({
+      cells,
+      ...measureCells(
+        grid,
+        layer.values,
+        cells.map((cell) => cell.cellIndex),
+      ),
+    }));
+  return sort(regions, (region) => (region.mean - layerMean) * region.areaHa)
     .slice(0, MAX_AREA_COUNT)
     .map((region, index) => ({ rank: index + 1, ...describeRegion(grid, region) }));
 }

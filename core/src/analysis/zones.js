@@ -1,15 +1,23 @@
-import { bisectRight, extent, mean, range } from 'd3-array';
+import { bisectLeft, bisectRight, cumsum, extent, range, sum } from 'd3-array';
+import { getCellGround, measureCells } from '../grid/index.js';
 import { createFixedScale, createLayer } from '../layers/index.js';
-import { computeCellAreaHa } from './layerStatistics.js';
+import { groupCellsByClass } from './layerStatistics.js';
 
 export const ZONE_COUNTS = [3, 4, 5];
 
 /** The lowest value of each zone but the first. Equal values always share a zone. */
-function computeQuantileBreaks(sortedValues, zoneCount) {
+function computeEqualAreaBreaks(values, areasHa, zoneCount) {
+  const cellIndexes = range(values.length)
+    .filter((cellIndex) => Number.isFinite(values[cellIndex]))
+    .sort((first, second) => values[first] - values[second]);
+  const sortedValues = cellIndexes.map((cellIndex) => values[cellIndex]);
+  const endAreasHa = cumsum(cellIndexes, (cellIndex) => areasHa[cellIndex]);
+  const middleAreasHa = endAreasHa.map((areaHa, rank) => areaHa - areasHa[cellIndexes[rank]] / 2);
+  const zoneAreaHa = endAreasHa[cellIndexes.length - 1] / zoneCount;
   const breaks = [];
   for (let zoneIndex = 1; zoneIndex < zoneCount; zoneIndex++) {
     const rank = Math.max(
-      Math.floor((zoneIndex * sortedValues.length) / zoneCount),
+      bisectLeft(middleAreasHa, zoneIndex * zoneAreaHa),
       bisectRight(sortedValues, breaks.at(-1) ?? sortedValues[0]),
     );
     if (rank < sortedValues.length) breaks.push(sortedValues[rank]);
@@ -19,35 +27,35 @@ function computeQuantileBreaks(sortedValues, zoneCount) {
 
 /**
  * Splits a layer's cells into at most `zoneCount` zones of about equal area, numbered from the
- * lowest values. There are fewer zones if the layer has too few distinct values.
+ * lowest values. There are fewer zones if the layer has too few distinct values. A categorical
+ * layer has one zone per class of its legend.
  */
 export function classifyZones(layer, grid, zoneCount) {
+  const { areasHa } = getCellGround(grid);
   // Single precision hides the rounding noise between means of equal readings.
-  const sortedValues = new Float32Array(layer.values.filter(Number.isFinite)).sort();
-  const breaks = computeQuantileBreaks(sortedValues, zoneCount);
-  const valuesByZone = range(sortedValues.length > 0 ? breaks.length + 1 : 0).map(() => []);
-  const zoneNumbers = layer.values.map((value) => {
-    if (!Number.isFinite(value)) return NaN;
-    const zoneIndex = bisectRight(breaks, Math.fround(value));
-    valuesByZone[zoneIndex].push(value);
-    return zoneIndex + 1;
+  const values = new Float32Array(layer.values);
+  const { breaks, colors, labels } =
+    layer.scaleType === 'categorical'
+      ? layer.scale
+      : createFixedScale(computeEqualAreaBreaks(values, areasHa, zoneCount));
+  const zoneLayer = createLayer({
+    label: layer.label,
+    unit: '',
+    values: values.map((value) => (Number.isFinite(value) ? bisectRight(breaks, value) + 1 : NaN)),
+    scale: { breaks: range(2, breaks.length + 2), colors },
   });
-  const scale = createFixedScale(range(2, breaks.length + 2));
-  const cellAreaHa = computeCellAreaHa(grid);
-  const zones = valuesByZone.map((values, zoneIndex) => {
-    const [minimum, maximum] = extent(values);
+  const zones = groupCellsByClass(zoneLayer).flatMap((cellIndexes, zoneIndex) => {
+    if (cellIndexes.length === 0) return [];
+    const [minimum, maximum] = extent(cellIndexes, (cellIndex) => layer.values[cellIndex]);
     return {
       zoneNumber: zoneIndex + 1,
-      color: scale.colors[zoneIndex],
-      areaHa: values.length * cellAreaHa,
-      mean: mean(values),
+      color: colors[zoneIndex],
+      category: labels?.[zoneIndex],
+      ...measureCells(grid, layer.values, cellIndexes),
       minimum,
       maximum,
     };
   });
-  return {
-    zones,
-    noDataAreaHa: (grid.cellCount - sortedValues.length) * cellAreaHa,
-    zoneLayer: createLayer({ label: layer.label, unit: '', values: zoneNumbers, scale }),
-  };
+  const noDataAreaHa = sum(areasHa.filter((_, cellIndex) => !Number.isFinite(values[cellIndex])));
+  return { zones, noDataAreaHa, zoneLayer };
 }

@@ -4,7 +4,8 @@ import { computeBounds, computeDegreeLengths } from '../geometry/index.js';
  * Indexes a grid by row runs, because the bounding box of a diagonal strip can hold 500 times more
  * cells than the strip. `runTriples` is a flat list of row, start column and length, in row order.
  */
-function indexGrid({ origin, cellSizeM, lonStep, latStep, rowCount, columnCount }, runTriples) {
+function indexGrid(boundary, layout, runTriples) {
+  const { origin, cellSizeM, lonStep, latStep, rowCount, columnCount } = layout;
   const runs = [];
   const rowRunOffsets = new Int32Array(rowCount + 1);
   let cellCount = 0;
@@ -17,6 +18,7 @@ function indexGrid({ origin, cellSizeM, lonStep, latStep, rowCount, columnCount 
   }
   for (let row = 0; row < rowCount; row++) rowRunOffsets[row + 1] += rowRunOffsets[row];
   return {
+    boundary,
     origin,
     cellSizeM,
     lonStep,
@@ -78,17 +80,22 @@ export function buildGrid(boundary, cellSizeM) {
       if (length > 0) runTriples.push(row, startColumn, length);
     }
   });
-  return indexGrid(layout, runTriples);
+  return indexGrid(boundary, layout, runTriples);
 }
 
 /** The grid's fields in its `gridCells` document. */
-export function serializeGrid({ runs, rowRunOffsets: _rowRunOffsets, ...layout }) {
+export function serializeGrid({
+  runs,
+  boundary: _boundary,
+  rowRunOffsets: _rowRunOffsets,
+  ...layout
+}) {
   return {
     ...layout,
     runs: JSON.stringify(runs.flatMap((run) => [run.row, run.startColumn, run.length])),
   };
 }
 
-export function parseGrid(document) {
-  return indexGrid(document, JSON.parse(document.runs));
+export function parseGrid(document, boundary) {
+  return indexGrid(boundary, document, JSON.parse(document.runs));
 }

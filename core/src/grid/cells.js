@@ -1,6 +1,7 @@
 import { booleanIntersects } from '@turf/boolean-intersects';
 import { bisector } from 'd3-array';
 import { createPolygon } from '../geometry/index.js';
+import { getBoundaryTest } from './boundaryTest.js';
 
 const runBisector = bisector((run) => run.firstCellIndex);
 
@@ -27,22 +28,47 @@ export function findCellIndex(grid, lon, lat) {
   );
 }
 
-/** Index of the cell whose centroid is nearest to `position`, or -1 for an empty grid. */
-export function findNearestCellIndex(grid, position) {
-  let nearestIndex = findCellIndex(grid, position[0], position[1]);
-  if (nearestIndex >= 0) return nearestIndex;
-  const x = (position[0] - grid.origin[0]) / grid.lonStep - 0.5;
-  const y = (grid.origin[1] - position[1]) / grid.latStep - 0.5;
-  let nearestDistance = Infinity;
-  for (const run of grid.runs) {
-    const offset = Math.min(run.length - 1, Math.max(0, Math.round(x) - run.startColumn));
-    const distance = Math.hypot(run.startColumn + offset - x, run.row - y);
-    if (distance < nearestDistance) {
-      nearestDistance = distance;
-      nearestIndex = run.firstCellIndex + offset;
+/** Index of the cell named by `cellId`, or -1 if the grid has no such cell. */
+export function findCellIndexById(grid, cellId) {
+  const match = /^(\d+)_(\d+)$/.exec(cellId);
+  return match ? findCellIndexAt(grid, Number(match[1]), Number(match[2])) : -1;
+}
+
+/**
+ * The `{ cellIndex, distance }` of the nearest centroid, in cells. `row` and `column` can be
+ * fractional, with centroids on integers. Rows are searched outwards until none can be nearer.
+ */
+export function findNearestCell(grid, row, column) {
+  const nearest = { cellIndex: -1, distance: Infinity };
+  const searchRuns = (firstIndex, step) => {
+    for (let index = firstIndex; index >= 0 && index < grid.runs.length; index += step) {
+      const run = grid.runs[index];
+      if ((run.row - row) * step > nearest.distance) return;
+      const offset = Math.min(run.length - 1, Math.max(0, Math.round(column) - run.startColumn));
+      const distance = Math.sqrt((run.startColumn + offset - column) ** 2 + (run.row - row) ** 2);
+      if (distance < nearest.distance) {
+        nearest.distance = distance;
+        nearest.cellIndex = run.firstCellIndex + offset;
+      }
     }
-  }
-  return nearestIndex;
+  };
+  const startIndex = grid.rowRunOffsets[Math.min(grid.rowCount, Math.max(0, Math.round(row)))];
+  searchRuns(startIndex, 1);
+  searchRuns(startIndex - 1, -1);
+  return nearest;
+}
+
+/** Index of the cell whose centroid is nearest to `position`, or -1 for an empty grid. */
+export function findNearestCellIndex(grid, [lon, lat]) {
+  const cellIndex = findCellIndex(grid, lon, lat);
+  if (cellIndex >= 0) return cellIndex;
+  const row = (grid.origin[1] - lat) / grid.latStep - 0.5;
+  return findNearestCell(grid, row, (lon - grid.origin[0]) / grid.lonStep - 0.5).cellIndex;
+}
+
+/** Index of the cell whose ground contains the coordinates; -1 outside the field or in a hole. */
+export function findFieldCellIndex(grid, lon, lat) {
+  return getBoundaryTest(grid.boundary)(lon, lat) ? findNearestCellIndex(grid, [lon, lat]) : -1;
 }
 
 /** Position of fractional grid coordinates; integers are the north-west corners of cells. */
@@ -79,9 +105,13 @@ export function getCell(grid, cellIndex) {
   };
 }
 
-/** Whether a Point lies in the cell, or a Polygon overlaps it. */
+/** Whether a Point lies in the cell's square or on its ground, or a Polygon overlaps the square. */
 export function doesGeometryTouchCell(grid, cellIndex, geometry) {
-  if (geometry.type === 'Point') return findCellIndex(grid, ...geometry.coordinates) === cellIndex;
+  if (geometry.type === 'Point') {
+    return [findCellIndex, findFieldCellIndex].some(
+      (findIndex) => findIndex(grid, ...geometry.coordinates) === cellIndex,
+    );
+  }
   const { row, column } = getCell(grid, cellIndex);
   return booleanIntersects(createCellPolygon(grid, row, column, CONTACT_TOLERANCE), geometry);
 }

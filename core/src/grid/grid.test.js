@@ -56,7 +56,7 @@ test('a cell exists exactly where its centroid is inside the boundary', () => {
       }
     }
     assert.equal(grid.cellCount, insideCount);
-    assert.deepEqual(parseGrid(serializeGrid(grid)), grid);
+    assert.deepEqual(parseGrid(serializeGrid(grid), boundary), grid);
   });
   fc.assert(property, { seed: 3, numRuns: 40 });
 });

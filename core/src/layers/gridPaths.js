@@ -1,4 +1,28 @@
+import { findCellIndexAt, findNearestCell, getCellGround } from '../grid/index.js';
+import { convertToGridRings } from '../spatial/rings.js';
 import { NO_DATA_CLASS } from './createLayer.js';
+
+/** How far beyond an edge, relative to its length, the neighbouring ground is looked up. */
+const EDGE_PROBE_FRACTION = 1e-4;
+
+const formatPoint = ([x, y]) => `${Math.round(x * 1000) / 1000} ${Math.round(y * 1000) / 1000}`;
+const formatRing = (ring) => `M${ring.map(formatPoint).join('L')}z`;
+
+const extensionPathsByGrid = new WeakMap();
+
+function getExtensionPaths(grid) {
+  if (!extensionPathsByGrid.has(grid)) {
+    const { extensions } = getCellGround(grid);
+    const paths = extensions.map(({ cellIndex, ring }) => ({ cellIndex, path: formatRing(ring) }));
+    extensionPathsByGrid.set(grid, paths);
+  }
+  return extensionPathsByGrid.get(grid);
+}
+
+/** The SVG path, in cell units, to which the other paths are clipped. Holes wind the other way. */
+export function buildGridClipPath(grid) {
+  return convertToGridRings(grid, grid.boundary).map(formatRing).join('');
+}
 
 /**
  * One SVG path per colour class, in cell units, with equal neighbours in a row merged into one
@@ -17,10 +41,29 @@ export function buildClassPaths(grid, classIndexes) {
       start = end;
     }
   }
+  for (const { cellIndex, path } of getExtensionPaths(grid)) {
+    const classIndex = classIndexes ? classIndexes[cellIndex] : NO_DATA_CLASS;
+    paths.set(classIndex, paths.get(classIndex) + path);
+  }
   return Array.from(paths, ([classIndex, path]) => ({ classIndex, path }));
 }
 
-/** The cell edges as one SVG path in cell units, with collinear edges merged. */
+/** The edges of extensions that have another cell's ground on their far side. */
+function buildExtensionLinePath(grid) {
+  let path = '';
+  for (const { cellIndex, ring } of getCellGround(grid).extensions) {
+    ring.forEach((end, index) => {
+      const start = ring.at(index - 1);
+      const column = (start[0] + end[0] - 1) / 2 + (end[1] - start[1]) * EDGE_PROBE_FRACTION;
+      const row = (start[1] + end[1] - 1) / 2 + (start[0] - end[0]) * EDGE_PROBE_FRACTION;
+      if (findNearestCell(grid, row, column).cellIndex === cellIndex) return;
+      path += `M${formatPoint(start)}L${formatPoint(end)}`;
+    });
+  }
+  return path;
+}
+
+/** The lines between cells as one SVG path in cell units, with collinear edges merged. */
 export function buildGridLinePath(grid) {
   const horizontalEdges = new Map();
   const verticalEdges = new Map();
@@ -29,16 +72,15 @@ export function buildGridLinePath(grid) {
     edges.get(line).add(offset);
   };
   for (const { row, startColumn, length } of grid.runs) {
-    addEdge(verticalEdges, startColumn + length, row);
     for (let column = startColumn; column < startColumn + length; column++) {
-      addEdge(verticalEdges, column, row);
-      addEdge(horizontalEdges, row, column);
-      addEdge(horizontalEdges, row + 1, column);
+      if (column > startColumn) addEdge(verticalEdges, column, row);
+      if (findCellIndexAt(grid, row - 1, column) >= 0) addEdge(horizontalEdges, row, column);
     }
   }
   return (
     mergeEdges(horizontalEdges, (row, column, length) => `M${column} ${row}h${length}`) +
-    mergeEdges(verticalEdges, (column, row, length) => `M${column} ${row}v${length}`)
+    mergeEdges(verticalEdges, (column, row, length) => `M${column} ${row}v${length}`) +
+    buildExtensionLinePath(grid)
   );
 }
 

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { createLocalFrame, createPolygon } from '../geometry/index.js';
+import { buildGrid } from '../grid/index.js';
 import { NO_DATA_CLASS, buildClassPaths, buildGridLinePath, createLayer } from './index.js';
 
 const createTestLayer = (values) => createLayer({ values: Float64Array.from(values) });
@@ -37,18 +39,17 @@ test('any distinct values get two to eight ordered classes', () => {
   fc.assert(property, { seed: 4, numRuns: 500 });
 });
 
-test('paths merge equal neighbours and collinear edges', () => {
-  const grid = { runs: [{ row: 0, startColumn: 2, length: 3, firstCellIndex: 0 }] };
+test('paths merge equal neighbours, and edge ground is drawn as part of its cell', () => {
+  const corners = [
+    [0, 0],
+    [34, 0],
+    [34, 9],
+    [0, 9],
+  ];
+  const grid = buildGrid(createPolygon([corners.map(createLocalFrame([20, 47]).toPosition)]), 10);
   assert.deepEqual(buildClassPaths(grid, Uint8Array.of(1, 1, NO_DATA_CLASS)), [
-    { classIndex: 1, path: 'M2 0h2v1h-2z' },
-    { classIndex: NO_DATA_CLASS, path: 'M4 0h1v1h-1z' },
+    { classIndex: 1, path: 'M0 0h2v1h-2z' },
+    { classIndex: NO_DATA_CLASS, path: 'M2 0h1v1h-1zM3 0L4 0L4 1L3 1z' },
   ]);
-  assert.deepEqual(buildGridLinePath(grid).split('M').slice(1).sort(), [
-    '2 0h3',
-    '2 0v1',
-    '2 1h3',
-    '3 0v1',
-    '4 0v1',
-    '5 0v1',
-  ]);
+  assert.equal(buildGridLinePath(grid), 'M1 0v1M2 0v1');
 });

@@ -1,6 +1,8 @@
 // A ring is an open list of vertices [x, y, z, isOutline]. `isOutline` tells whether the edge that
 // ends at the vertex belongs to the original polygon, rather than to a cut made by clipping.
 
+const MIN_AREA_CELLS = 1e-4;
+
 function interpolateVertex(start, end, fraction, isOutline) {
   return [
     start[0] + (end[0] - start[0]) * fraction,
@@ -40,6 +42,22 @@ export function computeSignedArea(ring) {
     start = end;
   }
   return doubleArea / 2;
+}
+
+/** Returns the rings cut to a square: none if it lies outside them, null if wholly inside. */
+export function clipToSquare(rings, column, row, size) {
+  const planes = [
+    { a: 1, b: 0, c: 0, d: -column },
+    { a: -1, b: 0, c: 0, d: column + size },
+    { a: 0, b: 1, c: 0, d: -row },
+    { a: 0, b: -1, c: 0, d: row + size },
+  ];
+  const clippedRings = rings
+    .map((ring) => planes.reduce(clipRing, ring))
+    .filter((ring) => ring.length > 2);
+  const area = clippedRings.reduce((total, ring) => total + computeSignedArea(ring), 0);
+  if (area < MIN_AREA_CELLS) return [];
+  return clippedRings.some((ring) => ring.some((vertex) => vertex[3])) ? clippedRings : null;
 }
 
 /** Calls `visitEdge(start, end)` for each edge of the original polygon. */

@@ -1,6 +1,11 @@
-import { buildClassPaths, buildGridLinePath, getGridPosition } from '@barazda/core';
-import { memo, useMemo } from 'react';
-import { G, Path } from 'react-native-svg';
+import {
+  buildClassPaths,
+  buildGridClipPath,
+  buildGridLinePath,
+  getGridPosition,
+} from '@barazda/core';
+import { memo, useId, useMemo } from 'react';
+import { ClipPath, Defs, G, Path } from 'react-native-svg';
 import { COLORS } from '../../constants/theme';
 
 /** Below this cell width in pixels, lines would wash out the colours. */
@@ -33,16 +38,25 @@ function GridLines({ grid, cellWidthPx }) {
 
 /** One path per colour class, in cell units, so that panning and zooming change one transform. */
 export default function GridCells({ grid, layer, viewport }) {
+  const clipId = `field${useId().replace(/\W/g, '')}`;
+  const clipPath = useMemo(() => buildGridClipPath(grid), [grid]);
   const [left, top] = viewport.project(grid.origin);
   const [right, bottom] = viewport.project(getGridPosition(grid, grid.rowCount, grid.columnCount));
   const cellWidthPx = (right - left) / grid.columnCount;
   const cellHeightPx = (bottom - top) / grid.rowCount;
   return (
     <G testID="grid-cells" transform={`matrix(${cellWidthPx} 0 0 ${cellHeightPx} ${left} ${top})`}>
-      <ClassPaths grid={grid} layer={layer} />
-      {cellWidthPx >= MIN_OUTLINED_CELL_PX ? (
-        <GridLines grid={grid} cellWidthPx={cellWidthPx} />
-      ) : null}
+      <Defs>
+        <ClipPath id={clipId}>
+          <Path d={clipPath} />
+        </ClipPath>
+      </Defs>
+      <G clipPath={`url(#${clipId})`}>
+        <ClassPaths grid={grid} layer={layer} />
+        {cellWidthPx >= MIN_OUTLINED_CELL_PX ? (
+          <GridLines grid={grid} cellWidthPx={cellWidthPx} />
+        ) : null}
+      </G>
     </G>
   );
 }

@@ -1,4 +1,4 @@
-import { PATH_UNITS_PER_PIXEL, getCell } from '@barazda/core';
+import { PATH_UNITS_PER_PIXEL, getCellOutline } from '@barazda/core';
 import { COLORS } from '../../constants/theme';
 import OutlinedPath from '../field/OutlinedPath';
 
@@ -24,7 +24,7 @@ export default function SurfaceShapes({ grid, markers, selectedCellIndex, buildP
         <OutlinedPath
           unitsPerPixel={PATH_UNITS_PER_PIXEL}
           testID="selected-cell"
-          path={buildPath(getCell(grid, selectedCellIndex).polygon)}
+          path={buildPath(getCellOutline(grid, selectedCellIndex))}
           color={COLORS.text}
         />
       )}

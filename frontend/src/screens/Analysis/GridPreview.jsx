@@ -2,9 +2,9 @@ import {
   buildGeometryPath,
   computeBounds,
   createMapViewport,
-  findCellIndex,
+  findFieldCellIndex,
   fitMapCamera,
-  getCell,
+  getCellOutline,
 } from '@barazda/core';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -37,7 +37,7 @@ export default function GridPreview({
 
   const selectCell = ({ nativeEvent }) => {
     const position = viewport.unproject([nativeEvent.locationX, nativeEvent.locationY]);
-    const cellIndex = findCellIndex(grid, ...position);
+    const cellIndex = findFieldCellIndex(grid, ...position);
     onSelectCell(cellIndex >= 0 ? cellIndex : null);
   };
 
@@ -60,7 +60,7 @@ export default function GridPreview({
           {selectedCellIndex === null ? null : (
             <OutlinedPath
               testID="selected-cell"
-              path={buildGeometryPath(getCell(grid, selectedCellIndex).polygon, viewport.project)}
+              path={buildGeometryPath(getCellOutline(grid, selectedCellIndex), viewport.project)}
               color={COLORS.marker}
               width={2.5}
             />

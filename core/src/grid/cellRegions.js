@@ -1,5 +1,4 @@
-import { createPolygon } from '../geometry/index.js';
-import { findCellIndexAt, getGridPosition } from '../grid/index.js';
+import { findCellIndexAt } from './cells.js';
 
 /** Row and column steps: south, east, north, west. Each is a left turn from the one before. */
 const STEPS = [
@@ -55,11 +54,11 @@ export function findCellRegions(grid, classIndexes) {
 }
 
 /**
- * The outline of a region from `findCellRegions`, as a GeoJSON Polygon with a counter-clockwise
+ * The outline of a region's squares, as open rings of `[column, row]`: a counter-clockwise
  * exterior and clockwise holes. Where two of its cells meet only at a corner, the ring turns right,
  * so that no ring touches itself, which OGC validity forbids.
  */
-export function traceRegionPolygon(grid, { cells }) {
+export function traceRegionRings(grid, { cells }) {
   const memberIndexes = new Set(cells.map((cell) => cell.cellIndex));
   const isMember = (cell) => memberIndexes.has(cell.cellIndex);
   const tracedEdges = new Set();
@@ -77,7 +76,7 @@ export function traceRegionPolygon(grid, { cells }) {
         continue;
       }
       const corner = END_CORNERS[direction];
-      ring.push(getGridPosition(grid, cell.row + corner.row, cell.column + corner.column));
+      ring.push([cell.column + corner.column, cell.row + corner.row]);
       if (isMember(diagonalCell)) cell = diagonalCell;
       direction = isMember(diagonalCell) ? turnRight(direction) : turnLeft(direction);
     }
@@ -93,5 +92,5 @@ export function traceRegionPolygon(grid, { cells }) {
       if (ring.length > 0) rings.push(ring);
     }
   }
-  return createPolygon(rings);
+  return rings;
 }

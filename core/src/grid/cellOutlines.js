@@ -1,0 +1,64 @@
+/* eslint-disable es-x/no-set-prototype-intersection, es-x/no-set-prototype-union -- polygonClipping is not a Set */
+import { greatest } from 'd3-array';
+import polygonClipping from 'polygon-clipping';
+import { computeAreaHa } from '../geometry/index.js';
+import { convertToGridRings } from '../spatial/rings.js';
+import { getCellGround } from './cellGround.js';
+import { traceRegionRings } from './cellRegions.js';
+import { getCell, getGridPosition } from './cells.js';
+
+/** Snapping to about 0.02 mm makes the shared vertices of neighbouring extensions identical. */
+const SNAP_STEPS_PER_CELL = 2 ** 20;
+
+const snapCoordinate = (value) => Math.round(value * SNAP_STEPS_PER_CELL) / SNAP_STEPS_PER_CELL;
+
+/** Closes a ring of `[column, row]` and turns its y axis north, which keeps GeoJSON's winding. */
+const createClippingRing = (ring) =>
+  [...ring, ring[0]].map(([column, row]) => [snapCoordinate(column), -snapCoordinate(row)]);
+
+/**
+ * The ground of `regions` (from `findCellRegions`) as GeoJSON Polygons with RFC 7946 winding. The
+ * outlines of all the regions of a grid together equal its boundary.
+ */
+export function outlineRegions(grid, regions) {
+  const { squareFlags, extensions } = getCellGround(grid);
+  const polygons = [];
+  const edgePolygons = [];
+  const edgeCellIndexes = new Set();
+  for (const region of regions) {
+    const edgeCells = region.cells.filter(({ cellIndex }) => !squareFlags[cellIndex]);
+    edgeCells.forEach(({ cellIndex }) => edgeCellIndexes.add(cellIndex));
+    const rings = traceRegionRings(grid, region).map(createClippingRing);
+    (edgeCells.length > 0 ? edgePolygons : polygons).push(rings);
+  }
+  for (const { cellIndex, ring } of extensions) {
+    if (edgeCellIndexes.has(cellIndex)) edgePolygons.push([createClippingRing(ring)]);
+  }
+  if (edgePolygons.length > 0) {
+    const boundaryRings = convertToGridRings(grid, grid.boundary).map(createClippingRing);
+    polygons.push(
+      ...polygonClipping.intersection(polygonClipping.union(edgePolygons), boundaryRings),
+    );
+  }
+  return polygons.map((rings) => ({
+    type: 'Polygon',
+    coordinates: rings.map((ring) => ring.map(([x, y]) => getGridPosition(grid, -y, x))),
+  }));
+}
+
+/** The largest connected part of a region's ground; a hole or a bay can cut off smaller ones. */
+export function outlineRegion(grid, region) {
+  return greatest(outlineRegions(grid, [region]), computeAreaHa);
+}
+
+// Maps ask for the selected cell's outline on every frame.
+const lastOutlinesByGrid = new WeakMap();
+
+/** A cell's ground as a GeoJSON Polygon. */
+export function getCellOutline(grid, cellIndex) {
+  if (lastOutlinesByGrid.get(grid)?.cellIndex !== cellIndex) {
+    const cells = [{ ...getCell(grid, cellIndex), cellIndex }];
+    lastOutlinesByGrid.set(grid, { cellIndex, outline: outlineRegion(grid, { cells }) });
+  }
+  return lastOutlinesByGrid.get(grid).outline;
+}
