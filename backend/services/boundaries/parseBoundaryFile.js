@@ -7,6 +7,7 @@ import {
   chooseCellSize,
   countPolygonVertices,
   listValidCellSizes,
+  repairParcelBoundary,
   truncateParcelText,
   validateBoundary,
 } from '@barazda/core';
@@ -82,7 +83,8 @@ export async function parseBoundaryFile({ bytes, fileName }) {
   const attributeSummary = describeAttributes(records);
   const defaultNames = buildDefaultNames(features, fileName);
   const fields = features.flatMap(({ polygons }, featureIndex) =>
-    polygons.map((boundary, partIndex) => {
+    polygons.map((polygon, partIndex) => {
+      const boundary = repairParcelBoundary(polygon);
       const attributes = records[featureIndex];
       const partNumber = polygons.length > 1 ? partIndex + 1 : null;
       const naming = { attributes, defaultName: defaultNames[featureIndex], partNumber };

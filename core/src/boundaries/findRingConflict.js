@@ -1,18 +1,11 @@
+import { getRingOrientation } from './rings.js';
+
 /**
  * Rounded coordinates can push a vertex that touches an edge a few millimetres across it. Conflicts
  * of at most this total area are such artefacts.
  */
 const TOLERANCE_M2 = 0.05;
 const OUTER_RING_INDEX = 0;
-
-/** 1 for a counter-clockwise closed ring, -1 for a clockwise one. */
-export function getRingOrientation(ring) {
-  let doubleArea = 0;
-  for (let index = 1; index < ring.length; index += 1) {
-    doubleArea += ring[index - 1][0] * ring[index][1] - ring[index][0] * ring[index - 1][1];
-  }
-  return doubleArea < 0 ? -1 : 1;
-}
 
 /** Non-horizontal edges, ordered by `minY`. `winding` is +1 where a ring's interior begins. */
 function createEdges(rings) {

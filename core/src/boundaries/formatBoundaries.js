@@ -1,4 +1,4 @@
-import { getRingOrientation } from './findRingConflict.js';
+import { orientPolygon } from './rings.js';
 
 const XML_ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;' };
 
@@ -6,13 +6,6 @@ const XML_ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;' };
 const KML_STYLE =
   '<Style id="field"><LineStyle><color>ff4dd9c8</color><width>2</width></LineStyle>' +
   '<PolyStyle><color>4d3d8015</color></PolyStyle></Style>';
-
-/** Both formats require a counter-clockwise outer ring; RFC 7946 also requires clockwise holes. */
-function getOrientedRings(boundary) {
-  return boundary.coordinates.map((ring, index) =>
-    getRingOrientation(ring) === (index === 0 ? 1 : -1) ? ring : [...ring].reverse(),
-  );
-}
 
 function getProperties({ name, crop, areaHa, cellSizeM }) {
   return { name, crop: crop ?? null, areaHa: Number(areaHa.toFixed(4)), cellSizeM };
@@ -22,7 +15,7 @@ export function formatBoundariesAsGeoJson(fields) {
   const features = fields.map((field) => ({
     type: 'Feature',
     properties: getProperties(field),
-    geometry: { type: 'Polygon', coordinates: getOrientedRings(field.boundary) },
+    geometry: orientPolygon(field.boundary),
   }));
   return `${JSON.stringify({ type: 'FeatureCollection', features })}\n`;
 }
@@ -39,7 +32,7 @@ function formatPlacemark(field) {
   const data = Object.entries(properties).map(
     ([key, value]) => `<Data name="${key}"><value>${escapeXmlText(value ?? '')}</value></Data>`,
   );
-  const rings = getOrientedRings(field.boundary).map((ring, index) => {
+  const rings = orientPolygon(field.boundary).coordinates.map((ring, index) => {
     const tag = index === 0 ? 'outerBoundaryIs' : 'innerBoundaryIs';
     return `<${tag}><LinearRing><coordinates>${ring.join(' ')}</coordinates></LinearRing></${tag}>`;
   });

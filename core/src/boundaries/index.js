@@ -1,5 +1,8 @@
 export { chooseCellSize, listValidCellSizes } from './chooseCellSize.js';
+export { findPolygonCrossings } from './crossings.js';
+export { findFieldOverlap } from './findFieldOverlap.js';
 export * from './limits.js';
+export { orientPolygon } from './rings.js';
 export { validateBoundary } from './validateBoundary.js';
 export {
   countPolygonVertices,
@@ -10,3 +13,4 @@ export {
 export * from './formatBoundaries.js';
 export * from './parcels.js';
 export * from './track.js';
+export * from './trackGaps.js';

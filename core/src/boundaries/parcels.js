@@ -1,13 +1,31 @@
-import { computeCentroid, computeDistanceM } from '../geometry/index.js';
+import {
+  computeCentroid,
+  computeDistanceM,
+  createLocalFrame,
+  createPolygon,
+  getOpenRings,
+} from '../geometry/index.js';
 import { MAX_FIELD_NAME_LENGTH } from '../schemas/fieldSchema.js';
+import { repairRing } from './crossings.js';
 import { MAX_BATCH_FIELD_COUNT, MAX_BATCH_VERTEX_COUNT } from './limits.js';
-import { countPolygonVertices } from './validatePolygonShape.js';
+import { countPolygonVertices, validatePolygonShape } from './validatePolygonShape.js';
 
 // A parcel is one polygon of a boundary file: a field that has not been created yet.
 
 /** Two published datum shifts can place the same parcel this far apart. */
 const SAME_CENTROID_TOLERANCE_M = 3;
-const SAME_AREA_RELATIVE_TOLERANCE = 0.002;
+/** Covers rounded coordinates, but not an edge that moved by a metre. */
+const SAME_AREA_TOLERANCE_HA = 0.002;
+
+/** Removes the small loops that digitising leaves, if that makes `boundary` valid. */
+export function repairParcelBoundary(boundary) {
+  if (validatePolygonShape(boundary)?.reason !== 'polygonSelfIntersects') return boundary;
+  const { toLocal, toPosition } = createLocalFrame(boundary.coordinates[0][0]);
+  const repaired = createPolygon(
+    getOpenRings(boundary).map((ring) => repairRing(ring.map(toLocal)).map(toPosition)),
+  );
+  return validatePolygonShape(repaired) ? boundary : repaired;
+}
 
 /** Truncates to `maxLength` UTF-16 code units without splitting a surrogate pair. */
 export function truncateParcelText(text, maxLength = MAX_FIELD_NAME_LENGTH) {
@@ -33,7 +51,7 @@ export function getParcelKey({ boundary, areaHa }) {
 const summarizeShape = ({ boundary, areaHa }) => ({ centroid: computeCentroid(boundary), areaHa });
 
 const isSameShape = (first, second) =>
-  Math.abs(first.areaHa - second.areaHa) <= SAME_AREA_RELATIVE_TOLERANCE * first.areaHa &&
+  Math.abs(first.areaHa - second.areaHa) <= SAME_AREA_TOLERANCE_HA &&
   computeDistanceM(first.centroid, second.centroid) <= SAME_CENTROID_TOLERANCE_M;
 
 /**

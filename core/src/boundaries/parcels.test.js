@@ -1,12 +1,27 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { computeAreaHa, createLocalFrame, createPolygon } from '../geometry/index.js';
-import { buildParcelName, classifyParcels, getParcelKey, splitFieldRequests } from './index.js';
+import {
+  computeAreaHa,
+  computeBounds,
+  createLocalFrame,
+  createPolygon,
+} from '../geometry/index.js';
+import {
+  buildParcelName,
+  classifyParcels,
+  findFieldOverlap,
+  getParcelKey,
+  repairParcelBoundary,
+  splitFieldRequests,
+  validatePolygonShape,
+} from './index.js';
 
 function createParcel(...points) {
   const boundary = createPolygon([points.map(createLocalFrame([20.2, 47.1]).toPosition)]);
-  return { boundary, areaHa: computeAreaHa(boundary) };
+  return { boundary, bounds: computeBounds(boundary), areaHa: computeAreaHa(boundary) };
 }
+
+const createBox = (west, east) => createParcel([west, 0], [east, 0], [east, 300], [west, 300]);
 
 const southHalf = createParcel([0, 0], [400, 0], [400, 300]);
 const northHalf = createParcel([0, 0], [400, 300], [0, 300]);
@@ -40,4 +55,40 @@ it('splitFieldRequests limits the fields and the vertices of a batch', () => {
   const detailedParcel = createParcel(...Array.from({ length: 9000 }, (_, index) => [index, 0]));
   assert.deepEqual(getBatchSizes(Array(120).fill(southHalf)), [50, 50, 20]);
   assert.deepEqual(getBatchSizes(Array(9).fill(detailedParcel)), [4, 4, 1]);
+});
+
+it('a parcel whose edge moved by 1 m is new, and overlaps its field', () => {
+  const [field, parcel] = [createBox(0, 900), createBox(0, 901)];
+  assert.deepEqual(classifyParcels([parcel], [field]), ['new']);
+  assert.deepEqual(findFieldOverlap(parcel.boundary, [createBox(900, 950), field]), {
+    field,
+    isMutual: true,
+  });
+});
+
+it('findFieldOverlap finds a part or a merger, but no neighbour and no island in a hole', () => {
+  const [whole, part] = [createBox(0, 400), createBox(0, 100)];
+  assert.deepEqual(findFieldOverlap(part.boundary, [whole]), { field: whole, isMutual: false });
+  assert.deepEqual(findFieldOverlap(whole.boundary, [part]), { field: part, isMutual: false });
+  assert.equal(findFieldOverlap(createBox(220, 620).boundary, [whole]), null);
+  assert.equal(findFieldOverlap(southHalf.boundary, [northHalf]), null);
+
+  const island = createParcel([100, 100], [200, 100], [200, 200]);
+  whole.boundary.coordinates.push(island.boundary.coordinates[0]);
+  assert.equal(findFieldOverlap(island.boundary, [whole]), null);
+});
+
+it('repairParcelBoundary removes a 0.5 m overshoot, but not a figure of eight', () => {
+  for (const { boundary } of [
+    createParcel([-0.5, 0], [400, 0], [400, 300], [0, 300], [0, -0.5]),
+    createParcel([0, 0], [400.5, 0], [400, -0.5], [400, 300], [0, 300]),
+    createParcel([0, 0], [400, 0], [400, 300], [0, 300], [0.5, -0.5]),
+  ]) {
+    assert.equal(validatePolygonShape(boundary).reason, 'polygonSelfIntersects');
+    const repaired = repairParcelBoundary(boundary);
+    assert.equal(validatePolygonShape(repaired), null);
+    assert.ok(Math.abs(computeAreaHa(repaired) - 12) < 0.01);
+  }
+  const { boundary } = createParcel([0, 0], [400, 300], [400, 0], [0, 50]);
+  assert.equal(repairParcelBoundary(boundary), boundary);
 });

@@ -1,12 +1,15 @@
-import { minIndex } from 'd3-array';
-import simplify from 'simplify-js';
 import { computeDistanceM, createLocalFrame, createPolygon } from '../geometry/index.js';
+import { repairRing } from './crossings.js';
+import { MIN_AREA_HA } from './limits.js';
+import { simplifyLine } from './rings.js';
+import { selectLap } from './selectLap.js';
 
 export const MAX_TRACK_ACCURACY_M = 10;
 
 const MIN_TRACK_STEP_M = 3;
 const SIMPLIFY_TOLERANCE_M = 2;
-const MAX_CLOSING_DISTANCE_M = 15;
+/** A larger loop could be a field, so the user decides. */
+const MAX_LOOP_AREA_M2 = MIN_AREA_HA * 10_000;
 
 export function isTrackFixAccurate({ accuracyM }) {
   return Number.isFinite(accuracyM) && accuracyM <= MAX_TRACK_ACCURACY_M;
@@ -28,25 +31,15 @@ export function computeTrackLengthM(positions) {
   return lengthM;
 }
 
-/** Cuts off what was recorded after returning to the start, which would overlap the first edge. */
-function trimOvershoot(points) {
-  const searchStart = Math.ceil(points.length * 0.75);
-  const distancesM = points.slice(searchStart).map(({ x, y }) => Math.hypot(x, y));
-  const nearestIndex = minIndex(distancesM);
-  const hasReturned = distancesM[nearestIndex] <= MAX_CLOSING_DISTANCE_M;
-  return hasReturned ? points.slice(0, searchStart + nearestIndex) : points;
-}
-
-/** Closes and simplifies a recorded track. Returns null if it encloses nothing. */
+/**
+ * Reduces a recorded track to one closed, simplified lap without small loops. Returns null if it
+ * encloses nothing.
+ */
 export function convertTrackToBoundary(positions) {
   if (positions.length < 3) return null;
-  const { toLocal } = createLocalFrame(positions[0]);
-  const points = positions.map((position) => {
-    const [x, y] = toLocal(position);
-    return { x, y, position };
-  });
-  const ring = simplify([...trimOvershoot(points), points[0]], SIMPLIFY_TOLERANCE_M, true)
-    .slice(0, -1)
-    .map(({ position }) => position);
-  return ring.length < 3 ? null : createPolygon([ring]);
+  const { toLocal, toPosition } = createLocalFrame(positions[0]);
+  const lap = selectLap(positions.map(toLocal));
+  const outline = simplifyLine([...lap, lap[0]], SIMPLIFY_TOLERANCE_M).slice(0, -1);
+  const ring = repairRing(outline, MAX_LOOP_AREA_M2);
+  return ring.length < 3 ? null : createPolygon([ring.map(toPosition)]);
 }
