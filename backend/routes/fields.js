@@ -1,5 +1,5 @@
 import { MAX_BATCH_FIELD_COUNT, fieldDetailsSchema } from '@barazda/core';
-import { array, mixed, object, string } from 'yup';
+import { array, lazy, mixed, object, string } from 'yup';
 import { createCallable } from '../middleware/createCallable.js';
 import { documentIdSchema } from '../middleware/documentIdSchema.js';
 import { requireFieldRole } from '../middleware/requireFieldRole.js';
@@ -11,9 +11,15 @@ const newFieldSchema = fieldDetailsSchema.shape({
   idempotencyKey: string().strict().nullable().min(1).max(200),
 });
 
+const fieldEditSchema = newFieldSchema.partial().shape({
+  fieldId: documentIdSchema,
+  name: newFieldSchema.fields.name.optional().min(1, 'fieldNameRequired'),
+  baseBoundary: mixed(),
+});
+
 export const saveField = createCallable(
   {
-    schema: newFieldSchema.shape({ fieldId: documentIdSchema.optional().nullable() }),
+    schema: lazy((data) => (data.fieldId == null ? newFieldSchema : fieldEditSchema)),
     memory: '512MiB',
   },
   async ({ data, caller }) => {

@@ -49,7 +49,7 @@ describe('saveField', () => {
     );
     assert.deepEqual(JSON.parse(field.boundary), REQUEST.boundary);
     assert.deepEqual(
-      parseGrid(await readDocument(`gridCells/${fieldId}`)),
+      parseGrid(await readDocument(`gridCells/${fieldId}`), REQUEST.boundary),
       buildGrid(REQUEST.boundary, 25),
     );
     const { userId, role, status } = await readDocument(`memberships/${fieldId}_owner`);
@@ -71,6 +71,53 @@ describe('saveField', () => {
 
     await owner.call('saveField', { ...REQUEST, fieldId, crop: '' });
     assert.equal((await readDocument(`fields/${fieldId}`)).crop, null);
+  });
+
+  const createEdit = (fieldId, widthM, idempotencyKey) => ({
+    fieldId,
+    boundary: createRectangle({ widthM, heightM: 100 }),
+    baseBoundary: REQUEST.boundary,
+    idempotencyKey,
+  });
+
+  it('keeps a reshape and a change of crop from two devices, in either order', async () => {
+    for (const isReversed of [false, true]) {
+      const { fieldId } = await createTestField(owner);
+      const edits = [
+        { ...createEdit(fieldId, 200), cellSizeM: 10 },
+        { fieldId, crop: 'Maize' },
+      ];
+      for (const edit of isReversed ? edits.reverse() : edits) await owner.call('saveField', edit);
+      const { name, crop, cellCount } = await readDocument(`fields/${fieldId}`);
+      assert.deepEqual([name, crop, cellCount], ['Test field', 'Maize', 200]);
+      assert.equal((await readDocument(`gridCells/${fieldId}`)).cellCount, 200);
+    }
+  });
+
+  it('refuses a stale boundary, but not a repeated or amended attempt', async () => {
+    const { fieldId } = await createTestField(owner);
+    for (const widthM of [200, 200, 300]) {
+      await owner.call('saveField', createEdit(fieldId, widthM, 'first'));
+    }
+    for (const key of ['second', undefined]) {
+      const staleSave = owner.call('saveField', {
+        ...createEdit(fieldId, 500, key),
+        name: 'Stale',
+      });
+      await assertCallableError(staleSave, 'invalid-argument', 'boundaryChanged');
+    }
+    const { name, areaHa } = await readDocument(`fields/${fieldId}`);
+    assert.deepEqual([name, areaHa.toFixed(2)], ['Test field', '3.00']);
+  });
+
+  it('validates the keys of a partial edit', async () => {
+    const { fieldId } = await createTestField(owner);
+    for (const changes of [{ name: ' ' }, { name: null }, { cellSizeM: 7 }, { boundary: null }]) {
+      await assertCallableError(
+        owner.call('saveField', { fieldId, ...changes }),
+        'invalid-argument',
+      );
+    }
   });
 
   it('lets no member, non-member or signed-out caller edit, nor anyone a deleted field', async () => {

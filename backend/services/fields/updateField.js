@@ -1,14 +1,32 @@
+import { isDeepStrictEqual } from 'node:util';
+import { DomainError } from '@barazda/core';
 import { collections } from '../../models/collections.js';
 import { getDatabase } from '../../models/database.js';
 import { buildFieldDocuments } from './buildFieldDocuments.js';
 
-/** Replaces the details, boundary and grid of a field in one commit. */
-export async function updateField(fieldId, request) {
-  const { fieldData, gridData } = await buildFieldDocuments(request);
-  await getDatabase()
-    .batch()
-    .update(collections.fields().doc(fieldId), fieldData)
-    .set(collections.gridCells().doc(fieldId), { ...gridData, fieldId })
-    .commit();
-  return { fieldId, areaHa: fieldData.areaHa, cellCount: fieldData.cellCount };
+/** `boundaryKey` is the `idempotencyKey` that last wrote the boundary, whose retry is not stale. */
+function assertBoundaryUnchanged(field, { boundary, baseBoundary, idempotencyKey }) {
+  const { boundaryKey = field.idempotencyKey, areaHa } = field;
+  if (!baseBoundary || (idempotencyKey && idempotencyKey === boundaryKey)) return;
+  const isStored = ({ coordinates }) => isDeepStrictEqual(coordinates, field.boundary.coordinates);
+  if (isStored(baseBoundary) || isStored(boundary)) return;
+  throw new DomainError('boundaryChanged', 'baseBoundary is not the stored boundary.', { areaHa });
+}
+
+/** Changes the keys that `request` has, and the grid with them, in one transaction. */
+export function updateField(fieldId, request) {
+  const reference = collections.fields().doc(fieldId);
+  return getDatabase().runTransaction(async (transaction) => {
+    const document = (await transaction.get(reference)).data();
+    const field = { ...document, boundary: JSON.parse(document.boundary) };
+    const { fieldData, gridData } = await buildFieldDocuments({ ...field, ...request });
+    if (request.boundary) {
+      assertBoundaryUnchanged(field, request);
+      fieldData.boundaryKey = request.idempotencyKey ?? null;
+    }
+    transaction
+      .update(reference, fieldData)
+      .set(collections.gridCells().doc(fieldId), { ...gridData, fieldId });
+    return { fieldId, areaHa: fieldData.areaHa, cellCount: fieldData.cellCount };
+  });
 }
