@@ -1,21 +1,13 @@
-const createFeature = (geometry, properties) => ({ type: 'Feature', properties, geometry });
-const serializeFeatures = (features) => JSON.stringify({ type: 'FeatureCollection', features });
+import { orientPolygon } from '../boundaries/rings.js';
 
-/** Boundaries are a file of their own, so that importing it creates no field from a marker. */
-export function createBoundariesGeoJson(fields) {
-  return serializeFeatures(
-    fields.map(({ boundary, name, crop, areaHa, cellSizeM }) =>
-      createFeature(boundary, { name, crop, areaHa, cellSizeM }),
-    ),
-  );
-}
-
+/** Markers are a file of their own, so that importing the boundaries creates no field from one. */
 export function createMarkersGeoJson(fieldRecords) {
-  return serializeFeatures(
-    fieldRecords.flatMap(({ field, markers }) =>
-      markers.map(({ id, geometry, name, note, createdByName }) =>
-        createFeature(geometry, { name, note, field: field.name, createdByName, markerId: id }),
-      ),
-    ),
+  const features = fieldRecords.flatMap(({ field, markers }) =>
+    markers.map(({ id, geometry, name, note, createdByName }) => ({
+      type: 'Feature',
+      properties: { name, note, field: field.name, createdByName, markerId: id },
+      geometry: geometry.type === 'Polygon' ? orientPolygon(geometry) : geometry,
+    })),
   );
+  return JSON.stringify({ type: 'FeatureCollection', features });
 }

@@ -1,5 +1,4 @@
 import {
-  createBoundariesGeoJson,
   createCellValuesWorkbook,
   createDayPeriod,
   createFileName,
@@ -7,6 +6,7 @@ import {
   createReadingFiles,
   createRecordsWorkbook,
   createSprayDiary,
+  formatBoundariesAsGeoJson,
   getPhotoFileName,
 } from '@barazda/core';
 import { getFieldGrid } from '../fields/fieldList';
@@ -80,7 +80,7 @@ async function writeRecords(job) {
 }
 
 async function writeGeometryFiles({ writer, fields }, fieldRecords) {
-  await writer.addFile('boundaries.geojson', createBoundariesGeoJson(fields));
+  await writer.addFile('boundaries.geojson', formatBoundariesAsGeoJson(fields));
   if (fieldRecords.some(({ markers }) => markers.length > 0)) {
     await writer.addFile('markers.geojson', createMarkersGeoJson(fieldRecords));
   }
