@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { least, range, sum } from 'd3-array';
 import { randomLcg } from 'd3-random';
 import fc from 'fast-check';
-import { getRingOrientation } from '../boundaries/findRingConflict.js';
+import { getRingOrientation } from '../boundaries/rings.js';
 import {
   buildGrid,
   buildPrescription,

@@ -1,35 +1,23 @@
-import { findCellIndexAt } from '../grid/index.js';
+import { mean } from 'd3-array';
+import { findCellIndexAt, findNearestCell } from '../grid/index.js';
 import { NO_DATA_CLASS } from '../layers/index.js';
-import { clipRing, computeSignedArea, convertToGridRings, simplifyRing } from './rings.js';
+import { clipToSquare, convertToGridRings, simplifyRing } from './rings.js';
 import { ALL_PLANES } from './view.js';
 
-/** The class of ground that lies inside the boundary but in no cell. */
-export const MARGIN_CLASS = 254;
-
-const MIN_AREA_CELLS = 1e-4;
 const OUTLINE_TOLERANCE_PER_SIZE = 0.2;
 
-/** Returns the rings cut to a square: none if it lies outside them, null if wholly inside. */
-function clipToSquare(rings, column, row, size) {
-  const planes = [
-    { a: 1, b: 0, c: 0, d: -column },
-    { a: -1, b: 0, c: 0, d: column + size },
-    { a: 0, b: 1, c: 0, d: -row },
-    { a: 0, b: -1, c: 0, d: row + size },
-  ];
-  const clippedRings = rings
-    .map((ring) => planes.reduce(clipRing, ring))
-    .filter((ring) => ring.length > 2);
-  const area = clippedRings.reduce((total, ring) => total + computeSignedArea(ring), 0);
-  if (area < MIN_AREA_CELLS) return [];
-  return clippedRings.some((ring) => ring.some((vertex) => vertex[3])) ? clippedRings : null;
+/** The cell nearest to the middle of `ring`, which is the field's part of an edge square. */
+function findGroundCellIndex(grid, ring) {
+  const [column, row] = [0, 1].map((axis) => mean(ring, (vertex) => vertex[axis]) - 0.5);
+  return findNearestCell(grid, row, column).cellIndex;
 }
 
 /**
  * Builds the quadtree that AR and 3D draw from. A block is a square of `size` × `size` cells; one on
  * the boundary also has `rings`, its part of the field, so the outline holds at any level of detail.
  * In `blocks`, children precede their parent. `children` is north-west, north-east, south-west,
- * south-east, with null outside the field.
+ * south-east, with null outside the field. A single square has the colour of its `groundCellIndex`,
+ * which is the nearest cell if the square is not a cell itself.
  */
 export function buildBlockTree(grid, boundary) {
   const blocks = [];
@@ -48,13 +36,16 @@ export function buildBlockTree(grid, boundary) {
             createBlock(column + half, row + half, half, rings),
           ];
     const tolerance = OUTLINE_TOLERANCE_PER_SIZE * (size - 0.75);
+    const cellIndex = size === 1 ? findCellIndexAt(grid, row, column) : -1;
+    const isEdgeSquare = size === 1 && cellIndex < 0;
     const block = {
       index: blocks.length,
       column,
       row,
       size,
       children,
-      cellIndex: size === 1 ? findCellIndexAt(grid, row, column) : -1,
+      cellIndex,
+      groundCellIndex: isEdgeSquare ? findGroundCellIndex(grid, rings[0]) : cellIndex,
       rings: rings && rings.map((ring) => simplifyRing(ring, tolerance)),
     };
     blocks.push(block);
@@ -88,24 +79,19 @@ export function computeBlockClasses({ blocks }, classIndexes) {
   const classSums = new Uint32Array(blocks.length);
   const dataCellCounts = new Uint32Array(blocks.length);
   for (let index = 0; index < blocks.length; index++) {
-    const { children, cellIndex } = blocks[index];
-    let hasCell = cellIndex >= 0;
-    if (hasCell && classIndexes && classIndexes[cellIndex] !== NO_DATA_CLASS) {
+    const { children, groundCellIndex: cellIndex } = blocks[index];
+    if (cellIndex >= 0 && classIndexes && classIndexes[cellIndex] !== NO_DATA_CLASS) {
       classSums[index] = classIndexes[cellIndex];
       dataCellCounts[index] = 1;
     }
     for (let quadrant = 0; children && quadrant < 4; quadrant++) {
       const child = children[quadrant];
       if (!child) continue;
-      hasCell ||= blockClasses[child.index] !== MARGIN_CLASS;
       classSums[index] += classSums[child.index];
       dataCellCounts[index] += dataCellCounts[child.index];
     }
-    if (dataCellCounts[index] > 0) {
-      blockClasses[index] = Math.round(classSums[index] / dataCellCounts[index]);
-    } else {
-      blockClasses[index] = hasCell ? NO_DATA_CLASS : MARGIN_CLASS;
-    }
+    const cellCount = dataCellCounts[index];
+    blockClasses[index] = cellCount > 0 ? Math.round(classSums[index] / cellCount) : NO_DATA_CLASS;
   }
   return blockClasses;
 }

@@ -1,7 +1,7 @@
 export { buildGroundPath, projectGroundPoint, unprojectGroundPoint } from './arCamera.js';
 export { renderArFrame } from './arFrame.js';
 export { findBoundaryCorners, findLabelAt, layoutArLabels } from './arLabels.js';
-export { buildBlockTree, computeBlockClasses, MARGIN_CLASS } from './blockTree.js';
+export { buildBlockTree, computeBlockClasses } from './blockTree.js';
 export {
   computeDeclinationDegrees,
   computeDeviceRotation,

@@ -141,7 +141,7 @@ export function findTerrainCellIndex(terrain, view, { x, y }) {
         .rings.filter((ring) => ring.length > 2)
         .map((ring) => projectRing(view, ring, false));
       if (screenRings.length > 0 && containsPosition(createPolygon(screenRings), pathPoint)) {
-        cellIndex = block.cellIndex;
+        cellIndex = block.groundCellIndex;
       }
     },
     maxHeight: terrain.maxHeight,

@@ -12,7 +12,7 @@ import {
   VIEWPORT,
 } from '../../../test/support/projection.js';
 import { containsPosition } from '../geometry/index.js';
-import { findCellIndexAt, getCell, getGridPosition } from '../grid/index.js';
+import { getCell, getGridPosition } from '../grid/index.js';
 import { computeBlockClasses } from './blockTree.js';
 import { createOrbitView, DEFAULT_ORBIT, projectTerrainPosition, zoomOrbit } from './orbit.js';
 import { createTerrain } from './terrain.js';
@@ -32,6 +32,10 @@ const createView = (terrain, orbit) =>
   createOrbitView(terrain, { ...DEFAULT_ORBIT, ...orbit }, VIEWPORT);
 const renderBands = (terrain, view) => renderTerrainFrame({ terrain, blockClasses, view }).bands;
 
+const squares = tree.blocks.filter(({ size }) => size === 1);
+const findSquare = (row, column) =>
+  squares.find((square) => square.row === row && square.column === column);
+
 /** Marches the ray of a pixel and returns the cell at each entry into the model; -1 for a side. */
 function traceRay(terrain, view, { x, y }) {
   const inverse = mat4.invert([], view.matrix);
@@ -46,7 +50,7 @@ function traceRay(terrain, view, { x, y }) {
       containsPosition(boundary, getGridPosition(grid, row, column));
     if (isInside && !wasInside)
       hits.push(
-        clearance > -0.05 ? findCellIndexAt(grid, Math.floor(row), Math.floor(column)) : -1,
+        clearance > -0.05 ? findSquare(Math.floor(row), Math.floor(column)).groundCellIndex : -1,
       );
     wasInside = isInside;
   }
@@ -132,4 +136,14 @@ test('a gap in the elevation is bridged, and a dropout to 0 m does not flatten t
 
 test('equal or missing values give a flat model', () => {
   for (const heightM of [91, 0, NaN]) assert.equal(createElevation(() => heightM).maxHeight, 0);
+});
+
+test('edge ground that is not a cell has the colour of an adjacent cell', () => {
+  const edgeSquares = squares.filter(({ cellIndex }) => cellIndex < 0);
+  assert.ok(edgeSquares.length > 0);
+  for (const { index, row, column, groundCellIndex } of edgeSquares) {
+    const cell = getCell(grid, groundCellIndex);
+    assert.ok(Math.hypot(cell.row - row, cell.column - column) < 1.5);
+    assert.equal(blockClasses[index], classIndexes[groundCellIndex]);
+  }
 });

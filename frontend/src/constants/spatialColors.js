@@ -5,6 +5,5 @@ export const SPATIAL_COLORS = {
   backdrop: '#0A2114',
   ground: '#3C5A3E',
   soil: '#6F4E33',
-  margin: '#9BA58F',
   shadow: '#000000',
 };

@@ -1,9 +1,9 @@
 import {
   buildGeometryPath,
   computeBounds,
-  findCellIndex,
+  findFieldCellIndex,
   findPinAt,
-  getCell,
+  getCellOutline,
   layoutPins,
 } from '@barazda/core';
 import { useMemo } from 'react';
@@ -39,7 +39,7 @@ export default function GridMap({
 
   const handlePress = (position, { viewport, ...pixel }) => {
     const pin = onSelectMarkers && findPinAt(listPins(viewport), pixel);
-    const cellIndex = findCellIndex(grid, ...position);
+    const cellIndex = findFieldCellIndex(grid, ...position);
     if (pin) onSelectMarkers(pin.markerIds);
     else onSelectCell?.(cellIndex >= 0 ? cellIndex : null);
   };
@@ -56,7 +56,7 @@ export default function GridMap({
       {hasSelection ? (
         <OutlinedPath
           testID="selected-cell"
-          path={buildGeometryPath(getCell(grid, selectedCellIndex).polygon, viewport.project)}
+          path={buildGeometryPath(getCellOutline(grid, selectedCellIndex), viewport.project)}
           color={COLORS.text}
         />
       ) : null}

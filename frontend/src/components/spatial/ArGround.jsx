@@ -1,4 +1,4 @@
-import { MARGIN_CLASS, NO_DATA_CLASS, PATH_UNITS_PER_PIXEL } from '@barazda/core';
+import { NO_DATA_CLASS, PATH_UNITS_PER_PIXEL } from '@barazda/core';
 import { G, Path } from 'react-native-svg';
 import { SPATIAL_COLORS } from '../../constants/spatialColors';
 import { COLORS } from '../../constants/theme';
@@ -9,7 +9,7 @@ import { getFillColor } from './getFillColor';
 const DATA_OPACITY = 0.66;
 // From a raised viewpoint the picture no longer matches the cells, so the colours take over.
 const RAISED_DATA_OPACITY = 0.92;
-const OPACITIES_BY_CLASS = { [NO_DATA_CLASS]: 0.3, [MARGIN_CLASS]: 0.2 };
+const NO_DATA_OPACITY = 0.3;
 const LINE_PROPS_BY_STRENGTH = [
   {},
   { stroke: COLORS.card, strokeOpacity: 0.35, strokeWidth: 0.5 * PATH_UNITS_PER_PIXEL },
@@ -27,7 +27,7 @@ export default function ArGround({ frame, layer, isRaised }) {
             key={fill.key}
             d={fill.path}
             fill={getFillColor(layer, fill)}
-            fillOpacity={OPACITIES_BY_CLASS[fill.classIndex] ?? dataOpacity}
+            fillOpacity={fill.classIndex === NO_DATA_CLASS ? NO_DATA_OPACITY : dataOpacity}
             {...LINE_PROPS_BY_STRENGTH[fill.lineStrength]}
           />
         ))}

@@ -1,14 +1,16 @@
-import { MARGIN_CLASS, SOIL_CLASS } from '@barazda/core';
+import { SOIL_CLASS } from '@barazda/core';
 import { rgb } from 'd3-color';
 import { SPATIAL_COLORS } from '../../constants/spatialColors';
 import { COLORS } from '../../constants/theme';
 
-const FIXED_COLORS = { [MARGIN_CLASS]: SPATIAL_COLORS.margin, [SOIL_CLASS]: SPATIAL_COLORS.soil };
 // About 6% a step: enough to show relief while each class still matches its legend colour.
 const BRIGHTNESS_PER_SHADE = 0.17;
 
 export function getFillColor(layer, { classIndex, shade = 0 }) {
-  const color = FIXED_COLORS[classIndex] ?? layer?.scale.colors[classIndex] ?? COLORS.noData;
+  const color =
+    classIndex === SOIL_CLASS
+      ? SPATIAL_COLORS.soil
+      : (layer?.scale.colors[classIndex] ?? COLORS.noData);
   return shade === 0
     ? color
     : rgb(color)

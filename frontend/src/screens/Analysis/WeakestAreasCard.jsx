@@ -13,7 +13,7 @@ export default function WeakestAreasCard({ areas, unit, onWalk, onSave }) {
   return (
     <Card title={t('analysis.weakest.title')}>
       <AppText variant="secondary">{t('analysis.weakest.hint')}</AppText>
-      {areas.map(({ rank, areaHa, mean, position, markerGeometry: geometry }) => {
+      {areas.map(({ rank, areaHa, mean, markerGeometry: geometry }) => {
         const name = t('analysis.weakest.name', { rank });
         return (
           <View key={rank} role="group" aria-label={name} style={styles.area}>
@@ -37,7 +37,7 @@ export default function WeakestAreasCard({ areas, unit, onWalk, onSave }) {
                 variant="secondary"
                 isCompact
                 style={styles.action}
-                onPress={() => onWalk({ name, position, geometry })}
+                onPress={() => onWalk({ name, geometry })}
               />
               <Button
                 label={t('analysis.weakest.saveAsMarker')}

@@ -2,6 +2,7 @@ import {
   ZONE_COUNTS,
   buildGeometryPath,
   classifyZones,
+  encodeGeometry,
   findWeakestAreas,
   listPrescriptionZones,
 } from '@barazda/core';
@@ -16,6 +17,7 @@ import ChoicePicker from '../../components/ChoicePicker';
 import OutlinedPath from '../../components/field/OutlinedPath';
 import MapLabel from '../../components/map/MapLabel';
 import { COLORS } from '../../constants/theme';
+import { createWalkParams } from '../../hooks/markers/useWalkTarget';
 import { useFormatters } from '../../hooks/useFormatters';
 import GridPreview from './GridPreview';
 import NoCellDataState from './NoCellDataState';
@@ -90,12 +92,14 @@ function ZonesTab({ field, grid, layer, zoneCount, onChangeZoneCount }) {
         <WeakestAreasCard
           areas={areas}
           unit={layer.unit}
-          onWalk={(walkTarget) => navigation.popTo('FieldView', { fieldId, walkTarget })}
+          onWalk={(target) =>
+            navigation.popTo('FieldView', { fieldId, ...createWalkParams(target) }, { merge: true })
+          }
           onSave={({ name, geometry }) =>
             navigation.navigate('MarkerEditor', {
               fieldId,
               initialName: name,
-              initialGeometry: geometry,
+              initialGeometry: encodeGeometry(geometry),
             })
           }
         />

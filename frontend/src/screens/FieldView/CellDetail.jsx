@@ -18,7 +18,7 @@ export default function CellDetail({ source, markers, onWalkTo, ...sectionProps 
   );
   return (
     <View testID="cell-detail" style={styles.detail}>
-      {cellMarkers.map(({ id, name, note, geometry, syncStatus }) => (
+      {cellMarkers.map(({ id, name, note, syncStatus }) => (
         <ListRow
           key={id}
           icon="location"
@@ -32,7 +32,7 @@ export default function CellDetail({ source, markers, onWalkTo, ...sectionProps 
                 icon="walk"
                 variant="tinted"
                 label={t('fieldView.cell.walkToMarker', { name })}
-                onPress={() => onWalkTo(name, geometry)}
+                onPress={() => onWalkTo({ id })}
               />
             </>
           }

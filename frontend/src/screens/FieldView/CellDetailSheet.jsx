@@ -1,18 +1,21 @@
-import { getCell } from '@barazda/core';
+import { getCell, getCellGround } from '@barazda/core';
 import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../hooks/useFormatters';
 import CellDetail from './CellDetail';
 import DetailPanel from './DetailPanel';
 
 export default function CellDetailSheet({ panelProps, onWalkTo, ...detailProps }) {
   const { t } = useTranslation();
+  const { formatArea } = useFormatters();
   const { grid, cellIndex, onNavigate } = detailProps;
   const cell = getCell(grid, cellIndex);
+  const [lon, lat] = cell.centroid.map((degrees) => degrees.toFixed(5));
   const title = t('fieldView.cell.title', { cellId: cell.cellId });
   return (
     <DetailPanel
       {...panelProps}
       title={title}
-      subtitle={`${cell.centroid[1].toFixed(5)}, ${cell.centroid[0].toFixed(5)}`}
+      subtitle={`${formatArea(getCellGround(grid).areasHa[cellIndex])} · ${lat}, ${lon}`}
       buttons={[
         {
           label: t('fieldView.cell.addEntry'),
@@ -27,12 +30,7 @@ export default function CellDetailSheet({ panelProps, onWalkTo, ...detailProps }
         },
       ]}
     >
-      <CellDetail
-        {...detailProps}
-        onWalkTo={(name, geometry) =>
-          onWalkTo(detailProps.markers.find((marker) => marker.geometry === geometry))
-        }
-      />
+      <CellDetail {...detailProps} onWalkTo={onWalkTo} />
     </DetailPanel>
   );
 }

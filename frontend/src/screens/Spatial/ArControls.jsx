@@ -1,4 +1,4 @@
-import { findCellIndex } from '@barazda/core';
+import { findFieldCellIndex } from '@barazda/core';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -24,7 +24,7 @@ function chooseRaisedHeightM({ rowCount, columnCount, cellSizeM }) {
 function UnderfootCell({ grid, layer, tracker, onSelectCell }) {
   const { t } = useTranslation();
   const { formatValue } = useFormatters();
-  const cellIndex = usePose(tracker, ({ position }) => findCellIndex(grid, ...position));
+  const cellIndex = usePose(tracker, ({ position }) => findFieldCellIndex(grid, ...position));
   const { fix } = useLocation();
   if (!fix || cellIndex < 0) return null;
   const value = layer?.values[cellIndex];

@@ -5,7 +5,7 @@ import {
   createPolygon,
   estimateFocalLengthPx,
   findBoundaryCorners,
-  findCellIndex,
+  findFieldCellIndex,
   findLabelAt,
   layoutArLabels,
   PATH_UNITS_PER_PIXEL,
@@ -90,7 +90,8 @@ export default function ArOverlay({
     const pin = findLabelAt(pinLabels, pixel);
     const point = pin?.position ?? unprojectGroundPoint(pixel, camera);
     const cellIndex =
-      findLabelAt(valueLabels, pixel)?.cellIndex ?? (point ? findCellIndex(grid, ...point) : -1);
+      findLabelAt(valueLabels, pixel)?.cellIndex ??
+      (point ? findFieldCellIndex(grid, ...point) : -1);
     if (pin?.markerId) onSelectMarkers([pin.markerId]);
     else onSelectCell(cellIndex >= 0 ? cellIndex : null);
   }
