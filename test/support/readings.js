@@ -1,10 +1,10 @@
 import {
   buildMetricCatalog,
-  decodeReadingChunk,
-  findMetricChunks,
+  decodeChunk,
   getReadingChunkId,
   locateReadings,
-  mergeReadingChunks,
+  loadMetricReadings,
+  parseImportRecord,
   resolveReadingSelection,
   summarizeReadings,
 } from '@barazda/core';
@@ -27,13 +27,12 @@ export async function loadTestLayer(user, { fieldId, boundary, grid }, selection
     query(collection(user.firestore, 'imports'), where('fieldId', '==', fieldId)),
   );
   const imports = docs.map((document) => {
-    const { manifest, completedAt, ...record } = document.data();
-    return {
+    const { completedAt, ...record } = document.data();
+    return parseImportRecord({
       ...record,
       id: document.id,
       completedAt: completedAt?.toMillis(),
-      manifest: manifest && JSON.parse(manifest),
-    };
+    });
   });
   const resolved = resolveReadingSelection(
     buildMetricCatalog(imports, timeZone),
@@ -43,16 +42,21 @@ export async function loadTestLayer(user, { fieldId, boundary, grid }, selection
   if (!resolved) return null;
 
   const { metric, period } = resolved;
+  let chunkCount = 0;
   const loadChunk = async (chunk) => {
+    chunkCount++;
     const snapshot = await getDocFromServer(
       doc(user.firestore, 'readings', getReadingChunkId(chunk.importId, chunk.chunkIndex)),
     );
-    return { ...chunk, readings: decodeReadingChunk(snapshot.get('payload')) };
+    return decodeChunk(snapshot.get('payload'));
   };
-  const chunks = await Promise.all(findMetricChunks(metric, period).map(loadChunk));
-  const readings = locateReadings(mergeReadingChunks(chunks, period, metric.unit), boundary, grid);
+  const readings = locateReadings(
+    await loadMetricReadings({ metric, period, loadChunk }),
+    boundary,
+    grid,
+  );
   return {
     ...summarizeReadings(readings, { role: metric.role, cellCount: grid.cellCount, timeZone }),
-    readCount: docs.length + chunks.length,
+    readCount: docs.length + chunkCount,
   };
 }

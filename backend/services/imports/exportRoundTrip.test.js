@@ -6,7 +6,10 @@ import {
   createPolygon,
   createReadingFiles,
   locateReadings,
-  mergeReadingChunks,
+  buildMetricCatalog,
+  createDataset,
+  createMemoryImports,
+  loadMetricReadings,
   summarizeReadings,
   createDayPeriod,
 } from '@barazda/core';
@@ -37,7 +40,6 @@ function createSeries({ getValue, hasPosition = () => true, ...properties }) {
     );
   return {
     source: 'sensor',
-    role: 'other',
     // Two devices report at the same times.
     times: createColumn((index) => START_MS + Math.floor(index / 2) * 600_000),
     deviceIndexes: createColumn((index) => index % 2),
@@ -66,16 +68,19 @@ const SERIES_LIST = [
   createSeries({
     metric: 'Rainfall',
     unit: 'mm',
-    role: 'rainfall',
+    quantityId: 'rainfall',
     getValue: (index) => (index % 4) / 10,
     hasPosition: () => false,
   }),
 ];
 
-function computeCells(chunks, { unit, role }, dayKey) {
-  const readings = mergeReadingChunks(chunks, createDayPeriod(dayKey, dayKey, timeZone), unit);
+async function computeCells(files, name, dayKey) {
+  const { imports, loadChunk } = createMemoryImports(files, timeZone);
+  const metric = buildMetricCatalog(imports, timeZone).find((item) => item.name === name);
+  const period = createDayPeriod(dayKey, dayKey, timeZone);
+  const readings = await loadMetricReadings({ metric, period, loadChunk });
   const { cells } = summarizeReadings(locateReadings(readings, boundary, grid), {
-    role,
+    role: metric.quantityId,
     cellCount: grid.cellCount,
     timeZone,
   });
@@ -86,37 +91,37 @@ function computeCells(chunks, { unit, role }, dayKey) {
 }
 
 function splitByDevice(series) {
-  return [0, 1].map((deviceId) => {
-    const selectColumn = (key) => [
-      key,
-      series[key].filter((_, index) => series.deviceIndexes[index] === deviceId),
-    ];
-    const readings = Object.fromEntries(
-      ['times', 'values', 'longitudes', 'latitudes'].map(selectColumn),
-    );
-    return { importId: deviceId, deviceId, unit: series.unit, readings };
+  return [0, 1].map((id) => {
+    const [times, longitudes, latitudes, values] = [
+      'times',
+      'longitudes',
+      'latitudes',
+      'values',
+    ].map((key) => series[key].filter((_, index) => series.deviceIndexes[index] === id));
+    const columns = [{ name: series.metric, unit: series.unit, values }];
+    return {
+      id,
+      kind: 'sensor',
+      datasets: [createDataset({ times, longitudes, latitudes, columns })],
+    };
   });
 }
 
 async function importFiles(files, format) {
-  const chunks = [];
-  for (const [deviceId, { content }] of files.entries()) {
+  const importedFiles = [];
+  for (const [id, { content }] of files.entries()) {
     const parsed = await parseDataFile({
       bytes: Buffer.from(content),
       fileName: `readings.${format}`,
       timeZone,
     });
     assert.deepEqual([parsed.rejectedRows, parsed.ambiguities], [[], []]);
-    chunks.push(
-      ...parsed.series.map((readings) => ({
-        importId: deviceId,
-        deviceId,
-        unit: readings.unit,
-        readings,
-      })),
+    const datasets = parsed.series.map(({ metric, unit, values, ...rows }) =>
+      createDataset({ ...rows, columns: [{ name: metric, unit, values }] }),
     );
+    importedFiles.push({ id, kind: 'sensor', datasets });
   }
-  return chunks;
+  return importedFiles;
 }
 
 describe('exported readings', () => {
@@ -127,16 +132,15 @@ describe('exported readings', () => {
   for (const format of ['csv', 'xlsx']) {
     for (const [title, seriesList] of exportCases) {
       it(`re-import from ${format} to the same cell values: ${title}`, async () => {
-        const chunks = await importFiles(
+        const importedFiles = await importFiles(
           await createReadingFiles(seriesList, { timeZone, format }),
           format,
         );
         for (const series of seriesList) {
-          const metricChunks = chunks.filter(({ readings }) => readings.metric === series.metric);
           for (const dayKey of DAY_KEYS) {
             assert.deepEqual(
-              computeCells(metricChunks, { ...series, unit: metricChunks[0].unit }, dayKey),
-              computeCells(splitByDevice(series), series, dayKey),
+              await computeCells(importedFiles, series.metric, dayKey),
+              await computeCells(splitByDevice(series), series.metric, dayKey),
             );
           }
         }

@@ -15,7 +15,7 @@ function createSeries(readingCount, { intervalMs = 1000, ...properties } = {}) {
     source: 'sensor',
     metric: 'Moisture',
     unit: '%',
-    role: 'other',
+    quantityId: 'other',
     times: createColumn((index) => START_MS + index * intervalMs),
     values: createColumn(() => -1.25),
     latitudes: createColumn((index) => (index === 0 ? NaN : 47.12345678)),

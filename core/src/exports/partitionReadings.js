@@ -9,12 +9,12 @@ const HEADER_BYTE_ALLOWANCE = 100;
  * The indexes of `series` per day, as `{ indexes, streamIndex }`. An imported file is one device,
  * and rainfall is totalled per device, so a day's rain gauges go to separate streams of files.
  */
-function listDayBlocks({ times, role, deviceIndexes }, timeZone) {
+function listDayBlocks({ times, quantityId, deviceIndexes }, timeZone) {
   const sortedIndexes = range(times.length).sort((first, second) => times[first] - times[second]);
   const days = group(sortedIndexes, (index) => getDayNumber(times[index], timeZone));
   return [...days.values()].flatMap((dayIndexes) => {
     const blocks =
-      role === 'rainfall'
+      quantityId === 'rainfall'
         ? group(dayIndexes, (index) => deviceIndexes[index]).values()
         : [dayIndexes];
     return Array.from(blocks, (indexes, streamIndex) => ({ indexes, streamIndex }));

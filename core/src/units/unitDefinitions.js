@@ -50,6 +50,7 @@ const UNITS_BY_DIMENSION = {
   },
   massFlow: {
     'kg/s': { factor: 1, imperial: 'lb/s' },
+    'kg/h': { factor: 1 / SECONDS_PER_HOUR, imperial: 'US ton/h' },
     't/h': { factor: 1000 / SECONDS_PER_HOUR, imperial: 'US ton/h' },
     'lb/s': { factor: KILOGRAMS_PER_POUND, metric: 'kg/s' },
     'US ton/h': { factor: KILOGRAMS_PER_SHORT_TON / SECONDS_PER_HOUR, metric: 't/h' },
@@ -79,7 +80,10 @@ const UNITS_BY_DIMENSION = {
   },
   seedsPerArea: {
     'seeds/ha': { factor: 1, imperial: 'seeds/ac' },
+    'seeds/m²': { factor: 10000, imperial: 'seeds/ac' },
+    'kseeds/ha': { factor: 1000, imperial: 'kseeds/ac' },
     'seeds/ac': { factor: 1 / HECTARES_PER_ACRE, metric: 'seeds/ha' },
+    'kseeds/ac': { factor: 1000 / HECTARES_PER_ACRE, metric: 'kseeds/ha' },
   },
   // A bushel is a volume whose mass depends on the crop, so it has no metric counterpart.
   bushelsPerArea: { 'bu/ac': { factor: 1 } },
@@ -91,6 +95,8 @@ const UNITS_BY_DIMENSION = {
     inHg: { factor: 3386.388640341, metric: 'hPa' },
     psi: { factor: 6894.757293168, metric: 'kPa' },
   },
+  duration: { s: { factor: 1 }, h: { factor: SECONDS_PER_HOUR } },
+  massFraction: { 'mg/kg': { factor: 1 }, ppm: { factor: 1 } },
   percentage: { '%': { factor: 1 } },
   angle: { '°': { factor: 1 } },
   voltage: { V: { factor: 1 } },
@@ -112,7 +118,8 @@ export const TERM_ALIASES = {
   mi: ['mile', 'miles'],
   ha: ['hectare', 'hectares', 'hektár'],
   ac: ['acre', 'acres'],
-  seeds: ['seed', 'sds'],
+  seeds: ['seed', 'sds', 'mag', 'szem', 'körner'],
+  kseeds: ['ksds'],
   '°c': ['c', 'oc', 'c°', 'degc', 'degreec', 'degreesc', 'celsius', 'degreescelsius'],
   '°f': ['f', 'degf', 'degreef', 'degreesf', 'fahrenheit', 'degreesfahrenheit'],
   s: ['sec', 'second', 'mp'],
@@ -125,7 +132,7 @@ export const TERM_ALIASES = {
   gal: ['gallon', 'gallons', 'usgal'],
   bu: ['bushel', 'bushels'],
   hpa: ['mbar', 'millibar'],
-  '%': ['prcnt', 'pct', 'percent', 'százalék'],
+  '%': ['prcnt', 'pct', 'percent', 'százalék', 'prozent'],
   '°': ['deg', 'degree', 'degrees', 'arcdeg', 'fok'],
   v: ['volt', 'volts'],
 };

@@ -1,4 +1,9 @@
-import { createManifestOverlapTest } from '@barazda/core';
+import {
+  buildMetricCatalog,
+  createDataset,
+  createMemoryImports,
+  parseImportRecord,
+} from '@barazda/core';
 import { collections } from '../../../models/collections.js';
 
 export async function findImport(importId) {
@@ -33,11 +38,22 @@ export async function findSavedMapping({ caller, fieldId, headerHash }) {
 export async function findOverlappingImports({ field, series }) {
   const snapshot = await queryCompletedImports()
     .where('fieldId', '==', field.id)
-    .select('fileName', 'deviceId', 'manifest')
+    .select('fileName', 'deviceId', 'manifest', 'kind')
     .get();
-  const overlapsManifest = createManifestOverlapTest(series, field.timeZone);
+  const datasets = series.map(({ metric, unit, values, ...rows }) =>
+    createDataset({ ...rows, columns: [{ name: metric, unit, values }] }),
+  );
+  const listMetricDays = (imports) =>
+    buildMetricCatalog(imports, field.timeZone).flatMap(({ key, dayKeys }) =>
+      dayKeys.map((dayKey) => key + dayKey),
+    );
+  const metricDays = new Set(
+    listMetricDays(createMemoryImports([{ id: '', datasets }], field.timeZone).imports),
+  );
   return snapshot.docs
-    .filter((document) => overlapsManifest(JSON.parse(document.get('manifest'))))
+    .filter((document) =>
+      listMetricDays([parseImportRecord(document.data())]).some((item) => metricDays.has(item)),
+    )
     .map((document) => ({
       importId: document.id,
       fileName: document.get('fileName'),

@@ -1,4 +1,12 @@
-import { DomainError, DOCUMENT_FORMAT, buildMetricCatalog, packReadings } from '@barazda/core';
+import {
+  DomainError,
+  DOCUMENT_FORMAT,
+  buildMetricCatalog,
+  createDataset,
+  describeColumns,
+  encodeChunk,
+  packDatasets,
+} from '@barazda/core';
 import { FieldValue } from 'firebase-admin/firestore';
 import { collections } from '../../../models/collections.js';
 import { getDatabase } from '../../../models/database.js';
@@ -87,7 +95,17 @@ const MAX_MANIFEST_BYTES = 500000;
  * summary event. Readers follow only manifests, so they never see part of an import.
  */
 export async function storeImport({ importId, properties, series, timeZone }) {
-  const { manifest, chunks } = packReadings(series, timeZone);
+  const columns = describeColumns(
+    series.map(({ metric, unit, values }) => ({ name: metric, unit, values })),
+  );
+  const datasets = series.map(({ times, longitudes, latitudes }, index) =>
+    createDataset({ times, longitudes, latitudes, columns: [columns[index]] }),
+  );
+  const { manifest, ...packed } = packDatasets(datasets, timeZone);
+  const chunks = packed.chunks.map(({ readParts, ...chunk }) => ({
+    ...chunk,
+    payload: encodeChunk(readParts()),
+  }));
   const manifestBytes = Buffer.byteLength(JSON.stringify(manifest));
   if (manifestBytes > MAX_MANIFEST_BYTES) {
     throw new DomainError(

@@ -10,7 +10,7 @@ function SeriesRow({ series, timeZone, onShow }) {
   const { t } = useTranslation();
   const { formatNumber, formatQuantity } = useFormatters();
   const formatPeriod = useFormatPeriod();
-  const { metric, unit, readingCount, chunks } = series;
+  const { name: metric, unit, valueCount: readingCount, chunks } = series;
   const firstDayKey = getDayKey(chunks[0].firstMs, timeZone);
   const lastDayKey = getDayKey(chunks.at(-1).lastMs, timeZone);
   return (
@@ -21,7 +21,7 @@ function SeriesRow({ series, timeZone, onShow }) {
         number: formatNumber(readingCount),
         mean: formatQuantity(series.mean, unit),
       })}
-      onPress={() => onShow({ metricKey: getMetricKey(metric, unit), dayKey: lastDayKey })}
+      onPress={() => onShow({ metricKey: getMetricKey(series), dayKey: lastDayKey })}
     >
       <AppText variant="caption">
         {`${formatQuantity(series.minimum, unit)} – ${formatQuantity(series.maximum, unit)}`}
@@ -35,9 +35,11 @@ export default function ImportMetricsCard({ manifest, timeZone, onShow }) {
   const { t } = useTranslation();
   return (
     <Card title={t('imports.detail.metrics')}>
-      {manifest.series.map((series, index) => (
-        <SeriesRow key={index} series={series} timeZone={timeZone} onShow={onShow} />
-      ))}
+      {manifest.datasets
+        .flatMap(({ columns, blocks }) => columns.map((column) => ({ ...column, chunks: blocks })))
+        .map((series, index) => (
+          <SeriesRow key={index} series={series} timeZone={timeZone} onShow={onShow} />
+        ))}
     </Card>
   );
 }

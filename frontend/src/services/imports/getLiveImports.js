@@ -1,4 +1,4 @@
-import { DomainError } from '@barazda/core';
+import { DomainError, parseImportRecord } from '@barazda/core';
 import { max, sort } from 'd3-array';
 import { Timestamp, collection, query, where } from 'firebase/firestore';
 import { createCache } from '../cache/createCache';
@@ -14,10 +14,6 @@ import { createChunkStore } from '../readings/createChunkStore';
 /** A commit can become visible slightly after the server time that it carries. */
 const CURSOR_MARGIN_MS = 10_000;
 
-function parseImport({ manifest, ...record }) {
-  return { ...record, manifest: manifest ? JSON.parse(manifest) : null };
-}
-
 function queryChangedImports(firestore, fieldId, cursorMs) {
   return query(
     collection(firestore, 'imports'),
@@ -30,7 +26,7 @@ function queryChangedImports(firestore, fieldId, cursorMs) {
 function connectImports(session, store, { fieldId, cacheKey }) {
   const { firestore, network } = session.services;
   const cache = session.getService(createCache);
-  const parseDocuments = createDocumentParser(parseImport);
+  const parseDocuments = createDocumentParser(parseImportRecord);
   const readSnapshot = createQueryReader();
   const documentsById = new Map();
   let isConnected = true;

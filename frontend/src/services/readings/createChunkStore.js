@@ -1,17 +1,17 @@
-import { DomainError, decodeReadingChunk, getReadingChunkId } from '@barazda/core';
+import { DomainError, decodeChunk, getReadingChunkId } from '@barazda/core';
+import { sum } from 'd3-array';
 import { doc, getDocFromServer } from 'firebase/firestore';
 import { LRUCache } from 'lru-cache';
 import { getFieldDirectory } from '../cache/storageKeys';
 import { convertFirestoreError } from '../firestore/convertFirestoreError';
 import { isSessionActive } from '../firestore/isSessionActive';
 
-/** A decoded reading takes 32 bytes. */
-const MAX_DECODED_READING_COUNT = 1_500_000;
+const MAX_DECODED_BYTES = 48_000_000;
 
 /** Loads reading chunks from memory, then from the device's files, then from the server. */
 export function createChunkStore(session) {
   const { fileStore, firestore, network } = session.services;
-  const decodedChunks = new LRUCache({ maxSize: MAX_DECODED_READING_COUNT });
+  const decodedChunks = new LRUCache({ maxSize: MAX_DECODED_BYTES });
 
   const getImportDirectory = (fieldId, importId) =>
     `${getFieldDirectory(session, fieldId)}/readings/${importId}`;
@@ -20,7 +20,7 @@ export function createChunkStore(session) {
   async function readChunkFile(path) {
     try {
       const payload = await fileStore.readText(path);
-      return payload === null ? null : decodeReadingChunk(payload);
+      return payload === null ? null : decodeChunk(payload);
     } catch {
       return null;
     }
@@ -35,31 +35,36 @@ export function createChunkStore(session) {
     const payload = snapshot.get('payload');
     // With full storage the readings are still shown; they are only unavailable offline.
     if (isSessionActive(session)) fileStore.writeText(path, payload).catch(() => {});
-    return decodeReadingChunk(payload);
+    return decodeChunk(payload);
   }
 
   function loadChunk(fieldId, chunk) {
-    const { importId, completedAt, chunkIndex, readingCount } = chunk;
+    const { importId, completedAt, chunkIndex } = chunk;
     // A deleted file that is imported again has the same id, so `completedAt` versions the copy.
     const path = `${getImportDirectory(fieldId, importId)}/${completedAt}_${chunkIndex}.json`;
     if (!decodedChunks.has(path)) {
-      const promise = readChunkFile(path).then(
-        (readings) => readings ?? downloadChunk(chunk, path),
+      const promise = readChunkFile(path).then((parts) => parts ?? downloadChunk(chunk, path));
+      decodedChunks.set(path, promise, { size: 1 });
+      promise.then(
+        (parts) => {
+          const size = sum(Object.values(parts), (values) => values.byteLength);
+          decodedChunks.set(path, Promise.resolve(parts), { size });
+        },
+        () => decodedChunks.delete(path),
       );
-      decodedChunks.set(path, promise, { size: readingCount });
-      promise.catch(() => decodedChunks.delete(path));
     }
     return decodedChunks.get(path);
   }
 
   return {
-    /** Resolves to the catalogue's `chunks`, each with its decoded `readings`. */
-    loadChunks: (fieldId, chunks) =>
-      Promise.all(
-        chunks.map(async (chunk) => ({ ...chunk, readings: await loadChunk(fieldId, chunk) })),
-      ),
+    loadChunk,
     removeImportFiles: (fieldId, importId) =>
       fileStore.removeDirectory(getImportDirectory(fieldId, importId)).catch(() => {}),
     dispose: () => decodedChunks.clear(),
   };
+}
+
+/** The `loadChunk` argument of core's `loadRows` for one field. */
+export function createChunkLoader(session, fieldId) {
+  return (chunk) => session.getService(createChunkStore).loadChunk(fieldId, chunk);
 }

@@ -2,24 +2,25 @@ import {
   createDayPeriod,
   findMetricChunks,
   indexCellHistories,
+  loadMetricReadings,
   locateReadings,
-  mergeReadingChunks,
   summarizeReadings,
 } from '@barazda/core';
-import { createChunkStore } from './createChunkStore';
+import { createChunkLoader } from './createChunkStore';
 
 const PREFETCH_DAY_OFFSETS = [-1, 1, -2, 2];
 /** Larger neighbours, such as last year's harvest, are downloaded only when they are opened. */
 const MAX_PREFETCH_CHUNKS_PER_DAY = 2;
 
-export async function loadReadings(session, { field, metric, period }) {
-  const chunkStore = session.getService(createChunkStore);
-  const chunks = await chunkStore.loadChunks(field.id, findMetricChunks(metric, period));
-  return mergeReadingChunks(chunks, period, metric.unit);
-}
-
 async function loadLocatedReadings(session, request) {
-  return locateReadings(await loadReadings(session, request), request.field.boundary, request.grid);
+  return locateReadings(
+    await loadMetricReadings({
+      ...request,
+      loadChunk: createChunkLoader(session, request.field.id),
+    }),
+    request.field.boundary,
+    request.grid,
+  );
 }
 
 /** Resolves to `{ metric, period, cells, field, rainfall }`, in the metric's own unit. */
@@ -50,8 +51,5 @@ export function prefetchAdjacentDays(session, { field, metric, dayKey }) {
     .filter((dayChunks) => dayChunks.length <= MAX_PREFETCH_CHUNKS_PER_DAY)
     .flat();
   // A failure is reported if the user opens that day.
-  session
-    .getService(createChunkStore)
-    .loadChunks(field.id, chunks)
-    .catch(() => {});
+  Promise.all(chunks.map(createChunkLoader(session, field.id))).catch(() => {});
 }

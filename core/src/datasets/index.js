@@ -1,0 +1,15 @@
+export { CHUNK_FORMAT, decodeChunk, encodeChunk, getReadingChunkId } from './chunks.js';
+export {
+  IMPORT_KINDS,
+  OPERATION_TYPES,
+  createDataset,
+  describeColumns,
+  selectDatasetRows,
+  summarizeValues,
+} from './createDataset.js';
+export { getDefaultDeviceName, listSensorDevices } from './listDatasets.js';
+export { loadDeviceValues, loadMetricReadings, loadRows } from './loadRows.js';
+export { buildMetricCatalog, findMetric, getMetricKey, getMetricLabel } from './metricCatalog.js';
+export { findMetricChunks, getMetricVersion } from './metricSlices.js';
+export { createMemoryImports, packDatasets } from './packDatasets.js';
+export { parseImportRecord } from './parseImportRecord.js';

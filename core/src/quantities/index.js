@@ -1,0 +1,8 @@
+export {
+  BUSHEL_UNIT,
+  createColumnConverter,
+  findBushelWeightLb,
+  findQuantityUnit,
+} from './columnUnits.js';
+export { MOISTURE_BASES, markPrimaryColumns, matchQuantities } from './matchQuantities.js';
+export { QUANTITIES, getQuantity } from './quantities.js';
