@@ -55,10 +55,16 @@ service cloud.firestore {
         && record.schemaVersion == 1
         && isString(record.createdByName, 0, 254)
         && record.deleted is bool
+        && isOptionalString(record, 'editLog', 4000)
         && record.updatedAt is timestamp
         && record.updatedAt <= request.time + duration.value(1, 'd')
         && record.fieldId.matches('^[A-Za-z0-9_-]{1,128}$')
         && isFieldMember(record.fieldId);
+    }
+
+    // A transaction reads a record before it creates it.
+    function isUnusedRecordId(recordId) {
+      return request.auth != null && resource == null && isUuid(recordId);
     }
 
     // Last write wins. An equal updatedAt is accepted, which makes a replay idempotent.
@@ -120,7 +126,7 @@ service cloud.firestore {
       function isValidMarker(marker) {
         return marker.keys().hasOnly([
             'schemaVersion', 'fieldId', 'createdBy', 'createdByName', 'createdAt', 'updatedAt',
-            'deleted', 'kind', 'geometry', 'name', 'note'
+            'deleted', 'editLog', 'kind', 'geometry', 'name', 'note'
           ])
           && marker.kind in ['point', 'polygon']
           && isString(marker.geometry, 1, 50000)
@@ -131,6 +137,7 @@ service cloud.firestore {
       }
 
       allow read: if isFieldMember(resource.data.fieldId);
+      allow get: if isUnusedRecordId(markerId);
       allow create: if isValidMarker(request.resource.data);
       allow update: if isLatestVersion() && isValidMarker(request.resource.data);
     }
@@ -163,7 +170,7 @@ service cloud.firestore {
         return event.keys().hasOnly([
             'schemaVersion', 'fieldId', 'createdBy', 'createdByName', 'updatedAt', 'deleted',
             'source', 'category', 'occurredAt', 'text', 'photoUrl', 'cellId', 'position',
-            'markerId', 'treatment'
+            'markerId', 'treatment', 'editLog'
           ])
           && event.source == 'user'
           && event.category in ['observation', 'treatment', 'harvest', 'other']
@@ -183,6 +190,7 @@ service cloud.firestore {
       }
 
       allow read: if isFieldMember(resource.data.fieldId);
+      allow get: if isUnusedRecordId(eventId);
       allow create: if isValidEntry(request.resource.data);
       allow update: if isLatestVersion()
         && isValidEntry(request.resource.data)

@@ -6,6 +6,9 @@
  * - `hasAuthor`: it has `createdByName`, which erasing the author's account clears.
  * - `hasStoredBytes`: its `storedBytes` counts towards the quota of the account in `createdBy`.
  * - `contentKeys`: it goes through the device's queue, and an edit may change these keys.
+ * - `mapKeys`: content keys whose own keys are edited separately, as in 'treatment.dose'.
+ * - `keyGroups`: keys that make one value together, so an edit changes all of them or none.
+ * - `identity`: fixed values that mark a user's record. Without it, a record has `createdAt`.
  */
 export const RECORD_TYPES = {
   users: { parent: 'user' },
@@ -21,6 +24,7 @@ export const RECORD_TYPES = {
     parentKey: 'fieldId',
     hasAuthor: true,
     contentKeys: ['kind', 'geometry', 'name', 'note'],
+    keyGroups: [['geometry', 'kind']],
   },
   events: {
     parent: 'field',
@@ -36,6 +40,12 @@ export const RECORD_TYPES = {
       'markerId',
       'treatment',
     ],
+    mapKeys: ['treatment'],
+    keyGroups: [
+      ['position', 'cellId', 'markerId'],
+      ['treatment.dose', 'treatment.doseUnit'],
+    ],
+    identity: { source: 'user' },
   },
   photos: { parent: 'field', parentKey: 'fieldId' },
   imports: { parent: 'field', parentKey: 'fieldId', hasAuthor: true, hasStoredBytes: true },

@@ -4,8 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useDialog } from './useDialog';
 
-/** Asks before leaving a screen with unsaved changes. Call the returned `allowLeave` after saving. */
-export function useDiscardGuard(isDirty) {
+/**
+ * Asks before leaving a screen with unsaved changes, and calls `onLeave` if the user does leave.
+ * Call the returned `allowLeave` after saving.
+ */
+export function useDiscardGuard(isDirty, onLeave) {
   const { t } = useTranslation();
   const { confirm } = useDialog();
   const navigation = useNavigation();
@@ -21,7 +24,9 @@ export function useDiscardGuard(isDirty) {
         cancelLabel: t('discard.cancel'),
         isDestructive: true,
       }));
-    if (shouldLeave) navigation.dispatch(data.action);
+    if (!shouldLeave) return;
+    onLeave?.();
+    navigation.dispatch(data.action);
   });
 
   useEffect(() => {
