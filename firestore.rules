@@ -4,12 +4,23 @@ rules_version = '2';
 // Cloud Functions write everything else. The limits match core/src/records/recordLimits.js.
 service cloud.firestore {
   match /databases/{database}/documents {
-    function isUser(uid) {
-      return request.auth != null && request.auth.uid == uid;
+    // An ID token stays valid for up to an hour after its account is deleted.
+    function isSignedIn() {
+      return request.auth != null
+        && !exists(/databases/$(database)/documents/deletedAccounts/$(request.auth.uid));
     }
 
-    function canReadField(field) {
-      return request.auth != null && request.auth.uid in field.memberIds && field.deleted == false;
+    function isUser(uid) {
+      return isSignedIn() && request.auth.uid == uid;
+    }
+
+    function isMember(field) {
+      return request.auth.uid in field.memberIds && field.deleted == false;
+    }
+
+    // The owner also reads a deleted field, to restore or export it.
+    function isReader(field) {
+      return isMember(field) || request.auth.uid == field.ownerId;
     }
 
     function getField(fieldId) {
@@ -17,7 +28,11 @@ service cloud.firestore {
     }
 
     function isFieldMember(fieldId) {
-      return request.auth != null && canReadField(getField(fieldId));
+      return isSignedIn() && isMember(getField(fieldId));
+    }
+
+    function isFieldReader(fieldId) {
+      return isSignedIn() && isReader(getField(fieldId));
     }
 
     function getChangedKeys() {
@@ -64,7 +79,7 @@ service cloud.firestore {
 
     // A transaction reads a record before it creates it.
     function isUnusedRecordId(recordId) {
-      return request.auth != null && resource == null && isUuid(recordId);
+      return isSignedIn() && resource == null && isUuid(recordId);
     }
 
     // Last write wins. An equal updatedAt is accepted, which makes a replay idempotent.
@@ -87,8 +102,13 @@ service cloud.firestore {
       allow create, update: if isUser(uid) && isValidProfile(request.resource.data);
     }
 
+    // Holds no personal data. A device whose session has ended learns here whether to erase its own.
+    match /deletedAccounts/{uid} {
+      allow get: if true;
+    }
+
     match /fields/{fieldId} {
-      allow read: if canReadField(resource.data);
+      allow read: if isSignedIn() && isReader(resource.data);
       allow update: if isUser(resource.data.ownerId)
         && request.resource.data.deleted == true
         && getChangedKeys().hasOnly(['deleted', 'updatedAt'])
@@ -96,30 +116,38 @@ service cloud.firestore {
     }
 
     match /memberships/{membershipId} {
-      allow read: if isFieldMember(resource.data.fieldId)
-        && isUser(getField(resource.data.fieldId).ownerId);
+      function isOwnInvitation(membership) {
+        return isSignedIn()
+          && request.auth.token.email_verified == true
+          && membership.invitedEmail == request.auth.token.email.lower()
+          && membership.status == 'invited';
+      }
+
+      allow read: if isUser(getField(resource.data.fieldId).ownerId);
+      allow get: if resource.data.role == 'owner' && isFieldMember(resource.data.fieldId);
+      allow list: if isOwnInvitation(resource.data);
     }
 
     match /gridCells/{fieldId} {
-      allow get: if isFieldMember(fieldId);
-      allow list: if isFieldMember(resource.data.fieldId);
+      allow get: if isFieldReader(fieldId);
+      allow list: if isFieldReader(resource.data.fieldId);
     }
 
     match /weatherCache/{fieldId} {
-      allow get: if isFieldMember(fieldId);
-      allow list: if isFieldMember(resource.data.fieldId);
+      allow get: if isFieldReader(fieldId);
+      allow list: if isFieldReader(resource.data.fieldId);
     }
 
     match /imports/{importId} {
-      allow read: if isFieldMember(resource.data.fieldId);
+      allow read: if isFieldReader(resource.data.fieldId);
     }
 
     match /readings/{chunkId} {
-      allow read: if isFieldMember(resource.data.fieldId);
+      allow read: if isFieldReader(resource.data.fieldId);
     }
 
     match /cellValues/{inputHash} {
-      allow get: if isFieldMember(resource.data.fieldId);
+      allow get: if isFieldReader(resource.data.fieldId);
     }
 
     match /markers/{markerId} {
@@ -136,7 +164,7 @@ service cloud.firestore {
           && isOwnRecord(markerId, marker);
       }
 
-      allow read: if isFieldMember(resource.data.fieldId);
+      allow read: if isFieldReader(resource.data.fieldId);
       allow get: if isUnusedRecordId(markerId);
       allow create: if isValidMarker(request.resource.data);
       allow update: if isLatestVersion() && isValidMarker(request.resource.data);
@@ -189,7 +217,7 @@ service cloud.firestore {
         return hasPhoto(event) || !existsAfter(/databases/$(database)/documents/photos/$(eventId));
       }
 
-      allow read: if isFieldMember(resource.data.fieldId);
+      allow read: if isFieldReader(resource.data.fieldId);
       allow get: if isUnusedRecordId(eventId);
       allow create: if isValidEntry(request.resource.data);
       allow update: if isLatestVersion()
@@ -220,7 +248,7 @@ service cloud.firestore {
           && hasPhoto(event);
       }
 
-      allow read: if isFieldMember(resource.data.fieldId);
+      allow read: if isFieldReader(resource.data.fieldId);
       allow create, update: if isOwnEntry(getEventAfter())
         && isValidPhoto(request.resource.data, getEventAfter());
       allow delete: if isOwnEntry(getEventAfter()) && !hasPhoto(getEventAfter());

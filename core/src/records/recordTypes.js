@@ -13,7 +13,7 @@
 export const RECORD_TYPES = {
   users: { parent: 'user' },
   quotas: { parent: 'user' },
-  // Outlives the account, until its last ID token has expired.
+  // The tombstone that an erased account leaves.
   deletedAccounts: {},
   fields: { parent: 'user', parentKey: 'ownerId' },
   gridCells: { parent: 'field' },

@@ -19,20 +19,23 @@ const FUNCTIONS_REGION = 'europe-west1';
 export function createServices({ firebaseConfig, settings }) {
   const app = initializeApp(firebaseConfig);
   const auth = initializeAuth(app, { persistence: createAuthPersistence() });
+  const firestore = getFirestore(app);
   const storage = AsyncStorage;
+  const offlineServices = createOfflineServices();
+  const { fileStore } = offlineServices;
   const preferences = createPreferenceService({ storage, deviceLocale: getLocales()[0] });
   return {
     auth,
-    firestore: getFirestore(app),
+    firestore,
     functions: getFunctions(app, FUNCTIONS_REGION),
     storage,
     settings,
     preferences,
-    account: createAccountService({ auth, storage, preferences }),
+    account: createAccountService({ auth, firestore, storage, fileStore, preferences }),
     files,
     openUrl: (url) => openBrowserAsync(url),
     createUuid: () => randomUUID().toLowerCase(),
-    ...createOfflineServices(),
+    ...offlineServices,
     ...createSensorServices(),
   };
 }
