@@ -1,18 +1,7 @@
-import { randomUUID } from 'node:crypto';
-import {
-  computeDeclinationDegrees,
-  createLocalFrame,
-  RADIANS_PER_DEGREE,
-  DOCUMENT_FORMAT,
-} from '@barazda/core';
+import { computeDeclinationDegrees, createLocalFrame, RADIANS_PER_DEGREE } from '@barazda/core';
 import geographiclib from 'geographiclib-geodesic';
-import {
-  createTestField,
-  createTestUser,
-  getAdminDatabase,
-  importTestCsv,
-  TEST_CENTER,
-} from '../support/index.js';
+import { createTestField, createTestUser, importTestCsv, TEST_CENTER } from '../support/index.js';
+import { buildMarker, writeTestRecord } from '../support/records.js';
 import { expect, expectAccessible, getButton, openField, signIn, test } from './support/index.js';
 import { setSensors } from './support/sensors.js';
 
@@ -27,23 +16,6 @@ async function openNewField(page, prepareField) {
   await prepareField?.(owner, fieldId);
   await signIn(page, owner);
   await openField(page, name);
-}
-
-function addMarker(owner, fieldId, name, coordinates) {
-  return getAdminDatabase()
-    .doc(`markers/${randomUUID()}`)
-    .set({
-      fieldId,
-      name,
-      kind: 'point',
-      geometry: JSON.stringify({ type: 'Point', coordinates }),
-      createdBy: owner.uid,
-      createdByName: 'Test owner',
-      createdAt: new Date(),
-      updatedAt: new Date(),
-      deleted: false,
-      schemaVersion: DOCUMENT_FORMAT.version,
-    });
 }
 
 async function getCenter(locator) {
@@ -176,6 +148,14 @@ test('Acceptance check 6: on-site AR', async ({ page }) => {
   await expect(view).toContainText('±55 m');
   await setSensors(page, { accuracyM: 4 });
   await expect(view).toContainText('Wave the phone in a figure of eight');
+
+  await test.step('the last fix expires when fixes stop', async () => {
+    await setSensors(page, { position: null });
+    await expect(view).toContainText('No GPS', { timeout: 30_000 });
+    await expect(view).not.toContainText(/±|Where you stand/);
+    await getTab(page, 'Grid').click();
+    await expect(page.getByText('AR is waiting for your GPS position…')).toBeVisible();
+  });
 });
 
 test('Acceptance check 8: named marker', async ({ page }) => {
@@ -196,6 +176,7 @@ test('Acceptance check 8: named marker', async ({ page }) => {
   const label = page.getByTestId('ar-pin-label');
   await expect(label).toHaveText(/^Wet corner80\sm$/);
   await page.mouse.click(...(await getCenter(label)));
+  await getButton(page, 'Show cell 1_8').click();
   await expect(page.getByTestId('cell-detail')).toContainText('Wet corner');
 
   await test.step('walking to it works offline, in AR and in Grid', async () => {
@@ -242,8 +223,9 @@ test("the browser's own sensors and camera place a marker, and stop when AR is l
   const type = 'absolute-orientation';
   await devTools.send('Emulation.setSensorOverrideEnabled', { type, enabled: true });
   await setSensors(page, { source: 'device' });
+  const geometry = JSON.stringify({ type: 'Point', coordinates: [marker.lon2, marker.lat2] });
   await openNewField(page, (owner, fieldId) =>
-    addMarker(owner, fieldId, 'Drain', [marker.lon2, marker.lat2]),
+    writeTestRecord(owner, 'markers', buildMarker(owner, fieldId, { name: 'Drain', geometry })),
   );
   await getTab(page, 'AR').click();
   const view = page.getByTestId('ar-view');
