@@ -7,11 +7,9 @@ import {
 import { useMutation } from '@tanstack/react-query';
 import { useFormik } from 'formik';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDrawing } from '../map/useDrawing';
 import { useLocation } from '../location/useLocation';
 import { useRecordActions } from '../records/useRecordActions';
-import { useDialog } from '../useDialog';
 import { useDiscardGuard } from '../useDiscardGuard';
 import { useFormatters } from '../useFormatters';
 
@@ -23,8 +21,6 @@ function validateMarkerGeometry(kind, geometry) {
 
 /** The drawing and Formik form of a new marker, or of an existing `marker`. */
 export function useMarkerForm({ field, marker, initialGeometry, initialName, onLocated, onSaved }) {
-  const { t } = useTranslation();
-  const { showToast } = useDialog();
   const { formatDistance } = useFormatters();
   const { saveMarker } = useRecordActions(field);
   const { requestFix } = useLocation({ isEnabled: false });
@@ -37,7 +33,8 @@ export function useMarkerForm({ field, marker, initialGeometry, initialName, onL
   const geometryError = useMemo(() => validateMarkerGeometry(kind, geometry), [kind, geometry]);
 
   const saving = useMutation({
-    mutationFn: (values) => saveMarker({ ...values, geometry }, marker),
+    mutationFn: (values) =>
+      saveMarker({ ...values, geometry: drawing.isDirty ? geometry : startGeometry }, marker),
   });
   const formik = useFormik({
     initialValues: { name: marker?.name ?? initialName ?? '', note: marker?.note ?? '' },
@@ -50,7 +47,6 @@ export function useMarkerForm({ field, marker, initialGeometry, initialName, onL
 
   function leaveEditor() {
     allowLeave();
-    showToast(t('markers.editor.saved'));
     onSaved();
   }
 

@@ -54,7 +54,7 @@ export function useValueLabels(layer) {
       const value = layer?.values[cellIndex];
       if (!Number.isFinite(value)) return null;
       if (!labels.has(value)) {
-        const text = formatNumber(value);
+        const text = layer.categories?.[value] ?? formatNumber(value);
         labels.set(value, { text, width: estimateTextWidth(text, 12) + 12, height: 19 });
       }
       return labels.get(value);

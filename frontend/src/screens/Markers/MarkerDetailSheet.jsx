@@ -1,4 +1,4 @@
-import { computeInteriorPoint, findCellIndex, getCell } from '@barazda/core';
+import { computeInteriorPoint, findFieldCellIndex, getCell } from '@barazda/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -56,7 +56,7 @@ export default function MarkerDetailSheet({
 
   const { id: markerId, name, note } = marker;
   // The pin takes the taps on its own cell, so that cell is offered here.
-  const cellIndex = findCellIndex(grid, ...computeInteriorPoint(marker.geometry));
+  const cellIndex = findFieldCellIndex(grid, ...computeInteriorPoint(marker.geometry));
   return (
     <DetailPanel
       {...panelProps}

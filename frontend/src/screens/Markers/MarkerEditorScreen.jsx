@@ -7,20 +7,22 @@ import { useMarkers } from '../../hooks/markers/useMarkers';
 import { useRecordActions } from '../../hooks/records/useRecordActions';
 import withField from '../withField';
 import MarkerEditor from './MarkerEditor';
+import MarkersErrorState from './MarkersErrorState';
 
 function MarkerEditorScreen({ navigation, route, field, grid }) {
   const { t } = useTranslation();
   const { markerId, initialGeometry, initialName } = route.params;
-  const { markers, status } = useMarkers(field.id);
+  const { markers, status, error } = useMarkers(field.id);
   const { canModify } = useRecordActions(field);
 
-  // The last known version keeps the form open if someone else deletes the marker meanwhile.
+  // A save sends what differs from the version that was opened, so later versions are ignored.
   const listedMarker = markers.find(({ id }) => id === markerId);
   const [marker, setMarker] = useState(listedMarker);
-  if (listedMarker && listedMarker.updatedAt !== marker?.updatedAt) setMarker(listedMarker);
+  if (listedMarker && !marker) setMarker(listedMarker);
 
   if (markerId && !(marker && canModify(marker))) {
     if (status === 'loading') return <LoadingState />;
+    if (status === 'error') return <MarkersErrorState error={error} />;
     return (
       <EmptyState
         icon="location-outline"
@@ -44,4 +46,4 @@ function MarkerEditorScreen({ navigation, route, field, grid }) {
   );
 }
 
-export default withField(MarkerEditorScreen);
+export default withField(MarkerEditorScreen, { isKeptAfterAccessLoss: true });

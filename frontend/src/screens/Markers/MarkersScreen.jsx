@@ -13,16 +13,15 @@ import { useMarkers } from '../../hooks/markers/useMarkers';
 import { createWalkParams } from '../../hooks/markers/useWalkTarget';
 import { useRecordActions } from '../../hooks/records/useRecordActions';
 import { useBottomInset } from '../../hooks/useBottomInset';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { matchesSearch } from '../../utils/searchText';
 import SyncBanner from '../Sync/SyncBanner';
 import withField from '../withField';
 import MarkerCard from './MarkerCard';
+import MarkersErrorState from './MarkersErrorState';
 
 function MarkersScreen({ navigation, field }) {
   const { t } = useTranslation();
   const fieldId = field.id;
-  const getErrorMessage = useErrorMessage();
   const paddingBottom = FLOATING_BUTTON_CLEARANCE + useBottomInset();
   const { markers, status, error } = useMarkers(fieldId);
   const { canModify, deleteMarker } = useRecordActions(field);
@@ -36,14 +35,7 @@ function MarkersScreen({ navigation, field }) {
 
   if (status === 'loading') return <LoadingState />;
   if (status === 'error') {
-    return (
-      <EmptyState
-        icon="alert-circle-outline"
-        tone="error"
-        title={t('markers.loadFailed')}
-        hint={getErrorMessage(error)}
-      />
-    );
+    return <MarkersErrorState error={error} actionLabel={t('markers.add')} onAction={addMarker} />;
   }
   if (markers.length === 0) {
     return (
