@@ -39,6 +39,13 @@ export function createFakeDevice() {
     readText: (path) => files.get(path) ?? null,
     writeText: createWriter(files),
     remove: (path) => files.delete(path),
+    listDirectory(directory) {
+      const entries = [...files.keys()]
+        .filter((path) => path.startsWith(`${directory}/`))
+        .map((path) => path.slice(directory.length + 1).split('/'))
+        .map(([name, ...descendants]) => [name, { name, isDirectory: descendants.length > 0 }]);
+      return [...new Map(entries).values()];
+    },
     removeDirectory: (directory) =>
       files.forEach((content, path) => path.startsWith(`${directory}/`) && files.delete(path)),
   };
