@@ -2,14 +2,13 @@ import { initializeApp } from 'firebase/app';
 import {
   applyActionCode,
   confirmPasswordReset,
-  createUserWithEmailAndPassword,
   initializeAuth,
   inMemoryPersistence,
   sendEmailVerification,
   sendPasswordResetEmail,
-  updateProfile,
   verifyPasswordResetCode,
 } from 'firebase/auth';
+import { createRegistration } from './createRegistration.js';
 
 /** The website keeps no session, so a shared computer retains nothing. */
 export function createAuth(firebaseConfig) {
@@ -17,17 +16,6 @@ export function createAuth(firebaseConfig) {
 }
 
 export function createAccountService(auth) {
-  const sendVerification = () => sendEmailVerification(auth.currentUser);
-
-  async function register({ displayName, email, password }) {
-    // After a lost connection the account can exist already; a retry completes the other steps.
-    if (auth.currentUser?.email !== email) {
-      await createUserWithEmailAndPassword(auth, email, password);
-    }
-    await updateProfile(auth.currentUser, { displayName });
-    await sendVerification();
-  }
-
   async function requestPasswordReset(email) {
     try {
       await sendPasswordResetEmail(auth, email);
@@ -38,8 +26,8 @@ export function createAccountService(auth) {
   }
 
   return {
-    register,
-    sendVerification,
+    register: createRegistration(auth),
+    sendVerification: () => sendEmailVerification(auth.currentUser),
     requestPasswordReset,
     verifyEmail: (actionCode) => applyActionCode(auth, actionCode),
     getResetEmail: (actionCode) => verifyPasswordResetCode(auth, actionCode),
