@@ -1,22 +1,10 @@
 import { DomainError } from '@barazda/core';
 import { onCall } from 'firebase-functions/https';
 import { ValidationError } from 'yup';
+import { authenticateCaller } from './authenticateCaller.js';
 import { createHttpsError } from './createHttpsError.js';
 
 const REASON_PATTERN = /^[a-z][A-Za-z0-9]*$/;
-
-function getCaller(auth) {
-  if (!auth) {
-    throw createHttpsError('unauthenticated', 'signInRequired', 'The request has no ID token.');
-  }
-  return {
-    uid: auth.uid,
-    email: auth.token.email?.toLowerCase() ?? null,
-    isEmailVerified: auth.token.email_verified === true,
-    displayName: auth.token.name ?? auth.token.email ?? '',
-    authTimeMs: auth.token.auth_time * 1000,
-  };
-}
 
 function convertError(error) {
   if (error instanceof DomainError) {
@@ -35,9 +23,9 @@ function convertError(error) {
  * Defines a callable that requires a signed-in caller and validates the request against `schema`.
  * A DomainError or Yup error, from `handleRequest` too, becomes `invalid-argument` with its reason.
  */
-export function createCallable({ schema, ...onCallOptions }, handleRequest) {
+export function createCallable({ schema, maxSignInAgeMs, ...onCallOptions }, handleRequest) {
   return onCall(onCallOptions, async (request) => {
-    const caller = getCaller(request.auth);
+    const caller = await authenticateCaller(request.auth, maxSignInAgeMs);
     try {
       const payload = request.data ?? {};
       const data = schema ? await schema.validate(payload) : payload;

@@ -2,31 +2,31 @@ import { invitationSchema } from '@barazda/core';
 import { createCallable } from '../middleware/createCallable.js';
 import { createHttpsError } from '../middleware/createHttpsError.js';
 import { documentIdSchema } from '../middleware/documentIdSchema.js';
-import { requireFieldRole } from '../middleware/requireFieldRole.js';
 import { activateInvitations } from '../services/members/activateInvitations.js';
 import { createInvitation } from '../services/members/createInvitation.js';
-import { deleteMembership } from '../services/members/deleteMembership.js';
+import { deleteMembership, deleteOwnMembership } from '../services/members/deleteMembership.js';
 
 const schema = invitationSchema.shape({ fieldId: documentIdSchema });
 
+/** Anyone can register any address, so an unverified one identifies neither side of an invitation. */
+function requireVerifiedEmail(caller) {
+  if (caller.isEmailVerified) return;
+  const message = 'The e-mail address of the caller is not verified.';
+  throw createHttpsError('permission-denied', 'emailNotVerified', message);
+}
+
 export const inviteMember = createCallable({ schema }, async ({ data, caller }) => {
-  await requireFieldRole(caller, data.fieldId, 'owner');
-  await createInvitation({ owner: caller, fieldId: data.fieldId, email: data.email });
+  requireVerifiedEmail(caller);
+  await createInvitation(caller, data);
 });
 
-export const removeMember = createCallable({ schema }, async ({ data, caller }) => {
-  await requireFieldRole(caller, data.fieldId, 'owner');
-  await deleteMembership({ owner: caller, fieldId: data.fieldId, email: data.email });
-});
+export const removeMember = createCallable({ schema }, ({ data, caller }) =>
+  data.email === caller.email
+    ? deleteOwnMembership(caller, data.fieldId)
+    : deleteMembership(caller, data),
+);
 
 export const acceptInvites = createCallable({}, async ({ caller }) => {
-  // Without verification, anyone could register the invited address.
-  if (!caller.isEmailVerified) {
-    throw createHttpsError(
-      'permission-denied',
-      'emailNotVerified',
-      'The email_verified claim of the caller is not true.',
-    );
-  }
+  requireVerifiedEmail(caller);
   return { acceptedCount: await activateInvitations(caller) };
 });

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { resumeErasures } from '@barazda/backend/services/account/eraseAccount.js';
+import { doc, setDoc } from 'firebase/firestore';
 import { FUNCTIONS_REGION, PROJECT_ID } from '../../dev/project.js';
 import { getPorts, LOOPBACK_HOST } from '../../dev/stack/config.js';
 import {
@@ -41,10 +43,41 @@ test("erases the caller's fields, and keeps their records on other farms without
   assert.deepEqual(await listCollectionsOfField(fieldId), []);
   assert.equal(await readDocument(`fields/${fieldId}`), undefined);
   assert.equal(await readDocument(`users/${user.uid}`), undefined);
+  assert.equal(await readDocument(`quotas/${user.uid}`), undefined);
   await assert.rejects(getAdminAuth().getUser(user.uid), { code: 'auth/user-not-found' });
   assert.deepEqual((await readDocument(`fields/${sharedFieldId}`)).memberIds, [otherOwner.uid]);
   const { text, createdByName } = await readDocument(`events/${entry.id}`);
   assert.deepEqual({ text, createdByName }, { text: entry.text, createdByName: '' });
+});
+
+test("a deleted account's token accepts no invitation and recreates nothing", async () => {
+  const [owner, user] = await Promise.all([createTestUser(), createTestUser()]);
+  const { fieldId } = await createTestField(owner);
+  await owner.call('inviteMember', { fieldId, email: user.email });
+  await user.call('deleteAccount');
+
+  // A repeated deleteAccount is how a device that lost the response learns the outcome.
+  for (const name of ['deleteAccount', 'acceptInvites']) {
+    await assertCallableError(user.call(name), 'unauthenticated', 'accountDeleted');
+  }
+  await assertCallableError(createTestField(user), 'unauthenticated', 'accountDeleted');
+  await assert.rejects(setDoc(doc(user.firestore, 'users', user.uid), { schemaVersion: 1 }), {
+    code: 'permission-denied',
+  });
+  assert.deepEqual((await readDocument(`fields/${fieldId}`)).memberIds, [owner.uid]);
+});
+
+test('an interrupted deletion admits no new data, and the schedule finishes it', async () => {
+  const user = await createTestUser();
+  const { fieldId } = await createTestField(user);
+  const tombstone = getAdminDatabase().doc(`deletedAccounts/${user.uid}`);
+  await tombstone.set({ isErased: false, startedAt: new Date(Date.now() - 3_600_000) });
+  await assertCallableError(createTestField(user), 'unauthenticated', 'accountDeleted');
+
+  await resumeErasures();
+  assert.equal(await readDocument(`fields/${fieldId}`), undefined);
+  await assert.rejects(getAdminAuth().getUser(user.uid), { code: 'auth/user-not-found' });
+  assert.equal((await tombstone.get()).get('isErased'), true);
 });
 
 test('refuses a signed-out caller, and one who signed in an hour ago', async () => {

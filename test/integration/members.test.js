@@ -8,6 +8,7 @@ import {
   createTestEmail,
   createTestField,
   createTestUser,
+  getAdminAuth,
   getAdminDatabase,
 } from '../support/index.js';
 
@@ -56,6 +57,30 @@ describe('membership callables', () => {
     await assertCallableError(user.call('acceptInvites'), 'permission-denied', 'emailNotVerified');
     await assertNoAccess(user);
     assert.equal((await readMembership(user.email)).status, 'invited');
+  });
+
+  it('lets an owner invite only once their own address is verified', async () => {
+    const user = await createTestUser({ isEmailVerified: false });
+    const request = { fieldId: (await createTestField(user)).fieldId, email: createTestEmail() };
+    await assertCallableError(
+      user.call('inviteMember', request),
+      'permission-denied',
+      'emailNotVerified',
+    );
+    await getAdminAuth().updateUser(user.uid, { emailVerified: true });
+    await user.call('inviteMember', request);
+  });
+
+  it('lets a member leave, but not remove another member', async () => {
+    const member = await addTestMember(owner, fieldId);
+    const otherMember = await addTestMember(owner, fieldId);
+    const removeAsMember = (email) => member.call('removeMember', { fieldId, email });
+    await assertCallableError(removeAsMember(otherMember.email), 'permission-denied', 'forbidden');
+    await removeAsMember(member.email.toUpperCase());
+    await assertNoAccess(member);
+    await assertCallableError(removeAsMember(member.email), 'permission-denied', 'forbidden');
+    assert.equal(await readMembership(member.email), undefined);
+    assert.deepEqual((await readField(owner)).get('memberIds'), [owner.uid, otherMember.uid]);
   });
 
   it('does not reveal whether an address has an account', async () => {
@@ -112,7 +137,7 @@ describe('membership callables', () => {
     const nonMember = await createTestUser();
     const requests = {
       inviteMember: { fieldId, email: nonMember.email },
-      removeMember: { fieldId, email: member.email },
+      removeMember: { fieldId, email: owner.email },
     };
     for (const [name, request] of Object.entries(requests)) {
       await assertCallableError(member.call(name, request), 'permission-denied', 'forbidden');

@@ -17,6 +17,7 @@ import {
 import { buildEntry, buildMarker } from '../support/records.js';
 import {
   callers,
+  createSignedInCaller,
   isAllowed,
   listAllowedCallers,
   seedDocuments,
@@ -55,6 +56,10 @@ const listDocuments =
     getDocs(query(collection(caller.firestore, name), ...constraints));
 const listFieldsOf = (uid) =>
   listDocuments('fields', where('memberIds', 'array-contains', uid), where('deleted', '==', false));
+const createEntry = (fieldId) => (caller) => {
+  const entry = buildEntry(caller, fieldId);
+  return setDoc(doc(caller.firestore, 'events', entry.id), createRecordDocument(entry));
+};
 
 async function listReadableCollections(caller, fieldId) {
   const names = [];
@@ -142,7 +147,7 @@ describe('fields', () => {
     }
   });
 
-  test('is soft-deleted only by its owner, and then cannot be read or restored', async () => {
+  test('is soft-deleted only by its owner, who alone still reads it; no client restores it', async () => {
     const deletedId = await seedPopulatedField();
     const softDelete = updateDocument(`fields/${deletedId}`, {
       deleted: true,
@@ -150,7 +155,18 @@ describe('fields', () => {
     });
     assert.equal(await isAllowed(softDelete(member)), false);
     assert.deepEqual(await listAllowedCallers(softDelete), ['owner']);
-    assert.deepEqual(await listReadableCollections(owner, deletedId), []);
+    assert.deepEqual(await listReadableCollections(owner, deletedId), [
+      'fields',
+      ...FIELD_COLLECTIONS,
+    ]);
+    assert.deepEqual(await listReadableCollections(member, deletedId), []);
+    const listDeletedFields = listDocuments(
+      'fields',
+      where('ownerId', '==', 'owner'),
+      where('deleted', '==', true),
+    );
+    assert.deepEqual(await listAllowedCallers(listDeletedFields), ['owner']);
+    assert.deepEqual(await listAllowedCallers(createEntry(deletedId)), []);
     assert.deepEqual(
       await listAllowedCallers(updateDocument(`fields/${deletedId}`, { deleted: false })),
       [],
@@ -170,6 +186,59 @@ describe('fields', () => {
       MEMBER_UIDS,
     );
   });
+});
+
+describe('sharing', () => {
+  test("members read the owner's membership, which names who shared the field", async () => {
+    const path = `memberships/${fieldId}_owner`;
+    await seedDocuments({ [path]: { fieldId, role: 'owner' } });
+    assert.deepEqual(await listAllowedCallers(readDocument(path)), MEMBER_UIDS);
+  });
+
+  test('only the verified holder of an address lists its invitations', async () => {
+    const listInvitations = ({ email }) =>
+      listDocuments(
+        'memberships',
+        where('invitedEmail', '==', email),
+        where('status', '==', 'invited'),
+      );
+    assert.deepEqual(await listAllowedCallers(listInvitations(member)), ['member']);
+    const email = unverifiedInvitee.email.toLowerCase();
+    assert.deepEqual(await listAllowedCallers(listInvitations({ email })), []);
+  });
+});
+
+describe('deletedAccounts and quotas', () => {
+  test("a deleted account's token reads and writes nothing", async () => {
+    const caller = createSignedInCaller('deletedOwner');
+    const ownedId = await seedPopulatedField();
+    await seedDocuments({
+      [`fields/${ownedId}`]: { ownerId: caller.uid, memberIds: [caller.uid] },
+    });
+    const describeAccess = async () => [
+      (await listReadableCollections(caller, ownedId)).length > 0,
+      await isAllowed(listFieldsOf(caller.uid)(caller)),
+      await isAllowed(createEntry(ownedId)(caller)),
+      await isAllowed(setDoc(doc(caller.firestore, 'users', caller.uid), { schemaVersion: 1 })),
+    ];
+    assert.deepEqual(await describeAccess(), [true, true, true, true]);
+    await seedDocuments({ [`deletedAccounts/${caller.uid}`]: { isErased: false } });
+    assert.deepEqual(await describeAccess(), [false, false, false, false]);
+    assert.equal(
+      await isAllowed(readDocument(`deletedAccounts/${caller.uid}`)(callers.signedOut)),
+      true,
+    );
+  });
+
+  for (const name of ['deletedAccounts', 'quotas']) {
+    test(`no client lists, writes or deletes ${name}`, async () => {
+      const writeOwn = ({ firestore, uid }) => setDoc(doc(firestore, name, uid), {});
+      const deleteOwn = ({ firestore, uid }) => deleteDoc(doc(firestore, name, uid));
+      for (const operation of [listDocuments(name), writeOwn, deleteOwn]) {
+        assert.deepEqual(await listAllowedCallers(operation), []);
+      }
+    });
+  }
 });
 
 describe('users', () => {

@@ -22,7 +22,7 @@ function createCaller(uid, context) {
   return { uid, email: `${uid}@example.com`, displayName: uid, firestore: context.firestore() };
 }
 
-function createSignedInCaller(uid, isEmailVerified = true) {
+export function createSignedInCaller(uid, isEmailVerified = true) {
   const claims = { email: `${uid}@example.com`, email_verified: isEmailVerified };
   return createCaller(uid, environment.authenticatedContext(uid, claims));
 }

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { after } from 'node:test';
+import { setTimeout } from 'node:timers/promises';
+import { getAdminAuth } from '../../dev/stack/adminClient.js';
 import { closeClients, createUserClient } from '../../dev/stack/userClients.js';
 
 if (process.env.NODE_TEST_CONTEXT) after(closeClients);
@@ -15,4 +17,10 @@ export function createTestUser(overrides = {}) {
     isEmailVerified: true,
     ...overrides,
   });
+}
+
+/** Revokes the user's sessions. Tokens count whole seconds, so it waits for the next one. */
+export async function resetTestPassword({ uid }, password) {
+  await setTimeout(1010 - (Date.now() % 1000));
+  await getAdminAuth().updateUser(uid, { password });
 }

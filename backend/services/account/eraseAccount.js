@@ -1,9 +1,40 @@
+import { DOCUMENT_FORMAT, listRecordTypes } from '@barazda/core';
 import { getAuth } from 'firebase-admin/auth';
 import { FieldValue } from 'firebase-admin/firestore';
 import { collections } from '../../models/collections.js';
 import { getAdminApp } from '../../models/database.js';
 import { deleteMatches, updateMatches } from './bulkWrites.js';
-import { eraseOwnedFields } from './eraseOwnedFields.js';
+
+export const ERASURE_TIMEOUT_SECONDS = 540;
+
+/** Firestore's limit on the values of an `in` filter. */
+const FIELDS_PER_QUERY = 30;
+
+/** Deletes every document whose `parent` ('field' or 'user') has one of `parentIds`. */
+function deleteChildren(parent, parentIds) {
+  return Promise.all(
+    listRecordTypes((type) => type.parent === parent).flatMap(({ collectionName, parentKey }) => {
+      const collection = collections[collectionName]();
+      return parentKey
+        ? deleteMatches(collection.where(parentKey, 'in', parentIds))
+        : parentIds.map((parentId) => collection.doc(parentId).delete());
+    }),
+  );
+}
+
+async function eraseOwnedFields(uid) {
+  const ownedFields = collections.fields().where('ownerId', '==', uid);
+  // From here on, the rules and callables refuse members' writes.
+  await updateMatches(ownedFields, { deleted: true });
+
+  const allFieldIds = (await ownedFields.select().get()).docs.map(({ id }) => id);
+  for (let start = 0; start < allFieldIds.length; start += FIELDS_PER_QUERY) {
+    const fieldIds = allFieldIds.slice(start, start + FIELDS_PER_QUERY);
+    await deleteChildren('field', fieldIds);
+    // The field goes last, so that a retry after a failure still finds what is left of its data.
+    await Promise.all(fieldIds.map((fieldId) => collections.fields().doc(fieldId).delete()));
+  }
+}
 
 /** The user's records are part of another farm's history, so they stay, without the name. */
 async function leaveSharedFields(uid) {
@@ -12,24 +43,42 @@ async function leaveSharedFields(uid) {
   });
   await Promise.all([
     deleteMatches(collections.memberships().where('userId', '==', uid)),
-    updateMatches(collections.events().where('createdBy', '==', uid), { createdByName: '' }),
-    updateMatches(collections.markers().where('createdBy', '==', uid), { createdByName: '' }),
-    updateMatches(collections.imports().where('createdBy', '==', uid), {
-      createdByName: '',
-      // Devices fetch only the imports that changed since their cached copy.
-      updatedAt: FieldValue.serverTimestamp(),
-    }),
+    ...listRecordTypes((type) => type.hasAuthor).map(({ collectionName, contentKeys }) =>
+      updateMatches(collections[collectionName]().where('createdBy', '==', uid), {
+        createdByName: '',
+        // Devices fetch server-written documents by `updatedAt`. In a queued record, it decides
+        // which edit wins.
+        ...(!contentKeys && { updatedAt: FieldValue.serverTimestamp() }),
+      }),
+    ),
   ]);
 }
 
-/** Idempotent. The sign-in is deleted last, so the user can repeat an interrupted deletion. */
+/**
+ * Idempotent. The tombstone comes first, because the rules and `runAccountTransaction` refuse the
+ * account from then on. The sign-in is deleted last, so the user can repeat an interrupted deletion.
+ */
 export async function eraseAccount(uid) {
+  const tombstone = collections.deletedAccounts().doc(uid);
+  await tombstone.set(
+    DOCUMENT_FORMAT.addVersion({ isErased: false, startedAt: FieldValue.serverTimestamp() }),
+  );
   await eraseOwnedFields(uid);
   await leaveSharedFields(uid);
-  await collections.users().doc(uid).delete();
+  await deleteChildren('user', [uid]);
   try {
     await getAuth(getAdminApp()).deleteUser(uid);
   } catch (error) {
     if (error.code !== 'auth/user-not-found') throw error;
+  }
+  await tombstone.update({ isErased: true });
+}
+
+/** Completes every deletion whose function has ended without finishing it. */
+export async function resumeErasures() {
+  const { docs } = await collections.deletedAccounts().where('isErased', '==', false).get();
+  for (const tombstone of docs) {
+    const ageMs = Date.now() - tombstone.get('startedAt').toMillis();
+    if (ageMs > ERASURE_TIMEOUT_SECONDS * 1000) await eraseAccount(tombstone.id);
   }
 }

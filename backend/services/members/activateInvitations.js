@@ -1,6 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
+import { runAccountTransaction } from '../../middleware/runAccountTransaction.js';
 import { collections } from '../../models/collections.js';
-import { getDatabase } from '../../models/database.js';
 import { buildMembership } from '../../models/membership.js';
 
 const INVITATIONS_PER_TRANSACTION = 100;
@@ -44,7 +44,7 @@ export async function activateInvitations(caller) {
   let acceptedCount = 0;
   for (let start = 0; start < docs.length; start += INVITATIONS_PER_TRANSACTION) {
     const references = docs.slice(start, start + INVITATIONS_PER_TRANSACTION).map(({ ref }) => ref);
-    acceptedCount += await getDatabase().runTransaction((transaction) =>
+    acceptedCount += await runAccountTransaction(caller, (transaction) =>
       activateBatch(transaction, caller, references),
     );
   }

@@ -8,6 +8,7 @@ export const emailSchema = string()
   .email('emailInvalid')
   .matches(/@.+\../, { message: 'emailInvalid', excludeEmptyString: true });
 
+const displayName = string().trim().required('displayNameRequired').max(60, 'displayNameTooLong');
 const currentPassword = string().required('passwordRequired');
 const newPassword = string()
   .required('passwordTooShort')
@@ -19,10 +20,12 @@ export const signInSchema = object({ email: emailSchema, password: currentPasswo
 export const passwordConfirmationSchema = object({ password: currentPassword });
 
 export const registrationSchema = object({
-  displayName: string().trim().required('displayNameRequired').max(60, 'displayNameTooLong'),
+  displayName,
   email: emailSchema,
   password: newPassword,
 });
+
+export const displayNameSchema = object({ displayName });
 
 export const resetRequestSchema = object({ email: emailSchema });
 
