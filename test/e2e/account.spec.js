@@ -7,6 +7,7 @@ import {
   getAdminAuth,
   getAdminDatabase,
 } from '../support/index.js';
+import { loseNextResponse, openSettings, readDeviceData } from './support/account.js';
 import {
   downloadFile,
   expect,
@@ -43,6 +44,10 @@ test('Acceptance check 1: first sign-in', async ({ page }) => {
   await expect(website.getByText('Enter your name')).toBeVisible();
   await getInput(website, 'Name').fill('Test farmer');
   await getInput(website, 'E-mail').fill(user.email);
+  await getPasswordInput(website).fill('a mistyped password');
+  await loseNextResponse(website, /accounts:signUp/);
+  await pressButton(website, 'Register');
+  await expect(website.getByText('No connection')).toBeVisible();
   await getPasswordInput(website).fill(user.password);
   await pressButton(website, 'Register');
   await expect(website.getByText('Your account is ready')).toBeVisible();
@@ -89,14 +94,17 @@ test('a forgotten password is reset on the website', async ({ page }) => {
   await expect(page.getByText('No fields yet')).toBeVisible();
 });
 
-test('deleting the account offers the export, then erases server and device data', async ({
+test('deleting the account offers the export, then erases the server and every device', async ({
   page,
+  secondPage,
 }) => {
   const user = await createTestUser();
   const { fieldId, name } = await createTestField(user);
-  await signIn(page, user);
-  await expect(page.getByText(name)).toBeVisible();
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  const deletedField = await createTestField(user, { name: 'Sold' });
+  await getAdminDatabase().doc(`fields/${deletedField.fieldId}`).update({ deleted: true });
+  await Promise.all([signIn(page, user), signIn(secondPage, user)]);
+  await expect(secondPage.getByRole('button', { name })).toBeVisible();
+  await openSettings(page);
   await pressButton(page, /^Delete account/);
   await expect(page.getByText('The field you own is deleted')).toBeVisible();
   await expectAccessible(page);
@@ -104,7 +112,7 @@ test('deleting the account offers the export, then erases server and device data
 
   await pressButton(page, 'Export my data');
   await page.screenshot({ path: test.info().outputPath('export.png') });
-  expect((await downloadFile(page, 'Export')).toString('latin1')).toContain('.geojson');
+  expect((await downloadFile(page, 'Export')).toString('latin1')).toMatch(/sold\/records/i);
   await goBack(page);
 
   async function submitDeletion(password) {
@@ -114,8 +122,11 @@ test('deleting the account offers the export, then erases server and device data
   }
   await submitDeletion('not the password');
   await expect(page.getByText(/^Wrong/)).toBeVisible();
+  await loseNextResponse(page, /deleteAccount$/);
   await submitDeletion(user.password);
-  await expect(page.getByText('Your account has been deleted')).toBeVisible();
+  for (const device of [page, secondPage]) {
+    await expect(device.getByText('Your account has been deleted')).toBeVisible();
+    await expect.poll(() => readDeviceData(device)).not.toContain(user.uid);
+  }
   expect((await getAdminDatabase().doc(`fields/${fieldId}`).get()).exists).toBe(false);
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(user.uid);
 });

@@ -1,6 +1,16 @@
 import { deleteDoc, doc, updateDoc } from 'firebase/firestore';
 import { addTestMember, createTestField, createTestUser, getAdminAuth } from '../support/index.js';
-import { expect, expectAccessible, getButton, openField, signIn, test } from './support/index.js';
+import { openSettings } from './support/account.js';
+import {
+  expect,
+  expectAccessible,
+  getButton,
+  getInput,
+  openField,
+  pressButton,
+  signIn,
+  test,
+} from './support/index.js';
 
 test('Acceptance check 11: member rights', async ({ page, secondPage: memberPage }) => {
   const owner = await createTestUser();
@@ -69,4 +79,39 @@ test('an invitation to two fields waits for verification, and removal ends acces
   await getButton(page, 'Remove member').click();
   await expect(page.getByText('Test member')).toBeHidden();
   await expect(getButton(memberPage, /North|South|West/)).toHaveText([/South/]);
+});
+
+test('an open app follows an invitation, a new name and a restored field, and can leave', async ({
+  page,
+  secondPage: memberPage,
+}) => {
+  const [owner, member] = await Promise.all([createTestUser(), createTestUser()]);
+  const { fieldId, name } = await createTestField(owner);
+  await Promise.all([
+    signIn(page, owner),
+    memberPage.waitForResponse(/acceptInvites/),
+    signIn(memberPage, member),
+  ]);
+  await owner.call('inviteMember', { fieldId, email: member.email });
+  const sharedCard = memberPage.getByRole('button', { name });
+  await expect(sharedCard).toContainText('Shared by Test user');
+
+  await updateDoc(doc(owner.firestore, 'fields', fieldId), { deleted: true });
+  await expect(sharedCard).toBeHidden();
+  await openSettings(page);
+  await pressButton(page, 'Change name');
+  await getInput(page, 'Name').fill('New name');
+  await pressButton(page, 'Save');
+  await expect(page.getByText('New name')).toBeVisible();
+  await pressButton(page, /^Deleted fields/);
+  await pressButton(page, 'Restore');
+  await expect(page.getByText('No deleted fields')).toBeVisible();
+  await expect(sharedCard).toContainText('Shared by New name');
+
+  await sharedCard.click();
+  await pressButton(memberPage, 'Field menu');
+  await expect(memberPage.getByText(owner.email)).toBeVisible();
+  await pressButton(memberPage, 'Leave field');
+  await pressButton(memberPage, 'Leave');
+  await expect(memberPage.getByText('No fields yet')).toBeVisible();
 });

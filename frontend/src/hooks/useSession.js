@@ -17,6 +17,16 @@ export function useSessionService(createService) {
 export function useNewSession(user) {
   const services = useServices();
   const [session] = useState(() => createSession(services, user));
-  useEffect(() => session.dispose, [session]);
+  const { displayName } = user;
+  useEffect(() => {
+    session.updateUser({ displayName });
+  }, [session, displayName]);
+  useEffect(
+    () => () => {
+      // A cache write that was under way at sign-out lands after the first clean-up.
+      session.dispose().then(services.account.clearDevice);
+    },
+    [session, services],
+  );
   return session;
 }

@@ -7,10 +7,9 @@ import { useSession } from '../useSession';
 export function useAccountDeletion() {
   const { t } = useTranslation();
   const session = useSession();
-  const { confirm, showToast } = useDialog();
+  const { confirm } = useDialog();
   const { mutate, isPending, error } = useMutation({
     mutationFn: (password) => deleteAccount(session, password),
-    onSuccess: () => showToast(t('account.deleted')),
   });
 
   async function confirmAndDeleteAccount(password) {

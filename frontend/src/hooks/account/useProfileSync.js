@@ -1,15 +1,11 @@
 import { useEffect } from 'react';
-import { syncProfile } from '../../services/account/syncProfile';
-import { useIsOnline } from '../useIsOnline';
-import { usePreferences } from '../usePreferences';
+import { watchAccountDeletion } from '../../services/account/accountTombstones';
+import { createProfileService } from '../../services/account/createProfileService';
 import { useSession } from '../useSession';
 
+/** Follows what the user's other devices do to the account: its profile, and its deletion. */
 export function useProfileSync() {
   const session = useSession();
-  const { locale, unitSystem } = usePreferences();
-  const isOnline = useIsOnline();
-  useEffect(() => {
-    // The device keeps the preferences, so after a failure the next start or reconnect syncs them.
-    if (isOnline) syncProfile(session).catch(() => {});
-  }, [session, locale, unitSystem, isOnline]);
+  useEffect(() => session.getService(createProfileService).watchProfile(), [session]);
+  useEffect(() => watchAccountDeletion(session), [session]);
 }

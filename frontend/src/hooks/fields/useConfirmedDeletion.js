@@ -4,7 +4,8 @@ import { useErrorMessage } from '../useErrorMessage';
 
 /**
  * Returns a function that asks, then calls `deleteItem(item)`. It resolves to whether the item was
- * deleted, and reports a failure itself. `keyPrefix` has the texts `title`, `message` and `done`.
+ * deleted, and reports a failure itself. `keyPrefix` has the texts `title`, `message`, `done` and,
+ * if the button is not "Delete", `confirm`.
  */
 export function useConfirmedDeletion(keyPrefix, deleteItem) {
   const { t } = useTranslation();
@@ -15,7 +16,7 @@ export function useConfirmedDeletion(keyPrefix, deleteItem) {
     const isConfirmed = await confirm({
       title: t(`${keyPrefix}.title`, { name: item.name }),
       message: t(`${keyPrefix}.message`),
-      confirmLabel: t('common.delete'),
+      confirmLabel: t([`${keyPrefix}.confirm`, 'common.delete']),
       isDestructive: true,
     });
     if (!isConfirmed) return false;

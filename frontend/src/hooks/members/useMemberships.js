@@ -1,7 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { sort } from 'd3-array';
 import { useTranslation } from 'react-i18next';
-import { getMembershipsSource, removeMembership } from '../../services/members/memberships';
+import {
+  getMembershipsSource,
+  leaveField,
+  removeMembership,
+} from '../../services/members/memberships';
+import { useConfirmedDeletion } from '../fields/useConfirmedDeletion';
 import { useDialog } from '../useDialog';
 import { useLiveValue } from '../useLiveValue';
 import { useSession } from '../useSession';
@@ -43,4 +48,10 @@ export function useMemberships(fieldId) {
     removingId: removal.isPending ? removal.variables.id : null,
     confirmAndRemove,
   };
+}
+
+/** Returns a function that asks, then ends the user's own membership of a field. */
+export function useLeaveField() {
+  const session = useSession();
+  return useConfirmedDeletion('members.leave', ({ id }) => leaveField(session, id));
 }

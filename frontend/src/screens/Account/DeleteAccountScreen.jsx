@@ -2,21 +2,20 @@ import { passwordConfirmationSchema } from '@barazda/core';
 import { FormikProvider, useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
-import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ErrorBanner from '../../components/ErrorBanner';
 import FormTextField from '../../components/FormTextField';
 import ScrollScreen from '../../components/ScrollScreen';
 import { useAccountDeletion } from '../../hooks/account/useAccountDeletion';
-import { useFields } from '../../hooks/fields/useFields';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useExportableFields } from '../../hooks/fields/useExportableFields';
 import DeletionEffectsCard from './DeletionEffectsCard';
+
+const EXPORT_PARAMS = { exportType: 'everything', scope: 'account' };
 
 export default function DeleteAccountScreen({ navigation }) {
   const { t } = useTranslation();
-  const { fields, status } = useFields();
-  const isOnline = useIsOnline();
+  const { fields, status } = useExportableFields(EXPORT_PARAMS);
   const { confirmAndDeleteAccount, isPending, error } = useAccountDeletion();
   const form = useFormik({
     initialValues: { password: '' },
@@ -36,7 +35,7 @@ export default function DeleteAccountScreen({ navigation }) {
             icon="download-outline"
             variant="secondary"
             isDisabled={isPending}
-            onPress={() => navigation.navigate('Export', { exportType: 'everything' })}
+            onPress={() => navigation.navigate('Export', EXPORT_PARAMS)}
           />
         </Card>
       )}
@@ -50,16 +49,11 @@ export default function DeleteAccountScreen({ navigation }) {
           autoCorrect={false}
         />
       </FormikProvider>
-      {isOnline ? (
-        <ErrorBanner error={error} />
-      ) : (
-        <Banner tone="warning" icon="cloud-offline" message={t('errors.offline')} />
-      )}
+      <ErrorBanner error={error} />
       <Button
         label={t('account.submit')}
         variant="danger"
         isLoading={isPending}
-        isDisabled={!isOnline}
         onPress={form.submitForm}
       />
     </ScrollScreen>

@@ -8,8 +8,9 @@ export default function DeletionEffectsCard({ fields }) {
   const { t } = useTranslation();
   const { user } = useSession();
   const unsyncedCount = useUnsyncedCount();
-  const ownedCount = fields.filter(({ ownerId }) => ownerId === user.uid).length;
-  const sharedCount = fields.length - ownedCount;
+  const sharedCount = fields.filter(({ ownerId }) => ownerId !== user.uid).length;
+  const deletedCount = fields.filter(({ deleted }) => deleted).length;
+  const ownedCount = fields.length - sharedCount - deletedCount;
 
   return (
     <Card title={t('account.effectsTitle')}>
@@ -23,6 +24,14 @@ export default function DeletionEffectsCard({ fields }) {
         }
         subtitle={t('account.ownedFieldsDetail')}
       />
+      {deletedCount > 0 ? (
+        <ListRow
+          icon="archive-outline"
+          tone="error"
+          title={t('account.deletedFields', { count: deletedCount })}
+          subtitle={t('account.deletedFieldsDetail')}
+        />
+      ) : null}
       {sharedCount > 0 ? (
         <ListRow
           icon="people-outline"

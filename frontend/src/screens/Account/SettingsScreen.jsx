@@ -2,14 +2,15 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ChoicePicker from '../../components/ChoicePicker';
+import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import ScrollScreen from '../../components/ScrollScreen';
 import { LANGUAGE_OPTIONS } from '../../constants/languages';
 import { useUnsyncedCount } from '../../hooks/sync/useUnsyncedCount';
 import { useAuth } from '../../hooks/account/useAuth';
+import { useProfileActions } from '../../hooks/account/useProfileActions';
 import { useDialog } from '../../hooks/useDialog';
 import { usePreferences } from '../../hooks/usePreferences';
-import { useServices } from '../../hooks/useServices';
 
 const UNIT_SYSTEMS = ['metric', 'imperial'];
 
@@ -18,7 +19,7 @@ export default function SettingsScreen({ navigation }) {
   const { user, signOut } = useAuth();
   const { confirm } = useDialog();
   const { locale, unitSystem } = usePreferences();
-  const { preferences } = useServices();
+  const { saveChoices } = useProfileActions();
   const unsyncedCount = useUnsyncedCount();
   const unsyncedText = t('settings.unsyncedCount', { count: unsyncedCount });
 
@@ -36,7 +37,18 @@ export default function SettingsScreen({ navigation }) {
   return (
     <ScrollScreen>
       <Card>
-        <ListRow icon="person" title={user.displayName} subtitle={user.email} />
+        <ListRow
+          icon="person"
+          title={user.displayName}
+          subtitle={user.email}
+          trailing={
+            <IconButton
+              icon="create-outline"
+              label={t('displayName.title')}
+              onPress={() => navigation.navigate('DisplayName')}
+            />
+          }
+        />
         <Button
           label={t('settings.signOut')}
           icon="log-out-outline"
@@ -50,14 +62,14 @@ export default function SettingsScreen({ navigation }) {
           label={t('settings.language')}
           options={LANGUAGE_OPTIONS}
           value={locale}
-          onChange={(value) => preferences.updateValues({ locale: value })}
+          onChange={(value) => saveChoices({ locale: value })}
         />
         <ChoicePicker
           label={t('settings.units')}
           hint={t(`settings.unitExamples.${unitSystem}`)}
           options={UNIT_SYSTEMS.map((value) => ({ value, label: t(`settings.${value}`) }))}
           value={unitSystem}
-          onChange={(value) => preferences.updateValues({ unitSystem: value })}
+          onChange={(value) => saveChoices({ unitSystem: value })}
         />
       </Card>
       <Card>
@@ -79,6 +91,12 @@ export default function SettingsScreen({ navigation }) {
           title={t('settings.export')}
           subtitle={t('settings.exportHint')}
           onPress={() => navigation.navigate('Export', {})}
+        />
+        <ListRow
+          icon="archive-outline"
+          title={t('deletedFields.title')}
+          subtitle={t('settings.deletedFieldsHint')}
+          onPress={() => navigation.navigate('DeletedFields')}
         />
       </Card>
       <Card>

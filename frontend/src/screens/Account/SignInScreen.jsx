@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../components/AppText';
+import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import ChoicePicker from '../../components/ChoicePicker';
 import KeyboardScreen from '../../components/KeyboardScreen';
@@ -16,7 +17,8 @@ export default function SignInScreen() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { locale } = usePreferences();
-  const { openUrl, settings, preferences } = useServices();
+  const { openUrl, settings, preferences, account } = useServices();
+  const signOutReason = account.getSignOutReason();
   const openWebsite = (pageName) =>
     openUrl(`${settings.websiteUrl.replace(/\/$/, '')}/${pageName}?lang=${locale}`);
   return (
@@ -36,6 +38,7 @@ export default function SignInScreen() {
           </AppText>
         </View>
         <View style={styles.form}>
+          {signOutReason ? <Banner message={t(`errors.${signOutReason}`)} /> : null}
           <SignInForm />
           <Button
             label={t('signIn.forgotPassword')}
@@ -55,7 +58,7 @@ export default function SignInScreen() {
             isLabelHidden
             options={LANGUAGE_OPTIONS}
             value={locale}
-            onChange={(value) => preferences.updateValues({ locale: value })}
+            onChange={preferences.chooseSignInLocale}
             style={styles.languages}
           />
         </View>

@@ -74,7 +74,7 @@ export default function FieldHeader({ field, grid, isOwner, onNavigate }) {
       field={field}
       isOwner={isOwner}
       onNavigate={onNavigate}
-      onDeleted={navigation.popToTop}
+      onRemoved={navigation.popToTop}
       onClose={() => setIsMenuOpen(false)}
     />
   );

@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import ListRow from '../../components/ListRow';
 import Sheet from '../../components/Sheet';
 import { useFieldActions } from '../../hooks/fields/useFieldActions';
+import { useLeaveField } from '../../hooks/members/useMemberships';
+import SharedFieldRows from '../Members/SharedFieldRows';
 
 const LINKS = [
   { routeName: 'Weather', icon: 'partly-sunny-outline', labelKey: 'weather' },
@@ -10,18 +12,19 @@ const LINKS = [
   { routeName: 'FieldEditor', icon: 'create-outline', labelKey: 'edit', isOwnerOnly: true },
 ];
 
-export default function FieldMenuSheet({ isOpen, field, isOwner, onNavigate, onDeleted, onClose }) {
+export default function FieldMenuSheet({ isOpen, field, isOwner, onNavigate, onRemoved, onClose }) {
   const { t } = useTranslation();
   const { confirmAndDeleteField } = useFieldActions();
+  const confirmAndLeaveField = useLeaveField();
 
   function openLink(routeName) {
     onClose();
     onNavigate(routeName);
   }
 
-  async function deleteField() {
+  async function removeField(confirmAndRemoveField) {
     onClose();
-    if (await confirmAndDeleteField(field)) onDeleted();
+    if (await confirmAndRemoveField(field)) onRemoved();
   }
 
   return (
@@ -40,9 +43,11 @@ export default function FieldMenuSheet({ isOpen, field, isOwner, onNavigate, onD
           tone="error"
           title={t('fieldView.menu.delete')}
           trailing={null}
-          onPress={deleteField}
+          onPress={() => removeField(confirmAndDeleteField)}
         />
-      ) : null}
+      ) : (
+        <SharedFieldRows field={field} onLeave={() => removeField(confirmAndLeaveField)} />
+      )}
     </Sheet>
   );
 }

@@ -7,8 +7,19 @@ import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import FieldOutline from '../../components/field/FieldOutline';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
+import { useFieldOwner } from '../../hooks/members/useFieldOwner';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSession } from '../../hooks/useSession';
+
+function SharedByText({ field }) {
+  const { t } = useTranslation();
+  const owner = useFieldOwner(field);
+  return owner ? (
+    <AppText variant="caption" numberOfLines={1}>
+      {t('members.sharedBy', { name: owner.name })}
+    </AppText>
+  ) : null;
+}
 
 /** With `position`, the card also shows the distance from there. */
 function FieldCard({ field, position, onOpen, style }) {
@@ -43,6 +54,7 @@ function FieldCard({ field, position, onOpen, style }) {
             ? t('fields.card.lastEvent', { date: formatDate(field.lastEventAt, field.timeZone) })
             : t('fields.card.noEvents')}
         </AppText>
+        {isOwner ? null : <SharedByText field={field} />}
       </View>
     </Card>
   );

@@ -8,7 +8,7 @@ import { useAuth } from '../../hooks/account/useAuth';
 import { useDialog } from '../../hooks/useDialog';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 
-/** Explains why invitations wait. Renders nothing once the address is verified. */
+/** Explains why sharing is unavailable. Renders nothing once the address is verified. */
 export default function VerificationNotice() {
   const { t } = useTranslation();
   const { user, refreshUser, resendVerification } = useAuth();

@@ -1,4 +1,4 @@
-import { CACHE_ROOT, getCachePrefix, parseFieldId } from './storageKeys';
+import { getCachePrefix } from './storageKeys';
 
 const INDEX_KEY = '.index';
 
@@ -38,17 +38,4 @@ export async function loadIndex(session) {
 export function saveIndex(session, index) {
   const json = JSON.stringify([...index]);
   return session.services.storage.setItem(getCachePrefix(session) + INDEX_KEY, json);
-}
-
-/** Removes other users' cache entries, which share the device's quota. Their queues stay. */
-export async function removeOtherUsersEntries(session, { isFieldDataOnly }) {
-  const { storage } = session.services;
-  const storageKeys = (await storage.getAllKeys()).filter((storageKey) => {
-    if (!storageKey.startsWith(CACHE_ROOT)) return false;
-    if (storageKey.startsWith(getCachePrefix(session))) return false;
-    const key = storageKey.slice(storageKey.indexOf('/', CACHE_ROOT.length) + 1);
-    return !isFieldDataOnly || parseFieldId(key) !== null;
-  });
-  if (storageKeys.length > 0) await storage.multiRemove(storageKeys);
-  return storageKeys.length;
 }

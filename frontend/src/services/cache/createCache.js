@@ -1,6 +1,6 @@
 import { sum } from 'd3-array';
 import { createMutex } from '../../utils/createMutex';
-import { loadIndex, removeOtherUsersEntries, saveIndex } from './cacheIndex';
+import { loadIndex, saveIndex } from './cacheIndex';
 import { createEntryStorage } from './createEntryStorage';
 import { getFieldDirectory, parseFieldId } from './storageKeys';
 
@@ -21,10 +21,7 @@ export function createCache(session) {
   function runOperation(operation, fallback) {
     return runExclusive(async () => {
       if (isDisposed) return fallback;
-      if (!index) {
-        await removeOtherUsersEntries(session, { isFieldDataOnly: true });
-        index = await loadIndex(session);
-      }
+      index ??= await loadIndex(session);
       return operation();
     }).catch(() => fallback);
   }
@@ -45,11 +42,6 @@ export function createCache(session) {
     return Boolean(evictedKey);
   }
 
-  async function freeSpace(retainedKey) {
-    const removedCount = await removeOtherUsersEntries(session, { isFieldDataOnly: false });
-    return removedCount > 0 || evictEntry(retainedKey);
-  }
-
   async function readEntry(key) {
     try {
       const value = await entries.read(key);
@@ -66,7 +58,7 @@ export function createCache(session) {
     while (sum(index.values()) - (index.get(key) ?? 0) + byteCount > MAX_CACHE_BYTES) {
       if (!(await evictEntry(key))) return false;
     }
-    await retryWhile(commit, () => freeSpace(key));
+    await retryWhile(commit, () => evictEntry(key));
     markRecentlyUsed(key, byteCount);
     // The index is rebuilt from the stored keys if this write fails.
     await saveIndex(session, index).catch(() => {});
@@ -101,7 +93,7 @@ export function createCache(session) {
     },
     addPurgeListener: (listener) => purgeListeners.add(listener),
     /** Runs an AsyncStorage write that outranks the cache, evicting entries while it fails. */
-    retryWithEviction: (write) => retryWhile(write, () => runOperation(() => freeSpace(), false)),
+    retryWithEviction: (write) => retryWhile(write, () => runOperation(evictEntry, false)),
     /** The same for a file write, which only evicting a field with its files makes room for. */
     retryWithFieldEviction: (write) => retryWhile(write, () => runOperation(evictField, false)),
     /** Resolves when earlier operations have finished. Later ones do nothing. */

@@ -1,13 +1,25 @@
-/** Every AsyncStorage key and file path that holds a user's data contains that user's uid. */
+/*
+ * A user's data lives under the AsyncStorage keys `barazda/{storeName}/{uid}/` and in the directory
+ * `users/{uid}`, where signing out and account deletion find it (clearUserData.js).
+ */
 
-export const CACHE_ROOT = 'barazda/cache/';
+export const USERS_DIRECTORY = 'users';
+const USER_KEY_PATTERN = /^barazda\/([^/]+)\/([^/]+)/;
 const FIELD_KEY_PATTERN = /^fields\/([^/]+)\//;
 
-export const getCachePrefix = (session) => `${CACHE_ROOT}${session.user.uid}/`;
+export const getCachePrefix = (session) => `barazda/cache/${session.user.uid}/`;
 
 export const getQueuePrefix = (session) => `barazda/queue/${session.user.uid}/`;
 
-export const getUserDirectory = (session) => `users/${session.user.uid}`;
+export const getSettingsPrefix = (session) => `barazda/settings/${session.user.uid}/`;
+
+export const getUserDirectory = (session) => `${USERS_DIRECTORY}/${session.user.uid}`;
+
+/** The `{ storeName, uid }` of an AsyncStorage key that holds a user's data, otherwise null. */
+export function parseUserKey(storageKey) {
+  const match = USER_KEY_PATTERN.exec(storageKey);
+  return match && { storeName: match[1], uid: match[2] };
+}
 
 /** A cache key that is subject to eviction and is purged with its field. */
 export const getFieldCacheKey = (fieldId, name) => `fields/${fieldId}/${name}`;

@@ -25,6 +25,21 @@ async function deleteIfExists(entry) {
   if (entry.exists) entry.delete();
 }
 
+const listEntries = (directory) => (directory.exists ? directory.list() : []);
+
+async function listDirectory(path) {
+  return listEntries(new Directory(Paths.document, path)).map((entry) => ({
+    name: entry.name,
+    isDirectory: entry instanceof Directory,
+  }));
+}
+
+/** Exports, picked files and photos, each in a directory. The cache's top-level files are assets. */
+async function removeTemporaryFiles() {
+  const directories = listEntries(Paths.cache).filter((entry) => entry instanceof Directory);
+  await Promise.allSettled(directories.map(deleteIfExists));
+}
+
 /** Persistent files by relative path. Reading a missing file resolves to null. */
 export function createFileStore() {
   return {
@@ -35,5 +50,7 @@ export function createFileStore() {
     writeBytes: writeFile,
     remove: (path) => deleteIfExists(getFile(path)),
     removeDirectory: (path) => deleteIfExists(new Directory(Paths.document, path)),
+    listDirectory,
+    removeTemporaryFiles,
   };
 }

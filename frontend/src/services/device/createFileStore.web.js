@@ -39,10 +39,21 @@ export function createFileStore() {
     return objectUrls.get(url) ?? null;
   }
 
-  async function removeDirectory(path) {
-    const prefix = `${getUrl(path)}/`;
+  async function listUrls(path) {
     const urls = (await (await openCache()).keys()).map((request) => request.url);
-    await Promise.all(urls.filter((url) => url.startsWith(prefix)).map(removeUrl));
+    return urls.filter((url) => url.startsWith(`${getUrl(path)}/`));
+  }
+
+  async function removeDirectory(path) {
+    await Promise.all((await listUrls(path)).map(removeUrl));
+  }
+
+  async function listDirectory(path) {
+    const entries = (await listUrls(path)).map((url) => {
+      const [segment, ...descendants] = url.slice(getUrl(path).length + 1).split('/');
+      return [segment, { name: decodeURIComponent(segment), isDirectory: descendants.length > 0 }];
+    });
+    return [...new Map(entries).values()];
   }
 
   return {
@@ -54,5 +65,8 @@ export function createFileStore() {
     writeBytes: writeFile,
     remove: (path) => removeUrl(getUrl(path)),
     removeDirectory,
+    listDirectory,
+    // Exports and picked files are the browser's downloads and blobs, not copies of the app's.
+    removeTemporaryFiles: async () => {},
   };
 }

@@ -1,6 +1,6 @@
 import { collection, query, where } from 'firebase/firestore';
 import { getFieldCacheKey } from '../cache/storageKeys';
-import { getLiveQuery } from '../firestore/liveSources';
+import { getLiveDocument, getLiveQuery } from '../firestore/liveSources';
 
 const CONCURRENT_INVITATION_COUNT = 4;
 const DUPLICATE_REASONS = ['alreadyInvited', 'alreadyMember'];
@@ -11,6 +11,15 @@ export function getMembershipsSource(session, fieldId) {
     cacheKey: getFieldCacheKey(fieldId, 'memberships'),
     createQuery: (firestore) =>
       query(collection(firestore, 'memberships'), where('fieldId', '==', fieldId)),
+  });
+}
+
+/** The live source of the `{ name, email }` of a field's owner, which every member may read. */
+export function getOwnerSource(session, fieldId) {
+  return getLiveDocument(session, {
+    cacheKey: getFieldCacheKey(fieldId, 'owner'),
+    path: `memberships/${fieldId}_owner`,
+    parse: ({ displayName, invitedEmail: email }) => ({ name: displayName || email, email }),
   });
 }
 
@@ -42,4 +51,13 @@ export async function inviteToFields(session, { email, fieldIds, onProgress }) {
 
 export function removeMembership(session, { fieldId, invitedEmail }) {
   return session.callFunction('removeMember', { fieldId, email: invitedEmail });
+}
+
+export async function leaveField(session, fieldId) {
+  try {
+    await removeMembership(session, { fieldId, invitedEmail: session.user.email });
+  } catch (error) {
+    // An earlier attempt, whose response was lost, has ended the membership.
+    if (error.reason !== 'forbidden') throw error;
+  }
 }
