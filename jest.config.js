@@ -4,6 +4,7 @@ const TRANSFORMED_PACKAGES = [
   '@?expo',
   '@?firebase',
   '@gorhom',
+  '@noble',
   '@react-navigation',
   '@shopify/flash-list',
   'd3-',
