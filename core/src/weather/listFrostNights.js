@@ -1,13 +1,15 @@
 import { groups, least } from 'd3-array';
 
 import { HOUR_MS, getDayKey } from '../time/index.js';
+import { hasForecast } from './weatherCache.js';
 
 /** Air temperatures at 2 m. On a clear, calm night the ground is a few degrees colder. */
 export const FROST_LIMITS_C = { airFrost: 0, groundFrost: 3 };
 
 /**
  * Every night, noon to noon in `timeZone`, that reaches a frost limit from `nowMs` on, earliest
- * first, as `{ level, firstTimeMs, minTempC, minTimeMs }`. `level` is the night's most severe.
+ * first, as `{ level, firstTimeMs, minTempC, minTimeMs, isOpenEnded }`. `level` is the night's most
+ * severe. `isOpenEnded` is true when the forecast ends at the minimum, so it may get colder.
  */
 export function listFrostNights(hours, nowMs, timeZone) {
   const coldHours = hours
@@ -23,6 +25,7 @@ export function listFrostNights(hours, nowMs, timeZone) {
       firstTimeMs: nightHours.find(({ tempC }) => tempC <= FROST_LIMITS_C[level]).timeMs,
       minTempC: coldestHour.tempC,
       minTimeMs: coldestHour.timeMs,
+      isOpenEnded: !hasForecast(hours, coldestHour.timeMs),
     };
   });
 }

@@ -227,8 +227,13 @@ describe('listFrostNights', () => {
         firstTimeMs: START_MS + 23 * HOUR_MS,
         minTempC: -2,
         minTimeMs: START_MS + 29 * HOUR_MS,
+        isOpenEnded: false,
       },
     ]);
+  });
+
+  it('marks a minimum at the end of the forecast as open-ended', () => {
+    assert.equal(listNights({ 166: 2, 167: 1 })[0].isOpenEnded, true);
   });
 
   it("lists tonight's ground frost before colder nights", () => {

@@ -12,7 +12,10 @@ const createPageFilter = (source) => ({ source, pageSize: PAGE_SIZE });
 
 /** Keeps the field's newest events on the device, so that its calendar works offline. */
 export function useRecentEventsPrefetch(fieldId) {
-  useLiveValue(getEventsSource(useSession(), fieldId, createPageFilter()));
+  const session = useSession();
+  useLiveValue(getEventsSource(session, fieldId, createPageFilter()));
+  // Daily weather fills that page within 50 days.
+  useLiveValue(getEventsSource(session, fieldId, createPageFilter('user')));
 }
 
 /**

@@ -1,8 +1,10 @@
 import { getDayKey } from '@barazda/core';
 import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import IconButton from '../../components/IconButton';
 import SegmentedControl from '../../components/SegmentedControl';
+import { COLORS, SPACING } from '../../constants/theme';
 import withField from '../withField';
 import HistoryView from './HistoryView';
 import MonthView from './MonthView';
@@ -23,8 +25,9 @@ function CalendarScreen({ field, navigation }) {
     navigation.setOptions({
       headerRight: () => (
         <IconButton
-          variant="header"
-          icon="add-circle"
+          color={COLORS.header}
+          style={styles.addButton}
+          icon="add"
           label={t('records.editor.addTitle')}
           onPress={() => navigation.navigate('EntryEditor', params)}
         />
@@ -64,3 +67,7 @@ function CalendarScreen({ field, navigation }) {
 }
 
 export default withField(CalendarScreen);
+
+const styles = StyleSheet.create({
+  addButton: { marginHorizontal: SPACING.small, backgroundColor: COLORS.lime },
+});

@@ -19,11 +19,13 @@ export default function FrostBanner({
   if (!firstNight) return null;
 
   const { color } = TONES.warning;
-  const formatNight = (key, { level, firstTimeMs, minTempC, minTimeMs }) =>
+  const formatNight = (key, { level, firstTimeMs, minTempC, minTimeMs, isOpenEnded }) =>
     t(key, {
       limit: formatTemperature(FROST_LIMITS_C[level]),
       firstTime: formatRelativeTime(firstTimeMs, field.timeZone, todayKey),
-      minTemperature: formatTemperature(minTempC),
+      minTemperature: isOpenEnded
+        ? t('weather.frost.orBelow', { temperature: formatTemperature(minTempC) })
+        : formatTemperature(minTempC),
       minTime: formatRelativeTime(minTimeMs, field.timeZone, todayKey),
     });
 
