@@ -23,6 +23,7 @@ function CalendarScreen({ field, navigation }) {
   useLayoutEffect(() => {
     const params = { fieldId: field.id, ...(isMonthView && { dayKey }) };
     navigation.setOptions({
+      title: `${t('calendar.title')} · ${field.name}`,
       headerRight: () => (
         <IconButton
           color={COLORS.header}
@@ -34,7 +35,7 @@ function CalendarScreen({ field, navigation }) {
       ),
     });
     return () => navigation.setOptions({ headerRight: undefined });
-  }, [navigation, field.id, isMonthView, dayKey, t]);
+  }, [navigation, field.id, field.name, isMonthView, dayKey, t]);
 
   const viewOptions = Object.entries(VIEW_ICONS).map(([value, icon]) => ({
     value,
