@@ -2,7 +2,6 @@ import { MAX_BATCH_FIELD_COUNT, fieldDetailsSchema } from '@barazda/core';
 import { array, lazy, mixed, object, string } from 'yup';
 import { createCallable } from '../middleware/createCallable.js';
 import { documentIdSchema } from '../middleware/documentIdSchema.js';
-import { requireFieldRole } from '../middleware/requireFieldRole.js';
 import { createFields } from '../services/fields/createFields.js';
 import { updateField } from '../services/fields/updateField.js';
 
@@ -22,11 +21,8 @@ export const saveField = createCallable(
     schema: lazy((data) => (data.fieldId == null ? newFieldSchema : fieldEditSchema)),
     memory: '512MiB',
   },
-  async ({ data, caller }) => {
-    if (!data.fieldId) return (await createFields(caller, [data]))[0];
-    await requireFieldRole(caller, data.fieldId, 'owner');
-    return updateField(data.fieldId, data);
-  },
+  async ({ data, caller }) =>
+    data.fieldId ? updateField(caller, data) : (await createFields(caller, [data]))[0],
 );
 
 /** `saveField` for a batch of new fields: all of them are created, or none. */

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { DomainError } from '@barazda/core';
+import { requireFieldRole } from '../../middleware/requireFieldRole.js';
 import { collections } from '../../models/collections.js';
 import { getDatabase } from '../../models/database.js';
 import { buildFieldDocuments } from './buildFieldDocuments.js';
@@ -14,18 +15,16 @@ function assertBoundaryUnchanged(field, { boundary, baseBoundary, idempotencyKey
 }
 
 /** Changes the keys that `request` has, and the grid with them, in one transaction. */
-export function updateField(fieldId, request) {
-  const reference = collections.fields().doc(fieldId);
+export function updateField(caller, { fieldId, ...request }) {
   return getDatabase().runTransaction(async (transaction) => {
-    const document = (await transaction.get(reference)).data();
-    const field = { ...document, boundary: JSON.parse(document.boundary) };
+    const field = await requireFieldRole(caller, fieldId, 'owner', transaction);
     const { fieldData, gridData } = await buildFieldDocuments({ ...field, ...request });
     if (request.boundary) {
       assertBoundaryUnchanged(field, request);
       fieldData.boundaryKey = request.idempotencyKey ?? null;
     }
     transaction
-      .update(reference, fieldData)
+      .update(collections.fields().doc(fieldId), fieldData)
       .set(collections.gridCells().doc(fieldId), { ...gridData, fieldId });
     return { fieldId, areaHa: fieldData.areaHa, cellCount: fieldData.cellCount };
   });
