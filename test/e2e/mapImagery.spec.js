@@ -16,8 +16,10 @@ test.beforeEach(async () => {
 test.afterEach(() => tileServer.close());
 
 /** A template in Settings replaces the simulated imagery, so only production code draws the map. */
-async function saveImagerySource(page) {
-  await page.getByRole('textbox', { name: 'Tile address' }).fill(tileServer.urlTemplate);
+async function saveImagerySource(page, key = 'first') {
+  await page
+    .getByRole('textbox', { name: 'Tile address' })
+    .fill(`${tileServer.urlTemplate}?key=${key}`);
   await page.getByRole('textbox', { name: 'Attribution' }).fill('© Test imagery');
   await pressButton(page, /^Save$/);
 }
@@ -100,7 +102,7 @@ test('draws a known coordinate on its tile pixel, and survives a failing server'
   await expect(page.getByRole('button', { name: /Without imagery/ })).toBeVisible();
 });
 
-test('shows saved tiles offline after a restart, until they are removed', async ({
+test('shows saved tiles offline after a restart and a new key, until removed', async ({
   page,
   context,
 }) => {
@@ -123,8 +125,15 @@ test('shows saved tiles offline after a restart, until they are removed', async 
   tileServer.status = 503;
   await pressButton(page, 'Save again');
   await expect(page.getByText(/could not be downloaded/)).toBeVisible();
+  tileServer.status = 203;
+  await pressButton(page, 'Save again');
+  await expect(page.getByText(/no images that cover this field/)).toBeVisible();
 
   await page.goto('/');
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await pressButton(page, /Map imagery/);
+  await saveImagerySource(page, 'second');
+  await page.getByRole('tab', { name: 'Fields' }).click();
   await expect(page.getByRole('button', { name: /Far field/ })).toBeVisible();
   await context.setOffline(true);
   await pressButton(page, 'Add field');
@@ -133,6 +142,7 @@ test('shows saved tiles offline after a restart, until they are removed', async 
 
   await pressButton(page, /^Back$/);
   await openOfflineMap();
+  await expect(page.getByText('Available offline')).toBeVisible();
   await pressButton(page, 'Remove from this device');
   await pressButton(page, /^Remove$/);
   await expect(page.getByText('Not saved yet')).toBeVisible();

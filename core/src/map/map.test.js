@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { isGeographicPosition } from '../boundaries/index.js';
 import { countAreaTiles, planOfflineArea } from './offlineArea.js';
 import { parseCoordinateText } from './parseCoordinateText.js';
-import { formatTileUrl, listTiles } from './tiles.js';
+import { formatTileUrl, isSameTileSource, listTiles } from './tiles.js';
 
 test('pasted coordinates are read in their common spellings', () => {
   for (const text of [
@@ -41,4 +41,14 @@ test('a large field is saved less sharply, to stay within the tile limit', () =>
   const largeArea = planOfflineArea([20.2, 47.1, 20.3, 47.16]);
   assert.equal(largeArea.maxZoom, 16);
   assert.ok(countAreaTiles(largeArea) <= 1000);
+});
+
+test('a tile source is the same with another key, but not with another layer', () => {
+  const path = 'https://tiles.example.com/{z}/{x}/{y}.jpg';
+  for (const name of ['key', 'apiKey', 'access_token', 'subscription-key']) {
+    assert.ok(isSameTileSource(`${path}?${name}=a&year=2024`, `${path}?year=2024&${name}=b`));
+  }
+  assert.ok(isSameTileSource(path, `${path}?key=a`));
+  assert.ok(!isSameTileSource(`${path}?key=a&year=2024`, `${path}?key=a&year=2025`));
+  assert.ok(!isSameTileSource(path, path.replace('{z}', 'roads/{z}')));
 });

@@ -58,3 +58,19 @@ export function formatTileUrl(urlTemplate, { z, x, y }) {
   const values = { z, x, y, '-y': 2 ** z - 1 - y, s: 'abc'[(x + y) % 3], r: '' };
   return urlTemplate.replace(/\{(z|x|-?y|s|r)\}/gi, (_, name) => values[name.toLowerCase()]);
 }
+
+const CREDENTIAL_PARAMETER_PATTERN =
+  /^([^=]*(key|token|signature|secret|session|auth)[^=]*|api|sig|tk|app_?(id|code))=/i;
+
+function removeCredentials(urlTemplate) {
+  const [path, ...parameters] = urlTemplate.split(/[?&]/);
+  return [
+    path,
+    ...parameters.filter((text) => !CREDENTIAL_PARAMETER_PATTERN.test(text)).sort(),
+  ].join('&');
+}
+
+/** Whether two URL templates differ at most in the query parameters that hold a credential. */
+export function isSameTileSource(firstTemplate, secondTemplate) {
+  return removeCredentials(firstTemplate) === removeCredentials(secondTemplate);
+}

@@ -28,7 +28,7 @@ function renderTile([z, tileX, tileY], [longitude, latitude]) {
   return PNG.sync.write(png, { filterType: 1 });
 }
 
-/** Serves plain XYZ tiles with a disc at `landmark`. Set `status` to make every request fail. */
+/** Serves plain XYZ tiles with a disc at `landmark`. With another `status`, no body is an image. */
 export async function startTileServer(landmark) {
   const tileServer = { status: 200 };
   const server = createServer((request, response) => {
@@ -38,7 +38,7 @@ export async function startTileServer(landmark) {
       'Cache-Control': 'no-store',
       'Content-Type': 'image/png',
     });
-    response.end(tileServer.status === 200 ? renderTile(tile, landmark) : undefined);
+    response.end(tileServer.status === 200 ? renderTile(tile, landmark) : 'Not an image');
   });
   await once(server.listen(0, LOOPBACK_HOST), 'listening');
   return Object.assign(tileServer, {

@@ -1,17 +1,15 @@
-import { planOfflineArea } from '@barazda/core';
-import { useMutation } from '@tanstack/react-query';
+import { isSameTileSource, planOfflineArea } from '@barazda/core';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef, useState, useSyncExternalStore } from 'react';
 import { createOfflineTiles } from '../../services/map/createOfflineTiles';
 import { useSessionService } from '../useSession';
 
 const NO_PROGRESS = { fraction: 0, byteCount: 0 };
 
-function getStatus(savedArea, [west, south, east, north], urlTemplate) {
+function getStatus(savedArea, canShowField, urlTemplate) {
   if (!savedArea) return 'none';
-  const { bounds } = savedArea;
-  const coversField =
-    bounds[0] <= west && bounds[1] <= south && bounds[2] >= east && bounds[3] >= north;
-  return coversField && savedArea.urlTemplate === urlTemplate ? 'saved' : 'outdated';
+  const isSourceInUse = urlTemplate && isSameTileSource(savedArea.urlTemplate, urlTemplate);
+  return isSourceInUse && canShowField ? 'saved' : 'outdated';
 }
 
 /** Saves and removes the tiles of `urlTemplate` around `field`. Unmounting stops a download. */
@@ -24,6 +22,13 @@ export function useOfflineMap(field, urlTemplate) {
   const abortControllerRef = useRef(null);
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
+  const check = useQuery({
+    queryKey: ['offlineMap', savedArea, field.bounds],
+    queryFn: () => offlineTiles.canShowField(savedArea, field.bounds),
+    enabled: Boolean(savedArea),
+    gcTime: 0,
+  });
+
   const saving = useMutation({
     mutationFn() {
       abortControllerRef.current = new AbortController();
@@ -31,6 +36,7 @@ export function useOfflineMap(field, urlTemplate) {
       setProgress(NO_PROGRESS);
       return offlineTiles.saveArea({
         fieldId: field.id,
+        fieldBounds: field.bounds,
         plan,
         urlTemplate,
         signal,
@@ -42,8 +48,8 @@ export function useOfflineMap(field, urlTemplate) {
   const wasCancelled = saving.error?.reason === 'tileDownloadCancelled';
 
   return {
-    isLoaded: areas !== null,
-    status: getStatus(savedArea, field.bounds, urlTemplate),
+    isLoaded: areas !== null && !check.isLoading,
+    status: getStatus(savedArea, check.data, urlTemplate),
     plan,
     savedArea,
     progress,

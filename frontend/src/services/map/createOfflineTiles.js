@@ -1,4 +1,13 @@
-import { DomainError, getTileKey, isTileInArea, listAreaTiles } from '@barazda/core';
+import {
+  DomainError,
+  findTileZoom,
+  getTileKey,
+  isSameTileSource,
+  isTileInArea,
+  listAreaTiles,
+  listTiles,
+} from '@barazda/core';
+import { Image } from 'react-native';
 import { createMutex } from '../../utils/createMutex';
 import { createStore } from '../../utils/createStore';
 import { createCache } from '../cache/createCache';
@@ -8,7 +17,19 @@ import {
   readVersionedFile,
   writeVersionedFile,
 } from './createFileBackedStore';
+import { createTileLoader } from './createTileLoader';
 import { downloadTiles } from './downloadTiles';
+
+const MAX_CHECKED_TILE_COUNT = 16;
+
+const isDecodableImage = (uri) =>
+  new Promise((resolve) =>
+    Image.getSize(
+      uri,
+      () => resolve(true),
+      () => resolve(false),
+    ),
+  );
 
 /**
  * The tiles that a user saved around fields. The state is the list of saved areas, null until it is
@@ -34,8 +55,27 @@ export function createOfflineTiles(session) {
     store.setState(manifests.filter(Boolean));
   });
 
+  async function findSavedUri(area, tile) {
+    const uri = isTileInArea(tile, area) && (await fileStore.getUri(getTilePath(area, tile)));
+    return uri && (await isDecodableImage(uri)) ? uri : null;
+  }
+
+  /** Whether a map of `fieldBounds` gets an image everywhere from the files of `area` alone. */
+  async function canShowField(area, fieldBounds) {
+    const { minZoom, maxZoom } = area;
+    const loader = createTileLoader({
+      minZoom,
+      loadTile: async (tile) =>
+        (await findSavedUri(area, tile)) ?? Promise.reject(new Error('The tile is not saved')),
+    });
+    const z = findTileZoom(fieldBounds, { maxZoom, maxTileCount: MAX_CHECKED_TILE_COUNT });
+    const tiles = listTiles(fieldBounds, z);
+    await loader.requestTiles(tiles);
+    return !tiles.some(loader.hasFailed);
+  }
+
   // Two slots alternate, so the previous download stays usable until the new one is complete.
-  async function saveArea({ fieldId, plan, urlTemplate, onProgress, signal }) {
+  async function saveArea({ fieldId, fieldBounds, plan, urlTemplate, onProgress, signal }) {
     if (!network.isOnline()) throw new DomainError('offline', 'Saving tiles needs a connection');
     const previousArea = store.getState().find((area) => area.fieldId === fieldId);
     const area = { ...plan, fieldId, urlTemplate, slot: previousArea?.slot === 0 ? 1 : 0 };
@@ -45,6 +85,12 @@ export function createOfflineTiles(session) {
       const writeTile = (tile, bytes) => fileStore.writeBytes(getTilePath(area, tile), bytes);
       const tiles = listAreaTiles(plan);
       const result = await downloadTiles({ tiles, urlTemplate, writeTile, onProgress, signal });
+      if (!(await canShowField(area, fieldBounds))) {
+        throw new DomainError(
+          'tilesMissing',
+          `${result.tileCount} tiles give no image of the field`,
+        );
+      }
       Object.assign(area, result, { savedAtMs: Date.now() });
       await fieldIndex.setValue(getAreas().map((savedArea) => savedArea.fieldId));
       await writeVersionedFile(fileStore, getManifestPath(fieldId), area);
@@ -67,6 +113,7 @@ export function createOfflineTiles(session) {
   return {
     getAreas: store.getState,
     subscribe: store.subscribe,
+    canShowField,
     saveArea: (request) => runExclusive(() => saveArea(request)),
 
     removeArea: (fieldId) =>
@@ -79,8 +126,8 @@ export function createOfflineTiles(session) {
     async findTileUri(urlTemplate, tile) {
       await loaded;
       for (const area of store.getState()) {
-        if (area.urlTemplate !== urlTemplate || !isTileInArea(tile, area)) continue;
-        const uri = await fileStore.getUri(getTilePath(area, tile));
+        if (!isSameTileSource(area.urlTemplate, urlTemplate)) continue;
+        const uri = await findSavedUri(area, tile);
         if (uri) return uri;
       }
       return null;

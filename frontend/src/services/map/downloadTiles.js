@@ -79,8 +79,5 @@ export async function downloadTiles({
   });
   if (signal.aborted) throw new DomainError('tileDownloadCancelled', 'The download was aborted');
   if (failure) throw failure;
-  if (result.tileCount === 0) {
-    throw new DomainError('tilesMissing', `The server has none of the ${tiles.length} tiles`);
-  }
   return result;
 }
