@@ -38,15 +38,16 @@ function getSettlement({ names, longitudes, latitudes, regionIndexes, regions },
 }
 
 /**
- * Matches names without case or accents: whole names, then prefixes, then any part. Within each
- * group, settlements inside `preferredBounds` come first.
+ * Matches names without case or accents: whole names, then prefixes, then the words in any order.
+ * Within each group, settlements inside `preferredBounds` come first.
  */
 export function searchSettlements(settlements, query, { preferredBounds, maxResultCount }) {
   const queryKey = normalizeNames(query).trim();
   if (queryKey.length < MIN_SETTLEMENT_QUERY_LENGTH) return [];
+  const words = queryKey.split(' ');
   const matchesByRank = [[], [], [], [], [], []];
   getSearchKeys(settlements).forEach((key, index) => {
-    if (!key.includes(queryKey)) return;
+    if (!words.every((word) => key.includes(word))) return;
     const matchRank = [key === queryKey, key.startsWith(queryKey), true].indexOf(true);
     const position = [settlements.longitudes[index], settlements.latitudes[index]];
     const isPreferred = doBoundsIntersect(preferredBounds, [...position, ...position]);

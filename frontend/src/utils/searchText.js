@@ -5,6 +5,10 @@ export function normalizeSearchText(text) {
   return removeAccents(text).toLowerCase().trim();
 }
 
+/** Whether `text` contains every word of `query`, in any order. */
 export function matchesSearch(text, query) {
-  return normalizeSearchText(text).includes(normalizeSearchText(query));
+  const normalizedText = normalizeSearchText(text);
+  return normalizeSearchText(query)
+    .split(/\s+/)
+    .every((word) => normalizedText.includes(word));
 }

@@ -1,4 +1,9 @@
-import { buildGeometryPath, computeCentroid, doBoundsIntersect } from '@barazda/core';
+import {
+  buildGeometryPath,
+  computeInteriorPoint,
+  doBoundsIntersect,
+  orientPolygon,
+} from '@barazda/core';
 import { memo } from 'react';
 import OutlinedPath from '../../components/field/OutlinedPath';
 import MapLabel from '../../components/map/MapLabel';
@@ -13,7 +18,7 @@ function OtherFieldsOverlay({ fields, viewport }) {
   const visibleFields = fields.filter(({ bounds }) => doBoundsIntersect(bounds, visibleBounds));
   if (visibleFields.length === 0) return null;
 
-  const coordinates = visibleFields.map(({ boundary }) => boundary.coordinates);
+  const coordinates = visibleFields.map(({ boundary }) => orientPolygon(boundary).coordinates);
   const labelledFields = visibleFields.filter(({ name, bounds: [west, south, east] }) => {
     const widthPx = viewport.project([east, south])[0] - viewport.project([west, south])[0];
     return widthPx > (name.length + 2) * LABEL_CHARACTER_WIDTH_PX;
@@ -26,10 +31,10 @@ function OtherFieldsOverlay({ fields, viewport }) {
         casingColor={MAP_COLORS.casing}
         width={1}
         fill={MAP_COLORS.otherFieldFill}
-        fillRule="evenodd"
+        fillRule="nonzero"
       />
       {labelledFields.map(({ id, name, boundary }) => {
-        const [x, y] = viewport.project(computeCentroid(boundary));
+        const [x, y] = viewport.project(computeInteriorPoint(boundary));
         return <MapLabel key={id} x={x} y={y} text={name} />;
       })}
     </>

@@ -5,7 +5,7 @@ import {
   padBounds,
 } from '@barazda/core';
 import { least } from 'd3-array';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Banner from '../../components/Banner';
@@ -28,11 +28,14 @@ export default function FarmMap({ fields, search, onOpenField }) {
   const { t } = useTranslation();
   const { MapView } = useServices();
   const [selectedId, setSelectedId] = useState(null);
-  const { matches } = search;
+  const mapRef = useRef(null);
+  const { matches, query } = search;
   const selectedField = matches.find((field) => field.id === selectedId);
+  useEffect(() => mapRef.current.followInitialBounds(), [query]);
 
   return (
     <MapView
+      ref={mapRef}
       label={t('fields.map.label')}
       initialBounds={mergeBounds(
         (matches.length > 0 ? matches : fields).map((field) => field.bounds),

@@ -1,4 +1,9 @@
-import { buildGeometryPath, computeCentroid, doBoundsIntersect } from '@barazda/core';
+import {
+  buildGeometryPath,
+  computeInteriorPoint,
+  doBoundsIntersect,
+  orientPolygon,
+} from '@barazda/core';
 import { Path } from 'react-native-svg';
 import OutlinedPath from '../../components/field/OutlinedPath';
 import MapLabel from '../../components/map/MapLabel';
@@ -19,17 +24,17 @@ function layOutField({ id, name, boundary, bounds }, viewport) {
   if (Math.max(right - left, bottom - top) < MIN_OUTLINE_SIZE_PX) {
     const size = MIN_OUTLINE_SIZE_PX;
     return {
-      path: `M${(left + right - size) / 2} ${(top + bottom - size) / 2}h${size}v${size}h${-size}Z`,
+      path: `M${(left + right - size) / 2} ${(top + bottom - size) / 2}v${size}h${size}v${-size}Z`,
     };
   }
-  const path = buildGeometryPath(boundary, viewport.project);
+  const path = buildGeometryPath(orientPolygon(boundary), viewport.project);
   const text = shortenName(name);
   if (right - left < Math.max(4, text.length) * LABEL_CHARACTER_WIDTH_PX) return { path };
-  const [x, y] = viewport.project(computeCentroid(boundary));
+  const [x, y] = viewport.project(computeInteriorPoint(boundary));
   return { path, label: { id, x, y, text } };
 }
 
-/** Every visible field as one SVG path, with the names that fit. */
+/** Every visible field as one path, wound alike so that overlaps stay filled, and the names that fit. */
 export default function FarmOverlay({ fields, selectedField, viewport }) {
   const visibleBounds = viewport.getBounds(MAP_OVERSCAN_PX);
   const shapes = fields
@@ -42,7 +47,7 @@ export default function FarmOverlay({ fields, selectedField, viewport }) {
         d={shapes.map((shape) => shape.path).join('')}
         fill={COLORS.lime}
         fillOpacity={0.65}
-        fillRule="evenodd"
+        fillRule="nonzero"
         stroke={COLORS.header}
         strokeWidth={1.5}
         strokeLinejoin="round"

@@ -8,7 +8,7 @@ import ScreenList from '../../components/ScreenList';
 import { SPACING } from '../../constants/theme';
 import FieldCard from './FieldCard';
 
-/** The matches of `search`, from `useFieldSearch`, under `header`. */
+/** The matches of `useFieldSearch`. During a search they precede `header`, to clear the keyboard. */
 export default function FieldList({ search, header, onOpenField }) {
   const { t } = useTranslation();
   if (search.matches.length === 0) {
@@ -21,6 +21,13 @@ export default function FieldList({ search, header, onOpenField }) {
       />
     );
   }
+  const summary = (
+    <View style={[styles.header, styles.item]}>
+      {header}
+      {search.isLocating ? <Banner icon="navigate" message={t('fields.sort.locating')} /> : null}
+      <ErrorBanner error={search.locationError} />
+    </View>
+  );
   return (
     <ScreenList
       key={search.order}
@@ -34,15 +41,8 @@ export default function FieldList({ search, header, onOpenField }) {
           style={styles.item}
         />
       )}
-      ListHeaderComponent={
-        <View style={[styles.header, styles.item]}>
-          {header}
-          {search.isLocating ? (
-            <Banner icon="navigate" message={t('fields.sort.locating')} />
-          ) : null}
-          <ErrorBanner error={search.locationError} />
-        </View>
-      }
+      ListHeaderComponent={search.query ? null : summary}
+      ListFooterComponent={search.query ? summary : null}
       contentContainerStyle={styles.content}
     />
   );

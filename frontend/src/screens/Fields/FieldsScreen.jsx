@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import EmptyState from '../../components/EmptyState';
 import FloatingAddButton from '../../components/FloatingAddButton';
+import KeyboardScreen from '../../components/KeyboardScreen';
 import LoadingState from '../../components/LoadingState';
 import { useFields } from '../../hooks/fields/useFields';
 import { useInvitationAcceptance } from '../../hooks/members/useInvitationAcceptance';
@@ -38,15 +38,13 @@ export default function FieldsScreen({ navigation }) {
   }
 
   return (
-    <View style={styles.screen}>
+    <KeyboardScreen>
       <SyncBanner />
       {renderContent()}
       <FloatingAddButton
         label={t('fields.actions.add')}
         onPress={() => openScreen('FieldEditor')}
       />
-    </View>
+    </KeyboardScreen>
   );
 }
-
-const styles = StyleSheet.create({ screen: { flex: 1 } });
