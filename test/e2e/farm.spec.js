@@ -71,6 +71,35 @@ test('a shapefile becomes fields, and importing their export adds none', async (
   expect(await countFields(user)).toBe(3);
 });
 
+test('a parcel on a field updates it, and overlapping fields keep their fill', async ({ page }) => {
+  const user = await createTestUser();
+  const { fieldId } = await createTestField(user, { cellSizeM: 10 });
+  const features = Object.entries({ Moved: 401, Trial: 100 }).map(([name, widthM]) => ({
+    type: 'Feature',
+    properties: { name },
+    geometry: createRectangle({ widthM, heightM: 300 }),
+  }));
+  features[1].geometry.coordinates[0].reverse();
+  await signIn(page, user);
+  await importBoundaryFile(page, {
+    name: 'farm.geojson',
+    content: JSON.stringify({ type: 'FeatureCollection', features }),
+  });
+  await expect(page.getByRole('img', { name: 'Map of the parcels' })).toContainText('Test field');
+  await page.getByRole('checkbox', { name: /Trial/, checked: false }).click();
+  await pressButton(page, 'Create 1, update 1');
+  await expect(page.getByRole('button', { name: /Test field/ })).toContainText(/12\.03\sha/);
+  expect((await getAdminDatabase().doc(`fields/${fieldId}`).get()).get('cellSizeM')).toBe(10);
+  expect(await countFields(user)).toBe(2);
+
+  await pressButton(page, 'Map');
+  const isCenterFilled = await page.getByTestId('farm-outlines').evaluate((path) => {
+    const { x, y, width, height } = path.getBBox();
+    return path.isPointInFill({ x: x + width / 2, y: y + height / 2 });
+  });
+  expect(isCenterFilled).toBe(true);
+});
+
 test('300 parcels are created in one flow, then sorted, searched and mapped', async ({ page }) => {
   const getCenter = (index) => [20.2 + (index % 20) * 0.008, 47.1 + Math.floor(index / 20) * 0.004];
   const features = Array.from({ length: 300 }, (_, index) => ({
@@ -112,7 +141,8 @@ test('300 parcels are created in one flow, then sorted, searched and mapped', as
 
   await pressButton(page, 'Map');
   await expect(page.getByTestId('farm-outlines')).toHaveAttribute('d', /^(M[^M]+){300}$/);
-  await page.getByRole('textbox', { name: 'Search fields' }).fill('dulo 217');
+  for (let step = 0; step < 4; step += 1) await pressButton(page, 'Zoom in');
+  await page.getByRole('textbox', { name: 'Search fields' }).fill('217 dulo');
   await expect(page.getByTestId('map-surface')).toContainText('Dűlő 217');
   await page.getByTestId('map-surface').click();
   await openField(page, 'Dűlő 217');

@@ -10,6 +10,8 @@ export const MAP_COLORS = {
   drawingFill: 'rgba(200, 217, 77, 0.3)',
   invalid: '#F87171',
   invalidFill: 'rgba(239, 68, 68, 0.25)',
+  crossing: '#DC2626',
+  gap: '#EA580C',
   handle: '#FFFFFF',
   selectedHandle: '#EA580C',
   otherField: '#FFFFFF',

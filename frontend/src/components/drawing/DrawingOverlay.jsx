@@ -26,8 +26,8 @@ function MidpointHandles({ points }) {
   );
 }
 
-/** The SVG elements of a `useDrawing` result: its outline and its handles. */
-function DrawingOverlay({ drawing, viewport, isInvalid = false }) {
+/** The SVG elements of a `useDrawing` result: its outline, then `children`, then its handles. */
+function DrawingOverlay({ drawing, viewport, isInvalid = false, children }) {
   const { kind, rings, selectedVertex } = drawing;
   const drawnRings = rings.filter((ring) => ring.length > 1);
   const handles = listDrawingHandles(rings, viewport, selectedVertex);
@@ -46,6 +46,7 @@ function DrawingOverlay({ drawing, viewport, isInvalid = false }) {
           fillRule="evenodd"
         />
       ) : null}
+      {children}
       <MidpointHandles points={handles.filter((handle) => handle.isMidpoint)} />
       <HandleCircles
         testID="drawing-vertices"

@@ -1,12 +1,14 @@
-import { mergeBounds, padBounds } from '@barazda/core';
+import { computeBounds, mergeBounds, padBounds } from '@barazda/core';
 import { useState } from 'react';
 import { useLocation } from '../location/useLocation';
 
 const START_MARGIN_M = 300;
 
-/** Where the editor opens: the field, else the farm, else the first GPS fix, else undefined. */
-export function useEditorStartBounds(field, otherFields) {
-  const [startBounds, setStartBounds] = useState(field?.bounds);
+/** Where the editor opens: its boundary, else the farm, else the first GPS fix, else undefined. */
+export function useEditorStartBounds(boundary, otherFields) {
+  const [startBounds, setStartBounds] = useState(() =>
+    boundary ? computeBounds(boundary) : undefined,
+  );
   const { fix } = useLocation({ isEnabled: !startBounds });
   if (!startBounds && otherFields.length > 0) {
     setStartBounds(padBounds(mergeBounds(otherFields.map(({ bounds }) => bounds)), START_MARGIN_M));

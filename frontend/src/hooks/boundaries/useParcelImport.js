@@ -7,23 +7,24 @@ import { useDialog } from '../useDialog';
 import { useSession } from '../useSession';
 
 function buildRequest(row) {
-  const { name, boundary, cellSizeM, crop } = row;
+  const { name, boundary, cellSizeM, crop, overlappedField: field } = row;
+  if (row.isUpdate) return { fieldId: field.id, baseBoundary: field.boundary, boundary, cellSizeM };
   return { name, boundary, cellSizeM, crop, idempotencyKey: getParcelKey(row) };
 }
 
-/** Creates a field per row of `useParcelSelection`. `progress` is null unless that is under way. */
+/** Saves a field per row of `useParcelSelection`. `progress` is null unless that is under way. */
 export function useParcelImport({ onSuccess }) {
   const { t } = useTranslation();
   const session = useSession();
   const { showToast } = useDialog();
-  const [createdCount, setCreatedCount] = useState(0);
+  const [savedCount, setSavedCount] = useState(0);
   const mutation = useMutation({
-    mutationFn: (rows) => importFields(session, rows.map(buildRequest), setCreatedCount),
+    mutationFn: (rows) => importFields(session, rows.map(buildRequest), setSavedCount),
     onSuccess: (result, rows) => showToast(t('fields.import.done', { count: rows.length })),
   });
   return {
     importRows: (rows) => mutation.mutate(rows, { onSuccess }),
-    progress: mutation.isPending ? { createdCount, totalCount: mutation.variables.length } : null,
+    progress: mutation.isPending ? { savedCount, totalCount: mutation.variables.length } : null,
     error: mutation.error,
   };
 }

@@ -1,49 +1,76 @@
-import { buildParcelName, chooseCellSize, classifyParcels } from '@barazda/core';
-import { useCallback, useMemo, useState } from 'react';
+import { buildParcelName, chooseCellSize, classifyParcels, findFieldOverlap } from '@barazda/core';
+import { useMemo, useState } from 'react';
 import { useFields } from '../fields/useFields';
+import { useSession } from '../useSession';
+
+/** Per parcel: its status, the `overlappedField` if any, and whether it `canUpdate` that field. */
+function matchParcels(parcels, fields, uid) {
+  const updatedFields = new Set();
+  return classifyParcels(parcels, fields).map((status, index) => {
+    const overlap = status === 'new' && findFieldOverlap(parcels[index].boundary, fields);
+    if (!overlap) return { status, canUpdate: false };
+    const { field, isMutual } = overlap;
+    const canUpdate = field.ownerId === uid;
+    // A part of a field, or a merger of several, replaces a boundary only if the user says so.
+    const isSuccessor = canUpdate && isMutual && !updatedFields.has(field);
+    if (isSuccessor) updatedFields.add(field);
+    return { status, overlappedField: field, canUpdate, isSuccessor };
+  });
+}
 
 /**
- * The parcels of a boundary `summary` as rows under the user's options. Every parcel that can
- * become a new field starts out selected.
+ * The parcels of a boundary `summary` as rows under the user's options. A row with `isUpdate`
+ * replaces the boundary of its `overlappedField`; any other becomes a new field.
  */
 export function useParcelSelection(summary) {
   const { fields } = useFields();
+  const { uid } = useSession().user;
   const { fields: parcels, nameAttribute, cropAttribute } = summary;
   const [options, setOptions] = useState({ nameAttribute, cropAttribute, cellSizeM: null });
-  const [deselectedIndexes, setDeselectedIndexes] = useState(() => new Set());
-  const statuses = useMemo(() => classifyParcels(parcels, fields), [parcels, fields]);
+  const [choices, setChoices] = useState(() => parcels.map(() => ({})));
+  const matches = useMemo(() => matchParcels(parcels, fields, uid), [parcels, fields, uid]);
 
   const rows = useMemo(
     () =>
-      parcels.map((parcel, index) => ({
-        ...parcel,
-        index,
-        status: statuses[index],
-        isSelected: statuses[index] === 'new' && !deselectedIndexes.has(index),
-        name: buildParcelName(parcel, options.nameAttribute),
-        crop: parcel.attributes[options.cropAttribute] ?? null,
-        cellSizeM: parcel.error
-          ? null
-          : chooseCellSize(parcel, options.cellSizeM ?? parcel.cellSizeM),
-      })),
-    [parcels, statuses, deselectedIndexes, options],
+      parcels.map((parcel, index) => {
+        const { status, overlappedField, isSuccessor = false } = matches[index];
+        const { isUpdate = isSuccessor, isSelected = isSuccessor || !overlappedField } =
+          choices[index];
+        const preferredSizeM =
+          options.cellSizeM ?? ((isUpdate && overlappedField) || parcel).cellSizeM;
+        return {
+          ...parcel,
+          ...matches[index],
+          index,
+          isSelected: status === 'new' && isSelected,
+          isUpdate: matches[index].canUpdate && isUpdate,
+          name: buildParcelName(parcel, options.nameAttribute),
+          crop: parcel.attributes[options.cropAttribute] ?? null,
+          cellSizeM: parcel.error ? null : chooseCellSize(parcel, preferredSizeM),
+        };
+      }),
+    [parcels, matches, choices, options],
   );
 
-  const toggleRow = useCallback((index) => {
-    setDeselectedIndexes((indexes) => {
-      const nextIndexes = new Set(indexes);
-      if (!nextIndexes.delete(index)) nextIndexes.add(index);
-      return nextIndexes;
-    });
-  }, []);
+  /** `getChanges(row)` returns the `isSelected` or `isUpdate` to set on a row, or a falsy value. */
+  const updateChoices = (getChanges) =>
+    setChoices(choices.map((choice, index) => ({ ...choice, ...getChanges(rows[index]) })));
 
   return {
     rows,
     selectedRows: rows.filter((row) => row.isSelected),
-    countRows: (status) => statuses.filter((other) => other === status).length,
+    countRows: (status) => rows.filter((row) => row.status === status).length,
     options,
     setOption: (key, value) => setOptions((current) => ({ ...current, [key]: value })),
-    toggleRow,
-    selectAll: (isSelected) => setDeselectedIndexes(new Set(isSelected ? [] : parcels.keys())),
+    selectRow: ({ index }, isSelected) =>
+      updateChoices((row) => row.index === index && { isSelected }),
+    selectAll: (isSelected) => updateChoices(() => ({ isSelected })),
+    // A field takes its boundary from one parcel only.
+    setRowUpdate: ({ index, overlappedField }, isUpdate) =>
+      updateChoices((row) =>
+        row.index === index
+          ? { isUpdate }
+          : isUpdate && row.overlappedField === overlappedField && { isUpdate: false },
+      ),
   };
 }

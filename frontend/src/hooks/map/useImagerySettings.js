@@ -1,7 +1,10 @@
 import { useSyncExternalStore } from 'react';
-import { createImagerySettingsStore } from '../../services/map/userStores';
+import { createFileBackedStore } from '../../services/map/createFileBackedStore';
 import { useServices } from '../useServices';
 import { useSessionService } from '../useSession';
+
+const createImagerySettingsStore = (session) =>
+  createFileBackedStore(session, 'imagery.json', null);
 
 /** `imagery` is the `{ urlTemplate, attribution }` in force: the user's, the deployment's or null. */
 export function useImagerySettings() {

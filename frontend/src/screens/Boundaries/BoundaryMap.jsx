@@ -1,21 +1,32 @@
-import { computeBounds } from '@barazda/core';
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import {
+  computeBounds,
+  findPolygonCrossings,
+  isGeographicPosition,
+  padBounds,
+} from '@barazda/core';
+import { useRoute } from '@react-navigation/native';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { Circle } from 'react-native-svg';
 import DrawingOverlay from '../../components/drawing/DrawingOverlay';
 import MapButton from '../../components/map/MapButton';
 import MyPositionButton from '../../components/map/MyPositionButton';
 import PositionOverlay from '../../components/spatial/PositionOverlay';
 import { MIN_DETAIL_ZOOM } from '../../constants/map';
+import { MAP_COLORS } from '../../constants/mapColors';
 import { SPACING, TOUCH_TARGET } from '../../constants/theme';
 import { useFields } from '../../hooks/fields/useFields';
 import { useLocation } from '../../hooks/location/useLocation';
 import { useEditorStartBounds } from '../../hooks/boundaries/useEditorStartBounds';
 import { useServices } from '../../hooks/useServices';
+import GapOverlay from './GapOverlay';
 import OtherFieldsOverlay from './OtherFieldsOverlay';
 import StartActions from './StartActions';
 
 const OVERVIEW_TAP_ZOOM_LEVELS = 3;
+const CROSSING_REASONS = ['polygonSelfIntersects', 'holeOutsidePolygon', 'holesOverlap'];
+const CROSSING_MARGIN_M = 60;
 // Keeps every handle clear of the measurements, the buttons and the scale.
 const FIT_PADDING = { top: 60, right: 68, bottom: 44, left: 24 };
 
@@ -23,15 +34,33 @@ function LivePosition({ viewport }) {
   return <PositionOverlay viewport={viewport} fix={useLocation().fix} />;
 }
 
-/** The editor's map. `children` go in its top left corner. */
-export default function BoundaryMap({
-  field,
-  drawing,
-  validation,
-  walkedBoundary,
-  searchResult,
-  children,
-}) {
+function CrossingOverlay({ crossings, viewport }) {
+  return crossings
+    .map(viewport.project)
+    .map(([x, y], index) => (
+      <Circle
+        key={index}
+        testID="boundary-crossing"
+        cx={x}
+        cy={y}
+        r={16}
+        fill={MAP_COLORS.panel}
+        fillOpacity={0.5}
+        stroke={MAP_COLORS.crossing}
+        strokeWidth={3}
+      />
+    ));
+}
+
+/** The map of a `useFieldEditor` result. `children` go in its top left corner. */
+export default function BoundaryMap({ field, editor, hasTrack, onWalk, children }) {
+  const {
+    drawing,
+    validation,
+    form,
+    walk: { gaps },
+  } = editor;
+  const { params } = useRoute();
   const { t } = useTranslation();
   const { MapView } = useServices();
   const mapRef = useRef(null);
@@ -40,20 +69,30 @@ export default function BoundaryMap({
     () => fields.filter(({ id }) => id !== field?.id),
     [fields, field?.id],
   );
-  const startBounds = useEditorStartBounds(field, otherFields);
+  const startBounds = useEditorStartBounds(drawing.geometry, otherFields);
   const isEmpty = drawing.rings[0].length === 0;
   const isInvalid = Boolean(drawing.geometry && validation.error);
 
-  const { setGeometry } = drawing;
-  useEffect(() => {
-    if (!walkedBoundary) return;
-    setGeometry(walkedBoundary);
-    mapRef.current.fitBounds(computeBounds(walkedBoundary));
-  }, [setGeometry, walkedBoundary]);
+  const crossings = useMemo(
+    () =>
+      CROSSING_REASONS.includes(validation.error?.reason)
+        ? findPolygonCrossings(drawing.geometry)
+        : [],
+    [drawing.geometry, validation],
+  );
+
+  // On opening and on Save only: while the user draws, the map must not move under the finger.
+  const zoomToCrossing = useEffectEvent(() => {
+    const [crossing] = crossings;
+    if (crossing)
+      mapRef.current.fitBounds(padBounds([...crossing, ...crossing], CROSSING_MARGIN_M));
+  });
+  useEffect(() => zoomToCrossing(), [form.submitCount]);
 
   useEffect(() => {
-    if (searchResult) mapRef.current.centerOn(searchResult.position, searchResult.zoom);
-  }, [searchResult]);
+    const [lon, lat, zoom] = params?.place?.split(',').map(Number) ?? [];
+    if (zoom && isGeographicPosition([lon, lat])) mapRef.current.centerOn([lon, lat], zoom);
+  }, [params]);
 
   const centerMap = (position, zoom) => mapRef.current?.centerOn(position, zoom);
 
@@ -71,10 +110,13 @@ export default function BoundaryMap({
       <>
         <OtherFieldsOverlay fields={otherFields} viewport={viewport} />
         <LivePosition viewport={viewport} />
-        <DrawingOverlay drawing={drawing} viewport={viewport} isInvalid={isInvalid} />
+        <DrawingOverlay drawing={drawing} viewport={viewport} isInvalid={isInvalid}>
+          <GapOverlay gaps={gaps} viewport={viewport} />
+          <CrossingOverlay crossings={crossings} viewport={viewport} />
+        </DrawingOverlay>
       </>
     ),
-    [drawing, isInvalid, otherFields],
+    [crossings, drawing, gaps, isInvalid, otherFields],
   );
 
   return (
@@ -96,11 +138,18 @@ export default function BoundaryMap({
               onPress={() => mapRef.current.fitBounds(computeBounds(drawing.geometry))}
             />
           ) : null}
+          {drawing.geometry && (field || hasTrack) ? (
+            <MapButton
+              icon="walk"
+              label={t(hasTrack ? 'boundaryWalk.continue' : 'boundaryWalk.open')}
+              onPress={onWalk}
+            />
+          ) : null}
         </>
       }
     >
       <View style={styles.corner}>
-        {isEmpty ? <StartActions /> : null}
+        {isEmpty ? <StartActions hasTrack={hasTrack} onWalk={onWalk} /> : null}
         {children}
       </View>
     </MapView>

@@ -45,16 +45,23 @@ function StatusMessage({ message, isError }) {
 }
 
 /** The live area and cell count, and why the field cannot be saved. Taps pass through to the map. */
-export default function BoundaryStatus({ hasBoundary, validation, saveError }) {
+export default function BoundaryStatus({ editor }) {
+  const { drawing, validation, walk } = editor;
+  const { formatDistance } = useFormatters();
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
+  const saveError = isOnline && editor.saveError?.reason === 'offline' ? null : editor.saveError;
 
   function getMessage() {
     if (saveError?.reason === 'offline') return t('fieldEditor.offline');
     if (saveError) return t('fieldEditor.notSaved', { reason: getErrorMessage(saveError) });
-    if (hasBoundary && validation.error) return getErrorMessage(validation.error);
-    return isOnline ? null : t('fieldEditor.needsConnection');
+    if (drawing.geometry && validation.error) return getErrorMessage(validation.error);
+    if (walk.gapLengthM > 0) {
+      return t('fieldEditor.gap.notice', { distance: formatDistance(walk.gapLengthM) });
+    }
+    if (isOnline) return null;
+    return t(walk.isKept ? 'fieldEditor.draftKept' : 'fieldEditor.needsConnection');
   }
 
   const message = getMessage();

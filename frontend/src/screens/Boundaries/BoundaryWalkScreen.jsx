@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
-import IconButton from '../../components/IconButton';
 import LoadingState from '../../components/LoadingState';
 import ScreenFooter from '../../components/ScreenFooter';
 import StatisticRow from '../../components/StatisticRow';
-import { COLORS, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { useBoundaryWalk } from '../../hooks/boundaries/useBoundaryWalk';
-import { useDialog } from '../../hooks/useDialog';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
+import DiscardTrackButton from './DiscardTrackButton';
 import TrackMap from './TrackMap';
 
 const STATUS_APPEARANCE = {
@@ -21,6 +20,7 @@ const STATUS_APPEARANCE = {
   waiting: { tone: 'warning', icon: 'locate' },
   inaccurate: { tone: 'warning' },
   denied: { tone: 'error' },
+  approximate: { tone: 'error' },
   unsaved: { tone: 'error' },
 };
 
@@ -47,32 +47,21 @@ function WalkSummary({ walk: { status, lengthM, boundary, fix } }) {
           accuracy: formatDistance(MAX_TRACK_ACCURACY_M),
         })}
         actionLabel={t('boundaryWalk.openSettings')}
-        onAction={status === 'denied' ? location.openSettings : null}
+        onAction={['denied', 'approximate'].includes(status) ? location.openSettings : null}
       />
     </>
   );
 }
 
-export default function BoundaryWalkScreen({ navigation }) {
+export default function BoundaryWalkScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { confirm } = useDialog();
-  const { formatDistance } = useFormatters();
-  const walk = useBoundaryWalk();
+  const walk = useBoundaryWalk(route.params ?? {}, navigation.setParams);
   if (!walk.isLoaded) return <LoadingState />;
 
-  async function confirmAndDiscardTrack() {
-    const isConfirmed = await confirm({
-      title: t('boundaryWalk.discardTitle'),
-      message: t('boundaryWalk.discardMessage', { distance: formatDistance(walk.lengthM) }),
-      confirmLabel: t('discard.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) walk.discardTrack();
+  function openInEditor() {
+    walk.finishWalk();
+    navigation.popTo('FieldEditor', route.params);
   }
-
-  // The track stays stored until the editor has saved the field.
-  const openInEditor = () =>
-    navigation.popTo('FieldEditor', { walkedBoundary: walk.boundary }, { merge: true });
 
   const recordButtonProps = walk.isRecording
     ? { icon: 'pause', label: t('boundaryWalk.pause'), onPress: walk.pauseRecording }
@@ -89,12 +78,7 @@ export default function BoundaryWalkScreen({ navigation }) {
         <WalkSummary walk={walk} />
         <View style={styles.actions}>
           {walk.hasTrack ? (
-            <IconButton
-              icon="trash-outline"
-              color={COLORS.error}
-              label={t('boundaryWalk.discard')}
-              onPress={confirmAndDiscardTrack}
-            />
+            <DiscardTrackButton lengthM={walk.lengthM} onDiscard={walk.discardTrack} />
           ) : null}
           <Button
             {...recordButtonProps}

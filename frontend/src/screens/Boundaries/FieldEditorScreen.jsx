@@ -1,15 +1,18 @@
 import { FormikProvider } from 'formik';
-import { useLayoutEffect } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import DrawingToolbar from '../../components/drawing/DrawingToolbar';
 import IconButton from '../../components/IconButton';
 import KeyboardScreen from '../../components/KeyboardScreen';
+import LoadingState from '../../components/LoadingState';
 import { useFieldActions } from '../../hooks/fields/useFieldActions';
 import { useFieldEditor } from '../../hooks/boundaries/useFieldEditor';
+import { useWalkDrafts } from '../../hooks/boundaries/useWalkDrafts';
 import { useDialog } from '../../hooks/useDialog';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useServices } from '../../hooks/useServices';
 import withField from '../withField';
 import BoundaryMap from './BoundaryMap';
 import BoundaryStatus from './BoundaryStatus';
@@ -35,12 +38,34 @@ function FieldEditor({ navigation, route, field }) {
   const { t } = useTranslation();
   const { showToast } = useDialog();
   const isWide = useIsWideLayout();
-  const editor = useFieldEditor({ field, onSaved: closeAfterSaving });
+  const { createUuid } = useServices();
+  const { drafts, updateDraft } = useWalkDrafts();
+  const [newDraftId] = useState(() => createUuid());
+  const draft = drafts.find(({ id }) => id === route.params?.draftId);
+  const resumableDraft =
+    draft ?? drafts.find(({ id, fieldId }) => id === newDraftId || fieldId === field?.id);
+  const editor = useFieldEditor({
+    field,
+    draft,
+    onSaved: () => closeEditor(t('fieldEditor.saved')),
+    onDraftKept: () => closeEditor(t('fieldEditor.draftKept')),
+  });
   const allowLeave = useDiscardGuard(editor.isDirty);
 
-  function closeAfterSaving() {
+  function openWalk() {
+    const params = { draftId: resumableDraft?.id ?? newDraftId, fieldId: field?.id };
+    updateDraft(params.draftId, {
+      details: { ...resumableDraft?.details, ...editor.changedDetails },
+      baseBoundary: resumableDraft?.baseBoundary ?? field?.boundary,
+    });
+    // An editor that stayed open on the draft would save the track as it was before.
+    if (draft) navigation.replace('BoundaryWalk', params);
+    else navigation.navigate('BoundaryWalk', params);
+  }
+
+  function closeEditor(message) {
     allowLeave();
-    showToast(t('fieldEditor.saved'));
+    showToast(message);
     if (field) navigation.goBack();
     else navigation.popToTop();
   }
@@ -62,16 +87,11 @@ function FieldEditor({ navigation, route, field }) {
       <View style={styles.workspace}>
         <BoundaryMap
           field={field}
-          drawing={editor.drawing}
-          validation={editor.validation}
-          walkedBoundary={route.params?.walkedBoundary}
-          searchResult={route.params?.searchResult}
+          editor={editor}
+          hasTrack={Boolean(resumableDraft)}
+          onWalk={openWalk}
         >
-          <BoundaryStatus
-            hasBoundary={Boolean(editor.drawing.geometry)}
-            validation={editor.validation}
-            saveError={editor.saveError}
-          />
+          <BoundaryStatus editor={editor} />
         </BoundaryMap>
         <DrawingToolbar drawing={editor.drawing} canAddHoles />
       </View>
@@ -89,11 +109,10 @@ function FieldEditor({ navigation, route, field }) {
 const ExistingFieldEditor = withField(FieldEditor);
 
 export default function FieldEditorScreen(props) {
-  return props.route.params?.fieldId ? (
-    <ExistingFieldEditor {...props} />
-  ) : (
-    <FieldEditor {...props} />
-  );
+  const { fieldId, draftId } = props.route.params ?? {};
+  if (!useWalkDrafts().isLoaded) return <LoadingState />;
+  const Editor = fieldId ? ExistingFieldEditor : FieldEditor;
+  return <Editor key={draftId} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -3,20 +3,24 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADII } from '../../constants/theme';
+import { useFields } from '../../hooks/fields/useFields';
 import { useServices } from '../../hooks/useServices';
 import FarmOverlay from '../Fields/FarmOverlay';
+import OtherFieldsOverlay from './OtherFieldsOverlay';
 
-/** Shows where the valid parcels lie, so that a misplaced file is seen before it is imported. */
+/** The valid parcels among the user's fields, so that a misplaced file is seen before the import. */
 export default function ParcelMap({ rows }) {
   const { t } = useTranslation();
   const { MapView } = useServices();
+  const { fields } = useFields();
   const outlines = useMemo(
     () =>
       rows
         .filter((row) => !row.error)
-        .map(({ index, name, boundary }) => ({
+        .map(({ index, name, boundary, status, overlappedField }) => ({
           id: index,
-          name,
+          // Where a field lies already, the map shows the field's name.
+          name: status === 'existing' || overlappedField ? '' : name,
           boundary,
           bounds: computeBounds(boundary),
         })),
@@ -28,7 +32,12 @@ export default function ParcelMap({ rows }) {
       <MapView
         label={t('fields.import.mapLabel')}
         initialBounds={mergeBounds(outlines.map((outline) => outline.bounds))}
-        renderOverlay={(viewport) => <FarmOverlay fields={outlines} viewport={viewport} />}
+        renderOverlay={(viewport) => (
+          <>
+            <FarmOverlay fields={outlines} viewport={viewport} />
+            <OtherFieldsOverlay fields={fields} viewport={viewport} />
+          </>
+        )}
       />
     </View>
   );

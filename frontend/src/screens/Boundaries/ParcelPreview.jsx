@@ -32,6 +32,15 @@ export default function ParcelPreview({ fileName, summary, onPickFile, onDone })
     .filter(([, count]) => count > 0)
     .map(([status, count]) => t(`fields.import.omissions.${status}`, { count }));
 
+  function getActionLabel() {
+    if (newCount === 0) return t('common.done');
+    const updateCount = selectedRows.filter((row) => row.isUpdate).length;
+    const createCount = selectedRows.length - updateCount;
+    if (updateCount === 0) return t('fields.import.create', { count: createCount });
+    if (createCount === 0) return t('fields.import.update', { count: updateCount });
+    return t('fields.import.createAndUpdate', { createCount, updateCount });
+  }
+
   const header = (
     <View style={styles.header}>
       <ParcelMap rows={rows} />
@@ -64,7 +73,7 @@ export default function ParcelPreview({ fileName, summary, onPickFile, onDone })
         <ScreenList
           data={rows}
           keyExtractor={(row) => String(row.index)}
-          renderItem={({ item }) => <ParcelRow row={item} onToggle={selection.toggleRow} />}
+          renderItem={({ item }) => <ParcelRow row={item} selection={selection} />}
           ListHeaderComponent={header}
           contentContainerStyle={styles.content}
         />
@@ -74,15 +83,11 @@ export default function ParcelPreview({ fileName, summary, onPickFile, onDone })
         {progress ? (
           <ProgressBar
             label={t('fields.import.progress', progress)}
-            progress={progress.createdCount / progress.totalCount}
+            progress={progress.savedCount / progress.totalCount}
           />
         ) : (
           <Button
-            label={
-              newCount > 0
-                ? t('fields.import.create', { count: selectedRows.length })
-                : t('common.done')
-            }
+            label={getActionLabel()}
             isDisabled={newCount > 0 && selectedRows.length === 0}
             onPress={() => (newCount > 0 ? importRows(selectedRows) : onDone())}
           />

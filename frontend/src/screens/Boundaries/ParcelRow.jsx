@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import CheckboxRow from '../../components/CheckboxRow';
+import ChoicePicker from '../../components/ChoicePicker';
 import FieldOutline from '../../components/field/FieldOutline';
 import ListRow from '../../components/ListRow';
 import { COLORS, SPACING, TONES } from '../../constants/theme';
@@ -12,7 +13,33 @@ import { useFormatters } from '../../hooks/useFormatters';
 
 const STATUS_TONES = { new: 'success', existing: 'neutral', repeated: 'neutral', invalid: 'error' };
 
-export default function ParcelRow({ row, onToggle }) {
+function OverlapChoice({ row, onChange }) {
+  const { t } = useTranslation();
+  const { formatArea } = useFormatters();
+  const { name, areaHa } = row.overlappedField;
+  const label = `${t('fields.overlap.title', { name })} (${formatArea(areaHa)})`;
+  return (
+    <View style={styles.overlap}>
+      {row.isSelected && row.canUpdate ? (
+        <ChoicePicker
+          label={label}
+          options={['update', 'create'].map((value) => ({
+            value,
+            label: t(`fields.overlap.${value}`),
+          }))}
+          value={row.isUpdate ? 'update' : 'create'}
+          onChange={(value) => onChange(row, value === 'update')}
+        />
+      ) : (
+        <AppText variant="label" color={COLORS.warning}>
+          {label}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+export default function ParcelRow({ row, selection }) {
   const { t } = useTranslation();
   const { formatArea, formatDistance } = useFormatters();
   const getErrorMessage = useErrorMessage();
@@ -33,7 +60,7 @@ export default function ParcelRow({ row, onToggle }) {
         <CheckboxRow
           {...rowProps}
           isChecked={row.isSelected}
-          onChange={() => onToggle(row.index)}
+          onChange={(isSelected) => selection.selectRow(row, isSelected)}
         />
       );
     if (!row.error) {
@@ -53,10 +80,16 @@ export default function ParcelRow({ row, onToggle }) {
     );
   }
 
-  return <Card style={styles.card}>{renderRow()}</Card>;
+  return (
+    <Card style={styles.card}>
+      {renderRow()}
+      {row.overlappedField ? <OverlapChoice row={row} onChange={selection.setRowUpdate} /> : null}
+    </Card>
+  );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, marginBottom: SPACING.small },
+  card: { padding: 0, gap: 0, marginBottom: SPACING.small },
+  overlap: { padding: SPACING.medium, paddingTop: 0 },
   row: { padding: SPACING.medium },
 });

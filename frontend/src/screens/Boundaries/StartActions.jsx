@@ -1,22 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Chip from '../../components/Chip';
 import { SHADOWS, SPACING } from '../../constants/theme';
-import { useStoredTrack } from '../../hooks/boundaries/useStoredTrack';
 
 /** The ways to begin a boundary other than tapping: find its place, or record it with GPS. */
-export default function StartActions() {
+export default function StartActions({ hasTrack, onWalk }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { hasTrack } = useStoredTrack();
+  const { params } = useRoute();
   return (
     <View style={styles.row}>
       <Chip
         role="button"
         icon="search"
         label={t('common.search')}
-        onPress={() => navigation.navigate('PlaceSearch')}
+        onPress={() => navigation.navigate('PlaceSearch', params)}
         style={styles.action}
       />
       <Chip
@@ -24,7 +23,7 @@ export default function StartActions() {
         icon="walk"
         label={t(hasTrack ? 'boundaryWalk.continue' : 'boundaryWalk.open')}
         isSelected={hasTrack}
-        onPress={() => navigation.navigate('BoundaryWalk')}
+        onPress={onWalk}
         style={styles.action}
       />
     </View>

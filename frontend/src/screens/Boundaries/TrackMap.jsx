@@ -1,4 +1,4 @@
-import { buildGeometryPath, computeBounds, padBounds } from '@barazda/core';
+import { buildGeometryPath, computeBounds, findTrackGaps, padBounds } from '@barazda/core';
 import { useRef } from 'react';
 import { Circle } from 'react-native-svg';
 import OutlinedPath from '../../components/field/OutlinedPath';
@@ -8,6 +8,7 @@ import { MAP_COLORS } from '../../constants/mapColors';
 import { COLORS } from '../../constants/theme';
 import { useFields } from '../../hooks/fields/useFields';
 import { useServices } from '../../hooks/useServices';
+import GapOverlay from './GapOverlay';
 import OtherFieldsOverlay from './OtherFieldsOverlay';
 
 const TRACK_MARGIN_M = 80;
@@ -24,6 +25,7 @@ function TrackOverlay({ positions, viewport }) {
         width={3}
         fill={MAP_COLORS.drawingFill}
       />
+      <GapOverlay gaps={findTrackGaps(positions)} viewport={viewport} />
       <Circle
         cx={startX}
         cy={startY}

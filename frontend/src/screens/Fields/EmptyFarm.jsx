@@ -6,12 +6,14 @@ import { FLOATING_BUTTON_CLEARANCE } from '../../components/FloatingAddButton';
 import ScrollScreen from '../../components/ScrollScreen';
 import { SPACING } from '../../constants/theme';
 import VerificationNotice from './VerificationNotice';
+import WalkDraftsCard from './WalkDraftsCard';
 
 export default function EmptyFarm({ onNavigate }) {
   const { t } = useTranslation();
   return (
     <ScrollScreen contentStyle={styles.content}>
       <VerificationNotice />
+      <WalkDraftsCard onNavigate={onNavigate} />
       <EmptyState
         icon="map-outline"
         title={t('fields.empty.title')}

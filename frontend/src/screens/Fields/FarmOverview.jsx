@@ -11,6 +11,7 @@ import FarmSummaryCard from './FarmSummaryCard';
 import FieldList from './FieldList';
 import FieldsToolbar from './FieldsToolbar';
 import VerificationNotice from './VerificationNotice';
+import WalkDraftsCard from './WalkDraftsCard';
 
 /** The list and the farm map: side by side on a wide screen, otherwise one at a time. */
 export default function FarmOverview({ fields, onNavigate }) {
@@ -34,6 +35,7 @@ export default function FarmOverview({ fields, onNavigate }) {
         onWalk={() => onNavigate('BoundaryWalk')}
         onExport={() => setIsExportOpen(true)}
       />
+      <WalkDraftsCard onNavigate={onNavigate} />
     </>
   );
 

@@ -80,12 +80,12 @@ function SettlementResults({ query, onSelect }) {
 }
 
 /** Searches the bundled settlements, or reads coordinates, and shows the result in the editor. */
-export default function PlaceSearchScreen({ navigation }) {
+export default function PlaceSearchScreen({ navigation, route }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const parsedPosition = parseCoordinateText(query);
   const showInEditor = (position, zoom) =>
-    navigation.popTo('FieldEditor', { searchResult: { position, zoom } }, { merge: true });
+    navigation.popTo('FieldEditor', { ...route.params, place: [...position, zoom].join() });
   return (
     <ScrollScreen>
       <SearchField autoFocus label={t('placeSearch.label')} value={query} onChangeText={setQuery} />

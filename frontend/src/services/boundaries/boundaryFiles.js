@@ -18,10 +18,14 @@ export async function parseBoundaryFile(session, file) {
   return uploadFile(session, 'parseBoundaryFile', { file });
 }
 
-/** Creates a field per request, and calls `onProgress` with the count created so far. */
+/** Updates the field of each request with a `fieldId` and creates the others, reporting the count. */
 export async function importFields(session, requests, onProgress) {
   const results = [];
-  for (const fields of splitFieldRequests(requests)) {
+  for (const request of requests.filter(({ fieldId }) => fieldId)) {
+    onProgress(results.length);
+    results.push(await session.callFunction('saveField', request));
+  }
+  for (const fields of splitFieldRequests(requests.filter(({ fieldId }) => !fieldId))) {
     onProgress(results.length);
     results.push(...(await session.callFunction('importFields', { fields })).fields);
   }

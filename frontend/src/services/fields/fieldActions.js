@@ -7,7 +7,13 @@ import { waitUntilFieldListed } from './fieldList';
 export async function saveField(session, request) {
   const result = await session.callFunction('saveField', request);
   // An earlier attempt succeeded without a response, and the form may have changed since.
-  if (result.isExisting) return saveField(session, { ...request, fieldId: result.fieldId });
+  if (result.isExisting) {
+    return saveField(session, {
+      ...request,
+      fieldId: result.fieldId,
+      baseBoundary: request.boundary,
+    });
+  }
   await waitUntilFieldListed(session, result.fieldId);
   return result;
 }

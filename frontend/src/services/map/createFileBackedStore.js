@@ -6,30 +6,30 @@ import { getUserDirectory } from '../cache/storageKeys';
 const FILE_FORMAT = defineFormat('device file');
 
 /** Resolves to the stored value, or to null if the file is missing or unreadable. */
-export async function readVersionedFile(fileStore, path) {
+export async function readVersionedFile(fileStore, path, format = FILE_FORMAT) {
   try {
-    return FILE_FORMAT.migrateValue(JSON.parse(await fileStore.readText(path))).value;
+    return format.migrateValue(JSON.parse(await fileStore.readText(path))).value;
   } catch {
     return null;
   }
 }
 
-export function writeVersionedFile(fileStore, path, value) {
-  return fileStore.writeText(path, JSON.stringify(FILE_FORMAT.addVersion({ value })));
+export function writeVersionedFile(fileStore, path, value, format = FILE_FORMAT) {
+  return fileStore.writeText(path, JSON.stringify(format.addVersion({ value })));
 }
 
 /**
  * An observable `{ value, isLoaded }` that is kept in the user's directory, which the cache never
  * evicts. `setValue` takes effect at once and rejects if the file cannot be written.
  */
-export function createFileBackedStore(session, fileName, defaultValue) {
+export function createFileBackedStore(session, fileName, defaultValue, format = FILE_FORMAT) {
   const { fileStore } = session.services;
   const path = `${getUserDirectory(session)}/${fileName}`;
   const store = createStore({ value: defaultValue, isLoaded: false });
   const runExclusive = createMutex();
 
   const loaded = runExclusive(async () => {
-    const value = (await readVersionedFile(fileStore, path)) ?? defaultValue;
+    const value = (await readVersionedFile(fileStore, path, format)) ?? defaultValue;
     if (!store.getState().isLoaded) store.setState({ value, isLoaded: true });
   });
 
@@ -39,7 +39,7 @@ export function createFileBackedStore(session, fileName, defaultValue) {
     subscribe: store.subscribe,
     setValue(value) {
       store.setState({ value, isLoaded: true });
-      return runExclusive(() => writeVersionedFile(fileStore, path, value));
+      return runExclusive(() => writeVersionedFile(fileStore, path, value, format));
     },
   };
 }
