@@ -1,8 +1,8 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { DomainError, MAX_BATCH_VERTEX_COUNT, countPolygonVertices } from '@barazda/core';
 import { FieldValue } from 'firebase-admin/firestore';
+import { runAccountTransaction } from '../../middleware/runAccountTransaction.js';
 import { collections } from '../../models/collections.js';
-import { getDatabase } from '../../models/database.js';
 import { buildMembership, getOwnerMembershipReference } from '../../models/membership.js';
 import { buildFieldDocuments } from './buildFieldDocuments.js';
 
@@ -74,8 +74,9 @@ export async function createFields(caller, requests) {
   const draftsByKey = await buildDrafts(keyedRequests);
   const keys = [...draftsByKey.keys()];
 
-  return getDatabase().runTransaction(async (transaction) => {
+  return runAccountTransaction(caller, async (transaction, chargeQuota) => {
     const targets = await readTargets(transaction, caller.uid, keys);
+    chargeQuota({ fields: targets.filter((target) => !target.exists).length });
     const results = targets.map((target, index) => {
       const draft = draftsByKey.get(keys[index]);
       if (!target.exists) writeField(transaction, caller, target.id, draft);

@@ -1,4 +1,3 @@
-import { DomainError } from '@barazda/core';
 import { doc, runTransaction, serverTimestamp } from 'firebase/firestore';
 import { convertFirestoreError } from '../firestore/convertFirestoreError';
 import { waitUntilFieldListed } from './fieldList';
@@ -19,16 +18,19 @@ export async function saveField(session, request) {
 }
 
 export async function deleteField(session, fieldId) {
-  const { firestore, network } = session.services;
-  if (!network.isOnline()) throw new DomainError('offline', 'Deleting a field needs a connection.');
+  const { firestore } = session.services;
   try {
     // Without a connection a transaction fails, whereas updateDoc would stay pending.
-    await runTransaction(firestore, async (transaction) => {
-      transaction.update(doc(firestore, 'fields', fieldId), {
-        deleted: true,
-        updatedAt: serverTimestamp(),
-      });
-    });
+    await runTransaction(
+      firestore,
+      async (transaction) => {
+        transaction.update(doc(firestore, 'fields', fieldId), {
+          deleted: true,
+          updatedAt: serverTimestamp(),
+        });
+      },
+      { maxAttempts: 1 },
+    );
   } catch (error) {
     throw convertFirestoreError(error);
   }

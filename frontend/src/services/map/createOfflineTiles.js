@@ -76,7 +76,6 @@ export function createOfflineTiles(session) {
 
   // Two slots alternate, so the previous download stays usable until the new one is complete.
   async function saveArea({ fieldId, fieldBounds, plan, urlTemplate, onProgress, signal }) {
-    if (!network.isOnline()) throw new DomainError('offline', 'Saving tiles needs a connection');
     const previousArea = store.getState().find((area) => area.fieldId === fieldId);
     const area = { ...plan, fieldId, urlTemplate, slot: previousArea?.slot === 0 ? 1 : 0 };
     const getAreas = () => [...getOtherAreas(fieldId), area];
@@ -96,6 +95,9 @@ export function createOfflineTiles(session) {
       await writeVersionedFile(fileStore, getManifestPath(fieldId), area);
     } catch (error) {
       await fileStore.removeDirectory(getSlotDirectory(area));
+      if (error.reason === 'tileServerFailed' && !network.isOnline()) {
+        throw new DomainError('offline', 'Saving tiles needs a connection');
+      }
       if (error instanceof DomainError) throw error;
       throw new DomainError('mapStorageFailed', `Writing tiles failed: ${error.message}`);
     }
