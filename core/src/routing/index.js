@@ -1,0 +1,2 @@
+export { outlineDatasets } from './outlineDatasets.js';
+export { routeDatasets } from './routeDatasets.js';

@@ -1,0 +1,108 @@
+import { extent, max, sort } from 'd3-array';
+import simplify from 'simplify-js';
+import { computeAreaHa, createLocalFrame } from '../geometry/index.js';
+import { countSharedPixels, createMask, dilateMask, erodeMask, traceMask } from './pixelMask.js';
+
+const TRACK_PIXEL_M = 2.5;
+/** Radii in pixels that join passes up to 25, 50 and 90 m apart, and add half a pass around them. */
+const PASS_SPACINGS = [
+  { closingRadius: 5, marginRadius: 1 },
+  { closingRadius: 10, marginRadius: 5 },
+  { closingRadius: 18, marginRadius: 9 },
+];
+/** In pixels. Ground that is at most twice as wide, 15 m, is a road. */
+const ROAD_RADIUS = 3;
+/** A narrower spacing is preferred if it encloses this share of what the best one does. */
+const MIN_ENCLOSED_SHARE = 0.95;
+/** Fewer positions are samples, which are scattered and do not form passes. */
+const MIN_TRACK_POSITION_COUNT = 500;
+const SAMPLE_CLOSING_RADIUS = 100;
+const MIN_SAMPLE_MARGIN_M = 25;
+const MIN_AREA_HA = 0.1;
+const SIMPLIFICATION_TOLERANCE_PIXELS = 1.1;
+
+/** The positions at which a machine was not known to be idle, in metres from the first. */
+function listWorkPoints(datasets) {
+  const points = { frame: null, eastings: [], northings: [] };
+  for (const { rowCount, longitudes, latitudes, columns } of datasets) {
+    const workStates = columns.find(
+      ({ quantityId, categories }) => quantityId === 'workState' && !categories,
+    )?.values;
+    const hasWorkState = workStates?.some((state) => state > 0);
+    for (let index = 0; index < rowCount; index++) {
+      if (Number.isNaN(longitudes[index]) || (hasWorkState && workStates[index] === 0)) continue;
+      const position = [longitudes[index], latitudes[index]];
+      points.frame ??= createLocalFrame(position);
+      const point = points.frame.toLocal(position);
+      points.eastings.push(point[0]);
+      points.northings.push(point[1]);
+    }
+  }
+  return points;
+}
+
+function rasterizePoints({ eastings, northings }, pixelM) {
+  const columnsByRow = new Map();
+  for (let index = 0; index < eastings.length; index++) {
+    const row = Math.floor(northings[index] / pixelM);
+    if (!columnsByRow.has(row)) columnsByRow.set(row, new Set());
+    columnsByRow.get(row).add(Math.floor(eastings[index] / pixelM));
+  }
+  return createMask(columnsByRow);
+}
+
+function convertToPolygons(mask, frame, pixelM) {
+  const convertRing = (ring) =>
+    simplify(
+      ring.map(([x, y]) => ({ x, y })),
+      SIMPLIFICATION_TOLERANCE_PIXELS,
+      true,
+    ).map(({ x, y }) => frame.toPosition([x * pixelM, y * pixelM]));
+  const isLargeEnough = (ring) => computeAreaHa({ coordinates: [ring] }) >= MIN_AREA_HA;
+  const polygons = traceMask(mask)
+    .map((rings) => ({
+      type: 'Polygon',
+      coordinates: rings.map(convertRing).filter(isLargeEnough),
+    }))
+    .filter(({ coordinates }) => coordinates.length > 0);
+  return sort(polygons, (polygon) => -computeAreaHa(polygon));
+}
+
+/** A morphological closing joins the passes, and an opening then removes the roads. */
+function outlineTrack(points) {
+  const trackMask = rasterizePoints(points, TRACK_PIXEL_M);
+  const candidates = PASS_SPACINGS.map(({ closingRadius, marginRadius }) => {
+    const coreMask = erodeMask(dilateMask(trackMask, closingRadius), closingRadius + ROAD_RADIUS);
+    const mask = dilateMask(coreMask, ROAD_RADIUS + marginRadius);
+    return { mask, enclosedCount: countSharedPixels(mask, trackMask) };
+  });
+  const requiredCount = MIN_ENCLOSED_SHARE * max(candidates, ({ enclosedCount }) => enclosedCount);
+  const { mask } = candidates.find(({ enclosedCount }) => enclosedCount >= requiredCount);
+  return convertToPolygons(mask, points.frame, TRACK_PIXEL_M);
+}
+
+/** A nearly convex hull, with a margin of half the distance between samples. */
+function outlineSamples(points) {
+  const [widthM, heightM] = [points.eastings, points.northings]
+    .map((values) => extent(values))
+    .map(([low, high]) => high - low);
+  const spacingM = Math.sqrt((widthM * heightM) / points.eastings.length);
+  const pixelM = Math.max(TRACK_PIXEL_M, Math.hypot(widthM, heightM) / SAMPLE_CLOSING_RADIUS);
+  const marginRadius = Math.ceil(Math.max(MIN_SAMPLE_MARGIN_M, spacingM / 2) / pixelM);
+  const dilatedMask = dilateMask(
+    rasterizePoints(points, pixelM),
+    SAMPLE_CLOSING_RADIUS + marginRadius,
+  );
+  return convertToPolygons(erodeMask(dilatedMask, SAMPLE_CLOSING_RADIUS), points.frame, pixelM);
+}
+
+/**
+ * Proposes field boundaries for point `datasets`: one GeoJSON Polygon for each separate piece of
+ * worked ground, largest first, without the travel between them.
+ */
+export function outlineDatasets(datasets) {
+  const points = listWorkPoints(datasets);
+  if (!points.frame) return [];
+  const outlines = points.eastings.length >= MIN_TRACK_POSITION_COUNT ? outlineTrack(points) : [];
+  return outlines.length > 0 ? outlines : outlineSamples(points);
+}

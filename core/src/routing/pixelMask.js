@@ -1,0 +1,98 @@
+/* eslint-disable es-x/no-set-prototype-union -- polygonClipping is not a Set */
+import { range } from 'd3-array';
+import polygonClipping from 'polygon-clipping';
+
+// A mask maps a row to its runs of set pixels, `[start, end)` in ascending order, so its size
+// follows the track and not the distance between the fields.
+
+function mergeSortedRuns(runs, padding) {
+  const merged = [];
+  for (const run of runs) {
+    const last = merged[merged.length - 1];
+    if (last && run[0] - padding <= last[1]) last[1] = Math.max(last[1], run[1] + padding);
+    else merged.push([run[0] - padding, run[1] + padding]);
+  }
+  return merged;
+}
+
+function intersectRuns(runs, otherRuns, inset) {
+  return runs.flatMap(([start, end]) =>
+    otherRuns
+      .map((run) => [Math.max(start, run[0] + inset), Math.min(end, run[1] - inset)])
+      .filter((run) => run[0] < run[1]),
+  );
+}
+
+/** The `[rowOffset, halfWidth]` of each row of a disc. */
+const listDiscRows = (radius) =>
+  range(-radius, radius + 1).map((offset) => [
+    offset,
+    Math.round(Math.sqrt(radius ** 2 - offset ** 2)),
+  ]);
+
+const mapRows = (rows, convertRow) =>
+  new Map(
+    Array.from(rows, ([row, content]) => [row, convertRow(content, row)]).filter(
+      ([, runs]) => runs.length > 0,
+    ),
+  );
+
+const mergeRuns = (runs) =>
+  mergeSortedRuns(
+    runs.sort((first, second) => first[0] - second[0]),
+    0,
+  );
+
+/** `columnsByRow` maps a row to the Set of its set columns. */
+export function createMask(columnsByRow) {
+  return mapRows(columnsByRow, (columns) =>
+    mergeRuns(Array.from(columns, (column) => [column, column + 1])),
+  );
+}
+
+export function dilateMask(mask, radius) {
+  const discRows = listDiscRows(radius);
+  const runsByRow = new Map();
+  for (const [row, runs] of mask) {
+    for (const [offset, halfWidth] of discRows) {
+      if (!runsByRow.has(row + offset)) runsByRow.set(row + offset, []);
+      runsByRow.get(row + offset).push(...mergeSortedRuns(runs, halfWidth));
+    }
+  }
+  return mapRows(runsByRow, mergeRuns);
+}
+
+export function erodeMask(mask, radius) {
+  const discRows = listDiscRows(radius);
+  return mapRows(mask, (runs, row) =>
+    discRows.reduce(
+      (keptRuns, [offset, halfWidth]) =>
+        intersectRuns(keptRuns, mask.get(row + offset) ?? [], halfWidth),
+      runs,
+    ),
+  );
+}
+
+export function countSharedPixels(mask, otherMask) {
+  let pixelCount = 0;
+  for (const [row, runs] of mask) {
+    for (const [start, end] of intersectRuns(runs, otherMask.get(row) ?? [], 0))
+      pixelCount += end - start;
+  }
+  return pixelCount;
+}
+
+/** The connected parts of a mask, each as closed rings of `[column, row]`. */
+export function traceMask(mask) {
+  const rectangles = Array.from(mask).flatMap(([row, runs]) =>
+    runs.map(([start, end]) => [
+      [
+        [start, row],
+        [end, row],
+        [end, row + 1],
+        [start, row + 1],
+      ],
+    ]),
+  );
+  return rectangles.length > 0 ? polygonClipping.union(rectangles) : [];
+}
