@@ -1,12 +1,10 @@
 import {
   buildMetricCatalog,
+  createLayerContext,
   decodeChunk,
   getReadingChunkId,
-  locateReadings,
-  loadMetricReadings,
+  loadLayer,
   parseImportRecord,
-  resolveReadingSelection,
-  summarizeReadings,
 } from '@barazda/core';
 import {
   collection,
@@ -17,11 +15,8 @@ import {
   where,
 } from 'firebase/firestore';
 
-/**
- * Reads a layer with the user's own client, in the app's steps but without its caches. Returns the
- * summary with `readCount`, the number of documents read, or null if the source has no readings.
- */
-export async function loadTestLayer(user, { fieldId, boundary, grid }, selection = {}) {
+/** A layer context that reads with the user's own client. `readCounter.count` counts its documents. */
+export async function createTestLayerContext(user, { fieldId, grid }) {
   const timeZone = 'Europe/Budapest';
   const { docs } = await getDocsFromServer(
     query(collection(user.firestore, 'imports'), where('fieldId', '==', fieldId)),
@@ -34,29 +29,31 @@ export async function loadTestLayer(user, { fieldId, boundary, grid }, selection
       completedAt: completedAt?.toMillis(),
     });
   });
-  const resolved = resolveReadingSelection(
-    buildMetricCatalog(imports, timeZone),
-    { source: 'sensor', ...selection },
-    timeZone,
-  );
-  if (!resolved) return null;
-
-  const { metric, period } = resolved;
-  let chunkCount = 0;
-  const loadChunk = async (chunk) => {
-    chunkCount++;
-    const snapshot = await getDocFromServer(
-      doc(user.firestore, 'readings', getReadingChunkId(chunk.importId, chunk.chunkIndex)),
+  const readCounter = { count: docs.length };
+  const downloadChunk = async (chunkId) => {
+    readCounter.count++;
+    return decodeChunk(
+      (await getDocFromServer(doc(user.firestore, 'readings', chunkId))).get('payload'),
     );
-    return decodeChunk(snapshot.get('payload'));
   };
-  const readings = locateReadings(
-    await loadMetricReadings({ metric, period, loadChunk }),
-    boundary,
+  const chunks = {};
+  const loadChunk = ({ importId, chunkIndex }) => {
+    const chunkId = getReadingChunkId(importId, chunkIndex);
+    return (chunks[chunkId] ??= downloadChunk(chunkId));
+  };
+  const catalog = buildMetricCatalog(imports, timeZone);
+  return createLayerContext({
+    field: { id: fieldId, timeZone },
     grid,
-  );
-  return {
-    ...summarizeReadings(readings, { role: metric.role, cellCount: grid.cellCount, timeZone }),
-    readCount: docs.length + chunkCount,
-  };
+    catalog,
+    loadChunk,
+    readCounter,
+  });
+}
+
+/** A layer's summary, computed from its rows, with `readCount`; null if the source has no data. */
+export async function loadTestLayer(user, field, selection = {}) {
+  const context = await createTestLayerContext(user, field);
+  const layer = await loadLayer(context, { source: 'sensor', ...selection });
+  return layer && { ...layer.summary, readCount: context.readCounter.count };
 }

@@ -77,6 +77,7 @@ function canSubtractUnits(firstUnit, secondUnit) {
 
 /** `firstLayer` minus `secondLayer`, or null if their units do not match. */
 export function createDifferenceLayer(firstLayer, secondLayer, label) {
+  if (firstLayer.categories || secondLayer.categories) return null;
   if (!canSubtractUnits(firstLayer.unit, secondLayer.unit)) return null;
   const convertValue = createUnitConverter(secondLayer.unit, firstLayer.unit);
   const values = firstLayer.values.map((firstValue, cellIndex) => {

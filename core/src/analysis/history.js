@@ -1,11 +1,25 @@
 import { bisectLeft, range, rollup, sort, sum } from 'd3-array';
 import { convertDayNumberToKey, getDayNumber } from '../readings/dayNumbers.js';
-import { createDayPeriod, findMetricChunks } from '../readings/index.js';
-import { WHOLE_FIELD } from '../readings/locateReadings.js';
-import { sumGaugesByDay } from '../readings/rainfall.js';
+import { findMetricChunks } from '../datasets/index.js';
+import { WHOLE_FIELD } from '../layers/summaries/locateReadings.js';
+import { sumGaugesByDay } from '../layers/summaries/rainfall.js';
+import { loadLocatedReadings } from '../layers/summaries/summarizeReadings.js';
+import { createDayPeriod } from '../time/index.js';
 
 const MAX_HISTORY_DAY_COUNT = 64;
 const MAX_HISTORY_READING_COUNT = 300000;
+
+/** A chart needs several days or operations, whose rows must be few enough to download. */
+export function hasCellHistory({ dayKeys, periods, isCategorical, columns }) {
+  const isOneOperation = periods.length === 1 && periods[0].isOperation;
+  const dailyRowCount = sum(columns, ({ dataset }) => dataset.rowCount) / dayKeys.length;
+  return (
+    dayKeys.length > 1 &&
+    !isCategorical &&
+    !isOneOperation &&
+    2 * dailyRowCount <= MAX_HISTORY_READING_COUNT
+  );
+}
 
 /**
  * The days of a cell's chart: the block of data days that contains `dayKey`. Blocks are counted
@@ -62,16 +76,18 @@ function averageSums(sums) {
 }
 
 /**
- * Returns a function from a cell index to its `[{ dayKey, cellValue, fieldValue }]`: daily means,
- * or daily totals for rainfall, with null where there is no reading.
+ * Resolves to `getCellHistory(cellIndex)`, which lists `[{ dayKey, cellValue, fieldValue }]`:
+ * daily means, or daily totals for rainfall, with null where there is no reading.
  */
-export function indexCellHistories(locatedReadings, { role, timeZone }) {
-  const sumByDay = role === 'rainfall' ? sumRainfallByDay : sumReadingsByDay;
-  const days = sort(sumByDay(locatedReadings, timeZone), ([dayNumber]) => dayNumber);
-  return (cellIndex) =>
+export async function loadCellHistories(context, choice) {
+  const locatedReadings = await loadLocatedReadings(context, choice);
+  const sumByDay = choice.metric.quantityId === 'rainfall' ? sumRainfallByDay : sumReadingsByDay;
+  const days = sort(sumByDay(locatedReadings, context.field.timeZone), ([dayNumber]) => dayNumber);
+  const getCellHistory = (cellIndex) =>
     days.map(([dayNumber, { sumsByCell, fieldSum }]) => ({
       dayKey: convertDayNumberToKey(dayNumber),
       cellValue: averageSums([sumsByCell.get(cellIndex), sumsByCell.get(WHOLE_FIELD)]),
       fieldValue: averageSums([fieldSum]),
     }));
+  return { getCellHistory };
 }

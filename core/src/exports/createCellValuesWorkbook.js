@@ -1,38 +1,56 @@
 import { range } from 'd3-array';
 
-import { getCell } from '../grid/index.js';
-import { READING_STATISTICS, createReadingsLayer } from '../readings/index.js';
+import { DomainError } from '../DomainError.js';
+import { getCell, getCellGround } from '../grid/index.js';
+import { loadLayer, resolveLayer } from '../layers/index.js';
 import { CELL_FORMATS, createWorkbook } from './createWorkbook.js';
 import { createColumnFactories } from './sheetColumns.js';
 
-/** An XLSX file with one row per cell of a reading summary, and a sheet that says what it covers. */
-export function createCellValuesWorkbook({ field, grid, metric, period, cells }, localization) {
-  const { translate, unitSystem } = localization;
-  const { createColumn, createTextColumn, createPositionColumns } =
+function createStatisticColumn({ label }, { unit, values, categories }) {
+  return {
+    header: unit ? `${label} (${unit})` : label,
+    getValue: ({ cellIndex }) => (categories ? categories[values[cellIndex]] : values[cellIndex]),
+  };
+}
+
+/** An XLSX file with every statistic of a layer for each cell, and a sheet that says what it covers. */
+export async function createCellValuesWorkbook(context, requestedSelection) {
+  const { field, grid, localization } = context;
+  const { metric, period, selection } = resolveLayer(context, requestedSelection);
+  const layers = await Promise.all(
+    metric.statistics.map(({ value }) => loadLayer(context, { ...selection, statistic: value })),
+  );
+  if (layers.some(({ isOutdated }) => isOutdated)) {
+    throw new DomainError('offline', `The current values of ${metric.id} could not be loaded`);
+  }
+  const counts = layers[0].summary?.cells.counts;
+  const { createColumn, createTextColumn, createPositionColumns, createQuantityColumn } =
     createColumnFactories(localization);
-  const statisticColumns = READING_STATISTICS.map((statistic) => {
-    const { unit, values } = createReadingsLayer({ metric, cells, statistic, unitSystem });
-    const column = createColumn(statistic, ({ cellIndex }) => values[cellIndex]);
-    return unit ? { ...column, header: `${column.header} (${unit})` } : column;
-  });
 
   return createWorkbook([
     {
-      name: translate('exports.sheets.cellValues'),
+      name: localization.translate('exports.sheets.cellValues'),
       rows: range(grid.cellCount).map((cellIndex) => ({ cellIndex, ...getCell(grid, cellIndex) })),
       columns: [
         createColumn('cell', (row) => row.cellId),
         ...createPositionColumns((row) => row.centroid),
-        ...statisticColumns,
-        createColumn('readingCount', ({ cellIndex }) => cells.counts[cellIndex]),
+        ...metric.statistics.map((statistic, index) =>
+          createStatisticColumn(statistic, layers[index]),
+        ),
+        ...(counts ? [createColumn('readingCount', ({ cellIndex }) => counts[cellIndex])] : []),
+        createQuantityColumn(
+          'area',
+          'ha',
+          ({ cellIndex }) => getCellGround(grid).areasHa[cellIndex],
+        ),
       ],
     },
     {
-      name: translate('exports.sheets.description'),
+      name: localization.translate('exports.sheets.description'),
       rows: [period],
       columns: [
         createTextColumn('field', () => field.name),
-        createTextColumn('metric', () => metric.name),
+        createTextColumn('metric', () => metric.label),
         createColumn('firstDay', (row) => new Date(row.firstDayKey), { format: CELL_FORMATS.date }),
         createColumn('lastDay', (row) => new Date(row.lastDayKey), { format: CELL_FORMATS.date }),
         createColumn('cellSizeM', () => grid.cellSizeM),

@@ -7,6 +7,7 @@ import {
   doesGeometryTouchCell,
   findCellIndex,
   findNearestCellIndex,
+  getBoundaryTest,
   getCell,
   getGridPosition,
   parseGrid,
@@ -51,6 +52,7 @@ test('a cell exists exactly where its centroid is inside the boundary', () => {
         const centroid = getGridPosition(grid, row + 0.5, column + 0.5);
         const expectedIndex = containsPosition(boundary, centroid) ? insideCount++ : -1;
         assert.equal(findCellIndex(grid, ...centroid), expectedIndex);
+        assert.equal(getBoundaryTest(boundary)(...centroid), expectedIndex >= 0);
         if (expectedIndex >= 0)
           assert.equal(getCell(grid, expectedIndex).cellId, `${row}_${column}`);
       }

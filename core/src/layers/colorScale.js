@@ -30,6 +30,18 @@ export const PALETTES = {
   ],
 };
 
+/** Okabe and Ito's colour-blind-safe set. */
+const CATEGORY_COLORS = [
+  '#0072B2',
+  '#E69F00',
+  '#009E73',
+  '#CC79A7',
+  '#56B4E9',
+  '#D55E00',
+  '#F0E442',
+  '#333333',
+];
+
 /** Removes floating-point residue, so that a mean of equal readings equals the reading. */
 const removeResidue = (value) => Number(value.toPrecision(12));
 
@@ -73,4 +85,17 @@ export function createColorScale(values, { palette } = {}) {
   if (high - low <= Math.abs(high) * 1e-9) return createFixedScale([], palette);
   const minimumStep = finiteValues.every(Number.isInteger) ? 1 : 0;
   return createFixedScale(computeBreaks(low, high, minimumStep), palette);
+}
+
+/** A scale for values that are indexes into `categories`. Those beyond the colours share the last. */
+export function createCategoricalScale(categories, otherLabel) {
+  const labels =
+    categories.length > MAX_CLASS_COUNT
+      ? [...categories.slice(0, MAX_CLASS_COUNT - 1), otherLabel]
+      : categories;
+  return {
+    breaks: range(1, labels.length),
+    colors: CATEGORY_COLORS.slice(0, labels.length),
+    labels,
+  };
 }

@@ -1,2 +1,3 @@
 export * from './dayKeys.js';
+export * from './dayPeriods.js';
 export * from './timeZones.js';

@@ -4,17 +4,29 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/theme';
 import { matchesSearch } from '../utils/searchText';
 import AppText from './AppText';
+import Button from './Button';
 import CheckboxRow from './CheckboxRow';
 import SearchField from './SearchField';
 
 export const MAX_OPTIONS_WITHOUT_SEARCH = 10;
 const MAX_RENDERED_OPTIONS = 100;
 
-/** Radio rows for `options` of { value, label, subtitle?, icon? }, with search when there are many. */
+/**
+ * Radio rows for `options` of { value, label, subtitle?, icon?, isSecondary? }, with search when
+ * there are many. Secondary options come last, folded under "More".
+ */
 export default function OptionList({ label, options, value, onChange }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const matches = options.filter((option) =>
+  const [isExpanded, setIsExpanded] = useState(false);
+  const primaryOptions = options.filter((option) => !option.isSecondary);
+  const secondaryOptions = options.filter((option) => option.isSecondary);
+  const isFolded =
+    secondaryOptions.length > 0 &&
+    !isExpanded &&
+    !query &&
+    !secondaryOptions.some((option) => option.value === value);
+  const matches = [...primaryOptions, ...(isFolded ? [] : secondaryOptions)].filter((option) =>
     matchesSearch(`${option.label} ${option.subtitle ?? ''}`, query),
   );
   return (
@@ -36,6 +48,14 @@ export default function OptionList({ label, options, value, onChange }) {
           />
         ))}
       </View>
+      {isFolded ? (
+        <Button
+          label={t('layers.more')}
+          icon="chevron-down"
+          variant="text"
+          onPress={() => setIsExpanded(true)}
+        />
+      ) : null}
       {matches.length > MAX_RENDERED_OPTIONS ? (
         <AppText variant="secondary">{t('common.moreMatches')}</AppText>
       ) : null}

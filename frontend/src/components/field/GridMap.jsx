@@ -11,6 +11,7 @@ import { MAP_OVERSCAN_PX } from '../../constants/map';
 import { COLORS } from '../../constants/theme';
 import { useServices } from '../../hooks/useServices';
 import GridCells from './GridCells';
+import LayerOverlay from './LayerOverlay';
 import MarkerPins from './MarkerPins';
 import OutlinedPath from './OutlinedPath';
 
@@ -69,6 +70,7 @@ export default function GridMap({
             color={COLORS.marker}
           />
         ))}
+      {layer?.overlay ? <LayerOverlay overlay={layer.overlay} viewport={viewport} /> : null}
       <MarkerPins pins={listPins(viewport)} selectedMarkerIds={selectedMarkerIds} />
       {renderOverlay?.(viewport)}
     </>

@@ -7,9 +7,8 @@ import AppText from '../AppText';
 /** Characters of break labels that fit under the bar on a 360-point screen. */
 const MAX_LABEL_CHARACTER_COUNT = 30;
 
-/** The colour classes of `layer`. Each number marks the boundary between two classes. */
-export default function Legend({ layer }) {
-  const { t } = useTranslation();
+/** Each number marks the boundary between two classes. */
+function ColorBar({ layer }) {
   const { formatNumber } = useFormatters();
   const { breaks, colors } = layer.scale;
   const labels =
@@ -18,17 +17,10 @@ export default function Legend({ layer }) {
       : [formatNumber(layer.values.find(Number.isFinite))];
   const labelStep = Math.ceil(labels.join('').length / MAX_LABEL_CHARACTER_COUNT);
   return (
-    <View testID="legend" style={styles.legend}>
-      <View style={styles.header}>
-        <AppText variant="caption" color={COLORS.label} numberOfLines={2} style={styles.title}>
-          {layer.unit ? `${layer.label} (${layer.unit})` : layer.label}
-        </AppText>
-        <View style={styles.noDataSwatch} />
-        <AppText variant="caption">{t('common.noData')}</AppText>
-      </View>
+    <>
       <View style={styles.bar}>
         {colors.map((backgroundColor, classIndex) => (
-          <View key={classIndex} style={[styles.swatch, { backgroundColor }]} />
+          <View key={classIndex} style={[styles.barSegment, { backgroundColor }]} />
         ))}
       </View>
       <View style={styles.labels}>
@@ -46,17 +38,54 @@ export default function Legend({ layer }) {
           ) : null,
         )}
       </View>
+    </>
+  );
+}
+
+function CategoryList({ scale: { labels, colors } }) {
+  return (
+    <View style={styles.categories}>
+      {labels.map((label, classIndex) => (
+        <View key={classIndex} style={styles.row}>
+          <View style={[styles.swatch, { backgroundColor: colors[classIndex] }]} />
+          <AppText variant="caption" color={COLORS.label} numberOfLines={1} style={styles.category}>
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export default function Legend({ layer }) {
+  const { t } = useTranslation();
+  return (
+    <View testID="legend" style={styles.legend}>
+      <View style={styles.row}>
+        <AppText variant="caption" color={COLORS.label} numberOfLines={2} style={styles.title}>
+          {layer.unit ? `${layer.label} (${layer.unit})` : layer.label}
+        </AppText>
+        <View style={styles.swatch} />
+        <AppText variant="caption">{t('common.noData')}</AppText>
+      </View>
+      {layer.scaleType === 'categorical' ? (
+        <CategoryList scale={layer.scale} />
+      ) : (
+        <ColorBar layer={layer} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   legend: { gap: 3 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny, maxWidth: '100%' },
   title: { flex: 1, fontWeight: '700' },
-  noDataSwatch: { width: 10, height: 10, borderRadius: 2, backgroundColor: COLORS.noData },
+  swatch: { width: 10, height: 10, borderRadius: 2, backgroundColor: COLORS.noData },
   bar: { flexDirection: 'row', overflow: 'hidden', borderRadius: 5 },
-  swatch: { flex: 1, height: 10 },
+  barSegment: { flex: 1, height: 10 },
   labels: { height: 16 },
   label: { position: 'absolute', width: 76, marginLeft: -38, textAlign: 'center' },
+  categories: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.medium },
+  category: { flexShrink: 1 },
 });

@@ -1,19 +1,19 @@
-import { createFileName, resolveReadingSelection } from '@barazda/core';
+import { createFileName, resolveLayer } from '@barazda/core';
 import { lightFormat } from 'date-fns/lightFormat';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMetricCatalog } from '../readings/useMetricCatalog';
+import { useLayerContext } from '../layers/useLayerContext';
 
 export const WHOLE_FARM = '';
 
 /** The choices of the Export screen, and the `request` they describe: null while it is incomplete. */
-export function useExportForm(fields, { fieldId = WHOLE_FARM, exportType, selection } = {}) {
+export function useExportForm(fields, { fieldId = WHOLE_FARM, exportType, ...selection } = {}) {
   const { t } = useTranslation();
   const todayKey = lightFormat(Date.now(), 'yyyy-MM-dd');
   const year = todayKey.slice(0, 4);
   const [values, setValues] = useState({
     fieldId,
-    exportType: exportType ?? (selection ? 'cellValues' : 'sprayDiary'),
+    exportType: exportType ?? (selection.source ? 'cellValues' : 'sprayDiary'),
     firstDayKey: `${year}-01-01`,
     lastDayKey: `${year}-12-31`,
     readingFormat: 'csv',
@@ -21,13 +21,11 @@ export function useExportForm(fields, { fieldId = WHOLE_FARM, exportType, select
   });
 
   const field = fields.length === 1 ? fields[0] : fields.find(({ id }) => id === values.fieldId);
-  const needsCatalog = Boolean(field) && values.exportType === 'cellValues';
-  const catalogState = useMetricCatalog(field ?? fields[0], { isEnabled: needsCatalog });
-  const { catalog } = catalogState;
-  const resolveSelection = (candidate) =>
-    resolveReadingSelection(catalog, candidate, field.timeZone);
-  const cellChoice = needsCatalog
-    ? (resolveSelection(values.selection ?? {}) ?? resolveSelection({ source: catalog[0]?.source }))
+  const needsLayer = Boolean(field) && values.exportType === 'cellValues';
+  const layerInputs = useLayerContext(field ?? fields[0], needsLayer ? undefined : []);
+  const { context } = layerInputs;
+  const cellChoice = needsLayer
+    ? (resolveLayer(context, values.selection) ?? resolveLayer(context, {}))
     : null;
 
   const dayRanges = { sprayDiary: values, cellValues: cellChoice?.period };
@@ -37,12 +35,12 @@ export function useExportForm(fields, { fieldId = WHOLE_FARM, exportType, select
   const request = {
     ...values,
     fields: field ? [field] : fields,
-    metric: cellChoice?.metric,
-    period: cellChoice?.period,
+    layerContext: context,
+    selection: cellChoice?.selection,
     baseName: createFileName(
       field?.name ?? t('common.appName'),
       t(`exports.types.${values.exportType}.title`),
-      cellChoice?.metric.name ?? '',
+      cellChoice?.metric.label ?? '',
       ...new Set([firstDayKey, lastDayKey]),
     ),
   };
@@ -51,7 +49,7 @@ export function useExportForm(fields, { fieldId = WHOLE_FARM, exportType, select
     values,
     changeValues: (changes) => setValues((current) => ({ ...current, ...changes })),
     field,
-    catalogState,
+    layerInputs,
     cellChoice,
     request: isComplete ? request : null,
   };

@@ -2,13 +2,16 @@ import { RATE_UNITS, ZONE_COUNTS, suggestComparison } from '@barazda/core';
 import { FormikProvider, useFormik } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import Banner from '../../components/Banner';
 import EmptyState from '../../components/EmptyState';
 import ErrorBanner from '../../components/ErrorBanner';
 import LoadingState from '../../components/LoadingState';
 import ScrollScreen from '../../components/ScrollScreen';
 import SegmentedControl from '../../components/SegmentedControl';
-import { useAnalysisLayer } from '../../hooks/analysis/useAnalysisLayer';
-import { useMetricCatalog } from '../../hooks/readings/useMetricCatalog';
+import { useCellParam } from '../../hooks/layers/useCellParam';
+import { useLayer } from '../../hooks/layers/useLayer';
+import { useLayerContext } from '../../hooks/layers/useLayerContext';
+import { useSelectionParams } from '../../hooks/layers/useSelectionParams';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { usePreferences } from '../../hooks/usePreferences';
 import withField from '../withField';
@@ -21,94 +24,30 @@ import ZonesTab from './ZonesTab';
 const TABS = ['statistics', 'compare', 'zones'];
 
 /** Holds the state of all tabs, so that switching between them loses no choice or typed rate. */
-function AnalysisTabs({ field, grid, catalog, params }) {
+function AnalysisScreen({ navigation, route, field, grid }) {
   const { t } = useTranslation();
   const { unitSystem } = usePreferences();
-  const [tab, setTab] = useState(params.tab ?? TABS[0]);
-  const [cellIndex, setCellIndex] = useState(params.cellIndex ?? null);
+  const tab = TABS.includes(route.params.tab) ? route.params.tab : TABS[0];
+  const isComparing = tab === 'compare';
+  const [cellIndex, selectCell] = useCellParam(grid);
   const [zoneCount, setZoneCount] = useState(ZONE_COUNTS[0]);
   const rateForm = useFormik({ initialValues: { rateUnit: RATE_UNITS[unitSystem][0] } });
   useDiscardGuard(rateForm.dirty);
 
-  const isComparing = tab === 'compare';
-  const firstState = useAnalysisLayer({ field, grid, catalog, defaultSelection: params.selection });
-  const secondState = useAnalysisLayer({
-    field,
-    grid,
-    catalog,
-    defaultSelection: suggestComparison(catalog, firstState.selection),
-    isEnabled: isComparing,
-  });
-  const pendingState = (isComparing ? [firstState, secondState] : [firstState]).find(
-    (state) => !state.layer,
+  const layerInputs = useLayerContext(field);
+  const { context } = layerInputs;
+  const [firstSelection, setFirstSelection] = useSelectionParams();
+  const [secondSelection, setSecondSelection] = useSelectionParams('B');
+  const first = useLayer(layerInputs, firstSelection);
+  const getSecondSelection = () =>
+    secondSelection.source ? secondSelection : suggestComparison(context, first.choice);
+  const second = useLayer(
+    layerInputs,
+    isComparing && first.choice ? getSecondSelection() : undefined,
   );
+  const layerStates = isComparing ? [first, second] : [first];
 
-  function renderTab() {
-    if (pendingState?.error)
-      return <ErrorBanner error={pendingState.error} onRetry={pendingState.retry} />;
-    if (pendingState) return <LoadingState />;
-    if (tab === 'statistics') return <StatisticsTab grid={grid} layerState={firstState} />;
-    return isComparing ? (
-      <CompareTab
-        field={field}
-        grid={grid}
-        firstState={firstState}
-        secondState={secondState}
-        selectedCellIndex={cellIndex < grid.cellCount ? cellIndex : null}
-        onSelectCell={setCellIndex}
-      />
-    ) : (
-      <FormikProvider value={rateForm}>
-        <ZonesTab
-          field={field}
-          grid={grid}
-          layer={firstState.layer}
-          zoneCount={zoneCount}
-          onChangeZoneCount={setZoneCount}
-        />
-      </FormikProvider>
-    );
-  }
-
-  return (
-    <ScrollScreen>
-      <SegmentedControl
-        label={t('analysis.title')}
-        options={TABS.map((value) => ({ value, label: t(`analysis.tabs.${value}`) }))}
-        value={tab}
-        onChange={setTab}
-      />
-      <LayerPicker
-        label={t(isComparing ? 'analysis.picker.firstLayer' : 'analysis.picker.layer')}
-        catalog={catalog}
-        layerState={firstState}
-      />
-      {isComparing ? (
-        <LayerPicker
-          label={t('analysis.picker.secondLayer')}
-          catalog={catalog}
-          layerState={secondState}
-        />
-      ) : null}
-      {renderTab()}
-      {tab === 'statistics' ? (
-        <ExportLinkButton fieldId={field.id} selection={firstState.selection} />
-      ) : null}
-    </ScrollScreen>
-  );
-}
-
-function AnalysisScreen({ navigation, route, field, grid }) {
-  const { t } = useTranslation();
-  const { catalog, status, error } = useMetricCatalog(field);
-  if (status === 'loading') return <LoadingState />;
-  if (error)
-    return (
-      <ScrollScreen>
-        <ErrorBanner error={error} />
-      </ScrollScreen>
-    );
-  if (catalog.length === 0) {
+  if (first.status === 'empty') {
     return (
       <EmptyState
         icon="analytics-outline"
@@ -121,7 +60,74 @@ function AnalysisScreen({ navigation, route, field, grid }) {
       </EmptyState>
     );
   }
-  return <AnalysisTabs field={field} grid={grid} catalog={catalog} params={route.params} />;
+
+  function renderTab() {
+    const pendingState = layerStates.find(({ layer }) => !layer);
+    if (pendingState?.error)
+      return <ErrorBanner error={pendingState.error} onRetry={pendingState.retry} />;
+    if (pendingState?.status === 'empty') {
+      return (
+        <Banner
+          message={t('analysis.compare.layerMissing')}
+          actionLabel={t('common.choose')}
+          onAction={() => setSecondSelection({})}
+        />
+      );
+    }
+    if (pendingState) return <LoadingState />;
+    if (tab === 'statistics')
+      return <StatisticsTab field={field} grid={grid} layer={first.layer} />;
+    return isComparing ? (
+      <CompareTab
+        field={field}
+        grid={grid}
+        firstLayer={first.layer}
+        secondLayer={second.layer}
+        selectedCellIndex={cellIndex}
+        onSelectCell={selectCell}
+      />
+    ) : (
+      <FormikProvider value={rateForm}>
+        <ZonesTab
+          field={field}
+          grid={grid}
+          layer={first.layer}
+          zoneCount={zoneCount}
+          onChangeZoneCount={setZoneCount}
+        />
+      </FormikProvider>
+    );
+  }
+
+  const renderPicker = (labelKey, { choice }, onChange) =>
+    choice ? (
+      <LayerPicker
+        label={t(`analysis.picker.${labelKey}`)}
+        context={context}
+        choice={choice}
+        onChange={onChange}
+      />
+    ) : null;
+
+  return (
+    <ScrollScreen>
+      <SegmentedControl
+        label={t('analysis.title')}
+        options={TABS.map((value) => ({ value, label: t(`analysis.tabs.${value}`) }))}
+        value={tab}
+        onChange={(value) => navigation.setParams({ tab: value })}
+      />
+      {renderPicker(isComparing ? 'firstLayer' : 'layer', first, setFirstSelection)}
+      {renderPicker('secondLayer', second, setSecondSelection)}
+      {layerStates.some(({ layer }) => layer?.isOutdated) ? (
+        <Banner tone="warning" icon="cloud-offline" message={t('layers.outdated')} />
+      ) : null}
+      {renderTab()}
+      {tab === 'statistics' ? (
+        <ExportLinkButton fieldId={field.id} selection={first.choice?.selection} />
+      ) : null}
+    </ScrollScreen>
+  );
 }
 
 export default withField(AnalysisScreen);

@@ -1,4 +1,13 @@
-import { findNearestCellIndex, getDayKey, getDayRange, getDisplayConversion } from '@barazda/core';
+import {
+  findNearestCellIndex,
+  getDayKey,
+  getDayRange,
+  getDisplayConversion,
+  hashSummaryInputs,
+  loadCellHistories,
+  selectHistoryPeriod,
+} from '@barazda/core';
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import TimeSeriesChart from '../../components/charts/TimeSeriesChart';
@@ -7,19 +16,30 @@ import LoadingState from '../../components/LoadingState';
 import SectionTitle from '../../components/SectionTitle';
 import { COLORS } from '../../constants/theme';
 import { useEvents } from '../../hooks/records/useEvents';
-import { useCellHistory } from '../../hooks/readings/useCellHistory';
 import { usePreferences } from '../../hooks/usePreferences';
 
+const UNUSED_HISTORY_LIFETIME_MS = 30_000;
+
 /** A cell's daily values against the field's, with entries on this cell or the whole field. */
-export default function CellHistoryChart({ field, grid, metric, dayKey, cellIndex }) {
+export default function CellHistoryChart({ context, choice: { metric, selection }, cellIndex }) {
   const { t } = useTranslation();
   const { unitSystem } = usePreferences();
-  const { days, period, error, retry } = useCellHistory({ field, grid, metric, dayKey, cellIndex });
+  const { field, grid } = context;
+  const period = selectHistoryPeriod(metric, selection.dayKey, field.timeZone);
+  const { data, error, refetch } = useQuery({
+    queryKey: ['cellHistories', hashSummaryInputs(context, { metric, period })],
+    queryFn: () => loadCellHistories(context, { metric, period }),
+    staleTime: Infinity,
+    gcTime: UNUSED_HISTORY_LIFETIME_MS,
+  });
+  const days = data?.getCellHistory(cellIndex);
   const { startMs, endMs } = period;
   const entryFilter = useMemo(() => ({ source: 'user', startMs, endMs }), [startMs, endMs]);
   const { events } = useEvents(field.id, entryFilter);
   const { unit, convert } = getDisplayConversion(metric.unit, unitSystem);
-  const title = t(`analysis.history.${metric.role === 'rainfall' ? 'dailyTotals' : 'dailyMeans'}`);
+  const title = t(
+    `analysis.history.${metric.quantityId === 'rainfall' ? 'dailyTotals' : 'dailyMeans'}`,
+  );
 
   const getDayStartMs = (key) => getDayRange(key, field.timeZone).startMs;
   const createPoints = (valueName) =>
@@ -34,11 +54,11 @@ export default function CellHistoryChart({ field, grid, metric, dayKey, cellInde
   return (
     <>
       <SectionTitle>{title}</SectionTitle>
-      <ErrorBanner error={error} onRetry={retry} />
+      <ErrorBanner error={error} onRetry={refetch} />
       {days || error ? null : <LoadingState />}
       {days ? (
         <TimeSeriesChart
-          label={`${metric.name}: ${title}`}
+          label={`${metric.label}: ${title}`}
           height={160}
           timeZone={field.timeZone}
           unit={unit}

@@ -1,57 +1,64 @@
+import { containsDay } from '@barazda/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import DetailRow from '../../components/DetailRow';
 import SectionTitle from '../../components/SectionTitle';
-import { useMetricCatalog } from '../../hooks/readings/useMetricCatalog';
-import { useReadingSummary } from '../../hooks/readings/useReadingSummary';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatLayerValue } from '../../hooks/layers/useFormatLayerValue';
+import { useLayer } from '../../hooks/layers/useLayer';
+import { useFormatPeriod } from '../../hooks/readings/useFormatPeriod';
 
-/** Each row downloads its metric's readings, and a file can hold 100 metrics. */
+/** Each row loads a layer, and a file can hold 100 metrics. */
 const PAGE_SIZE = 4;
 
-function CellMetricRow({ request, cellIndex }) {
+function CellMetricRow({ layerInputs, selection, shownPeriod, cellIndex }) {
   const { t } = useTranslation();
-  const { formatQuantity } = useFormatters();
-  const { data: summary, error } = useReadingSummary(request);
-  const { name, unit, role } = request.metric;
-  const statistic = role === 'rainfall' ? 'total' : 'mean';
-  const getValueText = () => {
-    if (!summary) return t(error ? 'readings.cell.unavailable' : 'common.loading');
-    const value = summary.cells[statistic][cellIndex];
-    return Number.isNaN(value) ? t('common.noData') : formatQuantity(value, unit);
-  };
+  const formatLayerValue = useFormatLayerValue();
+  const formatPeriod = useFormatPeriod();
+  const { choice, layer, error } = useLayer(layerInputs, selection);
+  const label = t(`readings.layerLabels.${choice.selection.statistic}`, {
+    metric: choice.metric.label,
+  });
+  const periodText = formatPeriod(choice.period);
   return (
     <DetailRow
-      label={t(`readings.layerLabels.${statistic}`, { metric: name })}
-      value={getValueText()}
+      label={periodText === formatPeriod(shownPeriod) ? label : `${label} · ${periodText}`}
+      value={
+        layer
+          ? formatLayerValue(layer, cellIndex)
+          : t(error ? 'readings.cell.unavailable' : 'common.loading')
+      }
     />
   );
 }
 
-/** The cell's values of the other metrics that have readings in the summary's period. */
-export default function CellMetricList({ field, grid, cellIndex, summary }) {
+/** The cell's values of the other metrics that have readings in the layer's period. */
+export default function CellMetricList({ layerInputs, layer, cellIndex }) {
   const { t } = useTranslation();
-  const { catalog } = useMetricCatalog(field);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const { period } = summary;
-  const metrics = catalog.filter(
-    ({ id, dayKeys }) =>
-      id !== summary.metric.id &&
-      dayKeys.some((dayKey) => dayKey >= period.firstDayKey && dayKey <= period.lastDayKey),
-  );
-  if (metrics.length === 0) return null;
+  const selections = layerInputs.context.catalog
+    .filter(({ id }) => id !== layer.metric.id)
+    .map(({ source, key, dayKeys }) => ({
+      source,
+      metricKey: key,
+      dayKey: dayKeys.filter((dayKey) => containsDay(layer.period, dayKey)).at(-1),
+      span: source === layer.selection.source ? layer.selection.span : undefined,
+    }))
+    .filter(({ dayKey }) => dayKey);
+  if (selections.length === 0) return null;
   return (
     <>
       <SectionTitle>{t('readings.cell.otherMetrics')}</SectionTitle>
-      {metrics.slice(0, visibleCount).map((metric) => (
+      {selections.slice(0, visibleCount).map((selection) => (
         <CellMetricRow
-          key={metric.id}
-          request={{ field, grid, metric, period }}
+          key={selection.source + selection.metricKey}
+          layerInputs={layerInputs}
+          selection={selection}
+          shownPeriod={layer.period}
           cellIndex={cellIndex}
         />
       ))}
-      {metrics.length > visibleCount ? (
+      {selections.length > visibleCount ? (
         <Button
           label={t('readings.showMore')}
           variant="text"

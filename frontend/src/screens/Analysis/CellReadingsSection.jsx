@@ -1,3 +1,4 @@
+import { getCell, hasCellHistory } from '@barazda/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
@@ -8,21 +9,14 @@ import CellValueSummary from './CellValueSummary';
 
 export default function CellReadingsSection({ field, grid, cellIndex, layerState, onNavigate }) {
   const { t } = useTranslation();
-  const { layer, summary, selection } = layerState;
-  if (!summary) return null;
-  const { metric, period } = summary;
-  const cellProps = { field, grid, cellIndex };
+  const { layer, choice, layerInputs } = layerState;
+  const cellProps = { layer, layerInputs, cellIndex };
   return (
     <View style={styles.section}>
-      <CellValueSummary
-        layer={layer}
-        summary={summary}
-        cellIndex={cellIndex}
-        timeZone={field.timeZone}
-      />
-      <CellMetricList {...cellProps} summary={summary} />
-      {metric.dayKeys.length > 1 ? (
-        <CellHistoryChart {...cellProps} metric={metric} dayKey={period.lastDayKey} />
+      <CellValueSummary {...cellProps} timeZone={field.timeZone} />
+      <CellMetricList {...cellProps} />
+      {hasCellHistory(choice.metric) ? (
+        <CellHistoryChart context={layerInputs.context} choice={choice} cellIndex={cellIndex} />
       ) : null}
       <Button
         label={t('analysis.compare.open')}
@@ -30,7 +24,11 @@ export default function CellReadingsSection({ field, grid, cellIndex, layerState
         variant="secondary"
         isCompact
         onPress={() =>
-          onNavigate('Analysis', { fieldId: field.id, selection, tab: 'compare', cellIndex })
+          onNavigate('Analysis', {
+            ...layer.selection,
+            tab: 'compare',
+            cellId: getCell(grid, cellIndex).cellId,
+          })
         }
       />
     </View>

@@ -2,19 +2,25 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import StatisticRow from '../../components/StatisticRow';
+import { useFormatLayerValue } from '../../hooks/layers/useFormatLayerValue';
 import { useFormatPeriod } from '../../hooks/readings/useFormatPeriod';
 import { useFormatters } from '../../hooks/useFormatters';
 
 const LISTED_STATISTICS = ['minimum', 'mean', 'maximum'];
 
-export default function CellValueSummary({ layer, summary, cellIndex, timeZone }) {
+export default function CellValueSummary({ layer, cellIndex, timeZone }) {
   const { t } = useTranslation();
-  const { formatDateTime, formatNumber, formatQuantity, formatValue } = useFormatters();
+  const { formatDateTime, formatNumber, formatQuantity } = useFormatters();
   const formatPeriod = useFormatPeriod();
-  const { metric, period, cells, rainfall } = summary;
+  const formatLayerValue = useFormatLayerValue();
+  const { metric, period } = layer;
+  const { cells, rainfall } = layer.summary;
   const count = cells.counts[cellIndex];
   const totalKey = period.firstDayKey === period.lastDayKey ? 'dayTotal' : 'periodTotal';
-  const label = rainfall ? t(`readings.rainfall.${totalKey}`) : layer.label;
+  const label =
+    rainfall && layer.selection.statistic === 'total'
+      ? t(`readings.rainfall.${totalKey}`)
+      : layer.label;
   const caption = <AppText variant="secondary">{`${label} · ${formatPeriod(period)}`}</AppText>;
 
   if (count === 0) {
@@ -37,13 +43,11 @@ export default function CellValueSummary({ layer, summary, cellIndex, timeZone }
       <View>
         {caption}
         <AppText variant="statistic" testID="cell-value">
-          {rainfall
-            ? formatQuantity(cells.total[cellIndex], metric.unit)
-            : formatValue(layer.values[cellIndex], layer.unit)}
+          {formatLayerValue(layer, cellIndex)}
         </AppText>
         <AppText variant="caption">{details.filter(Boolean).join(' · ')}</AppText>
       </View>
-      {count > 1 ? (
+      {count > 1 && !metric.isCategorical ? (
         <StatisticRow
           items={LISTED_STATISTICS.map((statistic) => ({
             label: t(`readings.statistics.${statistic}`),

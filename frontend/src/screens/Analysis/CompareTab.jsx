@@ -1,5 +1,4 @@
-import { compareLayers, createDifferenceLayer } from '@barazda/core';
-import { mean } from 'd3-array';
+import { compareLayers, createDifferenceLayer, measureCells } from '@barazda/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
@@ -8,6 +7,7 @@ import Card from '../../components/Card';
 import DetailRow from '../../components/DetailRow';
 import StatisticRow from '../../components/StatisticRow';
 import { useFormatters } from '../../hooks/useFormatters';
+import CategoryCard from './CategoryCard';
 import { formatLayerTitle } from './formatLayerTitle';
 import LinkedGridsCard from './LinkedGridsCard';
 import ScatterChart from './ScatterChart';
@@ -16,14 +16,14 @@ const DIFFERENCE_SYMBOL = 'A − B';
 
 const addSymbol = (layer, symbol) => ({ ...layer, symbol, label: `${symbol}: ${layer.label}` });
 
-function CorrelationCard({ layers, metricNames, comparison, selectedCellIndex, onSelectCell }) {
+function CorrelationCard({ layers, comparison, selectedCellIndex, onSelectCell }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { cellIndexes, correlation, outcome } = comparison;
   if (correlation === null) return <Banner message={t(`analysis.compare.outcomes.${outcome}`)} />;
   const sentence = t(`analysis.compare.outcomes.${outcome}`, {
-    first: metricNames[0],
-    second: metricNames[1],
+    first: layers[0].metric.label,
+    second: layers[1].metric.label,
     direction: t(correlation > 0 ? 'analysis.compare.higher' : 'analysis.compare.lower'),
   });
   return (
@@ -53,30 +53,43 @@ function CorrelationCard({ layers, metricNames, comparison, selectedCellIndex, o
 }
 
 /** Other props are the field, its grid and the cell selection that all views share. */
-export default function CompareTab({ firstState, secondState, ...sharedProps }) {
+export default function CompareTab({ firstLayer, secondLayer, ...sharedProps }) {
   const { t } = useTranslation();
   const { formatValue } = useFormatters();
   const { layers, comparison, differenceLayer } = useMemo(() => {
-    const pair = [addSymbol(firstState.layer, 'A'), addSymbol(secondState.layer, 'B')];
+    const pair = [addSymbol(firstLayer, 'A'), addSymbol(secondLayer, 'B')];
     const difference = createDifferenceLayer(...pair, DIFFERENCE_SYMBOL);
     return {
       layers: pair,
       comparison: compareLayers(...pair),
       differenceLayer: difference && { ...difference, symbol: DIFFERENCE_SYMBOL },
     };
-  }, [firstState.layer, secondState.layer]);
+  }, [firstLayer, secondLayer]);
+
+  const categoricalLayer = layers.find(({ categories }) => categories);
+  const numericLayer = layers.find(({ categories }) => !categories);
+
+  function renderRelationship() {
+    if (!categoricalLayer)
+      return <CorrelationCard {...sharedProps} layers={layers} comparison={comparison} />;
+    if (!numericLayer) return <Banner message={t('analysis.compare.bothCategorical')} />;
+    return (
+      <CategoryCard
+        title={t('analysis.compare.categoryMeans', { metric: numericLayer.metric.label })}
+        layer={categoricalLayer}
+        grid={sharedProps.grid}
+        values={numericLayer.values}
+        formatClass={({ mean }) => formatValue(mean, numericLayer.unit)}
+      />
+    );
+  }
 
   return (
     <>
       <LinkedGridsCard {...sharedProps} layers={layers}>
         <AppText variant="caption">{t('analysis.compare.selectHint')}</AppText>
       </LinkedGridsCard>
-      <CorrelationCard
-        {...sharedProps}
-        layers={layers}
-        metricNames={[firstState, secondState].map(({ summary }) => summary.metric.name)}
-        comparison={comparison}
-      />
+      {renderRelationship()}
       {differenceLayer && comparison.cellIndexes.length > 0 ? (
         <LinkedGridsCard
           {...sharedProps}
@@ -85,11 +98,14 @@ export default function CompareTab({ firstState, secondState, ...sharedProps }) 
         >
           <DetailRow
             label={t('analysis.compare.meanDifference')}
-            value={formatValue(mean(differenceLayer.values), differenceLayer.unit)}
+            value={formatValue(
+              measureCells(sharedProps.grid, differenceLayer.values).mean,
+              differenceLayer.unit,
+            )}
           />
         </LinkedGridsCard>
       ) : null}
-      {differenceLayer ? null : (
+      {differenceLayer || categoricalLayer ? null : (
         <AppText variant="caption">{t('analysis.compare.unitsDiffer')}</AppText>
       )}
     </>

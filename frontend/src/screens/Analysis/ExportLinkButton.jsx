@@ -10,7 +10,7 @@ export default function ExportLinkButton({ fieldId, selection }) {
       label={t('analysis.openExport')}
       icon="download-outline"
       variant="text"
-      onPress={() => navigation.navigate('Export', { fieldId, selection })}
+      onPress={() => navigation.navigate('Export', { fieldId, ...selection })}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { createMetricSelection, listMetricPeriods } from '@barazda/core';
+import { LAYER_PROVIDERS, listLayerMetrics, listPeriodChoices } from '@barazda/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,35 +7,37 @@ import ChoicePicker from '../../components/ChoicePicker';
 import { SPACING } from '../../constants/theme';
 import { useFormatPeriod } from '../../hooks/readings/useFormatPeriod';
 
-const getPeriodValue = ({ firstDayKey, lastDayKey }) => `${firstDayKey}/${lastDayKey}`;
+const getPeriodValue = (period) => period.id ?? period.firstDayKey;
 
-/** Chooses the metric, period and statistic of a layer from `useAnalysisLayer`. */
-export default function LayerPicker({ label, catalog, layerState }) {
+/** Chooses the metric, statistic and period of a layer among all sources, imported ones first. */
+export default function LayerPicker({ label, context, choice, onChange, hasStatistic = true }) {
   const { t } = useTranslation();
   const formatPeriod = useFormatPeriod();
-  const { metric, period, selection, statistics, select } = layerState;
+  const { metric, selection } = choice;
 
   const periodOptions = useMemo(
     () =>
-      listMetricPeriods(metric).map((option) => ({
-        value: getPeriodValue(option),
-        label: formatPeriod(option),
-        subtitle:
-          option.firstDayKey === option.lastDayKey
-            ? undefined
-            : t(`readings.wholePeriod.${metric.source}`),
+      listPeriodChoices(metric).map(({ period, selection: changes }) => ({
+        value: getPeriodValue(period),
+        label: formatPeriod(period),
+        subtitle: period.isOperation
+          ? t(`layers.operationTypes.${period.operationType}`, period.label)
+          : period.label,
+        changes,
       })),
     [metric, formatPeriod, t],
   );
-  const metricOptions = catalog.map((option) => ({
-    value: option.id,
-    label: option.label,
-    subtitle: t(`readings.kinds.${option.source}`),
-  }));
-  const selectPeriod = (value) => {
-    const [firstDayKey, lastDayKey] = value.split('/');
-    select({ dayKey: lastDayKey, isWholePeriod: firstDayKey !== lastDayKey });
+  const sources = new Set([
+    ...context.catalog.map(({ source }) => source),
+    ...Object.keys(LAYER_PROVIDERS),
+  ]);
+  const metrics = [...sources].flatMap((source) => listLayerMetrics(context, source));
+  const selectMetric = (metricId) => {
+    const { source, key } = metrics.find(({ id }) => id === metricId);
+    onChange({ source, metricKey: key });
   };
+  const selectPeriod = (value) =>
+    onChange({ ...selection, ...periodOptions.find((option) => option.value === value).changes });
 
   return (
     <View role="group" aria-label={label} style={styles.picker}>
@@ -45,29 +47,34 @@ export default function LayerPicker({ label, catalog, layerState }) {
           isCompact
           isLabelHidden
           label={t('analysis.picker.metric')}
-          options={metricOptions}
+          options={metrics.map((option) => ({
+            value: option.id,
+            label: option.label,
+            subtitle: t(`fieldView.sources.${option.source}`),
+            isSecondary: option.isTelemetry,
+          }))}
           value={metric.id}
-          onChange={(id) =>
-            select(createMetricSelection(catalog.find((option) => option.id === id)))
-          }
+          onChange={selectMetric}
           style={styles.metric}
         />
-        <ChoicePicker
-          isCompact
-          isLabelHidden
-          label={t('analysis.picker.statistic')}
-          options={statistics}
-          value={selection.statistic}
-          onChange={(statistic) => select({ statistic })}
-          style={styles.statistic}
-        />
+        {hasStatistic && metric.statistics.length > 1 ? (
+          <ChoicePicker
+            isCompact
+            isLabelHidden
+            label={t('analysis.picker.statistic')}
+            options={metric.statistics}
+            value={selection.statistic}
+            onChange={(statistic) => onChange({ ...selection, statistic })}
+            style={styles.statistic}
+          />
+        ) : null}
       </View>
       <ChoicePicker
         isCompact
         isLabelHidden
         label={t('analysis.picker.period')}
         options={periodOptions}
-        value={getPeriodValue(period)}
+        value={getPeriodValue(choice.period)}
         onChange={selectPeriod}
       />
     </View>

@@ -1,22 +1,19 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Legend from '../../components/field/Legend';
 import { SPACING } from '../../constants/theme';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatLayerValue } from '../../hooks/layers/useFormatLayerValue';
 import GridPreview from './GridPreview';
 
 /** `layers` side by side, with the value of the selected cell under each. */
 export default function LinkedGridsCard({ title, layers, children, ...previewProps }) {
-  const { t } = useTranslation();
-  const { formatValue } = useFormatters();
+  const formatLayerValue = useFormatLayerValue();
   const { selectedCellIndex } = previewProps;
-  const formatCaption = ({ symbol, values, unit }) => {
-    if (selectedCellIndex === null) return symbol;
-    const value = values[selectedCellIndex];
-    return `${symbol}: ${Number.isNaN(value) ? t('common.noData') : formatValue(value, unit)}`;
-  };
+  const formatCaption = (layer) =>
+    selectedCellIndex === null
+      ? layer.symbol
+      : `${layer.symbol}: ${formatLayerValue(layer, selectedCellIndex)}`;
   return (
     <Card title={title}>
       <View style={styles.row}>

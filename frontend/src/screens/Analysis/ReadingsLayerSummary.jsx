@@ -10,8 +10,8 @@ export default function ReadingsLayerSummary({ layerState }) {
   const { t } = useTranslation();
   const { formatNumber, formatQuantity } = useFormatters();
   const formatPeriod = useFormatPeriod();
-  if (!layerState.summary) return null;
-  const { metric, period, cells, field, rainfall } = layerState.summary;
+  const { metric, period, summary } = layerState.layer;
+  const { cells, field, rainfall, usesCellGround } = summary;
   const isSingleDay = period.firstDayKey === period.lastDayKey;
   const formatCount = (key, count) => t(key, { count, number: formatNumber(count) });
 
@@ -43,7 +43,10 @@ export default function ReadingsLayerSummary({ layerState }) {
       {isSingleDay ? null : <AppText variant="caption">{formatPeriod(period)}</AppText>}
       {cells.outsideCount > 0 ? (
         <AppText variant="caption" color={COLORS.warning}>
-          {formatCount('readings.outsideCount', cells.outsideCount)}
+          {formatCount(
+            usesCellGround ? 'readings.outsideFieldCount' : 'readings.outsideCount',
+            cells.outsideCount,
+          )}
         </AppText>
       ) : null}
     </View>

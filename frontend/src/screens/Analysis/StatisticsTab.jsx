@@ -6,13 +6,14 @@ import Card from '../../components/Card';
 import DetailRow from '../../components/DetailRow';
 import ProgressBar from '../../components/ProgressBar';
 import { useFormatters } from '../../hooks/useFormatters';
+import CategoryCard from './CategoryCard';
 import HistogramChart from './HistogramChart';
 import NoCellDataState from './NoCellDataState';
 
-function ReadingStatisticsCard({ summary }) {
+function ReadingStatisticsCard({ layer: { metric, summary } }) {
   const { t } = useTranslation();
   const { formatNumber, formatQuantity } = useFormatters();
-  const { metric, field, cells, rainfall } = summary;
+  const { field, cells, rainfall, usesCellGround } = summary;
   const formatReading = (value) => formatQuantity(value, metric.unit);
   return (
     <Card title={t(rainfall ? 'readings.rainfall.periodTotal' : 'readings.fieldMean')}>
@@ -32,7 +33,7 @@ function ReadingStatisticsCard({ summary }) {
       />
       {cells.outsideCount > 0 ? (
         <DetailRow
-          label={t('analysis.statistics.outsideCount')}
+          label={t(`analysis.statistics.${usesCellGround ? 'outsideFieldCount' : 'outsideCount'}`)}
           value={formatNumber(cells.outsideCount)}
         />
       ) : null}
@@ -45,7 +46,7 @@ function CellStatisticsCard({ layer, grid, statistics }) {
   const { formatNumber, formatValue } = useFormatters();
   const formatCellValue = (value) => formatValue(value, layer.unit);
   const coverageLabel = t('analysis.statistics.coverage', {
-    percent: formatValue(Math.floor((1000 * statistics.cellCount) / grid.cellCount) / 10, '%'),
+    percent: formatValue(Math.floor(1000 * statistics.coverage) / 10, '%'),
     number: formatNumber(statistics.cellCount),
     total: formatNumber(grid.cellCount),
   });
@@ -56,7 +57,7 @@ function CellStatisticsCard({ layer, grid, statistics }) {
         label={t('analysis.statistics.cellMean')}
         value={formatCellValue(statistics.mean)}
       />
-      {layer.scale.breaks.length > 0 ? (
+      {layer.scale.breaks.length > 0 && statistics.minimum < statistics.maximum ? (
         <>
           <DetailRow
             label={t('analysis.statistics.cellRange')}
@@ -77,12 +78,23 @@ function CellStatisticsCard({ layer, grid, statistics }) {
   );
 }
 
-export default function StatisticsTab({ grid, layerState }) {
-  const { layer, summary } = layerState;
+export default function StatisticsTab({ field, grid, layer }) {
+  const { t } = useTranslation();
+  const { formatValue } = useFormatters();
   const statistics = useMemo(() => computeLayerStatistics(layer, grid), [layer, grid]);
+  if (statistics && layer.scaleType === 'categorical') {
+    return (
+      <CategoryCard
+        title={t('analysis.statistics.categoryAreas')}
+        layer={layer}
+        grid={grid}
+        formatClass={({ areaHa }) => formatValue((100 * areaHa) / field.areaHa, '%', 0)}
+      />
+    );
+  }
   return (
     <>
-      {summary.field ? <ReadingStatisticsCard summary={summary} /> : null}
+      {layer.summary?.field ? <ReadingStatisticsCard layer={layer} /> : null}
       {statistics ? (
         <CellStatisticsCard layer={layer} grid={grid} statistics={statistics} />
       ) : (

@@ -9,7 +9,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 export default function ZoneRow({ zone, children }) {
   const { t } = useTranslation();
   const { formatArea } = useFormatters();
-  const { zoneNumber, areaHa, color = COLORS.noData } = zone;
+  const { zoneNumber, category, areaHa, color = COLORS.noData } = zone;
   return (
     <View style={styles.row}>
       <View style={[styles.swatch, { backgroundColor: color }]} />
@@ -17,7 +17,7 @@ export default function ZoneRow({ zone, children }) {
         <AppText variant="strong">
           {zoneNumber === NO_DATA_ZONE_NUMBER
             ? t('common.noData')
-            : t('analysis.zones.name', { zoneNumber })}
+            : (category ?? t('analysis.zones.name', { zoneNumber }))}
         </AppText>
         <AppText variant="secondary">{formatArea(areaHa)}</AppText>
       </View>

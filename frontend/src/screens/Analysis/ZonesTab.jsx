@@ -57,22 +57,25 @@ function ZonesTab({ field, grid, layer, zoneCount, onChangeZoneCount }) {
   const zoning = useMemo(() => classifyZones(layer, grid, zoneCount), [layer, grid, zoneCount]);
   const areas = useMemo(() => findWeakestAreas(layer, grid, zoning), [layer, grid, zoning]);
   const fieldId = field.id;
+  const isCategorical = layer.scaleType === 'categorical';
   const actualZoneCount = zoning.zones.length;
   if (actualZoneCount === 0) return <NoCellDataState />;
 
   return (
     <>
       <Card>
-        <ChoicePicker
-          label={t('analysis.zones.count')}
-          options={ZONE_COUNTS.map((count) => ({
-            value: count,
-            label: t('analysis.zones.countOption', { zoneCount: count }),
-          }))}
-          value={zoneCount}
-          onChange={onChangeZoneCount}
-        />
-        {actualZoneCount < zoneCount ? (
+        {isCategorical ? null : (
+          <ChoicePicker
+            label={t('analysis.zones.count')}
+            options={ZONE_COUNTS.map((count) => ({
+              value: count,
+              label: t('analysis.zones.countOption', { zoneCount: count }),
+            }))}
+            value={zoneCount}
+            onChange={onChangeZoneCount}
+          />
+        )}
+        {actualZoneCount < zoneCount && !isCategorical ? (
           <Banner message={t('analysis.zones.tooFewValues', { count: actualZoneCount })} />
         ) : null}
         <GridPreview
@@ -84,7 +87,9 @@ function ZonesTab({ field, grid, layer, zoneCount, onChangeZoneCount }) {
         />
         {listPrescriptionZones(zoning).map((zone) => (
           <ZoneRow key={zone.zoneNumber} zone={zone}>
-            {zone.mean === undefined ? null : <ZoneValues zone={zone} unit={layer.unit} />}
+            {zone.mean === undefined || isCategorical ? null : (
+              <ZoneValues zone={zone} unit={layer.unit} />
+            )}
           </ZoneRow>
         ))}
       </Card>

@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
+import LoadingState from '../../components/LoadingState';
 import SyncBadge from '../../components/sync/SyncBadge';
 import { SPACING } from '../../constants/theme';
-import { isReadingSource } from '../../hooks/fieldView/useLayerState';
-import CellReadingsSection from '../Analysis/CellReadingsSection';
 import CellEntriesSection from '../Records/CellEntriesSection';
-import CellWeatherSection from '../Weather/CellWeatherSection';
+import { LAYER_VIEWS } from './layerViews';
 
-export default function CellDetail({ source, markers, onWalkTo, ...sectionProps }) {
+export default function CellDetail({ markers, onWalkTo, ...sectionProps }) {
   const { t } = useTranslation();
-  const { grid, cellIndex } = sectionProps;
+  const { grid, cellIndex, layerState } = sectionProps;
+  const { CellSection } = LAYER_VIEWS[layerState.source];
   const cellMarkers = markers.filter(({ geometry }) =>
     doesGeometryTouchCell(grid, cellIndex, geometry),
   );
@@ -38,8 +38,8 @@ export default function CellDetail({ source, markers, onWalkTo, ...sectionProps 
           }
         />
       ))}
-      {isReadingSource(source) ? <CellReadingsSection {...sectionProps} /> : null}
-      {source === 'weather' ? <CellWeatherSection {...sectionProps} /> : null}
+      {layerState.status === 'loading' ? <LoadingState /> : null}
+      {CellSection && layerState.layer ? <CellSection {...sectionProps} /> : null}
       <CellEntriesSection {...sectionProps} />
     </View>
   );

@@ -1,3 +1,4 @@
+import { hasSeveralDays } from '@barazda/core';
 import Slider from '@react-native-community/slider';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,25 +8,39 @@ import IconButton from '../../components/IconButton';
 import { COLORS, TOUCH_TARGET } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 
-/** Steps over `dayKeys`, the days that have data. */
-export default function DaySlider({ dayKeys, selection, wholePeriodLabel, onChange }) {
+/** The slider's stops: the operations while one of several is shown whole, otherwise the days. */
+function listSteps({ metric: { dayKeys, periods }, selection }, span) {
+  const steps =
+    periods.length > 1 && selection.span === 'whole' && span !== 'day'
+      ? periods.map(({ id, lastDayKey }) => ({ dayKey: lastDayKey, span: 'whole', periodId: id }))
+      : dayKeys.map((dayKey) => ({ dayKey, span: 'day' }));
+  const stepIndex = steps.findIndex(({ dayKey, periodId }) =>
+    periodId ? periodId === selection.periodId : dayKey === selection.dayKey,
+  );
+  return { steps, stepIndex };
+}
+
+export default function DaySlider({ layerState }) {
   const { t } = useTranslation();
-  const { formatDay } = useFormatters();
-  const lastIndex = dayKeys.length - 1;
-  const dayIndex = dayKeys.includes(selection.dayKey)
-    ? dayKeys.indexOf(selection.dayKey)
-    : lastIndex;
-  const dayText = formatDay(dayKeys[dayIndex]);
-  const selectDay = (index) => {
-    if (index !== dayIndex) onChange({ dayKey: dayKeys[index], isWholePeriod: false });
+  const { formatDay, formatShortDay } = useFormatters();
+  const { choice, requestedChoice, requestedSpan, updateSelection } = layerState;
+  const { period, wholePeriod } = choice;
+  const { steps, stepIndex } = listSteps(requestedChoice ?? choice, requestedSpan);
+  const lastIndex = steps.length - 1;
+  const isWhole = choice.selection.span === 'whole';
+  const dayText = hasSeveralDays(period)
+    ? `${formatShortDay(period.firstDayKey)} – ${formatShortDay(period.lastDayKey)}`
+    : formatDay(period.lastDayKey);
+  const selectStep = (index) => {
+    if (index !== stepIndex) updateSelection(steps[index]);
   };
   return (
     <View style={styles.row}>
       <IconButton
         icon="chevron-back"
         label={t('fieldView.previousDay')}
-        isDisabled={dayIndex === 0}
-        onPress={() => selectDay(dayIndex - 1)}
+        isDisabled={stepIndex === 0}
+        onPress={() => selectStep(stepIndex - 1)}
       />
       <View style={styles.track}>
         <AppText testID="selected-day" variant="label" numberOfLines={1} style={styles.day}>
@@ -36,13 +51,13 @@ export default function DaySlider({ dayKeys, selection, wholePeriodLabel, onChan
             aria-label={t('fieldView.day')}
             aria-valuemin={0}
             aria-valuemax={lastIndex}
-            aria-valuenow={dayIndex}
+            aria-valuenow={stepIndex}
             aria-valuetext={dayText}
-            value={dayIndex}
+            value={stepIndex}
             step={1}
             minimumValue={0}
             maximumValue={lastIndex}
-            onValueChange={(value) => selectDay(Math.round(value))}
+            onValueChange={(value) => selectStep(Math.round(value))}
             minimumTrackTintColor={COLORS.accent}
             maximumTrackTintColor={COLORS.noData}
             thumbTintColor={COLORS.primary}
@@ -53,15 +68,15 @@ export default function DaySlider({ dayKeys, selection, wholePeriodLabel, onChan
       <IconButton
         icon="chevron-forward"
         label={t('fieldView.nextDay')}
-        isDisabled={dayIndex === lastIndex}
-        onPress={() => selectDay(dayIndex + 1)}
+        isDisabled={stepIndex === lastIndex}
+        onPress={() => selectStep(stepIndex + 1)}
       />
-      {wholePeriodLabel ? (
+      {wholePeriod && hasSeveralDays(wholePeriod) ? (
         <Chip
           role="checkbox"
-          label={wholePeriodLabel}
-          isSelected={Boolean(selection.isWholePeriod)}
-          onPress={() => onChange({ isWholePeriod: !selection.isWholePeriod })}
+          label={wholePeriod.label}
+          isSelected={isWhole}
+          onPress={() => updateSelection({ span: isWhole ? 'day' : 'whole' })}
           style={styles.wholePeriod}
         />
       ) : null}

@@ -1,8 +1,8 @@
 import { useCallback, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { COLORS } from '../../constants/theme';
-import { useFieldViewState } from '../../hooks/fieldView/useFieldViewState';
-import { useLayerState } from '../../hooks/fieldView/useLayerState';
+import { useFieldLayer } from '../../hooks/fieldView/useFieldLayer';
+import { useCellParam } from '../../hooks/layers/useCellParam';
 import { useRecentEventsPrefetch } from '../../hooks/calendar/useEventHistory';
 import { useMarkers } from '../../hooks/markers/useMarkers';
 import { createWalkParams, useWalkTarget } from '../../hooks/markers/useWalkTarget';
@@ -17,16 +17,11 @@ import FieldHeader from './FieldHeader';
 import FieldModes from './FieldModes';
 import LayerControls from './LayerControls';
 
-function FieldViewScreen({ navigation, route, field, grid, isOwner }) {
-  const { focus } = route.params;
+function FieldViewScreen({ navigation, field, grid, isOwner }) {
   const isWide = useIsWideLayout();
   const [screenSize, onLayout] = useLayoutSize();
-  const { selection, selectSource, updateSelection, cellIndex, selectCell } = useFieldViewState({
-    field,
-    grid,
-    focus,
-  });
-  const layerState = useLayerState({ field, grid, selection });
+  const [cellIndex, selectCell] = useCellParam(grid);
+  const layerState = useFieldLayer(field);
   const { markers } = useMarkers(field.id);
   const [selectedMarkerIds, setSelectedMarkerIds] = useState([]);
   const walkTarget = useWalkTarget(markers);
@@ -46,7 +41,7 @@ function FieldViewScreen({ navigation, route, field, grid, isOwner }) {
   const closeDetail = useCallback(() => showDetail(), [showDetail]);
 
   function openAction(name) {
-    openScreen(name, name === 'Analysis' ? { selection: layerState.selection } : {});
+    openScreen(name, name === 'Analysis' ? layerState.choice?.selection : {});
   }
 
   function setWalkTarget(target) {
@@ -67,7 +62,6 @@ function FieldViewScreen({ navigation, route, field, grid, isOwner }) {
         <CellDetailSheet
           {...detailProps}
           cellIndex={cellIndex}
-          source={selection.source}
           layerState={layerState}
           markers={markers}
         />
@@ -98,14 +92,7 @@ function FieldViewScreen({ navigation, route, field, grid, isOwner }) {
         />
         <View style={[styles.panel, isWide ? styles.sidePanel : styles.bottomPanel]}>
           <ScrollView alwaysBounceVertical={false}>
-            <LayerControls
-              field={field}
-              source={selection.source}
-              layerState={layerState}
-              onSelectSource={selectSource}
-              onChange={updateSelection}
-              onNavigate={openScreen}
-            />
+            <LayerControls field={field} layerState={layerState} onNavigate={openScreen} />
             {isWide ? renderDetail() : null}
           </ScrollView>
           <FieldActionBar isOwner={isOwner} onNavigate={openAction} />

@@ -1,67 +1,59 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import ErrorBanner from '../../components/ErrorBanner';
 import Legend from '../../components/field/Legend';
 import { COLORS, SPACING } from '../../constants/theme';
-import { isReadingSource } from '../../hooks/fieldView/useLayerState';
-import ReadingsLayerSummary from '../Analysis/ReadingsLayerSummary';
-import WeatherLayerSummary from '../Weather/WeatherLayerSummary';
 import DaySlider from './DaySlider';
 import LayerPickers from './LayerPickers';
+import { LAYER_VIEWS } from './layerViews';
 
-const EMPTY_LAYER_ROUTES = { sensor: 'Uploads', machine: 'Uploads', entries: 'EntryEditor' };
+const TYPICAL_DESCRIPTION_HEIGHT = 74;
 
-export default function LayerControls({
-  field,
-  source,
-  layerState,
-  onSelectSource,
-  onChange,
-  onNavigate,
-}) {
+export default function LayerControls({ field, layerState, onNavigate }) {
   const { t } = useTranslation();
-  const { status, error, retry, layer, dayKeys } = layerState;
-  const emptyLayerRoute = EMPTY_LAYER_ROUTES[source];
+  // The spinner takes this height, so that the map keeps its size while a layer loads.
+  const [descriptionHeight, setDescriptionHeight] = useState(TYPICAL_DESCRIPTION_HEIGHT);
+  const { source, status, error, retry, layer, choice } = layerState;
+  const { Summary, emptyRoute } = LAYER_VIEWS[source];
   return (
     <View style={styles.controls}>
-      <LayerPickers
-        source={source}
-        layerState={layerState}
-        onSelectSource={onSelectSource}
-        onChange={onChange}
-      />
-      {source === 'weather' ? <WeatherLayerSummary field={field} layerState={layerState} /> : null}
-      {isReadingSource(source) ? (
-        <ReadingsLayerSummary field={field} layerState={layerState} />
+      <LayerPickers layerState={layerState} />
+      {layer ? (
+        <View
+          style={styles.description}
+          onLayout={({ nativeEvent }) =>
+            setDescriptionHeight(nativeEvent.layout.height || TYPICAL_DESCRIPTION_HEIGHT)
+          }
+        >
+          {Summary ? <Summary field={field} layerState={layerState} /> : null}
+          {layer.isOutdated ? (
+            <AppText role="status" variant="caption" color={COLORS.warning}>
+              {t('layers.outdated')}
+            </AppText>
+          ) : null}
+          <Legend layer={layer} />
+        </View>
       ) : null}
       {status === 'error' ? <ErrorBanner error={error} onRetry={retry} /> : null}
-      {status === 'empty' && emptyLayerRoute ? (
+      {status === 'empty' && emptyRoute ? (
         <Banner
           tone="neutral"
           message={t(`fieldView.emptyLayer.${source}`)}
           actionLabel={t(`fieldView.emptyLayerAction.${source}`)}
-          onAction={() =>
-            onNavigate(emptyLayerRoute, isReadingSource(source) ? { kind: source } : {})
-          }
+          onAction={() => onNavigate(...emptyRoute)}
         />
       ) : null}
-      {status === 'loading' && !layer ? (
+      {status === 'loading' ? (
         <ActivityIndicator
           aria-label={t('common.loading')}
           color={COLORS.primary}
-          style={styles.spinner}
+          style={{ height: descriptionHeight }}
         />
       ) : null}
-      {layer ? <Legend layer={layer} /> : null}
-      {dayKeys.length > 0 ? (
-        <DaySlider
-          dayKeys={dayKeys}
-          selection={layerState.selection}
-          wholePeriodLabel={layerState.wholePeriodLabel}
-          onChange={onChange}
-        />
-      ) : null}
+      {choice ? <DaySlider layerState={layerState} /> : null}
     </View>
   );
 }
@@ -73,6 +65,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.small,
     paddingBottom: 6,
   },
-  // As tall as the legend, so that the map keeps its size when the data arrives.
-  spinner: { height: 48 },
+  description: { gap: 6 },
 });

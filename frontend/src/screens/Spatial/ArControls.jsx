@@ -8,11 +8,11 @@ import { getFillColor } from '../../components/spatial/getFillColor';
 import Touchable from '../../components/Touchable';
 import { SPATIAL_COLORS } from '../../constants/spatialColors';
 import { COLORS, RADII, SPACING, TOUCH_TARGET } from '../../constants/theme';
+import { useFormatLayerValue } from '../../hooks/layers/useFormatLayerValue';
 import { useLocation } from '../../hooks/location/useLocation';
 import { usePose } from '../../hooks/spatial/usePoseTracker';
 import { useDialog } from '../../hooks/useDialog';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useFormatters } from '../../hooks/useFormatters';
 import { AR_INSET, getOverviewSize } from './arLayout';
 
 /** A round height from which the far side of the field is several degrees below the horizon. */
@@ -23,13 +23,13 @@ function chooseRaisedHeightM({ rowCount, columnCount, cellSizeM }) {
 
 function UnderfootCell({ grid, layer, tracker, onSelectCell }) {
   const { t } = useTranslation();
-  const { formatValue } = useFormatters();
+  const formatLayerValue = useFormatLayerValue();
   const cellIndex = usePose(tracker, ({ position }) => findFieldCellIndex(grid, ...position));
   const { fix } = useLocation();
   if (!fix || cellIndex < 0) return null;
   const value = layer?.values[cellIndex];
   const valueText = Number.isFinite(value)
-    ? formatValue(value, layer.unit)
+    ? formatLayerValue(layer, cellIndex)
     : t('spatial.ar.noData');
   const backgroundColor = getFillColor(layer, { classIndex: layer?.classIndexes[cellIndex] });
 

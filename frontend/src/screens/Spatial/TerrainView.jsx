@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Chip from '../../components/Chip';
 import { SPATIAL_COLORS } from '../../constants/spatialColors';
 import { SHADOWS, SPACING } from '../../constants/theme';
-import { useElevation } from '../../hooks/readings/useElevation';
+import { useElevation } from '../../hooks/layers/useElevation';
 import { useFieldBlocks } from '../../hooks/spatial/useFieldBlocks';
 import { useGroundTiles } from '../../hooks/spatial/useGroundTiles';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
@@ -17,7 +17,7 @@ export default function TerrainView({ field, grid, layer, ...sceneProps }) {
   const { t } = useTranslation();
   const [viewport, onLayout] = useLayoutSize();
   const [prefersValueHeight, setPrefersValueHeight] = useState(false);
-  const elevation = useElevation({ field, grid });
+  const { heightsM, status: elevationStatus } = useElevation(field);
   const { tree, blockClasses } = useFieldBlocks({ field, grid, layer });
 
   const doValuesVary = useMemo(() => {
@@ -25,8 +25,6 @@ export default function TerrainView({ field, grid, layer, ...sceneProps }) {
     return Boolean(layer?.values.some((value) => Number.isFinite(value) && value !== firstValue));
   }, [layer]);
   const isElevation = !(prefersValueHeight && doValuesVary);
-  // After a boundary edit, the previous grid's heights stay until the new ones have loaded.
-  const heightsM = elevation.heightsM?.length === grid.cellCount ? elevation.heightsM : null;
   const values = isElevation ? heightsM : layer.values;
   const terrain = useMemo(
     () => createTerrain(tree, { values, isElevation }),
@@ -60,7 +58,7 @@ export default function TerrainView({ field, grid, layer, ...sceneProps }) {
       <TerrainCaption
         terrain={terrain}
         heightLayer={isElevation ? null : layer}
-        elevationStatus={elevation.status}
+        elevationStatus={elevationStatus}
         hasElevation={heightsM !== null}
         attribution={attribution}
       />

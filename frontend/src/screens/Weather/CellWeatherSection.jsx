@@ -9,14 +9,11 @@ import WeatherAttribution from './WeatherAttribution';
 import WeatherFreshnessText from './WeatherFreshnessText';
 import WeatherSummaryDetails from './WeatherSummaryDetails';
 
-export default function CellWeatherSection({
-  field,
-  layerState: { day, weatherState },
-  onNavigate,
-}) {
+export default function CellWeatherSection({ field, layerState, onNavigate }) {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
-  if (!day || !weatherState) return null;
+  const { day } = layerState.layer;
+  const weatherState = layerState.inputState;
 
   return (
     <Card>

@@ -1,4 +1,4 @@
-import { HOUR_MS, getDisplayConversion } from '@barazda/core';
+import { HOUR_MS, WEATHER_METRICS, getDisplayConversion } from '@barazda/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
@@ -8,7 +8,6 @@ import SegmentedControl from '../../components/SegmentedControl';
 import { COLORS } from '../../constants/theme';
 import { WEATHER_COLORS } from '../../constants/weatherColors';
 import { usePreferences } from '../../hooks/usePreferences';
-import { WEATHER_METRICS } from '../../hooks/weather/weatherMetrics';
 import CardHeader from './CardHeader';
 
 const PAST_HOUR_COUNT = 12;

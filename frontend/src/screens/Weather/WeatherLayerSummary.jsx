@@ -13,12 +13,12 @@ import WeatherFreshnessText from './WeatherFreshnessText';
 import WeatherValue from './WeatherValue';
 
 /** The selected day in Field view, as a button that opens the Weather screen. */
-export default function WeatherLayerSummary({ field, layerState: { day, weatherState } }) {
+export default function WeatherLayerSummary({ field, layerState }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatRelativeDay, formatTemperatureRange, formatPrecipitation } = useWeatherFormatters();
-  if (!day) return null;
-
+  const { day } = layerState.layer;
+  const weatherState = layerState.inputState;
   const { weather, todayKey } = weatherState;
   const { icon, listIcon } = getConditionAppearance(
     getDayCondition(weather.hours, day.dayKey, field.timeZone),

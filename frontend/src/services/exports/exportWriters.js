@@ -9,11 +9,9 @@ import {
   formatBoundariesAsGeoJson,
   getPhotoFileName,
 } from '@barazda/core';
-import { getFieldGrid } from '../fields/fieldList';
 import { loadPhoto } from '../records/loadPhoto';
 import { loadEvents, loadMarkers } from '../records/loadRecords';
 import { loadAllReadings } from '../readings/loadAllReadings';
-import { loadReadingSummary } from '../readings/loadReadings';
 
 const CONCURRENT_PHOTO_COUNT = 6;
 
@@ -94,13 +92,8 @@ async function writeGeometry(job) {
   await writeGeometryFiles(job, await Promise.all(job.fields.map(loadFieldMarkers)));
 }
 
-async function writeCellValues({ session, writer, localization, fields: [field], metric, period }) {
-  const request = { field, grid: getFieldGrid(field), metric, period };
-  const { cells } = await loadReadingSummary(session, request);
-  await writer.addFile(
-    'cell-values.xlsx',
-    await createCellValuesWorkbook({ ...request, cells }, localization),
-  );
+async function writeCellValues({ writer, layerContext, selection }) {
+  await writer.addFile('cell-values.xlsx', await createCellValuesWorkbook(layerContext, selection));
 }
 
 function writeReadings(job) {

@@ -1,7 +1,7 @@
 import { group, mean, range, rollup, sum } from 'd3-array';
-import { computeDistanceM } from '../geometry/index.js';
-import { getPositionKey } from './columns.js';
-import { getDayNumber } from './dayNumbers.js';
+import { computeDistanceM } from '../../geometry/index.js';
+import { getPositionKey } from '../../readings/columns.js';
+import { getDayNumber } from '../../readings/dayNumbers.js';
 import { WHOLE_FIELD } from './locateReadings.js';
 
 /** A station that logs its GPS position with every reading drifts by up to this distance. */

@@ -1,0 +1,61 @@
+import {
+  DOCUMENT_FORMAT,
+  DomainError,
+  buildGrid,
+  computeReadingSummary,
+  createLayerContext,
+  encodeSummary,
+  resolveLayer,
+} from '@barazda/core';
+import { collections } from '../../models/collections.js';
+import { getDatabase } from '../../models/database.js';
+import { loadFieldCatalog } from '../imports/storage/index.js';
+
+async function loadLayerContext(field) {
+  const grid = buildGrid(field.boundary, field.cellSizeM);
+  return createLayerContext({ field, grid, ...(await loadFieldCatalog(field)) });
+}
+
+/** The field can be erased while its rows are being reduced, and nothing of it may come back. */
+function writeUnlessFieldDeleted(reference, document) {
+  return getDatabase().runTransaction(async (transaction) => {
+    const fieldDocument = await transaction.get(collections.fields().doc(document.fieldId));
+    if (fieldDocument.get('deleted') === false)
+      transaction.set(reference, DOCUMENT_FORMAT.addVersion(document));
+  });
+}
+
+/** Deletes the field's cell values whose data, grid or algorithm is no longer the current one. */
+export async function removeStaleCellValues(field) {
+  const { docs } = await collections
+    .cellValues()
+    .where('fieldId', '==', field.id)
+    .select('selection')
+    .get();
+  if (docs.length === 0) return;
+  const context = await loadLayerContext(field);
+  const isStale = (document) =>
+    resolveLayer(context, document.get('selection'))?.version !== document.id;
+  await Promise.all(docs.filter(isStale).map((document) => document.ref.delete()));
+}
+
+/** Resolves to the `{ version, payload }` of a layer's cell values, reducing its rows if need be. */
+export async function storeCellValues(field, requestedSelection) {
+  const context = await loadLayerContext(field);
+  const choice = resolveLayer(context, requestedSelection);
+  if (!choice) {
+    throw new DomainError(
+      'invalidRequest',
+      `Field ${field.id} has no ${requestedSelection.source} data.`,
+    );
+  }
+  const { version, selection, metric } = choice;
+  const reference = collections.cellValues().doc(version);
+  const storedPayload = (await reference.get()).get('payload');
+  if (storedPayload) return { version, payload: storedPayload };
+
+  const payload = encodeSummary(await computeReadingSummary(context, choice), metric);
+  await writeUnlessFieldDeleted(reference, { fieldId: field.id, selection, payload });
+  await removeStaleCellValues(field);
+  return { version, payload };
+}

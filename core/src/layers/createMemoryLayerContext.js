@@ -1,0 +1,18 @@
+import { buildMetricCatalog, createMemoryImports } from '../datasets/index.js';
+import { buildGrid } from '../grid/index.js';
+import { createLayerContext } from './registry.js';
+
+/** A layer context without storage, over `files` of `{ kind, datasets }`, oldest first. */
+export function createMemoryLayerContext({ field, files, sensorDevices, ...properties }) {
+  const { imports, loadChunk } = createMemoryImports(
+    files.map((file, index) => ({ id: `import${index}`, ...file })),
+    field.timeZone,
+  );
+  return createLayerContext({
+    field,
+    grid: buildGrid(field.boundary, field.cellSizeM),
+    catalog: buildMetricCatalog(imports, field.timeZone, sensorDevices),
+    loadChunk,
+    ...properties,
+  });
+}

@@ -1,0 +1,82 @@
+import { findMetric, getMetricLabel } from '../../datasets/index.js';
+import { getUnitDimension } from '../../units/normalizeUnit.js';
+import { listOperations } from '../operations.js';
+import { listAllTimePeriods } from '../selection.js';
+import { hashSummaryInputs } from '../summaries/storedSummaries.js';
+
+/** A machine that logs for longer, such as an irrigator, is read day by day like a sensor. */
+const MAX_OPERATION_DAY_COUNT = 31;
+
+/** A column of no known quantity can be added up if its unit measures one of these. */
+const AMOUNT_DIMENSIONS = ['mass', 'volume', 'area'];
+
+/** The default comes first. */
+function listStatistics({ isCategorical, isSummable, quantityId, unit }) {
+  if (isCategorical) return ['majority'];
+  const statistics = ['mean', 'minimum', 'maximum'];
+  if (isSummable) return ['total', ...statistics];
+  const isAmount = !quantityId && AMOUNT_DIMENSIONS.includes(getUnitDimension(unit));
+  return isAmount ? [...statistics, 'total'] : statistics;
+}
+
+function createReadingProvider(source, listPeriods) {
+  return {
+    inputName: 'catalog',
+
+    listMetrics: ({ catalog, localization: { translate, language } }) =>
+      catalog
+        .filter((metric) => metric.source === source && metric.dayKeys.length > 0)
+        .map((metric) => ({
+          ...metric,
+          label: getMetricLabel(metric, language),
+          statistics: listStatistics(metric).map((value) => ({
+            value,
+            label: translate(`readings.statistics.${value}`),
+          })),
+          periods: listPeriods(metric, { label: translate(`readings.wholePeriod.${source}`) }),
+        })),
+
+    resolveMetricKey: ({ catalog }, metricKey) =>
+      metricKey && findMetric(catalog, source, metricKey)?.key,
+
+    getVersion: hashSummaryInputs,
+
+    async loadValues(context, choice) {
+      const { statistic } = choice.selection;
+      const {
+        devices = [],
+        categories,
+        isOutdated,
+        ...summary
+      } = await context.loadSummary(context, choice);
+      return {
+        label: context.localization.translate(`readings.layerLabels.${statistic}`, {
+          metric: choice.metric.label,
+        }),
+        values: summary.cells[statistic],
+        categories,
+        overlay: { points: devices, unit: choice.metric.unit },
+        isOutdated,
+        summary,
+      };
+    },
+  };
+}
+
+export const sensorProvider = createReadingProvider('sensor', ({ dayKeys }, options) =>
+  listAllTimePeriods(dayKeys, options),
+);
+
+export const machineProvider = createReadingProvider('machine', ({ columns, dayKeys }, options) => {
+  const metricDayKeys = new Set(dayKeys);
+  const datasets = columns
+    .filter(({ dataset, columnIndex }) => dataset.columns[columnIndex].valueCount > 0)
+    .map(({ dataset }) => ({
+      ...dataset,
+      dayKeys: dataset.dayKeys.filter((dayKey) => metricDayKeys.has(dayKey)),
+    }));
+  return listOperations(datasets).map((operation) => {
+    const isOperation = operation.dayKeys.length <= MAX_OPERATION_DAY_COUNT;
+    return { ...operation, ...options, isOperation, isDefault: isOperation };
+  });
+});

@@ -1,0 +1,48 @@
+import { LAYER_PROVIDERS, createLayerContext } from '@barazda/core';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getFieldGrid } from '../../services/fields/fieldList';
+import { createSummaryStore } from '../../services/layers/createSummaryStore';
+import { createChunkLoader } from '../../services/readings/createChunkStore';
+import { useMetricCatalog } from '../readings/useMetricCatalog';
+import { useLocatedEntries } from '../records/useLocatedEntries';
+import { usePreferences } from '../usePreferences';
+import { useSession } from '../useSession';
+import { useWeather } from '../weather/useWeather';
+
+/**
+ * The `context` of `loadLayer`, kept current with the inputs that `sources` need, and the loading
+ * state of each input in `inputStates`.
+ */
+export function useLayerContext(field, sources = Object.keys(LAYER_PROVIDERS)) {
+  const { t } = useTranslation();
+  const session = useSession();
+  const { locale, unitSystem } = usePreferences();
+  const isNeeded = (inputName) =>
+    sources.some((source) => LAYER_PROVIDERS[source]?.inputName === inputName);
+  const inputStates = {
+    // The catalogue also decides which source is the default.
+    catalog: useMetricCatalog(field, { isEnabled: sources.length > 0 }),
+    weather: useWeather(field, { isEnabled: isNeeded('weather') }),
+    entries: useLocatedEntries(field.id, isNeeded('entries')),
+  };
+  const { catalog } = inputStates.catalog;
+  const { days, todayKey } = inputStates.weather;
+  const { entries } = inputStates.entries;
+
+  const context = useMemo(
+    () =>
+      createLayerContext({
+        field,
+        grid: getFieldGrid(field),
+        localization: { translate: t, language: locale, unitSystem },
+        catalog,
+        weather: { days, todayKey },
+        entries,
+        loadChunk: createChunkLoader(session, field.id),
+        loadSummary: session.getService(createSummaryStore).loadSummary,
+      }),
+    [field, t, locale, unitSystem, catalog, days, todayKey, entries, session],
+  );
+  return { context, inputStates };
+}
