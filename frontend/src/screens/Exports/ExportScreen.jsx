@@ -2,16 +2,14 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState';
 import LoadingState from '../../components/LoadingState';
-import { useFields } from '../../hooks/fields/useFields';
+import { useExportableFields } from '../../hooks/fields/useExportableFields';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import ExportForm from './ExportForm';
 
 export default function ExportScreen({ route }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const isOnline = useIsOnline();
-  const { fields, status, error, isFromCache } = useFields();
+  const { fields, status, error, isFromCache } = useExportableFields(route.params);
   const sortedFields = useMemo(
     () => [...fields].sort((first, second) => first.name.localeCompare(second.name)),
     [fields],
@@ -37,11 +35,5 @@ export default function ExportScreen({ route }) {
     );
 
   // A field list that the server has not confirmed can lack a field, and so would the export.
-  return (
-    <ExportForm
-      fields={sortedFields}
-      params={route.params}
-      isConnected={isOnline && !isFromCache}
-    />
-  );
+  return <ExportForm fields={sortedFields} params={route.params} isConnected={!isFromCache} />;
 }
