@@ -142,6 +142,15 @@ service cloud.firestore {
       allow read: if isFieldReader(resource.data.fieldId);
     }
 
+    match /sensorDevices/{recordId} {
+      allow read: if isFieldReader(resource.data.fieldId);
+    }
+
+    // A file can cover other people's fields, so only its uploader reads it.
+    match /uploadParts/{partId} {
+      allow get: if isUser(resource.data.createdBy);
+    }
+
     match /readings/{chunkId} {
       allow read: if isFieldReader(resource.data.fieldId);
     }

@@ -49,6 +49,9 @@ export const RECORD_TYPES = {
   },
   photos: { parent: 'field', parentKey: 'fieldId' },
   imports: { parent: 'field', parentKey: 'fieldId', hasAuthor: true, hasStoredBytes: true },
+  uploads: { parent: 'user', parentKey: 'createdBy', hasStoredBytes: true },
+  uploadParts: { parent: 'user', parentKey: 'createdBy' },
+  sensorDevices: { parent: 'field', parentKey: 'fieldId' },
   readings: { parent: 'field', parentKey: 'fieldId' },
   cellValues: { parent: 'field', parentKey: 'fieldId' },
 };
