@@ -5,6 +5,7 @@ import * as boundaryRoutes from './routes/boundaries.js';
 import * as fieldRoutes from './routes/fields.js';
 import * as importPreviewRoutes from './routes/importPreview.js';
 import * as importRoutes from './routes/imports.js';
+import * as layerRoutes from './routes/layers.js';
 import * as memberRoutes from './routes/members.js';
 import * as recordRoutes from './routes/records.js';
 import { createWeatherRoutes } from './routes/weather.js';
@@ -18,6 +19,7 @@ export function createFunctions({ weatherProvider, loadWebsiteBundle }) {
     ...fieldRoutes,
     ...importPreviewRoutes,
     ...importRoutes,
+    ...layerRoutes,
     ...memberRoutes,
     ...recordRoutes,
     ...createWeatherRoutes({ weatherProvider }),

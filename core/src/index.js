@@ -12,6 +12,7 @@ export * from './quantities/index.js';
 export * from './readings/index.js';
 export * from './records/index.js';
 export * from './removeAccents.js';
+export * from './routing/index.js';
 export * from './schemas/index.js';
 export * from './spatial/index.js';
 export * from './time/index.js';

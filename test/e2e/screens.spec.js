@@ -55,7 +55,6 @@ async function visitLayers(page, { t, press, goBack, checkScreen }) {
     await press(hasPicker ? 'radio' : 'tab', `fieldView.sources.${source}`);
   }
   await selectLayer('machine');
-  await page.getByText(t('readings.wholePeriod.machine')).click();
   await checkScreen('ar', 'Yield');
   await press('tab', 'fieldView.modes.terrain');
   await checkScreen('terrain', '×');
