@@ -16,16 +16,18 @@ export const updateRecordAsFieldOwner = createCallable(
         .oneOf(listRecordTypes((type) => type.contentKeys).map((type) => type.collectionName)),
       recordId: documentIdSchema,
       changes: object().strict().required(),
+      baseValues: object().strict().default(undefined),
+      editId: string().uuid(),
     }),
   },
   async ({ data, caller }) => {
     const fieldId = await findRecordFieldId(data);
     if (!fieldId) {
-      const message = `${data.collectionName}/${data.recordId} is not a marker or a user event.`;
+      const message = `${data.collectionName}/${data.recordId} is not a user's record.`;
       throw createHttpsError('permission-denied', 'forbidden', message);
     }
     await requireFieldRole(caller, fieldId, 'owner');
-    await updateRecord(data);
+    return updateRecord(data);
   },
 );
 

@@ -17,24 +17,7 @@ import {
   signIn,
   test,
 } from './support/index.js';
-import { addObservation, restartOffline } from './support/log.js';
-
-// An APP1 segment with EXIF orientation 6, which phones write for a portrait photo.
-const ROTATION_SEGMENT = Buffer.from(
-  'ffe100224578696600004d4d002a00000008000101120003000000010006000000000000',
-  'hex',
-);
-
-async function createPortraitPhoto(page) {
-  const dataUrl = await page.evaluate(() => {
-    const canvas = Object.assign(document.createElement('canvas'), { width: 2400, height: 1800 });
-    Object.assign(canvas.getContext('2d'), { fillStyle: 'green' }).fillRect(0, 0, 2400, 1800);
-    return canvas.toDataURL('image/jpeg');
-  });
-  const jpeg = Buffer.from(dataUrl.split(',')[1], 'base64');
-  const content = Buffer.concat([jpeg.subarray(0, 2), ROTATION_SEGMENT, jpeg.subarray(2)]);
-  return { name: 'leaf.jpg', mimeType: 'image/jpeg', content };
-}
+import { addObservation, createPortraitPhoto, restartOffline } from './support/log.js';
 
 async function createSharedField() {
   const owner = await createTestUser({ displayName: 'Test owner' });
@@ -100,6 +83,7 @@ test('an offline cold start shows the saved data, and a new entry syncs unprompt
 }) => {
   const owner = await createTestUser();
   const { fieldId } = await createTestField(owner);
+  await createTestField(owner, { name: 'Unopened field' });
   await writeTestRecord(owner, 'markers', buildMarker(owner, fieldId));
   await writeTestRecord(owner, 'events', buildEntry(owner, fieldId, { text: 'Earlier entry' }));
   await importTestCsv(
@@ -123,6 +107,16 @@ test('an offline cold start shows the saved data, and a new entry syncs unprompt
   await expect(getButton(page, /Earlier entry/)).toBeVisible();
   await goBack(page);
 
+  await test.step('a field that was never opened does not claim to have no events', async () => {
+    await goBack(page);
+    await openField(page, 'Unopened field');
+    await getButton(page, 'Calendar').click();
+    await expect(page.getByText(/^These records are not on this device/).last()).toBeVisible();
+    await goBack(page);
+    await goBack(page);
+    await openField(page, 'Test field');
+  });
+
   await test.step('on full storage the form says so and keeps its text', async () => {
     await page.evaluate(() => {
       const { setItem } = Storage.prototype;
@@ -144,7 +138,7 @@ test('an offline cold start shows the saved data, and a new entry syncs unprompt
   await expect(getButton(page, /1 record/)).toBeHidden();
 });
 
-test('stale edits yield, and a refused entry stays readable for its author only', async ({
+test('superseded edits can be applied again, and a refused entry stays readable for its author only', async ({
   page,
   context,
 }) => {
@@ -161,7 +155,7 @@ test('stale edits yield, and a refused entry stays readable for its author only'
   await getButton(page, 'Calendar').click();
   await expect(getButton(page, /Second/)).toBeVisible();
 
-  await test.step('a newer office edit or delete stands, and nothing fails', async () => {
+  await test.step('a newer office edit or delete stands, and the phone keeps its version', async () => {
     await context.setOffline(true);
     for (const { text } of [edited, deleted]) {
       await getButton(page, new RegExp(text)).click();
@@ -177,6 +171,16 @@ test('stale edits yield, and a refused entry stays readable for its author only'
     await context.setOffline(false);
     await expect(getButton(page, /version/)).toHaveText([/Office version(?!.*(Pending|Failed))/]);
     await goBack(page);
+    await getButton(page, '2 of your edits were not applied').click();
+    await expect(page.getByText('Phone version')).toHaveCount(2);
+    await expect(page.getByText('Office version')).toBeVisible();
+    await expectAccessible(page);
+    await getButton(page, 'Apply again').click();
+    await getButton(page, 'Restore').click();
+    await getButton(page, 'Done').click();
+    expect(await readEntryTexts(fieldId)).toEqual(['Phone version', 'Phone version']);
+    await updateInOffice(edited, { text: 'Office version' });
+    await updateInOffice(deleted, { deleted: true });
     await expect
       .poll(() => page.evaluate(() => Object.keys(localStorage).join()))
       .not.toContain('/queue/');

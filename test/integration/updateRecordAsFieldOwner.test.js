@@ -48,6 +48,7 @@ for (const [collectionName, buildRecord] of Object.entries(RECORD_BUILDERS)) {
         ...record,
         ...LIMIT_CHANGES[collectionName],
         updatedAt: edited.updatedAt,
+        editLog: edited.editLog,
       });
       await writeTestRecord(member, collectionName, { ...edited, deleted: true });
     });
@@ -92,7 +93,8 @@ for (const [collectionName, buildRecord] of Object.entries(RECORD_BUILDERS)) {
       });
       const staleUpdate = updateRecord(owner, record, { deleted: false, updatedAt: updatedAt - 1 });
       await assertCallableError(staleUpdate, 'invalid-argument', 'recordSuperseded');
-      assert.deepEqual(await readRecord(record), { ...record, deleted: true, updatedAt });
+      const { editLog, ...stored } = await readRecord(record);
+      assert.deepEqual(stored, { ...record, deleted: true, updatedAt });
     });
   });
 }
@@ -107,6 +109,62 @@ test("deleting a member's entry deletes its photo, and editing it does not", asy
   assert.equal((await photo.get()).exists, true);
   await callUpdate(owner, 'events', entry, { deleted: true });
   assert.equal((await photo.get()).exists, false);
+});
+
+describe('updateRecordAsFieldOwner merges by key', () => {
+  const readEntry = async ({ id }) => (await database.doc(`events/${id}`).get()).data();
+  const treatment = { product: 'Fungicide', dose: 1, doseUnit: 'l/ha' };
+  const createEntry = () =>
+    writeTestRecord(member, 'events', buildEntry(member, fieldId, { treatment }));
+
+  for (const order of [
+    [0, 1],
+    [1, 0],
+  ]) {
+    test(`edits that arrive in the order ${order} give the same entry`, async () => {
+      const entry = await createEntry();
+      const edits = [
+        { text: 'Earlier', 'treatment.growthStage': '31', updatedAt: entry.updatedAt + 10 },
+        { text: 'Later', 'treatment.dose': 2, updatedAt: entry.updatedAt + 20 },
+      ];
+      const results = [];
+      for (const index of order)
+        results.push(await callUpdate(owner, 'events', entry, edits[index]));
+
+      const stored = await readEntry(entry);
+      assert.equal(stored.text, 'Later');
+      assert.deepEqual(stored.treatment, { ...treatment, dose: 2, growthStage: '31' });
+      assert.deepEqual(results[1].supersededKeys, order[0] === 1 ? ['text'] : []);
+    });
+  }
+
+  test('a replay after a later edit changes nothing and reports nothing', async () => {
+    const entry = await createEntry();
+    const request = {
+      collectionName: 'events',
+      recordId: entry.id,
+      editId: randomUUID(),
+      changes: { text: 'First', updatedAt: entry.updatedAt + 1 },
+    };
+    await owner.call('updateRecordAsFieldOwner', request);
+    await callUpdate(owner, 'events', entry, { text: 'Second' });
+    const expected = await readEntry(entry);
+    assert.deepEqual((await owner.call('updateRecordAsFieldOwner', request)).supersededKeys, []);
+    assert.deepEqual(await readEntry(entry), expected);
+  });
+
+  test('a deleted entry takes no edit, and is restored without its photo', async () => {
+    const entry = await createEntry();
+    await callUpdate(owner, 'events', entry, { deleted: true });
+    await assertCallableError(
+      callUpdate(owner, 'events', entry, { text: 'Edit' }),
+      'invalid-argument',
+      'recordSuperseded',
+    );
+    await callUpdate(owner, 'events', entry, { deleted: false, photoUrl: `photos/${entry.id}` });
+    const { deleted, text, photoUrl } = await readEntry(entry);
+    assert.deepEqual([deleted, text, photoUrl], [false, entry.text, undefined]);
+  });
 });
 
 test('server events, unknown records and other collections are out of reach', async () => {

@@ -50,19 +50,45 @@ export function createFakeServer() {
 
 export const doc = (server, ...segments) => ({ server, path: segments.join('/') });
 
-export async function runTransaction(server, update) {
-  const writes = [];
-  await update({
-    set: ({ path }, data) => writes.push([path, data]),
-    delete: ({ path }) => writes.push([path, null]),
-  });
-  return server.receiveRequest(() => server.commitWrites(writes));
+export const deleteField = () => undefined;
+
+function readSnapshot(server, path) {
+  const data = server.documents.get(path);
+  if (!server.isMember && data) throw createError('permission-denied');
+  return { id: path.split('/')[1], exists: () => Boolean(data), data: () => data };
 }
 
-export function getDocFromServer({ server, path }) {
-  return server.receiveRequest(() => {
-    const data = server.documents.get(path);
-    if (!server.isMember || !data) throw createError('permission-denied');
-    return { id: path.split('/')[1], exists: () => true, data: () => data };
+/** Like the SDK's, it holds no lock, and fails if a document changed after it was read. */
+export async function runTransaction(server, update) {
+  const reads = new Map();
+  const writes = [];
+  const result = await update({
+    async get({ path }) {
+      const snapshot = await server.receiveRequest(() => readSnapshot(server, path));
+      reads.set(path, snapshot.data());
+      return snapshot;
+    },
+    set: ({ path }, data) => writes.push([path, data]),
+    update({ path }, changes) {
+      const entries = Object.entries({ ...reads.get(path), ...changes });
+      writes.push([path, Object.fromEntries(entries.filter(([, value]) => value !== undefined))]);
+    },
+    delete: ({ path }) => writes.push([path, null]),
   });
+  await server.receiveRequest(() => {
+    const hasChanged = [...reads].some(([path, data]) => server.documents.get(path) !== data);
+    if (hasChanged) throw createError('failed-precondition');
+    server.commitWrites(writes);
+  });
+  return result;
 }
+
+export const getDocFromServer = ({ server, path }) =>
+  server.receiveRequest(() => readSnapshot(server, path));
+
+/** `server` as a device reaches it: a request fails at once while `isOnline()` is false. */
+export const connectToServer = (server, isOnline) =>
+  Object.assign(Object.create(server), {
+    receiveRequest: (execute) =>
+      isOnline() ? server.receiveRequest(execute) : Promise.reject(createError('unavailable')),
+  });

@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { createRecordActions } from '../../frontend/src/services/records/createRecordActions';
 import { createRecordQueue } from '../../frontend/src/services/sync/createRecordQueue';
 import { startQueueReplay } from '../../frontend/src/services/sync/startQueueReplay';
 import { advanceTime } from './fakeClock';
+import { connectToServer } from './fakeFirestore';
 
 export const FIELD = {
   id: 'field',
@@ -14,7 +16,8 @@ const MAX_RETRY_DELAY_MS = 30_000;
 
 /** The app's write path without React, on a fake device and a fake Firestore server. */
 export function startFakeApp(device, server, uid) {
-  const session = device.startSession(uid, { firestore: server });
+  const firestore = connectToServer(server, device.connectivity.getState);
+  const session = device.startSession(uid, { firestore, createUuid: randomUUID });
   const queue = session.getService(createRecordQueue);
   const stopReplay = startQueueReplay(session);
   const getItems = () => queue.getState().data;

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 import { DOSE_UNITS, createRecordDocument } from '@barazda/core';
+import { doc, getDoc } from 'firebase/firestore';
 import {
   INVALID_CHANGES,
   LIMIT_CHANGES,
@@ -55,6 +57,12 @@ for (const [collectionName, buildRecord] of Object.entries(RECORD_BUILDERS)) {
         await canWrite(member, { ...(await createRecord()), fieldId: await seedField() }),
         false,
       );
+    });
+
+    test('a member reads an unused UUID as missing, but no unused server id', async () => {
+      const readRecord = (id) => getDoc(doc(member.firestore, collectionName, id));
+      assert.equal((await readRecord(randomUUID())).exists(), false);
+      assert.equal(await isAllowed(readRecord(`import_${fieldId}`)), false);
     });
 
     test('it cannot occupy a server id', async () => {

@@ -77,6 +77,7 @@ export const LIMIT_CHANGES = {
 const INVALID_RECORD_CHANGES = {
   'an unknown key': { role: 'owner' },
   'another schemaVersion': { schemaVersion: 2 },
+  'a long editLog': { editLog: createText(4001) },
   'a non-boolean deleted': { deleted: 'yes' },
   'an updatedAt over a day ahead': { updatedAt: Date.now() + 1.5 * MAX_CLOCK_SKEW_MS },
 };

@@ -1,65 +1,67 @@
 import {
   DomainError,
   MAX_CLOCK_SKEW_MS,
-  createRecordVersion,
-  createTombstone,
+  applyRecordEdit,
+  getNextUpdatedAt,
+  listEditableKeys,
   recordContentSchemas,
-  getEditableRecordKeys,
 } from '@barazda/core';
 
 const TIME_KEYS = ['occurredAt', 'updatedAt'];
 const ISO_TIME_PATTERN = /^\d{4}-\d\d-\d\dT[\d:.]+(Z|[+-]\d\d:\d\d)$/;
 
-function normalizeChange(key, value) {
+function normalizeValue(key, value) {
   if (TIME_KEYS.includes(key) && ISO_TIME_PATTERN.test(value)) return Date.parse(value);
   if (key === 'geometry' && typeof value === 'object') return JSON.stringify(value);
-  return value;
+  return typeof value === 'string' ? value.trim() || null : value;
 }
 
-function normalizeChanges(collectionName, changes) {
-  const editableKeys = getEditableRecordKeys(collectionName);
-  const entries = Object.entries(changes).map(([key, value]) => {
-    if (!editableKeys.includes(key)) {
-      throw new DomainError('recordInvalid', `changes may only have ${editableKeys.join(', ')}.`);
-    }
-    return [key, normalizeChange(key, value)];
+/** Replaces a whole map, such as `treatment`, with a value for each of its keys. */
+function normalizeValues(collectionName, values) {
+  const allowedKeys = [...listEditableKeys(collectionName), 'deleted', 'updatedAt'];
+  const entries = Object.entries(values).flatMap(([key, value]) => {
+    const innerKeys = allowedKeys.filter((allowedKey) => allowedKey.startsWith(`${key}.`));
+    if (innerKeys.length === 0 || typeof value !== 'object') return [[key, value]];
+    return [
+      ...innerKeys.map((innerKey) => [innerKey, null]),
+      ...Object.entries(value ?? {}).map(([name, innerValue]) => [`${key}.${name}`, innerValue]),
+    ];
   });
-  return Object.fromEntries(entries);
+  if (!entries.every(([key]) => allowedKeys.includes(key))) {
+    throw new DomainError('recordInvalid', `changes may only have ${allowedKeys.join(', ')}.`);
+  }
+  return Object.fromEntries(entries.map(([key, value]) => [key, normalizeValue(key, value)]));
 }
-
-const trimStrings = (record) =>
-  Object.fromEntries(
-    Object.entries(record).map(([key, value]) => [
-      key,
-      typeof value === 'string' ? value.trim() : value,
-    ]),
-  );
 
 /**
- * Returns `stored` with `changes` applied, after the checks of firestore.rules. A null value
- * removes its key. Times are epoch milliseconds; `changes` may also give them in ISO 8601.
+ * `applyRecordEdit` for a request, with the checks of firestore.rules. `changes.updatedAt` is the
+ * time of the edit. Times are epoch milliseconds or ISO 8601. Throws `recordSuperseded`, with the
+ * result as its details, if later edits leave nothing to apply.
  */
-export function applyRecordChanges({ collectionName, stored, changes, nowMs }) {
-  const { updatedAt, ...contentChanges } = normalizeChanges(collectionName, changes);
-  const content = trimStrings({ ...stored, ...contentChanges });
-  const version = createRecordVersion(collectionName, stored, content, nowMs);
-  recordContentSchemas[collectionName].validateSync(version, { strict: true });
-  if (typeof content.deleted !== 'boolean') {
+export function applyRecordChanges(collectionName, stored, request) {
+  const { updatedAt: editedAt = getNextUpdatedAt(request.nowMs, stored.updatedAt), ...changes } =
+    normalizeValues(collectionName, request.changes);
+  if ('deleted' in changes && typeof changes.deleted !== 'boolean') {
     throw new DomainError('recordInvalid', 'changes.deleted must be a boolean.');
   }
-
-  const record = {
-    ...(content.deleted ? createTombstone(collectionName, version, nowMs) : version),
-    updatedAt: updatedAt === undefined ? version.updatedAt : updatedAt,
-  };
-  if (!Number.isInteger(record.updatedAt) || record.updatedAt > nowMs + MAX_CLOCK_SKEW_MS) {
+  if (!Number.isInteger(editedAt) || editedAt > request.nowMs + MAX_CLOCK_SKEW_MS) {
     throw new DomainError('recordInvalid', 'changes.updatedAt must be at most one day ahead.');
   }
-  if (record.updatedAt < stored.updatedAt) {
-    throw new DomainError(
-      'recordSuperseded',
-      `changes.updatedAt ${record.updatedAt} is older than the stored ${stored.updatedAt}.`,
-    );
+
+  const { record, supersededKeys } = applyRecordEdit(collectionName, stored, {
+    id: request.editId,
+    editedAt,
+    changes,
+    baseValues: request.baseValues && normalizeValues(collectionName, request.baseValues),
+  });
+  if (record === stored && supersededKeys.length > 0) {
+    const message = `A deletion or a later edit supersedes ${supersededKeys.join(', ')}.`;
+    throw new DomainError('recordSuperseded', message, { record, supersededKeys });
   }
-  return record;
+  if (record !== stored) {
+    recordContentSchemas[collectionName].validateSync(record, { strict: true });
+    // Only a record's author stores its photo.
+    if (!stored.photoUrl) delete record.photoUrl;
+  }
+  return { record, supersededKeys };
 }

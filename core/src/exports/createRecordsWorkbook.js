@@ -1,4 +1,4 @@
-import { computeAreaHa, computeCentroid } from '../geometry/index.js';
+import { computeAreaHa, computeInteriorPoint } from '../geometry/index.js';
 import { CELL_FORMATS, createWorkbook } from './createWorkbook.js';
 import { getPhotoFileName } from './fileNames.js';
 import { createColumnFactories, listRecordRows } from './sheetColumns.js';
@@ -48,7 +48,7 @@ function buildMarkerSheet(fieldRecords, localization) {
     createTextColumn('field', (row) => row.field.name),
     createTextColumn('marker', (row) => row.name),
     createTextColumn('note', (row) => row.note, 50),
-    ...createPositionColumns((row) => computeCentroid(row.geometry)),
+    ...createPositionColumns((row) => computeInteriorPoint(row.geometry)),
     createQuantityColumn('area', 'ha', (row) =>
       row.kind === 'polygon' ? computeAreaHa(row.geometry) : null,
     ),

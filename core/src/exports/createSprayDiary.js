@@ -1,4 +1,4 @@
-import { computeCentroid } from '../geometry/index.js';
+import { computeInteriorPoint } from '../geometry/index.js';
 import { computeProductAmounts } from './computeProductAmounts.js';
 import { createWorkbook } from './createWorkbook.js';
 import { createColumnFactories, listRecordRows, roundValue } from './sheetColumns.js';
@@ -6,7 +6,7 @@ import { createColumnFactories, listRecordRows, roundValue } from './sheetColumn
 /**
  * An XLSX file with one row per treatment entry, also for those that have only a note.
  *
- * @param {{ field, events, markers }[]} fieldRecords
+ * @param {{ field, events, markers }[]} fieldRecords `events` are results of `locateEntries`
  * @param {{ translate, unitSystem }} localization
  */
 export function createSprayDiary(fieldRecords, localization) {
@@ -24,7 +24,7 @@ export function createSprayDiary(fieldRecords, localization) {
     ...row,
     ...row.treatment,
     amounts: computeProductAmounts(row.treatment),
-    position: row.position ?? computeCentroid(row.field.boundary),
+    position: row.position ?? computeInteriorPoint(row.field.boundary),
   }));
   const acreColumn = createQuantityColumn('treatedArea', 'ha', (row) => row.areaHa);
 

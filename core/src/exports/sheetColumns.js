@@ -11,14 +11,9 @@ export function roundValue(value, fractionDigits) {
 /** Rows of `{ field, ...record }` for the records of every field, oldest first by `timeKey`. */
 export function listRecordRows(fieldRecords, selectRecords, timeKey = 'occurredAt') {
   return fieldRecords
-    .flatMap((records) => {
-      const markerNames = new Map(records.markers.map(({ id, name }) => [id, name]));
-      return selectRecords(records).map((record) => ({
-        ...record,
-        field: records.field,
-        markerName: markerNames.get(record.markerId),
-      }));
-    })
+    .flatMap((records) =>
+      selectRecords(records).map((record) => ({ ...record, field: records.field })),
+    )
     .sort((first, second) => first[timeKey] - second[timeKey]);
 }
 

@@ -21,8 +21,14 @@ export function createRecordIdentity(collectionName, { id, fieldId, user, nowMs 
     fieldId,
     createdBy: user.uid,
     createdByName: (user.displayName || user.email).slice(0, MAX_AUTHOR_NAME_LENGTH),
-    ...(collectionName === 'markers' ? { createdAt: nowMs } : { source: 'user' }),
+    ...(RECORD_TYPES[collectionName].identity ?? { createdAt: nowMs }),
   };
+}
+
+/** False for a document that the server wrote into the collection, such as an import's event. */
+export function isUserRecord(collectionName, record) {
+  const identity = Object.entries(RECORD_TYPES[collectionName].identity ?? {});
+  return identity.every(([key, value]) => record[key] === value);
 }
 
 /** The version after `previous` (a record or an identity), with all its content replaced. */
@@ -37,22 +43,13 @@ export function createRecordVersion(collectionName, previous, content, nowMs) {
   };
 }
 
-export function createTombstone(collectionName, record, nowMs) {
-  const content = { ...record, photoUrl: null };
-  return { ...createRecordVersion(collectionName, record, content, nowMs), deleted: true };
-}
-
-/**
- * What the user sees: the server's records overlaid with the queued ones, which carry a
- * `syncStatus` of 'pending' or 'failed'. A refused write stays visible, a refused delete included.
- */
-export function mergeQueuedRecords(serverRecords, queuedRecords) {
-  const recordsById = new Map(serverRecords.map((record) => [record.id, record]));
-  for (const queued of queuedRecords) {
-    const isSuperseded = recordsById.get(queued.id)?.updatedAt > queued.updatedAt;
-    if (!isSuperseded) recordsById.set(queued.id, queued);
-  }
-  return [...recordsById.values()].filter(
-    (record) => !record.deleted || record.syncStatus === 'failed',
+/** Like `createRecordVersion`, for a deletion. The content stays, except for the photo. */
+export function createTombstone(collectionName, previous, content, nowMs) {
+  const version = createRecordVersion(
+    collectionName,
+    previous,
+    { ...content, photoUrl: null },
+    nowMs,
   );
+  return { ...version, deleted: true };
 }

@@ -7,6 +7,7 @@ import {
   MAX_MARKER_NOTE_LENGTH,
 } from '../records/recordLimits.js';
 import { ENTRY_CATEGORIES, getPhotoPath } from '../records/eventTypes.js';
+import { RECORD_TYPES } from '../records/recordTypes.js';
 import { treatmentSchema } from './treatmentSchema.js';
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
@@ -53,3 +54,14 @@ export const recordContentSchemas = {
     markerId: string().matches(UUID_PATTERN, 'recordInvalid'),
   }),
 };
+
+/** Every content key that an edit can change, with each map's keys in place of the map. */
+export function listEditableKeys(collectionName) {
+  const { contentKeys, mapKeys = [] } = RECORD_TYPES[collectionName];
+  const { fields } = recordContentSchemas[collectionName];
+  return contentKeys.flatMap((key) =>
+    mapKeys.includes(key)
+      ? Object.keys(fields[key].fields).map((innerKey) => `${key}.${innerKey}`)
+      : key,
+  );
+}

@@ -4,6 +4,7 @@ import Badge from '../Badge';
 const BADGE_PROPS = {
   pending: { tone: 'warning', icon: 'time-outline' },
   failed: { tone: 'error', icon: 'alert-circle' },
+  superseded: { tone: 'warning', icon: 'warning' },
 };
 
 /** Renders nothing for a synced record. */

@@ -6,7 +6,7 @@ import { useSession } from '../useSession';
 export function useEventPhoto(event) {
   const session = useSession();
   return useQuery({
-    queryKey: ['eventPhoto', event.id, event.updatedAt],
+    queryKey: ['eventPhoto', event.queueItemId ?? event.id, event.updatedAt],
     queryFn: () => loadPhoto(session, event),
     staleTime: Infinity,
     gcTime: 0,

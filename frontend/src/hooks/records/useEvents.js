@@ -2,7 +2,7 @@ import { compareEvents, matchesEventFilter } from '@barazda/core';
 import { useCallback } from 'react';
 import { getEventsSource } from '../../services/records/recordSources';
 import { useSession } from '../useSession';
-import { useRecords } from './useRecords';
+import { useEventRecords } from './useRecords';
 
 /** The events that match `filter`, newest first. `filter` must be memoised; null reads nothing. */
 export function useEvents(fieldId, filter) {
@@ -12,11 +12,10 @@ export function useEvents(fieldId, filter) {
       events.filter((event) => filter && matchesEventFilter(event, filter)).sort(compareEvents),
     [filter],
   );
-  const { records, ...state } = useRecords({
-    collectionName: 'events',
+  return useEventRecords({
     fieldId,
+    filter,
     serverSource: filter && getEventsSource(session, fieldId, filter),
     selectRecords,
   });
-  return { events: records, ...state };
 }

@@ -6,5 +6,6 @@ import { useSession } from '../useSession';
 export function useRecordQueue() {
   const queue = useSession().getService(createRecordQueue);
   const { data: items, status } = useLiveValue(queue);
-  return { items, status, retryRecord: queue.retryRecord, discardRecord: queue.discardRecord };
+  const { retryItem, reapplyItem, discardItem } = queue;
+  return { items, status, retryItem, reapplyItem, discardItem };
 }

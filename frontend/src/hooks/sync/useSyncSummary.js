@@ -2,16 +2,16 @@ import { useEffect, useState } from 'react';
 import { useIsOnline } from '../useIsOnline';
 import { useRecordQueue } from './useRecordQueue';
 
-// A save on a good connection syncs sooner than this, and should not flash a banner.
-const SLOW_SYNC_MS = 2000;
+// A save on a good connection syncs sooner than this, and should not flash a message.
+export const SLOW_SYNC_MS = 2000;
 
-/** `state` is 'failed', 'offline', 'syncing', or null when there is nothing to report. */
+/** `state` is 'offline', 'failed', 'superseded', 'syncing', or null when there is nothing to report. */
 export function useSyncSummary() {
   const isOnline = useIsOnline();
   const { items } = useRecordQueue();
   const [isSlow, setIsSlow] = useState(false);
-  const failedCount = items.filter((item) => item.status === 'failed').length;
-  const hasPendingItems = items.length > failedCount;
+  const countItems = (status) => items.filter((item) => item.status === status).length;
+  const hasPendingItems = countItems('pending') > 0;
 
   useEffect(() => {
     if (!hasPendingItems) return undefined;
@@ -22,7 +22,8 @@ export function useSyncSummary() {
     };
   }, [hasPendingItems]);
 
-  if (!isOnline) return { state: 'offline', count: items.length };
-  if (failedCount > 0) return { state: 'failed', count: failedCount };
+  if (!isOnline) return { state: 'offline', count: items.length - countItems('superseded') };
+  const state = ['failed', 'superseded'].find(countItems);
+  if (state) return { state, count: countItems(state) };
   return { state: hasPendingItems && isSlow ? 'syncing' : null, count: items.length };
 }

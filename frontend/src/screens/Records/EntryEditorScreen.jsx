@@ -1,6 +1,7 @@
 import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import LoadingState from '../../components/LoadingState';
+import { useRestoredDraft } from '../../hooks/records/useEntryDraft';
 import { useEvent } from '../../hooks/records/useEvent';
 import withField from '../withField';
 import EntryForm from './EntryForm';
@@ -8,18 +9,31 @@ import MissingEvent from './MissingEvent';
 
 function EntryEditorScreen({ field, grid, route: { params }, navigation }) {
   const { t } = useTranslation();
-  const { event: liveEvent, isLoading } = useEvent(field.id, params.eventId);
+  const { event, isLoading, error } = useEvent(field.id, params.eventId);
+  const { draft, reloadDraft } = useRestoredDraft(params);
 
-  // If someone deletes the event meanwhile, the form keeps its text and saving restores the event.
-  const [event, setEvent] = useState(liveEvent);
-  if (liveEvent && liveEvent.updatedAt !== event?.updatedAt) setEvent(liveEvent);
+  // The form compares its values with the version it opened on, and outlives a deletion.
+  const [openedEvent, setOpenedEvent] = useState(event);
+  if (event && !openedEvent) setOpenedEvent(event);
+  const base = draft?.base ?? openedEvent;
 
   useLayoutEffect(() => {
     if (params.eventId) navigation.setOptions({ title: t('records.editor.editTitle') });
   }, [navigation, params.eventId, t]);
 
-  if (params.eventId && !event) return isLoading ? <LoadingState /> : <MissingEvent />;
-  return <EntryForm field={field} grid={grid} event={event} params={params} />;
+  if (draft === undefined) return <LoadingState />;
+  if (params.eventId && !base) return isLoading ? <LoadingState /> : <MissingEvent error={error} />;
+  return (
+    <EntryForm
+      key={draft ? 'restored' : 'new'}
+      field={field}
+      grid={grid}
+      base={base}
+      draft={draft}
+      params={params}
+      onDraftDiscarded={reloadDraft}
+    />
+  );
 }
 
 export default withField(EntryEditorScreen, { isKeptAfterAccessLoss: true });

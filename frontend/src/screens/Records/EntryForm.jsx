@@ -1,8 +1,5 @@
 import { ENTRY_CATEGORIES, MAX_ENTRY_TEXT_LENGTH } from '@barazda/core';
-import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
-import { FormikProvider, useFormik } from 'formik';
-import { useCallback, useMemo, useState } from 'react';
+import { FormikProvider } from 'formik';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
@@ -11,88 +8,43 @@ import DateTimeField from '../../components/DateTimeField';
 import ErrorBanner from '../../components/ErrorBanner';
 import FormTextField from '../../components/FormTextField';
 import ScrollScreen from '../../components/ScrollScreen';
-import { useMarkers } from '../../hooks/markers/useMarkers';
-import { usePositionInField } from '../../hooks/records/usePositionInField';
-import { useRecordActions } from '../../hooks/records/useRecordActions';
-import { useDialog } from '../../hooks/useDialog';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { usePreferences } from '../../hooks/usePreferences';
-import { useServices } from '../../hooks/useServices';
-import TreatmentFields from './TreatmentFields';
+import { useEntryForm } from '../../hooks/records/useEntryForm';
 import EntryLinkField from './EntryLinkField';
 import EntryPhotoField from './EntryPhotoField';
-import {
-  createEntryFormValues,
-  getInitialLink,
-  parseEntryFormValues,
-  validateEntryFormValues,
-} from './entryFormValues';
+import TreatedAreaField from './TreatedAreaField';
+import TreatmentFields from './TreatmentFields';
 import { CATEGORY_ICONS } from './eventPresentation';
 
 const LENGTH_HINT_THRESHOLD = 0.9 * MAX_ENTRY_TEXT_LENGTH;
 
-/** The link that applies until the user chooses one: the given one, else the cell they stand in. */
-function useDefaultLink({ field, grid, event, params }) {
-  const [initialLink] = useState(() => getInitialLink({ grid, event, params }));
-  const position = usePositionInField(field, !initialLink);
-  return useMemo(
-    () =>
-      initialLink ?? (position ? { type: 'cell', position, isFromGps: true } : { type: 'field' }),
-    [initialLink, position],
-  );
-}
-
-export default function EntryForm({ field, grid, event, params }) {
+export default function EntryForm(formOptions) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { showToast } = useDialog();
-  const { network, photos } = useServices();
-  const preferences = usePreferences();
-  const { markers } = useMarkers(field.id);
-  const { saveEntry } = useRecordActions(field);
-  const defaultLink = useDefaultLink({ field, grid, event, params });
-  const [initialValues] = useState(() =>
-    createEntryFormValues({ field, event, params, preferences }),
-  );
-
-  const formik = useFormik({
-    initialValues,
-    validate: (formValues) => validateEntryFormValues(formValues, event),
-    onSubmit: (formValues) =>
-      saving.mutate(parseEntryFormValues({ ...formValues, link }, grid, marker)),
-  });
+  const { field, base, draft } = formOptions;
+  const { formik, place, link, changeLink, photoPicker, ...form } = useEntryForm(formOptions);
   const { values, errors, submitCount, setFieldValue } = formik;
-  const link = values.link ?? defaultLink;
-  const marker = markers.find(({ id }) => id === link.markerId);
-  const allowLeave = useDiscardGuard(formik.dirty);
-
-  const saving = useMutation({
-    mutationFn: (draft) => saveEntry(draft, event),
-    onSuccess() {
-      showToast(t(network.isOnline() ? 'records.editor.saved' : 'records.editor.savedOffline'));
-      allowLeave();
-      navigation.goBack();
-    },
-    onError: () => formik.setSubmitting(false),
-  });
-  const photoPicker = useMutation({
-    mutationFn: (origin) => photos.pickPhoto(origin),
-    onSuccess: (photoBase64) => photoBase64 && setFieldValue('photoBase64', photoBase64),
-  });
-  const changeLink = useCallback((newLink) => setFieldValue('link', newLink), [setFieldValue]);
+  const isTreatment = values.category === 'treatment';
   const getError = (name) =>
     submitCount > 0 && errors[name] ? t(`errors.${errors[name]}`) : undefined;
 
+  const linkField = (
+    <EntryLinkField
+      place={place}
+      link={link}
+      gpsPosition={form.gpsPosition}
+      error={getError('link')}
+      onChange={changeLink}
+    />
+  );
   const footer = (
     <>
-      <ErrorBanner error={saving.error} />
+      <ErrorBanner error={form.saveError} />
       {submitCount > 0 && !formik.isValid ? (
         <Banner tone="warning" message={t('records.editor.checkFields')} />
       ) : null}
       <Button
         label={t('common.save')}
         icon="checkmark"
-        isLoading={formik.isSubmitting}
+        isLoading={form.isSaving}
         isDisabled={photoPicker.isPending}
         onPress={formik.submitForm}
       />
@@ -102,6 +54,13 @@ export default function EntryForm({ field, grid, event, params }) {
   return (
     <FormikProvider value={formik}>
       <ScrollScreen footer={footer}>
+        {draft ? (
+          <Banner
+            message={t('records.editor.draftRestored')}
+            actionLabel={t('records.editor.discardDraft')}
+            onAction={form.discardDraft}
+          />
+        ) : null}
         <ChoicePicker
           label={t('records.editor.category')}
           options={ENTRY_CATEGORIES.map((value) => ({
@@ -115,7 +74,7 @@ export default function EntryForm({ field, grid, event, params }) {
         <FormTextField
           name="text"
           multiline
-          autoFocus={!event}
+          autoFocus={!base && !draft}
           label={t('records.editor.text')}
           placeholder={t(`records.editor.placeholders.${values.category}`)}
           hint={
@@ -124,9 +83,14 @@ export default function EntryForm({ field, grid, event, params }) {
               : undefined
           }
         />
-        {values.category === 'treatment' ? <TreatmentFields field={field} marker={marker} /> : null}
+        {isTreatment ? (
+          <TreatmentFields field={field}>
+            {linkField}
+            <TreatedAreaField place={place} link={link} onChangeLink={changeLink} />
+          </TreatmentFields>
+        ) : null}
         <EntryPhotoField
-          event={event}
+          event={base}
           value={values.photoBase64}
           picker={photoPicker}
           onRemove={() => setFieldValue('photoBase64', null)}
@@ -138,15 +102,7 @@ export default function EntryForm({ field, grid, event, params }) {
           error={getError('occurredAt')}
           onChange={(occurredAt) => setFieldValue('occurredAt', occurredAt)}
         />
-        <EntryLinkField
-          field={field}
-          grid={grid}
-          markers={markers}
-          link={link}
-          defaultLink={defaultLink}
-          error={getError('link')}
-          onChange={changeLink}
-        />
+        {isTreatment ? null : linkField}
       </ScrollScreen>
     </FormikProvider>
   );

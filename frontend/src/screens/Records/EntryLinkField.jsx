@@ -6,16 +6,20 @@ import ChoicePicker from '../../components/ChoicePicker';
 import InputGroup from '../../components/InputGroup';
 import GridMap from '../../components/field/GridMap';
 import { RADII } from '../../constants/theme';
+import { createGpsLink } from '../../hooks/records/entryLinks';
 
 const LINK_ICONS = { field: 'map-outline', cell: 'grid-outline', marker: 'location-outline' };
 
-/** Where an entry applies. `link` is `{ type: 'field' | 'cell' | 'marker', position?, markerId? }`. */
-function EntryLinkField({ field, grid, markers, link, defaultLink, error, onChange }) {
+/** Where an entry applies. entryLinks.js describes `link` and `place`. */
+function EntryLinkField({ place: { field, grid, markers }, link, gpsPosition, error, onChange }) {
   const { t } = useTranslation();
   const cellIndex = link.type === 'cell' ? findEntryCellIndex(grid, link.position) : -1;
   const typeOptions = Object.entries(LINK_ICONS)
     .filter(([type]) => type !== 'marker' || markers.length > 0 || link.type === 'marker')
     .map(([value, icon]) => ({ value, icon, label: t(`records.link.types.${value}`) }));
+  const markerOptions = markers.map(({ id, name }) => ({ value: id, label: name }));
+  const isMarkerDeleted = link.markerName && !markers.some(({ id }) => id === link.markerId);
+  if (isMarkerDeleted) markerOptions.push({ value: link.markerId, label: link.markerName });
 
   function getHint() {
     if (link.type !== 'cell') return undefined;
@@ -25,7 +29,8 @@ function EntryLinkField({ field, grid, markers, link, defaultLink, error, onChan
   }
 
   function selectType(type) {
-    if (type !== link.type) onChange(type === defaultLink.type ? defaultLink : { type });
+    if (type === link.type) return;
+    onChange(type === 'cell' && gpsPosition ? createGpsLink(gpsPosition) : { type });
   }
 
   function selectCell(selectedIndex) {
@@ -58,9 +63,11 @@ function EntryLinkField({ field, grid, markers, link, defaultLink, error, onChan
           isCompact
           isLabelHidden
           label={t('records.link.types.marker')}
-          options={markers.map(({ id, name }) => ({ value: id, label: name }))}
+          options={markerOptions}
           value={link.markerId}
-          onChange={(markerId) => onChange({ type: 'marker', markerId })}
+          onChange={(markerId) =>
+            markerId !== link.markerId && onChange({ type: 'marker', markerId })
+          }
         />
       ) : null}
     </InputGroup>

@@ -4,7 +4,6 @@ import Card from '../../components/Card';
 import DetailRow from '../../components/DetailRow';
 import ListRow from '../../components/ListRow';
 import SyncBadge from '../../components/sync/SyncBadge';
-import { useMarkers } from '../../hooks/markers/useMarkers';
 import { useFormatters } from '../../hooks/useFormatters';
 import WeatherSummaryDetails from '../Weather/WeatherSummaryDetails';
 import EntryContent from './EntryContent';
@@ -16,12 +15,11 @@ import { getEventTitle } from './eventPresentation';
 export default function EventCard({ field, grid, event, cellIndex }) {
   const { t } = useTranslation();
   const { formatDate, formatDateTime, formatNumber } = useFormatters();
-  const marker = useMarkers(field.id).markers.find(({ id }) => id === event.markerId);
   const { importSummary, weatherSummary } = event;
   const formatOccurredAt = weatherSummary ? formatDate : formatDateTime;
 
   function getLinkName() {
-    if (marker) return marker.name;
+    if (event.markerName) return event.markerName;
     if (cellIndex >= 0) return t('fieldView.cell.title', getCell(grid, cellIndex));
     return t(event.position ? 'records.link.outsideGrid' : 'records.link.types.field');
   }

@@ -23,20 +23,17 @@ function getGridFocus({ source, importSummary }, grid, cellIndex) {
 
 function EventDetailScreen({ field, grid, route, navigation }) {
   const { t } = useTranslation();
-  const { confirm, showToast } = useDialog();
+  const { confirm } = useDialog();
   const { fieldId, eventId } = route.params;
-  const { event, isLoading } = useCalendarEvent(field, eventId);
+  const { event, isLoading, error } = useCalendarEvent(field, eventId);
   const { canModify, deleteEntry } = useRecordActions(field);
   const deletion = useMutation({
     mutationFn: () => deleteEntry(event),
-    onSuccess() {
-      showToast(t('records.event.deleted'));
-      navigation.goBack();
-    },
+    onSuccess: () => navigation.goBack(),
   });
 
   if (!event && !deletion.isIdle && !deletion.isError) return null;
-  if (!event) return isLoading ? <LoadingState /> : <MissingEvent />;
+  if (!event) return isLoading ? <LoadingState /> : <MissingEvent error={error} />;
 
   const cellIndex = findEntryCellIndex(grid, event.position);
   const focus = getGridFocus(event, grid, cellIndex);

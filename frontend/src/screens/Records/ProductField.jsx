@@ -6,7 +6,7 @@ import { SPACING } from '../../constants/theme';
 import { useRecentProducts } from '../../hooks/records/useRecentProducts';
 import { useTreatmentValues } from '../../hooks/records/useTreatmentValues';
 import { matchesSearch } from '../../utils/searchText';
-import { createTreatmentFormValues } from './treatmentFormValues';
+import { applyProductUse, changeProduct } from '../../hooks/records/treatmentFormValues';
 
 const MAX_SUGGESTION_COUNT = 5;
 
@@ -18,17 +18,14 @@ export default function ProductField({ fieldId }) {
     .filter(({ product }) => product !== values.product && matchesSearch(product, values.product))
     .slice(0, MAX_SUGGESTION_COUNT);
 
-  function applySuggestion(productUse) {
-    const { product, authorisationNumber, dose, doseUnit } = createTreatmentFormValues(
-      productUse,
-      values,
-    );
-    changeValues({ product, authorisationNumber, dose, doseUnit });
-  }
-
   return (
     <View style={styles.container}>
-      <FormTextField name="treatment.product" label={t('treatment.product')} autoCorrect={false} />
+      <FormTextField
+        name="treatment.product"
+        label={t('treatment.product')}
+        autoCorrect={false}
+        onChangeText={(product) => changeValues(changeProduct(values, product))}
+      />
       {suggestions.length > 0 ? (
         <View role="group" aria-label={t('treatment.recentProducts')} style={styles.suggestions}>
           {suggestions.map((productUse) => (
@@ -37,7 +34,7 @@ export default function ProductField({ fieldId }) {
               role="button"
               icon="time-outline"
               label={productUse.product}
-              onPress={() => applySuggestion(productUse)}
+              onPress={() => changeValues(applyProductUse(values, productUse))}
             />
           ))}
         </View>

@@ -1,10 +1,5 @@
-import {
-  DOSE_UNITS,
-  computeAreaHa,
-  computeProductAmounts,
-  findEppoCode,
-  getDisplayConversion,
-} from '@barazda/core';
+import { DOSE_UNITS, computeProductAmounts, findEppoCode } from '@barazda/core';
+import { useFormikContext } from 'formik';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,30 +14,27 @@ import { useTreatmentValues } from '../../hooks/records/useTreatmentValues';
 import { useFormatters } from '../../hooks/useFormatters';
 import CropField from './CropField';
 import ProductField from './ProductField';
-import { convertAreaToInput, parseTreatmentFormValues } from './treatmentFormValues';
+import { parseTreatmentFormValues } from '../../hooks/records/treatmentFormValues';
 
-/** A point marker has no area, and the whole field's would overstate a spot treatment. */
-function getDefaultAreaHa(field, marker) {
-  if (!marker) return field.areaHa;
-  return marker.kind === 'polygon' ? computeAreaHa(marker.geometry) : undefined;
-}
-
-/** The spray diary part of the entry form, bound to the Formik values under `treatment`. */
-export default function TreatmentFields({ field, marker }) {
+/**
+ * The spray diary part of the entry form, bound to the Formik values under `treatment`. `children`
+ * are the inputs for the place and its area.
+ */
+export default function TreatmentFields({ field, children }) {
   const { t } = useTranslation();
-  const { formatArea, formatQuantity } = useFormatters();
+  const { formatQuantity } = useFormatters();
   const [values, changeValues] = useTreatmentValues();
-  const { unitSystem, isAreaAutomatic, isCropAutomatic } = values;
-  const defaultAreaHa = getDefaultAreaHa(field, marker);
-  const defaultArea = convertAreaToInput(defaultAreaHa, unitSystem);
-  const defaultCrop = field.crop ?? '';
+  const { unitSystem, isCropAutomatic } = values;
+  const crop = field.crop ?? '';
 
   useEffect(() => {
-    changeValues({
-      ...(isAreaAutomatic && { areaHa: defaultArea }),
-      ...(isCropAutomatic && { crop: defaultCrop, eppoCode: findEppoCode(defaultCrop) ?? '' }),
-    });
-  }, [changeValues, isAreaAutomatic, isCropAutomatic, defaultArea, defaultCrop]);
+    if (isCropAutomatic) changeValues({ crop, eppoCode: findEppoCode(crop) ?? '' });
+  }, [changeValues, isCropAutomatic, crop]);
+
+  const { validateForm } = useFormikContext();
+  useEffect(() => {
+    validateForm();
+  }, [validateForm, values]);
 
   const doseUnits = new Set([...DOSE_UNITS[unitSystem], ...DOSE_UNITS.metric, values.doseUnit]);
   const amounts = computeProductAmounts(parseTreatmentFormValues(values));
@@ -73,16 +65,7 @@ export default function TreatmentFields({ field, marker }) {
           style={styles.column}
         />
       </View>
-      <NumberField
-        name="treatment.areaHa"
-        label={`${t('treatment.area')} (${getDisplayConversion('ha', unitSystem).unit})`}
-        hint={
-          defaultAreaHa
-            ? `${marker?.name ?? t('treatment.wholeField')}: ${formatArea(defaultAreaHa)}`
-            : undefined
-        }
-        onChangeValue={() => changeValues({ isAreaAutomatic: false })}
-      />
+      {children}
       {amounts?.total > 0 ? (
         <DetailRow
           label={t('treatment.totalAmount')}

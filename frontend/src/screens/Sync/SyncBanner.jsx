@@ -11,6 +11,7 @@ const APPEARANCES = {
   offline: { ...TONES.warning, icon: 'cloud-offline' },
   syncing: { ...TONES.info, icon: 'cloud-upload' },
   failed: TONES.error,
+  superseded: TONES.warning,
 };
 
 /** A full-width strip for being offline and for unsynced records. Otherwise it renders nothing. */

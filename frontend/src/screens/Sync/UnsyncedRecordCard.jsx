@@ -1,43 +1,88 @@
-import { computeCentroid } from '@barazda/core';
+import { applyQueueItem, computeInteriorPoint } from '@barazda/core';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import DetailRow from '../../components/DetailRow';
 import ListRow from '../../components/ListRow';
+import SectionTitle from '../../components/SectionTitle';
 import SyncBadge from '../../components/sync/SyncBadge';
+import { useRecords } from '../../hooks/records/useRecords';
 import { useFormatters } from '../../hooks/useFormatters';
 import EntryContent from '../Records/EntryContent';
-import SyncFailurePanel from './SyncFailurePanel';
 import { getEventIcon, getEventTitle } from '../Records/eventPresentation';
+import QueueItemActions from './QueueItemActions';
+import QueueItemNotice from './QueueItemNotice';
 
 const formatPosition = ([lon, lat]) => `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 
-/** A queue item in full, from the item alone: its field may no longer be accessible. */
-export default function UnsyncedRecordCard({ item: { collectionName, record, field, status } }) {
+const getRecordTitle = (t, record) => (record.category ? getEventTitle(t, record) : record.name);
+
+function getRecordIcon(record) {
+  if (record.category) return getEventIcon(record);
+  return record.geometry ? 'location-outline' : 'document-text-outline';
+}
+
+/** Shows a record of any type by the keys that it has. */
+function RecordContent({ record, timeZone }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const isMarker = collectionName === 'markers';
-  const position = isMarker ? computeCentroid(record.geometry) : record.position;
-  const name = isMarker ? record.name : getEventTitle(t, record);
-
+  const position = record.geometry ? computeInteriorPoint(record.geometry) : record.position;
   return (
-    <Card>
-      <ListRow
-        icon={isMarker ? 'location-outline' : getEventIcon(record)}
-        title={record.deleted ? t('sync.unsynced.deletion', { name }) : name}
-        subtitle={field.name}
-        trailing={<SyncBadge syncStatus={status} />}
-      />
+    <>
       {record.note ? <AppText selectable>{record.note}</AppText> : null}
       <EntryContent event={record} />
       <DetailRow
         label={t('records.editor.occurredAt')}
-        value={formatDateTime(record.occurredAt ?? record.updatedAt, field.timeZone)}
+        value={formatDateTime(record.occurredAt ?? record.updatedAt, timeZone)}
       />
       {position ? (
         <DetailRow label={t('sync.unsynced.coordinates')} value={formatPosition(position)} />
       ) : null}
-      <SyncFailurePanel recordId={record.id} />
+    </>
+  );
+}
+
+/** The version that a superseded item would change, if the device has it. */
+function CurrentVersion({ item: { collectionName, record, field, photoPath } }) {
+  const { t } = useTranslation();
+  const { records } = useRecords({ collectionName, fieldId: record.fieldId, serverSource: null });
+  const current = records.find(({ id }) => id === record.id);
+  if (!current) return null;
+  const isSamePhoto = !photoPath && current.photoUrl === record.photoUrl;
+  return (
+    <>
+      <SectionTitle>
+        {t('sync.unsynced.currentVersion', { name: getRecordTitle(t, current) })}
+      </SectionTitle>
+      <RecordContent
+        record={isSamePhoto ? { ...current, photoUrl: null } : current}
+        timeZone={field.timeZone}
+      />
+    </>
+  );
+}
+
+/** A queue item in full, from the item alone: its field may no longer be accessible. */
+export default function UnsyncedRecordCard({ item }) {
+  const { t } = useTranslation();
+  const { field, status } = item;
+  const isSuperseded = status === 'superseded';
+  const { record } = isSuperseded ? item : applyQueueItem(item);
+  const name = getRecordTitle(t, record);
+
+  return (
+    <Card>
+      <ListRow
+        icon={getRecordIcon(record)}
+        title={record.deleted ? t('sync.unsynced.deletion', { name }) : name}
+        subtitle={field.name}
+        trailing={<SyncBadge syncStatus={status} />}
+      />
+      {status === 'pending' ? null : <QueueItemNotice item={item} />}
+      {isSuperseded ? <SectionTitle>{t('sync.unsynced.ownVersion', { name })}</SectionTitle> : null}
+      <RecordContent record={{ ...record, queueItemId: item.id }} timeZone={field.timeZone} />
+      {isSuperseded ? <CurrentVersion item={item} /> : null}
+      {status === 'pending' ? null : <QueueItemActions item={item} />}
     </Card>
   );
 }

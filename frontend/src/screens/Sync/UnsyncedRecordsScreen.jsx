@@ -29,8 +29,8 @@ export default function UnsyncedRecordsScreen({ navigation }) {
   const selectByStatus = (itemStatus) => items.filter((item) => item.status === itemStatus);
   return (
     <FlatList
-      data={['failed', 'pending'].flatMap(selectByStatus)}
-      keyExtractor={(item) => item.record.id}
+      data={['failed', 'superseded', 'pending'].flatMap(selectByStatus)}
+      keyExtractor={(item) => item.id}
       renderItem={({ item }) => <UnsyncedRecordCard item={item} />}
       // Each card may hold a full-size photo.
       windowSize={5}

@@ -49,20 +49,22 @@ async function compressPhoto(uri) {
   throw new Error(`No encoding is shorter than ${MAX_PHOTO_BASE64_LENGTH} base64 characters`);
 }
 
+async function readPickedPhoto(pendingResult) {
+  try {
+    const asset = (await pendingResult)?.assets?.[0];
+    return asset ? await compressPhoto(asset.uri) : null;
+  } catch (error) {
+    if (error instanceof DomainError) throw error;
+    throw new DomainError('photoUnreadable', `Cannot read the photo: ${error.message}`);
+  }
+}
+
+/** Both methods resolve to an upright base64 JPEG, or to null if the user picked none. */
 export function createPhotoService() {
   return {
-    /**
-     * @param {'camera' | 'library'} origin
-     * @returns {Promise<string | null>} an upright base64 JPEG, or null if the user cancels
-     */
-    async pickPhoto(origin) {
-      try {
-        const { canceled, assets } = await launchPicker(origin);
-        return canceled ? null : await compressPhoto(assets[0].uri);
-      } catch (error) {
-        if (error instanceof DomainError) throw error;
-        throw new DomainError('photoUnreadable', `Cannot read the photo: ${error.message}`);
-      }
-    },
+    /** @param {'camera' | 'library'} origin */
+    pickPhoto: (origin) => readPickedPhoto(launchPicker(origin)),
+    /** The result of a `pickPhoto` during which Android ended the app. It is available once. */
+    recoverPhoto: () => readPickedPhoto(ImagePicker.getPendingResultAsync()),
   };
 }

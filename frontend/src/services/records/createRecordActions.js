@@ -1,13 +1,16 @@
 import {
   DomainError,
+  applyQueueItem,
+  computeRecordChanges,
   createRecordIdentity,
   createRecordVersion,
-  createTombstone,
   getMarkerKind,
   getPhotoPath,
   recordContentSchemas,
+  setRecordValues,
 } from '@barazda/core';
 import { createRecordQueue } from '../sync/createRecordQueue';
+import { createRecordStore } from './createRecordStore';
 
 /** Refuses what the server would, while the user still has the form open. */
 function validateRecord(collectionName, record) {
@@ -20,8 +23,12 @@ function validateRecord(collectionName, record) {
   }
 }
 
-/** Writes to one field's markers and entries. Each resolves to the record once it is queued. */
-export function createRecordActions(session, field) {
+/**
+ * Writes to one field's records. Each resolves to the record once it is queued, after passing the
+ * queue item to `onQueued`. `base` is the record as it was when its form opened: an edit holds only
+ * the keys in which the content differs from it.
+ */
+export function createRecordActions(session, field, onQueued) {
   const { user, services } = session;
 
   function createIdentity(collectionName) {
@@ -29,53 +36,58 @@ export function createRecordActions(session, field) {
     return createRecordIdentity(collectionName, { id, fieldId: field.id, user, nowMs: Date.now() });
   }
 
-  async function enqueueRecord(collectionName, record, options) {
+  async function enqueueRecord(options) {
     const item = await session.getService(createRecordQueue).enqueueRecord({
-      collectionName,
-      record,
       // Keeps the item readable after the field has become inaccessible.
       field: { name: field.name, timeZone: field.timeZone },
       ...options,
     });
-    return item.record;
+    onQueued?.(item);
+    return applyQueueItem(item).record;
   }
 
-  async function saveRecord(collectionName, previous, content, photoBase64) {
-    const record = createRecordVersion(collectionName, previous, content, Date.now());
+  function enqueueEdit(collectionName, base, changes, photoBase64) {
+    const source = session.getService(createRecordStore).getSource(collectionName, field.id);
+    const known = source.getState().data.find(({ id }) => id === base.id);
+    return enqueueRecord({
+      collectionName,
+      // Without the keys that were derived for display.
+      record: { ...createRecordVersion(collectionName, base, base, 0), updatedAt: base.updatedAt },
+      changes,
+      knownUpdatedAt: known?.updatedAt,
+      photoBase64,
+    });
+  }
+
+  async function saveRecord(collectionName, content, base, photoBase64) {
+    const previous = base ?? createIdentity(collectionName);
+    const changes = computeRecordChanges(collectionName, previous, content);
+    if (photoBase64) changes.photoUrl = getPhotoPath(previous.id);
+    const changedContent = setRecordValues(previous, changes);
+    const record = createRecordVersion(collectionName, previous, changedContent, Date.now());
     validateRecord(collectionName, record);
-    return enqueueRecord(collectionName, record, { isEdit: 'updatedAt' in previous, photoBase64 });
+
+    if (!base) return enqueueRecord({ collectionName, record, photoBase64 });
+    if (Object.keys(changes).length === 0) return base;
+    return enqueueEdit(collectionName, base, changes, photoBase64);
   }
 
-  function deleteRecord(collectionName, record) {
-    const tombstone = createTombstone(collectionName, record, Date.now());
-    return enqueueRecord(collectionName, tombstone, { isEdit: true });
-  }
+  const deleteRecord = (collectionName, record) =>
+    enqueueEdit(collectionName, record, { deleted: true });
 
   return {
-    saveMarker({ name, note, geometry }, existing) {
-      const content = {
-        name: name.trim(),
-        note: note?.trim(),
-        geometry,
-        kind: getMarkerKind(geometry),
-      };
-      return saveRecord('markers', existing ?? createIdentity('markers'), content);
-    },
+    saveRecord,
+    deleteRecord,
+
+    saveMarker: (content, base) =>
+      saveRecord('markers', { ...content, kind: getMarkerKind(content.geometry) }, base),
+    deleteMarker: (marker) => deleteRecord('markers', marker),
 
     /** `photoBase64` is a new photo, null to remove the photo, or undefined to keep it. */
-    saveEntry({ photoBase64, text, ...draft }, existing) {
-      const previous = existing ?? createIdentity('events');
-      const hasPhoto = photoBase64 === undefined ? previous.photoUrl : photoBase64;
-      const photoUrl = hasPhoto ? getPhotoPath(previous.id) : null;
-      return saveRecord(
-        'events',
-        previous,
-        { ...draft, text: text?.trim(), photoUrl },
-        photoBase64,
-      );
+    saveEntry({ photoBase64, ...content }, base) {
+      const photoUrl = photoBase64 === null ? null : base?.photoUrl;
+      return saveRecord('events', { ...content, photoUrl }, base, photoBase64);
     },
-
-    deleteMarker: (marker) => deleteRecord('markers', marker),
     deleteEntry: (event) => deleteRecord('events', event),
 
     canModify: ({ source = 'user', createdBy }) =>

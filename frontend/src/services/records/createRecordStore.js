@@ -3,6 +3,7 @@ import isEqual from 'react-fast-compare';
 import { createStore } from '../../utils/createStore';
 import { createCache } from '../cache/createCache';
 import { getFieldCacheKey } from '../cache/storageKeys';
+import { addFetchedFilter, startFilterAfter } from './fetchedFilters';
 
 // Per field, newest first. Bounds the JSON that opening a field has to parse.
 const MAX_STORED_EVENT_COUNT = 2000;
@@ -21,32 +22,57 @@ function mergeServerRecords(records, serverRecords, isCovered) {
   return hasChanged || merged.length !== records.length ? merged : records;
 }
 
+const EMPTY_COPY = { records: [], fetchedFilters: [] };
+
+function parseStoredCopy(stored) {
+  // An array is a copy without `fetchedFilters`.
+  const copy = { ...EMPTY_COPY, ...(Array.isArray(stored) ? { records: stored } : stored) };
+  const isValid = Array.isArray(copy.records) && copy.records.every((record) => record?.id);
+  return isValid ? copy : EMPTY_COPY;
+}
+
+function truncateEvents({ records, fetchedFilters }) {
+  const firstDropped = records[MAX_STORED_EVENT_COUNT];
+  return {
+    records: records.slice(0, MAX_STORED_EVENT_COUNT),
+    fetchedFilters: fetchedFilters.map((filter) =>
+      firstDropped ? startFilterAfter(filter, firstDropped.occurredAt) : filter,
+    ),
+  };
+}
+
 function createRecordSet(cache, collectionName, fieldId) {
   const cacheKey = getFieldCacheKey(fieldId, collectionName);
-  const store = createStore({ data: [], status: 'loading' });
+  const store = createStore({ data: [], fetchedFilters: [], status: 'loading' });
   const isRestored = () => store.getState().status === 'ready';
-  const publishRecords = (data) => store.setState({ data, status: 'ready' });
+  const publishCopy = ({ records, fetchedFilters }) =>
+    store.setState({ data: records, fetchedFilters, status: 'ready' });
 
-  const restoration = cache.read(cacheKey).then((records) => {
-    const isValid = Array.isArray(records) && records.every((record) => record?.id);
-    if (!isRestored()) publishRecords(isValid ? records : []);
+  const restoration = cache.read(cacheKey).then((stored) => {
+    if (!isRestored()) publishCopy(parseStoredCopy(stored));
   });
 
-  async function applyRecords(serverRecords, isCovered) {
+  async function applyRecords(serverRecords, { isCovered = () => false, fetchedFilter } = {}) {
     if (!isRestored()) await restoration;
-    const previous = store.getState().data;
-    const records = mergeServerRecords(previous, serverRecords, isCovered);
-    if (records === previous) return;
+    const { data, fetchedFilters } = store.getState();
+    const copy = {
+      records: mergeServerRecords(data, serverRecords, isCovered),
+      fetchedFilters: fetchedFilter
+        ? addFetchedFilter(fetchedFilters, fetchedFilter)
+        : fetchedFilters,
+    };
+    if (copy.records === data && copy.fetchedFilters === fetchedFilters) return;
     const isEventSet = collectionName === 'events';
-    publishRecords(isEventSet ? records.sort(compareEvents) : records);
-    await cache.write(cacheKey, isEventSet ? records.slice(0, MAX_STORED_EVENT_COUNT) : records);
+    if (isEventSet) copy.records.sort(compareEvents);
+    publishCopy(copy);
+    await cache.write(cacheKey, isEventSet ? truncateEvents(copy) : copy);
   }
 
-  return { ...store, fieldId, applyRecords, clearRecords: () => publishRecords([]) };
+  return { ...store, fieldId, applyRecords, clearRecords: () => publishCopy(EMPTY_COPY) };
 }
 
 /**
- * The device's copy of each field's markers and events. Every query result and acknowledged write
+ * The device's copy of each field's records. Every query result and acknowledged write
  * is merged into it and every list is a filter over it, so a record that was seen on one screen is
  * on all of them offline.
  */
@@ -69,10 +95,13 @@ export function createRecordStore(session) {
   return {
     /** A live source of the known records, tombstones included. */
     getSource: getRecordSet,
-    /** Merges a query result. A known record that `isCovered` by the query but absent is dropped. */
-    applyQueryResult: (collectionName, fieldId, records, isCovered) =>
-      getRecordSet(collectionName, fieldId).applyRecords(records, isCovered),
+    /**
+     * Merges a query result. A known record that `scope.isCovered` by the query but absent is
+     * dropped. `scope.fetchedFilter` describes the records that the result holds in full.
+     */
+    applyQueryResult: (collectionName, fieldId, records, scope) =>
+      getRecordSet(collectionName, fieldId).applyRecords(records, scope),
     applyRecord: (collectionName, record) =>
-      getRecordSet(collectionName, record.fieldId).applyRecords([record], () => false),
+      getRecordSet(collectionName, record.fieldId).applyRecords([record]),
   };
 }

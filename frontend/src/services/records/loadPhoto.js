@@ -3,12 +3,15 @@ import { loadDocument } from '../firestore/loadFromServer';
 import { createRecordQueue } from '../sync/createRecordQueue';
 import { readCachedPhoto, writeCachedPhoto } from './photoCache';
 
-/** The event's photo as a base64 JPEG, from the queue, the cache or the server; null if it has none. */
+/**
+ * The event's photo as a base64 JPEG, from the queue, the cache or the server; null if it has none.
+ * `event.queueItemId` selects the photo of a superseded version.
+ */
 export async function loadPhoto(session, event) {
   if (!event.photoUrl) return null;
 
   const queue = session.getService(createRecordQueue);
-  const queuedItem = queue.getState().data.find(({ record }) => record.id === event.id);
+  const queuedItem = queue.getState().data.find(({ id }) => id === (event.queueItemId ?? event.id));
   const queuedPhoto = queuedItem && (await queue.readPhoto(queuedItem));
   if (queuedPhoto) return queuedPhoto;
 

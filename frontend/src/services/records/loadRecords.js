@@ -1,27 +1,42 @@
-import { compareEvents, matchesEventFilter, mergeQueuedRecords } from '@barazda/core';
+import {
+  compareEvents,
+  locateEntries,
+  matchesEventFilter,
+  mergeQueuedRecords,
+} from '@barazda/core';
 import { loadDocuments } from '../firestore/loadFromServer';
 import { createRecordQueue } from '../sync/createRecordQueue';
-import { selectQueuedRecords } from '../sync/selectQueuedRecords';
+import { selectQueueItems } from '../sync/queueItems';
 import { parseRecord } from './parseRecord';
-import { createEventQuery, createMarkerQuery } from './recordQueries';
+import { createCollectionQuery, createEventQuery } from './recordQueries';
 
 async function loadRecords(session, collectionName, fieldId, query) {
   // The queue is read first, so a record that syncs during the query is in at least one of them.
   const queue = session.getService(createRecordQueue);
   if (queue.getState().status !== 'ready') await queue.reloadItems();
-  const queuedRecords = selectQueuedRecords(queue.getState().data, collectionName, fieldId);
-  return mergeQueuedRecords((await loadDocuments(session, query)).map(parseRecord), queuedRecords);
+  const items = selectQueueItems(queue.getState().data, collectionName, fieldId);
+  return mergeQueuedRecords((await loadDocuments(session, query)).map(parseRecord), items);
 }
 
-/** All events that match `{ startMs?, endMs?, category? }`, queued ones included, newest first. */
+function loadCollection(session, collectionName, fieldId) {
+  const query = createCollectionQuery(session.services.firestore, collectionName, fieldId);
+  return loadRecords(session, collectionName, fieldId, query);
+}
+
+/**
+ * All events that match `{ startMs?, endMs?, category? }`, queued ones included, newest first, each
+ * with the name and current position of its marker.
+ */
 export async function loadEvents(session, fieldId, filter = {}) {
   const query = createEventQuery(session.services.firestore, fieldId, filter);
-  const events = await loadRecords(session, 'events', fieldId, query);
-  return events.filter((event) => matchesEventFilter(event, filter)).sort(compareEvents);
+  const events = (await loadRecords(session, 'events', fieldId, query))
+    .filter((event) => !event.deleted && matchesEventFilter(event, filter))
+    .sort(compareEvents);
+  if (!events.some(({ markerId }) => markerId)) return events;
+  return locateEntries(events, await loadCollection(session, 'markers', fieldId));
 }
 
 /** All markers of the field, queued ones included. */
-export function loadMarkers(session, fieldId) {
-  const query = createMarkerQuery(session.services.firestore, fieldId);
-  return loadRecords(session, 'markers', fieldId, query);
+export async function loadMarkers(session, fieldId) {
+  return (await loadCollection(session, 'markers', fieldId)).filter(({ deleted }) => !deleted);
 }

@@ -8,25 +8,23 @@ import {
   where,
 } from 'firebase/firestore';
 
-function createFieldQuery(firestore, collectionName, fieldId, constraints = []) {
-  return query(
-    collection(firestore, collectionName),
-    where('fieldId', '==', fieldId),
-    where('deleted', '==', false),
-    ...constraints.filter(Boolean),
-  );
-}
-
-export const createMarkerQuery = (firestore, fieldId) =>
-  createFieldQuery(firestore, 'markers', fieldId);
+/** A field's records with their tombstones: a deleted marker still names its entries. */
+export const createCollectionQuery = (firestore, collectionName, fieldId) =>
+  query(collection(firestore, collectionName), where('fieldId', '==', fieldId));
 
 /** The query for a filter of `matchesEventFilter`, with an optional `pageSize`. */
 export function createEventQuery(firestore, fieldId, filter) {
   const { source, category, startMs, endMs, isLocated, after, pageSize } = filter;
+  const createQuery = (constraints) =>
+    query(
+      createCollectionQuery(firestore, 'events', fieldId),
+      where('deleted', '==', false),
+      ...constraints.filter(Boolean),
+    );
   // Ordering by a key selects the documents that have it. `isLocated` takes no other filter.
-  if (isLocated) return createFieldQuery(firestore, 'events', fieldId, [orderBy('position')]);
+  if (isLocated) return createQuery([orderBy('position')]);
 
-  return createFieldQuery(firestore, 'events', fieldId, [
+  return createQuery([
     source && where('source', '==', source),
     category && where('category', '==', category),
     Number.isFinite(startMs) && where('occurredAt', '>=', new Date(startMs)),

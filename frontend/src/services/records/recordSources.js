@@ -3,8 +3,9 @@ import { getFieldCacheKey } from '../cache/storageKeys';
 import { getLiveDocument, getLiveQuery } from '../firestore/liveSources';
 import { loadDocuments } from '../firestore/loadFromServer';
 import { createRecordStore } from './createRecordStore';
+import { startFilterAfter } from './fetchedFilters';
 import { parseRecord } from './parseRecord';
-import { createEventQuery, createMarkerQuery } from './recordQueries';
+import { createEventQuery, createCollectionQuery } from './recordQueries';
 
 /* These sources feed the record store, which holds the stored copy for all of them. */
 
@@ -18,21 +19,28 @@ function storeEvents(session, fieldId, filter, events) {
   const pageEnd = events.length === filter.pageSize ? events[events.length - 1] : null;
   const isCovered = (event) =>
     matchesEventFilter(event, filter) && (!pageEnd || compareEvents(event, pageEnd) <= 0);
+  const pageFilter = pageEnd ? startFilterAfter(filter, pageEnd.occurredAt) : filter;
+  const fetchedFilter = filter.after ? null : pageFilter;
   return session
     .getService(createRecordStore)
-    .applyQueryResult('events', fieldId, events, isCovered);
+    .applyQueryResult('events', fieldId, events, { isCovered, fetchedFilter });
 }
 
-export function getMarkersSource(session, fieldId) {
+/** For a collection that is small enough to be held whole. */
+export function getCollectionSource(session, collectionName, fieldId) {
+  const scope = { isCovered: () => true, fetchedFilter: {} };
   return getLiveQuery(session, {
-    ...createOptions(fieldId, 'markers'),
-    createQuery: (firestore) => createMarkerQuery(firestore, fieldId),
-    onServerData: (markers) =>
+    ...createOptions(fieldId, collectionName),
+    createQuery: (firestore) => createCollectionQuery(firestore, collectionName, fieldId),
+    onServerData: (records) =>
       session
         .getService(createRecordStore)
-        .applyQueryResult('markers', fieldId, markers, () => true),
+        .applyQueryResult(collectionName, fieldId, records, scope),
   });
 }
+
+export const getMarkersSource = (session, fieldId) =>
+  getCollectionSource(session, 'markers', fieldId);
 
 export function getEventsSource(session, fieldId, filter) {
   return getLiveQuery(session, {

@@ -1,14 +1,13 @@
-import { DomainError, defineFormat } from '@barazda/core';
+import { DomainError } from '@barazda/core';
 import { createCache } from '../cache/createCache';
 import { getQueuePrefix, getUserDirectory } from '../cache/storageKeys';
-
-const QUEUE_FORMAT = defineFormat('queue item');
+import { QUEUE_FORMAT, getSavedAt } from './queueItems';
 
 /** An unreadable item is skipped but never deleted: a later release may be able to read it. */
 function parseItem(json) {
   try {
     const item = QUEUE_FORMAT.migrateValue(JSON.parse(json));
-    return item.record.id ? item : null;
+    return item.id ? item : null;
   } catch {
     return null;
   }
@@ -33,18 +32,18 @@ export function createQueueStorage(session) {
       const pairs = keys.length > 0 ? await storage.multiGet(keys) : [];
       return pairs.map(([, json]) => parseItem(json)).filter(Boolean);
     },
-    readItem: async (recordId) => parseItem(await storage.getItem(prefix + recordId)),
+    readItem: async (itemId) => parseItem(await storage.getItem(prefix + itemId)),
     writeItem(item) {
       const json = JSON.stringify(QUEUE_FORMAT.addVersion(item));
       return cache
-        .retryWithEviction(() => storage.setItem(prefix + item.record.id, json))
+        .retryWithEviction(() => storage.setItem(prefix + item.id, json))
         .catch(throwStorageFull);
     },
-    removeItem: (recordId) => storage.removeItem(prefix + recordId),
+    removeItem: (itemId) => storage.removeItem(prefix + itemId),
 
     /** Each version has its own file, so a failed save leaves the previous photo intact. */
-    async writePhoto(record, photoBase64) {
-      const photoPath = `${getUserDirectory(session)}/queue/${record.id}_${record.updatedAt}`;
+    async writePhoto(item, photoBase64) {
+      const photoPath = `${getUserDirectory(session)}/queue/${item.id}_${getSavedAt(item)}`;
       await cache
         .retryWithFieldEviction(() => fileStore.writeText(photoPath, photoBase64))
         .catch(throwStorageFull);

@@ -1,59 +1,140 @@
-import { MAX_CLOCK_SKEW_MS, getNextUpdatedAt } from '@barazda/core';
+import { getNextUpdatedAt } from '@barazda/core';
+import { sort } from 'd3-array';
 import isEqual from 'react-fast-compare';
 import { createMutex } from '../../utils/createMutex';
 import { createStore } from '../../utils/createStore';
 import { createQueueStorage } from './createQueueStorage';
+import {
+  appendEdit,
+  createSupersededItem,
+  getItemChanges,
+  getSavedAt,
+  removeSentEdits,
+  resetFailure,
+} from './queueItems';
 
-/**
- * The user's persistent queue of unsynced markers and entries, at most one item per record:
- * `{ collectionName, record, field: { name, timeZone }, isEdit, photoPath, status, failureReason }`,
- * where `status` is 'pending' or 'failed'. It is a live source whose data is the items.
- */
+/** The user's persistent queue of unsynced records: a live source of the items of queueItems.js. */
 export function createRecordQueue(session) {
   const storage = createQueueStorage(session);
   const store = createStore({ data: [], status: 'loading' });
   const runExclusive = createMutex();
+  const requestedItemIds = new Set();
+  let isPersistenceRequested = false;
+
+  // Unless asked, a browser may evict a site's storage, and with it the only copy of these records.
+  function requestPersistentStorage() {
+    isPersistenceRequested = true;
+    globalThis.navigator?.storage?.persist?.().catch(() => {});
+  }
 
   function publishItems(items) {
+    if (items.length > 0 && !isPersistenceRequested) requestPersistentStorage();
     const state = store.getState();
-    const data = [...items].sort(
-      (first, second) => first.record.updatedAt - second.record.updatedAt,
-    );
+    const data = sort(items, getSavedAt);
     if (state.status !== 'ready' || !isEqual(data, state.data))
       store.setState({ data, status: 'ready' });
   }
 
   const loadItems = async () => publishItems(await storage.readItems());
 
+  async function removeUnusedPhoto(photoPath) {
+    const isUsed = store.getState().data.some((item) => item.photoPath === photoPath);
+    if (!isUsed) await storage.removePhoto(photoPath);
+  }
+
   /** Runs `updateItem` on the stored item, which another browser tab may have changed. */
-  function mutateItem(recordId, updateItem) {
+  function mutateItem(itemId, updateItem) {
     return runExclusive(async () => {
       if (store.getState().status !== 'ready') await loadItems();
-      const previous = await storage.readItem(recordId);
+      const previous = await storage.readItem(itemId);
       const item = await updateItem(previous);
-      if (item !== previous) await replaceItem(recordId, previous, item);
-      const others = store.getState().data.filter(({ record }) => record.id !== recordId);
+      try {
+        if (item !== previous) await (item ? storage.writeItem(item) : storage.removeItem(itemId));
+      } catch (error) {
+        if (item?.photoPath !== previous?.photoPath) await removeUnusedPhoto(item?.photoPath);
+        throw error;
+      }
+      const others = store.getState().data.filter(({ id }) => id !== itemId);
       publishItems(item ? [...others, item] : others);
+      await removeUnusedPhoto(previous?.photoPath);
       return item;
     });
   }
 
-  async function replaceItem(recordId, previous, item) {
-    const isSamePhoto = item?.photoPath === previous?.photoPath;
-    try {
-      await (item ? storage.writeItem(item) : storage.removeItem(recordId));
-    } catch (error) {
-      if (!isSamePhoto) await storage.removePhoto(item?.photoPath);
-      throw error;
-    }
-    if (!isSamePhoto) await storage.removePhoto(previous?.photoPath);
+  /**
+   * Queues `record`, or with `changes` an edit of it that outranks the version `knownUpdatedAt`.
+   * Resolves to the item once it is on disk; rejects with `storageFull`, changing nothing.
+   */
+  function enqueueRecord({ collectionName, field, record, changes, knownUpdatedAt, photoBase64 }) {
+    const { id } = record;
+    requestedItemIds.add(id);
+    return mutateItem(id, async (previous) => {
+      let item = {
+        id,
+        collectionName,
+        field,
+        record,
+        edits: [],
+        photoPath: null,
+        status: 'pending',
+      };
+      if (changes) {
+        const editedAt = getNextUpdatedAt(Date.now(), knownUpdatedAt);
+        item = appendEdit(previous ?? item, {
+          id: session.services.createUuid(),
+          editedAt,
+          changes,
+        });
+      }
+      return photoBase64
+        ? { ...item, photoPath: await storage.writePhoto(item, photoBase64) }
+        : item;
+    });
   }
 
-  /** Applies the outcome of sending `sent`, unless the user has edited the record meanwhile. */
-  function settleItem(sent, updateItem) {
-    return mutateItem(sent.record.id, (item) =>
-      item?.record.updatedAt === sent.record.updatedAt ? updateItem(item) : item,
-    );
+  const discardItem = (itemId) => mutateItem(itemId, () => null);
+
+  /** Queues a superseded item's changes as a new edit, which restores a deleted record. */
+  async function reapplyItem(item) {
+    const { collectionName, field, record, failureReason } = item;
+    await enqueueRecord({
+      collectionName,
+      field,
+      record,
+      changes: {
+        ...(failureReason === 'recordDeleted' && { deleted: false }),
+        ...getItemChanges(item),
+      },
+      knownUpdatedAt: record.updatedAt,
+      photoBase64: await storage.readPhoto(item.photoPath),
+    });
+    await discardItem(item.id);
+  }
+
+  /** Applies the server's `{ record, supersededKeys }` for `sent`. Edits made since stay pending. */
+  async function markSynced(sent, result) {
+    const current = await runExclusive(() => storage.readItem(sent.id));
+    const supersededItem = current && createSupersededItem(current, sent, result);
+    // In this order, a crash in between causes a replay and loses nothing.
+    if (supersededItem) await mutateItem(supersededItem.id, () => supersededItem);
+    await mutateItem(sent.id, (item) => item && removeSentEdits(item, sent));
+  }
+
+  /** Resolves to 'synced', 'failed' or 'superseded' once the item is no longer pending. */
+  function waitForOutcome({ id: recordId, edits }) {
+    const editId = edits[edits.length - 1]?.id;
+    const isOutcome = (item) =>
+      item.id === recordId || (editId && item.edits.some(({ id }) => id === editId));
+    return new Promise((resolve) => {
+      function checkItems({ data }) {
+        const statuses = data.filter(isOutcome).map(({ status }) => status);
+        if (statuses.includes('pending')) return;
+        unsubscribe();
+        resolve(statuses[0] ?? 'synced');
+      }
+      const unsubscribe = store.subscribe(checkItems);
+      checkItems(store.getState());
+    });
   }
 
   return {
@@ -61,30 +142,22 @@ export function createRecordQueue(session) {
     subscribe: store.subscribe,
     reloadItems: () => runExclusive(loadItems),
     readPhoto: (item) => storage.readPhoto(item.photoPath),
-
-    /** Resolves to the item once it is on disk; rejects with `storageFull`, changing nothing. */
-    enqueueRecord({ collectionName, record: version, field, isEdit, photoBase64 }) {
-      return mutateItem(version.id, async (previous) => {
-        const updatedAt = getNextUpdatedAt(version.updatedAt, previous?.record.updatedAt);
-        const record = { ...version, updatedAt };
-        let photoPath = (record.photoUrl && previous?.photoPath) ?? null;
-        if (photoBase64) photoPath = await storage.writePhoto(record, photoBase64);
-        return { collectionName, record, field, isEdit, photoPath, status: 'pending' };
-      });
-    },
-
-    markSynced: (sent) => settleItem(sent, () => null),
+    enqueueRecord,
+    waitForOutcome,
+    markSynced,
     markFailed: (sent, failureReason) =>
-      settleItem(sent, (item) => ({ ...item, status: 'failed', failureReason })),
-
-    retryRecord: (recordId) => mutateItem(recordId, (item) => item && resetFailure(item)),
-    discardRecord: (recordId) => mutateItem(recordId, () => null),
+      mutateItem(sent.id, (item) =>
+        item && getSavedAt(item) === getSavedAt(sent)
+          ? { ...item, status: 'failed', failureReason }
+          : item,
+      ),
+    retryItem(itemId) {
+      requestedItemIds.add(itemId);
+      return mutateItem(itemId, (item) => item && resetFailure(item));
+    },
+    /** The items that the user has saved or retried since their last attempt. */
+    requestedItemIds,
+    reapplyItem,
+    discardItem,
   };
-}
-
-function resetFailure({ failureReason, record, ...item }) {
-  // A record stamped by a clock that was days ahead is refused until it is stamped again.
-  const nowMs = Date.now();
-  const updatedAt = record.updatedAt > nowMs + MAX_CLOCK_SKEW_MS ? nowMs : record.updatedAt;
-  return { ...item, record: { ...record, updatedAt }, status: 'pending' };
 }

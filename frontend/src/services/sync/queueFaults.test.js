@@ -46,7 +46,7 @@ test('a synced entry and its photo stay readable after an offline restart', asyn
 });
 
 test.each([{ text: 'Office edit' }, { deleted: true }])(
-  'a stale copy yields to a newer %j, and is not marked failed',
+  'a replayed creation yields to a newer %j, without a notice',
   async (changes) => {
     device.connectivity.setState(false);
     const record = await app.saveEntry(DRAFT);
@@ -75,7 +75,7 @@ test('a refused entry survives the purge of its field and a restart, and syncs o
   expect(server.requests).toEqual([]);
 
   server.isMember = true;
-  await app.queue.retryRecord(record.id);
+  await app.queue.retryItem(record.id);
   await app.finishSync();
   expect([...server.documents.keys()]).toEqual([`events/${record.id}`, `photos/${record.id}`]);
 });
@@ -86,7 +86,7 @@ test('a retry restamps a record that was saved while the clock was days ahead', 
   jest.setSystemTime(nowMs + 3 * MAX_CLOCK_SKEW_MS);
   const { id } = await app.saveEntry(DRAFT);
   jest.setSystemTime(nowMs);
-  expect((await app.queue.retryRecord(id)).record.updatedAt).toBe(nowMs);
+  expect((await app.queue.retryItem(id)).record.updatedAt).toBe(nowMs);
 });
 
 test('a refusal caused by signing out leaves the record pending', async () => {
@@ -106,8 +106,10 @@ test('a photo upload that hangs does not hold up later entries', async () => {
   const plain = await app.saveEntry(DRAFT);
   await advanceTime(180_000);
   await advanceTime(1000);
-  server.deliverRequest(1);
-  await advanceTime();
+  while (server.requests.length > 1 && server.documents.size === 0) {
+    server.deliverRequest(1);
+    await advanceTime();
+  }
 
   expect([...server.documents.keys()]).toEqual([`events/${plain.id}`]);
   expect(app.getItems()).toMatchObject([{ record: withPhoto, status: 'pending' }]);
@@ -158,6 +160,25 @@ test('an invalid record is refused before it is queued', async () => {
     reason: 'entryTextTooLong',
   });
   expect(device.items.size).toBe(0);
+});
+
+test('a save tries the network although the device reports none', async () => {
+  app.session.services.network.isOnline = () => false;
+  await app.saveEntry(DRAFT);
+  await app.finishSync();
+  expect(server.documents.size).toBe(1);
+});
+
+test('a browser is asked once for persistent storage, when a record is unsynced', async () => {
+  const persist = jest.fn(async () => true);
+  globalThis.navigator ??= {};
+  navigator.storage = { persist };
+  await restartApp();
+  expect(persist).not.toHaveBeenCalled();
+  await app.saveEntry(DRAFT);
+  await app.saveEntry(DRAFT);
+  expect(persist).toHaveBeenCalledTimes(1);
+  delete navigator.storage;
 });
 
 test('a damaged queue item is kept, and does not affect the others', async () => {

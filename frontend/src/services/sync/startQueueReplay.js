@@ -16,20 +16,26 @@ export function startQueueReplay(session) {
   let isReplaying = false;
   let isStopped = false;
 
-  const getAttemptCount = (item) => attemptCounts.get(item.record.id) ?? 0;
+  const getAttemptCount = (item) => attemptCounts.get(item.id) ?? 0;
 
   // Fewest attempts first, so that a photo which keeps timing out holds up nothing else.
   function findNextItem() {
-    if (isStopped || !network.isOnline()) return undefined;
-    const pendingItems = queue.getState().data.filter((item) => item.status === 'pending');
+    if (isStopped) return undefined;
+    // The reported connectivity can be stale, so the user's own action always gets one attempt.
+    const isSendable = ({ id }) => network.isOnline() || queue.requestedItemIds.has(id);
+    const pendingItems = queue
+      .getState()
+      .data.filter((item) => item.status === 'pending' && isSendable(item));
     return least(pendingItems, getAttemptCount);
   }
 
   async function replayItem(item) {
-    attemptCounts.set(item.record.id, getAttemptCount(item) + 1);
-    const { failureReason } = await syncQueueItem(session, item, await queue.readPhoto(item));
-    await (failureReason ? queue.markFailed(item, failureReason) : queue.markSynced(item));
-    attemptCounts.delete(item.record.id);
+    queue.requestedItemIds.delete(item.id);
+    attemptCounts.set(item.id, getAttemptCount(item) + 1);
+    const result = await syncQueueItem(session, item, await queue.readPhoto(item));
+    if (result.failureReason) await queue.markFailed(item, result.failureReason);
+    else await queue.markSynced(item, result);
+    attemptCounts.delete(item.id);
     failureCount = 0;
   }
 

@@ -1,50 +1,98 @@
 import {
   DOCUMENT_FORMAT,
+  applyQueueItem,
   createRecordDocument,
   getPhotoPath,
-  getEditableRecordKeys,
+  listQueuedEdits,
 } from '@barazda/core';
-import { doc, runTransaction } from 'firebase/firestore';
+import { deleteField, doc, runTransaction } from 'firebase/firestore';
+import isEqual from 'react-fast-compare';
 import { convertFirestoreError } from '../firestore/convertFirestoreError';
+import { convertSnapshot } from '../firestore/convertSnapshot';
+import { parseRecord } from '../records/parseRecord';
+
+// The rules run before the transaction's precondition, so a concurrent write can look like a refusal.
+const CONFLICT_CODES = ['aborted', 'already-exists', 'failed-precondition', 'permission-denied'];
+
+function createUpdate(stored, record) {
+  const [before, after] = [stored, record].map(createRecordDocument);
+  const changedKeys = Object.keys({ ...before, ...after }).filter(
+    (key) => !isEqual(before[key], after[key]),
+  );
+  return Object.fromEntries(changedKeys.map((key) => [key, after[key] ?? deleteField()]));
+}
+
+function writeQueueItem({ firestore, transaction }, item, stored, photoBase64) {
+  const { record: merged, appliedKeys, supersededKeys } = applyQueueItem(item, stored);
+  if (merged === stored) return { record: stored, supersededKeys };
+
+  const record = { ...merged };
+  if (!photoBase64 && !stored?.photoUrl) delete record.photoUrl;
+  const reference = doc(firestore, item.collectionName, record.id);
+  if (stored) transaction.update(reference, createUpdate(stored, record));
+  else transaction.set(reference, createRecordDocument(record));
+
+  const photoReference = doc(firestore, getPhotoPath(record.id));
+  if (record.photoUrl && photoBase64 && (!stored || appliedKeys.includes('photoUrl'))) {
+    const { fieldId, createdBy } = record;
+    const photo = { fieldId, createdBy, contentBase64: photoBase64 };
+    transaction.set(photoReference, DOCUMENT_FORMAT.addVersion(photo));
+  } else if (stored?.photoUrl && !record.photoUrl) {
+    transaction.delete(photoReference);
+  }
+  return { record, supersededKeys };
+}
 
 /**
- * A transaction is one request that fails when offline. A batch would instead wait in the SDK's own
- * in-memory queue and appear in snapshots as if the server had it.
+ * A transaction fails when offline. A batch would instead wait in the SDK's own in-memory queue and
+ * appear in snapshots as if the server had it. A refusal counts once it repeats on the same version.
  */
-function runRequest(session, update) {
-  return runTransaction(session.services.firestore, update, { maxAttempts: 1 }).catch((error) => {
-    throw convertFirestoreError(error);
-  });
-}
-
-function writeOwnRecord(session, { collectionName, record, isEdit }, photoBase64) {
+async function writeOwnRecord(session, item, photoBase64, refusedUpdatedAt) {
   const { firestore } = session.services;
-  return runRequest(session, async (transaction) => {
-    transaction.set(doc(firestore, collectionName, record.id), createRecordDocument(record));
-    const photoReference = doc(firestore, getPhotoPath(record.id));
-    if (photoBase64) {
-      transaction.set(photoReference, {
-        schemaVersion: DOCUMENT_FORMAT.version,
-        fieldId: record.fieldId,
-        createdBy: record.createdBy,
-        contentBase64: photoBase64,
-      });
-    } else if (collectionName === 'events' && isEdit && !record.photoUrl) {
-      transaction.delete(photoReference);
+  let storedUpdatedAt = refusedUpdatedAt;
+
+  async function mergeItem(transaction) {
+    const snapshot = await transaction.get(doc(firestore, item.collectionName, item.record.id));
+    const stored = snapshot.exists() ? parseRecord(convertSnapshot(snapshot)) : null;
+    storedUpdatedAt = stored?.updatedAt ?? null;
+    return writeQueueItem({ firestore, transaction }, item, stored, photoBase64);
+  }
+
+  try {
+    return await runTransaction(firestore, mergeItem, { maxAttempts: 1 });
+  } catch (error) {
+    if (CONFLICT_CODES.includes(error.code) && storedUpdatedAt !== refusedUpdatedAt) {
+      return writeOwnRecord(session, item, photoBase64, storedUpdatedAt);
     }
-  });
+    throw convertFirestoreError(error);
+  }
 }
 
-function writeAsFieldOwner(session, { collectionName, record }) {
-  const keys = getEditableRecordKeys(collectionName);
-  return session.callFunction('updateRecordAsFieldOwner', {
-    collectionName,
-    recordId: record.id,
-    changes: Object.fromEntries(keys.map((key) => [key, record[key] ?? null])),
-  });
+async function writeAsFieldOwner(session, item) {
+  const result = { supersededKeys: [] };
+  for (const { id, editedAt, changes, baseValues } of listQueuedEdits(item)) {
+    const { record, supersededKeys } = await session
+      .callFunction('updateRecordAsFieldOwner', {
+        collectionName: item.collectionName,
+        recordId: item.record.id,
+        changes: { ...changes, updatedAt: editedAt },
+        baseValues,
+        ...(id && { editId: id }),
+      })
+      .catch((error) => {
+        if (error.reason === 'recordSuperseded') return error.details;
+        throw error;
+      });
+    result.record = parseRecord(record);
+    result.supersededKeys.push(...supersededKeys);
+  }
+  return result;
 }
 
-/** Writes a queue item to the server, atomically with its photo. */
+/**
+ * Merges a queue item into the server's record, atomically with its photo. Resolves to the stored
+ * `record` and the item's `supersededKeys`.
+ */
 export function writeRecord(session, item, photoBase64) {
   return item.record.createdBy === session.user.uid
     ? writeOwnRecord(session, item, photoBase64)

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import Banner from '../../components/Banner';
+
+/** Why a failed or superseded item is not on the server. */
+export default function QueueItemNotice({
+  item: { status, failureReason, edits },
+  ...bannerProps
+}) {
+  const { t } = useTranslation();
+  const keyLabels = edits
+    .flatMap(({ changes }) => Object.keys(changes))
+    .map((key) => t(`sync.keys.${key.split('.')[0]}`, { defaultValue: '' }));
+  const message = t([`sync.reasons.${failureReason}`, 'errors.recordInvalid'], {
+    keys: [...new Set(keyLabels)].filter(Boolean).join(', '),
+  });
+  return (
+    <Banner tone={status === 'failed' ? 'error' : 'warning'} message={message} {...bannerProps} />
+  );
+}
