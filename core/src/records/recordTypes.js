@@ -62,10 +62,3 @@ export function listRecordTypes(predicate) {
     .map(([collectionName, recordType]) => ({ collectionName, ...recordType }))
     .filter(predicate);
 }
-
-/** The keys that `updateRecordAsFieldOwner` accepts. */
-export const getEditableRecordKeys = (collectionName) => [
-  ...RECORD_TYPES[collectionName].contentKeys,
-  'deleted',
-  'updatedAt',
-];

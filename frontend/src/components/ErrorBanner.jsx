@@ -3,6 +3,7 @@ import { useErrorMessage } from '../hooks/useErrorMessage';
 import { getErrorReason } from '../utils/errorReason';
 import Banner from './Banner';
 
+const OFFLINE_REASONS = ['offline', 'recordsNotOnDevice'];
 const OFFLINE_PROPS = { tone: 'warning', icon: 'cloud-offline' };
 
 /** Renders nothing without an `error`. */
@@ -17,7 +18,7 @@ export default function ErrorBanner({ error, onRetry, style }) {
       actionLabel={t('common.retry')}
       onAction={onRetry}
       style={style}
-      {...(getErrorReason(error) === 'offline' && OFFLINE_PROPS)}
+      {...(OFFLINE_REASONS.includes(getErrorReason(error)) && OFFLINE_PROPS)}
     />
   );
 }

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import IconButton from '../components/IconButton';
+import { useEntryDraftRecovery } from '../hooks/records/useEntryDraft';
 import { useQueueReplay } from '../hooks/sync/useQueueReplay';
 import { useProfileSync } from '../hooks/account/useProfileSync';
 import { HEADER_OPTIONS } from './navigationOptions';
@@ -14,6 +15,7 @@ export default function MainNavigator() {
   const { t } = useTranslation();
   useProfileSync();
   useQueueReplay();
+  useEntryDraftRecovery();
   return (
     <Stack.Navigator
       screenOptions={({ navigation }) => ({
