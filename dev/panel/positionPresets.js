@@ -1,7 +1,7 @@
 import {
   buildGrid,
   computeBearingDegrees,
-  computeCentroid,
+  computeInteriorPoint,
   computeDistanceToPolygonM,
   createLocalFrame,
   findNearestCellIndex,
@@ -31,7 +31,7 @@ export function findNearestField(fields, position) {
 function computeInsidePose(boundary) {
   const grid = buildGrid(boundary, PROBE_CELL_SIZE_M);
   return {
-    position: getCell(grid, findNearestCellIndex(grid, computeCentroid(boundary))).centroid,
+    position: getCell(grid, findNearestCellIndex(grid, computeInteriorPoint(boundary))).centroid,
   };
 }
 
@@ -42,7 +42,7 @@ function computeOutsidePose(boundary, distanceM) {
     180,
     distanceM,
   );
-  const bearingDegrees = computeBearingDegrees(position, computeCentroid(boundary));
+  const bearingDegrees = computeBearingDegrees(position, computeInteriorPoint(boundary));
   return { position, headingDegrees: Math.round(wrapDegrees(bearingDegrees)) };
 }
 

@@ -6,7 +6,15 @@ import {
   TEST_CENTER,
 } from '../support/index.js';
 import { buildEntry, buildMarker, writeTestRecord } from '../support/records.js';
-import { expect, expectAccessible, getButton, openField, signIn, test } from './support/index.js';
+import {
+  expect,
+  expectAccessible,
+  getButton,
+  getInput,
+  openField,
+  signIn,
+  test,
+} from './support/index.js';
 import { setSensors } from './support/sensors.js';
 
 // The test field spans ±200 m east and ±150 m north of this frame's origin.
@@ -172,4 +180,41 @@ test('a pin opens its markers, and guidance follows one until it is deleted', as
   await updateStrip({ deleted: true });
   await expect(page.getByText('“Strip” was deleted. Guidance has ended.')).toBeVisible();
   await expect(guidance).toBeHidden();
+});
+
+test('a marker added offline stays the target as it syncs, and an edit keeps a concurrent one', async ({
+  page,
+  context,
+}) => {
+  const owner = await createTestUser();
+  const { fieldId, name } = await createTestField(owner);
+  const markerQuery = getAdminDatabase().collection('markers').where('fieldId', '==', fieldId);
+  const loadMarker = async () => (await markerQuery.get()).docs[0];
+  const readMarker = async () => (await loadMarker())?.data();
+  const guidance = page.getByTestId('walk-guidance');
+  await signIn(page, owner);
+  await expect(page.getByRole('button', { name }).first()).toBeVisible();
+  await context.setOffline(true);
+  await openField(page, name);
+  await getButton(page, 'Markers').click();
+  await expect(page.getByText('The markers are not on this device')).toBeVisible();
+
+  await getButton(page, 'Add marker').click();
+  await getButton(page, 'At my position').click();
+  await getInput(page, 'Name').fill('Drain');
+  await getButton(page, 'Save marker').click();
+  await getButton(page, 'Walk to Drain').click();
+  await context.setOffline(false);
+  await expect.poll(readMarker).toMatchObject({ name: 'Drain' });
+
+  await getButton(page, 'Markers').click();
+  await getButton(page, 'Edit Drain').click();
+  await getInput(page, 'Name').fill('Old drain');
+  const changes = { note: 'Cleared', geometry: JSON.stringify(createPoint(0, 70)) };
+  await (await loadMarker()).ref.update({ ...changes, updatedAt: new Date() });
+  await getButton(page, 'Save marker').click();
+  await expect.poll(readMarker).toMatchObject({ name: 'Old drain', ...changes });
+  await expect(getButton(page, 'Edit Old drain')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(guidance).toContainText('70 m northOld drain');
 });

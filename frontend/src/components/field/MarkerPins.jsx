@@ -17,7 +17,6 @@ function Pin({ pin: { x, y, markerIds, text, box }, isSelected }) {
   return (
     <G transform={`translate(${x} ${y})`}>
       <Path
-        testID={isCluster ? 'marker-cluster' : 'marker-pin'}
         d={isCluster ? CLUSTER_PATH : PIN_PATH}
         fill={isSelected ? COLORS.text : COLORS.marker}
         stroke={COLORS.card}

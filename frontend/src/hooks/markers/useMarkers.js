@@ -2,8 +2,10 @@ import { getMarkersSource } from '../../services/records/recordSources';
 import { useSession } from '../useSession';
 import { useRecords } from '../records/useRecords';
 
+// Stone 2 comes before Stone 10.
+const collator = new Intl.Collator(undefined, { numeric: true });
 const sortByName = (markers) =>
-  markers.sort((first, second) => first.name.localeCompare(second.name));
+  markers.sort((first, second) => collator.compare(first.name, second.name));
 
 /** The field's markers by name, queued ones included. */
 export function useMarkers(fieldId) {

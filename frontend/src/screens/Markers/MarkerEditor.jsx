@@ -19,6 +19,7 @@ export default function MarkerEditor({ navigation, grid, otherMarkers, ...formOp
   const isWideLayout = useIsWideLayout();
   const mapRef = useRef(null);
   const scrollRef = useRef(null);
+  const noteRef = useRef(null);
   const form = useMarkerForm({
     ...formOptions,
     onLocated: (position) =>
@@ -56,6 +57,8 @@ export default function MarkerEditor({ navigation, grid, otherMarkers, ...formOp
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
+          // Keeps the note above the keyboard, which shrinks this view.
+          onLayout={() => noteRef.current?.isFocused() && scrollRef.current.scrollToEnd()}
           contentContainerStyle={styles.content}
         >
           {isWideLayout ? null : map}
@@ -66,7 +69,7 @@ export default function MarkerEditor({ navigation, grid, otherMarkers, ...formOp
                 label={t('markers.editor.name')}
                 placeholder={t('markers.editor.namePlaceholder')}
               />
-              <FormTextField name="note" label={t('markers.editor.note')} multiline />
+              <FormTextField ref={noteRef} name="note" label={t('markers.editor.note')} multiline />
             </FormikProvider>
           </View>
         </ScrollView>
