@@ -1,24 +1,37 @@
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../components/EmptyState';
 import LoadingState from '../components/LoadingState';
 import { useField } from '../hooks/fields/useField';
 import { useErrorMessage } from '../hooks/useErrorMessage';
+import HeaderTitle from './HeaderTitle';
 
 /**
- * Gives `Screen` the `field`, `grid` and `isOwner` of the route's `fieldId`, once they exist.
+ * Gives `Screen` the `field`, `grid` and `isOwner` of the route's `fieldId`, once they exist, and
+ * names the field in its header.
  * `isKeptAfterAccessLoss` keeps a form and its text on screen if the field is deleted meanwhile.
  */
 export default function withField(Screen, { isKeptAfterAccessLoss = false } = {}) {
   return function FieldScreen(props) {
+    const { navigation, route } = props;
     const { t } = useTranslation();
     const getErrorMessage = useErrorMessage();
-    const { field, grid, isOwner, status, error } = useField(props.route.params.fieldId);
+    const { field, grid, isOwner, status, error } = useField(route.params.fieldId);
     const [fieldProps, setFieldProps] = useState(null);
     const isReady = status === 'ready';
     if (isReady && (fieldProps?.field !== field || fieldProps.grid !== grid)) {
       setFieldProps({ field, grid, isOwner });
     }
+
+    // Field view has the name as its title.
+    const subtitle = route.name === 'FieldView' ? null : fieldProps?.field.name;
+    useLayoutEffect(() => {
+      if (!subtitle) return;
+      navigation.setOptions({
+        headerTitle: ({ children }) => <HeaderTitle title={children} subtitle={subtitle} />,
+      });
+    }, [navigation, subtitle]);
+
     if (fieldProps && (isReady || isKeptAfterAccessLoss)) {
       return <Screen {...props} {...fieldProps} />;
     }
@@ -30,7 +43,7 @@ export default function withField(Screen, { isKeptAfterAccessLoss = false } = {}
         title={t('fieldView.unavailable.title')}
         hint={status === 'missing' ? t('fieldView.unavailable.hint') : getErrorMessage(error)}
         actionLabel={t('fieldView.unavailable.action')}
-        onAction={props.navigation.popToTop}
+        onAction={navigation.popToTop}
       />
     );
   };
