@@ -1,5 +1,3 @@
-import { getMarkersSource } from '../../services/records/recordSources';
-import { useSession } from '../useSession';
 import { useRecords } from '../records/useRecords';
 
 // Stone 2 comes before Stone 10.
@@ -12,7 +10,6 @@ export function useMarkers(fieldId) {
   const { records, status, error } = useRecords({
     collectionName: 'markers',
     fieldId,
-    serverSource: getMarkersSource(useSession(), fieldId),
     selectRecords: sortByName,
   });
   return { markers: records, status, error };
