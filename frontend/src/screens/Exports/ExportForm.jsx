@@ -1,6 +1,7 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import CheckboxRow from '../../components/CheckboxRow';
 import ChoicePicker from '../../components/ChoicePicker';
@@ -53,7 +54,9 @@ export default function ExportForm({ fields, params, isConnected }) {
           value={form.field?.id ?? WHOLE_FARM}
           onChange={(fieldId) => form.changeValues({ fieldId })}
         />
-      ) : null}
+      ) : (
+        <AppText variant="title">{fields[0].name}</AppText>
+      )}
       <Card
         role="radiogroup"
         aria-label={t('exports.content')}
