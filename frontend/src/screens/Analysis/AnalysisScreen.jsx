@@ -1,6 +1,6 @@
 import { RATE_UNITS, ZONE_COUNTS, suggestComparison } from '@barazda/core';
 import { FormikProvider, useFormik } from 'formik';
-import { useLayoutEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner';
 import EmptyState from '../../components/EmptyState';
@@ -33,9 +33,6 @@ function AnalysisScreen({ navigation, route, field, grid }) {
   const [zoneCount, setZoneCount] = useState(ZONE_COUNTS[0]);
   const rateForm = useFormik({ initialValues: { rateUnit: RATE_UNITS[unitSystem][0] } });
   useDiscardGuard(rateForm.dirty);
-  useLayoutEffect(() => {
-    navigation.setOptions({ title: `${t('analysis.title')} · ${field.name}` });
-  }, [navigation, field.name, t]);
 
   const layerInputs = useLayerContext(field);
   const { context } = layerInputs;
