@@ -1,45 +1,65 @@
-import { IMPORT_KINDS } from '@barazda/core';
-import { object, string } from 'yup';
+import { sensorDeviceSchema } from '@barazda/core';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { object } from 'yup';
 import { createCallable } from '../middleware/createCallable.js';
 import { createHttpsError } from '../middleware/createHttpsError.js';
 import { dataFileRequestSchema } from '../middleware/dataFileRequestSchema.js';
 import { documentIdSchema } from '../middleware/documentIdSchema.js';
 import { requireFieldRole } from '../middleware/requireFieldRole.js';
-import { decodeUpload } from '../services/files/index.js';
+import { collections } from '../models/collections.js';
 import { importDataFile } from '../services/imports/importDataFile.js';
+import { saveSensorDevice } from '../services/imports/sensorDevices.js';
 import {
-  IMPORT_TIMEOUT_SECONDS,
+  FILE_FUNCTION_OPTIONS,
   deleteStoredImport,
-  findImport,
+  finishInterruptedImports,
 } from '../services/imports/storage/index.js';
+import { removeStaleCellValues } from '../services/layers/storedCellValues.js';
+import { removeExpiredUploads } from '../services/uploads/index.js';
+
+export * from './uploads.js';
 
 export const importCsv = createCallable(
   {
     schema: dataFileRequestSchema.shape({
-      kind: string().required('invalidRequest').oneOf(IMPORT_KINDS, 'invalidRequest'),
-      deviceId: documentIdSchema.optional().nullable(),
+      kind: dataFileRequestSchema.fields.kind.required('invalidRequest'),
     }),
-    memory: '1GiB',
-    // A file at the limits takes most of the instance's memory.
-    concurrency: 1,
-    timeoutSeconds: IMPORT_TIMEOUT_SECONDS,
+    ...FILE_FUNCTION_OPTIONS,
   },
-  async ({ data: { fieldId, kind, fileName, contentBase64, mapping, deviceId }, caller }) => {
-    const field = await requireFieldRole(caller, fieldId, 'member');
-    const bytes = decodeUpload(contentBase64);
-    return importDataFile({ caller, field, kind, fileName, bytes, mapping, deviceId });
+  async ({ data: request, caller }) => {
+    const field = await requireFieldRole(caller, request.fieldId, 'member');
+    return importDataFile({ caller, field, request });
   },
 );
 
 export const deleteImport = createCallable(
   { schema: object({ importId: documentIdSchema }) },
   async ({ data: { importId }, caller }) => {
-    const record = await findImport(importId);
+    const record = (await collections.imports().doc(importId).get()).data();
     if (!record) {
       throw createHttpsError('permission-denied', 'forbidden', `No access to import ${importId}.`);
     }
     const requiredRole = record.createdBy === caller.uid ? 'member' : 'owner';
-    await requireFieldRole(caller, record.fieldId, requiredRole);
+    const field = await requireFieldRole(caller, record.fieldId, requiredRole);
     await deleteStoredImport(importId);
+    await removeStaleCellValues(field);
+  },
+);
+
+export const updateSensorDevice = createCallable(
+  {
+    schema: sensorDeviceSchema
+      .partial()
+      .shape({ fieldId: documentIdSchema, deviceId: documentIdSchema }),
+  },
+  ({ data: { fieldId, deviceId, name, position }, caller }) =>
+    saveSensorDevice({ caller, fieldId, deviceId, name, position }),
+);
+
+export const cleanUpImports = onSchedule(
+  { schedule: 'every 60 minutes', timeoutSeconds: 540 },
+  async () => {
+    await finishInterruptedImports();
+    await removeExpiredUploads();
   },
 );

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   buildGrid,
   computeAreaHa,
-  computeCentroid,
+  computeInteriorPoint,
   createRecordDocument,
   createRecordIdentity,
   createRecordVersion,
@@ -38,7 +38,7 @@ function createEntryContent(field, marker, { daysAgo, category, text, point, tre
     text,
     occurredAt: getDemoTimeMs(daysAgo, category === 'harvest' ? 18.5 : 9 + (daysAgo % 5)),
     ...(point && createCellLink(field, point)),
-    ...(marker && { markerId: marker.id, position: computeCentroid(marker.geometry) }),
+    ...(marker && { markerId: marker.id, position: computeInteriorPoint(marker.geometry) }),
     treatment: treatment && {
       ...treatment,
       crop: field.crop,

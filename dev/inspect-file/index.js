@@ -1,15 +1,17 @@
 import { readFile } from 'node:fs/promises';
 import { basename, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { assertUploadSize, DomainError, isValidTimeZone, mappingSchema } from '@barazda/core';
+import { DomainError, isValidTimeZone, mappingSchema } from '@barazda/core';
 import { parseBoundaryFile } from '../../backend/services/boundaries/parseBoundaryFile.js';
 import { parseDataFile } from '../../backend/services/imports/parsing/parseDataFile.js';
 import { summarizeDataFile } from '../../backend/services/imports/preview/summarizeDataFile.js';
 
 const USAGE =
-  'Usage: npm run --silent inspect-file -- data|boundary FILE [--time-zone ZONE] [--mapping JSON]';
+  'Usage: npm run --silent inspect-file -- data|boundary FILE [--time-zone ZONE] ' +
+  '[--coordinate-system EPSG:NNNN] [--mapping JSON]';
 const OPTIONS = {
   'time-zone': { type: 'string', default: 'UTC' },
+  'coordinate-system': { type: 'string' },
   mapping: { type: 'string', default: '{}' },
 };
 
@@ -22,11 +24,11 @@ async function inspectFile() {
 
   // npm runs scripts in the project's root and passes the caller's directory in INIT_CWD.
   const bytes = await readFile(resolve(process.env.INIT_CWD ?? '.', path));
-  assertUploadSize(bytes.length);
   const file = { bytes, fileName: basename(path) };
-  if (kind === 'boundary') return parseBoundaryFile(file);
-  const mapping = await mappingSchema.validate(JSON.parse(values.mapping));
-  return summarizeDataFile(await parseDataFile({ ...file, timeZone, mapping }));
+  const coordinateSystem = values['coordinate-system']?.toUpperCase();
+  const mapping = await mappingSchema.validate({ coordinateSystem, ...JSON.parse(values.mapping) });
+  if (kind === 'boundary') return parseBoundaryFile({ ...file, coordinateSystem });
+  return summarizeDataFile(await parseDataFile({ ...file, timeZone, mapping }), file.fileName);
 }
 
 try {

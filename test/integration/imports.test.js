@@ -1,18 +1,17 @@
 import assert from 'node:assert/strict';
 import { before, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
-import { buildGrid, getCell } from '@barazda/core';
+import { getCell } from '@barazda/core';
 import { range } from 'd3-array';
 import { WriteBatch } from 'firebase-admin/firestore';
 import { importDataFile } from '../../backend/services/imports/importDataFile.js';
+import { createFieldWithGrid, listDocuments } from '../support/imports.js';
 import {
   addTestMember,
   assertCallableError,
   createAnonymousClient,
   createRectangle,
-  createTestField,
   createTestUser,
-  getAdminDatabase,
   importTestCsv,
 } from '../support/index.js';
 import { loadTestLayer } from '../support/readings.js';
@@ -24,10 +23,7 @@ before(async () => {
   owner = await createTestUser();
 });
 
-async function createField(overrides) {
-  const field = await createTestField(owner, overrides);
-  return { ...field, grid: buildGrid(field.boundary, field.cellSizeM) };
-}
+const createField = (overrides) => createFieldWithGrid(owner, overrides);
 
 /** Field-wide hourly rainfall on one day, from `{ hour: millimetres }`. */
 function formatRainCsv(rainByHour) {
@@ -35,11 +31,6 @@ function formatRainCsv(rainByHour) {
     ([hour, value]) => `2026-05-01T${hour}:00:00Z,rain,${value},mm`,
   );
   return [HEADER, ...rows].join('\n');
-}
-
-async function listDocuments(collectionName, fieldId) {
-  const query = getAdminDatabase().collection(collectionName).where('fieldId', '==', fieldId);
-  return (await query.get()).docs.map((document) => ({ ...document.data(), id: document.id }));
 }
 
 async function countDocuments(fieldId) {
@@ -179,9 +170,7 @@ test('an import interrupted between commits shows no data and completes on retry
     importDataFile({
       caller: owner,
       field: { id: fieldId, boundary, timeZone: 'Europe/Budapest' },
-      kind: 'sensor',
-      fileName: 'sensor.csv',
-      bytes: Buffer.from(text),
+      request: { kind: 'sensor', fileName: 'sensor.csv', contentBase64: btoa(text) },
     }).catch(reject);
   });
   assert.deepEqual(await countDocuments(fieldId), { imports: 1, readings: 1, events: 0 });

@@ -18,8 +18,10 @@ import {
 /** A layer context that reads with the user's own client. `readCounter.count` counts its documents. */
 export async function createTestLayerContext(user, { fieldId, grid }) {
   const timeZone = 'Europe/Budapest';
-  const { docs } = await getDocsFromServer(
-    query(collection(user.firestore, 'imports'), where('fieldId', '==', fieldId)),
+  const [{ docs }, devices] = await Promise.all(
+    ['imports', 'sensorDevices'].map((name) =>
+      getDocsFromServer(query(collection(user.firestore, name), where('fieldId', '==', fieldId))),
+    ),
   );
   const imports = docs.map((document) => {
     const { completedAt, ...record } = document.data();
@@ -29,7 +31,7 @@ export async function createTestLayerContext(user, { fieldId, grid }) {
       completedAt: completedAt?.toMillis(),
     });
   });
-  const readCounter = { count: docs.length };
+  const readCounter = { count: docs.length + devices.size };
   const downloadChunk = async (chunkId) => {
     readCounter.count++;
     return decodeChunk(
@@ -41,7 +43,11 @@ export async function createTestLayerContext(user, { fieldId, grid }) {
     const chunkId = getReadingChunkId(importId, chunkIndex);
     return (chunks[chunkId] ??= downloadChunk(chunkId));
   };
-  const catalog = buildMetricCatalog(imports, timeZone);
+  const catalog = buildMetricCatalog(
+    imports,
+    timeZone,
+    devices.docs.map((device) => device.data()),
+  );
   return createLayerContext({
     field: { id: fieldId, timeZone },
     grid,

@@ -1,21 +1,31 @@
-import { BYTES_PER_MEGABYTE, DomainError, MAX_UNPACKED_BYTES } from '@barazda/core';
-import { unzipSync, zipSync } from 'fflate';
+import { inflateRawSync } from 'node:zlib';
+import { BYTES_PER_MEGABYTE, DomainError } from '@barazda/core';
+import AdmZip from 'adm-zip';
+import { Inflate, zipSync } from 'fflate';
 
-const DIRECTORY_OR_METADATA_PATTERN = /\/$|(^|\/)(__MACOSX\/|\._|\.DS_Store$)/;
+const DIRECTORY_OR_METADATA_PATTERN = /[/\\]$|(^|\/)(__MACOSX\/|\._|\.DS_Store$)/;
+const [STORED_METHOD, DEFLATE_METHOD] = [0, 8];
+const MAX_ENTRY_COUNT = 30_000;
+/** What may be unpacked at once, beside the datasets, in the function's 1 GiB. */
+const MAX_RESIDENT_BYTES = 250 * BYTES_PER_MEGABYTE;
+/** Up to this size, unpacked bytes are kept for the next reader, and an entry is one block. */
+const MAX_CACHED_BYTES = 64 * BYTES_PER_MEGABYTE;
+/** Deflate expands at most a thousandfold, which bounds a block. */
+const COMPRESSED_BLOCK_BYTES = 32 * 1024;
 
 export function isZipArchive(bytes) {
   return bytes[0] === 0x50 && bytes[1] === 0x4b && (bytes[2] === 3 || bytes[2] === 5);
 }
 
-function unzip(bytes, filter) {
+function runArchiveStep(readData) {
   try {
-    return unzipSync(bytes, { filter });
+    return readData();
   } catch (error) {
     throw new DomainError('invalidArchive', `The ZIP archive is unreadable: ${error.message}.`);
   }
 }
 
-export function assertUnpackedSize(byteCount, maxByteCount = MAX_UNPACKED_BYTES) {
+export function assertUnpackedSize(byteCount, maxByteCount) {
   if (byteCount <= maxByteCount) return;
   const sizeMb = Math.ceil(byteCount / BYTES_PER_MEGABYTE);
   const limitMb = maxByteCount / BYTES_PER_MEGABYTE;
@@ -26,23 +36,78 @@ export function assertUnpackedSize(byteCount, maxByteCount = MAX_UNPACKED_BYTES)
   );
 }
 
-function countUnpackedBytes(bytes) {
+const convertToBuffer = (array) => Buffer.from(array.buffer, array.byteOffset, array.length);
+
+function* inflateBlocks(compressed, size) {
+  const blocks = [];
   let byteCount = 0;
-  unzip(bytes, ({ size, originalSize }) => {
-    byteCount += Math.max(size, originalSize);
-    return false;
+  const stream = new Inflate((block) => {
+    if ((byteCount += block.length) > size) throw new Error('an entry exceeds its declared size');
+    if (block.length > 0) blocks.push(convertToBuffer(block));
   });
-  return byteCount;
+  for (let offset = 0; offset < compressed.length; offset += COMPRESSED_BLOCK_BYTES) {
+    const endOffset = offset + COMPRESSED_BLOCK_BYTES;
+    runArchiveStep(() =>
+      stream.push(compressed.subarray(offset, endOffset), endOffset >= compressed.length),
+    );
+    yield* blocks.splice(0);
+  }
 }
 
-/** Returns `[{ path, bytes }]`. No entry is inflated beyond the size that it declares. */
-export function unpackArchive(bytes) {
-  assertUnpackedSize(countUnpackedBytes(bytes));
-  const files = unzip(bytes, ({ name }) => !DIRECTORY_OR_METADATA_PATTERN.test(name));
-  return Object.entries(files).map(([path, content]) => ({
-    path: path.replaceAll('\\', '/'),
-    bytes: Buffer.from(content.buffer, content.byteOffset, content.length),
-  }));
+function createEntry(zipEntry, isCached) {
+  const { size, method, encrypted } = zipEntry.header;
+  let cachedBytes = null;
+  const readCompressed = () => {
+    if (encrypted || ![STORED_METHOD, DEFLATE_METHOD].includes(method)) {
+      throw new Error(`an entry is encrypted or has the unsupported method ${method}`);
+    }
+    return zipEntry.getCompressedData();
+  };
+  const readBytes = () => {
+    assertUnpackedSize(size, MAX_RESIDENT_BYTES);
+    return runArchiveStep(() =>
+      method === STORED_METHOD || size === 0
+        ? readCompressed().subarray(0, size)
+        : // One chunk that holds the whole entry saves zlib from concatenating many.
+          inflateRawSync(readCompressed(), { maxOutputLength: size, chunkSize: size + 64 }),
+    );
+  };
+  const getBytes = () => (isCached ? (cachedBytes ??= readBytes()) : readBytes());
+  return {
+    path: zipEntry.entryName.replaceAll('\\', '/'),
+    size,
+    get bytes() {
+      return getBytes();
+    },
+    readBlocks: () =>
+      size > MAX_CACHED_BYTES && method === DEFLATE_METHOD
+        ? inflateBlocks(runArchiveStep(readCompressed), size)
+        : [getBytes()],
+  };
+}
+
+/**
+ * Returns `[{ path, size, bytes, readBlocks() }]`. An entry is inflated only when its `bytes` or
+ * blocks are read, and never beyond the size that it declares.
+ */
+export function unpackArchive(bytes, maxByteCount = MAX_RESIDENT_BYTES) {
+  const zipEntries = runArchiveStep(() => {
+    const archive = new AdmZip(convertToBuffer(bytes), { noSort: true });
+    if (archive.getEntryCount() > MAX_ENTRY_COUNT)
+      throw new Error(`it has over ${MAX_ENTRY_COUNT} entries`);
+    return archive.getEntries();
+  });
+  const byteCount = zipEntries.reduce((total, { header }) => total + header.size, 0);
+  assertUnpackedSize(byteCount, maxByteCount);
+  return zipEntries
+    .filter(({ entryName }) => !DIRECTORY_OR_METADATA_PATTERN.test(entryName))
+    .map((zipEntry) => createEntry(zipEntry, byteCount <= MAX_CACHED_BYTES));
+}
+
+/** Terminals and Windows programs vary the letter case of file names. */
+export function findEntry(entries, path) {
+  const lowerCasePath = path.toLowerCase();
+  return entries.find((entry) => entry.path.toLowerCase() === lowerCasePath);
 }
 
 /**
@@ -51,6 +116,5 @@ export function unpackArchive(bytes) {
  */
 export function packArchive(entries) {
   const files = Object.fromEntries(entries.map(({ path, bytes }) => [path, bytes]));
-  const archive = zipSync(files, { level: 0 });
-  return Buffer.from(archive.buffer, archive.byteOffset, archive.length);
+  return convertToBuffer(zipSync(files, { level: 0 }));
 }

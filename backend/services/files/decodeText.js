@@ -1,18 +1,26 @@
-import { isUtf8 } from 'node:buffer';
-import chardet from 'chardet';
+import { isAscii, isUtf8 } from 'node:buffer';
 import iconv from 'iconv-lite';
+import { detect } from 'jschardet';
 
-// chardet takes 0.25 s per megabyte, and gives any bytes a confidence of 10 as Shift JIS.
-const SAMPLE_BYTE_COUNT = 64 * 1024;
-const BASELINE_CONFIDENCE = 10;
+const DETECTED_ENCODINGS = ['utf-16', 'windows-1250', 'windows-1252'];
+const SAMPLE_BYTE_COUNT = 128 * 1024;
+/** Windows-1250 has no m² or m³, but the detector's language models know no units. */
+const SUPERSCRIPT_UNIT_PATTERN = /[/([]c?m[\xb2\xb3](?![a-z])/;
 
-// One header row is too little text to tell Hungarian from Latin-1, which differs in these letters.
-const HUNGARIAN_LETTERS = { õ: 'ő', û: 'ű', Õ: 'Ő', Û: 'Ű' };
+/**
+ * The encoding of `bytes`. A file's own `declaredEncoding` is stale if it was saved again as UTF-8.
+ * The detector sees no digits or separators, which would outweigh the one header row of a table.
+ */
+export function detectEncoding(bytes, declaredEncoding) {
+  const isDeclared = iconv.encodingExists(declaredEncoding ?? '');
+  if (isUtf8(bytes) && !(isDeclared && isAscii(bytes))) return 'utf-8';
+  if (isDeclared) return declaredEncoding;
+  const sample = bytes.toString('latin1', 0, SAMPLE_BYTE_COUNT);
+  if (SUPERSCRIPT_UNIT_PATTERN.test(sample)) return 'windows-1252';
+  const words = Buffer.from(sample.replace(/[\t-@]+/g, ' '), 'latin1');
+  return detect(words, { detectEncodings: DETECTED_ENCODINGS }).encoding?.toLowerCase() ?? 'utf-8';
+}
 
-export function decodeText(bytes) {
-  if (isUtf8(bytes)) return iconv.decode(bytes, 'utf8');
-  const [match] = chardet.analyse(bytes.subarray(0, SAMPLE_BYTE_COUNT));
-  return iconv
-    .decode(bytes, match?.confidence > BASELINE_CONFIDENCE ? match.name : 'latin1')
-    .replace(/[õûÕÛ]/g, (letter) => HUNGARIAN_LETTERS[letter]);
+export function decodeText(bytes, encoding) {
+  return iconv.decode(bytes, encoding ?? detectEncoding(bytes));
 }

@@ -1,5 +1,11 @@
-export { assertUnpackedSize, isZipArchive, packArchive, unpackArchive } from './archive.js';
+export {
+  assertUnpackedSize,
+  findEntry,
+  isZipArchive,
+  packArchive,
+  unpackArchive,
+} from './archive.js';
 export { assertTableSize } from './assertTableSize.js';
-export { decodeText } from './decodeText.js';
+export { decodeText, detectEncoding } from './decodeText.js';
 export { decodeUpload } from './decodeUpload.js';
 export { isIsoxmlArchive, readIsoxmlArchive } from './readIsoxmlArchive.js';

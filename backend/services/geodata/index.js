@@ -1,4 +1,9 @@
+import { readShapefile } from './readShapefile.js';
 import { reprojectFeatures } from './reprojectFeatures.js';
+
+export { isNumericField } from './dbfFields.js';
+export { openPointShapefile } from './readShapefile.js';
+export { reprojectPoint } from './reprojectFeatures.js';
 
 // proj4 and shpjs are imported on demand, so that functions that read no geodata start quickly.
 
@@ -8,12 +13,14 @@ const WGS84_IDENTIFIER_PATTERN = /CRS:?84$|\b4326$|^WGS.?84$/i;
  * Reads every shapefile among the entries of `unpackArchive`. Returns `[{ path, features }]` in
  * WGS 84; a feature's geometry is null if the record has none or it cannot be placed.
  */
-export async function readShapefiles(entries) {
-  const { readShapefile } = await import('./readShapefile.js');
+export async function readShapefiles(entries, coordinateSystem) {
   return Promise.all(
     entries
       .filter(({ path }) => /\.shp$/i.test(path))
-      .map(async (entry) => ({ path: entry.path, features: await readShapefile(entry, entries) })),
+      .map(async (entry) => ({
+        path: entry.path,
+        features: await readShapefile(entry, entries, coordinateSystem),
+      })),
   );
 }
 

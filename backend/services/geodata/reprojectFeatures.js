@@ -6,8 +6,7 @@ export const WORLD_BOUNDS = [-180, -90, 180, 90];
 const REGION_MARGIN_DEGREES = 1;
 const WGS84_REGIONS = [{ bounds: WORLD_BOUNDS, convertPoint: (point) => point }];
 
-function containsPoint({ bounds: [west, south, east, north], convertPoint }, point, margin) {
-  const position = convertPoint(point);
+function containsPosition({ bounds: [west, south, east, north] }, position, margin) {
   const [lon, lat] = position;
   const isEastOfWest = lon >= west - margin;
   const isWestOfEast = lon <= east + margin;
@@ -15,6 +14,17 @@ function containsPoint({ bounds: [west, south, east, north], convertPoint }, poi
   return (
     isGeographicPosition(position) && containsLon && lat >= south - margin && lat <= north + margin
   );
+}
+
+/** The region that `point` lies in, with its position there, or null. */
+function placePoint(point, regions) {
+  for (const margin of [0, REGION_MARGIN_DEGREES]) {
+    for (const region of regions) {
+      const position = region.convertPoint(point);
+      if (containsPosition(region, position, margin)) return { region, position };
+    }
+  }
+  return null;
 }
 
 function convertCoordinates(coordinates, convertPoint) {
@@ -29,9 +39,7 @@ function reprojectGeometry({ type, coordinates }, regions) {
   try {
     let firstPoint = coordinates;
     while (Array.isArray(firstPoint[0])) [firstPoint] = firstPoint;
-    const findRegion = (margin) =>
-      regions.find((region) => containsPoint(region, firstPoint.slice(0, 2), margin));
-    const region = findRegion(0) ?? findRegion(REGION_MARGIN_DEGREES);
+    const region = placePoint(firstPoint.slice(0, 2), regions)?.region;
     return region
       ? { type, coordinates: convertCoordinates(coordinates, region.convertPoint) }
       : null;
@@ -69,4 +77,29 @@ export function reprojectFeatures(features, system) {
   if (2 * countGeometries(reprojected) < countGeometries(features))
     throw createPlacementError(system);
   return reprojected;
+}
+
+/** Converts `[x, y]` from `system` to `[lon, lat]`, or to null outside the system's area of use. */
+export function reprojectPoint(point, system) {
+  try {
+    return placePoint(point, system?.regions ?? WGS84_REGIONS)?.position ?? null;
+  } catch {
+    return null;
+  }
+}
+
+/** Like `reprojectFeatures`, in place, for interleaved x and y. NaN stands for no point. */
+export function reprojectPoints(coordinates, system) {
+  let pointCount = 0;
+  let placedCount = 0;
+  for (let index = 0; index < coordinates.length; index += 2) {
+    if (Number.isNaN(coordinates[index])) continue;
+    const position = reprojectPoint([coordinates[index], coordinates[index + 1]], system);
+    coordinates[index] = position ? position[0] : NaN;
+    coordinates[index + 1] = position ? position[1] : NaN;
+    pointCount++;
+    if (position) placedCount++;
+  }
+  if (2 * placedCount < pointCount) throw createPlacementError(system);
+  return coordinates;
 }

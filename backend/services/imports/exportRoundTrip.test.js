@@ -2,16 +2,11 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
 import {
-  buildGrid,
+  createDataset,
+  createMemoryLayerContext,
   createPolygon,
   createReadingFiles,
-  locateReadings,
-  buildMetricCatalog,
-  createDataset,
-  createMemoryImports,
-  loadMetricReadings,
-  summarizeReadings,
-  createDayPeriod,
+  loadLayer,
 } from '@barazda/core';
 
 import { parseDataFile } from './parsing/parseDataFile.js';
@@ -25,7 +20,6 @@ const boundary = createPolygon([
     [20, 47.003],
   ],
 ]);
-const grid = buildGrid(boundary, 25);
 // The middle day has 25 hours.
 const DAY_KEYS = ['2026-10-24', '2026-10-25', '2026-10-26'];
 const START_MS = Date.parse('2026-10-23T22:00Z');
@@ -75,15 +69,9 @@ const SERIES_LIST = [
 ];
 
 async function computeCells(files, name, dayKey) {
-  const { imports, loadChunk } = createMemoryImports(files, timeZone);
-  const metric = buildMetricCatalog(imports, timeZone).find((item) => item.name === name);
-  const period = createDayPeriod(dayKey, dayKey, timeZone);
-  const readings = await loadMetricReadings({ metric, period, loadChunk });
-  const { cells } = summarizeReadings(locateReadings(readings, boundary, grid), {
-    role: metric.quantityId,
-    cellCount: grid.cellCount,
-    timeZone,
-  });
+  const context = createMemoryLayerContext({ field: { boundary, cellSizeM: 25, timeZone }, files });
+  const { source, key: metricKey } = context.catalog.find((metric) => metric.name === name);
+  const { cells } = (await loadLayer(context, { source, metricKey, dayKey, span: 'day' })).summary;
   // The order of summation differs, so the last digits may.
   return ['mean', 'total', 'minimum', 'maximum', 'counts'].map((key) =>
     Array.from(cells[key], (value) => value.toPrecision(10)),
@@ -116,10 +104,7 @@ async function importFiles(files, format) {
       timeZone,
     });
     assert.deepEqual([parsed.rejectedRows, parsed.ambiguities], [[], []]);
-    const datasets = parsed.series.map(({ metric, unit, values, ...rows }) =>
-      createDataset({ ...rows, columns: [{ name: metric, unit, values }] }),
-    );
-    importedFiles.push({ id, kind: 'sensor', datasets });
+    importedFiles.push({ id, kind: 'sensor', datasets: parsed.datasets });
   }
   return importedFiles;
 }

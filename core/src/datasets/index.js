@@ -7,9 +7,16 @@ export {
   selectDatasetRows,
   summarizeValues,
 } from './createDataset.js';
+export { addImportEvents, createImportEvent } from './importEvents.js';
 export { getDefaultDeviceName, listSensorDevices } from './listDatasets.js';
 export { loadDeviceValues, loadMetricReadings, loadRows } from './loadRows.js';
-export { buildMetricCatalog, findMetric, getMetricKey, getMetricLabel } from './metricCatalog.js';
+export {
+  buildMetricCatalog,
+  findMetric,
+  getMetricKey,
+  getMetricLabel,
+  summarizeMetric,
+} from './metricCatalog.js';
 export { findMetricChunks, getMetricVersion } from './metricSlices.js';
 export { createMemoryImports, packDatasets } from './packDatasets.js';
 export { parseImportRecord } from './parseImportRecord.js';

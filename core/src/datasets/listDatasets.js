@@ -1,5 +1,6 @@
 import { ascending, group, max, min, sort } from 'd3-array';
 import { convertDayNumberToKey, expandDayRuns, getDayNumber } from '../readings/dayNumbers.js';
+import { MAX_LABEL_LENGTH } from '../schemas/mappingSchema.js';
 import { getDayRange } from '../time/index.js';
 
 /** A boundary edit can move a field to another zone, where a stored day spans two days. */
@@ -52,7 +53,8 @@ export function listDatasets(imports) {
 export const isSensorDeviceDataset = ({ source, isStationary }) =>
   source === 'sensor' && isStationary;
 
-export const getDefaultDeviceName = (fileName) => fileName.replace(/(.)\.\w+$/, '$1');
+export const getDefaultDeviceName = (fileName) =>
+  fileName.replace(/(.)\.\w+$/, '$1').slice(0, MAX_LABEL_LENGTH);
 
 /**
  * The fixed probes and gauges that have data, by name. `records` are the field's `sensorDevices`
@@ -64,7 +66,7 @@ export function listSensorDevices(imports, records) {
   const devices = Array.from(
     group(datasets, (dataset) => dataset.deviceId),
     ([id, deviceDatasets]) => {
-      const record = records.find((item) => item.id === id);
+      const record = records.find((item) => item.deviceId === id);
       const bounds = deviceDatasets.find((dataset) => dataset.bounds)?.bounds;
       const filePosition = bounds
         ? [(bounds[0] + bounds[2]) / 2, (bounds[1] + bounds[3]) / 2]

@@ -1,5 +1,10 @@
-import { ascending, descending, group, index } from 'd3-array';
-import { QUANTITIES, findQuantityUnit, getQuantity } from '../quantities/index.js';
+import { ascending, descending, group, index, max, min, sum } from 'd3-array';
+import {
+  QUANTITIES,
+  createColumnConverter,
+  findQuantityUnit,
+  getQuantity,
+} from '../quantities/index.js';
 import { getUnitDimension, normalizeUnit } from '../units/normalizeUnit.js';
 import {
   convertDayNumbersToKeys,
@@ -48,7 +53,6 @@ function createMetric(entries, timeZone) {
     name: column.name,
     unit,
     quantityId: column.quantityId,
-    role: column.quantityId,
     isPrimary: column.isPrimary,
     isSummable: quantity?.isSummable ?? false,
     isTelemetry: (quantity?.isTelemetry ?? Boolean(dataset.taskKey)) || Boolean(column.isPartial),
@@ -131,4 +135,21 @@ export function findMetric(catalog, source, key) {
     metrics.find((metric) => metric.key === key) ??
     (key ? metrics.find(({ columns }) => columns.some(hasHeaderKey)) : undefined)
   );
+}
+
+/** The count, mean and range of all that a numeric metric's files hold, masked or not. */
+export function summarizeMetric({ columns, unit }) {
+  const summaries = columns
+    .map(({ dataset, columnIndex }) => dataset.columns[columnIndex])
+    .filter(({ valueCount }) => valueCount > 0)
+    .map((column) => ({ ...column, convertValue: createColumnConverter(column, unit) ?? Number }));
+  const valueCount = sum(summaries, (summary) => summary.valueCount);
+  return {
+    valueCount,
+    mean:
+      sum(summaries, (summary) => summary.convertValue(summary.mean) * summary.valueCount) /
+      valueCount,
+    minimum: min(summaries, ({ minimum, convertValue }) => convertValue(minimum)),
+    maximum: max(summaries, ({ maximum, convertValue }) => convertValue(maximum)),
+  };
 }

@@ -1,6 +1,6 @@
 import { removeAccents } from '../removeAccents.js';
 import { createUnitConverter } from '../units/convertUnit.js';
-import { getUnitDimension, normalizeUnit } from '../units/normalizeUnit.js';
+import { getUnitDimension, isKnownUnit, normalizeUnit } from '../units/normalizeUnit.js';
 
 export const BUSHEL_UNIT = 'bu/ac';
 
@@ -27,6 +27,12 @@ export function findQuantityUnit(quantity, column) {
   const isConvertible = (other) =>
     dimension ? getUnitDimension(other) === dimension : other === unit;
   return quantity.units.find(isConvertible) ?? null;
+}
+
+/** False if `unit` is known to have a dimension that `quantity` cannot have. */
+export function fitsQuantityUnit(quantity, unit) {
+  const isBushelYield = quantity.id === 'yield' && normalizeUnit(unit) === BUSHEL_UNIT;
+  return isBushelYield || !isKnownUnit(unit) || findQuantityUnit(quantity, { unit }) !== null;
 }
 
 /** Returns a function that converts the column's values to `unit`, or null if they need none. */

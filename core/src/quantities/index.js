@@ -3,6 +3,7 @@ export {
   createColumnConverter,
   findBushelWeightLb,
   findQuantityUnit,
+  fitsQuantityUnit,
 } from './columnUnits.js';
 export { MOISTURE_BASES, markPrimaryColumns, matchQuantities } from './matchQuantities.js';
 export { QUANTITIES, getQuantity } from './quantities.js';

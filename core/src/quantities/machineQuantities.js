@@ -20,8 +20,9 @@ export const MACHINE_QUANTITIES = {
       palette: 'water',
       headers:
         /(grain|crop|yield|harvest) ?moist(ure)?( content)?|(szem|termeny) ?nedvesseg|(korn|gut)feuchte/,
-      harvestHeaders: /^(moist(ure)?( content)?|mst|nedvesseg(tartalom)?|viztartalom|feucht\w*)$/,
+      contextHeaders: /^(moist(ure)?( content)?|mst|nedvesseg(tartalom)?|viztartalom|feucht\w*)$/,
       ddis: [99],
+      totalDdis: [262, 99],
     },
     dryMatter: {
       names: { en: 'Dry matter', hu: 'Szárazanyag' },
@@ -112,7 +113,9 @@ export const MACHINE_QUANTITIES = {
       names: { en: 'Distance', hu: 'Megtett út' },
       units: ['m'],
       isSummable: true,
-      headers: /^(dist(ance)?( travell?ed)?|tavolsag|megtett ut|distanz|strecke)$/,
+      headers: /^(distance travell?ed|megtett ut)$/,
+      contextHeaders: /^(dist(ance)?|tavolsag|distanz|strecke)$/,
+      contextIds: ['yield', 'massFlow', 'appliedRate', 'targetRate', 'width'],
       totalDdis: [117],
       unitChoices: ['m', 'ft', 'cm', 'in', 'mm'],
       typicalValue: 2,
@@ -156,8 +159,15 @@ export const MACHINE_QUANTITIES = {
       units: ['kg'],
       isSummable: true,
       headers: /^(wet|grain|crop|harvested) (mass|weight)$|^erntemenge$/,
-      harvestHeaders: /^(mass|weight|tomeg|suly|masse|gewicht)$/,
+      contextHeaders: /^(mass|weight|tomeg|suly|masse|gewicht)$/,
       totalDdis: [90, 81],
+    },
+    dryMass: {
+      names: { en: 'Dried mass', hu: 'Szárított tömeg' },
+      units: ['kg'],
+      isSummable: true,
+      headers: /^(dry (mass|weight)|szaraz tomeg)$/,
+      totalDdis: [183],
     },
     volume: {
       names: { en: 'Applied volume', hu: 'Kijuttatott térfogat' },
@@ -195,7 +205,7 @@ export const MACHINE_QUANTITIES = {
       names: { en: 'Machine', hu: 'Gép' },
       headers:
         /^((machine|combine|vehicle|harvester) ?(id|name)?|gep|kombajn|maschine|mahdrescher)$/,
-      harvestHeaders: /^(serial|device)( (id|name|no|number))?$/,
+      contextHeaders: /^(serial|device)( (id|name|no|number))?$/,
     },
     section: {
       names: { en: 'Section', hu: 'Szakasz' },

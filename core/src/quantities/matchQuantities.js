@@ -1,7 +1,6 @@
 import { group, least } from 'd3-array';
 import { removeAccents } from '../removeAccents.js';
-import { isKnownUnit, normalizeUnit } from '../units/normalizeUnit.js';
-import { BUSHEL_UNIT, findQuantityUnit } from './columnUnits.js';
+import { BUSHEL_UNIT, findQuantityUnit, fitsQuantityUnit } from './columnUnits.js';
 import { QUANTITIES, getQuantity } from './quantities.js';
 
 export const MOISTURE_BASES = ['wet', 'standard'];
@@ -26,27 +25,23 @@ function getHeaderWords(name) {
     .replace(UNIT_SUFFIX_PATTERN, '');
 }
 
-function matchesQuantity(quantity, column, words, isHarvest) {
-  const unit = normalizeUnit(column.unit);
-  const isConvertible =
-    findQuantityUnit(quantity, column) !== null ||
-    (quantity.id === 'yield' && unit === BUSHEL_UNIT);
-  if ((!isConvertible && isKnownUnit(unit)) || quantity.exclusions?.test(words)) return false;
-  return (
+function matchesQuantity(quantity, column, words, otherIds) {
+  const hasHeader =
     quantity.headers.test(words) ||
-    (isConvertible && quantity.headersWithUnit?.test(words)) ||
-    (isHarvest && quantity.harvestHeaders?.test(words))
-  );
+    (quantity.headersWithUnit?.test(words) && findQuantityUnit(quantity, column) !== null) ||
+    (quantity.contextIds.some((id) => otherIds.includes(id)) &&
+      quantity.contextHeaders?.test(words));
+  return hasHeader && !quantity.exclusions?.test(words) && fitsQuantityUnit(quantity, column.unit);
 }
 
 /** A standard DDI says what a column is, whatever the manufacturer calls it. */
-function findQuantity(column, isHarvest) {
+function findQuantity(column, otherIds) {
   if (column.ddi) return QUANTITIES.find(({ ddis }) => ddis?.includes(column.ddi));
   const words = getHeaderWords(column.name);
   return QUANTITIES.find(
     (quantity) =>
       quantity.isCategorical === Boolean(column.categories) &&
-      matchesQuantity(quantity, column, words, isHarvest),
+      matchesQuantity(quantity, column, words, otherIds),
   );
 }
 
@@ -63,15 +58,13 @@ function findMoistureBasis({ name, unit, ddi }) {
  * and `moistureBasis` to yields. A column that already has them keeps them.
  */
 export function matchQuantities(columns) {
-  const getQuantityId = (column, isHarvest) =>
+  const getQuantityId = (column, otherIds) =>
     column.quantityId === undefined
-      ? (findQuantity(column, isHarvest)?.id ?? null)
+      ? (findQuantity(column, otherIds)?.id ?? null)
       : column.quantityId;
-  const isHarvest = columns.some((column) =>
-    ['yield', 'massFlow'].includes(getQuantityId(column, false)),
-  );
+  const fileQuantityIds = columns.map((column) => getQuantityId(column, []));
   return columns.map(({ moistureBasis, ...column }) => {
-    const quantityId = getQuantityId(column, isHarvest);
+    const quantityId = getQuantityId(column, fileQuantityIds);
     return quantityId === 'yield'
       ? { ...column, quantityId, moistureBasis: moistureBasis ?? findMoistureBasis(column) }
       : { ...column, quantityId };

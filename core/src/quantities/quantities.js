@@ -10,8 +10,8 @@ const { label, telemetry, ...operationGroups } = MACHINE_QUANTITIES;
  * - `units`: the metric display unit of each dimension that it can have. Without them, the
  *   quantity is categorical. `impliedUnit` applies where the file states none.
  * - `headers`: a pattern over the header's lower-case words without accents, unless `exclusions`
- *   match. `headersWithUnit` count only with a fitting unit, and `harvestHeaders` only beside a
- *   yield or flow. `qualifiers` are words that do not make it another series.
+ *   match. `headersWithUnit` count only with a fitting unit, and `contextHeaders` only beside one
+ *   of `contextIds`. `qualifiers` are words that do not make it another series.
  * - `ddis` and `totalDdis`: ISO 11783-11 identifiers of logged values and of task totals.
  * - `unitChoices`: results depend on its unit, so the preview offers these for a column without
  *   one, ordered by how close they bring it to `typicalValue`.
@@ -32,6 +32,7 @@ export const QUANTITIES = Object.entries({
     isTelemetry: group === 'telemetry',
     isSummable: false,
     palette: 'viridis',
+    contextIds: ['yield', 'massFlow'],
     ...definition,
   })),
 );

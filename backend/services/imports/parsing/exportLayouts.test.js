@@ -26,7 +26,11 @@ const EXPECTED_RESULTS = {
     '2026-05-19T22:00:00Z',
     { 'Barometer [mmHg]': [760, 762], 'Temp [°C]': [12.5, 13.5], 'Rain [mm]': [0.4] },
   ],
-  'harvest-points.zip': ['2026-09-01T10:00:00.250Z', { 'VRYIELDVOL [bu/ac]': [80.5, 79.5] }],
+  'harvest-points.zip': [
+    '2026-09-01T10:00:00.250Z',
+    { 'VRYIELDVOL [bu/ac]': [80.5, 79.5] },
+    'bushelWeightLb',
+  ],
   'headerless-yield-monitor.txt': [
     '2026-09-01T10:00:00Z',
     {

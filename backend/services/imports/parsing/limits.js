@@ -4,6 +4,8 @@ import {
   MAX_IMPORT_METRICS,
   MAX_IMPORT_READINGS,
   MAX_IMPORT_ROWS,
+  MAX_MACHINE_ROWS,
+  MAX_SENSOR_DEVICES,
 } from '@barazda/core';
 
 function createLimitAssertion(reason, noun, limit) {
@@ -16,6 +18,12 @@ function createLimitAssertion(reason, noun, limit) {
 }
 
 export const assertRowCount = createLimitAssertion('tooManyRows', 'rows', MAX_IMPORT_ROWS);
+export const assertMachineRowCount = createLimitAssertion('tooManyRows', 'rows', MAX_MACHINE_ROWS);
+export const assertDeviceCount = createLimitAssertion(
+  'tooManyDevices',
+  'devices',
+  MAX_SENSOR_DEVICES,
+);
 export const assertColumnCount = createLimitAssertion(
   'tooManyColumns',
   'columns',

@@ -4,7 +4,10 @@ import { resolveMapping } from './mapping/resolveMapping.js';
 import { selectTable } from './mapping/selectTable.js';
 import { findMissingStandardColumn, findStandardRoles } from './mapping/standardFormat.js';
 import { assertUnsplitNumbers } from './table/assertUnsplitNumbers.js';
-import { assertTableRowCount } from './table/createTable.js';
+import { limitTableRows } from './table/createTable.js';
+
+/** So many columns of mixed types identify a format even without their names. */
+const MIN_DISTINCTIVE_COLUMN_COUNT = 12;
 
 /** Identifies an export format. A column without a name is described by its contents. */
 function computeHeaderHash({ columns }) {
@@ -14,24 +17,38 @@ function computeHeaderHash({ columns }) {
   return createHash('sha256').update(JSON.stringify(signature)).digest('hex');
 }
 
-/** Reads a file as far as its table and its complete mapping. See `parseDataFile`. */
+function hasDistinctiveHeader({ columns, namedColumnCount }) {
+  return (
+    namedColumnCount > 0 ||
+    (columns.length >= MIN_DISTINCTIVE_COLUMN_COUNT && columns.some(({ type }) => type === 'text'))
+  );
+}
+
+/**
+ * Reads a file as far as its table and its complete mapping. See `parseDataFile`. `restrictTable`
+ * may replace the table with a part of it.
+ */
 export async function openDataFile({
   bytes,
   mapping: requestedMapping,
   findSavedMapping,
+  restrictTable,
   ...context
 }) {
   const requested = requestedMapping ?? {};
-  const { table, tableNames } = selectTable(await readRowSources(bytes), requested.tableName);
-  assertTableRowCount(table);
+  const sources = await readRowSources(bytes, requested.encoding);
+  const { table: wholeTable, tableNames } = selectTable(sources, requested.tableName);
+  const limitedTable = limitTableRows(wholeTable);
+  const table = restrictTable ? await restrictTable(limitedTable) : limitedTable;
   assertUnsplitNumbers(table);
   const headerHash = computeHeaderHash(table);
-  // The standard header identifies no device, so one file's settings must not reach the next.
-  const saved = findStandardRoles(table.columns) ? null : await findSavedMapping?.(headerHash);
+  const isStandardFormat = findStandardRoles(table.columns) !== null;
+  const isDistinctive = !isStandardFormat && hasDistinctiveHeader(table);
+  const saved = await findSavedMapping?.({ headerHash, isDistinctive });
   const { mapping, questions, ambiguities } = await resolveMapping({
     ...context,
     table,
-    tableNames,
+    tableNames: restrictTable ? [] : tableNames,
     requested,
     saved,
   });
@@ -44,6 +61,7 @@ export async function openDataFile({
     ambiguities,
     headerHash,
     missingColumn,
+    isStandardFormat,
     isMappingSaved: Boolean(saved),
   };
 }

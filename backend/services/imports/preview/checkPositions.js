@@ -1,27 +1,23 @@
 import { computeBounds, containsPosition } from '@barazda/core';
+import { sum } from 'd3-array';
 
 const MAX_SAMPLE_SIZE = 1000;
 // A few points always lie on the headland or the road; more than this share suggests a mistake.
 const MAX_ORDINARY_OUTSIDE_SHARE = 0.2;
 
-/** Returns distinct positions spread evenly over the readings that have one. */
-function samplePositions(series) {
-  const countPositions = ({ longitudes }) =>
-    longitudes.reduce((sum, lon) => sum + !Number.isNaN(lon), 0);
-  const positionCount = series.reduce((sum, item) => sum + countPositions(item), 0);
-  const step = Math.max(1, positionCount / MAX_SAMPLE_SIZE);
+/** Returns distinct positions spread evenly over the rows that have one. */
+function samplePositions(datasets) {
+  const locatedDatasets = datasets.filter(({ bounds }) => bounds);
+  const step = Math.ceil(sum(locatedDatasets, ({ rowCount }) => rowCount) / MAX_SAMPLE_SIZE);
   const positions = new Map();
-  let ordinal = 0;
-  let nextOrdinal = 0;
-  series.forEach(({ longitudes, latitudes }, seriesIndex) => {
-    // The series of a wide file share their rows, so each starts at a different one.
-    nextOrdinal = ordinal + Math.floor((step * seriesIndex) / series.length);
-    longitudes.forEach((longitude, index) => {
-      if (Number.isNaN(longitude) || ordinal++ < nextOrdinal) return;
-      nextOrdinal += step;
-      positions.set(`${longitude} ${latitudes[index]}`, [longitude, latitudes[index]]);
-    });
-  });
+  for (const { longitudes, latitudes } of locatedDatasets) {
+    for (let index = 0; index < longitudes.length; index++) {
+      if (Number.isNaN(longitudes[index])) continue;
+      const position = [longitudes[index], latitudes[index]];
+      positions.set(position.join(), position);
+      index += step - 1;
+    }
+  }
   return [...positions.values()];
 }
 
@@ -48,8 +44,8 @@ function findBestField(fields, positions) {
  * Compares a sample of the readings' positions with the field. Returns null when they have none.
  * `loadOtherFields` is called only when many points are outside.
  */
-export async function checkPositions({ series, boundary, loadOtherFields }) {
-  const positions = samplePositions(series);
+export async function checkPositions({ datasets, boundary, loadOtherFields }) {
+  const positions = samplePositions(datasets);
   if (positions.length === 0) return null;
   const insideShare = computeInsideShare(boundary, positions);
   const outsideShare = 1 - insideShare;

@@ -1,10 +1,13 @@
-import { computeCentroid, DomainError, IMPORT_KINDS } from '@barazda/core';
+import { DomainError } from '@barazda/core';
 import { collections } from '../../../models/collections.js';
-import { openDataFile } from '../parsing/openDataFile.js';
-import { formatExample } from '../parsing/rows/createRowReader.js';
-import { extractReadings } from '../parsing/rows/extractReadings.js';
-import { computeImportId, findOverlappingImports, findSavedMapping } from '../storage/index.js';
+import { hasSameMapping } from '../importIdentity.js';
+import { applyFixedPosition } from '../parsing/parseDataFile.js';
+import { extractDatasets } from '../parsing/rows/extractDatasets.js';
+import { formatExample } from '../parsing/rows/readPartRows.js';
+import { readDataFile } from '../readDataFile.js';
+import { findKnownDevice } from '../sensorDevices.js';
 import { checkPositions } from './checkPositions.js';
+import { findOverlappingImports } from './findOverlappingImports.js';
 import { readPreviewRows } from './readPreviewRows.js';
 import { summarizeDataFile } from './summarizeDataFile.js';
 
@@ -44,44 +47,50 @@ function describeMapping({ table, mapping, questions, ambiguities, isMappingSave
  * Parses a file as `importCsv` would and describes the result. A refusal that another mapping
  * could avoid has the editor's data in `details.draft`.
  */
-export async function createImportPreview({ caller, field, bytes, fileName, mapping }) {
-  const file = await openDataFile({
-    bytes,
-    fileName,
-    mapping,
-    timeZone: field.timeZone,
-    referencePosition: computeCentroid(field.boundary),
-    findSavedMapping: (headerHash) => findSavedMapping({ caller, fieldId: field.id, headerHash }),
-  });
-  const draft = describeMapping(file);
-  const readings = await extractReadings(file).catch((error) => {
+export async function createImportPreview({ caller, field, request }) {
+  const reading = await readDataFile({ caller, field, request });
+  const { content, file, imports, editedImport, sameFileImports } = reading;
+  const draft = { fileName: content.fileName, ...describeMapping(file) };
+  const result = await extractDatasets(file).catch((error) => {
     if (error instanceof DomainError) error.details = { ...error.details, draft };
     throw error;
   });
 
-  const { series } = readings;
-  const [rows, positionCheck, overlappingImports] = await Promise.all([
+  const datasets = result.datasets.map((dataset) =>
+    applyFixedPosition(dataset, file.mapping.fixedPosition),
+  );
+  const [rows, positionCheck] = await Promise.all([
     readPreviewRows(file),
     checkPositions({
-      series,
+      datasets,
       boundary: field.boundary,
       loadOtherFields: () => loadOtherFields(caller, field.id),
     }),
-    findOverlappingImports({ field, series }),
   ]);
-  const isImportedAs = (kind) => {
-    const importId = computeImportId({ fieldId: field.id, kind, bytes, mapping: file.mapping });
-    return overlappingImports.some((item) => item.importId === importId);
-  };
+  const summary = summarizeDataFile({ ...result, datasets }, content.fileName);
+  const otherImports = imports.filter((record) => !sameFileImports.includes(record));
   return {
-    ...summarizeDataFile(readings),
+    ...summary,
     ...draft,
     rows,
-    rejectedRows: readings.rejectedRows,
-    firstInvalidValue: readings.firstInvalidValue,
+    rejectedRows: result.rejectedRows,
+    firstInvalidValue: result.firstInvalidValue,
     positionCheck,
-    hasFieldWideReadings: series.some(({ longitudes }) => longitudes.includes(NaN)),
-    overlappingImports,
-    importedKinds: overlappingImports.length > 0 ? IMPORT_KINDS.filter(isImportedAs) : [],
+    hasFieldWideReadings: datasets.some(({ longitudes }) => longitudes.includes(NaN)),
+    proposedKind: result.kind,
+    sensorDevices: summary.sensorDevices.map((device) => ({
+      ...device,
+      knownDeviceId: findKnownDevice(reading, device.nameInFile)?.id ?? null,
+    })),
+    overlappingImports: findOverlappingImports(otherImports, datasets, field.timeZone),
+    replacedImportIds: sameFileImports.map(({ id }) => id),
+    importedKinds: sameFileImports
+      .filter(
+        (record) =>
+          !editedImport &&
+          (record.uploadId || !request.uploadId) &&
+          hasSameMapping(record, file.mapping),
+      )
+      .map(({ kind }) => kind),
   };
 }

@@ -1,30 +1,32 @@
-import { createRowReader, formatRejection } from '../parsing/rows/createRowReader.js';
+import { createCellCounts, formatRejection, readPartRows } from '../parsing/rows/readPartRows.js';
 
 const PREVIEW_ROW_COUNT = 10;
 
+function describeRow({ line, timeMs, longitude, latitude, columns, values }, fixedPosition) {
+  return {
+    line,
+    timestamp: new Date(timeMs).toISOString(),
+    position: Number.isNaN(longitude) ? fixedPosition : [longitude, latitude],
+    readings: columns.flatMap(({ name, unit, categories }, index) =>
+      categories || Number.isNaN(values[index]) ? [] : { metric: name, unit, value: values[index] },
+    ),
+  };
+}
+
 /** Returns the first rows as the import reads them, each with `readings` or a `rejection`. */
 export async function readPreviewRows({ table, mapping }) {
-  let readings = [];
-  const { readRow, row } = await createRowReader(table, mapping, {
-    getSeries: (metric, unit) => ({ metric, unit }),
-    addReading: (series, _row, value) => readings.push({ ...series, value }),
-  });
-
   const previewRows = [];
-  table.forEachRow((cells, line) => {
-    readings = [];
-    const rejection = readRow(cells, line);
-    previewRows.push(
-      rejection
-        ? { line, rejection: formatRejection({ line, ...rejection }) }
-        : {
-            line,
-            timestamp: new Date(row.timeMs).toISOString(),
-            position: Number.isNaN(row.longitude) ? null : [row.longitude, row.latitude],
-            readings,
-          },
-    );
-    return previewRows.length < PREVIEW_ROW_COUNT;
-  });
+  for (const part of table.parts) {
+    if (previewRows.length === PREVIEW_ROW_COUNT) break;
+    await readPartRows({ table, part, mapping, counts: createCellCounts() }, (row, rejection) => {
+      const { line } = row;
+      previewRows.push(
+        rejection
+          ? { line, rejection: formatRejection({ line, ...rejection }) }
+          : describeRow(row, mapping.fixedPosition),
+      );
+      return previewRows.length < PREVIEW_ROW_COUNT;
+    });
+  }
   return previewRows;
 }

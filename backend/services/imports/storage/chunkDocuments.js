@@ -1,51 +1,52 @@
-import { DOCUMENT_FORMAT, getReadingChunkId } from '@barazda/core';
+import { CHUNK_FORMAT, encodeChunk, getReadingChunkId } from '@barazda/core';
 import { Timestamp } from 'firebase-admin/firestore';
 import { collections } from '../../../models/collections.js';
 import { getDatabase } from '../../../models/database.js';
 
-const MAX_COMMIT_PAYLOAD_BYTES = 2800000;
+/** A commit closes once it has this much, so it stays under 3 MiB. */
+const FULL_COMMIT_BYTES = 2_000_000;
 const CONCURRENT_COMMIT_COUNT = 3;
 
-function groupChunksByCommit(chunks) {
-  const groups = [];
-  let byteCount = Infinity;
-  for (const chunk of chunks) {
-    byteCount += chunk.payload.length;
-    if (byteCount > MAX_COMMIT_PAYLOAD_BYTES) {
-      groups.push([]);
-      byteCount = chunk.payload.length;
-    }
-    groups.at(-1).push(chunk);
-  }
-  return groups;
-}
-
+/**
+ * Encodes and writes the chunks of `packDatasets` a few at a time, and returns their size in bytes.
+ * No commit is in flight once it settles, so a clean-up that follows misses nothing.
+ */
 export async function writeChunks({ importId, fieldId, kind }, chunks) {
-  const commitGroup = (group) => {
-    const batch = getDatabase().batch();
-    for (const { firstMs, lastMs, ...chunk } of group) {
-      batch.set(collections.readings().doc(getReadingChunkId(importId, chunk.chunkIndex)), {
-        ...chunk,
-        schemaVersion: DOCUMENT_FORMAT.version,
-        fieldId,
-        importId,
-        source: kind,
-        at: Timestamp.fromMillis(firstMs),
-        lastAt: Timestamp.fromMillis(lastMs),
+  const pendingChunks = [...chunks];
+  let totalBytes = 0;
+
+  async function commitPendingChunks() {
+    while (pendingChunks.length > 0) {
+      const batch = getDatabase().batch();
+      const startBytes = totalBytes;
+      while (pendingChunks.length > 0 && totalBytes - startBytes < FULL_COMMIT_BYTES) {
+        const { chunkIndex, rowCount, firstMs, lastMs, readParts } = pendingChunks.shift();
+        const payload = encodeChunk(readParts());
+        totalBytes += payload.length;
+        const [at, lastAt] = [firstMs, lastMs].map((timeMs) => Timestamp.fromMillis(timeMs));
+        batch.set(
+          collections.readings().doc(getReadingChunkId(importId, chunkIndex)),
+          CHUNK_FORMAT.addVersion({
+            fieldId,
+            importId,
+            source: kind,
+            chunkIndex,
+            rowCount,
+            at,
+            lastAt,
+            payload,
+          }),
+        );
+      }
+      await batch.commit().catch((error) => {
+        pendingChunks.length = 0;
+        throw error;
       });
     }
-    return batch.commit();
-  };
-  const groups = groupChunksByCommit(chunks);
-  for (let index = 0; index < groups.length; index += CONCURRENT_COMMIT_COUNT) {
-    await Promise.all(groups.slice(index, index + CONCURRENT_COMMIT_COUNT).map(commitGroup));
   }
-}
 
-/** Queries instead of following the manifest, which an interrupted import does not have. */
-export async function deleteChunks(importId) {
-  const snapshot = await collections.readings().where('importId', '==', importId).select().get();
-  const batch = getDatabase().batch();
-  for (const document of snapshot.docs) batch.delete(document.ref);
-  await batch.commit();
+  const writers = Array.from({ length: CONCURRENT_COMMIT_COUNT }, commitPendingChunks);
+  await Promise.allSettled(writers);
+  await Promise.all(writers);
+  return totalBytes;
 }

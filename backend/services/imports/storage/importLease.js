@@ -1,10 +1,11 @@
 import { DomainError } from '@barazda/core';
 import { Timestamp } from 'firebase-admin/firestore';
 
-export const IMPORT_TIMEOUT_SECONDS = 180;
+/** A file at the limits takes most of an instance's memory, so each reads one at a time. */
+export const FILE_FUNCTION_OPTIONS = { memory: '1GiB', concurrency: 1, timeoutSeconds: 300 };
 
 /** Outlasts the function that holds it, so an expired lease has no writer left. */
-const LEASE_DURATION_MS = (IMPORT_TIMEOUT_SECONDS + 10) * 1000;
+const LEASE_DURATION_MS = (FILE_FUNCTION_OPTIONS.timeoutSeconds + 10) * 1000;
 
 export function createLeaseExpiry() {
   return Timestamp.fromMillis(Date.now() + LEASE_DURATION_MS);

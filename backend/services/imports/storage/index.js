@@ -1,6 +1,9 @@
-export { computeImportId } from './computeImportId.js';
-export { deleteStoredImport } from './deleteStoredImport.js';
-export { findImport, findOverlappingImports, findSavedMapping } from './findImports.js';
-export { IMPORT_TIMEOUT_SECONDS } from './importLease.js';
+export { deleteStoredImport, finishInterruptedImports } from './deleteStoredImport.js';
+export { FILE_FUNCTION_OPTIONS } from './importLease.js';
+export {
+  findCallerMapping,
+  findReplacingImport,
+  loadFieldCatalog,
+  loadFieldImports,
+} from './loadImports.js';
 export { storeImport } from './storeImport.js';
-export { loadFieldCatalog } from './loadFieldCatalog.js';

@@ -1,25 +1,41 @@
-import {
-  DomainError,
-  DOCUMENT_FORMAT,
-  buildMetricCatalog,
-  createDataset,
-  describeColumns,
-  encodeChunk,
-  packDatasets,
-} from '@barazda/core';
+import { DOCUMENT_FORMAT, DomainError, createImportEvent, packDatasets } from '@barazda/core';
+import { sum } from 'd3-array';
 import { FieldValue } from 'firebase-admin/firestore';
+import { requireFieldRole } from '../../../middleware/requireFieldRole.js';
+import { runAccountTransaction } from '../../../middleware/runAccountTransaction.js';
 import { collections } from '../../../models/collections.js';
 import { getDatabase } from '../../../models/database.js';
 import { writeChunks } from './chunkDocuments.js';
+import {
+  deleteImportIf,
+  readImportDocuments,
+  removeImportData,
+  writeTombstones,
+} from './deleteStoredImport.js';
 import { assertLeaseExpired, createLeaseExpiry } from './importLease.js';
+
+const MAX_MANIFEST_BYTES = 700_000;
+/** The quota is charged before the chunks are encoded. */
+const ESTIMATED_VALUE_BYTES = 5;
+const ACCESS_ERROR_CODES = ['permission-denied', 'unauthenticated'];
 
 const isImported = (record) => record?.status === 'done' && !record.deleted;
 
-function updateImport(importId, applyUpdate) {
+/** A transaction on the import that commits only while the caller may still write to the field. */
+function runImportTransaction({ caller, importId, properties }, applyUpdate) {
   const reference = collections.imports().doc(importId);
-  return getDatabase().runTransaction(async (transaction) => {
-    const record = (await transaction.get(reference)).data();
-    return applyUpdate({ transaction, reference, record, now: FieldValue.serverTimestamp() });
+  return runAccountTransaction(caller, async (transaction, chargeQuota) => {
+    const [snapshot] = await Promise.all([
+      transaction.get(reference),
+      requireFieldRole(caller, properties.fieldId, 'member', transaction),
+    ]);
+    return applyUpdate({
+      transaction,
+      chargeQuota,
+      reference,
+      record: snapshot.data(),
+      now: FieldValue.serverTimestamp(),
+    });
   });
 }
 
@@ -27,13 +43,16 @@ function updateImport(importId, applyUpdate) {
  * Returns false if the import is already complete. A `parsing` claim is taken over without waiting
  * for its lease: both requests write identical chunks, and only the first to finish completes it.
  */
-function claimImport(importId, properties) {
-  return updateImport(importId, ({ transaction, reference, record, now }) => {
+function claimImport(job) {
+  const valueCount = sum(job.datasets, ({ rowCount, columns }) => rowCount * (columns.length + 3));
+  const storedBytes = valueCount * ESTIMATED_VALUE_BYTES;
+  return runImportTransaction(job, ({ transaction, chargeQuota, reference, record, now }) => {
     if (isImported(record)) return false;
-    if (record?.deleted) assertLeaseExpired(importId, record);
+    if (record?.deleted) assertLeaseExpired(job.importId, record);
+    chargeQuota({ imports: 1, bytes: storedBytes });
     transaction.set(reference, {
-      ...properties,
-      schemaVersion: DOCUMENT_FORMAT.version,
+      ...DOCUMENT_FORMAT.addVersion(job.properties),
+      storedBytes,
       status: 'parsing',
       leaseExpiresAt: createLeaseExpiry(),
       deleted: false,
@@ -44,68 +63,64 @@ function claimImport(importId, properties) {
   });
 }
 
-function createSummaryEvent(importId, record, manifest, now) {
-  const { fieldId, kind, fileName, rowsOk, rowsRejected, createdBy, createdByName } = record;
-  const [metric] = buildMetricCatalog([{ id: importId, kind, manifest }], manifest.timeZone);
-  const dayKey = metric.dayKeys.at(-1);
-  return {
-    schemaVersion: DOCUMENT_FORMAT.version,
-    fieldId,
-    source: kind,
-    category: 'import',
-    importSummary: { importId, fileName, rowsOk, rowsRejected, metricKey: metric.key, dayKey },
-    createdBy,
-    createdByName,
-    deleted: false,
-    occurredAt: now,
-    createdAt: now,
-    updatedAt: now,
-  };
-}
-
-function completeImport(importId, manifest) {
-  return updateImport(importId, ({ transaction, reference, record, now }) => {
-    if (isImported(record)) return;
+/** Returns the snapshots of the imports that it replaced. */
+function completeImport(job, manifest, storedBytes) {
+  const { importId, properties, replacedImportIds, addWrites } = job;
+  return runImportTransaction(job, async ({ transaction, reference, record, now }) => {
+    if (isImported(record)) return [];
     if (!record || record.deleted) {
       throw new DomainError('importBusy', `Import ${importId} was deleted before it completed.`);
     }
-    transaction.update(reference, {
+    const documentPairs = await Promise.all(
+      replacedImportIds.map((id) => readImportDocuments(transaction, id)),
+    );
+    const replacedPairs = documentPairs.filter(([document]) => isImported(document.data()));
+    if (properties.editedImportId && replacedPairs.length === 0) {
+      throw new DomainError(
+        'importReplaced',
+        `Import ${properties.editedImportId} was deleted or replaced meanwhile.`,
+      );
+    }
+    for (const documents of replacedPairs) writeTombstones(transaction, documents);
+    const completion = {
       status: 'done',
-      manifest: JSON.stringify(manifest),
+      storedBytes,
       leaseExpiresAt: null,
       completedAt: now,
       updatedAt: now,
-    });
-    const event = createSummaryEvent(importId, record, manifest, now);
+    };
+    transaction.update(reference, { ...completion, manifest: JSON.stringify(manifest) });
+    const event = createImportEvent(
+      { ...record, ...completion, id: importId, manifest },
+      manifest.timeZone,
+    );
     transaction.set(collections.events().doc(importId), event);
+    addWrites(transaction);
+    return replacedPairs.map(([document]) => document);
   });
 }
 
-function markImportFailed(importId) {
-  return updateImport(importId, ({ transaction, reference, record, now }) => {
-    if (record?.status !== 'parsing' || record.deleted) return;
-    transaction.update(reference, { status: 'failed', leaseExpiresAt: null, updatedAt: now });
+/** After a refusal nothing may stay. Any other failure keeps its lease, for a retry or the clean-up. */
+async function abandonImport(importId, error) {
+  if (error instanceof DomainError || ACCESS_ERROR_CODES.includes(error.code)) {
+    await deleteImportIf(importId, (record) => !isImported(record));
+    return;
+  }
+  const reference = collections.imports().doc(importId);
+  await getDatabase().runTransaction(async (transaction) => {
+    if ((await transaction.get(reference)).get('status') !== 'parsing') return;
+    transaction.update(reference, { status: 'failed', updatedAt: FieldValue.serverTimestamp() });
   });
 }
-
-const MAX_MANIFEST_BYTES = 500000;
 
 /**
- * Stores `series` under `importId`: a claim, the chunks, then one commit with the manifest and the
- * summary event. Readers follow only manifests, so they never see part of an import.
+ * Stores `job.datasets` under `job.importId`: a claim, the chunks, then one commit with the
+ * manifest, the event, the tombstones of `job.replacedImportIds` and `job.addWrites(transaction)`.
+ * Readers follow only manifests, so they never see part of an import.
  */
-export async function storeImport({ importId, properties, series, timeZone }) {
-  const columns = describeColumns(
-    series.map(({ metric, unit, values }) => ({ name: metric, unit, values })),
-  );
-  const datasets = series.map(({ times, longitudes, latitudes }, index) =>
-    createDataset({ times, longitudes, latitudes, columns: [columns[index]] }),
-  );
-  const { manifest, ...packed } = packDatasets(datasets, timeZone);
-  const chunks = packed.chunks.map(({ readParts, ...chunk }) => ({
-    ...chunk,
-    payload: encodeChunk(readParts()),
-  }));
+export async function storeImport(job) {
+  const { importId, properties, datasets, timeZone } = job;
+  const { manifest, chunks } = packDatasets(datasets, timeZone);
   const manifestBytes = Buffer.byteLength(JSON.stringify(manifest));
   if (manifestBytes > MAX_MANIFEST_BYTES) {
     throw new DomainError(
@@ -113,14 +128,17 @@ export async function storeImport({ importId, properties, series, timeZone }) {
       `The manifest has ${manifestBytes} bytes; the limit is ${MAX_MANIFEST_BYTES}.`,
     );
   }
-  if (!(await claimImport(importId, properties))) return { isDuplicate: true };
+  if (!(await claimImport(job))) return { isDuplicate: true };
+  let replacedImports;
   try {
-    await writeChunks({ importId, ...properties }, chunks);
-    await completeImport(importId, manifest);
+    const storedBytes = await writeChunks({ importId, ...properties }, chunks);
+    replacedImports = await completeImport(job, manifest, storedBytes);
   } catch (error) {
-    // If this write fails too, the lease expires and the import shows as failed then.
-    await markImportFailed(importId).catch(() => {});
+    // If this fails too, the lease expires and the clean-up takes over.
+    await abandonImport(importId, error).catch(() => {});
     throw error;
   }
+  for (const document of replacedImports)
+    await removeImportData(document.id, document.get('uploadId'));
   return { isDuplicate: false };
 }

@@ -9,10 +9,11 @@ const MISSING_TEXT_PATTERN =
 export function createMissingValueMatcher(extraCodes) {
   const extraTexts = extraCodes.map((code) => code.trim().toLowerCase());
   const numbers = [...MISSING_NUMBERS, ...extraCodes.map((code) => parseNumber(code, null))];
+  const maxNumber = Math.max(...numbers.filter(Number.isFinite));
 
   /** `value` is the parsed `cell`. */
   return function isMissingValue(cell, value) {
-    if (!Number.isNaN(value)) return numbers.includes(value);
+    if (!Number.isNaN(value)) return value <= maxNumber && numbers.includes(value);
     if (typeof cell !== 'string' || isEmptyCell(cell)) return true;
     const text = cell.trim().toLowerCase();
     return MISSING_TEXT_PATTERN.test(text) || extraTexts.includes(text);

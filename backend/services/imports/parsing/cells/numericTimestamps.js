@@ -4,7 +4,7 @@ import { SECOND_MS, splitDateTime } from './times.js';
 
 const SPREADSHEET_EPOCH_MS = Date.UTC(1899, 11, 30);
 const MIN_TIME_MS = Date.UTC(1980, 0);
-const MAX_TIME_MS = Date.UTC(2100, 0);
+export const MAX_TIME_MS = Date.UTC(2100, 0);
 
 const keepPlausibleTime = (timeMs) =>
   timeMs >= MIN_TIME_MS && timeMs < MAX_TIME_MS ? timeMs : NaN;

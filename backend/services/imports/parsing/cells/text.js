@@ -1,8 +1,10 @@
 const SPACE_OR_CONTROL_PATTERN = /[\s\u0000-\u001f\u007f]+/g;
 
-/** A cell is a string, a number (spreadsheets and binary formats), or null or undefined. */
+/** A cell is a string, a number (spreadsheets and binary formats), or NaN, null or undefined. */
 export function isEmptyCell(cell) {
-  return typeof cell === 'string' ? cell.trim() === '' : typeof cell !== 'number';
+  return typeof cell === 'string'
+    ? cell.trim() === ''
+    : typeof cell !== 'number' || Number.isNaN(cell);
 }
 
 export function isEmptyRow(cells) {

@@ -1,6 +1,6 @@
-import { DomainError } from '@barazda/core';
+import { assertUploadSize, DomainError } from '@barazda/core';
 import Papa from 'papaparse';
-import { decodeText } from '../../../files/index.js';
+import { decodeText, detectEncoding } from '../../../files/index.js';
 import { assertRowCount } from '../limits.js';
 import { detectDelimiter } from './detectDelimiter.js';
 import { repairQuotes } from './repairQuotes.js';
@@ -51,9 +51,11 @@ function sampleLines(text) {
 }
 
 /** Returns a row source that parses lines on demand, so that no more than a block is in memory. */
-export function readDelimitedText(bytes, name = null) {
+export function readDelimitedText(bytes, chosenEncoding, name = null) {
+  assertUploadSize(bytes.length);
   assertTextBytes(bytes);
-  let decodedText = decodeText(bytes).trimEnd();
+  const encoding = chosenEncoding ?? detectEncoding(bytes);
+  let decodedText = decodeText(bytes, encoding).trimEnd();
   if (decodedText.includes('\r')) decodedText = decodedText.replace(/\r\n?/g, '\n');
   assertTableText(decodedText);
   const delimiter = detectDelimiter(sampleLines(decodedText));
@@ -71,5 +73,6 @@ export function readDelimitedText(bytes, name = null) {
     return Papa.parse(block, { delimiter, newline: '\n', fastMode: false }).data;
   }
 
-  return { name, delimiter, unclosedQuoteLines, rowCount, readRows };
+  const rejectionsByLine = new Map([...unclosedQuoteLines].map((line) => [line, 'unclosedQuote']));
+  return { name, encoding, delimiter, rejectionsByLine, rowCount, readRows };
 }

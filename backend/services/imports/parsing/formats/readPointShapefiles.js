@@ -1,72 +1,114 @@
 import { DomainError } from '@barazda/core';
-import { decodeText } from '../../../files/index.js';
-import { readShapefiles } from '../../../geodata/index.js';
-import { assertColumnCount, assertRowCount } from '../limits.js';
-import { createRowSource } from './rowSource.js';
+import { decodeText, findEntry } from '../../../files/index.js';
+import { isNumericField, openPointShapefile } from '../../../geodata/index.js';
+import { assertColumnCount, assertMachineRowCount } from '../limits.js';
 
-const DBF_RECORD_COUNT_OFFSET = 4;
-const NO_FIX_POSITION = [0, 0];
+const POSITION_HEADINGS = [
+  { name: 'Latitude', unit: '', role: 'latitude', isNumeric: true },
+  { name: 'Longitude', unit: '', role: 'longitude', isNumeric: true },
+];
+const OPERATION_TYPES_BY_DEERE_NAME = {
+  Harvest: 'harvest',
+  Seeding: 'sowing',
+  Application: 'application',
+};
+/** A larger .dbf is streamed, so rows from all over it would cost a pass of their own. */
+const MAX_SAMPLED_ROW_COUNT = 100_000;
 
-function countRecords(entries) {
-  return entries
-    .filter(({ path, bytes }) => /\.dbf$/i.test(path) && bytes.length >= 8)
-    .reduce((sum, { bytes }) => sum + bytes.readUInt32LE(DBF_RECORD_COUNT_OFFSET), 0);
-}
+const isShapefile = ({ path }) => /\.shp$/i.test(path);
 
-/** John Deere's exports give each attribute's unit in a JSON file named after the shapefile. */
-function readDeereUnits(entries, shapefilePath) {
-  const metadataPath = `${shapefilePath.replace(/\.shp$/i, '')}-Deere-Metadata.json`.toLowerCase();
-  const entry = entries.find(({ path }) => path.toLowerCase() === metadataPath);
-  if (!entry) return new Map();
+/** John Deere's exports describe the job and each attribute's unit in a JSON file. */
+function readDeereMetadata(entries, shapefilePath) {
+  const entry = findEntry(entries, shapefilePath.replace(/\.shp$/i, '-Deere-Metadata.json'));
+  if (!entry) return { units: new Map(), labels: {} };
   try {
-    const attributes = JSON.parse(decodeText(entry.bytes)).DataAttributes ?? [];
-    return new Map(attributes.map(({ Name, Unit }) => [Name.toLowerCase(), Unit?.trim()]));
+    const {
+      DataAttributes = [],
+      CropToken,
+      CropName,
+      FieldName,
+      Operation,
+    } = JSON.parse(decodeText(entry.bytes));
+    return {
+      units: new Map(DataAttributes.map(({ Name, Unit }) => [Name.toLowerCase(), Unit?.trim()])),
+      labels: {
+        crop:
+          CropName ??
+          CropToken?.replace(/(?<=.).+/, (text) => text.toLowerCase().replaceAll('_', ' ')),
+      },
+      operationType: OPERATION_TYPES_BY_DEERE_NAME[Operation],
+      fieldReference: FieldName ? { name: String(FieldName) } : null,
+    };
   } catch (error) {
     throw new DomainError('invalidArchive', `${entry.path} is unreadable: ${error.message}.`);
   }
 }
 
-function convertAttribute(value) {
-  if (typeof value === 'boolean') return String(value);
-  if (!(value instanceof Date)) return value;
-  // The .dbf reader builds a date at midnight in the server's zone, and an empty one in 1899.
-  return value.getFullYear() >= 1900
-    ? `${value.getFullYear()}-${value.getMonth() + 1}-${value.getDate()}`
-    : null;
-}
+function createLayerSource({ path, table, readPositions }, entries) {
+  const { fields, recordCount, encoding } = table;
+  assertColumnCount(fields.length + POSITION_HEADINGS.length);
+  const { units, labels, ...properties } = readDeereMetadata(entries, path);
+  const headings = [
+    ...POSITION_HEADINGS,
+    ...fields.map((field) => ({
+      name: field.name,
+      unit: units.get(field.name.toLowerCase()),
+      isNumeric: isNumericField(field),
+    })),
+  ];
+  const positions = readPositions();
 
-function getPointPosition(geometry) {
-  if (geometry?.type === 'Point') return geometry.coordinates;
-  return geometry?.type === 'MultiPoint' ? geometry.coordinates[0] : null;
-}
+  function forEachRow(visitRow, columnIndexes = [...headings.keys()], isSelected) {
+    const cells = headings.map(() => null);
+    const fieldIndexes = columnIndexes
+      .map((index) => index - POSITION_HEADINGS.length)
+      .filter((index) => index >= 0);
+    const visitRecord = (recordIndex) => {
+      // A record that has no point, or one that cannot be placed, counts as having no GPS fix.
+      cells[0] = positions[2 * recordIndex + 1] || 0;
+      cells[1] = positions[2 * recordIndex] || 0;
+      return visitRow(cells, recordIndex + 1);
+    };
+    table.forEachRecord(cells, fieldIndexes, visitRecord, isSelected);
+  }
 
-function createLayerSource({ path, features }, entries) {
-  const units = readDeereUnits(entries, path);
-  const names = Object.keys(features[0].properties ?? {});
-  assertColumnCount(names.length);
-  const getCells = ({ geometry, properties }) => {
-    const [longitude, latitude] = getPointPosition(geometry) ?? NO_FIX_POSITION;
-    return [latitude, longitude, ...names.map((name) => convertAttribute(properties?.[name]))];
+  function readSample(ranges) {
+    const rows = [];
+    const isSelected = (rowIndex) =>
+      ranges.some(([start, end]) => rowIndex >= start && rowIndex < end);
+    const addRow = (cells, line) =>
+      rows.push({ rowIndex: line - 1, cells: [...cells] }) && line < ranges.at(-1)[1];
+    forEachRow(addRow, undefined, isSelected);
+    return rows;
+  }
+
+  return {
+    name: path,
+    headings,
+    encoding,
+    rowCount: recordCount,
+    sampledRowCount: Math.min(recordCount, MAX_SAMPLED_ROW_COUNT),
+    readSample,
+    parts: [
+      { rowCount: recordCount, labels, properties: { ...properties, name: path }, forEachRow },
+    ],
   };
-  const headings = ['Latitude', 'Longitude', ...names].map((name) => ({
-    name,
-    unit: units.get(name.toLowerCase()),
-  }));
-  return createRowSource({ name: path, headings, records: features, getCells });
 }
 
 export function hasShapefile(entries) {
-  return entries.some(({ path }) => /\.shp$/i.test(path));
+  return entries.some(isShapefile);
 }
 
 /** Returns one row source per point layer. */
-export async function readPointShapefiles(entries) {
-  assertRowCount(countRecords(entries));
-  const layers = (await readShapefiles(entries)).filter(({ features }) =>
-    features.some(({ geometry }) => getPointPosition(geometry)),
-  );
+export async function readPointShapefiles(entries, encoding) {
+  const layers = [];
+  for (const entry of entries.filter(isShapefile)) {
+    const layer = await openPointShapefile(entry, entries, encoding);
+    if (layer?.table.recordCount > 0) layers.push(layer);
+  }
   if (layers.length === 0) {
     throw new DomainError('noPointLayer', 'The shapefile has no point features.');
   }
+  assertMachineRowCount(layers.reduce((total, { table }) => total + table.recordCount, 0));
   return layers.map((layer) => createLayerSource(layer, entries));
 }

@@ -1,6 +1,5 @@
 import { BYTES_PER_MEGABYTE, DomainError } from '@barazda/core';
 import { assertTableSize, assertUnpackedSize, packArchive } from '../../../files/index.js';
-import { createRowSource } from './rowSource.js';
 
 // Dates are stored as fractions of a day, so 12:30 is read as 12:29:59.999.
 const TIME_PRECISION_MS = 10;
@@ -41,7 +40,7 @@ export function isWorkbook(entries) {
 
 /** Returns one row source per sheet. */
 export async function readWorkbook(entries) {
-  const byteCount = entries.reduce((total, { bytes }) => total + bytes.length, 0);
+  const byteCount = entries.reduce((total, { size }) => total + size, 0);
   assertUnpackedSize(byteCount, MAX_WORKBOOK_BYTES);
   for (const { path, bytes } of entries) {
     if (path.startsWith('xl/worksheets/')) assertSheetSize(bytes);
@@ -50,7 +49,10 @@ export async function readWorkbook(entries) {
   const sheets = await readExcelFile(packArchive(entries)).catch((error) => {
     throw new DomainError('invalidWorkbook', `The XLSX workbook is unreadable: ${error.message}`);
   });
-  return sheets.map(({ sheet, data = [] }) =>
-    createRowSource({ name: sheet, records: data, getCells: (cells) => cells.map(convertCell) }),
-  );
+  return sheets.map(({ sheet, data = [] }) => ({
+    name: sheet,
+    rowCount: data.length,
+    readRows: (startIndex, endIndex) =>
+      data.slice(startIndex, endIndex).map((cells) => cells.map(convertCell)),
+  }));
 }

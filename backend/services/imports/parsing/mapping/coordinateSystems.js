@@ -1,4 +1,5 @@
-import { computeDistanceM, DomainError } from '@barazda/core';
+import { computeDistanceM } from '@barazda/core';
+import { reprojectPoint } from '../../../geodata/index.js';
 import { findRoleIndex, getMedianCoordinate } from './columnValues.js';
 
 const EOV_CODE = 23700;
@@ -25,17 +26,8 @@ export function isEovPosition([easting, northing]) {
 /** Returns a function from `[x, y]` to `[lon, lat]`, or to null outside the system's area. */
 export async function createPositionConverter(coordinateSystem) {
   const { createSystemFromIdentifier } = await import('../../../geodata/createCoordinateSystem.js');
-  const { reprojectFeatures } = await import('../../../geodata/reprojectFeatures.js');
   const system = await createSystemFromIdentifier(coordinateSystem);
-  return (coordinates) => {
-    try {
-      const [feature] = reprojectFeatures([{ geometry: { type: 'Point', coordinates } }], system);
-      return feature.geometry.coordinates;
-    } catch (error) {
-      if (error instanceof DomainError) return null;
-      throw error;
-    }
-  };
+  return (point) => reprojectPoint(point, system);
 }
 
 function listNearbyUtmCodes([longitude, latitude]) {

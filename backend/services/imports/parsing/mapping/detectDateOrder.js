@@ -40,10 +40,13 @@ export function detectDateOrder(table, columnIndex) {
 
   const distinctTexts = new Set();
   let previousCell;
-  table.forEachRow((cells) => {
-    if (cells[columnIndex] !== previousCell) distinctTexts.add(getDateText(cells[columnIndex]));
-    previousCell = cells[columnIndex];
-  });
+  table.forEachRow(
+    (cells) => {
+      if (cells[columnIndex] !== previousCell) distinctTexts.add(getDateText(cells[columnIndex]));
+      previousCell = cells[columnIndex];
+    },
+    [columnIndex],
+  );
   const dateTexts = [...distinctTexts].filter(dependsOnDateOrder);
   const orders = findPlausibleOrders(dateTexts);
   const countResults = (text) => new Set(orders.map((order) => parseDate(text, order))).size;

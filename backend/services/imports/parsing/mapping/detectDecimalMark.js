@@ -8,7 +8,8 @@ const BOUNDED_UNITS = ['%', '°C', '°F', '°', 'm³/m³'];
 const findOnlyMark = (marks) => (marks.size === 1 ? [...marks][0] : null);
 
 /** Returns the mark that a column's own sample proves, or null. It overrides the file's mark. */
-export function findColumnDecimalMark({ sampleCells }, unit) {
+export function findColumnDecimalMark({ sampleCells, isNumeric }, unit) {
+  if (isNumeric) return null;
   const isBounded = BOUNDED_UNITS.includes(normalizeUnit(unit));
   const marks = sampleCells.map(
     (cell) => findProvenDecimalMark(cell) ?? (isBounded && findAmbiguousMark(cell)),
@@ -27,13 +28,15 @@ function scanColumns(table, columnIndexes) {
       if (mark) finding.marks.add(mark);
       else if (!finding.example && findAmbiguousMark(cell)) finding.example = cell.trim();
     }
-  });
+  }, columnIndexes);
   return findings;
 }
 
 /** Returns `{ candidates, example }`, like `detectDateOrder`. */
 export function detectDecimalMark(table, columnMappings) {
-  const valueIndexes = findRoleIndexes(columnMappings, 'measurement', 'value');
+  const valueIndexes = findRoleIndexes(columnMappings, 'measurement', 'value').filter(
+    (index) => !table.columns[index].isNumeric,
+  );
   const sampleMarks = valueIndexes.map((index) =>
     findColumnDecimalMark(table.columns[index], columnMappings[index].unit),
   );

@@ -1,4 +1,9 @@
-import { MAX_METRIC_NAME_LENGTH, MAX_UNIT_LENGTH, normalizeUnit } from '@barazda/core';
+import {
+  MAX_METRIC_NAME_LENGTH,
+  MAX_UNIT_LENGTH,
+  matchQuantities,
+  normalizeUnit,
+} from '@barazda/core';
 import { getCellType } from '../cells/cellTypes.js';
 import { truncateText } from '../cells/text.js';
 import { hasMeaning } from '../table/columnNames.js';
@@ -31,6 +36,7 @@ function isMeasurement(column, hasPosition) {
   if (type === 'missing' ? !name : !hasNumericContents(column)) return false;
   if (isUnitText(unit)) return true;
   if (hasMeaning(name, 'identifier')) return false;
+  if (hasMeaning(name, 'device') && getSampleNumbers(column).every(Number.isInteger)) return false;
   // Beside a full date, "DD" is a wind direction and "mm" is rain.
   if (name.length > 2 && TIME_MEANINGS.some((meaning) => hasMeaning(name, meaning))) return false;
   if (hasMeaning(name, 'timestamp') && findNumericTimestampFormat(getSampleNumbers(column))) {
@@ -59,7 +65,10 @@ function proposeLongLayout(columns) {
     ((unit || namedMetric) && numberColumns.length === 1 ? numberColumns[0] : null);
   if (!value || (!unit && !namedMetric && numberColumns.length > 1)) return null;
 
-  const nameColumns = textColumns.filter((column) => column !== unit && column !== value);
+  const isDeviceOnly = ({ name }) => hasMeaning(name, 'device') && !hasMeaning(name, 'sensorName');
+  const nameColumns = textColumns.filter(
+    (column) => column !== unit && column !== value && !isDeviceOnly(column),
+  );
   const metricName =
     namedMetric ??
     columns.find((column) => column !== value && hasMeaning(column.name, 'metricName')) ??
@@ -75,6 +84,25 @@ function proposeLongLayout(columns) {
     ['metricName', metricName],
     ['metricName', metricName && findColumn('depth')],
   ];
+}
+
+/** Returns `[role, column]` pairs for the `columns` that hold known labels or name the device. */
+function proposeLabelColumns(columns, measurementColumns, hasPosition) {
+  const matches = matchQuantities([
+    ...columns.map(({ name }) => ({ name, unit: '', categories: [] })),
+    ...measurementColumns,
+  ]);
+  const labelColumns = columns.filter(
+    (_, index) => measurementColumns.length > 0 && matches[index].quantityId,
+  );
+  // Beside coordinates, a name that no row repeats is that of a sample.
+  const device = columns.find(
+    (column) =>
+      !labelColumns.includes(column) &&
+      hasMeaning(column.name, 'device') &&
+      new Set(column.sampleCells).size < column.sampleCells.length + Number(!hasPosition),
+  );
+  return [...labelColumns.map((column) => ['category', column]), ['device', device]];
 }
 
 /** Repeated names stay separate metrics: they are usually the depths of one probe. */
@@ -96,18 +124,25 @@ export function proposeColumns(columns, referencePosition) {
   const assignRoles = (pairs) =>
     pairs.forEach(([role, column]) => column && roles.set(column, role));
   const getUnassignedColumns = () => columns.filter((column) => !roles.has(column));
+  const listColumns = (...names) => columns.filter((column) => names.includes(roles.get(column)));
 
   const standardRoles = findStandardRoles(columns);
-  assignRoles(standardRoles ?? Object.entries(proposeTimeColumns(columns)));
-  const positionColumns = proposePositionColumns(getUnassignedColumns(), referencePosition);
-  assignRoles(Object.entries(positionColumns ?? {}));
+  assignRoles(columns.filter(({ role }) => role).map((column) => [column.role, column]));
+  assignRoles(standardRoles ?? Object.entries(proposeTimeColumns(getUnassignedColumns())));
+  if (!listColumns('latitude').length) {
+    assignRoles(
+      Object.entries(proposePositionColumns(getUnassignedColumns(), referencePosition) ?? {}),
+    );
+  }
+  const hasPosition = listColumns('latitude', 'longitude').length > 0;
   assignRoles(
     standardRoles ??
       proposeLongLayout(getUnassignedColumns()) ??
       getUnassignedColumns()
-        .filter((column) => isMeasurement(column, positionColumns !== null))
+        .filter((column) => isMeasurement(column, hasPosition))
         .map((column) => ['measurement', column]),
   );
+  assignRoles(proposeLabelColumns(getUnassignedColumns(), listColumns('measurement'), hasPosition));
 
   return makeNamesUnique(
     columns.map((column) => ({

@@ -1,4 +1,4 @@
-import { DomainError, getDayKey } from '@barazda/core';
+import { TEXT_ENCODINGS, getDayKey } from '@barazda/core';
 import { parseDate } from '../cells/dates.js';
 import { splitDateTime } from '../cells/times.js';
 import { findRoleIndex, findRoleIndexes } from './columnValues.js';
@@ -6,7 +6,8 @@ import { detectCoordinateSystem } from './coordinateSystems.js';
 import { detectDateOrder } from './detectDateOrder.js';
 import { detectDecimalMark } from './detectDecimalMark.js';
 import { detectTimeZone } from './detectTimeZone.js';
-import { proposeColumns } from './proposeColumns.js';
+import { resolveColumns } from './resolveColumns.js';
+import { detectBushelWeight, listUnitQuestions } from './unitQuestions.js';
 
 const DATE_IN_TEXT_PATTERN = /(?<!\d)(20\d\d)([-_.]?)(\d\d)\2(\d\d)(?!\d)/;
 
@@ -24,21 +25,11 @@ function proposeDayKey(texts, timeZone) {
 function findMidnightExample(table, columnMappings) {
   const cells = table.columns[findRoleIndex(columnMappings, 'timestamp')]?.sampleCells ?? [];
   const isDailyTable =
+    !table.isMachineFormat &&
     findRoleIndexes(columnMappings, 'time', 'value').length === 0 &&
     new Set(cells).size > 1 &&
     cells.every((cell) => splitDateTime(String(cell)).timeOfDayMs === 0);
   return isDailyTable ? String(cells[0]).trim() : null;
-}
-
-function resolveColumns(table, chosenColumns, referencePosition) {
-  if (!chosenColumns) return proposeColumns(table.columns, referencePosition);
-  if (chosenColumns.length !== table.columns.length) {
-    throw new DomainError(
-      'invalidMapping',
-      `mapping.columns has ${chosenColumns.length} items; the file has ${table.columns.length} columns.`,
-    );
-  }
-  return chosenColumns.map(({ role, name = '', unit = '' }) => ({ role, name, unit }));
 }
 
 /**
@@ -54,6 +45,7 @@ export async function resolveMapping({
   fileName,
   timeZone,
   referencePosition,
+  keepsUnknownUnits,
 }) {
   const questions = [];
   function askQuestion(reason, key, { candidates, example = null }, savedAnswer = saved?.[key]) {
@@ -61,9 +53,9 @@ export async function resolveMapping({
     questions.push({ reason, key, example, candidates, isAnswered: answer !== undefined });
     return answer ?? candidates[0]?.value;
   }
-  function resolveSetting(key, detection) {
+  function resolveSetting(key, detection, savedAnswer) {
     if (detection.candidates.length > 1 || detection.isUnsettled)
-      return askQuestion(key, key, detection);
+      return askQuestion(key, key, detection, savedAnswer);
     return requested[key] ?? detection.candidates[0]?.value ?? null;
   }
 
@@ -75,10 +67,20 @@ export async function resolveMapping({
   if (!saved && valueIndexes.some((index) => !table.columns[index].label)) {
     askQuestion('headerlessColumns', 'columns', { candidates: [] });
   }
+  for (const question of keepsUnknownUnits ? [] : listUnitQuestions(table, columns)) {
+    columns[question.columnIndex].unit ||= question.candidates[0].value;
+    questions.push(question);
+  }
+  const bushelWeight = detectBushelWeight(table, columns);
+  if (keepsUnknownUnits && bushelWeight.candidates.length > 1) bushelWeight.candidates = [];
 
   const mapping = {
     tableName: table.name,
     columns,
+    metrics: requested.metrics ?? saved?.metrics ?? [],
+    encoding: TEXT_ENCODINGS.includes(table.encoding) ? table.encoding : null,
+    // The next file of the same format may be of another crop.
+    bushelWeightLb: resolveSetting('bushelWeightLb', bushelWeight, null),
     timeZone: requested.timeZone ?? detectTimeZone(table, columns) ?? saved?.timeZone ?? timeZone,
     dateOrder: resolveSetting(
       'dateOrder',
@@ -90,8 +92,7 @@ export async function resolveMapping({
       await detectCoordinateSystem(table, columns, referencePosition),
     ),
     missingCodes: requested.missingCodes ?? saved?.missingCodes ?? [],
-    fixedPosition:
-      (requested.fixedPosition === undefined ? saved : requested)?.fixedPosition ?? null,
+    fixedPosition: requested.fixedPosition ?? null,
     fixedDayKey: null,
     isMidnightEndOfDay: null,
   };

@@ -5,7 +5,8 @@ import { proposeColumns } from './proposeColumns.js';
 
 const MAX_TABLE_COUNT = 50;
 
-const getImportableRowCount = ({ rowCount }) => (rowCount > MAX_IMPORT_ROWS + 1 ? 0 : rowCount);
+const getImportableRowCount = ({ rowCount, parts }) =>
+  !parts && rowCount > MAX_IMPORT_ROWS + 1 ? 0 : rowCount;
 
 function hasReadings(table) {
   const columns = proposeColumns(table.columns);

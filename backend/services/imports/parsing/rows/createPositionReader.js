@@ -7,13 +7,12 @@ import { createPositionConverter } from '../mapping/coordinateSystems.js';
  * Returns `readPosition(cells, row)`, which sets `row.longitude` and `row.latitude` (NaN for the
  * whole field) and returns null, or returns a rejection.
  */
-export async function createPositionReader({ columns, coordinateSystem, fixedPosition }) {
+export async function createPositionReader({ columns, coordinateSystem }) {
   const longitudeIndex = findRoleIndex(columns, 'longitude');
   const latitudeIndex = findRoleIndex(columns, 'latitude');
   const hasCoordinates = longitudeIndex >= 0 && coordinateSystem !== 'none';
   const convertPosition =
     hasCoordinates && coordinateSystem ? await createPositionConverter(coordinateSystem) : null;
-  const [fixedLongitude, fixedLatitude] = fixedPosition ?? [NaN, NaN];
 
   return function readPosition(cells, row) {
     const longitudeCell = hasCoordinates ? cells[longitudeIndex] : null;
@@ -24,8 +23,8 @@ export async function createPositionReader({ columns, coordinateSystem, fixedPos
     if (convertPosition) [longitude, latitude] = convertPosition([longitude, latitude]) ?? [];
 
     const isValid = Math.abs(longitude) <= 180 && Math.abs(latitude) <= 90;
-    row.longitude = isValid ? longitude : fixedLongitude;
-    row.latitude = isValid ? latitude : fixedLatitude;
+    row.longitude = isValid ? longitude : NaN;
+    row.latitude = isValid ? latitude : NaN;
     if (isValid || (isEmptyCell(longitudeCell) && isEmptyCell(latitudeCell))) return null;
     return { reason: 'invalidCoordinates', value: `${latitudeCell ?? ''}; ${longitudeCell ?? ''}` };
   };

@@ -8,10 +8,13 @@ import { hasMeaning } from '../table/columnNames.js';
 /** A numeric time of day is a fraction of a day, hours, HHMM or HHMMSS, by its column's range. */
 function createNumericTimeParser(table, columnIndex) {
   const values = [];
-  table.forEachRow((cells) => {
-    const value = parseNumber(cells[columnIndex], null);
-    if (value >= 0) values.push(value);
-  });
+  table.forEachRow(
+    (cells) => {
+      const value = parseNumber(cells[columnIndex], null);
+      if (value >= 0) values.push(value);
+    },
+    [columnIndex],
+  );
   const highValue = Float64Array.from(values).sort()[Math.floor(values.length * 0.9)];
   const isHourColumn = hasMeaning(table.columns[columnIndex].name, 'hour');
   if (highValue <= 24) {

@@ -1,7 +1,7 @@
 import { convertWallTimeToUtc, DAY_MS } from '@barazda/core';
 import { getCalendarDayMs, parseDate } from '../cells/dates.js';
 import { parseNumber } from '../cells/numbers.js';
-import { findNumericTimestampFormat } from '../cells/numericTimestamps.js';
+import { findNumericTimestampFormat, MAX_TIME_MS } from '../cells/numericTimestamps.js';
 import { getTimeOfDayMs, parseUtcOffset, SECOND_MS, splitDateTime } from '../cells/times.js';
 import { findRoleIndex, getSampleNumbers } from '../mapping/columnValues.js';
 import { createTimeOfDayReader } from './createTimeOfDayReader.js';
@@ -73,6 +73,10 @@ function createDayReader({ columns, fixedDayKey }) {
 /** Returns a function from a row's cells to epoch milliseconds, or to NaN. */
 export function createTimestampReader(table, mapping) {
   const timestampColumn = table.columns[findRoleIndex(mapping.columns, 'timestamp')];
+  if (timestampColumn?.isWallTimeMs) {
+    return ({ [timestampColumn.index]: wallTimeMs }) =>
+      wallTimeMs < MAX_TIME_MS ? convertWallTimeToUtc(wallTimeMs, mapping.timeZone) : NaN;
+  }
   const readTimestampCell =
     timestampColumn && createTimestampCellReader(timestampColumn, mapping.dateOrder);
   const readDayMs = !timestampColumn && createDayReader(mapping);

@@ -1,32 +1,39 @@
-import { MAX_METRIC_NAME_LENGTH, MAX_UNIT_LENGTH, normalizeUnit } from '@barazda/core';
+import { MAX_METRIC_NAME_LENGTH, MAX_UNIT_LENGTH, getQuantity, normalizeUnit } from '@barazda/core';
 import { createMissingValueMatcher } from '../cells/missingValues.js';
 import { parseNumber } from '../cells/numbers.js';
-import { getCellText } from '../cells/text.js';
+import { getCellText, isEmptyCell } from '../cells/text.js';
 import { findRoleIndex, findRoleIndexes } from '../mapping/columnValues.js';
 import { findColumnDecimalMark } from '../mapping/detectDecimalMark.js';
+import { createLabelReader } from './createLabelReader.js';
 
 /** A CSV export puts an apostrophe before text that a spreadsheet would run as a formula. */
 const getUnguardedText = (cell) => getCellText(cell).replace(/^'(?=[=+@-])/, '');
 
-/** Returns a function from a long file's row to `{ series }` or `{ rejection }`. */
-function createSeriesLookup(columns, collector) {
+/** Returns a function from a long file's row to `{ columns }` or `{ rejection }`. */
+function createMetricLookup({ columns, metrics = [] }, sharedColumns) {
   const valueColumn = columns[findRoleIndex(columns, 'value')];
   const nameIndexes = findRoleIndexes(columns, 'metricName');
   const unitIndex = findRoleIndex(columns, 'unit');
   const resultsByName = new Map();
+  const columnsByMetric = new Map();
 
-  function findSeries(nameCell, unitCell) {
-    const metric = getUnguardedText(nameCell);
+  function findColumns(nameCell, unitCell) {
+    const name = getUnguardedText(nameCell);
     const unit = normalizeUnit(getUnguardedText(unitCell));
-    if (!metric) return { rejection: { reason: 'missingMetric' } };
-    if (metric.length > MAX_METRIC_NAME_LENGTH) {
-      return { rejection: { reason: 'metricNameTooLong', value: metric } };
+    if (!name) return { rejection: { reason: 'missingMetric' } };
+    if (name.length > MAX_METRIC_NAME_LENGTH) {
+      return { rejection: { reason: 'metricNameTooLong', value: name } };
     }
     // An unquoted decimal comma moves the value's decimals into the unit column.
     if (unit.length > MAX_UNIT_LENGTH || (/^\d+$/.test(unit) && unit !== '1')) {
       return { rejection: { reason: 'invalidUnit', value: unit } };
     }
-    return { series: collector.getSeries(metric, unit) };
+    const key = `${name}\n${unit}`;
+    if (!columnsByMetric.has(key)) {
+      const { quantityId, moistureBasis } = metrics.find((metric) => metric.name === name) ?? {};
+      columnsByMetric.set(key, [{ name, unit, quantityId, moistureBasis }, ...sharedColumns]);
+    }
+    return { columns: columnsByMetric.get(key) };
   }
 
   function getNameCell(cells) {
@@ -41,59 +48,78 @@ function createSeriesLookup(columns, collector) {
     const unitCell = unitIndex < 0 ? valueColumn.unit : cells[unitIndex];
     let result = resultsByName.get(nameCell);
     if (!result || result.unitCell !== unitCell) {
-      result = { unitCell, series: null, rejection: null, ...findSeries(nameCell, unitCell) };
+      result = { unitCell, columns: null, rejection: null, ...findColumns(nameCell, unitCell) };
       resultsByName.set(nameCell, result);
     }
     return result;
   };
 }
 
-/**
- * Returns `readValues(cells, row)`, which adds a row's readings to `collector` and returns null, or
- * returns a rejection. `counts` tallies the cells that did not become readings.
- */
-export function createValueReader(
-  table,
-  { columns, decimalMark, missingCodes },
-  collector,
-  counts,
-) {
-  const isMissingValue = createMissingValueMatcher(missingCodes);
-  const lookUpSeries = createSeriesLookup(columns, collector);
-  const valueColumns = findRoleIndexes(columns, 'value', 'measurement').map((index) => {
-    const { role, name, unit } = columns[index];
-    const series =
-      role === 'value'
-        ? null
-        : collector.getSeries(getCellText(name), normalizeUnit(getCellText(unit)));
-    const columnMark = findColumnDecimalMark(table.columns[index], unit) ?? decimalMark;
-    return { index, series, decimalMark: columnMark, rejection: null };
-  });
+function createDatasetColumn({ role, name, unit, quantityId, moistureBasis }, { ddi, isPartial }) {
+  const isCategorical = role === 'category';
+  const column = {
+    name: getCellText(name),
+    unit: isCategorical ? '' : normalizeUnit(getCellText(unit)),
+    quantityId: getQuantity(quantityId)?.isCategorical === isCategorical ? quantityId : null,
+  };
+  return isCategorical
+    ? { ...column, categories: [] }
+    : { ...column, moistureBasis, ddi, isPartial };
+}
 
-  return function readValues(cells, row) {
-    let readingCount = 0;
+/**
+ * Returns `readValues(cells)`, which sets `row.columns` and their `row.values` and returns null, or
+ * returns a rejection. `counts` tallies the cells that did not become values.
+ */
+export function createValueReader(table, mapping, row, counts) {
+  const isMissingValue = createMissingValueMatcher(mapping.missingCodes);
+  const createReaders = (role) =>
+    findRoleIndexes(mapping.columns, role).map((index) => {
+      const column = createDatasetColumn(mapping.columns[index], table.columns[index]);
+      const decimalMark =
+        findColumnDecimalMark(table.columns[index], column.unit) ?? mapping.decimalMark;
+      const readLabel = column.categories ? createLabelReader(column.categories) : null;
+      return { index, column, decimalMark, readLabel };
+    });
+  const [longReaders, wideReaders, labelReaders] = ['value', 'measurement', 'category'].map(
+    createReaders,
+  );
+  const numberReaders = [...longReaders, ...wideReaders];
+  const sharedColumns = [...wideReaders, ...labelReaders].map(({ column }) => column);
+  const lookUpMetric = longReaders.length > 0 && createMetricLookup(mapping, sharedColumns);
+  const values = new Float64Array(numberReaders.length + labelReaders.length);
+  Object.assign(row, { columns: sharedColumns, values });
+
+  return function readValues(cells) {
+    let valueCount = 0;
     let invalidCount = 0;
     let rejection = null;
-    for (const column of valueColumns) {
-      const cell = cells[column.index];
-      const value = parseNumber(cell, column.decimalMark);
+    for (let position = 0; position < numberReaders.length; position++) {
+      const { index, column, decimalMark } = numberReaders[position];
+      const cell = cells[index];
+      const value = parseNumber(cell, decimalMark);
+      values[position] = value;
       if (isMissingValue(cell, value)) {
+        values[position] = NaN;
         counts.missingValueCount++;
-        if (!column.series) rejection = { reason: 'missingValue', value: cell };
-        continue;
-      }
-      const target = column.series ? column : lookUpSeries(cells);
-      if (Number.isNaN(value) || target.rejection) {
+        if (lookUpMetric && position === 0) rejection = { reason: 'missingValue', value: cell };
+        else if (!isEmptyCell(cell)) column.hasMissingCodes = true;
+      } else if (Number.isNaN(value)) {
         invalidCount++;
-        rejection ??= Number.isNaN(value)
-          ? { reason: 'invalidValue', value: cell }
-          : target.rejection;
-      } else {
-        collector.addReading(target.series, row, value);
-        readingCount++;
-      }
+        rejection ??= { reason: 'invalidValue', value: cell };
+      } else valueCount++;
     }
-    if (readingCount === 0) return rejection;
+    for (let position = 0; position < labelReaders.length; position++) {
+      const { index, readLabel } = labelReaders[position];
+      values[numberReaders.length + position] = readLabel(cells[index]);
+    }
+    if (lookUpMetric) {
+      const metric = lookUpMetric(cells);
+      row.columns = metric.columns;
+      if (metric.rejection) return rejection ?? metric.rejection;
+      if (!isEmptyCell(rejection?.value)) row.columns[0].hasMissingCodes = true;
+    }
+    if (valueCount === 0) return rejection;
     counts.invalidValueCount += invalidCount;
     if (invalidCount > 0) counts.firstInvalidValue ??= { line: row.line, ...rejection };
     return null;

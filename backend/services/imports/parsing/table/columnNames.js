@@ -16,6 +16,8 @@ const NAME_PATTERNS = {
   metricName:
     /^(metric|parameter|variable|measurement|measure|quantity|element|metrika|meres|mutato|jellemzo|valtozo|(mert )?mennyiseg)( (name|type|neve|tipusa))?$/,
   sensorName: /^(sensor|channel|type|name|szenzor|erzekelo|tipus|megnevezes)( (name|type|neve))?$/,
+  device:
+    /^(probe|sensor|device|logger|station|node|gauge|szonda|szenzor|erzekelo|eszkoz|(mero)?allomas|sonde|gerat|messstelle) ?(id|name|no|nr|number|serial|neve?|szama?|azonosito(ja)?)?$|^(serial( (no|number))?|dev ?eui|sorozatszam)$/,
   value: /^((measured|measurement|sensor|mert) )?(value|val|reading|result|ertek|wert|valeur)$/,
   unit: /^(units?|uom|unit of measure|mertekegyseg|egyseg|einheit|unite)$/,
   note: /^(notes?|comments?|remarks?|megjegyzes)$/,

@@ -14,29 +14,36 @@ const SAMPLE_BLOCK_ROW_COUNT = 10;
 const READ_BLOCK_ROW_COUNT = 500;
 
 /** Returns the first rows and blocks spread over the rest, as `{ rowIndex, cells, types }`. */
-function sampleRows(source) {
+function sampleRows({ rowCount, sampledRowCount = rowCount, readRows, readSample }) {
   const step = Math.max(
     SAMPLE_BLOCK_ROW_COUNT,
-    Math.ceil((source.rowCount - HEAD_ROW_COUNT) / SAMPLE_BLOCK_COUNT),
+    Math.ceil((sampledRowCount - HEAD_ROW_COUNT) / SAMPLE_BLOCK_COUNT),
   );
   const ranges = [[0, HEAD_ROW_COUNT]];
-  for (let startIndex = HEAD_ROW_COUNT; startIndex < source.rowCount; startIndex += step) {
+  for (let startIndex = HEAD_ROW_COUNT; startIndex < sampledRowCount; startIndex += step) {
     ranges.push([startIndex, startIndex + SAMPLE_BLOCK_ROW_COUNT]);
   }
-  return ranges.flatMap(([startIndex, endIndex]) =>
-    source.readRows(startIndex, endIndex).map((row, offset) => {
-      const cells = row.slice(0, row.findLastIndex((cell) => !isEmptyCell(cell)) + 1);
-      assertColumnCount(cells.length);
-      return { rowIndex: startIndex + offset, cells, types: Array.from(cells, getCellType) };
-    }),
-  );
+  const readRange = ([startIndex, endIndex]) =>
+    readRows(startIndex, endIndex).map((cells, offset) => ({
+      rowIndex: startIndex + offset,
+      cells,
+    }));
+  return (readSample?.(ranges) ?? ranges.flatMap(readRange)).map((row) => {
+    const cells = row.cells.slice(0, row.cells.findLastIndex((cell) => !isEmptyCell(cell)) + 1);
+    assertColumnCount(cells.length);
+    return { ...row, cells, types: Array.from(cells, getCellType) };
+  });
 }
 
 function readHeader(source, sample) {
   if (source.headings) {
-    const headings = source.headings.map(({ name, unit }) => {
+    const headings = source.headings.map(({ name, unit, ...declarations }) => {
       const label = getCellText(name);
-      return { label, ...(unit === undefined ? splitHeading(label) : { name: label, unit }) };
+      return {
+        ...declarations,
+        label,
+        ...(unit === undefined ? splitHeading(label) : { name: label, unit }),
+      };
     });
     return { startIndex: 0, headings, titleLines: [] };
   }
@@ -60,10 +67,45 @@ function createColumn(index, heading, dataSample) {
   return { ...column, type: 'number', unit: cellUnit, cellUnit, sampleCells };
 }
 
+/** A table's `parts` and its `forEachRow(visitRow, columnIndexes?)` over all of them. */
+export function joinParts(parts) {
+  function forEachRow(visitRow, columnIndexes) {
+    let isStopped = false;
+    const visitUntilStopped = (cells, line) => !(isStopped = visitRow(cells, line) === false);
+    for (const part of parts) if (!isStopped) part.forEachRow(visitUntilStopped, columnIndexes);
+  }
+  return { parts, forEachRow };
+}
+
+function createTablePart({ rowCount, readRows }, startIndex) {
+  function forEachRow(visitRow) {
+    for (let index = startIndex; index < rowCount; index += READ_BLOCK_ROW_COUNT) {
+      const rows = readRows(index, index + READ_BLOCK_ROW_COUNT);
+      for (let offset = 0; offset < rows.length; offset++) {
+        if (isEmptyRow(rows[offset])) continue;
+        if (visitRow(rows[offset], index + offset + 1) === false) return;
+      }
+    }
+  }
+  return { rowCount: rowCount - startIndex, forEachRow };
+}
+
+function stripCellUnits(part, columns) {
+  if (columns.length === 0) return part;
+  const forEachRow = (visitRow, columnIndexes) =>
+    part.forEachRow((cells, line) => {
+      for (const { index, cellUnit } of columns)
+        cells[index] = stripCellUnit(cells[index], cellUnit);
+      return visitRow(cells, line);
+    }, columnIndexes);
+  return { ...part, forEachRow };
+}
+
 /**
  * Finds the header and the data in a row source. A table has `columns`, each
  * `{ index, label, name, unit, type, sampleCells }`, and `forEachRow(visitRow)`, which passes the
- * cells and line number of each non-empty data row until `visitRow` returns false.
+ * cells and line number of each non-empty data row until `visitRow` returns false. Its `parts` are
+ * the tasks of a machine log, or else the whole table, each with a `forEachRow` of its own.
  */
 export function createTable(source) {
   const sample = sampleRows(source);
@@ -78,40 +120,29 @@ export function createTable(source) {
   );
 
   const columnsWithCellUnit = columns.filter(({ cellUnit }) => cellUnit);
-
-  function forEachRow(visitRow) {
-    for (let index = startIndex; index < source.rowCount; index += READ_BLOCK_ROW_COUNT) {
-      const rows = source.readRows(index, index + READ_BLOCK_ROW_COUNT);
-      for (const column of columnsWithCellUnit) {
-        for (const cells of rows)
-          cells[column.index] = stripCellUnit(cells[column.index], column.cellUnit);
-      }
-      for (let offset = 0; offset < rows.length; offset++) {
-        if (isEmptyRow(rows[offset])) continue;
-        if (visitRow(rows[offset], index + offset + 1) === false) return;
-      }
-    }
-  }
-
+  const parts = source.parts ?? [createTablePart(source, startIndex)];
   return {
     name: source.name,
     delimiter: source.delimiter ?? null,
-    unclosedQuoteLines: source.unclosedQuoteLines ?? new Set(),
-    maxRowCount: source.rowCount - startIndex,
+    encoding: source.encoding ?? null,
+    rejectionsByLine: source.rejectionsByLine ?? new Map(),
+    isMachineFormat: Boolean(source.parts),
     hasRows: dataSample.length > 0,
     namedColumnCount,
     titleLines,
     columns,
-    forEachRow,
+    ...joinParts(parts.map((part) => stripCellUnits(part, columnsWithCellUnit))),
   };
 }
 
-/** Empty rows do not count towards the limit. */
-export function assertTableRowCount(table) {
-  if (table.maxRowCount <= MAX_IMPORT_ROWS) return;
+/** Applies the row limit of free-form tables, towards which empty rows do not count. */
+export function limitTableRows(table) {
+  const [part] = table.parts;
+  if (table.isMachineFormat || part.rowCount <= MAX_IMPORT_ROWS) return table;
   let rowCount = 0;
   table.forEachRow(() => {
     rowCount++;
   });
   assertRowCount(rowCount);
+  return { ...table, parts: [{ ...part, rowCount }] };
 }

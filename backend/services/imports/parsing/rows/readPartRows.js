@@ -1,6 +1,7 @@
 import { getCellType } from '../cells/cellTypes.js';
 import { getCellText, isEmptyCell, truncateText } from '../cells/text.js';
 import { findRoleIndex, findRoleIndexes } from '../mapping/columnValues.js';
+import { getLabel } from './createLabelReader.js';
 import { createPositionReader } from './createPositionReader.js';
 import { createTimestampReader } from './createTimestampReader.js';
 import { createValueReader } from './createValueReader.js';
@@ -42,25 +43,51 @@ function createShiftTest(table, columnMappings) {
   };
 }
 
+export const createCellCounts = () => ({
+  missingValueCount: 0,
+  invalidValueCount: 0,
+  firstInvalidValue: null,
+});
+
+/** A task has only some of its table's columns. */
+export function getPartMapping({ columnIndexes }, mapping) {
+  const isAbsent = ({ role }, index) =>
+    ['measurement', 'category'].includes(role) && columnIndexes?.includes(index) === false;
+  const columns = mapping.columns.map((column, index) =>
+    isAbsent(column, index) ? { role: 'ignore' } : column,
+  );
+  return { ...mapping, columns };
+}
+
 /**
- * Returns `readRow(cells, line)`, which adds the row's readings to `collector` and returns null,
- * or adds none and returns a rejection `{ reason, value? }`.
+ * Calls `visitRow(row, rejection)` for each row of `part`, until that returns false. `row` is one
+ * reused `{ line, timeMs, longitude, latitude, deviceName, columns, values }`, and `rejection` is
+ * null or `{ reason, value? }`.
  */
-export async function createRowReader(table, mapping, collector) {
-  const counts = { missingValueCount: 0, invalidValueCount: 0, firstInvalidValue: null };
+export async function readPartRows({ table, part, counts, ...options }, visitRow) {
+  const mapping = getPartMapping(part, options.mapping);
+  const row = {
+    line: 0,
+    timeMs: NaN,
+    longitude: NaN,
+    latitude: NaN,
+    deviceName: null,
+    columns: null,
+    values: null,
+  };
   const readTimestamp = createTimestampReader(table, mapping);
   const readPosition = await createPositionReader(mapping);
-  const readValues = createValueReader(table, mapping, collector, counts);
+  const readValues = createValueReader(table, mapping, row, counts);
   const isShiftedRow = createShiftTest(table, mapping.columns);
   const timeIndexes = findRoleIndexes(mapping.columns, ...TIME_ROLES);
-  const { unclosedQuoteLines } = table;
-  const row = { line: 0, timeMs: NaN, longitude: NaN, latitude: NaN };
+  const deviceIndex = findRoleIndex(mapping.columns, 'device');
+  const { rejectionsByLine } = table;
 
   function readRow(cells, line) {
-    if (unclosedQuoteLines.size > 0 && unclosedQuoteLines.has(line))
-      return { reason: 'unclosedQuote' };
-    if (isShiftedRow(cells)) return { reason: 'extraCells' };
     row.line = line;
+    if (rejectionsByLine.size > 0 && rejectionsByLine.has(line))
+      return { reason: rejectionsByLine.get(line) };
+    if (isShiftedRow(cells)) return { reason: 'extraCells' };
     row.timeMs = readTimestamp(cells);
     if (Number.isNaN(row.timeMs)) {
       return {
@@ -68,8 +95,12 @@ export async function createRowReader(table, mapping, collector) {
         value: timeIndexes.map((index) => cells[index]).join(' '),
       };
     }
-    return readPosition(cells, row) ?? readValues(cells, row);
+    if (deviceIndex >= 0) row.deviceName = getLabel(cells[deviceIndex]);
+    return readPosition(cells, row) ?? readValues(cells);
   }
 
-  return { readRow, row, counts };
+  const usedIndexes = [...mapping.columns.keys()].filter(
+    (index) => mapping.columns[index].role !== 'ignore',
+  );
+  part.forEachRow((cells, line) => visitRow(row, readRow(cells, line)), usedIndexes);
 }

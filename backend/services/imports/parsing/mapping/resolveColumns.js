@@ -1,0 +1,46 @@
+import { DomainError, MAX_SENSOR_DEVICES, matchQuantities } from '@barazda/core';
+import { findRoleIndex } from './columnValues.js';
+import { proposeColumns } from './proposeColumns.js';
+
+/** A column that names more devices than a file may have holds labels of another kind. */
+function proposeTableColumns(table, referencePosition) {
+  const columns = proposeColumns(table.columns, referencePosition);
+  const index = findRoleIndex(columns, 'device');
+  if (index < 0) return columns;
+  const names = new Set();
+  table.forEachRow((cells) => names.add(cells[index]).size <= MAX_SENSOR_DEVICES, [index]);
+  return names.size > MAX_SENSOR_DEVICES
+    ? columns.with(index, { ...columns[index], role: 'category' })
+    : columns;
+}
+
+/** The chosen or else the proposed columns, with a `quantityId` on each that stores values. */
+export function resolveColumns(table, chosenColumns, referencePosition) {
+  if (chosenColumns && chosenColumns.length !== table.columns.length) {
+    throw new DomainError(
+      'invalidMapping',
+      `mapping.columns has ${chosenColumns.length} items; the file has ${table.columns.length} columns.`,
+    );
+  }
+  const columns = chosenColumns ?? proposeTableColumns(table, referencePosition);
+  const matches = matchQuantities(
+    columns.map(({ role, name, unit, quantityId, moistureBasis }, index) => ({
+      name: name ?? '',
+      unit: role === 'category' ? '' : (unit ?? ''),
+      quantityId: ['measurement', 'category'].includes(role) ? quantityId : null,
+      moistureBasis,
+      ddi: table.columns[index].ddi,
+      categories: role === 'category' ? [] : undefined,
+    })),
+  );
+  return columns.map(({ role, name, unit }, index) => {
+    const { quantityId, moistureBasis } = matches[index];
+    return {
+      role,
+      name: name ?? '',
+      unit: unit ?? '',
+      ...(['measurement', 'category'].includes(role) && { quantityId }),
+      ...(moistureBasis && { moistureBasis }),
+    };
+  });
+}

@@ -1,0 +1,93 @@
+import { DomainError, computeCentroid, listSensorDevices } from '@barazda/core';
+import { createHttpsError } from '../../middleware/createHttpsError.js';
+import { loadRequestFile } from '../uploads/index.js';
+import { findSameFileImports } from './importIdentity.js';
+import { openDataFile } from './parsing/openDataFile.js';
+import { restrictTableToField } from './parsing/table/restrictTableToField.js';
+import { findCallerMapping, loadFieldImports } from './storage/index.js';
+
+export const canEditRecord = (caller, field, { createdBy }) =>
+  [createdBy, field.ownerId].includes(caller.uid);
+
+function requireEditedImport({ caller, field, imports, importId }) {
+  const record = imports.find(({ id }) => id === importId);
+  if (!record)
+    throw new DomainError('importReplaced', `Field ${field.id} has no import ${importId}.`);
+  if (!canEditRecord(caller, field, record)) {
+    throw createHttpsError(
+      'permission-denied',
+      'forbidden',
+      `The caller cannot change import ${importId}.`,
+    );
+  }
+  if (!record.uploadId)
+    throw new DomainError('uploadExpired', `Import ${importId} has no stored file.`);
+  return record;
+}
+
+/** Another sheet has other columns, and another encoding other column names. */
+function mergeMappings({ columns, ...stored }, changes) {
+  const isChanged = (key) => changes?.[key] && changes[key] !== stored[key];
+  if (isChanged('tableName')) return changes;
+  return { ...stored, ...(!isChanged('encoding') && { columns }), ...changes };
+}
+
+/** The options that read an import's file again. Only its uploader sees rows of other fields. */
+function getRereadOptions({ caller, field, editedImport, mapping: changes }) {
+  const stored = JSON.parse(editedImport.mapping);
+  if (editedImport.createdBy === caller.uid) return { mapping: mergeMappings(stored, changes) };
+  const uploaderMapping = JSON.parse(editedImport.uploaderMapping ?? editedImport.mapping);
+  return {
+    mapping: mergeMappings(stored, { ...changes, tableName: stored.tableName }),
+    restrictTable: (table) => restrictTableToField(table, uploaderMapping, field.boundary),
+  };
+}
+
+/**
+ * The mapping last used for this header by the chosen device. Failing that, and only if the header
+ * identifies a format, the last one on the field or by the caller.
+ */
+async function findSavedMapping({ caller, imports, device }, { headerHash, isDistinctive }) {
+  const sameFormatImports = imports.filter((record) => record.headerHash === headerHash);
+  const record = sameFormatImports.find(({ id }) => device?.importIds.includes(id));
+  const mapping =
+    record?.mapping ??
+    (isDistinctive &&
+      (sameFormatImports[0]?.mapping ?? (await findCallerMapping(caller, headerHash))));
+  return mapping ? JSON.parse(mapping) : null;
+}
+
+/**
+ * The step that preview and import share: loads the request's file and the field's imports, and
+ * opens the file. `sameFileImports` already hold its values.
+ */
+export async function readDataFile({ caller, field, request, keepsUnknownUnits }) {
+  const { imports, deviceRecords } = await loadFieldImports(field.id);
+  const { importId, mapping, sensorDevices } = request;
+  const editedImport = importId ? requireEditedImport({ caller, field, imports, importId }) : null;
+  const content = await loadRequestFile(
+    editedImport?.createdBy ?? caller.uid,
+    editedImport ?? request,
+  );
+
+  const devices = listSensorDevices(imports, deviceRecords);
+  const deviceId = request.deviceId ?? sensorDevices?.find((choice) => choice.deviceId)?.deviceId;
+  const device = devices.find(({ id }) => id === deviceId);
+  const file = await openDataFile({
+    bytes: content.bytes,
+    fileName: content.fileName,
+    timeZone: field.timeZone,
+    referencePosition: computeCentroid(field.boundary),
+    keepsUnknownUnits,
+    ...(editedImport
+      ? getRereadOptions({ caller, field, editedImport, mapping })
+      : {
+          mapping,
+          findSavedMapping: (format) => findSavedMapping({ caller, imports, device }, format),
+        }),
+  });
+  const sameFileImports = editedImport
+    ? [editedImport]
+    : findSameFileImports(imports, content, file.mapping);
+  return { content, file, imports, devices, editedImport, sameFileImports };
+}

@@ -1,0 +1,66 @@
+import { DOCUMENT_FORMAT } from '../schemas/formats.js';
+import { addDaysToKey } from '../time/index.js';
+import { convertDayNumbersToKeys, listDatasets, listDayNumbers } from './listDatasets.js';
+import { buildMetricCatalog } from './metricCatalog.js';
+
+/** The days on which a finished import has rows, ascending. */
+function listImportDayKeys(record, timeZone) {
+  return convertDayNumbersToKeys(
+    listDatasets([record]).flatMap((dataset) => listDayNumbers(dataset, dataset.dayRuns, timeZone)),
+  );
+}
+
+function joinDayKeys(dayKeys) {
+  const periods = [];
+  for (const dayKey of dayKeys) {
+    const period = periods.at(-1);
+    if (period && addDaysToKey(period.lastDayKey, 1) === dayKey) period.lastDayKey = dayKey;
+    else periods.push({ firstDayKey: dayKey, lastDayKey: dayKey });
+  }
+  return periods;
+}
+
+/** The one Event of a finished import, whose id it shares. `periods` are the days of its data. */
+export function createImportEvent(record, timeZone) {
+  const { id: importId, fieldId, kind, fileName, rowsOk, rowsRejected, completedAt } = record;
+  const metric = buildMetricCatalog([record], timeZone).find(({ isCategorical }) => !isCategorical);
+  return DOCUMENT_FORMAT.addVersion({
+    fieldId,
+    source: kind,
+    category: 'import',
+    importSummary: {
+      importId,
+      fileName,
+      rowsOk,
+      rowsRejected,
+      metricKey: metric.key,
+      dayKey: metric.dayKeys.at(-1),
+      periods: joinDayKeys(listImportDayKeys(record, timeZone)),
+    },
+    createdBy: record.createdBy,
+    createdByName: record.createdByName,
+    deleted: false,
+    occurredAt: completedAt,
+    createdAt: completedAt,
+    updatedAt: completedAt,
+  });
+}
+
+/**
+ * `eventsByDay` of the month `monthKey`, with each import's Event also on the days of its data.
+ * The days come from the manifests, because an Event of version 1 does not list them.
+ */
+export function addImportEvents(eventsByDay, { imports, monthKey, timeZone }) {
+  const result = new Map(eventsByDay);
+  for (const record of imports) {
+    const dayKeys = listImportDayKeys(record, timeZone).filter((dayKey) =>
+      dayKey.startsWith(monthKey),
+    );
+    const event = dayKeys.length > 0 && { ...createImportEvent(record, timeZone), id: record.id };
+    for (const dayKey of dayKeys) {
+      const events = result.get(dayKey) ?? [];
+      if (!events.some(({ id }) => id === record.id)) result.set(dayKey, [...events, event]);
+    }
+  }
+  return result;
+}
