@@ -5,12 +5,14 @@ import {
   expectAccessible,
   getButton,
   getInput,
+  goBack,
   openField,
   pickFile,
   pressButton,
   signIn,
   test,
 } from './support/index.js';
+import { getMap } from './support/map.js';
 
 test.beforeEach(async ({ page }) => {
   const owner = await createTestUser();
@@ -30,7 +32,7 @@ async function importAndShow(page) {
   await pressButton(page, 'Show on grid');
 }
 
-test('a file without a header is mapped once, and the next one needs only a confirmation', async ({
+test('a file without a header is mapped once for its device, which can be renamed and moved', async ({
   page,
 }) => {
   const createLines = (day) =>
@@ -50,16 +52,38 @@ test('a file without a header is mapped once, and the next one needs only a conf
   await pressButton(page, 'Apply');
   await getInput(page, 'Code for a missing value').fill('-200');
   await pressButton(page, 'Add code');
+  await expect(page.getByText('3 readings')).toBeVisible();
+  await getInput(page, 'Device name').fill('Probe A');
+  await page.getByRole('radio', { name: 'In a cell' }).click();
+  await expect(page.getByText('Answer the question first.')).toBeVisible();
+  await expect(getButton(page, 'Import')).toBeDisabled();
   await page.getByRole('radio', { name: 'Wet corner' }).click();
   await importAndShow(page);
   await expect(page.getByText('Field mean: 18.5 °C')).toBeVisible();
   await expect(page.getByTestId(/^grid-class-\d$/)).toHaveAttribute('d', /^M[^M]+$/);
 
   await previewFile(page, createLines('15'));
+  await page.getByRole('radio', { name: /Probe A/ }).click();
   await expect(page.getByText('Read with the settings of the last file')).toBeVisible();
   await importAndShow(page);
   await expect(page.getByText('15 May 2026', { exact: true })).toBeVisible();
   await expect(page.getByText('Field mean: 18.5 °C')).toBeVisible();
+
+  const coloredCell = page.getByTestId(/^grid-class-\d$/);
+  const firstPath = await coloredCell.getAttribute('d');
+  await pressButton(page, 'Uploads');
+  await pressButton(page, /Sensors/);
+  await expect(page.getByText(/^19\.(75|8) °C$/).filter({ visible: true })).toBeVisible();
+  await expectAccessible(page);
+  await pressButton(page, /Probe A/);
+  await getInput(page, 'Device name').fill('Hilltop');
+  await page.getByRole('radio', { name: 'In a cell' }).click();
+  await getMap(page).click();
+  await pressButton(page, 'Save');
+  await expect(getButton(page, /Hilltop/)).toBeVisible();
+  await goBack(page);
+  await goBack(page);
+  await expect(coloredCell).not.toHaveAttribute('d', firstPath);
 });
 
 test('an ambiguous date and an overlapping download are questions', async ({ page }) => {
@@ -73,7 +97,7 @@ test('an ambiguous date and an overlapping download are questions', async ({ pag
   await expect(page.getByText('Rainfall that day: 6.5 mm')).toBeVisible();
 
   await previewFile(page, [...lines, '03/04/2026,12:00,1']);
-  await page.getByRole('radio', { name: /Same device as logger\.csv/ }).click();
+  await page.getByRole('radio', { name: /logger/ }).click();
   await importAndShow(page);
   await expect(page.getByText('Rainfall that day: 7.5 mm')).toBeVisible();
 });

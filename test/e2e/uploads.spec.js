@@ -1,4 +1,4 @@
-import { buildGrid, getCell } from '@barazda/core';
+import { addMonthsToKey, buildGrid, getCell, getDayKey } from '@barazda/core';
 import { range } from 'd3-array';
 import { createTestField, createTestUser, importTestCsv } from '../support/index.js';
 import {
@@ -92,7 +92,6 @@ test('the template imports, and its readings stay available without the server',
   await expect(page.getByText('3 rows imported')).toHaveCount(2);
   await context.setOffline(true);
   await expect(page.getByText('Offline — try again later').filter({ visible: true })).toBeVisible();
-  await expect(getButton(page, 'Choose file')).toBeDisabled();
   await context.setOffline(false);
 
   await context.route(/google\.firestore/, (route) => route.abort());
@@ -103,4 +102,60 @@ test('the template imports, and its readings stay available without the server',
   await page.getByRole('radio', { name: 'Rainfall' }).click();
   await getButton(page, 'Previous day').click();
   await expect(page.getByText('Rainfall that day: 1 mm')).toBeVisible();
+});
+
+test('a file is uploaded once, through an interruption, and stays available', async ({ page }) => {
+  const owner = await createTestUser();
+  const field = await createTestField(owner);
+  const lastMonthKey = addMonthsToKey(getDayKey(Date.now(), 'Europe/Budapest').slice(0, 7), -1);
+  const noonMs = Date.parse(`${lastMonthKey}-15T12:00Z`);
+  const rows = range(4000).map(
+    (index) =>
+      `${new Date(noonMs + index * 1000).toISOString()},${index % 2 ? -200 : 20},${'x'.repeat(400)}`,
+  );
+  const file = { name: 'probe.csv', content: ['Time,Soil moisture (%),Notes', ...rows].join('\n') };
+  const sentPartIndexes = [];
+  let isLastPartLost = true;
+  await page.route('**/uploadPart', async (route) => {
+    const { partIndex } = route.request().postDataJSON().data;
+    if (partIndex === 2 && isLastPartLost) return route.abort('connectionreset');
+    await route.fulfill({ response: await route.fetch() });
+    return sentPartIndexes.push(partIndex);
+  });
+  await signIn(page, owner);
+  await openField(page, field.name);
+  await getButton(page, 'Uploads').click();
+
+  await test.step('resuming sends only the missing part', async () => {
+    await pickFile(page, 'Choose file', file);
+    await expect.poll(() => sentPartIndexes).toEqual([1]);
+    await expect(getButton(page, 'Resume upload')).toBeVisible();
+    isLastPartLost = false;
+    await getButton(page, 'Resume upload').click();
+    await expect(getButton(page, 'Import')).toBeEnabled();
+    await page.reload();
+    await getButton(page, 'Import').click();
+    await expect(page.getByText(/4,000 readings · mean .90%/)).toBeVisible();
+  });
+
+  await test.step('changed settings read the stored file, which its uploader can download', async () => {
+    await getButton(page, 'Change settings').click();
+    await page.getByRole('textbox', { name: 'Code for a missing value' }).fill('-200');
+    await getButton(page, 'Add code').click();
+    await expect(page.getByText('20% · 2,000 readings')).toBeVisible();
+    await getButton(page, 'Import').click();
+    await expect(page.getByText('2,000 readings · mean 20%')).toBeVisible();
+    expect(String(await downloadFile(page, 'Download original file')) === file.content).toBe(true);
+    expect(sentPartIndexes).toEqual([1, 2]);
+  });
+
+  await test.step('the calendar shows the import on the day of its data', async () => {
+    await getButton(page, 'Show on grid').click();
+    await getButton(page, 'Calendar').click();
+    await expect(page.getByRole('button', { name: /Sensor import/ })).toHaveCount(1);
+    await getButton(page, 'Previous month').click();
+    await page.getByRole('radio', { name: /^15 .*Sensor/ }).click();
+    await page.getByRole('button', { name: /Sensor import/ }).click();
+    await expect(getButton(page, 'Import details')).toBeVisible();
+  });
 });

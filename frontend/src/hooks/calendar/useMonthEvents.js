@@ -1,5 +1,11 @@
-import { getMonthRange, groupEventsByDay, matchesEventFilter } from '@barazda/core';
+import {
+  addImportEvents,
+  getMonthRange,
+  groupEventsByDay,
+  matchesEventFilter,
+} from '@barazda/core';
 import { useMemo } from 'react';
+import { useImports } from '../imports/useImports';
 import { useCalendarEvents } from './useCalendarEvents';
 
 /** One month's events by dayKey. `source` filters on the device, so changing it reads nothing. */
@@ -7,9 +13,14 @@ export function useMonthEvents(field, monthKey, source) {
   const { timeZone } = field;
   const filter = useMemo(() => getMonthRange(monthKey, timeZone), [monthKey, timeZone]);
   const { events, ...state } = useCalendarEvents(field, filter);
+  const { imports } = useImports(field.id);
   const eventsByDay = useMemo(() => {
     const matchingEvents = events.filter((event) => matchesEventFilter(event, { source }));
-    return groupEventsByDay(matchingEvents, timeZone);
-  }, [events, source, timeZone]);
+    return addImportEvents(groupEventsByDay(matchingEvents, timeZone), {
+      imports: imports.filter(({ kind }) => !source || kind === source),
+      monthKey,
+      timeZone,
+    });
+  }, [events, imports, monthKey, source, timeZone]);
   return { ...state, eventsByDay };
 }

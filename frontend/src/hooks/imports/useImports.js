@@ -1,6 +1,6 @@
 import { min } from 'd3-array';
 import { useEffect, useMemo, useState } from 'react';
-import { getLiveImports } from '../../services/imports/getLiveImports';
+import { getLiveImports } from '../../services/imports/liveImports';
 import { useLiveValue } from '../useLiveValue';
 import { useSession } from '../useSession';
 

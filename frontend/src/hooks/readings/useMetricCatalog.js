@@ -1,25 +1,41 @@
-import { buildMetricCatalog } from '@barazda/core';
-import { getLiveImports } from '../../services/imports/getLiveImports';
+import { buildMetricCatalog, listSensorDevices } from '@barazda/core';
+import { getLiveDeviceRecords, getLiveImports } from '../../services/imports/liveImports';
 import { useLiveValue } from '../useLiveValue';
 import { useSession } from '../useSession';
 
-const NO_IMPORTS = [];
+const NO_ITEMS = [];
 
 // Shared by all callers, so opening a sheet or a tab does not merge 200 manifests again.
-const catalogsByImports = new WeakMap();
+const resultsByImports = new WeakMap();
 
-function getCatalog(imports, timeZone) {
-  if (catalogsByImports.get(imports)?.timeZone !== timeZone) {
-    catalogsByImports.set(imports, { timeZone, catalog: buildMetricCatalog(imports, timeZone) });
+function getCatalog(imports, deviceRecords, timeZone) {
+  const result = resultsByImports.get(imports);
+  if (result?.timeZone !== timeZone || result.deviceRecords !== deviceRecords) {
+    resultsByImports.set(imports, {
+      timeZone,
+      deviceRecords,
+      catalog: buildMetricCatalog(imports, timeZone, deviceRecords),
+      devices: listSensorDevices(imports, deviceRecords),
+    });
   }
-  return catalogsByImports.get(imports).catalog;
+  return resultsByImports.get(imports);
 }
 
-/** The sensor and machine metrics of a field, most useful first. */
+/** The sensor and machine metrics of a field, most useful first, and its sensor `devices`. */
 export function useMetricCatalog(field, { isEnabled = true } = {}) {
   const session = useSession();
-  const { data, status, error } = useLiveValue(
-    isEnabled ? getLiveImports(session, field.id) : null,
+  const imports = useLiveValue(isEnabled ? getLiveImports(session, field.id) : null);
+  const hasDatasetWith = (key) =>
+    imports.data?.some(({ manifest }) => manifest?.datasets.some((dataset) => dataset[key]));
+  const records = useLiveValue(
+    hasDatasetWith('isStationary') ? getLiveDeviceRecords(session, field.id) : null,
   );
-  return { catalog: getCatalog(data ?? NO_IMPORTS, field.timeZone), status, error };
+  // Version 1 stored a probe's position with its rows, so those open without the records.
+  const { status, error } = hasDatasetWith('deviceId') ? records : imports;
+  const { catalog, devices } = getCatalog(
+    status === 'ready' ? imports.data : NO_ITEMS,
+    records.data ?? NO_ITEMS,
+    field.timeZone,
+  );
+  return { catalog, devices, status, error };
 }

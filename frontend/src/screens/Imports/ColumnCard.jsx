@@ -10,6 +10,7 @@ import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import { COLUMN_ROLES } from '@barazda/core';
 import { COLORS, SPACING } from '../../constants/theme';
+import { getQuantityOptionValue, listQuantityOptions } from './quantityOptions';
 
 const TONES_BY_ROLE = { measurement: 'success', ignore: 'neutral' };
 
@@ -22,8 +23,8 @@ export default function ColumnCard({
   onFocus,
   onChangeRole,
 }) {
-  const { t } = useTranslation();
-  const { values, initialValues } = useFormikContext();
+  const { t, i18n } = useTranslation();
+  const { values, initialValues, setFieldValue } = useFormikContext();
   const { role, name, unit } = column;
   const title = fileColumn.label || t('mapping.columns.unnamed', { number: index + 1 });
   const isUsed = role !== 'ignore';
@@ -33,6 +34,16 @@ export default function ColumnCard({
   const needsInput = (supplyingRole) =>
     role === 'measurement' ||
     (role === 'value' && values.columns.every((other) => other.role !== supplyingRole));
+  const isCategorical = role === 'category';
+  const quantityOptions =
+    isExpanded &&
+    (isCategorical || role === 'measurement') &&
+    listQuantityOptions({ t, i18n }, isCategorical ? { isCategorical } : { unit });
+  const selectQuantity = (value) =>
+    setFieldValue(`columns.${index}`, {
+      ...column,
+      ...quantityOptions.find((option) => option.value === value).meaning,
+    });
 
   return (
     <Card style={styles.card}>
@@ -94,6 +105,15 @@ export default function ColumnCard({
               autoCapitalize="none"
               autoCorrect={false}
               onFocus={onFocus}
+            />
+          ) : null}
+          {quantityOptions ? (
+            <ChoicePicker
+              isCompact
+              label={t('mapping.columns.quantity')}
+              options={quantityOptions}
+              value={getQuantityOptionValue(column)}
+              onChange={selectQuantity}
             />
           ) : null}
         </>

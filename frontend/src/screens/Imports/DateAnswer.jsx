@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import DateTimeField from '../../components/DateTimeField';
 
-/** The date is confirmed with a button, because each answer sends the file again. */
+/** The date is confirmed with a button, because each answer updates the preview. */
 export default function DateAnswer({ dayKey, isAnswered, onAnswer }) {
   const { t } = useTranslation();
   const [draftDayKey, setDraftDayKey] = useState(dayKey);

@@ -1,8 +1,8 @@
+import { TEXT_ENCODINGS } from '@barazda/core';
 import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card';
 import ChoicePicker from '../../components/ChoicePicker';
 import MissingCodesField from './MissingCodesField';
-import ProbePositionField from './ProbePositionField';
 
 const WHOLE_HOUR_OFFSETS = Array.from({ length: 27 }, (_, index) => index - 12)
   .filter(Boolean)
@@ -18,7 +18,7 @@ const FIXED_OFFSETS = [
   '+10:30',
 ].sort();
 
-export default function FileSettingsCard({ field, grid, mapping, hasFieldWideReadings, onChange }) {
+export default function FileSettingsCard({ field, mapping, onChange, children }) {
   const { t } = useTranslation();
   const zones = new Set([field.timeZone, 'UTC', ...FIXED_OFFSETS, mapping.timeZone]);
   const zoneOptions = [...zones].map((zone) => ({
@@ -40,14 +40,20 @@ export default function FileSettingsCard({ field, grid, mapping, hasFieldWideRea
         codes={mapping.missingCodes}
         onChange={(missingCodes) => onChange({ missingCodes })}
       />
-      {hasFieldWideReadings || mapping.fixedPosition ? (
-        <ProbePositionField
-          field={field}
-          grid={grid}
-          position={mapping.fixedPosition}
-          onChange={(fixedPosition) => onChange({ fixedPosition })}
+      {mapping.encoding ? (
+        <ChoicePicker
+          isCompact
+          label={t('mapping.settings.encoding')}
+          hint={t('mapping.settings.encodingHint')}
+          options={TEXT_ENCODINGS.map((value) => ({
+            value,
+            label: t(`mapping.settings.encodings.${value}`),
+          }))}
+          value={mapping.encoding}
+          onChange={(encoding) => onChange({ encoding })}
         />
       ) : null}
+      {children}
     </Card>
   );
 }

@@ -9,7 +9,7 @@ import { COLORS } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import RejectionExamples from './RejectionExamples';
 
-export default function FileSummaryCard({ fileName, kind, field, preview }) {
+export default function FileSummaryCard({ kind, field, preview }) {
   const { t } = useTranslation();
   const { formatDateTime, formatNumber } = useFormatters();
   const { rowsOk, rowsRejected, missingValueCount, invalidValueCount, firstInvalidValue } = preview;
@@ -20,7 +20,7 @@ export default function FileSummaryCard({ fileName, kind, field, preview }) {
     <Card>
       <ListRow
         icon="document-text-outline"
-        title={fileName}
+        title={preview.fileName}
         subtitle={`${t(`readings.kinds.${kind}`)} · ${field.name}`}
       />
       <StatisticRow

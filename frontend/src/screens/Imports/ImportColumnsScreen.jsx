@@ -6,20 +6,26 @@ import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import ScrollScreen from '../../components/ScrollScreen';
+import { useImportPreview } from '../../hooks/imports/useImportPreview';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import ColumnCard from './ColumnCard';
-import { assignColumnRole, replaceColumnRoles } from './columnRoles';
+import PreviewPlaceholder from './PreviewPlaceholder';
+import {
+  assignColumnRole,
+  clearStaleQuantities,
+  getConfirmedColumns,
+  replaceColumnRoles,
+} from './columnRoles';
 
-export default function ImportColumnsScreen({ navigation, route }) {
+function ColumnsForm({ preview, onApply }) {
   const { t } = useTranslation();
-  const { fileColumns, mapping } = route.params;
   const [expandedIndex, setExpandedIndex] = useState(null);
   const form = useFormik({
-    initialValues: { columns: mapping.columns },
+    initialValues: { columns: getConfirmedColumns(preview) },
     validationSchema: mappingSchema,
     onSubmit: (values) => {
       allowLeave();
-      navigation.popTo('ImportPreview', { mapping: { ...mapping, ...values } }, { merge: true });
+      onApply(clearStaleQuantities(values.columns, form.initialValues.columns));
     },
   });
   const allowLeave = useDiscardGuard(form.dirty);
@@ -38,7 +44,7 @@ export default function ImportColumnsScreen({ navigation, route }) {
     <FormikProvider value={form}>
       <ScrollScreen footer={footer}>
         <AppText variant="secondary">{t('mapping.columns.hint')}</AppText>
-        {mapping.columns.filter(({ role }) => role === 'measurement').length > 1 ? (
+        {form.initialValues.columns.filter(({ role }) => role === 'measurement').length > 1 ? (
           <Button
             isCompact
             variant="secondary"
@@ -51,7 +57,7 @@ export default function ImportColumnsScreen({ navigation, route }) {
             key={index}
             index={index}
             column={column}
-            fileColumn={fileColumns[index]}
+            fileColumn={preview.columns[index]}
             isExpanded={index === expandedIndex || Boolean(form.errors.columns?.[index])}
             onToggle={() => setExpandedIndex(index === expandedIndex ? null : index)}
             onFocus={() => setExpandedIndex(index)}
@@ -60,5 +66,17 @@ export default function ImportColumnsScreen({ navigation, route }) {
         ))}
       </ScrollScreen>
     </FormikProvider>
+  );
+}
+
+export default function ImportColumnsScreen({ navigation, route }) {
+  const { query, changeMapping } = useImportPreview(route.params);
+  if (!query.data) return <PreviewPlaceholder query={query} onBack={navigation.goBack} />;
+  function applyColumns(columns) {
+    changeMapping({ columns });
+    navigation.popTo('ImportPreview', route.params);
+  }
+  return (
+    <ColumnsForm key={query.data.mapping.tableName} preview={query.data} onApply={applyColumns} />
   );
 }

@@ -7,8 +7,8 @@ import EmptyState from '../../components/EmptyState';
 import ErrorBanner from '../../components/ErrorBanner';
 import LoadingState from '../../components/LoadingState';
 import ScrollScreen from '../../components/ScrollScreen';
-import { useDeleteImport } from '../../hooks/imports/useDeleteImport';
 import { useImport } from '../../hooks/imports/useImport';
+import { useImportActions } from '../../hooks/imports/useImportActions';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import withField from '../withField';
 import ImportBadges from './ImportBadges';
@@ -19,12 +19,12 @@ import RejectedRowsCard from './RejectedRowsCard';
 function ImportDetailScreen({ navigation, route, field, isOwner }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const { importId, isDuplicate } = route.params;
+  const { importId, notice } = route.params;
   const { record, isLoading, error } = useImport(field.id, importId);
-  const deletion = useDeleteImport({ record, isOwner, onDeleted: navigation.goBack });
+  const actions = useImportActions({ record, isOwner, onDeleted: navigation.goBack });
 
   if (!record) {
-    if (isLoading || deletion.isDeleting) return <LoadingState />;
+    if (isLoading || actions.isDeleting) return <LoadingState />;
     return (
       <EmptyState
         icon="document-outline"
@@ -37,13 +37,17 @@ function ImportDetailScreen({ navigation, route, field, isOwner }) {
   }
 
   const isDone = record.status === 'done';
-  const noticeKey = isDone ? isDuplicate && 'duplicate' : record.status;
-  const showOnGrid = (focus) =>
-    navigation.popTo('FieldView', { fieldId: field.id, focus: { source: record.kind, ...focus } });
-  const showDefaultMetric = () => {
-    const [metric] = buildMetricCatalog([record], field.timeZone);
-    showOnGrid({ metricKey: metric.key, dayKey: metric.dayKeys.at(-1) });
-  };
+  const noticeKey = isDone ? notice === 'duplicate' && notice : record.status;
+  const metrics = buildMetricCatalog([record], field.timeZone).filter(
+    ({ isCategorical }) => !isCategorical,
+  );
+  const showOnGrid = ({ source, key, dayKeys }) =>
+    navigation.popTo('FieldView', {
+      fieldId: field.id,
+      source,
+      metricKey: key,
+      dayKey: dayKeys.at(-1),
+    });
 
   return (
     <ScrollScreen
@@ -52,7 +56,7 @@ function ImportDetailScreen({ navigation, route, field, isOwner }) {
           <Button
             label={t('imports.detail.showOnGrid')}
             icon="grid-outline"
-            onPress={showDefaultMetric}
+            onPress={() => showOnGrid(metrics[0])}
           />
         ) : null
       }
@@ -69,22 +73,38 @@ function ImportDetailScreen({ navigation, route, field, isOwner }) {
           {isDone ? <ImportBadges record={record} /> : null}
         </ImportSummaryRow>
       </Card>
-      {isDone ? (
-        <ImportMetricsCard
-          manifest={record.manifest}
-          timeZone={field.timeZone}
-          onShow={showOnGrid}
+      {isDone ? <ImportMetricsCard metrics={metrics} onShow={showOnGrid} /> : null}
+      {isDone && record.rowsRejected > 0 ? <RejectedRowsCard record={record} /> : null}
+      <ErrorBanner error={actions.error} />
+      {isDone && actions.canEdit && record.uploadId ? (
+        <Button
+          label={t('imports.detail.changeSettings')}
+          icon="options-outline"
+          variant="secondary"
+          onPress={() =>
+            navigation.navigate('ImportPreview', { fieldId: field.id, importId, kind: record.kind })
+          }
         />
       ) : null}
-      {isDone && record.rowsRejected > 0 ? <RejectedRowsCard record={record} /> : null}
-      <ErrorBanner error={deletion.error} />
-      {deletion.canDelete ? (
+      {isDone && actions.canEdit && !record.uploadId ? (
+        <Banner message={t('imports.detail.noStoredFile')} />
+      ) : null}
+      {actions.canDownload ? (
+        <Button
+          label={t('imports.detail.downloadOriginal')}
+          icon="download-outline"
+          variant="secondary"
+          isLoading={actions.isDownloading}
+          onPress={actions.downloadOriginal}
+        />
+      ) : null}
+      {actions.canEdit ? (
         <Button
           label={t('imports.detail.delete')}
           icon="trash-outline"
           variant="danger"
-          isLoading={deletion.isDeleting}
-          onPress={deletion.confirmAndDelete}
+          isLoading={actions.isDeleting}
+          onPress={actions.confirmAndDelete}
         />
       ) : null}
     </ScrollScreen>

@@ -12,6 +12,7 @@ export default function ImportFooter({
   isUpdating,
   isImporting,
   error,
+  onRetry,
   onImport,
 }) {
   const { t } = useTranslation();
@@ -25,7 +26,7 @@ export default function ImportFooter({
 
   return (
     <>
-      <ErrorBanner error={error} />
+      <ErrorBanner error={error} onRetry={onRetry} />
       {status ? (
         <AppText variant="secondary" role="status" style={styles.status}>
           {status}

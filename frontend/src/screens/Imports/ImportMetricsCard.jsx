@@ -1,45 +1,53 @@
-import { getDayKey, getMetricKey } from '@barazda/core';
+import { getMetricLabel, summarizeMetric } from '@barazda/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
+import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
-import { useFormatPeriod } from '../../hooks/readings/useFormatPeriod';
 import { useFormatters } from '../../hooks/useFormatters';
 
-function SeriesRow({ series, timeZone, onShow }) {
-  const { t } = useTranslation();
-  const { formatNumber, formatQuantity } = useFormatters();
-  const formatPeriod = useFormatPeriod();
-  const { name: metric, unit, valueCount: readingCount, chunks } = series;
-  const firstDayKey = getDayKey(chunks[0].firstMs, timeZone);
-  const lastDayKey = getDayKey(chunks.at(-1).lastMs, timeZone);
+const COLLAPSED_METRIC_COUNT = 4;
+
+function MetricRow({ metric, onShow }) {
+  const { t, i18n } = useTranslation();
+  const { formatDay, formatNumber, formatQuantity } = useFormatters();
+  const { unit, dayKeys } = metric;
+  const { valueCount, mean, minimum, maximum } = summarizeMetric(metric);
+  const days = [...new Set([dayKeys[0], dayKeys.at(-1)])].map((dayKey) => formatDay(dayKey));
   return (
     <ListRow
-      title={metric}
+      title={getMetricLabel(metric, i18n.language)}
       subtitle={t('readings.countAndMean', {
-        count: readingCount,
-        number: formatNumber(readingCount),
-        mean: formatQuantity(series.mean, unit),
+        count: valueCount,
+        number: formatNumber(valueCount),
+        mean: formatQuantity(mean, unit),
       })}
-      onPress={() => onShow({ metricKey: getMetricKey(series), dayKey: lastDayKey })}
+      onPress={() => onShow(metric)}
     >
       <AppText variant="caption">
-        {`${formatQuantity(series.minimum, unit)} – ${formatQuantity(series.maximum, unit)}`}
-        {` · ${formatPeriod({ firstDayKey, lastDayKey })}`}
+        {`${formatQuantity(minimum, unit)} – ${formatQuantity(maximum, unit)} · ${days.join(' – ')}`}
       </AppText>
     </ListRow>
   );
 }
 
-export default function ImportMetricsCard({ manifest, timeZone, onShow }) {
+export default function ImportMetricsCard({ metrics, onShow }) {
   const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleMetrics = isExpanded ? metrics : metrics.slice(0, COLLAPSED_METRIC_COUNT);
   return (
     <Card title={t('imports.detail.metrics')}>
-      {manifest.datasets
-        .flatMap(({ columns, blocks }) => columns.map((column) => ({ ...column, chunks: blocks })))
-        .map((series, index) => (
-          <SeriesRow key={index} series={series} timeZone={timeZone} onShow={onShow} />
-        ))}
+      {visibleMetrics.map((metric) => (
+        <MetricRow key={metric.key} metric={metric} onShow={onShow} />
+      ))}
+      {visibleMetrics.length < metrics.length ? (
+        <Button
+          variant="text"
+          label={t('mapping.metrics.showAll', { number: metrics.length })}
+          onPress={() => setIsExpanded(true)}
+        />
+      ) : null}
     </Card>
   );
 }

@@ -1,146 +1,153 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import Banner from '../../components/Banner';
-import LoadingState from '../../components/LoadingState';
 import ScrollScreen from '../../components/ScrollScreen';
-import { useDataFileImport } from '../../hooks/imports/useDataFileImport';
+import { useDeviceChoices } from '../../hooks/imports/useDeviceChoices';
 import { useImportPreview } from '../../hooks/imports/useImportPreview';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import withField from '../withField';
-import DeviceQuestionCard, { NEW_DEVICE } from './DeviceQuestionCard';
+import DeviceQuestionCard from './DeviceQuestionCard';
 import FileSettingsCard from './FileSettingsCard';
 import FileSummaryCard from './FileSummaryCard';
 import ImportFooter from './ImportFooter';
-import MappingQuestions, { countOpenQuestions } from './MappingQuestions';
+import MappingQuestions from './MappingQuestions';
 import MetricsCard from './MetricsCard';
 import PositionsCard from './PositionsCard';
 import PositionWarning from './PositionWarning';
-import PreviewFailure from './PreviewFailure';
+import PreviewNotices from './PreviewNotices';
+import PreviewPlaceholder from './PreviewPlaceholder';
 import PreviewRowsCard from './PreviewRowsCard';
+import ProbePositionField from './ProbePositionField';
 import RefusalCard from './RefusalCard';
 import { replaceColumnRoles } from './columnRoles';
 
-/** The user's choices are the route's `mapping`, so they outlast a change of field. */
-function ImportPreviewScreen({ field, grid, navigation, route }) {
-  const { t } = useTranslation();
-  const { fieldId, kind, file, mapping = {} } = route.params;
-  const previewQuery = useImportPreview({ fieldId, file, mapping });
-  const importing = useDataFileImport();
-  const [deviceChoice, setDeviceChoice] = useState(null);
-  const allowLeave = useDiscardGuard(Object.keys(mapping).length > 0 && !importing.isPending);
+const SWAPPED_ROLES = { latitude: 'longitude', longitude: 'latitude' };
 
-  const preview = previewQuery.data;
-  if (!preview) {
-    return previewQuery.isFetching || !previewQuery.error ? (
-      <LoadingState label={t('mapping.readingFile', { fileName: file.name })} />
-    ) : (
-      <PreviewFailure
-        fileName={file.name}
-        error={previewQuery.error}
-        onRetry={previewQuery.refetch}
-        onBack={navigation.goBack}
-      />
-    );
+function PreviewForm({ field, grid, navigation, route, preview, draft }) {
+  // Unless the user chose a kind, the file's contents decide.
+  const { fieldId, importId, kind = preview.proposedKind ?? 'sensor' } = route.params;
+  const { query, mapping, changeMapping } = draft;
+  const deviceChoices = useDeviceChoices({
+    field,
+    kind,
+    preview,
+    onSelectDevice: draft.selectDevice,
+  });
+  const [isPositionOpen, setIsPositionOpen] = useState(false);
+  const importing = useMutation({
+    mutationFn: () =>
+      draft.importFile({ kind, mapping: preview.mapping, ...deviceChoices.request }),
+  });
+  const hasChoices = Object.keys(mapping).length > 0 || deviceChoices.hasAnswers;
+  const allowLeave = useDiscardGuard(hasChoices && !importing.isPending);
+
+  const editColumns = () => navigation.navigate('ImportColumns', route.params);
+  const swapCoordinates = () =>
+    changeMapping({ columns: replaceColumnRoles(preview.mapping.columns, SWAPPED_ROLES) });
+  function showResult(result) {
+    allowLeave();
+    const params = {
+      fieldId,
+      importId: result.importId,
+      ...(result.isDuplicate && { notice: 'duplicate' }),
+    };
+    if (importId) navigation.popTo('ImportDetail', params);
+    else navigation.replace('ImportDetail', params);
   }
 
-  const changeMapping = (changes) =>
-    navigation.setParams({ mapping: changes.tableName ? changes : { ...mapping, ...changes } });
-  const editColumns = () =>
-    navigation.navigate('ImportColumns', {
-      fileColumns: preview.columns,
-      mapping: { ...mapping, columns: preview.mapping.columns },
-    });
-  const swapCoordinates = () =>
-    changeMapping({
-      columns: replaceColumnRoles(preview.mapping.columns, {
-        latitude: 'longitude',
-        longitude: 'latitude',
-      }),
-    });
-
-  const isDuplicate = preview.importedKinds?.includes(kind);
-  const overlappingImports = isDuplicate ? [] : (preview.overlappingImports ?? []);
-  const isSameDevice = overlappingImports.some(({ deviceId }) => deviceId === deviceChoice);
-  const isDeviceOpen =
-    overlappingImports.length > 0 && !isSameDevice && deviceChoice !== NEW_DEVICE;
-  const importFile = () =>
-    importing.mutate(
-      {
-        fieldId,
-        kind,
-        file,
-        mapping: preview.mapping,
-        ...(isSameDevice && { deviceId: deviceChoice }),
-      },
-      {
-        onSuccess: (result) => {
-          allowLeave();
-          navigation.replace('ImportDetail', {
-            fieldId,
-            importId: result.importId,
-            isDuplicate: result.isDuplicate,
-          });
-        },
-      },
-    );
-
   const { refusal } = preview;
+  const { fixedPosition } = { ...preview.mapping, ...mapping };
+  const hasPositionField =
+    !deviceChoices.isFixed && Boolean(preview.hasFieldWideReadings || fixedPosition);
+  const openQuestionCount =
+    [...preview.questions, ...deviceChoices.questions].filter(({ isAnswered }) => !isAnswered)
+      .length + Number(hasPositionField && isPositionOpen);
   const footer = (
     <ImportFooter
       rowCount={preview.rowsOk}
-      openQuestionCount={refusal ? 0 : countOpenQuestions(preview) + isDeviceOpen}
-      isRefused={Boolean(refusal)}
-      isUpdating={previewQuery.isFetching}
+      openQuestionCount={refusal ? 0 : openQuestionCount}
+      isRefused={Boolean(refusal || query.error)}
+      isUpdating={query.isFetching}
       isImporting={importing.isPending}
-      error={importing.error}
-      onImport={importFile}
+      error={query.error ?? importing.error}
+      onRetry={query.error ? query.refetch : undefined}
+      onImport={() => importing.mutate(undefined, { onSuccess: showResult })}
     />
   );
   return (
     <ScrollScreen footer={footer}>
       {refusal ? (
         <RefusalCard
-          fileName={file.name}
+          fileName={preview.fileName}
           refusal={refusal}
           onEditColumns={editColumns}
           onSwapCoordinates={swapCoordinates}
         />
       ) : (
-        <FileSummaryCard fileName={file.name} kind={kind} field={field} preview={preview} />
+        <>
+          <FileSummaryCard kind={kind} field={field} preview={preview} />
+          <PreviewNotices
+            preview={preview}
+            kind={kind}
+            onChangeKind={(newKind) => navigation.setParams({ kind: newKind })}
+          />
+        </>
       )}
-      {isDuplicate ? <Banner message={t('mapping.duplicate')} /> : null}
       <PositionWarning
         positionCheck={preview.positionCheck}
         onSwapCoordinates={swapCoordinates}
-        onChangeField={(otherFieldId) => navigation.setParams({ fieldId: otherFieldId })}
+        onChangeField={importId ? null : (otherId) => navigation.setParams({ fieldId: otherId })}
       />
+      {deviceChoices.questions.map((question) => (
+        <DeviceQuestionCard
+          key={question.key}
+          field={field}
+          grid={grid}
+          question={question}
+          choices={deviceChoices}
+        />
+      ))}
       <MappingQuestions
         preview={preview}
         choices={mapping}
         onChange={changeMapping}
         onEditColumns={editColumns}
       />
-      <DeviceQuestionCard
-        imports={overlappingImports}
-        value={deviceChoice}
-        onChange={setDeviceChoice}
-      />
       {refusal ? null : (
         <>
-          <MetricsCard metrics={preview.metrics} onEditColumns={editColumns} />
+          <MetricsCard preview={preview} onChange={changeMapping} onEditColumns={editColumns} />
           <PositionsCard boundary={field.boundary} positionCheck={preview.positionCheck} />
           <PreviewRowsCard preview={preview} timeZone={field.timeZone} />
         </>
       )}
       <FileSettingsCard
         field={field}
-        grid={grid}
         mapping={{ ...preview.mapping, ...mapping }}
-        hasFieldWideReadings={preview.hasFieldWideReadings}
         onChange={changeMapping}
-      />
+      >
+        {hasPositionField ? (
+          <ProbePositionField
+            field={field}
+            grid={grid}
+            position={isPositionOpen ? undefined : fixedPosition}
+            onChange={(position) => {
+              setIsPositionOpen(position === undefined);
+              if (position !== undefined) changeMapping({ fixedPosition: position });
+            }}
+          />
+        ) : null}
+      </FileSettingsCard>
     </ScrollScreen>
   );
+}
+
+/** Previews the route's `uploadId`, or reads the file of its `importId` again. */
+function ImportPreviewScreen(props) {
+  const draft = useImportPreview(props.route.params);
+  // A failed update keeps the last preview, and with it the user's answers, on screen.
+  const [preview, setPreview] = useState(null);
+  if (draft.query.data && draft.query.data !== preview) setPreview(draft.query.data);
+  if (!preview) return <PreviewPlaceholder query={draft.query} onBack={props.navigation.goBack} />;
+  return <PreviewForm {...props} preview={preview} draft={draft} />;
 }
 
 export default withField(ImportPreviewScreen);

@@ -3,15 +3,12 @@ import Button from '../../components/Button';
 import { useFormatters } from '../../hooks/useFormatters';
 import DateAnswer from './DateAnswer';
 import QuestionCard from './QuestionCard';
-
-export function countOpenQuestions({ questions }) {
-  return questions.filter(({ isAnswered }) => !isAnswered).length;
-}
+import { getConfirmedColumns } from './columnRoles';
 
 /** What the file cannot settle. An answered question stays, so that the answer can be changed. */
 export default function MappingQuestions({ preview, choices, onChange, onEditColumns }) {
   const { t } = useTranslation();
-  const { formatDay, formatNumber } = useFormatters();
+  const { formatDay, formatNumber, formatValue } = useFormatters();
 
   function describeCandidate(reason, { value, result }) {
     const translateOption = (key, values) => t(`mapping.questions.${reason}.${key}`, values);
@@ -29,16 +26,30 @@ export default function MappingQuestions({ preview, choices, onChange, onEditCol
           : { label: result, subtitle: value };
       case 'midnightTimestamps':
         return { label: translateOption(value ? 'previousDay' : 'sameDay') };
+      case 'unknownUnit':
+        return {
+          label: value,
+          subtitle: translateOption('typical', { value: formatValue(result, value) }),
+        };
+      case 'bushelWeightLb':
+        return { label: translateOption(`crops.${value}`), subtitle: formatValue(value, 'lb/bu') };
       default:
         return { label: value };
     }
   }
 
-  return preview.questions.map(({ reason, key, example, candidates, ...question }) => {
+  return preview.questions.map(({ reason, key, example, candidates, columnIndex, ...question }) => {
     // A choice shows at once, before the server has applied it.
-    const isAnswered = question.isAnswered || key in choices;
-    const value = choices[key] ?? preview.mapping[key];
-    const answerQuestion = (answer) => onChange({ [key]: answer });
+    const isAboutUnit = reason === 'unknownUnit';
+    const getAnswer = (mapping) =>
+      isAboutUnit ? mapping.columns?.[columnIndex].unit || undefined : mapping[key];
+    const isAnswered = question.isAnswered || getAnswer(choices) !== undefined;
+    const value = getAnswer(choices) ?? getAnswer(preview.mapping);
+    const setUnit = (unit) =>
+      (choices.columns ?? getConfirmedColumns(preview)).map((column, index) =>
+        index === columnIndex ? { ...column, unit } : column,
+      );
+    const answerQuestion = (answer) => onChange({ [key]: isAboutUnit ? setUnit(answer) : answer });
     const cardProps = {
       title: t(`mapping.questions.${reason}.title`, { example }),
       hint: t(`mapping.questions.${reason}.hint`, { example }),
@@ -64,7 +75,7 @@ export default function MappingQuestions({ preview, choices, onChange, onEditCol
     }
     return (
       <QuestionCard
-        key={reason}
+        key={[reason, columnIndex].join()}
         {...cardProps}
         options={candidates.map((candidate) => ({
           value: candidate.value,

@@ -21,7 +21,7 @@ export default function PositionWarning({ positionCheck, onSwapCoordinates, onCh
       actionLabel: t('mapping.positions.swap'),
       onAction: onSwapCoordinates,
     };
-  } else if (otherField) {
+  } else if (otherField && onChangeField) {
     advice = {
       message: t('mapping.positions.otherField', {
         name: otherField.name,

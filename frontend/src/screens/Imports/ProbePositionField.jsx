@@ -1,5 +1,4 @@
-import { computeCentroid, findCellIndex, getCell } from '@barazda/core';
-import { useState } from 'react';
+import { computeInteriorPoint, findFieldCellIndex, getCell } from '@barazda/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ChoicePicker from '../../components/ChoicePicker';
@@ -10,22 +9,21 @@ import { useMarkers } from '../../hooks/markers/useMarkers';
 const WHOLE_FIELD = 'wholeField';
 const CELL = 'cell';
 
-/** Places the readings that have no coordinates at a marker or in a cell. */
-export default function ProbePositionField({ field, grid, position, onChange }) {
+/** Places readings at a marker or in a cell. `position` is undefined until that cell is tapped. */
+export default function ProbePositionField({ field, grid, position, hasFilePosition, onChange }) {
   const { t } = useTranslation();
   const { markers } = useMarkers(field.id);
-  const [isChoosingCell, setIsChoosingCell] = useState(false);
 
   const markerOptions = (markers ?? []).map(({ id, name, geometry }) => ({
     value: id,
     label: name,
     icon: 'location-outline',
-    position: computeCentroid(geometry),
+    position: computeInteriorPoint(geometry),
   }));
   const options = [
     {
       value: WHOLE_FIELD,
-      label: t('mapping.probe.wholeField'),
+      label: t(hasFilePosition ? 'mapping.probe.filePosition' : 'mapping.probe.wholeField'),
       icon: 'map-outline',
       position: null,
     },
@@ -33,22 +31,19 @@ export default function ProbePositionField({ field, grid, position, onChange }) 
     ...markerOptions,
   ];
   const placedOption = options.find((option) => String(option.position) === String(position));
-  const value = isChoosingCell || !placedOption ? CELL : placedOption.value;
-
-  function selectOption(selectedValue) {
-    setIsChoosingCell(selectedValue === CELL);
-    if (selectedValue !== CELL)
-      onChange(options.find((option) => option.value === selectedValue).position);
-  }
+  const value = placedOption?.value ?? CELL;
 
   return (
     <>
       <ChoicePicker
         label={t('mapping.probe.title')}
-        hint={t(value === CELL ? 'mapping.probe.cellHint' : 'mapping.probe.hint')}
+        hint={value === CELL ? t('mapping.probe.cellHint') : undefined}
         options={options}
         value={value}
-        onChange={selectOption}
+        onChange={(selected) =>
+          selected !== value &&
+          onChange(options.find((option) => option.value === selected).position)
+        }
       />
       {value === CELL ? (
         <View testID="probe-map" style={styles.map}>
@@ -57,7 +52,7 @@ export default function ProbePositionField({ field, grid, position, onChange }) 
             grid={grid}
             layer={null}
             markers={markers}
-            selectedCellIndex={position && findCellIndex(grid, ...position)}
+            selectedCellIndex={position && findFieldCellIndex(grid, ...position)}
             onSelectCell={(cellIndex) =>
               cellIndex !== null && onChange(getCell(grid, cellIndex).centroid)
             }

@@ -3,15 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import ErrorBanner from '../../components/ErrorBanner';
+import ListRow from '../../components/ListRow';
 import LoadingState from '../../components/LoadingState';
 import ScreenList from '../../components/ScreenList';
 import SectionTitle from '../../components/SectionTitle';
 import { READABLE_STYLE, SPACING } from '../../constants/theme';
 import { useImports } from '../../hooks/imports/useImports';
+import { useMetricCatalog } from '../../hooks/readings/useMetricCatalog';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import withField from '../withField';
 import ImportBadges from './ImportBadges';
-import ImportSummaryRow from './ImportSummaryRow';
+import ImportSummaryRow, { KIND_ICONS } from './ImportSummaryRow';
 import NewUploadCard from './NewUploadCard';
 
 function HistoryPlaceholder({ status, error }) {
@@ -30,8 +32,9 @@ function HistoryPlaceholder({ status, error }) {
 function UploadsScreen({ navigation, route, field, grid }) {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
-  const { fieldId, kind = 'sensor' } = route.params;
+  const { fieldId, kind } = route.params;
   const { imports, status, error } = useImports(fieldId);
+  const { devices } = useMetricCatalog(field);
 
   const renderImport = ({ item: record }) => (
     <View style={styles.item}>
@@ -58,10 +61,22 @@ function UploadsScreen({ navigation, route, field, grid }) {
           <NewUploadCard
             field={field}
             grid={grid}
-            kind={kind}
+            kind={kind ?? 'sensor'}
             onChangeKind={(selectedKind) => navigation.setParams({ kind: selectedKind })}
-            onFilePicked={(file) => navigation.navigate('ImportPreview', { fieldId, kind, file })}
+            onUploaded={(uploadId) =>
+              navigation.navigate('ImportPreview', { fieldId, kind, uploadId })
+            }
           />
+          {devices.length > 0 ? (
+            <Card>
+              <ListRow
+                icon={KIND_ICONS.sensor}
+                title={t('imports.devices.title')}
+                subtitle={t('imports.devices.count', { count: devices.length })}
+                onPress={() => navigation.navigate('SensorDevices', { fieldId })}
+              />
+            </Card>
+          ) : null}
           <SectionTitle>{t('imports.history.title')}</SectionTitle>
         </View>
       }

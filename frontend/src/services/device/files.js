@@ -12,4 +12,20 @@ async function shareFile({ name, mimeType, content }) {
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
 
-export const files = { pickFile, readBase64: ({ uri }) => new File(uri).base64(), shareFile };
+async function readBytes({ uri }, offset, byteCount) {
+  const handle = new File(uri).open();
+  try {
+    handle.offset = offset;
+    return handle.readBytes(byteCount);
+  } finally {
+    handle.close();
+  }
+}
+
+export const files = {
+  // Some Android document providers report no size.
+  pickFile: () => pickFile().then((file) => file && { ...file, size: new File(file.uri).size }),
+  readBytes,
+  readBase64: ({ uri }) => new File(uri).base64(),
+  shareFile,
+};

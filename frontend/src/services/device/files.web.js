@@ -12,6 +12,10 @@ async function readBase64({ uri }) {
   });
 }
 
+async function readBytes({ blob }, offset, byteCount) {
+  return new Uint8Array(await blob.slice(offset, offset + byteCount).arrayBuffer());
+}
+
 async function shareFile({ name, mimeType, content }) {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
@@ -20,4 +24,4 @@ async function shareFile({ name, mimeType, content }) {
   setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_URL_LIFETIME_MS);
 }
 
-export const files = { pickFile, readBase64, shareFile };
+export const files = { pickFile, readBytes, readBase64, shareFile };

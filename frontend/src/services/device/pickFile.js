@@ -4,6 +4,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 export async function pickFile() {
   const { assets } = await getDocumentAsync({ base64: false });
   if (!assets?.length) return null;
-  const [{ name, size, uri }] = assets;
-  return { name, size, uri };
+  const [{ name, size, uri, lastModified, file: blob }] = assets;
+  // An upload resumes only for the same `version`, so an edited file is never mixed with its parts.
+  return { name, size, uri, blob, version: String(lastModified || Date.now()) };
 }

@@ -5,7 +5,7 @@ import { convertFirestoreError } from './convertFirestoreError';
 import { createDocumentParser } from './createDocumentParser';
 import { isSessionActive } from './isSessionActive';
 import { listenWithRetry } from './listenWithRetry';
-import { createDocumentReader, createQueryReader } from './snapshotReaders';
+import { createChangeReader, createDocumentReader, createQueryReader } from './snapshotReaders';
 
 const FIRST_SNAPSHOT_TIMEOUT_MS = 30_000;
 
@@ -17,7 +17,9 @@ const FIRST_SNAPSHOT_TIMEOUT_MS = 30_000;
 export function connectSnapshots(session, store, options) {
   const { cacheKey, reference, isQuery, isPersisted = true, onServerData } = options;
   const cache = session.getService(createCache);
-  const readSnapshot = isQuery ? createQueryReader() : createDocumentReader();
+  const changeReader = options.isIncremental ? createChangeReader() : null;
+  const readSnapshot =
+    changeReader?.readSnapshot ?? (isQuery ? createQueryReader() : createDocumentReader());
   const parseDocuments = createDocumentParser(options.parse ?? ((document) => document));
   let isConnected = true;
 
@@ -44,10 +46,13 @@ export function connectSnapshots(session, store, options) {
   }
 
   async function restoreStoredCopy() {
-    const documents = await (isPersisted ? cache.read(cacheKey) : null);
+    const storedCopy = await (isPersisted ? cache.read(cacheKey) : null);
     if (!isConnected) return;
     try {
-      if (documents) publishDocuments(documents, true);
+      if (storedCopy) {
+        publishDocuments(changeReader ? storedCopy.documents : storedCopy, true);
+        changeReader?.restoreCopy(storedCopy);
+      }
     } catch {
       cache.remove(cacheKey);
     }
@@ -65,9 +70,10 @@ export function connectSnapshots(session, store, options) {
     const previousData = store.getState().data;
     const documents = readDocuments();
     const data = publishDocuments(documents, false);
-    if (data === previousData) return;
-    onServerData?.(data, previousData);
-    if (isPersisted) cache.write(cacheKey, documents);
+    if (data !== previousData) onServerData?.(data, previousData);
+    // A change that was already known still advances the cursor.
+    const isCopyStale = data !== previousData || (changeReader && !isEmpty);
+    if (isPersisted && isCopyStale) cache.write(cacheKey, changeReader?.getCopy() ?? documents);
   }
 
   function handleError(firestoreError) {
@@ -87,15 +93,21 @@ export function connectSnapshots(session, store, options) {
   const restoration = restoreStoredCopy();
   const runAfterRestoration = (handler) => (value) =>
     restoration.then(() => isConnected && handler(value)).catch(publishError);
-  const stopListener = listenWithRetry(
-    reference,
-    runAfterRestoration(handleSnapshot),
-    runAfterRestoration(handleError),
-  );
+  let stopListener = null;
+  function startListener(target) {
+    stopListener = listenWithRetry(
+      target,
+      runAfterRestoration(handleSnapshot),
+      runAfterRestoration(handleError),
+    );
+  }
+  if (changeReader)
+    runAfterRestoration(() => startListener(changeReader.restrictQuery(reference)))();
+  else startListener(reference);
 
   return () => {
     isConnected = false;
     clearTimeout(timeoutTimer);
-    stopListener();
+    stopListener?.();
   };
 }

@@ -7,18 +7,17 @@ function createSourceRegistry() {
   return { sources, dispose: () => sources.forEach((source) => source.dispose()) };
 }
 
-/** The session's one live source for `cacheKey`; `connect` is that of `createLiveSource`. */
-export function getLiveSource(session, cacheKey, connect) {
-  const { sources } = session.getService(createSourceRegistry);
-  if (!sources.has(cacheKey)) sources.set(cacheKey, createLiveSource(connect));
-  return sources.get(cacheKey);
-}
-
 function getSnapshotSource(session, createReference, options) {
-  return getLiveSource(session, options.cacheKey, (store) => {
-    const reference = createReference(session.services.firestore);
-    return connectSnapshots(session, store, { ...options, reference });
-  });
+  const { sources } = session.getService(createSourceRegistry);
+  if (!sources.has(options.cacheKey)) {
+    const connect = (store) =>
+      connectSnapshots(session, store, {
+        ...options,
+        reference: createReference(session.services.firestore),
+      });
+    sources.set(options.cacheKey, createLiveSource(connect));
+  }
+  return sources.get(options.cacheKey);
 }
 
 /**
@@ -31,6 +30,7 @@ function getSnapshotSource(session, createReference, options) {
  * @param {Function} [options.parse] maps one document `{ id, ...data }` to its value
  * @param {Function} [options.onServerData] `(data, previousData)`, when the server's data differs
  * @param {boolean} [options.isPersisted] false keeps no stored copy
+ * @param {boolean} [options.isIncremental] reads only documents updated since the stored copy
  */
 export function getLiveQuery(session, { createQuery, ...options }) {
   return getSnapshotSource(session, createQuery, { ...options, isQuery: true });

@@ -1,16 +1,9 @@
-import { DomainError } from '@barazda/core';
 import { doc, getDocFromServer, getDocsFromServer } from 'firebase/firestore';
 import { convertFirestoreError } from './convertFirestoreError';
 import { convertSnapshot } from './convertSnapshot';
 
-function requireConnection(session) {
-  if (!session.services.network.isOnline())
-    throw new DomainError('offline', 'The device is offline');
-}
-
 /** The document at `path`, or null if it is missing or refused: the rules do not tell which. */
 export async function loadDocument(session, path) {
-  requireConnection(session);
   try {
     const snapshot = await getDocFromServer(doc(session.services.firestore, path));
     return snapshot.exists() ? convertSnapshot(snapshot) : null;
@@ -22,7 +15,6 @@ export async function loadDocument(session, path) {
 
 /** The complete result of a query. Rejects with `offline` rather than returning part of it. */
 export async function loadDocuments(session, query) {
-  requireConnection(session);
   try {
     return (await getDocsFromServer(query)).docs.map(convertSnapshot);
   } catch (error) {

@@ -1,4 +1,4 @@
-import { DomainError, decodeChunk, getReadingChunkId } from '@barazda/core';
+import { decodeChunk, getReadingChunkId } from '@barazda/core';
 import { sum } from 'd3-array';
 import { doc, getDocFromServer } from 'firebase/firestore';
 import { LRUCache } from 'lru-cache';
@@ -10,7 +10,7 @@ const MAX_DECODED_BYTES = 48_000_000;
 
 /** Loads reading chunks from memory, then from the device's files, then from the server. */
 export function createChunkStore(session) {
-  const { fileStore, firestore, network } = session.services;
+  const { fileStore, firestore } = session.services;
   const decodedChunks = new LRUCache({ maxSize: MAX_DECODED_BYTES });
 
   const getImportDirectory = (fieldId, importId) =>
@@ -28,7 +28,6 @@ export function createChunkStore(session) {
 
   async function downloadChunk({ importId, chunkIndex }, path) {
     const chunkId = getReadingChunkId(importId, chunkIndex);
-    if (!network.isOnline()) throw new DomainError('offline', `No stored copy of ${chunkId}`);
     const snapshot = await getDocFromServer(doc(firestore, 'readings', chunkId)).catch((error) => {
       throw convertFirestoreError(error);
     });

@@ -1,5 +1,5 @@
 import { DomainError, buildMetricCatalog } from '@barazda/core';
-import { getLiveImports } from '../imports/getLiveImports';
+import { getLiveDeviceRecords, getLiveImports } from '../imports/liveImports';
 
 const SERVER_TIMEOUT_MS = 20_000;
 
@@ -25,6 +25,10 @@ function loadServerData(session, source) {
 
 /** The field's current metrics. Rejects with `offline` rather than list a part of them. */
 export async function loadMetricCatalog(session, field) {
-  const imports = await loadServerData(session, getLiveImports(session, field.id));
-  return buildMetricCatalog(imports, field.timeZone);
+  const [imports, deviceRecords] = await Promise.all(
+    [getLiveImports, getLiveDeviceRecords].map((getSource) =>
+      loadServerData(session, getSource(session, field.id)),
+    ),
+  );
+  return buildMetricCatalog(imports, field.timeZone, deviceRecords);
 }

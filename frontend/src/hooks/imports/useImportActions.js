@@ -1,14 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { shareOriginalFile } from '../../services/imports/uploads';
 import { useDialog } from '../useDialog';
 import { useSession } from '../useSession';
 
-export function useDeleteImport({ record, isOwner, onDeleted }) {
+export function useImportActions({ record, isOwner, onDeleted }) {
   const { t } = useTranslation();
   const { confirm, showToast } = useDialog();
-  const { callFunction, user } = useSession();
+  const session = useSession();
+  const isUploader = record?.createdBy === session.user.uid;
+  const download = useMutation({ mutationFn: () => shareOriginalFile(session, record) });
   const { mutate, isPending, isSuccess, error } = useMutation({
-    mutationFn: (importId) => callFunction('deleteImport', { importId }),
+    mutationFn: (importId) => session.callFunction('deleteImport', { importId }),
     onSuccess: () => showToast(t('imports.detail.deleted')),
   });
 
@@ -23,9 +26,12 @@ export function useDeleteImport({ record, isOwner, onDeleted }) {
   }
 
   return {
-    canDelete: record?.status !== 'parsing' && (isOwner || record?.createdBy === user.uid),
+    canEdit: record?.status !== 'parsing' && (isOwner || isUploader),
+    canDownload: isUploader && Boolean(record.uploadId),
+    downloadOriginal: () => download.mutate(),
+    isDownloading: download.isPending,
     confirmAndDelete,
     isDeleting: isPending || isSuccess,
-    error,
+    error: error ?? download.error,
   };
 }

@@ -1,0 +1,77 @@
+import { UPLOAD_PART_BYTES, assertUploadSize, getUploadLimitBytes } from '@barazda/core';
+import { range } from 'd3-array';
+import { Bytes, doc, getDocFromServer } from 'firebase/firestore';
+import pMap from 'p-map';
+
+/** Enough for the parts in flight over a weak mobile connection. */
+const PART_TIMEOUT_MS = 180_000;
+const CONCURRENT_PART_COUNT = 3;
+/** The server's own limit for reading a file. */
+export const FILE_CALL_OPTIONS = { timeoutMs: 300_000 };
+
+/**
+ * Uploads a `file` from `files.pickFile()` in parts and resolves to its `uploadId`. Uploading the
+ * same file again sends only the missing parts. Aborting `signal` discards what was sent.
+ */
+export async function uploadFile(session, file, { signal, onProgress }) {
+  const { name: fileName, size: byteCount, version: fileVersion } = file;
+  assertUploadSize(byteCount, getUploadLimitBytes(fileName));
+  async function sendPart(functionName, request, partIndex) {
+    const offset = partIndex * UPLOAD_PART_BYTES;
+    const bytes = await session.services.files.readBytes(
+      file,
+      offset,
+      Math.min(UPLOAD_PART_BYTES, byteCount - offset),
+    );
+    // eslint-disable-next-line es-x/no-uint8array-prototype-tobase64 -- This is Firestore's method.
+    const contentBase64 = Bytes.fromUint8Array(bytes).toBase64();
+    return session.callFunction(
+      functionName,
+      { ...request, contentBase64 },
+      { timeoutMs: PART_TIMEOUT_MS },
+    );
+  }
+
+  const { uploadId, missingPartIndexes } = await sendPart(
+    'startUpload',
+    { fileName, byteCount, fileVersion },
+    0,
+  );
+  let missingCount = missingPartIndexes.length;
+  const reportProgress = () =>
+    signal.aborted || onProgress(1 - missingCount / Math.ceil(byteCount / UPLOAD_PART_BYTES));
+  async function sendMissingPart(partIndex) {
+    await sendPart('uploadPart', { uploadId, partIndex }, partIndex);
+    missingCount--;
+    reportProgress();
+  }
+
+  reportProgress();
+  try {
+    await pMap(missingPartIndexes, sendMissingPart, { concurrency: CONCURRENT_PART_COUNT, signal });
+    return uploadId;
+  } finally {
+    // If this request fails, the upload expires instead.
+    if (signal.aborted) session.callFunction('cancelUpload', { uploadId }).catch(() => {});
+  }
+}
+
+/** Shares the file of an import as it was uploaded. The rules allow only its uploader. */
+export async function shareOriginalFile(session, { uploadId, fileName, byteCount }) {
+  const { files, firestore } = session.services;
+  const content = new Uint8Array(byteCount);
+  async function downloadPart(offset, partIndex) {
+    const snapshot = await getDocFromServer(
+      doc(firestore, 'uploadParts', `${uploadId}_${partIndex}`),
+    );
+    content.set(snapshot.get('content').toUint8Array(), offset);
+  }
+  await pMap(range(0, byteCount, UPLOAD_PART_BYTES), downloadPart, {
+    concurrency: CONCURRENT_PART_COUNT,
+  });
+  await files.shareFile({
+    name: fileName.replace(/[/\\]/g, '_'),
+    mimeType: 'application/octet-stream',
+    content,
+  });
+}
