@@ -29,7 +29,7 @@ test('the version 1 track becomes a draft beside a stored one, and both open', a
   expect(await findText(/^1\.69\sha$/)).toBeVisible();
   await pressControl('button', 'Save');
   await pressControl('button', 'It is straight, save');
-  await pressControl('button', /Stored field.*Ready to save/);
+  await pressControl('button', /Ready to save · 187\sm/);
   expect(await findText(/^0\.42\sha$/)).toBeVisible();
   expect(screen.getByDisplayValue('Maize')).toBeVisible();
 });

@@ -1,11 +1,6 @@
 import { DOCUMENT_FORMAT, computeCentroid, serializeGrid, validateBoundary } from '@barazda/core';
 import { FieldValue } from 'firebase-admin/firestore';
-
-async function findTimeZone([longitude, latitude]) {
-  // The default data set merges zones that agree since 1970; this one keeps each country's name.
-  const { find } = await import('geo-tz/all');
-  return find(latitude, longitude)[0];
-}
+import { findTimeZone } from './findTimeZone.js';
 
 /**
  * Validates the boundary and returns what a request determines of the `fields` and `gridCells`

@@ -29,7 +29,7 @@ const OverlayLayer = memo(function OverlayLayer({ viewport, renderOverlay }) {
   return <MapCanvas viewport={viewport}>{renderOverlay(viewport)}</MapCanvas>;
 });
 
-/** A north-up Web Mercator map. docs/maps.md describes its props and its ref. */
+/** A north-up Web Mercator map. It follows `initialBounds` until the user or `ref` moves it. */
 export default function MapView({
   ref,
   initialBounds,

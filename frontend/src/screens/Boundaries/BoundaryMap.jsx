@@ -29,6 +29,7 @@ const CROSSING_REASONS = ['polygonSelfIntersects', 'holeOutsidePolygon', 'holesO
 const CROSSING_MARGIN_M = 60;
 // Keeps every handle clear of the measurements, the buttons and the scale.
 const FIT_PADDING = { top: 60, right: 68, bottom: 44, left: 24 };
+const GAP_NOTICE_PADDING = { ...FIT_PADDING, top: 120 };
 
 function LivePosition({ viewport }) {
   return <PositionOverlay viewport={viewport} fix={useLocation().fix} />;
@@ -127,7 +128,7 @@ export default function BoundaryMap({ field, editor, hasTrack, onWalk, children 
       onPress={handlePress}
       findDragTarget={drawing.mapProps.findDragTarget}
       renderOverlay={renderOverlay}
-      fitPadding={FIT_PADDING}
+      fitPadding={gaps.length > 0 ? GAP_NOTICE_PADDING : FIT_PADDING}
       controls={
         <>
           <MyPositionButton onLocated={centerMap} />

@@ -55,13 +55,18 @@ export default function BoundaryStatus({ editor }) {
 
   function getMessage() {
     if (saveError?.reason === 'offline') return t('fieldEditor.offline');
-    if (saveError) return t('fieldEditor.notSaved', { reason: getErrorMessage(saveError) });
+    if (saveError) {
+      const refusal = t('fieldEditor.notSaved', { reason: getErrorMessage(saveError) });
+      return walk.isKept && !validation.error
+        ? `${refusal} ${t('fieldEditor.draftKept')}`
+        : refusal;
+    }
     if (drawing.geometry && validation.error) return getErrorMessage(validation.error);
     if (walk.gapLengthM > 0) {
       return t('fieldEditor.gap.notice', { distance: formatDistance(walk.gapLengthM) });
     }
     if (isOnline) return null;
-    return t(walk.isKept ? 'fieldEditor.draftKept' : 'fieldEditor.needsConnection');
+    return t(walk.isKept ? 'fieldEditor.draftKeptOffline' : 'fieldEditor.needsConnection');
   }
 
   const message = getMessage();

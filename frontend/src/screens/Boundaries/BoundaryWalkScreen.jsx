@@ -1,4 +1,5 @@
 import { MAX_TRACK_ACCURACY_M, computeAreaHa } from '@barazda/core';
+import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Banner from '../../components/Banner';
@@ -8,8 +9,10 @@ import ScreenFooter from '../../components/ScreenFooter';
 import StatisticRow from '../../components/StatisticRow';
 import { SPACING } from '../../constants/theme';
 import { useBoundaryWalk } from '../../hooks/boundaries/useBoundaryWalk';
+import { useFields } from '../../hooks/fields/useFields';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
+import HeaderTitle from '../HeaderTitle';
 import DiscardTrackButton from './DiscardTrackButton';
 import TrackMap from './TrackMap';
 
@@ -56,6 +59,14 @@ function WalkSummary({ walk: { status, lengthM, boundary, fix } }) {
 export default function BoundaryWalkScreen({ navigation, route }) {
   const { t } = useTranslation();
   const walk = useBoundaryWalk(route.params ?? {}, navigation.setParams);
+
+  // Not withField: the recording must continue if the field is deleted, or a new walk starts.
+  const fieldName = useFields().fields.find(({ id }) => id === route.params?.fieldId)?.name;
+  useLayoutEffect(() => {
+    const renderTitle = ({ children }) => <HeaderTitle title={children} subtitle={fieldName} />;
+    navigation.setOptions({ headerTitle: fieldName && renderTitle });
+  }, [fieldName, navigation]);
+
   if (!walk.isLoaded) return <LoadingState />;
 
   function openInEditor() {

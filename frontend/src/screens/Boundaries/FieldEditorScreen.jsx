@@ -48,7 +48,7 @@ function FieldEditor({ navigation, route, field }) {
     field,
     draft,
     onSaved: () => closeEditor(t('fieldEditor.saved')),
-    onDraftKept: () => closeEditor(t('fieldEditor.draftKept')),
+    onDraftKept: () => closeEditor(t('fieldEditor.draftKeptOffline')),
   });
   const allowLeave = useDiscardGuard(editor.isDirty);
 

@@ -1,6 +1,7 @@
 import { computeTrackLengthM } from '@barazda/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import { useWalkDrafts } from '../../hooks/boundaries/useWalkDrafts';
@@ -19,11 +20,7 @@ export default function WalkDraftsCard({ onNavigate }) {
   function renderDraft({ id, fieldId, details, positions, isFinished, updatedAt }) {
     const field = fields.find((other) => other.id === fieldId);
     const lengthM = computeTrackLengthM(positions);
-    const facts = [
-      t(isFinished ? 'fields.drafts.finished' : 'fields.drafts.paused'),
-      formatDistance(lengthM),
-      updatedAt && formatDateTime(updatedAt),
-    ];
+    const status = t(isFinished ? 'fields.drafts.finished' : 'fields.drafts.paused');
     const screenName = isFinished ? 'FieldEditor' : 'BoundaryWalk';
     return (
       <View key={id} style={styles.row}>
@@ -31,11 +28,13 @@ export default function WalkDraftsCard({ onNavigate }) {
           icon="walk"
           tone="warning"
           title={details.name?.trim() || field?.name || t('fieldEditor.newTitle')}
-          subtitle={facts.filter(Boolean).join(' · ')}
+          subtitle={`${status} · ${formatDistance(lengthM)}`}
           trailing={null}
           onPress={() => onNavigate(screenName, { draftId: id, fieldId: field?.id })}
           style={styles.link}
-        />
+        >
+          {updatedAt ? <AppText variant="caption">{formatDateTime(updatedAt)}</AppText> : null}
+        </ListRow>
         <DiscardTrackButton lengthM={lengthM} onDiscard={() => removeDraft(id)} />
       </View>
     );
