@@ -4,6 +4,23 @@ import { randomLcg, randomNormal } from 'd3-random';
 
 export const WALK_FRAME = createLocalFrame([20.2, 47.1]);
 
+export const WALK_SHAPES = {
+  rectangle: '0,0 300,0 300,200 0,200',
+  L: '0,0 300,0 300,100 100,100 100,300 0,300',
+  U: '0,0 300,0 300,250 240,250 240,60 60,60 60,250 0,250',
+  notch: '0,0 200,0 200,200 106,200 106,40 94,40 94,200 0,200',
+  strip: '0,0 380,0 380,12 0,12',
+};
+export const WALK_SCENARIOS = [
+  { stopS: 60 },
+  { stopS: 180 },
+  { backtrackM: 12 },
+  { lapCount: 1.4 },
+  { lapCount: 2 },
+];
+
+export const parsePoints = (text) => text.split(' ').map((point) => point.split(',').map(Number));
+
 /**
  * Returns the positions that the app records, at one fix a second, on a walk around `corners` (in
  * metres). `seed` also selects the start, the direction and the rotation of the field. Drift is a

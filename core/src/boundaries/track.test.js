@@ -1,7 +1,13 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { cross, max, mean, pairs, range, sum } from 'd3-array';
-import { WALK_FRAME, simulateWalk } from '../../../test/fakes/simulateWalk.js';
+import {
+  WALK_FRAME,
+  WALK_SCENARIOS,
+  WALK_SHAPES,
+  parsePoints,
+  simulateWalk,
+} from '../../../test/fakes/simulateWalk.js';
 import { computeDistanceM, createPolygon } from '../geometry/index.js';
 import {
   convertTrackToBoundary,
@@ -11,8 +17,6 @@ import {
   validateBoundary,
 } from './index.js';
 import { computeSignedArea, listRingEdges, measureDistance } from './rings.js';
-
-const parsePoints = (text) => text.split(' ').map((point) => point.split(',').map(Number));
 
 /** Positions 5 m apart along each of `lines`. Nothing is recorded between two lines. */
 function createTrack(...lines) {
@@ -29,28 +33,14 @@ function createTrack(...lines) {
 }
 
 const RECTANGLE = '0,0 300,0 300,200 0,200';
-const SHAPES = {
-  rectangle: RECTANGLE,
-  L: '0,0 300,0 300,100 100,100 100,300 0,300',
-  U: '0,0 300,0 300,250 240,250 240,60 60,60 60,250 0,250',
-  notch: '0,0 200,0 200,200 106,200 106,40 94,40 94,200 0,200',
-  strip: '0,0 380,0 380,12 0,12',
-};
-const SCENARIOS = [
-  { stopS: 60 },
-  { stopS: 180 },
-  { backtrackM: 12 },
-  { lapCount: 1.4 },
-  { lapCount: 2 },
-];
 
 describe('walks with 2 m of drift save with the true area', () => {
-  for (const [shapeName, correlationS] of cross(Object.keys(SHAPES), [0, 30])) {
+  for (const [shapeName, correlationS] of cross(Object.keys(WALK_SHAPES), [0, 30])) {
     it(`${shapeName}, correlated over ${correlationS} s`, () => {
-      const corners = parsePoints(SHAPES[shapeName]);
+      const corners = parsePoints(WALK_SHAPES[shapeName]);
       const perimeterM = sum(listRingEdges(corners), (edge) => measureDistance(...edge));
       // The area error per metre of perimeter is comparable between shapes.
-      const offsetsM = cross(SCENARIOS, range(10)).map(([scenario], seed) => {
+      const offsetsM = cross(WALK_SCENARIOS, range(10)).map(([scenario], seed) => {
         const positions = simulateWalk({ corners, seed, correlationS, ...scenario });
         const boundary = convertTrackToBoundary(positions);
         const { areaHa, error } = validateBoundary(boundary, 10);
