@@ -7,6 +7,7 @@ const PASS_RADIUS_M = 15;
 const DEPARTURE_RADIUS_M = 30;
 const HEADING_DISTANCE_M = 25;
 const MAX_HEADING_OFFSET_M = 20;
+const MAX_CLOSING_DISTANCE_M = 60;
 const MAX_LOOP_COUNT = 24;
 const MIN_LAP_COVERAGE = 0.75;
 const COVERAGE_SAMPLE_COUNT = 32;
@@ -94,7 +95,7 @@ export function selectLap(points) {
   if (laps.length > 0) return laps.find((lap) => lap.areaM2 >= selectLargest(laps).minAreaM2).ring;
 
   // A walk that starts and ends in a narrow notch passes itself at the notch's mouth.
-  const isClosed = measureDistance(points[0], points.at(-1)) <= DEPARTURE_RADIUS_M;
+  const isClosed = measureDistance(points[0], points.at(-1)) <= MAX_CLOSING_DISTANCE_M;
   const candidates = loops.flatMap((loop) => {
     const remainder = loop.measureRemainder();
     if (loop.isRetraced) return [loop, remainder];

@@ -102,3 +102,9 @@ it('a cut corner and an unwalked side are gaps until each is corrected', () => {
   const corrected = createPolygon([parsePoints(RECTANGLE).map(WALK_FRAME.toPosition)]);
   assert.deepEqual(getLengthsM(selectUncorrectedGaps(gaps, corrected)), [200]);
 });
+
+it('a walk that stops 35 m before its start in a notch leaves the notch out', () => {
+  const positions = createTrack('94,100 94,200 0,200 0,0 200,0 200,200 106,200 106,40 94,40 94,65');
+  const { areaHa } = validateBoundary(convertTrackToBoundary(positions), 10);
+  assert.equal(areaHa.toFixed(3), '3.808');
+});
