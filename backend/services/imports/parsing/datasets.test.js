@@ -115,3 +115,19 @@ test('a file of several spots, or one without times, is no fixed device', async 
     assert.deepEqual(summarizeDataFile(await parseContent(lines), 'data.csv').sensorDevices, []);
   }
 });
+
+test('a saved mapping of version 1 keeps its names but no longer pools probes', async () => {
+  const columns = [
+    { role: 'timestamp' },
+    { role: 'ignore' },
+    { role: 'measurement', name: 'Topsoil', unit: '%' },
+  ];
+  const { series } = await parseContent(
+    ['Time,Probe,VWC', '2026-10-01 06:00,A,20', '2026-10-01 06:00,B,30'],
+    { findSavedMapping: () => ({ columns }) },
+  );
+  assert.deepEqual(
+    series.map(({ deviceName, metric }) => `${deviceName} ${metric}`),
+    ['A Topsoil', 'B Topsoil'],
+  );
+});

@@ -77,7 +77,7 @@ export async function createImportPreview({ caller, field, request }) {
     firstInvalidValue: result.firstInvalidValue,
     positionCheck,
     hasFieldWideReadings: datasets.some(({ longitudes }) => longitudes.includes(NaN)),
-    proposedKind: result.kind,
+    proposedKind: file.isStandardFormat ? null : result.kind,
     sensorDevices: summary.sensorDevices.map((device) => ({
       ...device,
       knownDeviceId: findKnownDevice(reading, device.nameInFile)?.id ?? null,

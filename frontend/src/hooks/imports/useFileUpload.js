@@ -12,7 +12,7 @@ const RESUMABLE_REASONS = [
   'uploadExpired',
 ];
 
-/** Picks and uploads a file, for `FileUploadButton`, then calls `onUploaded(uploadId)`. */
+/** Picks and uploads a file, for `FileUploadButton`, then calls `onUploaded(uploadId, fileName)`. */
 export function useFileUpload(onUploaded) {
   const session = useSession();
   const [progress, setProgress] = useState(0);
@@ -23,7 +23,7 @@ export function useFileUpload(onUploaded) {
   const startUpload = (file) =>
     uploading.mutate(
       { file, controller: new AbortController() },
-      { onSuccess: (uploadId) => onUploaded(uploadId) },
+      { onSuccess: (uploadId) => onUploaded(uploadId, file.name) },
     );
   const picking = useMutation({
     mutationFn: () => session.services.files.pickFile(),

@@ -44,15 +44,17 @@ export default function PreviewRowsCard({ preview, timeZone }) {
       getText: ({ timestamp }) => formatDateTime(Date.parse(timestamp), timeZone),
     },
     ...valueColumns,
-    {
+  ];
+  if (rows.some(({ position }) => position)) {
+    columns.push({
       title: t('mapping.rows.position'),
       width: 170,
       getText: ({ position }) =>
         position
           ? `${position[1].toFixed(5)}, ${position[0].toFixed(5)}`
           : t('mapping.probe.wholeField'),
-    },
-  ];
+    });
+  }
 
   const renderCells = (cellColumns, getText, textProps) =>
     cellColumns.map((column, index) => (

@@ -46,14 +46,14 @@ export async function uploadFile(session, file, { signal, onProgress }) {
     reportProgress();
   }
 
+  // If this request fails, the upload expires instead.
+  const discardUpload = () => session.callFunction('cancelUpload', { uploadId }).catch(() => {});
+  if (signal.aborted) discardUpload();
+  else signal.addEventListener('abort', discardUpload);
+
   reportProgress();
-  try {
-    await pMap(missingPartIndexes, sendMissingPart, { concurrency: CONCURRENT_PART_COUNT, signal });
-    return uploadId;
-  } finally {
-    // If this request fails, the upload expires instead.
-    if (signal.aborted) session.callFunction('cancelUpload', { uploadId }).catch(() => {});
-  }
+  await pMap(missingPartIndexes, sendMissingPart, { concurrency: CONCURRENT_PART_COUNT, signal });
+  return uploadId;
 }
 
 /** Shares the file of an import as it was uploaded. The rules allow only its uploader. */

@@ -14,15 +14,28 @@ function proposeTableColumns(table, referencePosition) {
     : columns;
 }
 
-/** The chosen or else the proposed columns, with a `quantityId` on each that stores values. */
-export function resolveColumns(table, chosenColumns, referencePosition) {
-  if (chosenColumns && chosenColumns.length !== table.columns.length) {
+/** A version 1 mapping, which has no `metrics`, had to ignore label and device columns. */
+function selectColumns(table, { requested, saved, referencePosition }) {
+  if (requested.columns || saved?.metrics) return requested.columns ?? saved.columns;
+  const proposedColumns = proposeTableColumns(table, referencePosition);
+  const hasNewRole = ({ role }, index) =>
+    role === 'ignore' && ['category', 'device'].includes(proposedColumns[index].role);
+  return (
+    saved?.columns.map((column, index) =>
+      hasNewRole(column, index) ? proposedColumns[index] : column,
+    ) ?? proposedColumns
+  );
+}
+
+/** The requested, saved or proposed columns, with a `quantityId` on each that stores values. */
+export function resolveColumns(table, sources) {
+  const columns = selectColumns(table, sources);
+  if (columns.length !== table.columns.length) {
     throw new DomainError(
       'invalidMapping',
-      `mapping.columns has ${chosenColumns.length} items; the file has ${table.columns.length} columns.`,
+      `mapping.columns has ${columns.length} items; the file has ${table.columns.length} columns.`,
     );
   }
-  const columns = chosenColumns ?? proposeTableColumns(table, referencePosition);
   const matches = matchQuantities(
     columns.map(({ role, name, unit, quantityId, moistureBasis }, index) => ({
       name: name ?? '',

@@ -62,7 +62,7 @@ export async function resolveMapping({
   if (tableNames.length > 1) {
     askQuestion('severalTables', 'tableName', { candidates: listCandidates(tableNames) }, null);
   }
-  const columns = resolveColumns(table, requested.columns ?? saved?.columns, referencePosition);
+  const columns = resolveColumns(table, { requested, saved, referencePosition });
   const valueIndexes = findRoleIndexes(columns, 'measurement', 'value');
   if (!saved && valueIndexes.some((index) => !table.columns[index].label)) {
     askQuestion('headerlessColumns', 'columns', { candidates: [] });
