@@ -1,9 +1,10 @@
-import { invitationSchema } from '@barazda/core';
+import { MAX_INVITATION_FIELD_COUNT, invitationSchema } from '@barazda/core';
+import { array } from 'yup';
 import { createCallable } from '../middleware/createCallable.js';
 import { createHttpsError } from '../middleware/createHttpsError.js';
 import { documentIdSchema } from '../middleware/documentIdSchema.js';
 import { activateInvitations } from '../services/members/activateInvitations.js';
-import { createInvitation } from '../services/members/createInvitation.js';
+import { createInvitations } from '../services/members/createInvitations.js';
 import { deleteMembership, deleteOwnMembership } from '../services/members/deleteMembership.js';
 
 const schema = invitationSchema.shape({ fieldId: documentIdSchema });
@@ -15,10 +16,20 @@ function requireVerifiedEmail(caller) {
   throw createHttpsError('permission-denied', 'emailNotVerified', message);
 }
 
-export const inviteMember = createCallable({ schema }, async ({ data, caller }) => {
-  requireVerifiedEmail(caller);
-  await createInvitation(caller, data);
-});
+export const inviteMember = createCallable(
+  {
+    schema: schema.shape({
+      otherFieldIds: array(documentIdSchema)
+        .max(MAX_INVITATION_FIELD_COUNT - 1)
+        .ensure(),
+    }),
+  },
+  async ({ data: { fieldId, otherFieldIds, email }, caller }) => {
+    requireVerifiedEmail(caller);
+    const fieldIds = [...new Set([fieldId, ...otherFieldIds])];
+    return { invitedCount: await createInvitations(caller, fieldIds, email) };
+  },
+);
 
 export const removeMember = createCallable({ schema }, ({ data, caller }) =>
   data.email === caller.email

@@ -71,6 +71,18 @@ describe('membership callables', () => {
     await user.call('inviteMember', request);
   });
 
+  it('invites to several fields at once: all of them or none, and each only once', async () => {
+    const email = createTestEmail();
+    const ownField = await createTestField(owner);
+    const foreignField = await createTestField(await createTestUser());
+    const inviteAlsoTo = (field) =>
+      owner.call('inviteMember', { fieldId, otherFieldIds: [field.fieldId], email });
+    await assertCallableError(inviteAlsoTo(foreignField), 'permission-denied', 'forbidden');
+    await inviteEmail(email);
+    assert.deepEqual(await inviteAlsoTo(ownField), { invitedCount: 1 });
+    await assertCallableError(inviteAlsoTo(ownField), 'invalid-argument', 'alreadyInvited');
+  });
+
   it('lets a member leave, but not remove another member', async () => {
     const member = await addTestMember(owner, fieldId);
     const otherMember = await addTestMember(owner, fieldId);

@@ -1,5 +1,8 @@
 import { object, string } from 'yup';
 
+/** Limit of one `inviteMember` request, which is written in a single commit. */
+export const MAX_INVITATION_FIELD_COUNT = 100;
+
 export const emailSchema = string()
   .trim()
   .lowercase()

@@ -1,8 +1,8 @@
+import { MAX_INVITATION_FIELD_COUNT } from '@barazda/core';
 import { collection, query, where } from 'firebase/firestore';
 import { getFieldCacheKey } from '../cache/storageKeys';
 import { getLiveDocument, getLiveQuery } from '../firestore/liveSources';
 
-const CONCURRENT_INVITATION_COUNT = 4;
 const DUPLICATE_REASONS = ['alreadyInvited', 'alreadyMember'];
 
 /** The live source of a field's members and invitations, which only its owner may read. */
@@ -30,20 +30,16 @@ export function getOwnerSource(session, fieldId) {
 export async function inviteToFields(session, { email, fieldIds, onProgress }) {
   let invitedCount = 0;
   let duplicateError;
-  async function inviteToField(fieldId) {
+  for (let start = 0; start < fieldIds.length; start += MAX_INVITATION_FIELD_COUNT) {
+    onProgress(start / fieldIds.length);
+    const [fieldId, ...otherFieldIds] = fieldIds.slice(start, start + MAX_INVITATION_FIELD_COUNT);
+    const request = { fieldId, otherFieldIds, email };
     try {
-      await session.callFunction('inviteMember', { fieldId, email });
-      invitedCount += 1;
+      invitedCount += (await session.callFunction('inviteMember', request)).invitedCount;
     } catch (error) {
       if (!DUPLICATE_REASONS.includes(error.reason)) throw error;
       duplicateError = error;
     }
-  }
-  for (let start = 0; start < fieldIds.length; start += CONCURRENT_INVITATION_COUNT) {
-    onProgress(start / fieldIds.length);
-    await Promise.all(
-      fieldIds.slice(start, start + CONCURRENT_INVITATION_COUNT).map(inviteToField),
-    );
   }
   if (invitedCount === 0) throw duplicateError;
   return invitedCount;
