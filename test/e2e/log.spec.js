@@ -133,7 +133,7 @@ test('with 10,000 events the list reads one page and the calendar one month', as
   await page.addInitScript(recordFirestoreResponses);
   const countEventsRead = () =>
     page.evaluate(
-      () => new Set(window.firestoreResponseText.match(/documents\/events\/[\w-]+/g)).size,
+      () => new Set(window.firestoreResponseText.match(/documents\/events\/[0-9a-f-]{36}/g)).size,
     );
 
   await signIn(page, owner);
@@ -152,5 +152,5 @@ test('with 10,000 events the list reads one page and the calendar one month', as
     await page.mouse.wheel(0, 600);
     await expect(getButton(page, /Entry 5[1-9] /).first()).toBeAttached({ timeout: 200 });
   }).toPass({ intervals: [0] });
-  expect(await countEventsRead()).toBe(2 * PAGE_SIZE);
+  await expect.poll(countEventsRead).toBe(2 * PAGE_SIZE);
 });

@@ -14,9 +14,14 @@ import { getEventTitle } from './eventPresentation';
 /** An event of any source in full. `cellIndex` is an entry's cell, or -1. */
 export default function EventCard({ field, grid, event, cellIndex }) {
   const { t } = useTranslation();
-  const { formatDate, formatDateTime, formatNumber } = useFormatters();
+  const { formatDate, formatDateTime, formatDay, formatNumber } = useFormatters();
   const { importSummary, weatherSummary } = event;
   const formatOccurredAt = weatherSummary ? formatDate : formatDateTime;
+
+  function formatDataDays(periods) {
+    const dayKeys = new Set([periods[0].firstDayKey, periods[periods.length - 1].lastDayKey]);
+    return [...dayKeys].map((dayKey) => formatDay(dayKey)).join(' – ');
+  }
 
   function getLinkName() {
     if (event.markerName) return event.markerName;
@@ -43,6 +48,12 @@ export default function EventCard({ field, grid, event, cellIndex }) {
             label={t('records.event.rowsRejected')}
             value={formatNumber(importSummary.rowsRejected)}
           />
+          {importSummary.periods?.length > 0 ? (
+            <DetailRow
+              label={t('imports.detail.dataDays')}
+              value={formatDataDays(importSummary.periods)}
+            />
+          ) : null}
         </>
       ) : null}
       <DetailRow label={t('records.event.field')} value={field.name} />

@@ -39,9 +39,6 @@ export function getCollectionSource(session, collectionName, fieldId) {
   });
 }
 
-export const getMarkersSource = (session, fieldId) =>
-  getCollectionSource(session, 'markers', fieldId);
-
 export function getEventsSource(session, fieldId, filter) {
   return getLiveQuery(session, {
     ...createOptions(fieldId, `events${JSON.stringify(filter)}`),
