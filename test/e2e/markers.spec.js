@@ -204,12 +204,14 @@ test('a marker added offline stays the target as it syncs, and an edit keeps a c
   await getInput(page, 'Name').fill('Drain');
   await getButton(page, 'Save marker').click();
   await getButton(page, 'Walk to Drain').click();
+  await expect(guidance).toContainText('You have arrived');
   await context.setOffline(false);
   await expect.poll(readMarker).toMatchObject({ name: 'Drain' });
 
   await getButton(page, 'Markers').click();
   await getButton(page, 'Edit Drain').click();
   await getInput(page, 'Name').fill('Old drain');
+  await expect(guidance).toBeAttached();
   const changes = { note: 'Cleared', geometry: JSON.stringify(createPoint(0, 70)) };
   await (await loadMarker()).ref.update({ ...changes, updatedAt: new Date() });
   await getButton(page, 'Save marker').click();

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 import { createSimulatedSensors } from '../../dev/fakes/createSimulatedSensors';
 import { findText, pressControl, renderApp } from './renderApp';
 
 test('approximate location is named, with Settings, for AR, guidance and a new marker', async () => {
-  await renderApp(createSimulatedSensors({ locationPermission: 'approximate' }).services);
+  const { location } = createSimulatedSensors({ locationPermission: 'approximate' }).services;
+  const openSettings = jest.fn();
+  await renderApp({ location: { ...location, openSettings } });
   await pressControl('button', /Stored field/);
   expect(await findText(/^AR needs precise location/)).toBeVisible();
   await pressControl('button', 'Settings');
@@ -19,5 +20,5 @@ test('approximate location is named, with Settings, for AR, guidance and a new m
   await pressControl('button', 'At my position');
   expect(await findText(/only gets your approximate location/)).toBeVisible();
   await pressControl('button', 'Settings');
-  expect(Linking.openSettings).toHaveBeenCalledTimes(3);
+  expect(openSettings).toHaveBeenCalledTimes(3);
 });

@@ -1,7 +1,8 @@
 import { computeInteriorPoint, decodeGeometry, encodeGeometry } from '@barazda/core';
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRecords } from '../records/useRecords';
 import { useDialog } from '../useDialog';
 
 /** Field view's route parameters for guidance to a marker, to `{ name, geometry }`, or to nothing. */
@@ -19,18 +20,17 @@ export function useWalkTarget(markers) {
   const { t } = useTranslation();
   const { showToast } = useDialog();
   const navigation = useNavigation();
-  const { walkMarkerId, walkName = '', walkGeometry } = useRoute().params;
+  const { fieldId, walkMarkerId, walkName = '', walkGeometry } = useRoute().params;
   const marker = markers.find(({ id }) => id === walkMarkerId);
 
-  const previousMarkerRef = useRef(marker);
+  // Only a tombstone proves deletion: a snapshot can briefly lack a marker that has just synced.
+  const { records } = useRecords({ collectionName: 'markers', fieldId, includesDeleted: true });
+  const tombstone = records.find(({ id, deleted }) => deleted && id === walkMarkerId);
   useEffect(() => {
-    const previousMarker = previousMarkerRef.current;
-    previousMarkerRef.current = marker;
-    if (!marker && previousMarker && previousMarker.id === walkMarkerId) {
-      navigation.setParams(createWalkParams());
-      showToast(t('spatial.walk.markerDeleted', { name: previousMarker.name }));
-    }
-  }, [marker, walkMarkerId, navigation, showToast, t]);
+    if (!tombstone) return;
+    navigation.setParams(createWalkParams());
+    showToast(t('spatial.walk.markerDeleted', { name: tombstone.name }));
+  }, [tombstone, navigation, showToast, t]);
 
   return useMemo(() => {
     const target = marker ?? { name: walkName, geometry: decodeGeometry(walkGeometry) };
