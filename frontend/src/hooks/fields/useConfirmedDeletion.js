@@ -8,7 +8,7 @@ import { useErrorMessage } from '../useErrorMessage';
  * if the button is not "Delete", `confirm`.
  */
 export function useConfirmedDeletion(keyPrefix, deleteItem) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { confirm, showToast } = useDialog();
   const getErrorMessage = useErrorMessage();
 
@@ -22,7 +22,7 @@ export function useConfirmedDeletion(keyPrefix, deleteItem) {
     if (!isConfirmed) return false;
     try {
       await deleteItem(item);
-      showToast(t(`${keyPrefix}.done`));
+      if (i18n.exists(`${keyPrefix}.done`)) showToast(t(`${keyPrefix}.done`));
       return true;
     } catch (error) {
       showToast(getErrorMessage(error));
