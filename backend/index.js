@@ -7,6 +7,9 @@ const WEBSITE_BUNDLE_URL = new URL('./website.json', import.meta.url);
 
 export const {
   acceptInvites,
+  cancelUpload,
+  cleanUpImports,
+  computeCellValues,
   deleteAccount,
   deleteImport,
   finishAccountDeletions,
@@ -20,8 +23,11 @@ export const {
   renameAccount,
   restoreField,
   saveField,
+  startUpload,
   updateLastEventAt,
   updateRecordAsFieldOwner,
+  updateSensorDevice,
+  uploadPart,
   website,
 } = createFunctions({
   weatherProvider: createWeatherProviderFromEnvironment(process.env),

@@ -6,6 +6,9 @@ import { loadWebsiteBundle } from './loadWebsiteBundle.js';
 
 export const {
   acceptInvites,
+  cancelUpload,
+  cleanUpImports,
+  computeCellValues,
   deleteAccount,
   deleteImport,
   finishAccountDeletions,
@@ -19,8 +22,11 @@ export const {
   renameAccount,
   restoreField,
   saveField,
+  startUpload,
   updateLastEventAt,
   updateRecordAsFieldOwner,
+  updateSensorDevice,
+  uploadPart,
   website,
 } = createFunctions({
   weatherProvider: createWeatherProviderFromEnvironment(process.env) ?? createFakeWeatherProvider(),

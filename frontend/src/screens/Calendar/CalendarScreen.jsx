@@ -23,7 +23,6 @@ function CalendarScreen({ field, navigation }) {
   useLayoutEffect(() => {
     const params = { fieldId: field.id, ...(isMonthView && { dayKey }) };
     navigation.setOptions({
-      title: `${t('calendar.title')} · ${field.name}`,
       headerRight: () => (
         <IconButton
           color={COLORS.header}
@@ -35,7 +34,7 @@ function CalendarScreen({ field, navigation }) {
       ),
     });
     return () => navigation.setOptions({ headerRight: undefined });
-  }, [navigation, field.id, field.name, isMonthView, dayKey, t]);
+  }, [navigation, field.id, isMonthView, dayKey, t]);
 
   const viewOptions = Object.entries(VIEW_ICONS).map(([value, icon]) => ({
     value,
