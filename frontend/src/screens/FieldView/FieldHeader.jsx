@@ -1,40 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import AppText from '../../components/AppText';
+import { StyleSheet, View } from 'react-native';
 import IconButton from '../../components/IconButton';
-import { COLORS } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import HeaderTitle from '../HeaderTitle';
 import FieldMenuSheet from './FieldMenuSheet';
-
-/** Points taken by the back button and the two actions. */
-const HEADER_BUTTONS_WIDTH = 164;
 
 function FieldTitle({ field, grid }) {
   const { t } = useTranslation();
   const { formatArea, formatNumber } = useFormatters();
-  const maxWidth = useWindowDimensions().width - HEADER_BUTTONS_WIDTH;
   const cellCountText = t('fieldView.cellCount', {
     count: grid.cellCount,
     formattedCount: formatNumber(grid.cellCount),
   });
   return (
-    <View style={{ maxWidth }}>
-      <AppText
-        variant="title"
-        role="heading"
-        color={COLORS.lime}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.1}
-        style={styles.name}
-      >
-        {field.name}
-      </AppText>
-      <AppText variant="caption" color={COLORS.tint} numberOfLines={1} maxFontSizeMultiplier={1.1}>
-        {[formatArea(field.areaHa), cellCountText, field.crop].filter(Boolean).join(' · ')}
-      </AppText>
-    </View>
+    <HeaderTitle
+      title={field.name}
+      subtitle={[formatArea(field.areaHa), cellCountText, field.crop].filter(Boolean).join(' · ')}
+      actionCount={2}
+    />
   );
 }
 
@@ -81,6 +66,5 @@ export default function FieldHeader({ field, grid, isOwner, onNavigate }) {
 }
 
 const styles = StyleSheet.create({
-  name: { fontSize: 20, lineHeight: 24 },
   actions: { flexDirection: 'row' },
 });
