@@ -1,0 +1,130 @@
+import { greatest, sum } from 'd3-array';
+import { getBoundaryTest } from '../grid/index.js';
+import { getMarginTest } from '../grid/marginTest.js';
+import { createFlags, sumValues } from './arrays.js';
+import { measureRows } from './measureRows.js';
+import { getColumnUnit, listRateColumns } from './operationColumns.js';
+
+/** A task with this much of its flow at one field belongs to that field alone. */
+const WHOLE_TASK_SHARE = 0.98;
+const WHOLE_SHARE = { amount: 1, area: 1 };
+
+/** By the unit of a rate: the unit of its amount, and the machine's total with its factor. */
+export const AMOUNTS_BY_RATE_UNIT = {
+  't/ha': { unit: 't', totalId: 'mass', factor: 0.001 },
+  'kg/ha': { unit: 'kg', totalId: 'mass', factor: 1 },
+  'l/ha': { unit: 'l', totalId: 'volume', factor: 1 },
+  'seeds/ha': { unit: 'seeds', totalId: 'seedCount', factor: 1 },
+};
+
+const flagRows = ({ longitudes, latitudes }, isIncluded) =>
+  createFlags(longitudes.length, (row) => isIncluded(longitudes[row], latitudes[row]));
+
+function computeShare({ amounts, areasHa }, rowFlags) {
+  const [amount, area] = [amounts, areasHa].map(
+    (values) => sumValues(values, rowFlags) / sumValues(values),
+  );
+  return { amount: amount >= 0 ? amount : area || 0, area: area || 0 };
+}
+
+/**
+ * Divides a task's totals among `pieces` of `{ boundary, rowIndexes }`, one for each field that got
+ * rows of it. Returns each piece's `totalsShare`: the fractions `{ amount, area }`.
+ */
+export function shareTaskTotals(dataset, pieces) {
+  const [rateColumn] = listRateColumns(dataset);
+  if (!dataset.totals || !rateColumn || !dataset.bounds) return pieces.map(() => null);
+  const measures = measureRows(dataset, rateColumn);
+  const shares = pieces.map(({ rowIndexes }) => {
+    const rowFlags = new Uint8Array(dataset.rowCount);
+    for (const row of rowIndexes) rowFlags[row] = 1;
+    return computeShare(measures, rowFlags);
+  });
+  const largest = greatest(shares, ({ amount }) => amount);
+  const nearFlags = flagRows(dataset, getMarginTest(pieces[shares.indexOf(largest)].boundary));
+  if (computeShare(measures, nearFlags).amount < WHOLE_TASK_SHARE) return shares;
+  return shares.map((share) => (share === largest ? WHOLE_SHARE : { amount: 0, area: 0 }));
+}
+
+function sumByLabels({ columns, amounts, areasHa, moistures }, countedFlags) {
+  const labelEntries = ['machine', 'variety', 'crop', 'product']
+    .filter((role) => columns[role])
+    .map((role) => ({ role, ...columns[role] }));
+  const sumsByKey = new Map();
+  for (let row = 0; row < countedFlags.length; row++) {
+    if (!countedFlags[row]) continue;
+    let key = 0;
+    for (const { values, categories } of labelEntries)
+      key = key * (categories.length + 1) + (values[row] + 1 || 0);
+    if (!sumsByKey.has(key)) {
+      const labels = labelEntries.map(({ role, values, categories }) => [
+        role,
+        categories[values[row]],
+      ]);
+      sumsByKey.set(key, {
+        labels: Object.fromEntries(labels),
+        amount: 0,
+        areaHa: 0,
+        water: 0,
+        testedAmount: 0,
+      });
+    }
+    const sums = sumsByKey.get(key);
+    sums.amount += amounts[row];
+    sums.areaHa += areasHa[row];
+    // A moisture sensor without a sample logs 0.
+    if (moistures?.[row] > 0 && moistures[row] < 100) {
+      sums.water += amounts[row] * moistures[row];
+      sums.testedAmount += amounts[row];
+    }
+  }
+  return [...sumsByKey.values()];
+}
+
+/**
+ * What a dataset's `measures` add to the field with `boundary`: `parts`, one for each machine,
+ * variety, crop and product, and the rows' `insideFlags`. A part's `origin` is 'totals' (the
+ * machine's own), 'sharedTotals', 'rows' or 'estimate'; `loggedAmount` is the sum of its rows.
+ */
+export function computeFieldParts(dataset, measures, boundary) {
+  const { totals, totalsShare } = dataset;
+  const { columns, amountColumn, isEstimate } = measures;
+  const insideFlags = flagRows(dataset, getBoundaryTest(boundary));
+  const nearFlags = insideFlags.includes(0)
+    ? flagRows(dataset, getMarginTest(boundary))
+    : insideFlags;
+  const isWhole = computeShare(measures, nearFlags).amount >= WHOLE_TASK_SHARE;
+  // The margin of a task that goes on beyond it is a neighbour's ground.
+  const share = isWhole ? WHOLE_SHARE : computeShare(measures, insideFlags);
+  const sums = sumByLabels(measures, isWhole ? nearFlags : insideFlags);
+
+  const { totalId, factor } = AMOUNTS_BY_RATE_UNIT[getColumnUnit(columns.rate)];
+  const amountShare = share.amount * (totalsShare?.amount ?? 1);
+  const areaShare = share.area * (totalsShare?.area ?? 1);
+  const hasTotal = totals?.[totalId] > 0;
+  const amountScale = hasTotal
+    ? (totals[totalId] * factor * amountShare) / sum(sums, ({ amount }) => amount)
+    : 1;
+  const areaScale =
+    totals?.area > 0 ? (totals.area * areaShare) / sum(sums, ({ areaHa }) => areaHa) : 1;
+  const totalsOrigin = amountShare === 1 ? 'totals' : 'sharedTotals';
+  const rowsOrigin = isEstimate || columns.rate.quantityId === 'targetRate' ? 'estimate' : 'rows';
+
+  const parts = sums.map(({ labels, amount, areaHa, water, testedAmount }) => ({
+    ...labels,
+    origin: hasTotal ? totalsOrigin : rowsOrigin,
+    amount: amount * amountScale || 0,
+    loggedAmount: amount,
+    areaHa: areaHa * areaScale || 0,
+    moisturePct: water / testedAmount || totals?.grainMoisture || null,
+    ...(!hasTotal && {
+      isAtStandardMoisture: amountColumn?.moistureBasis === 'standard',
+      bushelWeightLb: amountColumn?.bushelWeightLb,
+    }),
+  }));
+  return {
+    insideFlags,
+    isPassingThrough: hasTotal && share.amount < 1 - WHOLE_TASK_SHARE,
+    parts: parts.filter(({ amount, areaHa }) => amount > 0 || areaHa > 0),
+  };
+}

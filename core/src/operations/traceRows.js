@@ -1,0 +1,186 @@
+import { range } from 'd3-array';
+import { estimateMedian, estimatePositiveMedian, listRuns } from './arrays.js';
+
+/** A longer step is a pause, during which the last flow did not go on. */
+const MIN_PAUSE_MS = 10_000;
+const PAUSE_STEP_FACTOR = 2.5;
+/** Times that advance in longer steps, such as bare dates, say nothing about a row's duration. */
+const MAX_CLOCK_STEP_MS = 120_000;
+const MAX_JUMP_M = 40;
+const MAX_SPEED_M_PER_MS = 0.008;
+/** Rows of one instant that are further apart than two sections are of two machines. */
+const MAX_SECTION_SPACING_M = 6.5;
+/** How many machines can share a file without a column that names them. */
+const MAX_OPEN_SEGMENT_COUNT = 4;
+/** GPS noise lengthens short steps, so distance and direction are measured over this length. */
+const CHORD_LENGTH_M = 8;
+
+export function measureStep({ xs, ys }, from, to) {
+  return Math.sqrt((xs[to] - xs[from]) ** 2 + (ys[to] - ys[from]) ** 2);
+}
+
+/** A stable counting sort of the rows in `order` by their non-negative integer `keys`. */
+function sortByKeys(order, keys) {
+  const offsets = new Int32Array(keys.reduce((largest, key) => Math.max(largest, key), 0) + 2);
+  for (let row = 0; row < keys.length; row++) offsets[keys[row] + 1]++;
+  for (let key = 1; key < offsets.length; key++) offsets[key] += offsets[key - 1];
+  const sorted = new Int32Array(order.length);
+  for (let index = 0; index < order.length; index++)
+    sorted[offsets[keys[order[index]]]++] = order[index];
+  return sorted;
+}
+
+/** Gives each row the segment whose last row is nearest, if the machine can have come from there. */
+function assignSegments(rows, order, pauseMs, hasExactTimes) {
+  const { times, machines } = rows;
+  const segments = new Int32Array(order.length);
+  const lastRows = [];
+  let segmentCount = 0;
+  for (let position = 0; position < order.length; position++) {
+    const row = order[position];
+    let slot = -1;
+    let nearestM = Infinity;
+    for (let index = 0; index < lastRows.length; index++) {
+      const gapMs = times[row] - times[lastRows[index]];
+      if (gapMs > pauseMs || machines[row] !== machines[lastRows[index]]) continue;
+      const stepM = measureStep(rows, lastRows[index], row);
+      const reachM =
+        hasExactTimes && gapMs === 0
+          ? MAX_SECTION_SPACING_M
+          : MAX_JUMP_M + MAX_SPEED_M_PER_MS * gapMs;
+      if (stepM < nearestM && stepM <= reachM) {
+        slot = index;
+        nearestM = stepM;
+      }
+    }
+    segments[row] = slot < 0 ? segmentCount++ : segments[lastRows[slot]];
+    if (slot < 0) slot = Math.min(lastRows.length, MAX_OPEN_SEGMENT_COUNT - 1);
+    for (; slot > 0; slot--) lastRows[slot] = lastRows[slot - 1];
+    lastRows[0] = row;
+  }
+  return segments;
+}
+
+/** Rows of one instant that lie across the implement are followed by a jump back to its other end. */
+function hasSectionRows({ xs, ys, times }, order) {
+  let balance = 0;
+  for (let index = 2; index < order.length; index++) {
+    const first = order[index - 2];
+    const last = order[index - 1];
+    const next = order[index];
+    if (times[next] === times[last]) continue;
+    const alignment =
+      (xs[last] - xs[first]) * (xs[next] - xs[last]) +
+      (ys[last] - ys[first]) * (ys[next] - ys[last]);
+    balance += times[first] === times[last] && alignment < 0 ? 1 : -1;
+  }
+  return balance > 0;
+}
+
+function mergeSections(rows, order, rowSegments, hasSections) {
+  const [pointIndexes, segments] = range(2).map(() => new Int32Array(order.length));
+  const [xs, ys] = range(2).map(() => new Float32Array(order.length));
+  const times = new Float64Array(order.length);
+  let point = -1;
+  for (let index = 0, rowCount = 0; index < order.length; index++) {
+    const row = order[index];
+    if (!hasSections || rowSegments[row] !== segments[point] || rows.times[row] !== times[point]) {
+      point++;
+      rowCount = 0;
+      times[point] = rows.times[row];
+      segments[point] = rowSegments[row];
+    }
+    rowCount++;
+    xs[point] += (rows.xs[row] - xs[point]) / rowCount;
+    ys[point] += (rows.ys[row] - ys[point]) / rowCount;
+    pointIndexes[row] = point;
+  }
+  const entries = Object.entries({ xs, ys, times, segments }).map(([name, values]) => [
+    name,
+    values.subarray(0, point + 1),
+  ]);
+  return { pointIndexes, points: Object.fromEntries(entries) };
+}
+
+/** Points with one timestamp share the time since the previous one. */
+function computeDurations({ times, segments }) {
+  const durations = new Float32Array(times.length).fill(NaN);
+  for (let start = 0, end = 1; start < times.length; start = end++) {
+    while (end < times.length && times[end] === times[start]) end++;
+    if (start === 0 || segments[start] !== segments[start - 1]) continue;
+    const duration = (times[start] - times[start - 1]) / 1000 / (end - start);
+    for (let point = start; point < end; point++) durations[point] = duration;
+  }
+  const usualDuration = estimatePositiveMedian(durations);
+  for (let point = 0; point < times.length; point++) durations[point] ||= usualDuration;
+  return durations;
+}
+
+function measureMotion(points, durations) {
+  const { xs, ys, segments } = points;
+  const count = xs.length;
+  const usualStepM =
+    estimateMedian(count, (point) =>
+      segments[point] === segments[point - 1] ? measureStep(points, point - 1, point) || NaN : NaN,
+    ) || 1;
+  const reach = Math.min(25, Math.ceil(CHORD_LENGTH_M / 2 / usualStepM));
+  const distances = new Float32Array(count).fill(usualStepM);
+  const directions = new Float32Array(count);
+  for (const [start, end] of listRuns(segments)) {
+    for (let point = start; point < end && end - start > 1; point++) {
+      const from = Math.max(start, point - reach);
+      const to = Math.min(end - 1, point + reach);
+      let elapsed = 0;
+      for (let other = from + 1; other <= to; other++) elapsed += durations[other] || 1;
+      distances[point] = (measureStep(points, from, to) * (durations[point] || 1)) / elapsed;
+      directions[point] = Math.atan2(ys[to] - ys[from], xs[to] - xs[from]);
+    }
+  }
+  return { distances, directions };
+}
+
+/**
+ * Reconstructs how a dataset's machines moved. A point is one position of a machine, and has
+ * several rows where each section is logged. A segment is a run of points without a pause or jump.
+ *
+ * Returns the rows' `xs` and `ys` in `frame`, their driving `order`, their `pointIndexes`, and
+ * `points`: `xs`, `ys`, `times`, `segments`, `durations` (s; NaN without a clock), `distances` (m)
+ * and `directions` (radians from east).
+ */
+export function traceRows({ times, longitudes, latitudes }, machineValues, frame) {
+  const count = times.length;
+  const [xs, ys, steps] = range(3).map(() => new Float32Array(count));
+  const rows = { times, xs, ys, machines: new Int32Array(count) };
+  const timeOrder = new Int32Array(count);
+  let isSorted = true;
+  for (let row = 0; row < count; row++) {
+    xs[row] = (longitudes[row] - frame.origin[0]) * frame.metersPerDegreeLon;
+    ys[row] = (latitudes[row] - frame.origin[1]) * frame.metersPerDegreeLat;
+    if (machineValues) rows.machines[row] = machineValues[row] + 1;
+    timeOrder[row] = row;
+    if (row > 0 && times[row] < times[row - 1]) isSorted = false;
+  }
+  if (!isSorted) timeOrder.sort((first, second) => times[first] - times[second] || first - second);
+
+  const machineOrder = sortByKeys(timeOrder, rows.machines);
+  for (let index = 1; index < count; index++)
+    steps[index] = times[machineOrder[index]] - times[machineOrder[index - 1]];
+  const clockStepMs = estimatePositiveMedian(steps);
+  const hasClock = clockStepMs <= MAX_CLOCK_STEP_MS;
+  const pauseMs = Math.max(MIN_PAUSE_MS, hasClock ? PAUSE_STEP_FACTOR * clockStepMs : 0);
+  const segments = assignSegments(rows, machineOrder, pauseMs, clockStepMs <= MIN_PAUSE_MS);
+  const order = sortByKeys(machineOrder, segments);
+
+  const hasSections = hasClock && hasSectionRows(rows, order);
+  const { pointIndexes, points } = mergeSections(rows, order, segments, hasSections);
+  const durations = hasClock
+    ? computeDurations(points)
+    : new Float32Array(points.xs.length).fill(NaN);
+  return {
+    xs,
+    ys,
+    order,
+    pointIndexes,
+    points: { ...points, durations, ...measureMotion(points, durations) },
+  };
+}
