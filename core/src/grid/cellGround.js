@@ -61,7 +61,7 @@ function divideEdgeSquare(grid, row, column, rings) {
         .map((otherCell) => createBisector(cell, otherCell));
       const clipToCell = (ring) => bisectors.reduce(clipRing, ring);
       const area = sum(rings, (ring) => computeSignedArea(clipToCell(ring)));
-      return { cellIndex: cell.cellIndex, ring: clipToCell(square), area };
+      return { cellIndex: cell.cellIndex, row, column, ring: clipToCell(square), clipToCell, area };
     })
     .filter(({ area }) => area > MIN_EXTENSION_AREA);
 }
@@ -103,8 +103,8 @@ function computeCellGround(grid) {
 
 /**
  * `areasHa` has each cell's area, and they add up to the field's. `squareFlags` is 1 for a cell
- * whose ground is exactly its square. `extensions` are convex `{ cellIndex, ring }` in grid
- * coordinates, not yet cut by the boundary.
+ * whose ground is exactly its square. `extensions` are the parts of the edge squares, each with its
+ * `cellIndex`, the square's `row` and `column`, and a convex `ring` that the boundary has not cut.
  */
 export function getCellGround(grid) {
   if (!groundsByGrid.has(grid)) groundsByGrid.set(grid, computeCellGround(grid));

@@ -2,15 +2,10 @@
 import { greatest } from 'd3-array';
 import polygonClipping from 'polygon-clipping';
 import { computeAreaHa } from '../geometry/index.js';
-import { convertToGridRings } from '../spatial/rings.js';
+import { convertToGridRings, snapCoordinate } from '../spatial/rings.js';
 import { getCellGround } from './cellGround.js';
 import { traceRegionRings } from './cellRegions.js';
 import { getCell, getGridPosition } from './cells.js';
-
-/** Snapping to about 0.02 mm makes the shared vertices of neighbouring extensions identical. */
-const SNAP_STEPS_PER_CELL = 2 ** 20;
-
-const snapCoordinate = (value) => Math.round(value * SNAP_STEPS_PER_CELL) / SNAP_STEPS_PER_CELL;
 
 /** Closes a ring of `[column, row]` and turns its y axis north, which keeps GeoJSON's winding. */
 const createClippingRing = (ring) =>

@@ -56,7 +56,10 @@ function buildExtensionLinePath(grid) {
       const start = ring.at(index - 1);
       const column = (start[0] + end[0] - 1) / 2 + (end[1] - start[1]) * EDGE_PROBE_FRACTION;
       const row = (start[1] + end[1] - 1) / 2 + (start[0] - end[0]) * EDGE_PROBE_FRACTION;
-      if (findNearestCell(grid, row, column).cellIndex === cellIndex) return;
+      const neighborIndex = findNearestCell(grid, row, column).cellIndex;
+      const isBetweenExtensions = findCellIndexAt(grid, Math.round(row), Math.round(column)) < 0;
+      // Of two extensions, the one with the lower index draws the edge that they share.
+      if (neighborIndex === cellIndex || (isBetweenExtensions && neighborIndex < cellIndex)) return;
       path += `M${formatPoint(start)}L${formatPoint(end)}`;
     });
   }

@@ -94,7 +94,7 @@ describe('a Sensor layer', () => {
     const { values, overlay } = await loadFiles(
       [{ rows: `${NOON} 20, 05-01T13:00 30` }],
       {},
-      { sensorDevices: [device] },
+      { sensorDevices: [{ ...device, deviceId: device.id }] },
     );
     assert.deepEqual([...values], [NaN, NaN, 25]);
     assert.deepEqual(overlay.points, [

@@ -13,7 +13,7 @@ import {
   VIEWPORT,
 } from '../../../test/support/projection.js';
 import { containsPosition } from '../geometry/index.js';
-import { findCellIndex } from '../grid/index.js';
+import { findFieldCellIndex } from '../grid/index.js';
 import { NO_DATA_CLASS } from '../layers/index.js';
 import { buildGroundPath, unprojectGroundPoint } from './arCamera.js';
 import { renderArFrame } from './arFrame.js';
@@ -62,7 +62,7 @@ test('tapping a drawn cell selects that cell', () => {
         const drawnClass = readUniformValue(readClass, pixel, 0.5);
         if (!classIndexes.includes(drawnClass)) continue;
         assert.equal(
-          classIndexes[findCellIndex(grid, ...unprojectGroundPoint(pixel, camera))],
+          classIndexes[findFieldCellIndex(grid, ...unprojectGroundPoint(pixel, camera))],
           drawnClass,
         );
         tapCount += 1;
@@ -126,7 +126,7 @@ test('labels do not overlap, and value labels sit on their cells', () => {
       assert.equal(findLabelAt(labels, { x: x + side * width, y: y + side * height }), label);
   }
   for (const { cellIndex, box } of valueLabels) {
-    assert.equal(findCellIndex(grid, ...unprojectGroundPoint(box, camera)), cellIndex);
+    assert.equal(findFieldCellIndex(grid, ...unprojectGroundPoint(box, camera)), cellIndex);
   }
 });
 

@@ -1,43 +1,29 @@
-import { mean } from 'd3-array';
-import { findCellIndexAt, findNearestCell } from '../grid/index.js';
+import { group } from 'd3-array';
+import { findCellIndexAt, getCellGround } from '../grid/index.js';
 import { NO_DATA_CLASS } from '../layers/index.js';
-import { clipToSquare, convertToGridRings, simplifyRing } from './rings.js';
+import { clipToSquare, convertToGridRings, removeOverlappingCuts, simplifyRing } from './rings.js';
 import { ALL_PLANES } from './view.js';
 
 const OUTLINE_TOLERANCE_PER_SIZE = 0.2;
-
-/** The cell nearest to the middle of `ring`, which is the field's part of an edge square. */
-function findGroundCellIndex(grid, ring) {
-  const [column, row] = [0, 1].map((axis) => mean(ring, (vertex) => vertex[axis]) - 0.5);
-  return findNearestCell(grid, row, column).cellIndex;
-}
+/** 3D merges at most this many cells a side, and AR draws larger blocks without a stroke. */
+const MAX_STROKED_BLOCK_SIZE = 8;
 
 /**
  * Builds the quadtree that AR and 3D draw from. A block is a square of `size` × `size` cells; one on
  * the boundary also has `rings`, its part of the field, so the outline holds at any level of detail.
  * In `blocks`, children precede their parent. `children` is north-west, north-east, south-west,
- * south-east, with null outside the field. A single square has the colour of its `groundCellIndex`,
- * which is the nearest cell if the square is not a cell itself.
+ * south-east, with null outside the field. The children of an edge square that is not a cell are
+ * its parts, each on the ground of the cell `groundCellIndex`.
  */
 export function buildBlockTree(grid, boundary) {
   const blocks = [];
+  const extensionsBySquare = group(
+    getCellGround(grid).extensions,
+    ({ row, column }) => `${row}_${column}`,
+  );
 
-  function createBlock(column, row, size, parentRings) {
-    const rings = parentRings && clipToSquare(parentRings, column, row, size);
-    if (rings?.length === 0) return null;
-    const half = size / 2;
-    const children =
-      size === 1
-        ? null
-        : [
-            createBlock(column, row, half, rings),
-            createBlock(column + half, row, half, rings),
-            createBlock(column, row + half, half, rings),
-            createBlock(column + half, row + half, half, rings),
-          ];
+  function addBlock({ column, row, size, rings }, children, cellIndex, groundCellIndex) {
     const tolerance = OUTLINE_TOLERANCE_PER_SIZE * (size - 0.75);
-    const cellIndex = size === 1 ? findCellIndexAt(grid, row, column) : -1;
-    const isEdgeSquare = size === 1 && cellIndex < 0;
     const block = {
       index: blocks.length,
       column,
@@ -45,11 +31,39 @@ export function buildBlockTree(grid, boundary) {
       size,
       children,
       cellIndex,
-      groundCellIndex: isEdgeSquare ? findGroundCellIndex(grid, rings[0]) : cellIndex,
+      groundCellIndex,
       rings: rings && rings.map((ring) => simplifyRing(ring, tolerance)),
     };
     blocks.push(block);
     return block;
+  }
+
+  function createEdgeParts(square) {
+    const extensions = extensionsBySquare.get(`${square.row}_${square.column}`) ?? [];
+    return extensions.map(({ cellIndex, clipToCell }) => {
+      const rings = square.rings.map(clipToCell).filter((ring) => ring.length > 2);
+      return addBlock({ ...square, rings }, null, -1, cellIndex);
+    });
+  }
+
+  function createBlock(column, row, size, parentRings) {
+    const rings = parentRings && clipToSquare(parentRings, column, row, size);
+    if (rings?.length === 0) return null;
+    const square = { column, row, size, rings };
+    if (rings && size <= MAX_STROKED_BLOCK_SIZE)
+      square.rings = removeOverlappingCuts(rings, column, row, size);
+    if (size === 1) {
+      const cellIndex = findCellIndexAt(grid, row, column);
+      return addBlock(square, cellIndex < 0 ? createEdgeParts(square) : null, cellIndex, cellIndex);
+    }
+    const half = size / 2;
+    const children = [
+      createBlock(column, row, half, rings),
+      createBlock(column + half, row, half, rings),
+      createBlock(column, row + half, half, rings),
+      createBlock(column + half, row + half, half, rings),
+    ];
+    return addBlock(square, children, -1, -1);
   }
 
   const boundaryRings = convertToGridRings(grid, boundary);
@@ -84,8 +98,8 @@ export function computeBlockClasses({ blocks }, classIndexes) {
       classSums[index] = classIndexes[cellIndex];
       dataCellCounts[index] = 1;
     }
-    for (let quadrant = 0; children && quadrant < 4; quadrant++) {
-      const child = children[quadrant];
+    for (let order = 0; children && order < children.length; order++) {
+      const child = children[order];
       if (!child) continue;
       classSums[index] += classSums[child.index];
       dataCellCounts[index] += dataCellCounts[child.index];
@@ -124,6 +138,10 @@ export function visitVisibleBlocks(
       const distance = plane.a * block.column + plane.b * block.row;
       if (distance + plane.maxPerSize * block.size + plane.maxOffset < 0) return;
       if (distance + plane.minPerSize * block.size + plane.minOffset < 0) clipMask |= 1 << index;
+    }
+    if (block.size === 1 && block.children) {
+      block.children.forEach((part) => visitBlock(part, clipMask));
+      return;
     }
     if (block.children === null || !shouldSplit(block)) {
       visitBlock(block, clipMask);

@@ -1,7 +1,15 @@
+/* eslint-disable es-x/no-set-prototype-difference -- polygonClipping is not a Set */
+import polygonClipping from 'polygon-clipping';
+
 // A ring is an open list of vertices [x, y, z, isOutline]. `isOutline` tells whether the edge that
 // ends at the vertex belongs to the original polygon, rather than to a cut made by clipping.
 
 const MIN_AREA_CELLS = 1e-4;
+const SNAP_STEPS_PER_CELL = 2 ** 20;
+
+/** Rounds to about 0.02 mm, so that vertices which separate cuts put in one place are identical. */
+export const snapCoordinate = (value) =>
+  Math.round(value * SNAP_STEPS_PER_CELL) / SNAP_STEPS_PER_CELL;
 
 function interpolateVertex(start, end, fraction, isOutline) {
   return [
@@ -58,6 +66,30 @@ export function clipToSquare(rings, column, row, size) {
   const area = clippedRings.reduce((total, ring) => total + computeSignedArea(ring), 0);
   if (area < MIN_AREA_CELLS) return [];
   return clippedRings.some((ring) => ring.some((vertex) => vertex[3])) ? clippedRings : null;
+}
+
+/**
+ * Where a hole or a bay crosses the square's side, the rings of `clipToSquare` run along that side
+ * and back. This encloses no area but shows as a stroke, so such rings are rebuilt without it.
+ */
+export function removeOverlappingCuts(rings, column, row, size) {
+  const cutCount = rings[0].filter(
+    (vertex, index) => !vertex[3] && rings[0].at(index - 1)[3],
+  ).length;
+  if (rings.length === 1 && cutCount < 2) return rings;
+  const polygons = rings.map((ring) => [
+    ring.map((vertex) => vertex.slice(0, 2).map(snapCoordinate)),
+  ]);
+  // The grid's own west and north sides, at 0, touch the boundary and are never a cut.
+  const isCut = (start, end) =>
+    [column, row].some(
+      (low, axis) =>
+        start[axis] === end[axis] && end[axis] > 0 && [low, low + size].includes(end[axis]),
+    );
+  return polygonClipping
+    .difference(...polygons)
+    .flat()
+    .map((ring) => ring.slice(1).map((end, index) => [...end, 0, !isCut(ring[index], end)]));
 }
 
 /** Calls `visitEdge(start, end)` for each edge of the original polygon. */
