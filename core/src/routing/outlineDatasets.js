@@ -45,10 +45,11 @@ function rasterizePoints({ eastings, northings }, pixelM) {
   const columnsByRow = new Map();
   for (let index = 0; index < eastings.length; index++) {
     const row = Math.floor(northings[index] / pixelM);
-    if (!columnsByRow.has(row)) columnsByRow.set(row, new Set());
-    columnsByRow.get(row).add(Math.floor(eastings[index] / pixelM));
+    if (!columnsByRow.has(row)) columnsByRow.set(row, []);
+    columnsByRow.get(row).push(Math.floor(eastings[index] / pixelM));
   }
-  return createMask(columnsByRow);
+  // Every closing fills such gaps, and filling them here leaves far fewer runs to dilate.
+  return createMask(columnsByRow, PASS_SPACINGS[0].closingRadius);
 }
 
 function convertToPolygons(mask, frame, pixelM) {
@@ -71,8 +72,13 @@ function convertToPolygons(mask, frame, pixelM) {
 /** A morphological closing joins the passes, and an opening then removes the roads. */
 function outlineTrack(points) {
   const trackMask = rasterizePoints(points, TRACK_PIXEL_M);
-  const candidates = PASS_SPACINGS.map(({ closingRadius, marginRadius }) => {
-    const coreMask = erodeMask(dilateMask(trackMask, closingRadius), closingRadius + ROAD_RADIUS);
+  let dilatedMask = trackMask;
+  const candidates = PASS_SPACINGS.map(({ closingRadius, marginRadius }, index) => {
+    dilatedMask = dilateMask(
+      dilatedMask,
+      closingRadius - (PASS_SPACINGS[index - 1]?.closingRadius ?? 0),
+    );
+    const coreMask = erodeMask(dilatedMask, closingRadius + ROAD_RADIUS);
     const mask = dilateMask(coreMask, ROAD_RADIUS + marginRadius);
     return { mask, enclosedCount: countSharedPixels(mask, trackMask) };
   });

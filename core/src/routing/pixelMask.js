@@ -43,23 +43,31 @@ const mergeRuns = (runs) =>
     0,
   );
 
-/** `columnsByRow` maps a row to the Set of its set columns. */
-export function createMask(columnsByRow) {
-  return mapRows(columnsByRow, (columns) =>
-    mergeRuns(Array.from(columns, (column) => [column, column + 1])),
-  );
+/** `columnsByRow` maps a row to its set columns. Gaps of up to `maxGap` pixels are set too. */
+export function createMask(columnsByRow, maxGap) {
+  return mapRows(columnsByRow, (columns) => {
+    const runs = [];
+    for (const column of new Int32Array(columns).sort()) {
+      const last = runs[runs.length - 1];
+      if (last && column - last[1] <= maxGap) last[1] = column + 1;
+      else runs.push([column, column + 1]);
+    }
+    return runs;
+  });
 }
 
 export function dilateMask(mask, radius) {
   const discRows = listDiscRows(radius);
-  const runsByRow = new Map();
-  for (const [row, runs] of mask) {
-    for (const [offset, halfWidth] of discRows) {
-      if (!runsByRow.has(row + offset)) runsByRow.set(row + offset, []);
-      runsByRow.get(row + offset).push(...mergeSortedRuns(runs, halfWidth));
-    }
-  }
-  return mapRows(runsByRow, mergeRuns);
+  const rows = new Set(
+    Array.from(mask.keys()).flatMap((row) => range(row - radius, row + radius + 1)),
+  );
+  return mapRows(rows.entries(), (row) =>
+    mergeRuns(
+      discRows.flatMap(([offset, halfWidth]) =>
+        mergeSortedRuns(mask.get(row + offset) ?? [], halfWidth),
+      ),
+    ),
+  );
 }
 
 export function erodeMask(mask, radius) {
