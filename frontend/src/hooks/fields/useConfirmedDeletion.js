@@ -4,8 +4,8 @@ import { useErrorMessage } from '../useErrorMessage';
 
 /**
  * Returns a function that asks, then calls `deleteItem(item)`. It resolves to whether the item was
- * deleted, and reports a failure itself. `keyPrefix` has the texts `title`, `message`, `done` and,
- * if the button is not "Delete", `confirm`.
+ * deleted, and reports a failure itself. `keyPrefix` has the texts `title`, `message`, `done` unless
+ * `deleteItem` reports its outcome, and `confirm` if the button is not "Delete".
  */
 export function useConfirmedDeletion(keyPrefix, deleteItem) {
   const { t, i18n } = useTranslation();
