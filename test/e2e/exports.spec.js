@@ -87,14 +87,27 @@ test('a treatment logged offline reaches the spray diary, and the field exports'
   expect(cells).toHaveLength(field.cellCount);
   expect(cells.filter((cell) => cell.Readings > 0)).toMatchObject([{ 'Mean (%)': 21.75 }]);
 
+  await page.route('**/documents:runQuery*', () => {});
+  await page.getByRole('radio', { name: /^Everything/ }).click();
+  await getButton(page, 'Export').click();
+  await expect(page.getByRole('progressbar', { name: 'Exporting: 0%' })).toBeVisible();
+  await getButton(page, 'Cancel').click();
+  await expect(page.getByText('Export cancelled. No file was saved.')).toBeVisible();
+  await page.unrouteAll();
+
   const archive = unzipSync(await downloadExport(page, /^Everything/));
   expect(Object.keys(archive)).toEqual([
-    'spray-diary.xlsx',
-    'events.xlsx',
-    'boundaries.geojson',
+    'account.json',
     'records.json',
     'sensor-readings-1.csv',
+    'events.xlsx',
+    'spray-diary.xlsx',
+    'boundaries.geojson',
   ]);
-  expect(strFromU8(archive['sensor-readings-1.csv']).trim().split('\r\n')).toEqual(READING_LINES);
+  expect(strFromU8(archive['sensor-readings-1.csv']).trim().split('\r\n')).toEqual(
+    READING_LINES.map(
+      (line, index) => `${line},${index === 0 ? 'file,device' : 'sensor.csv,sensor'}`,
+    ),
+  );
   expect(await readSheetRecords(archive['events.xlsx'])).toHaveLength(3);
 });

@@ -6,8 +6,9 @@ function normalizeCell(cell) {
 }
 
 /** The rows of an XLSX sheet as objects keyed by header, with dates as ISO 8601 without a zone. */
-export async function readSheetRecords(workbookBytes, sheet = 1) {
-  const [headers, ...rows] = await readSheet(Buffer.from(workbookBytes), sheet);
+export async function readSheetRecords(workbook, sheet = 1) {
+  const pieces = ArrayBuffer.isView(workbook) ? [workbook] : [...workbook];
+  const [headers, ...rows] = await readSheet(Buffer.concat(pieces), sheet);
   return rows.map((row) =>
     Object.fromEntries(headers.map((header, index) => [header, normalizeCell(row[index])])),
   );

@@ -1,14 +1,9 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
-import {
-  createDataset,
-  createMemoryLayerContext,
-  createPolygon,
-  createReadingFiles,
-  loadLayer,
-} from '@barazda/core';
+import { createDataset, createMemoryLayerContext, createPolygon, loadLayer } from '@barazda/core';
 
+import { exportReadingFiles } from '../../../test/support/exportReadingFiles.js';
 import { parseDataFile } from './parsing/parseDataFile.js';
 
 const timeZone = 'Europe/Budapest';
@@ -33,7 +28,6 @@ function createSeries({ getValue, hasPosition = () => true, ...properties }) {
       hasPosition(index) ? Number((origin + ((index * step) % 0.003)).toFixed(8)) : NaN,
     );
   return {
-    source: 'sensor',
     // Two devices report at the same times.
     times: createColumn((index) => START_MS + Math.floor(index / 2) * 600_000),
     deviceIndexes: createColumn((index) => index % 2),
@@ -46,7 +40,6 @@ function createSeries({ getValue, hasPosition = () => true, ...properties }) {
 
 const SERIES_LIST = [
   createSeries({
-    source: 'machine',
     metric: 'Hozam, kukorica "száraz"',
     unit: 't/ha',
     getValue: (index) => 7 + Math.sin(index),
@@ -62,7 +55,6 @@ const SERIES_LIST = [
   createSeries({
     metric: 'Rainfall',
     unit: 'mm',
-    quantityId: 'rainfall',
     getValue: (index) => (index % 4) / 10,
     hasPosition: () => false,
   }),
@@ -88,8 +80,9 @@ function splitByDevice(series) {
     ].map((key) => series[key].filter((_, index) => series.deviceIndexes[index] === id));
     const columns = [{ name: series.metric, unit: series.unit, values }];
     return {
-      id,
+      id: `${series.metric} ${id}`,
       kind: 'sensor',
+      fileName: 'logger.csv',
       datasets: [createDataset({ times, longitudes, latitudes, columns })],
     };
   });
@@ -97,14 +90,18 @@ function splitByDevice(series) {
 
 async function importFiles(files, format) {
   const importedFiles = [];
-  for (const [id, { content }] of files.entries()) {
+  for (const [id, { bytes }] of files.entries()) {
     const parsed = await parseDataFile({
-      bytes: Buffer.from(content),
+      bytes,
       fileName: `readings.${format}`,
       timeZone,
     });
     assert.deepEqual([parsed.rejectedRows, parsed.ambiguities], [[], []]);
-    importedFiles.push({ id, kind: 'sensor', datasets: parsed.datasets });
+    // As in assignSensorDevices, each name at a fixed spot is a device.
+    const datasets = parsed.datasets.map((dataset) =>
+      dataset.isStationary ? { ...dataset, deviceId: dataset.deviceName } : dataset,
+    );
+    importedFiles.push({ id, kind: 'sensor', datasets });
   }
   return importedFiles;
 }
@@ -118,7 +115,7 @@ describe('exported readings', () => {
     for (const [title, seriesList] of exportCases) {
       it(`re-import from ${format} to the same cell values: ${title}`, async () => {
         const importedFiles = await importFiles(
-          await createReadingFiles(seriesList, { timeZone, format }),
+          await exportReadingFiles(seriesList.flatMap(splitByDevice), { timeZone, format }),
           format,
         );
         for (const series of seriesList) {

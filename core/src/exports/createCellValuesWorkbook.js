@@ -1,15 +1,24 @@
-import { range } from 'd3-array';
-
 import { DomainError } from '../DomainError.js';
 import { getCell, getCellGround } from '../grid/index.js';
 import { loadLayer, resolveLayer } from '../layers/index.js';
 import { CELL_FORMATS, createWorkbook } from './createWorkbook.js';
-import { createColumnFactories } from './sheetColumns.js';
+import { roundToDigits } from './formatDecimal.js';
+import { createColumnFactories, roundValue } from './sheetColumns.js';
+
+/** Summing thousands of readings leaves an error beyond these digits, also where they cancel. */
+const roundStatistic = (value) => roundValue(roundToDigits(value, 12), 14);
+
+function* listCells(grid) {
+  for (let cellIndex = 0; cellIndex < grid.cellCount; cellIndex++) {
+    yield { cellIndex, ...getCell(grid, cellIndex) };
+  }
+}
 
 function createStatisticColumn({ label }, { unit, values, categories }) {
   return {
     header: unit ? `${label} (${unit})` : label,
-    getValue: ({ cellIndex }) => (categories ? categories[values[cellIndex]] : values[cellIndex]),
+    getValue: ({ cellIndex }) =>
+      categories ? categories[values[cellIndex]] : roundStatistic(values[cellIndex]),
   };
 }
 
@@ -30,7 +39,7 @@ export async function createCellValuesWorkbook(context, requestedSelection) {
   return createWorkbook([
     {
       name: localization.translate('exports.sheets.cellValues'),
-      rows: range(grid.cellCount).map((cellIndex) => ({ cellIndex, ...getCell(grid, cellIndex) })),
+      rows: listCells(grid),
       columns: [
         createColumn('cell', (row) => row.cellId),
         ...createPositionColumns((row) => row.centroid),

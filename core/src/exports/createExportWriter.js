@@ -1,7 +1,8 @@
-import { strToU8, zipSync } from 'fflate';
+import { strToU8 } from 'fflate';
 
-/** An archive is built in memory, which on a phone cannot hold years of photos at once. */
-const DEFAULT_MAX_ARCHIVE_BYTES = 80_000_000;
+import { createZipEncoder, encodeContent } from './contentStreams.js';
+
+const BUFFER_BYTE_COUNT = 2 ** 20;
 
 const FILE_TYPES = {
   csv: { mimeType: 'text/csv', compressionLevel: 1 },
@@ -12,67 +13,67 @@ const FILE_TYPES = {
     mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
     compressionLevel: 0,
   },
+  zip: { mimeType: 'application/zip', compressionLevel: 0 },
 };
 
 const getExtension = (path) => path.split('.').at(-1);
 
 /**
- * Collects the files of one export and passes `{ name, mimeType, content }` to `emitFile`: a single
- * file as it is, several as a ZIP archive, and numbered archives beyond `maxArchiveBytes`.
+ * Streams the files of one export to `writeBytes`: a single file as it is, several as a ZIP archive.
+ * `yieldControl` is awaited after every small piece of work, and stops the export by rejecting.
  */
-export function createExportWriter({
-  baseName,
-  emitFile,
-  maxArchiveBytes = DEFAULT_MAX_ARCHIVE_BYTES,
-}) {
-  const emittedNames = [];
-  let entries = [];
-  let byteCount = 0;
+export function createExportWriter({ writeBytes, yieldControl }) {
+  const bufferedPieces = [];
+  let bufferedByteCount = 0;
+  // Its content waits, unread, until it is known whether a second file follows.
+  let firstFile = null;
+  let zip = null;
 
-  async function emitNamedFile(name, mimeType, content) {
-    await emitFile({ name, mimeType, content });
-    emittedNames.push(name);
+  function flushBuffer() {
+    const bytes = new Uint8Array(bufferedByteCount);
+    let offset = 0;
+    for (const piece of bufferedPieces.splice(0)) {
+      bytes.set(piece, offset);
+      offset += piece.length;
+    }
+    bufferedByteCount = 0;
+    return writeBytes(bytes);
   }
 
-  function emitArchive({ isNumbered }) {
-    const content = zipSync(
-      Object.fromEntries(
-        entries.map(({ path, bytes }) => [
-          path,
-          [bytes, { level: FILE_TYPES[getExtension(path)].compressionLevel }],
-        ]),
-      ),
-    );
-    entries = [];
-    byteCount = 0;
-    const suffix = isNumbered ? `_${emittedNames.length + 1}` : '';
-    return emitNamedFile(`${baseName}${suffix}.zip`, 'application/zip', content);
+  async function writePieces(pieces) {
+    for (const piece of pieces) {
+      bufferedPieces.push(piece);
+      bufferedByteCount += piece.length;
+      if (bufferedByteCount >= BUFFER_BYTE_COUNT) await flushBuffer();
+      await yieldControl();
+    }
   }
+
+  const writeEntry = ({ path, content }) =>
+    writePieces(zip.encodeEntry(path, content, FILE_TYPES[getExtension(path)].compressionLevel));
 
   async function addFile(path, content) {
-    const bytes = typeof content === 'string' ? strToU8(content) : content;
-    if (entries.length > 0 && byteCount + bytes.length > maxArchiveBytes)
-      await emitArchive({ isNumbered: true });
-    entries.push({ path, bytes });
-    byteCount += bytes.length;
+    if (!firstFile) {
+      firstFile = { path, content };
+      return;
+    }
+    if (!zip) {
+      zip = createZipEncoder();
+      await writeEntry(firstFile);
+    }
+    await writeEntry({ path, content });
   }
 
   return {
     addFile,
     addBase64File: (path, contentBase64) => addFile(path, strToU8(atob(contentBase64), true)),
-    /** Emits the remaining files and resolves to the names of all that were emitted. */
+    /** Writes what remains. Resolves to `{ extension, mimeType }`, or null if no file was added. */
     async finishExport() {
-      if (entries.length === 1 && emittedNames.length === 0) {
-        const extension = getExtension(entries[0].path);
-        await emitNamedFile(
-          `${baseName}.${extension}`,
-          FILE_TYPES[extension].mimeType,
-          entries[0].bytes,
-        );
-      } else if (entries.length > 0) {
-        await emitArchive({ isNumbered: emittedNames.length > 0 });
-      }
-      return emittedNames;
+      if (!firstFile) return null;
+      await writePieces(zip ? zip.encodeEnd() : encodeContent(firstFile.content));
+      await flushBuffer();
+      const extension = zip ? 'zip' : getExtension(firstFile.path);
+      return { extension, mimeType: FILE_TYPES[extension].mimeType };
     },
   };
 }

@@ -1,4 +1,5 @@
 import { orientPolygon } from '../boundaries/rings.js';
+import { encodeJson } from './contentStreams.js';
 
 /** Markers are a file of their own, so that importing the boundaries creates no field from one. */
 export function createMarkersGeoJson(fieldRecords) {
@@ -9,5 +10,5 @@ export function createMarkersGeoJson(fieldRecords) {
       geometry: geometry.type === 'Polygon' ? orientPolygon(geometry) : geometry,
     })),
   );
-  return JSON.stringify({ type: 'FeatureCollection', features });
+  return encodeJson({ type: 'FeatureCollection', features });
 }

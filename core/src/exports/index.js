@@ -1,9 +1,12 @@
 export * from './computeProductAmounts.js';
+export { encodeJson } from './contentStreams.js';
 export * from './createCellValuesWorkbook.js';
 export * from './createExportWriter.js';
-export * from './createReadingFiles.js';
 export * from './createRecordsWorkbook.js';
 export * from './createSprayDiary.js';
 export * from './crops.js';
 export * from './fileNames.js';
+export * from './forEachPrefetched.js';
+export * from './fullCopy.js';
 export * from './geoJsonFiles.js';
+export * from './writeReadingFiles.js';

@@ -28,7 +28,7 @@ export function createColumnFactories({ translate, unitSystem }) {
   return {
     createColumn,
     createTextColumn: (key, getValue, width = 22) =>
-      createColumn(key, getValue, { width, isWrapped: true }),
+      createColumn(key, getValue, { width, format: CELL_FORMATS.wrappedText }),
     createTimeColumn: (key, timeKey) =>
       createColumn(key, (row) => createWallDate(row[timeKey], row.field.timeZone), {
         width: 18,

@@ -61,7 +61,7 @@ describe('createSprayDiary', () => {
     const geometry = { type: 'Point', coordinates: [20.0005, 47.0015] };
     const markers = [{ id: 'marker', name: 'Wet corner', geometry, deleted: true }];
     const [firstRow, ...otherRows] = await readSheetRecords(
-      await createSprayDiary([{ field, events: locateEntries(events, markers) }], METRIC),
+      createSprayDiary([{ field, events: locateEntries(events, markers) }], METRIC),
     );
 
     assert.deepEqual(
@@ -105,7 +105,7 @@ describe('createSprayDiary', () => {
       [{ id: 'marker', name: 'Headland', geometry: shape }],
     );
     const rows = await readSheetRecords(
-      await createSprayDiary([{ field: { ...field, boundary: shape }, events }], METRIC),
+      createSprayDiary([{ field: { ...field, boundary: shape }, events }], METRIC),
     );
     assert.deepEqual(
       rows.map((row) => containsPosition(shape, [row.longitude, row.latitude])),
@@ -116,13 +116,21 @@ describe('createSprayDiary', () => {
   it('keeps text that looks like a formula or markup as text', async () => {
     const texts = ['=1+1', '+36 30 123', '-5', '@SUM(A1)', '<f>1</f> & "quoted"', 'first\nsecond'];
     const events = texts.map((text) => createEvent('2026-06-01T04:00Z', { text }));
-    const workbook = await createSprayDiary([{ field, events, markers: [] }], METRIC);
+    const workbook = Buffer.concat([...createSprayDiary([{ field, events }], METRIC)]);
 
     assert.deepEqual(
       (await readSheetRecords(workbook)).map((row) => row.note),
       texts,
     );
     assert.doesNotMatch(strFromU8(unzipSync(workbook)['xl/worksheets/sheet1.xml']), /<f[ >]/);
+  });
+
+  it('escapes the characters that XML cannot hold', () => {
+    const events = [createEvent('2026-06-01T04:00Z', { text: 'a\u000Bb _x0041_ 🌽' })];
+    const archive = unzipSync(Buffer.concat([...createSprayDiary([{ field, events }], METRIC)]));
+    assert.ok(
+      strFromU8(archive['xl/worksheets/sheet1.xml']).includes('>a_x000B_b _x005F_x0041_ 🌽<'),
+    );
   });
 });
 
@@ -147,7 +155,7 @@ describe('createRecordsWorkbook', () => {
         createdAt: 0,
       },
     ];
-    const workbook = await createRecordsWorkbook([{ field, events, markers }], IMPERIAL);
+    const workbook = [...createRecordsWorkbook([{ field, events, markers }], IMPERIAL)];
     const [[event], [marker], [day]] = await Promise.all(
       ['events', 'markers', 'weather'].map((name) => readSheetRecords(workbook, name)),
     );

@@ -1,24 +1,35 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { runExport } from '../../services/exports/runExport';
+import { createStore } from '../../utils/createStore';
+import { useKeepAwake } from '../location/useKeepAwake';
 import { usePreferences } from '../usePreferences';
 import { useSession } from '../useSession';
 
-/** A mutation that runs an export in the user's language and units, with its `progress` (0 to 1). */
+/**
+ * A mutation that runs an export in the user's language and units, until `cancel` or unmounting.
+ * `progressStore` holds a number from 0 to 1, so that only its subscriber renders as it changes.
+ */
 export function useExport() {
   const { t } = useTranslation();
   const session = useSession();
   const { unitSystem } = usePreferences();
-  const [progress, setProgress] = useState(0);
+  const [progressStore] = useState(() => createStore(0));
+  const controllerRef = useRef(null);
   const mutation = useMutation({
-    onMutate: () => setProgress(0),
-    mutationFn: (request) =>
-      runExport(session, {
+    mutationFn(request) {
+      controllerRef.current = new AbortController();
+      return runExport(session, {
         ...request,
         localization: { translate: t, unitSystem },
-        onProgress: setProgress,
-      }),
+        signal: controllerRef.current.signal,
+        onProgress: progressStore.setState,
+      });
+    },
+    onSettled: () => progressStore.setState(0),
   });
-  return { ...mutation, progress };
+  useKeepAwake(mutation.isPending);
+  useEffect(() => () => controllerRef.current?.abort(), []);
+  return { ...mutation, progressStore, cancel: () => controllerRef.current?.abort() };
 }

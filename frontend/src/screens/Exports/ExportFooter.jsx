@@ -1,19 +1,35 @@
+import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
+import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import ProgressBar from '../../components/ProgressBar';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 
-function ExportStatus({ exporting: { isPending, progress, error, data: fileNames, variables } }) {
+function ExportProgress({ exporting: { progressStore, cancel } }) {
+  const { t } = useTranslation();
+  const progress = useSyncExternalStore(progressStore.subscribe, progressStore.getState);
+  return (
+    <>
+      <ProgressBar
+        label={t('exports.progress', { percent: Math.round(progress * 100) })}
+        progress={progress}
+      />
+      <AppText variant="caption">{t('exports.progressHint')}</AppText>
+      <Button variant="secondary" label={t('common.cancel')} onPress={cancel} />
+    </>
+  );
+}
+
+function ExportResult({ exporting: { isSuccess, error, data: fileName, variables } }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  if (isPending && progress > 0)
-    return <ProgressBar label={t('exports.preparing')} progress={progress} />;
+  if (error?.reason === 'exportCancelled') return <Banner message={getErrorMessage(error)} />;
   if (error)
     return <Banner tone="error" title={t('exports.failed')} message={getErrorMessage(error)} />;
-  if (!fileNames) return null;
-  return fileNames.length > 0 ? (
-    <Banner tone="success" title={t('exports.done')} message={fileNames.join('\n')} />
+  if (!isSuccess) return null;
+  return fileName ? (
+    <Banner tone="success" title={t('exports.done')} message={fileName} />
   ) : (
     <Banner message={t(`exports.types.${variables.exportType}.empty`)} />
   );
@@ -21,10 +37,11 @@ function ExportStatus({ exporting: { isPending, progress, error, data: fileNames
 
 export default function ExportFooter({ exporting, request, isConnected }) {
   const { t } = useTranslation();
+  if (exporting.isPending) return <ExportProgress exporting={exporting} />;
   return (
     <>
       {isConnected ? (
-        <ExportStatus exporting={exporting} />
+        <ExportResult exporting={exporting} />
       ) : (
         <Banner
           tone="warning"

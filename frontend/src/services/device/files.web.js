@@ -1,6 +1,6 @@
+import { createOutputFile } from './createOutputFile';
 import { pickFile } from './pickFile';
-
-const DOWNLOAD_URL_LIFETIME_MS = 60000;
+import { shareFile } from './shareFile';
 
 async function readBase64({ uri }) {
   const blob = await (await fetch(uri)).blob();
@@ -16,12 +16,4 @@ async function readBytes({ blob }, offset, byteCount) {
   return new Uint8Array(await blob.slice(offset, offset + byteCount).arrayBuffer());
 }
 
-async function shareFile({ name, mimeType, content }) {
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
-  link.download = name;
-  link.click();
-  setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_URL_LIFETIME_MS);
-}
-
-export const files = { pickFile, readBytes, readBase64, shareFile };
+export const files = { pickFile, readBytes, readBase64, createOutputFile, shareFile };

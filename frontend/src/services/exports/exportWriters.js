@@ -1,80 +1,99 @@
 import {
+  buildMetricCatalog,
   createCellValuesWorkbook,
   createDayPeriod,
   createFileName,
   createMarkersGeoJson,
-  createReadingFiles,
   createRecordsWorkbook,
   createSprayDiary,
+  describeImportForCopy,
+  encodeJson,
+  forEachPrefetched,
   formatBoundariesAsGeoJson,
   getPhotoFileName,
+  listCopiedRecordTypes,
+  listSensorDevices,
+  writeReadingFiles,
 } from '@barazda/core';
-import { loadPhoto } from '../records/loadPhoto';
-import { loadEvents, loadMarkers } from '../records/loadRecords';
-import { loadAllReadings } from '../readings/loadAllReadings';
+import { sum } from 'd3-array';
+import { loadChildDocuments, loadEventPhoto, loadFieldRecords } from './loadFieldRecords';
 
-const CONCURRENT_PHOTO_COUNT = 6;
+/** A workbook's rows are sorted in memory, so the next field starts another after this many. */
+const FULL_WORKBOOK_ROW_COUNT = 50_000;
+const LAYER_TIMEOUT_MS = 120_000;
+const READING_COLLECTIONS = ['imports', 'sensorDevices'];
+const EVENT_COLLECTIONS = ['events', 'markers'];
 
-function loadFieldRecords({ session, fields }, getEventFilter = () => ({})) {
-  return Promise.all(
-    fields.map(async (field) => {
-      const [events, markers] = await Promise.all([
-        loadEvents(session, field.id, getEventFilter(field)),
-        loadMarkers(session, field.id),
-      ]);
-      return { field, events, markers };
-    }),
-  );
-}
+/** Maps the progress of a step, from 0 to 1, onto the range from `start` to `end` of the whole. */
+const scaleProgress = (onProgress, start, end) => (fraction) =>
+  onProgress(start + fraction * (end - start));
 
-/** One field at a time, which bounds memory. Numbers keep fields of the same name apart. */
-async function writeFieldDirectories({ fields, onProgress }, writeDirectory) {
-  for (const [index, field] of fields.entries()) {
+/**
+ * Awaits `writeField(records, { directory, onProgress })` for one field at a time, which bounds
+ * memory. `loadingShare` is the part of a field's progress that loading its records stands for.
+ */
+function forEachField(job, { collectionNames, getEventFilter, loadingShare = 1 }, writeField) {
+  const { fields } = job;
+  const fractions = new Map();
+  const createFieldProgress = (field) => (fraction) =>
+    job.onProgress(sum(fractions.set(field, fraction).values()) / fields.length);
+  const loadRecords = (field) =>
+    loadFieldRecords(job, field, collectionNames, {
+      eventFilter: getEventFilter?.(field),
+      onProgress: scaleProgress(createFieldProgress(field), 0, loadingShare),
+    });
+  return forEachPrefetched(fields, loadRecords, async (records, field, index) => {
+    // The numbers keep fields of the same name apart.
     const directory = fields.length > 1 ? `${createFileName(String(index + 1), field.name)}/` : '';
-    await writeDirectory(field, directory, index);
-    onProgress((index + 1) / fields.length);
-  }
-}
-
-async function writeFieldReadings({ session, writer }, field, directory, format) {
-  const files = await createReadingFiles(await loadAllReadings(session, field), {
-    timeZone: field.timeZone,
-    format,
+    const onProgress = scaleProgress(createFieldProgress(field), loadingShare, 1);
+    await writeField(records, { directory, onProgress });
+    onProgress(1);
   });
-  for (const { source, partNumber, content } of files) {
-    await writer.addFile(`${directory}${source}-readings-${partNumber}.${format}`, content);
-  }
 }
 
-async function writeFieldPhotos({ session, writer }, { field, events }, directory) {
-  const photoEvents = events.filter((event) => event.photoUrl);
-  for (let startIndex = 0; startIndex < photoEvents.length; startIndex += CONCURRENT_PHOTO_COUNT) {
-    const batch = photoEvents.slice(startIndex, startIndex + CONCURRENT_PHOTO_COUNT);
-    const photos = await Promise.all(batch.map((event) => loadPhoto(session, event)));
-    for (const [index, contentBase64] of photos.entries()) {
-      const path = `${directory}photos/${getPhotoFileName(batch[index], field.timeZone)}`;
-      if (contentBase64) await writer.addBase64File(path, contentBase64);
-    }
-  }
+function writeFieldReadings(
+  { reader, writer },
+  { field, imports, sensorDevices },
+  { directory, ...options },
+) {
+  return writeReadingFiles({
+    ...options,
+    catalog: buildMetricCatalog(imports, field.timeZone, sensorDevices),
+    loadChunk: (chunk) => reader.loadChunk(field.id, chunk),
+    timeZone: field.timeZone,
+    addFile: (name, content) => writer.addFile(directory + name, content),
+  });
 }
 
-async function writeSprayDiary(job) {
-  const { writer, localization, firstDayKey, lastDayKey } = job;
-  const fieldRecords = await loadFieldRecords(job, (field) => ({
-    category: 'treatment',
-    ...createDayPeriod(firstDayKey, lastDayKey, field.timeZone),
-  }));
+function writeFieldPhotos(job, field, events, { directory, onProgress }) {
+  const loadPhoto = (event) => loadEventPhoto(job, event);
+  return forEachPrefetched(events, loadPhoto, async (contentBase64, event, index) => {
+    const path = `${directory}photos/${getPhotoFileName(event, field.timeZone)}`;
+    if (contentBase64) await job.writer.addBase64File(path, contentBase64);
+    onProgress((index + 1) / events.length);
+  });
+}
+
+function createEventWorkbooks({ writer, localization }) {
+  const fieldRecords = [];
+  let fileCount = 0;
+  const countRows = () =>
+    sum(fieldRecords, ({ events, markers }) => events.length + markers.length);
+  async function flushWorkbook() {
+    if (countRows() === 0) return;
+    const name = ++fileCount === 1 ? 'events.xlsx' : `events-${fileCount}.xlsx`;
+    await writer.addFile(name, createRecordsWorkbook(fieldRecords.splice(0), localization));
+  }
+  async function addField({ field, events, markers }) {
+    fieldRecords.push({ field, events, markers });
+    if (countRows() >= FULL_WORKBOOK_ROW_COUNT) await flushWorkbook();
+  }
+  return { addField, flushWorkbook };
+}
+
+async function writeDiaryFile({ writer, localization }, fieldRecords) {
   if (fieldRecords.every(({ events }) => events.length === 0)) return;
-  await writer.addFile('spray-diary.xlsx', await createSprayDiary(fieldRecords, localization));
-}
-
-async function writeRecords(job) {
-  const fieldRecords = await loadFieldRecords(job);
-  if (fieldRecords.every(({ events, markers }) => events.length + markers.length === 0)) return;
-  await job.writer.addFile(
-    'events.xlsx',
-    await createRecordsWorkbook(fieldRecords, job.localization),
-  );
+  await writer.addFile('spray-diary.xlsx', createSprayDiary(fieldRecords, localization));
 }
 
 async function writeGeometryFiles({ writer, fields }, fieldRecords) {
@@ -84,35 +103,98 @@ async function writeGeometryFiles({ writer, fields }, fieldRecords) {
   }
 }
 
-async function writeGeometry(job) {
-  const loadFieldMarkers = async (field) => ({
-    field,
-    markers: await loadMarkers(job.session, field.id),
+async function collectFieldRecords(job, options) {
+  const fieldRecords = [];
+  await forEachField(job, options, (records) => fieldRecords.push(records));
+  return fieldRecords;
+}
+
+async function writeSprayDiary(job) {
+  const getEventFilter = (field) => ({
+    category: 'treatment',
+    ...createDayPeriod(job.firstDayKey, job.lastDayKey, field.timeZone),
   });
-  await writeGeometryFiles(job, await Promise.all(job.fields.map(loadFieldMarkers)));
-}
-
-async function writeCellValues({ writer, layerContext, selection }) {
-  await writer.addFile('cell-values.xlsx', await createCellValuesWorkbook(layerContext, selection));
-}
-
-function writeReadings(job) {
-  return writeFieldDirectories(job, (field, directory) =>
-    writeFieldReadings(job, field, directory, job.readingFormat),
+  await writeDiaryFile(
+    job,
+    await collectFieldRecords(job, { collectionNames: EVENT_COLLECTIONS, getEventFilter }),
   );
 }
 
-async function writeEverything(job) {
-  const { writer, localization } = job;
-  const fieldRecords = await loadFieldRecords(job);
-  await writer.addFile('spray-diary.xlsx', await createSprayDiary(fieldRecords, localization));
-  await writer.addFile('events.xlsx', await createRecordsWorkbook(fieldRecords, localization));
-  await writeGeometryFiles(job, fieldRecords);
-  await writeFieldDirectories(job, async (field, directory, index) => {
-    await writer.addFile(`${directory}records.json`, JSON.stringify(fieldRecords[index]));
-    await writeFieldReadings(job, field, directory, 'csv');
-    await writeFieldPhotos(job, fieldRecords[index], directory);
+async function writeRecords(job) {
+  const workbooks = createEventWorkbooks(job);
+  await forEachField(job, { collectionNames: EVENT_COLLECTIONS }, workbooks.addField);
+  await workbooks.flushWorkbook();
+}
+
+async function writeGeometry(job) {
+  await writeGeometryFiles(job, await collectFieldRecords(job, { collectionNames: ['markers'] }));
+}
+
+async function writeCellValues({ task, writer, layerContext, selection, onProgress }) {
+  const workbook = await task.waitForResponse(
+    createCellValuesWorkbook(layerContext, selection),
+    LAYER_TIMEOUT_MS,
+  );
+  onProgress(1);
+  await writer.addFile('cell-values.xlsx', workbook);
+}
+
+function writeReadings(job) {
+  return forEachField(
+    job,
+    { collectionNames: READING_COLLECTIONS, loadingShare: 0 },
+    (records, options) =>
+      writeFieldReadings(job, records, { ...options, format: job.readingFormat }),
+  );
+}
+
+async function writeFieldCopy(job, records, { directory, onProgress }) {
+  const { field, events, imports, sensorDevices } = records;
+  const copy = {
+    ...records,
+    imports: imports.map(describeImportForCopy),
+    sensorDevices: listSensorDevices(imports, sensorDevices),
+  };
+  await job.writer.addFile(`${directory}records.json`, encodeJson(copy));
+  // A photo takes about as long as one column of one block.
+  const photoEvents = events.filter((event) => event.photoUrl);
+  const datasets = imports.flatMap(({ manifest }) => manifest.datasets);
+  const batchCount = sum(datasets, ({ blocks, columns }) => blocks.length * columns.length);
+  const readingShare = batchCount / (batchCount + photoEvents.length);
+  await writeFieldReadings(job, records, {
+    directory,
+    format: 'csv',
+    onProgress: scaleProgress(onProgress, 0, readingShare),
   });
+  await writeFieldPhotos(job, field, photoEvents, {
+    directory,
+    onProgress: scaleProgress(onProgress, readingShare, 1),
+  });
+}
+
+async function writeEverything(job) {
+  const account = {};
+  for (const { collectionName } of listCopiedRecordTypes('user')) {
+    account[collectionName] = await loadChildDocuments(job, collectionName, job.session.user.uid);
+  }
+  await job.writer.addFile('account.json', encodeJson(account));
+
+  const collectionNames = listCopiedRecordTypes('field').map((type) => type.collectionName);
+  const workbooks = createEventWorkbooks(job);
+  const farmRecords = [];
+  await forEachField(job, { collectionNames, loadingShare: 0.2 }, async (records, options) => {
+    const { field, events, markers } = records;
+    farmRecords.push({
+      field,
+      markers,
+      events: events.filter(({ category }) => category === 'treatment'),
+    });
+    await writeFieldCopy(job, records, options);
+    await workbooks.addField(records);
+  });
+  await workbooks.flushWorkbook();
+  await writeDiaryFile(job, farmRecords);
+  await writeGeometryFiles(job, farmRecords);
 }
 
 /**

@@ -1,8 +1,7 @@
-import { Timestamp } from 'firebase/firestore';
-
 function convertValue(value) {
   if (value === null || typeof value !== 'object') return value;
-  if (value instanceof Timestamp) return Math.floor(value.toMillis());
+  // Firestore and Firestore Lite each have their own Timestamp class.
+  if (typeof value.toMillis === 'function') return Math.floor(value.toMillis());
   if (Array.isArray(value)) return value.map(convertValue);
   const converted = {};
   for (const key of Object.keys(value)) converted[key] = convertValue(value[key]);
