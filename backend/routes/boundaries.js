@@ -1,15 +1,10 @@
-import { object, string } from 'yup';
 import { createCallable } from '../middleware/createCallable.js';
+import { fileRequestSchema } from '../middleware/dataFileRequestSchema.js';
 import { parseBoundaryFile as parseFile } from '../services/boundaries/parseBoundaryFile.js';
-import { decodeUpload } from '../services/files/index.js';
+import { FILE_FUNCTION_OPTIONS } from '../services/imports/storage/index.js';
+import { loadRequestFile } from '../services/uploads/index.js';
 
 export const parseBoundaryFile = createCallable(
-  {
-    schema: object({
-      fileName: string().strict().required().max(255),
-      contentBase64: string().strict().defined(),
-    }),
-    memory: '1GiB',
-  },
-  ({ data }) => parseFile({ bytes: decodeUpload(data.contentBase64), fileName: data.fileName }),
+  { schema: fileRequestSchema, ...FILE_FUNCTION_OPTIONS },
+  async ({ data, caller }) => parseFile(await loadRequestFile(caller.uid, data)),
 );

@@ -86,6 +86,7 @@ test('a parcel on a field updates it, and overlapping fields keep their fill', a
     content: JSON.stringify({ type: 'FeatureCollection', features }),
   });
   await expect(page.getByRole('img', { name: 'Map of the parcels' })).toContainText('Test field');
+  await page.reload();
   await page.getByRole('checkbox', { name: /Trial/, checked: false }).click();
   await pressButton(page, 'Create 1, update 1');
   await expect(page.getByRole('button', { name: /Test field/ })).toContainText(/12\.03\sha/);

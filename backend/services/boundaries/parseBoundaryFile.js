@@ -2,6 +2,7 @@ import { posix } from 'node:path';
 import {
   DEFAULT_CELL_SIZE_M,
   DomainError,
+  MAX_UPLOAD_BYTES,
   assertUploadSize,
   buildParcelName,
   chooseCellSize,
@@ -11,6 +12,7 @@ import {
   truncateParcelText,
   validateBoundary,
 } from '@barazda/core';
+import { isZipArchive } from '../files/index.js';
 import { extractClosedLines, extractPolygons } from './extractPolygons.js';
 import { describeAttributes, readAttributes } from './parcelAttributes.js';
 import { readBoundaryFeatures } from './readBoundaryFeatures.js';
@@ -73,9 +75,9 @@ function measureParcel(boundary, preferredCellSizeM) {
  * `name`, `areaHa` and `boundary`, and either `cellSizeM` or the `error` that prevents saving it.
  * `skippedCount` counts the features that have no polygon.
  */
-export async function parseBoundaryFile({ bytes, fileName }) {
-  assertUploadSize(bytes.length);
-  const allFeatures = await readBoundaryFeatures({ bytes, fileName });
+export async function parseBoundaryFile({ bytes, fileName, coordinateSystem }) {
+  assertUploadSize(bytes.length, isZipArchive(bytes) ? MAX_UPLOAD_BYTES : undefined);
+  const allFeatures = await readBoundaryFeatures({ bytes, fileName, coordinateSystem });
   const features = findPolygonFeatures(allFeatures);
   assertParcelLimits(features.flatMap((feature) => feature.polygons));
 

@@ -1,7 +1,11 @@
-import { isUtf8 } from 'node:buffer';
 import { DomainError } from '@barazda/core';
-import iconv from 'iconv-lite';
-import { decodeText, isIsoxmlArchive, isZipArchive, unpackArchive } from '../files/index.js';
+import {
+  decodeText,
+  detectEncoding,
+  isIsoxmlArchive,
+  isZipArchive,
+  unpackArchive,
+} from '../files/index.js';
 import { readShapefiles } from '../geodata/index.js';
 import { readGeoJsonFeatures } from './readGeoJsonFeatures.js';
 import { readPartfieldFeatures } from './readPartfieldFeatures.js';
@@ -17,7 +21,7 @@ const createFormatError = () =>
 /** An XML declaration names its code page. It is stale if the file was saved again as UTF-8. */
 function decodeDocument(bytes) {
   const codePage = XML_CODE_PAGE_PATTERN.exec(bytes.toString('latin1', 0, 100))?.[1];
-  return codePage && !isUtf8(bytes) ? iconv.decode(bytes, codePage) : decodeText(bytes);
+  return decodeText(bytes, detectEncoding(bytes, codePage));
 }
 
 async function readTextFeatures(bytes) {
@@ -32,14 +36,14 @@ async function readTextFeatures(bytes) {
 }
 
 /** An export often holds the same parcels in several formats, so only one format is read. */
-async function readArchiveFeatures(entries) {
+async function readArchiveFeatures(entries, coordinateSystem) {
   const findEntries = (pattern) => entries.filter(({ path }) => pattern.test(path));
   if (isIsoxmlArchive(entries)) return readPartfieldFeatures(entries);
 
   const addSourcePath = ({ path, features }) =>
     features.map((feature) => ({ ...feature, sourcePath: path }));
   if (findEntries(/\.shp$/i).length > 0)
-    return (await readShapefiles(entries)).flatMap(addSourcePath);
+    return (await readShapefiles(entries, coordinateSystem)).flatMap(addSourcePath);
 
   const textEntries = [/\.kml$/i, /\.geojson$/i, /\.json$/i]
     .map(findEntries)
@@ -52,8 +56,8 @@ async function readArchiveFeatures(entries) {
 }
 
 /** Returns `[{ geometry, properties, sourcePath? }]` in WGS 84. The content decides the format. */
-export async function readBoundaryFeatures({ bytes, fileName }) {
-  if (isZipArchive(bytes)) return readArchiveFeatures(unpackArchive(bytes));
+export async function readBoundaryFeatures({ bytes, fileName, coordinateSystem }) {
+  if (isZipArchive(bytes)) return readArchiveFeatures(unpackArchive(bytes), coordinateSystem);
   if (/\.(shp|shx|dbf|prj)$/i.test(fileName)) {
     throw new DomainError(
       'boundaryShapefileNotZipped',

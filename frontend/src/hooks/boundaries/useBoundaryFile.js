@@ -1,20 +1,18 @@
-import { useMutation } from '@tanstack/react-query';
-import { parseBoundaryFile } from '../../services/boundaries/boundaryFiles';
+import { useQuery } from '@tanstack/react-query';
+import { FILE_CALL_OPTIONS } from '../../services/imports/uploads';
+import { useFileUpload } from '../imports/useFileUpload';
 import { useSession } from '../useSession';
 
-/** Picks a boundary file and has the server parse it. Cancelling the picker changes nothing. */
-export function useBoundaryFile() {
+/** The `upload` of a boundary file, and the query `parsing` of the server's summary of `uploadId`. */
+export function useBoundaryFile(uploadId, onUploaded) {
   const session = useSession();
-  const parsing = useMutation({ mutationFn: (file) => parseBoundaryFile(session, file) });
-  const picking = useMutation({
-    mutationFn: () => session.services.files.pickFile(),
-    onSuccess: (file) => file && parsing.mutate(file),
+  const upload = useFileUpload(onUploaded);
+  const parsing = useQuery({
+    queryKey: ['boundaryFile', uploadId],
+    queryFn: () => session.callFunction('parseBoundaryFile', { uploadId }, FILE_CALL_OPTIONS),
+    enabled: Boolean(uploadId) && !upload.isUploading,
+    staleTime: Infinity,
+    gcTime: 0,
   });
-  return {
-    fileName: parsing.variables?.name,
-    summary: parsing.data,
-    isParsing: parsing.isPending,
-    error: picking.error ?? parsing.error,
-    pickFile: () => picking.mutate(),
-  };
+  return { upload, parsing };
 }

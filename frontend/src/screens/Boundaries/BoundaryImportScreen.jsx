@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
-import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ErrorBanner from '../../components/ErrorBanner';
 import ListRow from '../../components/ListRow';
 import LoadingState from '../../components/LoadingState';
 import ScrollScreen from '../../components/ScrollScreen';
+import FileUploadButton from '../../components/upload/FileUploadButton';
 import { useBoundaryFile } from '../../hooks/boundaries/useBoundaryFile';
 import ParcelPreview from './ParcelPreview';
 
@@ -16,25 +16,36 @@ const FORMAT_ICONS = {
   isoxml: 'hardware-chip-outline',
 };
 
-export default function BoundaryImportScreen({ navigation }) {
+export default function BoundaryImportScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { fileName, summary, isParsing, error, pickFile } = useBoundaryFile();
+  const { uploadId, fileName } = route.params ?? {};
+  const { upload, parsing } = useBoundaryFile(uploadId, (id, name) =>
+    navigation.setParams({ uploadId: id, fileName: name }),
+  );
+  const { data: summary, error } = upload.isUploading || upload.error ? {} : parsing;
 
-  if (isParsing) return <LoadingState label={t('fields.import.reading', { fileName })} />;
+  if (parsing.isFetching) return <LoadingState label={t('fields.import.reading', { fileName })} />;
   if (summary) {
     return (
       <ParcelPreview
         fileName={fileName}
         summary={summary}
-        onPickFile={pickFile}
+        onPickFile={upload.pickFile}
         onDone={() => navigation.goBack()}
       />
     );
   }
   const footer = (
     <>
-      <ErrorBanner error={error} />
-      <Button icon="folder-open-outline" label={t('fields.import.chooseFile')} onPress={pickFile} />
+      <ErrorBanner
+        error={error}
+        onRetry={error?.code === 'functions/invalid-argument' ? null : parsing.refetch}
+      />
+      <FileUploadButton
+        upload={upload}
+        icon="folder-open-outline"
+        label={t('fields.import.chooseFile')}
+      />
     </>
   );
   return (

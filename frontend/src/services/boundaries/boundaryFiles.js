@@ -1,22 +1,14 @@
 import {
-  assertUploadSize,
   formatBoundariesAsGeoJson,
   formatBoundariesAsKml,
   splitFieldRequests,
 } from '@barazda/core';
-import { uploadFile } from '../imports/uploadFile';
 import { waitUntilFieldListed } from '../fields/fieldList';
 
 const EXPORT_FORMATS = {
   geojson: { mimeType: 'application/geo+json', formatContent: formatBoundariesAsGeoJson },
   kml: { mimeType: 'application/vnd.google-earth.kml+xml', formatContent: formatBoundariesAsKml },
 };
-
-/** Resolves to the server's summary of a `file` from `files.pickFile()`. */
-export async function parseBoundaryFile(session, file) {
-  assertUploadSize(file.size);
-  return uploadFile(session, 'parseBoundaryFile', { file });
-}
 
 /** Updates the field of each request with a `fieldId` and creates the others, reporting the count. */
 export async function importFields(session, requests, onProgress) {
