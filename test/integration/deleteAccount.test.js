@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { resumeErasures } from '@barazda/backend/services/account/eraseAccount.js';
+import { resumeErasures } from '../../backend/services/account/eraseAccount.js';
 import { doc, setDoc } from 'firebase/firestore';
 import { FUNCTIONS_REGION, PROJECT_ID } from '../../dev/project.js';
 import { getPorts, LOOPBACK_HOST } from '../../dev/stack/config.js';
@@ -19,10 +19,10 @@ import { buildEntry, buildMarker, writeTestRecord } from '../support/records.js'
 const CSV = 'timestamp,metric,value,unit\n2026-05-01T10:00:00Z,moisture,31,%';
 const readDocument = async (path) => (await getAdminDatabase().doc(path).get()).data();
 
-async function listCollectionsOfField(fieldId) {
+async function listCollectionsWith(key, value) {
   const names = [];
   for (const collection of await getAdminDatabase().listCollections()) {
-    if (!(await collection.where('fieldId', '==', fieldId).get()).empty) names.push(collection.id);
+    if (!(await collection.where(key, '==', value).get()).empty) names.push(collection.id);
   }
   return names;
 }
@@ -36,11 +36,13 @@ test("erases the caller's fields, and keeps their records on other farms without
   await writeTestRecord(user, 'markers', buildMarker(user, fieldId));
   await importTestCsv(user, fieldId, CSV);
   await user.call('refreshWeather', { fieldId });
-  assert.equal((await listCollectionsOfField(fieldId)).length, 7);
+  assert.ok((await listCollectionsWith('fieldId', fieldId)).includes('readings'));
+  assert.ok((await listCollectionsWith('createdBy', user.uid)).includes('uploads'));
 
   await user.call('deleteAccount');
 
-  assert.deepEqual(await listCollectionsOfField(fieldId), []);
+  assert.deepEqual(await listCollectionsWith('fieldId', fieldId), []);
+  assert.deepEqual(await listCollectionsWith('createdBy', user.uid), ['events']);
   assert.equal(await readDocument(`fields/${fieldId}`), undefined);
   assert.equal(await readDocument(`users/${user.uid}`), undefined);
   assert.equal(await readDocument(`quotas/${user.uid}`), undefined);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { runAccountTransaction } from '@barazda/backend/middleware/runAccountTransaction.js';
-import { QUOTAS } from '@barazda/backend/services/account/quotas.js';
+import { runAccountTransaction } from '../../backend/middleware/runAccountTransaction.js';
+import { QUOTAS } from '../../backend/services/account/quotas.js';
 import englishTexts from '../../frontend/src/i18n/en/account.json' with { type: 'json' };
 import {
   assertCallableError,

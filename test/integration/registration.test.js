@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createRegistration } from '@barazda/backend/website/createRegistration.js';
+import { createRegistration } from '../../backend/website/createRegistration.js';
 import { signInWithEmailAndPassword } from 'firebase/auth';
 import { fetchEmailLinks } from '../../dev/fetchEmailLinks.js';
 import { getPorts, LOOPBACK_HOST } from '../../dev/stack/config.js';
