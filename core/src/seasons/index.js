@@ -1,0 +1,4 @@
+export * from './crops.js';
+export * from './findSeason.js';
+export { getHarvestYear } from './getHarvestYear.js';
+export * from './seasonRecords.js';
