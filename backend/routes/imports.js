@@ -17,8 +17,6 @@ import {
 import { removeStaleCellValues } from '../services/layers/storedCellValues.js';
 import { removeExpiredUploads } from '../services/uploads/index.js';
 
-export * from './uploads.js';
-
 export const importCsv = createCallable(
   {
     schema: dataFileRequestSchema.shape({

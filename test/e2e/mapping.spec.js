@@ -73,7 +73,7 @@ test('a file without a header is mapped once for its device, which can be rename
   const firstPath = await coloredCell.getAttribute('d');
   await pressButton(page, 'Uploads');
   await pressButton(page, /Sensors/);
-  await expect(page.getByText(/^19\.(75|8) °C$/).filter({ visible: true })).toBeVisible();
+  await expect(page.getByText('19.75 °C', { exact: true }).filter({ visible: true })).toBeVisible();
   await expectAccessible(page);
   await pressButton(page, /Probe A/);
   await getInput(page, 'Device name').fill('Hilltop');

@@ -7,5 +7,4 @@ export {
 } from './archive.js';
 export { assertTableSize } from './assertTableSize.js';
 export { decodeText, detectEncoding } from './decodeText.js';
-export { decodeUpload } from './decodeUpload.js';
 export { isIsoxmlArchive, readIsoxmlArchive } from './readIsoxmlArchive.js';

@@ -75,6 +75,13 @@ test('the mapping overrides a match, in a wide file and in a long one', async ()
 test('a column that names probes makes a device of each', async () => {
   const files = [
     [
+      'Time,Spot,VWC',
+      '2026-10-01 06:00,A,20',
+      '2026-10-01 06:00,B,30',
+      '2026-10-01 07:00,A,22',
+      '2026-10-01 07:00,B,30',
+    ],
+    [
       'Időpont;Szonda;Talajnedvesség (%)',
       '2026.10.01 6:00;A;20',
       '2026.10.01 6:00;B;30',

@@ -8,6 +8,7 @@ import Button from '../../components/Button';
 import ScrollScreen from '../../components/ScrollScreen';
 import { useImportPreview } from '../../hooks/imports/useImportPreview';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import withField from '../withField';
 import ColumnCard from './ColumnCard';
 import PreviewPlaceholder from './PreviewPlaceholder';
 import {
@@ -69,7 +70,7 @@ function ColumnsForm({ preview, onApply }) {
   );
 }
 
-export default function ImportColumnsScreen({ navigation, route }) {
+function ImportColumnsScreen({ navigation, route }) {
   const { query, changeMapping } = useImportPreview(route.params);
   if (!query.data) return <PreviewPlaceholder query={query} onBack={navigation.goBack} />;
   function applyColumns(columns) {
@@ -80,3 +81,5 @@ export default function ImportColumnsScreen({ navigation, route }) {
     <ColumnsForm key={query.data.mapping.tableName} preview={query.data} onApply={applyColumns} />
   );
 }
+
+export default withField(ImportColumnsScreen);

@@ -18,7 +18,7 @@ import PreviewPlaceholder from './PreviewPlaceholder';
 import PreviewRowsCard from './PreviewRowsCard';
 import ProbePositionField from './ProbePositionField';
 import RefusalCard from './RefusalCard';
-import { replaceColumnRoles } from './columnRoles';
+import { getConfirmedColumns, replaceColumnRoles } from './columnRoles';
 
 const SWAPPED_ROLES = { latitude: 'longitude', longitude: 'latitude' };
 
@@ -42,7 +42,7 @@ function PreviewForm({ field, grid, navigation, route, preview, draft }) {
 
   const editColumns = () => navigation.navigate('ImportColumns', route.params);
   const swapCoordinates = () =>
-    changeMapping({ columns: replaceColumnRoles(preview.mapping.columns, SWAPPED_ROLES) });
+    changeMapping({ columns: replaceColumnRoles(getConfirmedColumns(preview), SWAPPED_ROLES) });
   function showResult(result) {
     allowLeave();
     const params = {

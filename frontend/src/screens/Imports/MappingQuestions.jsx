@@ -47,7 +47,7 @@ export default function MappingQuestions({ preview, choices, onChange, onEditCol
     const value = getAnswer(choices) ?? getAnswer(preview.mapping);
     const setUnit = (unit) =>
       (choices.columns ?? getConfirmedColumns(preview)).map((column, index) =>
-        index === columnIndex ? { ...column, unit } : column,
+        index === columnIndex ? { ...column, unit, moistureBasis: null } : column,
       );
     const answerQuestion = (answer) => onChange({ [key]: isAboutUnit ? setUnit(answer) : answer });
     const cardProps = {

@@ -7,6 +7,7 @@ import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import DetailRow from '../../components/DetailRow';
 import ListRow from '../../components/ListRow';
 import OptionList from '../../components/OptionList';
 import Sheet from '../../components/Sheet';
@@ -95,10 +96,10 @@ export default function MetricsCard({ preview, onChange, onEditColumns }) {
         />
       ) : null}
       {preview.labels.map((label) => (
-        <ListRow
+        <DetailRow
           key={label.name}
-          title={getQuantityName(label) ?? label.name}
-          subtitle={
+          label={getQuantityName(label) ?? label.name}
+          value={
             label.examples.join(', ') + (label.categoryCount > label.examples.length ? '…' : '')
           }
         />

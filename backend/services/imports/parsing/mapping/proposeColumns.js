@@ -1,21 +1,27 @@
-import {
-  MAX_METRIC_NAME_LENGTH,
-  MAX_UNIT_LENGTH,
-  matchQuantities,
-  normalizeUnit,
-} from '@barazda/core';
+import { MAX_METRIC_NAME_LENGTH, MAX_UNIT_LENGTH, normalizeUnit } from '@barazda/core';
 import { getCellType } from '../cells/cellTypes.js';
 import { truncateText } from '../cells/text.js';
 import { hasMeaning } from '../table/columnNames.js';
 import { isUnitText } from '../table/headingUnits.js';
 import { getSampleNumbers } from './columnValues.js';
 import { findNumericTimestampFormat } from '../cells/numericTimestamps.js';
+import { findProbeColumn, proposeLabelColumns } from './proposeLabelColumns.js';
 import { proposePositionColumns } from './proposePositionColumns.js';
 import { proposeTimeColumns } from './proposeTimeColumns.js';
 import { findStandardRoles } from './standardFormat.js';
 
 const POSITION_MEANINGS = ['latitude', 'longitude', 'x', 'y'];
 const TIME_MEANINGS = ['year', 'month', 'day', 'dayOfYear', 'hour', 'clockTime', 'utcOffset'];
+const ROW_KEY_ROLES = [
+  'timestamp',
+  'year',
+  'month',
+  'day',
+  'dayOfYear',
+  'time',
+  'minute',
+  'metricName',
+];
 
 function isCounter(column) {
   const values = getSampleNumbers(column).slice(0, 50);
@@ -86,25 +92,6 @@ function proposeLongLayout(columns) {
   ];
 }
 
-/** Returns `[role, column]` pairs for the `columns` that hold known labels or name the device. */
-function proposeLabelColumns(columns, measurementColumns, hasPosition) {
-  const matches = matchQuantities([
-    ...columns.map(({ name }) => ({ name, unit: '', categories: [] })),
-    ...measurementColumns,
-  ]);
-  const labelColumns = columns.filter(
-    (_, index) => measurementColumns.length > 0 && matches[index].quantityId,
-  );
-  // Beside coordinates, a name that no row repeats is that of a sample.
-  const device = columns.find(
-    (column) =>
-      !labelColumns.includes(column) &&
-      hasMeaning(column.name, 'device') &&
-      new Set(column.sampleCells).size < column.sampleCells.length + Number(!hasPosition),
-  );
-  return [...labelColumns.map((column) => ['category', column]), ['device', device]];
-}
-
 /** Repeated names stay separate metrics: they are usually the depths of one probe. */
 function makeNamesUnique(columnMappings) {
   const usedNames = new Set();
@@ -143,6 +130,15 @@ export function proposeColumns(columns, referencePosition) {
         .map((column) => ['measurement', column]),
   );
   assignRoles(proposeLabelColumns(getUnassignedColumns(), listColumns('measurement'), hasPosition));
+  if (listColumns('device').length === 0) {
+    const keyColumns = listColumns(...ROW_KEY_ROLES);
+    assignRoles([
+      [
+        'device',
+        findProbeColumn(getUnassignedColumns(), keyColumns, listColumns('latitude', 'longitude')),
+      ],
+    ]);
+  }
 
   return makeNamesUnique(
     columns.map((column) => ({

@@ -1,4 +1,10 @@
-import { DomainError, MAX_SENSOR_DEVICES, matchQuantities } from '@barazda/core';
+import {
+  DomainError,
+  MAX_SENSOR_DEVICES,
+  fitsQuantityUnit,
+  getQuantity,
+  matchQuantities,
+} from '@barazda/core';
 import { findRoleIndex } from './columnValues.js';
 import { proposeColumns } from './proposeColumns.js';
 
@@ -27,6 +33,11 @@ function selectColumns(table, { requested, saved, referencePosition }) {
   );
 }
 
+/** Undefined lets the header decide again, for example after rain's unit was changed to mm/h. */
+function keepFittingQuantity(quantityId, unit) {
+  return !quantityId || fitsQuantityUnit(getQuantity(quantityId), unit) ? quantityId : undefined;
+}
+
 /** The requested, saved or proposed columns, with a `quantityId` on each that stores values. */
 export function resolveColumns(table, sources) {
   const columns = selectColumns(table, sources);
@@ -40,7 +51,9 @@ export function resolveColumns(table, sources) {
     columns.map(({ role, name, unit, quantityId, moistureBasis }, index) => ({
       name: name ?? '',
       unit: role === 'category' ? '' : (unit ?? ''),
-      quantityId: ['measurement', 'category'].includes(role) ? quantityId : null,
+      quantityId: ['measurement', 'category'].includes(role)
+        ? keepFittingQuantity(quantityId, unit)
+        : null,
       moistureBasis,
       ddi: table.columns[index].ddi,
       categories: role === 'category' ? [] : undefined,

@@ -1,4 +1,4 @@
-import { TEXT_ENCODINGS, getDayKey } from '@barazda/core';
+import { TEXT_ENCODINGS, getDayKey, matchQuantities } from '@barazda/core';
 import { parseDate } from '../cells/dates.js';
 import { splitDateTime } from '../cells/times.js';
 import { findRoleIndex, findRoleIndexes } from './columnValues.js';
@@ -68,8 +68,14 @@ export async function resolveMapping({
     askQuestion('headerlessColumns', 'columns', { candidates: [] });
   }
   for (const question of keepsUnknownUnits ? [] : listUnitQuestions(table, columns)) {
-    columns[question.columnIndex].unit ||= question.candidates[0].value;
     questions.push(question);
+    if (question.isAnswered) continue;
+    const column = {
+      ...columns[question.columnIndex],
+      unit: question.candidates[0].value,
+      moistureBasis: null,
+    };
+    [columns[question.columnIndex]] = matchQuantities([column]);
   }
   const bushelWeight = detectBushelWeight(table, columns);
   if (keepsUnknownUnits && bushelWeight.candidates.length > 1) bushelWeight.candidates = [];

@@ -74,8 +74,9 @@ function createDayReader({ columns, fixedDayKey }) {
 export function createTimestampReader(table, mapping) {
   const timestampColumn = table.columns[findRoleIndex(mapping.columns, 'timestamp')];
   if (timestampColumn?.isWallTimeMs) {
-    return ({ [timestampColumn.index]: wallTimeMs }) =>
-      wallTimeMs < MAX_TIME_MS ? convertWallTimeToUtc(wallTimeMs, mapping.timeZone) : NaN;
+    const { index } = timestampColumn;
+    return (cells) =>
+      cells[index] < MAX_TIME_MS ? convertWallTimeToUtc(cells[index], mapping.timeZone) : NaN;
   }
   const readTimestampCell =
     timestampColumn && createTimestampCellReader(timestampColumn, mapping.dateOrder);

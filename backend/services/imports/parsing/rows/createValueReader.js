@@ -1,5 +1,5 @@
 import { MAX_METRIC_NAME_LENGTH, MAX_UNIT_LENGTH, getQuantity, normalizeUnit } from '@barazda/core';
-import { createMissingValueMatcher } from '../cells/missingValues.js';
+import { createMissingValueMatcher, listMissingNumbers } from '../cells/missingValues.js';
 import { parseNumber } from '../cells/numbers.js';
 import { getCellText, isEmptyCell } from '../cells/text.js';
 import { findRoleIndex, findRoleIndexes } from '../mapping/columnValues.js';
@@ -73,6 +73,7 @@ function createDatasetColumn({ role, name, unit, quantityId, moistureBasis }, { 
  */
 export function createValueReader(table, mapping, row, counts) {
   const isMissingValue = createMissingValueMatcher(mapping.missingCodes);
+  const maxMissingNumber = Math.max(...listMissingNumbers(mapping.missingCodes));
   const createReaders = (role) =>
     findRoleIndexes(mapping.columns, role).map((index) => {
       const column = createDatasetColumn(mapping.columns[index], table.columns[index]);
@@ -97,6 +98,12 @@ export function createValueReader(table, mapping, row, counts) {
     for (let position = 0; position < numberReaders.length; position++) {
       const { index, column, decimalMark } = numberReaders[position];
       const cell = cells[index];
+      // Most cells of a machine file are plain numbers.
+      if (typeof cell === 'number' && cell > maxMissingNumber && cell < Infinity) {
+        values[position] = cell;
+        valueCount++;
+        continue;
+      }
       const value = parseNumber(cell, decimalMark);
       values[position] = value;
       if (isMissingValue(cell, value)) {

@@ -33,25 +33,17 @@ function readPositionLayout(header) {
   return { positionFields, prefixByteCount };
 }
 
-/**
- * Counts a time log's records and finds the channels that have values, without allocating any
- * row. `isTruncated` says that bytes remain after the last whole record.
- */
-export function scanTimeLog({ header, entry }, elementsById) {
-  const layout = readPositionLayout(header);
-  const logValues = listChildren(header, 'DLV');
-  const loggedFlags = new Uint8Array(logValues.length);
-  const nonZeroFlags = Uint8Array.from(logValues, ({ B: value }) => Boolean(Number(value)));
-  const { bytes } = entry;
+/** Also sets the flags, by DLV index, of the values that the records hold. */
+function countRecords(bytes, prefixByteCount, loggedFlags, nonZeroFlags) {
   let recordCount = 0;
   let offset = 0;
-  for (; ; recordCount++) {
-    let valueOffset = offset + layout.prefixByteCount + 1;
+  for (; offset + prefixByteCount < bytes.length; recordCount++) {
+    let valueOffset = offset + prefixByteCount + 1;
     const endOffset = valueOffset + bytes[valueOffset - 1] * VALUE_BYTE_COUNT;
-    if (!(endOffset <= bytes.length)) break;
+    if (endOffset > bytes.length) break;
     for (
       ;
-      valueOffset < endOffset && bytes[valueOffset] < logValues.length;
+      valueOffset < endOffset && bytes[valueOffset] < loggedFlags.length;
       valueOffset += VALUE_BYTE_COUNT
     ) {
       const index = bytes[valueOffset];
@@ -61,19 +53,33 @@ export function scanTimeLog({ header, entry }, elementsById) {
     if (valueOffset < endOffset) break;
     offset = endOffset;
   }
+  return { recordCount, isTruncated: offset < bytes.length };
+}
+
+/**
+ * Counts a time log's records and finds the channels that have values, without allocating any
+ * row. `isTruncated` says that bytes remain after the last whole record.
+ */
+export function scanTimeLog({ header, entry }, elementsById) {
+  const layout = readPositionLayout(header);
+  const logValues = listChildren(header, 'DLV');
+  const loggedFlags = new Uint8Array(logValues.length);
+  const nonZeroFlags = Uint8Array.from(logValues, ({ B: value }) => Boolean(Number(value)));
+  const counts = countRecords(entry.bytes, layout.prefixByteCount, loggedFlags, nonZeroFlags);
   const channels = logValues.map((value, index) =>
     loggedFlags[index] || value.B ? getChannel(value, elementsById) : null,
   );
   return {
     ...layout,
     entry,
-    recordCount,
-    isTruncated: offset < bytes.length,
+    ...counts,
     constants: logValues.map(({ B: value }) => (value ? Number(value) : null)),
     channels,
     nonZeroChannels: channels.filter((_, index) => nonZeroFlags[index]),
   };
 }
+
+const selectScale = ({ offset, multiplier, divisor }) => ({ offset, multiplier, divisor });
 
 /**
  * Writes each record to `cells` and calls `visitRecord()`; returns false if that did. A value that
@@ -90,23 +96,29 @@ export function decodeTimeLog(log, cells, cellIndexesByChannel, visitRecord) {
   });
   for (const { cellIndex } of Object.values(POSITION_CELLS)) cells[cellIndex] = NaN;
 
+  // One object shape keeps the loop below monomorphic.
+  const scales = channels.map((channel) => channel && selectScale(channel));
+  const positionScales = positionFields.map(selectScale);
+
   const { bytes } = log.entry;
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   for (let recordIndex = 0, offset = 0; recordIndex < log.recordCount; recordIndex++) {
     cells[0] = EPOCH_MS + view.getUint16(offset + 4, true) * DAY_MS + view.getUint32(offset, true);
-    for (const field of positionFields) {
+    for (let index = 0; index < positionFields.length; index++) {
+      const field = positionFields[index];
       cells[field.cellIndex] =
         field.byteOffset < 0
           ? field.constant
-          : scaleValue(view.getInt32(offset + field.byteOffset, true), field);
+          : scaleValue(view.getInt32(offset + field.byteOffset, true), positionScales[index]);
     }
     // An unavailable coordinate means no fix, which is logged as zeros too.
     if (positionFields.length > 0 && Number.isNaN(cells[1] + cells[2])) cells.fill(0, 1, 3);
-    for (const cellIndex of momentaryIndexes) cells[cellIndex] = NaN;
+    for (let index = 0; index < momentaryIndexes.length; index++)
+      cells[momentaryIndexes[index]] = NaN;
     offset += prefixByteCount + 1;
     for (let count = bytes[offset - 1]; count > 0; count--, offset += VALUE_BYTE_COUNT) {
       const index = bytes[offset];
-      cells[cellIndexes[index]] = scaleValue(view.getInt32(offset + 1, true), channels[index]);
+      cells[cellIndexes[index]] = scaleValue(view.getInt32(offset + 1, true), scales[index]);
     }
     if (visitRecord() === false) return false;
   }
