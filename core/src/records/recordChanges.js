@@ -6,7 +6,7 @@ import { RECORD_TYPES } from './recordTypes.js';
  */
 
 /** The trimmed value of `key`, or null if it is absent or empty. */
-export function getRecordValue(record, key) {
+function getRecordValue(record, key) {
   const [contentKey, innerKey] = key.split('.');
   const value = innerKey ? record[contentKey]?.[innerKey] : record[contentKey];
   return typeof value === 'string' ? value.trim() || null : (value ?? null);

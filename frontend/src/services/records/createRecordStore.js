@@ -7,6 +7,8 @@ import { addFetchedFilter, startFilterAfter } from './fetchedFilters';
 
 // Per field, newest first. Bounds the JSON that opening a field has to parse.
 const MAX_STORED_EVENT_COUNT = 2000;
+// A snapshot from before a write can arrive after the write's acknowledgement.
+const MAX_SNAPSHOT_LAG_MS = 10_000;
 
 function mergeServerRecords(records, serverRecords, isCovered) {
   const previousById = new Map(records.map((record) => [record.id, record]));
@@ -52,11 +54,22 @@ function createRecordSet(cache, collectionName, fieldId) {
     if (!isRestored()) publishCopy(parseStoredCopy(stored));
   });
 
-  async function applyRecords(serverRecords, { isCovered = () => false, fetchedFilter } = {}) {
+  // By id, when a record that no query has listed yet was acknowledged.
+  const acknowledgementTimes = new Map();
+  const isAheadOfQueries = ({ id }) =>
+    Date.now() - acknowledgementTimes.get(id) < MAX_SNAPSHOT_LAG_MS;
+
+  /** Without `isCovered`, `serverRecords` are acknowledged writes rather than a query result. */
+  async function applyRecords(serverRecords, { isCovered, fetchedFilter } = {}) {
     if (!isRestored()) await restoration;
     const { data, fetchedFilters } = store.getState();
+    for (const { id } of serverRecords) {
+      if (isCovered) acknowledgementTimes.delete(id);
+      else if (!data.some((record) => record.id === id)) acknowledgementTimes.set(id, Date.now());
+    }
+    const isExpected = (record) => isCovered?.(record) && !isAheadOfQueries(record);
     const copy = {
-      records: mergeServerRecords(data, serverRecords, isCovered),
+      records: mergeServerRecords(data, serverRecords, isExpected),
       fetchedFilters: fetchedFilter
         ? addFetchedFilter(fetchedFilters, fetchedFilter)
         : fetchedFilters,

@@ -61,6 +61,21 @@ test.each([{ text: 'Office edit' }, { deleted: true }])(
   },
 );
 
+test('a snapshot that predates a synced entry does not drop it, but a later one does', async () => {
+  const record = await app.saveEntry(DRAFT);
+  await app.finishSync();
+  const applySnapshot = (events) =>
+    app.session
+      .getService(createRecordStore)
+      .applyQueryResult('events', FIELD.id, events, { isCovered: () => true });
+
+  await applySnapshot([]);
+  expect(await readStoredEvents()).toMatchObject([record]);
+  await applySnapshot([record]);
+  await applySnapshot([]);
+  expect(await readStoredEvents()).toEqual([]);
+});
+
 test('a refused entry survives the purge of its field and a restart, and syncs on retry', async () => {
   server.isMember = false;
   const record = await app.saveEntry({ ...DRAFT, photoBase64: 'jpeg' });

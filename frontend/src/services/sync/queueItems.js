@@ -16,11 +16,17 @@ import {
  * to a later edit or a deletion move to a 'superseded' item of their own.
  */
 
+// A key that was added after version 1 is unknown to its items, not removed by them.
+const VERSION_1_KEY_PATTERN =
+  /^(kind|geometry|name|note|category|occurredAt|text|cellId|position|markerId|treatment)\b/;
+
 /** Version 1 held whole records, so its edit changes every key, except that it removes no photo. */
 function convertRecordToEdits({ isEdit, ...item }) {
   const { collectionName, record, photoPath } = item;
   if (!isEdit) return { ...item, id: record.id, edits: [] };
-  const keys = listEditableKeys(collectionName).filter((key) => key !== 'photoUrl' || photoPath);
+  const keys = listEditableKeys(collectionName).filter((key) =>
+    key === 'photoUrl' ? photoPath : VERSION_1_KEY_PATTERN.test(key),
+  );
   const changes = record.deleted ? { deleted: true } : pickRecordValues(record, keys);
   return {
     ...item,
