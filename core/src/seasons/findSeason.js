@@ -26,13 +26,21 @@ function createSchedule(season) {
   const { sowingMonths, harvestMonths } =
     sequence > 1 ? SECOND_CROP : (matchCrop(crop) ?? UNLISTED_CROP);
   const sowingYear = sowingMonths[0] > harvestMonths[1] ? harvestYear - 1 : harvestYear;
+  // A perennial's sowing date is years before this season begins.
+  const hasSowingDay = sownOn >= `${harvestYear - 1}-07-01`;
   return {
     season,
-    sowing: sownOn ? [sownOn, sownOn].map(Date.parse) : getPeriod(sowingYear, sowingMonths),
+    sowing: hasSowingDay ? [sownOn, sownOn].map(Date.parse) : getPeriod(sowingYear, sowingMonths),
     harvest: getPeriod(harvestYear, harvestMonths),
     isLate: harvestMonths[1] >= LATE_HARVEST_MONTH,
   };
 }
+
+const getMiddleMs = ([startMs, endMs]) => (startMs + endMs) / 2;
+
+/** The day key in the middle of the usual sowing time of `{ harvestYear, sequence, crop }`. */
+export const estimateSowingDay = (season) =>
+  getDayKey(getMiddleMs(createSchedule(season).sowing), 'UTC');
 
 /** A sowing or harvest belongs to the season of its crop, or else to the one nearest in time. */
 function findJobSeason(schedules, { dayKey, operationType, cropName }) {
@@ -59,7 +67,7 @@ function findJobSeason(schedules, { dayKey, operationType, cropName }) {
 /** Anything else belongs to the crop in the ground, and on stubble to the one that follows. */
 function findGrowingSeason(schedules, { dayKey, cropName }) {
   const dayMs = Date.parse(dayKey);
-  const isSown = ({ sowing }) => (sowing[0] + sowing[1]) / 2 <= dayMs;
+  const isSown = ({ sowing }) => getMiddleMs(sowing) <= dayMs;
   const latest = schedules.filter(isSown).pop();
   if (latest && dayMs <= latest.harvest[1]) {
     return { harvestYear: latest.season.harvestYear, season: latest.season };

@@ -1,6 +1,7 @@
 import { sort } from 'd3-array';
+import { computeRecordChanges } from '../records/recordChanges.js';
 import { getDayKey } from '../time/index.js';
-import { findEppoCode, matchCrop } from './crops.js';
+import { findEppoCode, getCropKey, matchCrop } from './crops.js';
 import { getHarvestYear } from './getHarvestYear.js';
 
 /*
@@ -9,11 +10,15 @@ import { getHarvestYear } from './getHarvestYear.js';
  * season without seeing each other edit one record.
  */
 
-export const SEASON_SEQUENCES = [1, 2];
 export const MIN_HARVEST_YEAR = 1980;
 export const MAX_HARVEST_YEAR = 2100;
 
-const NO_DETAILS = { variety: null, sownOn: null, standardMoisturePct: null, bushelWeightLb: null };
+export const NO_SEASON_DETAILS = {
+  variety: null,
+  sownOn: null,
+  standardMoisturePct: null,
+  bushelWeightLb: null,
+};
 
 export const getSeasonId = (fieldId, harvestYear, sequence = 1) =>
   `${fieldId}_${harvestYear}_${sequence}`;
@@ -52,17 +57,28 @@ export function getSeasonRecord(field, seasonId) {
 export const canEditSeason = (field, record, uid) =>
   !isSeasonActive(record) || [record.createdBy, field.ownerId].includes(uid);
 
-/** The changes that give `record` the `crop`. A wheat's variety and moisture do not pass to maize. */
-export function getCropChanges(record, crop) {
+/** The content of `record` with another `crop`. Wheat's variety and moisture do not pass to maize. */
+export function replaceSeasonCrop(record, crop) {
   const [previous, next] = [record.crop, crop].map(matchCrop);
-  const isReplaced = record.deleted || (previous !== null && previous !== next);
-  return { ...(isReplaced && NO_DETAILS), crop };
+  const isRenamed = isSeasonActive(record) && previous !== null && previous === next;
+  return isRenamed ? { ...record, crop } : { crop };
+}
+
+/**
+ * The changes that give the record `base` this `content`; null deletes it. A new season names only
+ * the keys that it has, so it removes nothing that another device entered meanwhile.
+ */
+export function computeSeasonChanges(base, content) {
+  if (!content) return isSeasonActive(base) ? { deleted: true } : {};
+  if (isSeasonActive(base)) return computeRecordChanges('seasons', base, content);
+  const values = computeRecordChanges('seasons', {}, content);
+  return { ...(base.deleted && NO_SEASON_DETAILS), ...values, deleted: false };
 }
 
 /**
  * The seasons of a field's document (with its `id`), oldest first: `{ id, harvestYear, sequence,
- * crop, eppoCode?, variety?, sownOn?, standardMoisturePct?, bushelWeightLb? }`. The last two are
- * the catalogue's unless the season has its own.
+ * crop, cropKey, eppoCode?, variety?, sownOn?, standardMoisturePct?, bushelWeightLb? }`. The last
+ * two are the catalogue's unless the season has its own.
  */
 export function listSeasons(field) {
   const records = listSeasonRecords(field).filter(isSeasonActive);
@@ -72,6 +88,7 @@ export function listSeasons(field) {
       standardMoisturePct: listedCrop?.standardMoisturePct,
       bushelWeightLb: listedCrop?.bushelWeightLb,
       eppoCode: findEppoCode(record.crop),
+      cropKey: getCropKey(record.crop),
       ...record,
       ...parseSeasonId(record.id),
     };
