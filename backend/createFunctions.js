@@ -8,6 +8,7 @@ import * as importRoutes from './routes/imports.js';
 import * as layerRoutes from './routes/layers.js';
 import * as memberRoutes from './routes/members.js';
 import * as recordRoutes from './routes/records.js';
+import * as seasonRoutes from './routes/seasons.js';
 import * as uploadRoutes from './routes/uploads.js';
 import { createWeatherRoutes } from './routes/weather.js';
 import { createWebsiteRoutes } from './routes/website.js';
@@ -23,6 +24,7 @@ export function createFunctions({ weatherProvider, loadWebsiteBundle }) {
     ...layerRoutes,
     ...memberRoutes,
     ...recordRoutes,
+    ...seasonRoutes,
     ...uploadRoutes,
     ...createWeatherRoutes({ weatherProvider }),
     ...createWebsiteRoutes({ loadWebsiteBundle }),

@@ -23,6 +23,7 @@ export const {
   renameAccount,
   restoreField,
   saveField,
+  saveSeason,
   startUpload,
   updateLastEventAt,
   updateRecordAsFieldOwner,

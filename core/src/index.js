@@ -14,6 +14,7 @@ export * from './records/index.js';
 export * from './removeAccents.js';
 export * from './routing/index.js';
 export * from './schemas/index.js';
+export * from './seasons/index.js';
 export * from './spatial/index.js';
 export * from './time/index.js';
 export * from './units/index.js';

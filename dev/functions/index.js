@@ -22,6 +22,7 @@ export const {
   renameAccount,
   restoreField,
   saveField,
+  saveSeason,
   startUpload,
   updateLastEventAt,
   updateRecordAsFieldOwner,

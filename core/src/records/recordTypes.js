@@ -47,6 +47,8 @@ export const RECORD_TYPES = {
     ],
     identity: { source: 'user' },
   },
+  // Not a collection: these are the `seasonRecords` of a field, erased and exported with it.
+  seasons: { contentKeys: ['crop', 'variety', 'sownOn', 'standardMoisturePct', 'bushelWeightLb'] },
   photos: { parent: 'field', parentKey: 'fieldId' },
   imports: { parent: 'field', parentKey: 'fieldId', hasAuthor: true, hasStoredBytes: true },
   uploads: { parent: 'user', parentKey: 'createdBy', hasStoredBytes: true },

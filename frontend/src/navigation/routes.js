@@ -9,6 +9,7 @@ import mapRoutes from '../screens/Map/routes';
 import markersRoutes from '../screens/Markers/routes';
 import membersRoutes from '../screens/Members/routes';
 import recordsRoutes from '../screens/Records/routes';
+import seasonsRoutes from '../screens/Seasons/routes';
 import syncRoutes from '../screens/Sync/routes';
 import weatherRoutes from '../screens/Weather/routes';
 
@@ -25,6 +26,7 @@ export default [
   ...markersRoutes,
   ...membersRoutes,
   ...recordsRoutes,
+  ...seasonsRoutes,
   ...syncRoutes,
   ...weatherRoutes,
 ];

@@ -12,6 +12,7 @@ import markersTexts from './markers.json';
 import membersTexts from './members.json';
 import readingsTexts from './readings.json';
 import recordsTexts from './records.json';
+import seasonsTexts from './seasons.json';
 import spatialTexts from './spatial.json';
 import syncTexts from './sync.json';
 import weatherTexts from './weather.json';
@@ -31,6 +32,7 @@ export default [
   membersTexts,
   readingsTexts,
   recordsTexts,
+  seasonsTexts,
   spatialTexts,
   syncTexts,
   weatherTexts,
