@@ -1,10 +1,22 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useRef } from 'react';
-import { Platform } from 'react-native';
+import { useLayoutEffect, useRef } from 'react';
+import { Platform, View } from 'react-native';
 
 // FlashList would otherwise follow the first visible row, hiding a new row above it.
 const SCROLL_ANCHORING = { disabled: true };
+
+/** On web a layout event can follow its row's removal, and FlashList throws for a missing index. */
+function ListCell({ index, onLayout, ...viewProps }) {
+  const onLayoutRef = useRef(null);
+  useLayoutEffect(() => {
+    onLayoutRef.current = onLayout;
+    return () => {
+      onLayoutRef.current = null;
+    };
+  }, [onLayout]);
+  return <View {...viewProps} onLayout={(event) => onLayoutRef.current?.(event)} />;
+}
 
 /**
  * A screen's FlashList. On web a covered screen has no layout, so its rows would measure 0 and all
@@ -27,6 +39,7 @@ export default function ScreenList(listProps) {
   return (
     <FlashList
       ref={listRef}
+      CellRendererComponent={Platform.select({ web: ListCell })}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       onScroll={saveOffset}
