@@ -2,11 +2,13 @@ import assert from 'node:assert/strict';
 import { before, beforeEach, test } from 'node:test';
 import { getCell } from '@barazda/core';
 import { collection, getDocsFromServer, query, where } from 'firebase/firestore';
+import { computeImportId } from '../../backend/services/imports/importIdentity.js';
 import { createFieldWithGrid, listDocuments, startTestUpload } from '../support/imports.js';
 import {
   addTestMember,
   assertCallableError,
   createTestUser,
+  getAdminDatabase,
   importTestCsv,
 } from '../support/index.js';
 import { loadTestLayer } from '../support/readings.js';
@@ -162,4 +164,45 @@ test('named probes become devices, which their creator or the owner renames and 
     (await listDocuments('sensorDevices', fieldId)).map(({ name }) => name),
     ['Gate', 'South'],
   );
+});
+
+test('a version 1 import’s file is recognised, and uploading it again keeps its position', async () => {
+  const text = formatRain('05-01 10:00,2');
+  const mapping = {
+    columns: [
+      { role: 'timestamp', name: 'Time', unit: '' },
+      { role: 'measurement', name: 'Rain', unit: 'mm' },
+    ],
+    timeZone: 'UTC',
+    missingCodes: [],
+    fixedPosition: getPosition(3),
+  };
+  const importId = computeImportId({ fieldId, kind: 'sensor', mapping }, text);
+  const timeMs = Date.UTC(2026, 4, 1, 10);
+  const chunks = [{ chunkIndex: 0, readingCount: 1, firstMs: timeMs, lastMs: timeMs }];
+  const series = [
+    { metric: 'Rain', unit: 'mm', hasPositions: true, dayRuns: [[20574, 1]], chunks },
+  ];
+  await getAdminDatabase()
+    .doc(`imports/${importId}`)
+    .set({
+      fieldId,
+      kind: 'sensor',
+      fileName: 'gate.csv',
+      rowsOk: 1,
+      rowsRejected: 0,
+      deviceId: importId,
+      createdBy: owner.uid,
+      status: 'done',
+      deleted: false,
+      completedAt: new Date(),
+      mapping: JSON.stringify(mapping),
+      manifest: JSON.stringify({ timeZone: 'UTC', series }),
+    });
+
+  const repeat = await importTestCsv(owner, fieldId, text, 'sensor', { mapping });
+  assert.deepEqual([repeat.importId, repeat.isDuplicate], [importId, true]);
+  await importFile(text);
+  assert.deepEqual(await loadCellTotals(), { 3: 2 });
+  assert.equal((await listDocuments('sensorDevices', fieldId))[0].name, 'gate');
 });

@@ -8,7 +8,7 @@ const [STORED_METHOD, DEFLATE_METHOD] = [0, 8];
 const MAX_ENTRY_COUNT = 30_000;
 /** What may be unpacked at once, beside the datasets, in the function's 1 GiB. */
 const MAX_RESIDENT_BYTES = 250 * BYTES_PER_MEGABYTE;
-/** Up to this size, unpacked bytes are kept for the next reader, and an entry is one block. */
+/** A larger archive keeps only its last unpacked entry, and a larger entry is read in blocks. */
 const MAX_CACHED_BYTES = 64 * BYTES_PER_MEGABYTE;
 /** Deflate expands at most a thousandfold, which bounds a block. */
 const COMPRESSED_BLOCK_BYTES = 32 * 1024;
@@ -54,9 +54,8 @@ function* inflateBlocks(compressed, size) {
   }
 }
 
-function createEntry(zipEntry, isCached) {
+function createEntry(zipEntry, cache, isSmallArchive) {
   const { size, method, encrypted } = zipEntry.header;
-  let cachedBytes = null;
   const readCompressed = () => {
     if (encrypted || ![STORED_METHOD, DEFLATE_METHOD].includes(method)) {
       throw new Error(`an entry is encrypted or has the unsupported method ${method}`);
@@ -72,7 +71,13 @@ function createEntry(zipEntry, isCached) {
           inflateRawSync(readCompressed(), { maxOutputLength: size, chunkSize: size + 64 }),
     );
   };
-  const getBytes = () => (isCached ? (cachedBytes ??= readBytes()) : readBytes());
+  const getBytes = () => {
+    if (!cache.has(zipEntry)) {
+      if (!isSmallArchive) cache.clear();
+      cache.set(zipEntry, readBytes());
+    }
+    return cache.get(zipEntry);
+  };
   return {
     path: zipEntry.entryName.replaceAll('\\', '/'),
     size,
@@ -99,9 +104,10 @@ export function unpackArchive(bytes, maxByteCount = MAX_RESIDENT_BYTES) {
   });
   const byteCount = zipEntries.reduce((total, { header }) => total + header.size, 0);
   assertUnpackedSize(byteCount, maxByteCount);
+  const cache = new Map();
   return zipEntries
     .filter(({ entryName }) => !DIRECTORY_OR_METADATA_PATTERN.test(entryName))
-    .map((zipEntry) => createEntry(zipEntry, byteCount <= MAX_CACHED_BYTES));
+    .map((zipEntry) => createEntry(zipEntry, cache, byteCount <= MAX_CACHED_BYTES));
 }
 
 /** Terminals and Windows programs vary the letter case of file names. */

@@ -60,7 +60,14 @@ export function assignSensorDevices({ caller, field, request, importId, datasets
       return { deviceId, changes: { name, position, createdBy: caller.uid } };
     }
     const isMoved = position && !context.editedImport && canEditRecord(caller, field, device);
-    return { deviceId, changes: isMoved ? { position, createdBy: device.createdBy } : null };
+    // A position that only an older import holds would be lost with that import.
+    const keptPosition = device.isPlaced || hasCoordinates ? null : device.position;
+    const changes = {
+      name: device.name,
+      position: isMoved ? position : keptPosition,
+      createdBy: device.createdBy,
+    };
+    return { deviceId, changes: changes.position ? changes : null };
   }
   return new Map(names.map((name, index) => [name, assignDevice(name, index)]));
 }

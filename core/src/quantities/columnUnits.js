@@ -1,21 +1,9 @@
-import { removeAccents } from '../removeAccents.js';
 import { createUnitConverter } from '../units/convertUnit.js';
 import { getUnitDimension, isKnownUnit, normalizeUnit } from '../units/normalizeUnit.js';
 
 export const BUSHEL_UNIT = 'bu/ac';
 
-/** US trade weights in pounds per bushel. Sources differ on oats, rape and sunflower. */
-const BUSHEL_WEIGHTS = [
-  [/\bsoy|szoja|soja|\bwheat|buza|weizen/, 60],
-  [/\bcorn|maize|kukorica|\bmais|\brye\b|rozs|roggen|sorghum|cirok/, 56],
-  [/barley|arpa|gerste/, 48],
-];
 const NO_UNIT_PATTERN = /^(-|1|ph|index)?$/i;
-
-export function findBushelWeightLb(cropName) {
-  const words = removeAccents(cropName).toLowerCase().replace(/_/g, ' ');
-  return BUSHEL_WEIGHTS.find(([pattern]) => pattern.test(words))?.[1] ?? null;
-}
 
 const hasBushelWeight = (column) => column.unit === BUSHEL_UNIT && column.bushelWeightLb > 0;
 

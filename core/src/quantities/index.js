@@ -1,7 +1,6 @@
 export {
   BUSHEL_UNIT,
   createColumnConverter,
-  findBushelWeightLb,
   findQuantityUnit,
   fitsQuantityUnit,
 } from './columnUnits.js';

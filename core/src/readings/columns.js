@@ -1,16 +1,3 @@
-/**
- * Readings are held in columns: equal-length typed arrays `times`, `values`, `longitudes` and
- * `latitudes`. NaN coordinates mark a reading that applies to the whole field.
- */
-export function createReadingColumns(readingCount) {
-  return {
-    times: new Float64Array(readingCount),
-    values: new Float64Array(readingCount),
-    longitudes: new Float64Array(readingCount),
-    latitudes: new Float64Array(readingCount),
-  };
-}
-
 /** Coordinates are stored in steps of 1e-8 degrees, about 1 mm. */
 export const COORDINATE_SCALE = 1e8;
 

@@ -82,6 +82,7 @@ export async function createImportPreview({ caller, field, request }) {
       ...device,
       knownDeviceId: findKnownDevice(reading, device.nameInFile)?.id ?? null,
     })),
+    fieldDevices: reading.devices,
     overlappingImports: findOverlappingImports(otherImports, datasets, field.timeZone),
     replacedImportIds: sameFileImports.map(({ id }) => id),
     importedKinds: sameFileImports

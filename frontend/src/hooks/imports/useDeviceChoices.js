@@ -1,6 +1,5 @@
 import { sensorDeviceSchema } from '@barazda/core';
 import { useState } from 'react';
-import { useMetricCatalog } from '../readings/useMetricCatalog';
 
 export const NEW_DEVICE = 'newDevice';
 
@@ -12,18 +11,17 @@ const UNNAMED_SOURCE = { nameInFile: null, knownDeviceId: null };
  * columns, so an existing device is preselected only where the file proves it.
  */
 export function useDeviceChoices({ field, kind, preview, onSelectDevice }) {
-  const { devices, status } = useMetricCatalog(field);
   const [answersByKey, setAnswersByKey] = useState({});
 
   const fileDevices = kind === 'sensor' ? (preview.sensorDevices ?? []) : [];
   const isFixed = fileDevices.length > 0;
-  const namedDevices = isFixed ? devices : [];
+  const namedDevices = isFixed ? preview.fieldDevices : [];
   const otherImports = (preview.overlappingImports ?? []).filter(
     (item, _, items) =>
       items.find(({ deviceId }) => deviceId === item.deviceId) === item &&
       !namedDevices.some(({ id }) => id === item.deviceId),
   );
-  const hasCandidates = namedDevices.length + otherImports.length > 0 || status !== 'ready';
+  const hasCandidates = namedDevices.length + otherImports.length > 0;
 
   function createQuestion({ nameInFile, name, bounds, knownDeviceId }) {
     const key = [field.id, kind, nameInFile].join();

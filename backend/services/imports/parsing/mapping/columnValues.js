@@ -1,6 +1,17 @@
 import { isStandardMissingValue } from '../cells/missingValues.js';
 import { parseDegrees, parseNumber } from '../cells/numbers.js';
 
+export const TIME_ROLES = [
+  'timestamp',
+  'year',
+  'month',
+  'day',
+  'dayOfYear',
+  'time',
+  'minute',
+  'utcOffset',
+];
+
 export function getSampleNumbers(column) {
   return column.sampleCells
     .map((cell) => parseNumber(cell, null))

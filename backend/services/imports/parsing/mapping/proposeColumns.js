@@ -3,7 +3,7 @@ import { getCellType } from '../cells/cellTypes.js';
 import { truncateText } from '../cells/text.js';
 import { hasMeaning } from '../table/columnNames.js';
 import { isUnitText } from '../table/headingUnits.js';
-import { getSampleNumbers } from './columnValues.js';
+import { TIME_ROLES, getSampleNumbers } from './columnValues.js';
 import { findNumericTimestampFormat } from '../cells/numericTimestamps.js';
 import { findProbeColumn, proposeLabelColumns } from './proposeLabelColumns.js';
 import { proposePositionColumns } from './proposePositionColumns.js';
@@ -12,16 +12,6 @@ import { findStandardRoles } from './standardFormat.js';
 
 const POSITION_MEANINGS = ['latitude', 'longitude', 'x', 'y'];
 const TIME_MEANINGS = ['year', 'month', 'day', 'dayOfYear', 'hour', 'clockTime', 'utcOffset'];
-const ROW_KEY_ROLES = [
-  'timestamp',
-  'year',
-  'month',
-  'day',
-  'dayOfYear',
-  'time',
-  'minute',
-  'metricName',
-];
 
 function isCounter(column) {
   const values = getSampleNumbers(column).slice(0, 50);
@@ -131,7 +121,7 @@ export function proposeColumns(columns, referencePosition) {
   );
   assignRoles(proposeLabelColumns(getUnassignedColumns(), listColumns('measurement'), hasPosition));
   if (listColumns('device').length === 0) {
-    const keyColumns = listColumns(...ROW_KEY_ROLES);
+    const keyColumns = listColumns(...TIME_ROLES, 'metricName');
     assignRoles([
       [
         'device',

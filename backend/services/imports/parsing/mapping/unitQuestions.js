@@ -1,8 +1,8 @@
 import {
   BUSHEL_UNIT,
   createColumnConverter,
-  findBushelWeightLb,
   getQuantity,
+  matchCrop,
   normalizeUnit,
 } from '@barazda/core';
 import { median, sort } from 'd3-array';
@@ -63,7 +63,7 @@ export function detectBushelWeight(table, columns) {
       .flatMap(({ sampleCells }) => sampleCells),
   ];
   const weightsLb = new Set(
-    [...new Set(cropNames)].map((name) => findBushelWeightLb(String(name))).filter(Boolean),
+    [...new Set(cropNames)].map((name) => matchCrop(String(name))?.bushelWeightLb).filter(Boolean),
   );
   const values = weightsLb.size === 1 ? [...weightsLb] : BUSHEL_WEIGHTS_LB;
   return { candidates: values.map((value) => ({ value })), example: column.name };

@@ -1,22 +1,12 @@
 import { getCellType } from '../cells/cellTypes.js';
 import { getCellText, isEmptyCell, truncateText } from '../cells/text.js';
-import { findRoleIndex, findRoleIndexes } from '../mapping/columnValues.js';
+import { TIME_ROLES, findRoleIndex, findRoleIndexes } from '../mapping/columnValues.js';
 import { getLabel } from './createLabelReader.js';
 import { createPositionReader } from './createPositionReader.js';
 import { createTimestampReader } from './createTimestampReader.js';
 import { createValueReader } from './createValueReader.js';
 
 const MAX_EXAMPLE_LENGTH = 40;
-const TIME_ROLES = [
-  'timestamp',
-  'year',
-  'month',
-  'day',
-  'dayOfYear',
-  'time',
-  'minute',
-  'utcOffset',
-];
 
 export function formatExample(cell) {
   return truncateText(getCellText(cell), MAX_EXAMPLE_LENGTH);
