@@ -48,6 +48,8 @@ test('turning the phone in AR redraws the overlay, and not the view around it', 
   await openStoredField({ ...sensors.services, camera: { ...sensors.services.camera, Preview } });
   await pressControl('tab', 'AR');
   await findElement(() => screen.getAllByTestId('ar-boundary'));
+  // The layer and the markers finish loading, which renders the whole view once more.
+  await act(() => jest.advanceTimersByTimeAsync(1000));
   const readBoundaryPath = () => screen.getByTestId('ar-boundary').props.d;
   const pathBefore = readBoundaryPath();
   Preview.mockClear();
