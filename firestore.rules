@@ -179,6 +179,24 @@ service cloud.firestore {
       allow update: if isLatestVersion() && isValidMarker(request.resource.data);
     }
 
+    match /cleaningSettings/{settingsId} {
+      function isValidSettings(settings) {
+        return settings.keys().hasOnly([
+            'schemaVersion', 'fieldId', 'createdBy', 'createdByName', 'createdAt', 'updatedAt',
+            'deleted', 'editLog', 'dayKey', 'disabledRules'
+          ])
+          && settings.dayKey.matches('^[0-9]{4}-[0-9]{2}-[0-9]{2}$')
+          && isOptionalMatch(settings, 'disabledRules', '^[A-Za-z,]{0,200}$')
+          && settings.createdAt is timestamp
+          && isOwnRecord(settingsId, settings);
+      }
+
+      allow read: if isFieldReader(resource.data.fieldId);
+      allow get: if isUnusedRecordId(settingsId);
+      allow create: if isValidSettings(request.resource.data);
+      allow update: if isLatestVersion() && isValidSettings(request.resource.data);
+    }
+
     match /events/{eventId} {
       function isPosition(position) {
         return position is list && position.size() == 2
@@ -203,11 +221,19 @@ service cloud.firestore {
           && isOptionalMatch(treatment, 'growthStage', '^[0-9]{2}$');
       }
 
+      function isHarvest(harvest) {
+        return harvest is map
+          && harvest.keys().hasOnly(['massTonnes', 'moisturePct'])
+          && !isAbsent(harvest, 'massTonnes')
+          && isOptionalAmount(harvest, 'massTonnes', 1000000)
+          && isOptionalAmount(harvest, 'moisturePct', 95);
+      }
+
       function isValidEntry(event) {
         return event.keys().hasOnly([
             'schemaVersion', 'fieldId', 'createdBy', 'createdByName', 'updatedAt', 'deleted',
             'source', 'category', 'occurredAt', 'text', 'photoUrl', 'cellId', 'position',
-            'markerId', 'treatment', 'editLog'
+            'markerId', 'treatment', 'harvest', 'editLog'
           ])
           && event.source == 'user'
           && event.category in ['observation', 'treatment', 'harvest', 'other']
@@ -219,6 +245,7 @@ service cloud.firestore {
           && (isAbsent(event, 'position') || isPosition(event.position))
           && (isAbsent(event, 'markerId') || isUuid(event.markerId))
           && (isAbsent(event, 'treatment') || isTreatment(event.treatment))
+          && (isAbsent(event, 'harvest') || isHarvest(event.harvest))
           && isOwnRecord(eventId, event);
       }
 

@@ -8,6 +8,7 @@ export * from './grid/index.js';
 export * from './layers/index.js';
 export * from './location/index.js';
 export * from './map/index.js';
+export * from './operations/index.js';
 export * from './quantities/index.js';
 export * from './readings/index.js';
 export * from './records/index.js';

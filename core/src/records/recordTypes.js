@@ -39,6 +39,7 @@ export const RECORD_TYPES = {
       'position',
       'markerId',
       'treatment',
+      'harvest',
     ],
     mapKeys: ['treatment'],
     keyGroups: [
@@ -49,6 +50,12 @@ export const RECORD_TYPES = {
   },
   // Not a collection: these are the `seasonRecords` of a field, erased and exported with it.
   seasons: { contentKeys: ['crop', 'variety', 'sownOn', 'standardMoisturePct', 'bushelWeightLb'] },
+  cleaningSettings: {
+    parent: 'field',
+    parentKey: 'fieldId',
+    hasAuthor: true,
+    contentKeys: ['dayKey', 'disabledRules'],
+  },
   photos: { parent: 'field', parentKey: 'fieldId' },
   imports: { parent: 'field', parentKey: 'fieldId', hasAuthor: true, hasStoredBytes: true },
   uploads: { parent: 'user', parentKey: 'createdBy', hasStoredBytes: true },

@@ -10,6 +10,7 @@ import layersTexts from './layers.json';
 import mapTexts from './map.json';
 import markersTexts from './markers.json';
 import membersTexts from './members.json';
+import operationsTexts from './operations.json';
 import readingsTexts from './readings.json';
 import recordsTexts from './records.json';
 import seasonsTexts from './seasons.json';
@@ -30,6 +31,7 @@ export default [
   mapTexts,
   markersTexts,
   membersTexts,
+  operationsTexts,
   readingsTexts,
   recordsTexts,
   seasonsTexts,
