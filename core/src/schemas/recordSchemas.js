@@ -1,4 +1,5 @@
 import { number, object, string, tuple } from 'yup';
+import { cleaningSettingsSchema } from '../operations/cleaning/settings.js';
 import { getMarkerKind, parseMarkerGeometry } from '../records/markerGeometry.js';
 import {
   MAX_ENTRY_TEXT_LENGTH,
@@ -8,10 +9,13 @@ import {
 } from '../records/recordLimits.js';
 import { ENTRY_CATEGORIES, getPhotoPath } from '../records/eventTypes.js';
 import { RECORD_TYPES } from '../records/recordTypes.js';
+import { seasonRecordSchema } from '../seasons/seasonSchema.js';
 import { treatmentSchema } from './treatmentSchema.js';
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const MAX_OCCURRED_AT_MS = Date.UTC(2100, 0, 1);
+const MAX_HARVEST_TONNES = 1_000_000;
+const MAX_HARVEST_MOISTURE_PCT = 95;
 
 export const markerDetailsSchema = object({
   name: string()
@@ -20,6 +24,21 @@ export const markerDetailsSchema = object({
     .max(MAX_MARKER_NAME_LENGTH, 'markerNameTooLong'),
   note: string().trim().max(MAX_MARKER_NOTE_LENGTH, 'markerNoteTooLong'),
 });
+
+/** What the weighbridge said. It is one value, so an edit changes both numbers or neither. */
+const harvestSchema = object({
+  massTonnes: number()
+    .typeError('harvestMassInvalid')
+    .required('harvestMassRequired')
+    .positive('harvestMassInvalid')
+    .max(MAX_HARVEST_TONNES, 'harvestMassTooLarge'),
+  moisturePct: number()
+    .typeError('harvestMoistureInvalid')
+    .positive('harvestMoistureInvalid')
+    .max(MAX_HARVEST_MOISTURE_PCT, 'harvestMoistureInvalid'),
+})
+  .noUnknown('recordInvalid')
+  .default(undefined);
 
 export const entryDetailsSchema = object({
   category: string().required('recordInvalid').oneOf(ENTRY_CATEGORIES, 'recordInvalid'),
@@ -30,10 +49,13 @@ export const entryDetailsSchema = object({
     .max(MAX_OCCURRED_AT_MS, 'entryTimeInvalid'),
   text: string().trim().max(MAX_ENTRY_TEXT_LENGTH, 'entryTextTooLong'),
   treatment: treatmentSchema,
+  harvest: harvestSchema,
 });
 
 /** By collection, the content of a record with its `id`, times in ms and geometry as a string. */
 export const recordContentSchemas = {
+  cleaningSettings: cleaningSettingsSchema,
+  seasons: seasonRecordSchema,
   markers: markerDetailsSchema.shape({
     geometry: string()
       .required('recordInvalid')

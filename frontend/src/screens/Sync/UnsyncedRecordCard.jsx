@@ -15,7 +15,10 @@ import QueueItemNotice from './QueueItemNotice';
 
 const formatPosition = ([lon, lat]) => `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 
-const getRecordTitle = (t, record) => (record.category ? getEventTitle(t, record) : record.name);
+function getRecordTitle(t, collectionName, record) {
+  if (record.category) return getEventTitle(t, record);
+  return record.name ?? t(`sync.recordTitles.${collectionName}`);
+}
 
 function getRecordIcon(record) {
   if (record.category) return getEventIcon(record);
@@ -52,7 +55,7 @@ function CurrentVersion({ item: { collectionName, record, field, photoPath } }) 
   return (
     <>
       <SectionTitle>
-        {t('sync.unsynced.currentVersion', { name: getRecordTitle(t, current) })}
+        {t('sync.unsynced.currentVersion', { name: getRecordTitle(t, collectionName, current) })}
       </SectionTitle>
       <RecordContent
         record={isSamePhoto ? { ...current, photoUrl: null } : current}
@@ -68,7 +71,7 @@ export default function UnsyncedRecordCard({ item }) {
   const { field, status } = item;
   const isSuperseded = status === 'superseded';
   const { record } = isSuperseded ? item : applyQueueItem(item);
-  const name = getRecordTitle(t, record);
+  const name = getRecordTitle(t, item.collectionName, record);
 
   return (
     <Card>
