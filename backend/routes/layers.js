@@ -9,7 +9,10 @@ const MAX_SELECTION_VALUE_LENGTH = 500;
 
 const selectionSchema = object({
   ...Object.fromEntries(
-    SELECTION_KEYS.map((key) => [key, string().max(MAX_SELECTION_VALUE_LENGTH)]),
+    [...SELECTION_KEYS, 'disabledRules'].map((key) => [
+      key,
+      string().max(MAX_SELECTION_VALUE_LENGTH),
+    ]),
   ),
   source: string().required().oneOf(IMPORT_KINDS),
 });

@@ -7,6 +7,7 @@ import {
   getCell,
   getCellGround,
   listValidCellSizes,
+  loadHarvests,
   loadLayer,
   measureCells,
   outlineDatasets,
@@ -91,8 +92,17 @@ async function describeField(field, files) {
   }));
   const layers = [];
   for (const metric of context.catalog) layers.push(await describeLayer(context, metric));
+  const harvests = (await loadHarvests(context)).map((harvest) => ({
+    wetMassTonnes: harvest.wetAmount,
+    massTonnes: harvest.amount,
+    workedAreaHa: harvest.workedAreaHa,
+    harvestedAreaHa: harvest.areaHa,
+    yieldTonnesPerHa: harvest.rate,
+    moisturePct: harvest.moisturePct,
+    isEstimate: harvest.isEstimate,
+  }));
   const { name, areaHa, boundary } = field;
-  return { name, areaHa, boundary, cells, harvests: [], layers };
+  return { name, areaHa, boundary, cells, harvests, layers };
 }
 
 /** Imports `files` of `{ bytes, fileName }` in memory, and describes the fields that get data. */

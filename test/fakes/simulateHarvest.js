@@ -16,7 +16,7 @@ const DEFAULTS = {
   seed: 1,
   startMs: Date.UTC(2026, 6, 14, 7),
   /** Radians from east. */
-  direction: 1.2,
+  direction: 1.24,
   widthM: 9,
   speedMps: 1.6,
   intervalS: 1,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  CLEANING_RULES,
   MAX_CLOCK_SKEW_MS,
   MAX_ENTRY_TEXT_LENGTH,
   MAX_MARKER_GEOMETRY_LENGTH,
@@ -38,7 +39,19 @@ export const buildMarker = (user, fieldId, overrides) => ({
   ...overrides,
 });
 
-export const RECORD_BUILDERS = { events: buildEntry, markers: buildMarker };
+const buildCleaningSettings = (user, fieldId, overrides) => ({
+  ...buildRecord('cleaningSettings', user, fieldId, {
+    dayKey: '2026-07-14',
+    disabledRules: 'turn',
+  }),
+  ...overrides,
+});
+
+export const RECORD_BUILDERS = {
+  events: buildEntry,
+  markers: buildMarker,
+  cleaningSettings: buildCleaningSettings,
+};
 
 /** Writes `record` as `user`, through the security rules, and returns it. */
 export async function writeTestRecord(user, collectionName, record) {
@@ -50,6 +63,7 @@ const createText = (length) => 'ő'.repeat(length);
 
 /** Changes at the limits, which both the rules and `updateRecordAsFieldOwner` must accept. */
 export const LIMIT_CHANGES = {
+  cleaningSettings: { disabledRules: CLEANING_RULES.join() },
   markers: {
     name: createText(MAX_MARKER_NAME_LENGTH),
     note: createText(MAX_MARKER_NOTE_LENGTH),
@@ -61,6 +75,7 @@ export const LIMIT_CHANGES = {
     cellId: '3_4',
     position: [-180, 90],
     markerId: randomUUID(),
+    harvest: { massTonnes: 1_000_000, moisturePct: 95 },
     treatment: {
       product: createText(TREATMENT_LIMITS.productLength),
       authorisationNumber: createText(TREATMENT_LIMITS.authorisationNumberLength),
@@ -84,6 +99,11 @@ const INVALID_RECORD_CHANGES = {
 
 /** Changes that both the rules and `updateRecordAsFieldOwner` must refuse. */
 export const INVALID_CHANGES = {
+  cleaningSettings: {
+    ...INVALID_RECORD_CHANGES,
+    'a malformed dayKey': { dayKey: '14 July' },
+    'long disabledRules': { disabledRules: 'a'.repeat(201) },
+  },
   markers: {
     ...INVALID_RECORD_CHANGES,
     'an empty name': { name: '' },
@@ -109,6 +129,10 @@ export const INVALID_CHANGES = {
     'an unknown treatment key': { treatment: { price: 1 } },
     'a long product': { treatment: { product: createText(TREATMENT_LIMITS.productLength + 1) } },
     'a negative dose': { treatment: { dose: -1, doseUnit: 'l/ha' } },
+    'a weighing without a mass': { harvest: { moisturePct: 14 } },
+    'a mass of zero': { harvest: { massTonnes: 0 } },
+    'a moisture of 100%': { harvest: { massTonnes: 1, moisturePct: 100 } },
+    'an unknown harvest key': { harvest: { massTonnes: 1, price: 1 } },
     'a dose without a unit': { treatment: { dose: 1 } },
   },
 };

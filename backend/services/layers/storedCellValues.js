@@ -5,10 +5,12 @@ import {
   computeReadingSummary,
   createLayerContext,
   encodeSummary,
+  hashSummaryInputs,
   resolveLayer,
 } from '@barazda/core';
 import { collections } from '../../models/collections.js';
 import { getDatabase } from '../../models/database.js';
+import { convertRecordSnapshot } from '../../models/record.js';
 import { loadFieldCatalog } from '../imports/storage/index.js';
 
 async function loadLayerContext(field) {
@@ -25,7 +27,7 @@ function writeUnlessFieldDeleted(reference, document) {
   });
 }
 
-/** Deletes the field's cell values whose data, grid or algorithm is no longer the current one. */
+/** Deletes the field's cell values whose data, grid, rules or algorithm is no longer the current one. */
 export async function removeStaleCellValues(field) {
   const { docs } = await collections
     .cellValues()
@@ -33,9 +35,15 @@ export async function removeStaleCellValues(field) {
     .select('selection')
     .get();
   if (docs.length === 0) return;
-  const context = await loadLayerContext(field);
-  const isStale = (document) =>
-    resolveLayer(context, document.get('selection'))?.version !== document.id;
+  const settings = await collections.cleaningSettings().where('fieldId', '==', field.id).get();
+  const context = {
+    ...(await loadLayerContext(field)),
+    cleaningSettings: settings.docs.map(convertRecordSnapshot).filter(({ deleted }) => !deleted),
+  };
+  const isStale = (document) => {
+    const choice = resolveLayer(context, document.get('selection'));
+    return !choice || hashSummaryInputs(context, choice) !== document.id;
+  };
   await Promise.all(docs.filter(isStale).map((document) => document.ref.delete()));
 }
 
@@ -49,13 +57,15 @@ export async function storeCellValues(field, requestedSelection) {
       `Field ${field.id} has no ${requestedSelection.source} data.`,
     );
   }
-  const { version, selection, metric } = choice;
+  const { selection, metric } = choice;
+  const version = hashSummaryInputs(context, choice);
   const reference = collections.cellValues().doc(version);
   const storedPayload = (await reference.get()).get('payload');
   if (storedPayload) return { version, payload: storedPayload };
 
   const payload = encodeSummary(await computeReadingSummary(context, choice), metric);
-  await writeUnlessFieldDeleted(reference, { fieldId: field.id, selection, payload });
+  // In this order, values for rules that the caller's queue has yet to send are not removed at once.
   await removeStaleCellValues(field);
+  await writeUnlessFieldDeleted(reference, { fieldId: field.id, selection, payload });
   return { version, payload };
 }

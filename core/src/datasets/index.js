@@ -1,7 +1,6 @@
 export { CHUNK_FORMAT, decodeChunk, encodeChunk, getReadingChunkId } from './chunks.js';
 export {
   IMPORT_KINDS,
-  OPERATION_TYPES,
   createDataset,
   describeColumns,
   selectDatasetRows,
@@ -13,7 +12,6 @@ export { loadDeviceValues, loadMetricReadings, loadRows } from './loadRows.js';
 export {
   buildMetricCatalog,
   findMetric,
-  getMetricKey,
   getMetricLabel,
   summarizeMetric,
 } from './metricCatalog.js';

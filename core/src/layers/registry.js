@@ -3,7 +3,8 @@ import { getDisplayConversion } from '../units/index.js';
 import { PALETTES, createCategoricalScale } from './colorScale.js';
 import { createLayer } from './createLayer.js';
 import { entriesProvider } from './providers/entriesProvider.js';
-import { machineProvider, sensorProvider } from './providers/readingProviders.js';
+import { machineProvider } from './providers/machineProvider.js';
+import { sensorProvider } from './providers/readingProviders.js';
 import { weatherProvider } from './providers/weatherProvider.js';
 import { resolveSelection } from './selection.js';
 import { computeReadingSummary } from './summaries/summarizeReadings.js';
@@ -21,6 +22,7 @@ const UNTRANSLATED = { translate: (key) => key, language: 'en', unitSystem: 'met
 /**
  * Everything that providers read: `field`, `grid`, `localization`, the inputs `catalog`, `weather`
  * and `entries`, and the loaders `loadChunk` and `loadSummary`. A missing input has no layers.
+ * Operations also read `harvestEntries` and `cleaningSettings`.
  */
 export function createLayerContext(properties) {
   return {
@@ -61,6 +63,7 @@ export function resolveLayer(context, selection) {
     provider.resolveMetricKey?.(context, selection.metricKey) ?? selection.metricKey;
   const metric = metrics.find(({ key }) => key === metricKey) ?? metrics[0];
   const choice = resolveSelection(metric, selection, context.field.timeZone);
+  Object.assign(choice.selection, provider.resolveSettings?.(context, choice, selection));
   return { ...choice, version: provider.getVersion(context, choice) };
 }
 

@@ -20,10 +20,10 @@ export function resolveSelection(metric, selection, timeZone) {
     Boolean(wholePeriod) &&
     (!hasSeveralDays(wholePeriod) || (selection.span ?? defaultSpan) === 'whole');
   const period = isWhole ? wholePeriod : { firstDayKey: dayKey, lastDayKey: dayKey };
-  const statistic =
-    metric.statistics.find(({ value }) => value === selection.statistic) ?? metric.statistics[0];
+  const { statistics = metric.statistics } = period;
+  const statistic = statistics.find(({ value }) => value === selection.statistic) ?? statistics[0];
   return {
-    metric,
+    metric: period.statistics ? { ...metric, statistics } : metric,
     wholePeriod,
     period: { ...period, ...createDayPeriod(period.firstDayKey, period.lastDayKey, timeZone) },
     selection: {

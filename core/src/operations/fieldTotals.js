@@ -1,4 +1,5 @@
-import { greatest, sum } from 'd3-array';
+import { maxIndex, merge, sum } from 'd3-array';
+import { selectDatasetRows } from '../datasets/index.js';
 import { getBoundaryTest } from '../grid/index.js';
 import { getMarginTest } from '../grid/marginTest.js';
 import { createFlags, sumValues } from './arrays.js';
@@ -8,6 +9,8 @@ import { getColumnUnit, listRateColumns } from './operationColumns.js';
 /** A task with this much of its flow at one field belongs to that field alone. */
 const WHOLE_TASK_SHARE = 0.98;
 const WHOLE_SHARE = { amount: 1, area: 1 };
+/** A task's moisture that is further from the mean of its rows is its last reading, not its mean. */
+const MAX_MOISTURE_OFFSET_PCT = 1.5;
 
 /** By the unit of a rate: the unit of its amount, and the machine's total with its factor. */
 export const AMOUNTS_BY_RATE_UNIT = {
@@ -28,22 +31,33 @@ function computeShare({ amounts, areasHa }, rowFlags) {
 }
 
 /**
- * Divides a task's totals among `pieces` of `{ boundary, rowIndexes }`, one for each field that got
- * rows of it. Returns each piece's `totalsShare`: the fractions `{ amount, area }`.
+ * Divides a dataset among `pieces` of `{ boundary, rowIndexes }`, one for each field that has rows
+ * of it. Returns each piece's dataset, whose `totalsShare` has its fractions `{ amount, area }` of
+ * the task's `totals`. A task that belongs to one field leaves null for the others.
  */
-export function shareTaskTotals(dataset, pieces) {
+export function splitDataset(dataset, pieces) {
+  const selectRows = ({ rowIndexes }) =>
+    rowIndexes.length === dataset.rowCount ? dataset : selectDatasetRows(dataset, rowIndexes);
   const [rateColumn] = listRateColumns(dataset);
-  if (!dataset.totals || !rateColumn || !dataset.bounds) return pieces.map(() => null);
+  const isDivided = pieces.some(({ rowIndexes }) => rowIndexes.length < dataset.rowCount);
+  if (!isDivided || !dataset.totals || !rateColumn || !dataset.bounds)
+    return pieces.map(selectRows);
+
   const measures = measureRows(dataset, rateColumn);
   const shares = pieces.map(({ rowIndexes }) => {
     const rowFlags = new Uint8Array(dataset.rowCount);
     for (const row of rowIndexes) rowFlags[row] = 1;
     return computeShare(measures, rowFlags);
   });
-  const largest = greatest(shares, ({ amount }) => amount);
-  const nearFlags = flagRows(dataset, getMarginTest(pieces[shares.indexOf(largest)].boundary));
-  if (computeShare(measures, nearFlags).amount < WHOLE_TASK_SHARE) return shares;
-  return shares.map((share) => (share === largest ? WHOLE_SHARE : { amount: 0, area: 0 }));
+  const mainPiece = pieces[maxIndex(shares, ({ amount }) => amount)];
+  if (
+    computeShare(measures, flagRows(dataset, getMarginTest(mainPiece.boundary))).amount <
+    WHOLE_TASK_SHARE
+  ) {
+    return pieces.map((piece, index) => ({ ...selectRows(piece), totalsShare: shares[index] }));
+  }
+  const rowIndexes = Int32Array.from(merge(pieces.map((piece) => piece.rowIndexes))).sort();
+  return pieces.map((piece) => (piece === mainPiece ? selectRows({ rowIndexes }) : null));
 }
 
 function sumByLabels({ columns, amounts, areasHa, moistures }, countedFlags) {
@@ -110,13 +124,19 @@ export function computeFieldParts(dataset, measures, boundary) {
   const totalsOrigin = amountShare === 1 ? 'totals' : 'sharedTotals';
   const rowsOrigin = isEstimate || columns.rate.quantityId === 'targetRate' ? 'estimate' : 'rows';
 
+  const offsetPct =
+    totals?.grainMoisture -
+    sum(sums, ({ water }) => water) / sum(sums, ({ testedAmount }) => testedAmount);
+  const moistureOffsetPct =
+    amountShare === 1 && Math.abs(offsetPct) <= MAX_MOISTURE_OFFSET_PCT ? offsetPct : 0;
+
   const parts = sums.map(({ labels, amount, areaHa, water, testedAmount }) => ({
     ...labels,
     origin: hasTotal ? totalsOrigin : rowsOrigin,
     amount: amount * amountScale || 0,
     loggedAmount: amount,
     areaHa: areaHa * areaScale || 0,
-    moisturePct: water / testedAmount || totals?.grainMoisture || null,
+    moisturePct: water / testedAmount + moistureOffsetPct || totals?.grainMoisture || null,
     ...(!hasTotal && {
       isAtStandardMoisture: amountColumn?.moistureBasis === 'standard',
       bushelWeightLb: amountColumn?.bushelWeightLb,
@@ -126,5 +146,21 @@ export function computeFieldParts(dataset, measures, boundary) {
     insideFlags,
     isPassingThrough: hasTotal && share.amount < 1 - WHOLE_TASK_SHARE,
     parts: parts.filter(({ amount, areaHa }) => amount > 0 || areaHa > 0),
+  };
+}
+
+/**
+ * The `{ amount, amountUnit, areaHa, isEstimate }` of a dataset on the field with `boundary`, wet
+ * and without cleaning, or null if it is no harvest, sowing or application.
+ */
+export function computeDatasetTotals(dataset, boundary) {
+  const [rateColumn] = listRateColumns(dataset);
+  if (!rateColumn || !dataset.bounds) return null;
+  const { parts } = computeFieldParts(dataset, measureRows(dataset, rateColumn), boundary);
+  return {
+    amount: sum(parts, ({ amount }) => amount),
+    amountUnit: AMOUNTS_BY_RATE_UNIT[getColumnUnit(rateColumn)].unit,
+    areaHa: sum(parts, ({ areaHa }) => areaHa),
+    isEstimate: parts.some(({ origin }) => origin === 'estimate'),
   };
 }

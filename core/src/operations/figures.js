@@ -3,6 +3,9 @@ import { greatest, groups, sort, sum } from 'd3-array';
 /** A wetter crop is forage, which is not traded at the standard moisture of its grain. */
 export const MAX_GRAIN_MOISTURE_PCT = 45;
 
+/** An uncalibrated monitor is rarely further off, so a load is missing or entered twice. */
+const MAX_MONITOR_ERROR = 0.25;
+
 const sumAmounts = (parts) => sum(parts, ({ amount }) => amount);
 
 export function computeMeanMoisture(parts) {
@@ -96,6 +99,7 @@ export function computeFigures(
       origin: findMainLabel(parts, 'origin'),
     },
     weighed,
+    hasWeighingMismatch: Math.abs(weighed?.wetAmount / measured?.wetAmount - 1) > MAX_MONITOR_ERROR,
     varieties: listShares(({ variety }) => variety),
     products: listShares(({ product }) => product),
     machines: listShares(({ machine, fileName }) => machine ?? fileName),

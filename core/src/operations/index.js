@@ -1,5 +1,7 @@
-export { CLEANING_RULES, REMOVAL_REASONS } from './cleaning/reasons.js';
+export { CLEANING_RULES } from './cleaning/reasons.js';
+export { listCleaningSettings, parseDisabledRules } from './cleaning/settings.js';
+export { describeOperation } from './describeOperation.js';
+export { computeDatasetTotals, splitDataset } from './fieldTotals.js';
 export { computeFigures } from './figures.js';
 export { addDerivedYield } from './measureRows.js';
-export { listRateColumns } from './operationColumns.js';
 export { listRemovedPositions, summarizeOperation } from './summarizeOperation.js';

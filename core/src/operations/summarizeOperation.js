@@ -124,9 +124,12 @@ export function summarizeOperation({ grid, datasets, disabledRules = [] }) {
     varietyNames: [],
     moisturePct: computeMeanMoisture(parts),
   });
+  const machines = machineNames.map((name) => {
+    const unnamedLog = logs.find(({ importId }) => importId === name);
+    return { name: unnamedLog?.fileName ?? name, isNamed: !unnamedLog };
+  });
   const cleaning =
-    datasets[0].operationType === 'harvest' &&
-    cleanHarvest(track, machineNames.length, disabledRules);
+    datasets[0].operationType === 'harvest' && cleanHarvest(track, machines, disabledRules);
 
   const { pointIndexes } = rows;
   const flags = rows.flags.map((rowFlags, row) => rowFlags | track.flags[pointIndexes[row]]);
@@ -156,9 +159,10 @@ export function summarizeOperation({ grid, datasets, disabledRules = [] }) {
       : parts,
     coveredAreaHa: loggedShare < MIN_LOGGED_SHARE ? fieldAreaHa : map.areaHa,
     rowCount: flags.length,
+    hasVersion1Data: datasets.some(({ isVersion1 }) => isVersion1),
     removals: listRemovals(rows, removalFlags),
-    corrections: (cleaning ? machineNames : []).map((name, index) => ({
-      machine: logs.find(({ importId }) => importId === name)?.fileName ?? name,
+    corrections: (cleaning ? machines : []).map(({ name }, index) => ({
+      machine: name,
       delayS: cleaning.delaysS[index],
       factor: cleaning.factors[index],
     })),

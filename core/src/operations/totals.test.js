@@ -4,8 +4,13 @@ import { range } from 'd3-array';
 import { convertRowsToDataset } from '../../../test/fakes/simulateHarvest.js';
 import { assertClose, createPassRows, createRectangle } from '../../../test/support/passRows.js';
 import { buildGrid, measureCells } from '../grid/index.js';
-import { shareTaskTotals } from './fieldTotals.js';
-import { addDerivedYield, computeFigures, summarizeOperation } from './index.js';
+import {
+  addDerivedYield,
+  computeDatasetTotals,
+  computeFigures,
+  splitDataset,
+  summarizeOperation,
+} from './index.js';
 
 // 20 passes of 10 m × 200 m cover these 4 ha, in rows of 2 m and 1 s.
 const boundary = createRectangle(0, 200);
@@ -167,13 +172,19 @@ describe("the machine's totals", () => {
   it('are divided among the fields that got rows, unless one has 98% within 30 m', () => {
     const listShares = (passCount) => {
       const dataset = convertRowsToDataset(createTask(passCount), undefined, { totals });
-      return shareTaskTotals(dataset, [
+      const pieces = [
         { boundary, rowIndexes: range(2000) },
         { boundary: createRectangle(200, 400), rowIndexes: range(2000, dataset.rowCount) },
-      ]).flatMap(({ amount, area }) => [amount, area]);
+      ];
+      return splitDataset(dataset, pieces).flatMap((piece, index) => {
+        const { amount = 0, areaHa = 0 } = piece
+          ? computeDatasetTotals(piece, pieces[index].boundary)
+          : {};
+        return [amount, areaHa];
+      });
     };
-    assertClose(listShares(40), [1 / 3, 0.5, 2 / 3, 0.5]);
-    assert.deepEqual(listShares(21), [1, 1, 0, 0]);
+    assertClose(listShares(40), [22, 4.2, 44, 4.2]);
+    assertClose(listShares(21), [66, 8.4, 0, 0]);
   });
 });
 

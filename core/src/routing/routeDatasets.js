@@ -1,12 +1,10 @@
-import { cross, range, sort } from 'd3-array';
-import { selectDatasetRows } from '../datasets/index.js';
+import { cross, range, sort, sum } from 'd3-array';
 import { computeAreaHa, computeBounds } from '../geometry/index.js';
-import { buildGrid, findNearestCell, getBoundaryTest } from '../grid/index.js';
+import { getBoundaryTest } from '../grid/index.js';
+import { getMarginTest } from '../grid/marginTest.js';
+import { splitDataset } from '../operations/index.js';
 
 const NO_FIELD = -1;
-/** A machine turns, and its receiver drifts, up to this far outside the field that it works. */
-const MARGIN_M = 30;
-const MARGIN_RESOLUTION_M = 3;
 const TILES_PER_DEGREE = 200;
 
 const getTileIndex = (degrees) => Math.floor(degrees * TILES_PER_DEGREE);
@@ -29,22 +27,6 @@ function createFieldIndex(fields) {
       ?.find((entry) => entry.isInside(lon, lat))?.fieldIndex ?? NO_FIELD;
 }
 
-/** Measures to the nearest cell of a fine grid, which does not slow down with the vertex count. */
-function createMarginTest(boundary) {
-  const grid = buildGrid(boundary, MARGIN_RESOLUTION_M);
-  const margin = MARGIN_M / MARGIN_RESOLUTION_M + 0.5;
-  const isInRange = (index, count) => index >= -margin && index <= count + margin;
-  return (lon, lat) => {
-    const row = (grid.origin[1] - lat) / grid.latStep - 0.5;
-    const column = (lon - grid.origin[0]) / grid.lonStep - 0.5;
-    return (
-      isInRange(row, grid.rowCount) &&
-      isInRange(column, grid.columnCount) &&
-      findNearestCell(grid, row, column).distance <= margin
-    );
-  };
-}
-
 /** The indexes of the dataset's rows for each field. */
 function assignRows({ rowCount, longitudes, latitudes, fieldReference }, fields, findFieldIndex) {
   const containingIndexes = new Int32Array(rowCount);
@@ -60,7 +42,7 @@ function assignRows({ rowCount, longitudes, latitudes, fieldReference }, fields,
   const enteredFields = sort(
     range(fields.length).filter((fieldIndex) => insideCounts[fieldIndex] > 0),
     (fieldIndex) => (fieldIndex === referencedIndex ? -Infinity : -insideCounts[fieldIndex]),
-  ).map((fieldIndex) => ({ fieldIndex, isNear: createMarginTest(fields[fieldIndex].boundary) }));
+  ).map((fieldIndex) => ({ fieldIndex, isNear: getMarginTest(fields[fieldIndex].boundary) }));
   const findOutsideFieldIndex = (lon, lat) =>
     Number.isNaN(lon)
       ? referencedIndex
@@ -80,19 +62,24 @@ function assignRows({ rowCount, longitudes, latitudes, fieldReference }, fields,
 /**
  * Divides `datasets` among `fields` of `{ name, boundary }`. A row goes to the field that contains
  * it, or else to one within 30 m that its dataset entered. A row without a position goes to the
- * field that its dataset names, or to the only field. `datasetsByField` follows `fields`.
+ * field that its dataset names, or to the only field. A task's totals follow its flow, as
+ * `splitDataset` describes. `datasetsByField` follows `fields`.
  */
 export function routeDatasets(datasets, fields) {
   const findFieldIndex = createFieldIndex(fields);
   const datasetsByField = fields.map(() => []);
   let unmatchedRowCount = 0;
   for (const dataset of datasets) {
-    unmatchedRowCount += dataset.rowCount;
-    assignRows(dataset, fields, findFieldIndex).forEach((rowIndexes, fieldIndex) => {
-      if (rowIndexes.length === 0) return;
-      unmatchedRowCount -= rowIndexes.length;
-      const isWhole = rowIndexes.length === dataset.rowCount;
-      datasetsByField[fieldIndex].push(isWhole ? dataset : selectDatasetRows(dataset, rowIndexes));
+    const pieces = assignRows(dataset, fields, findFieldIndex)
+      .map((rowIndexes, fieldIndex) => ({
+        fieldIndex,
+        boundary: fields[fieldIndex].boundary,
+        rowIndexes,
+      }))
+      .filter(({ rowIndexes }) => rowIndexes.length > 0);
+    unmatchedRowCount += dataset.rowCount - sum(pieces, ({ rowIndexes }) => rowIndexes.length);
+    splitDataset(dataset, pieces).forEach((piece, index) => {
+      if (piece) datasetsByField[pieces[index].fieldIndex].push(piece);
     });
   }
   return { datasetsByField, unmatchedRowCount };

@@ -15,7 +15,7 @@ const groupColumns = (datasets, isCategorical) => [
 function summarizeMetrics(datasets) {
   return groupColumns(datasets, false)
     .map((columns) => {
-      const [{ name, unit, quantityId, moistureBasis = null }] = columns;
+      const [{ name, unit, quantityId, moistureBasis = null, isDerived }] = columns;
       const summaries = columns.map(({ values }) => summarizeValues(values));
       const readingCount = sum(summaries, ({ count }) => count);
       const mean = sum(summaries, (summary) => summary.mean * (summary.count / readingCount));
@@ -24,6 +24,7 @@ function summarizeMetrics(datasets) {
         unit,
         quantityId,
         moistureBasis,
+        ...(isDerived && { isDerived }),
         readingCount,
         min: min(summaries, ({ minimum }) => minimum),
         max: max(summaries, ({ maximum }) => maximum),

@@ -1,11 +1,7 @@
 import { findMetric, getMetricLabel } from '../../datasets/index.js';
 import { getUnitDimension } from '../../units/normalizeUnit.js';
-import { listOperations } from '../operations.js';
 import { listAllTimePeriods } from '../selection.js';
 import { hashSummaryInputs } from '../summaries/storedSummaries.js';
-
-/** A machine that logs for longer, such as an irrigator, is read day by day like a sensor. */
-const MAX_OPERATION_DAY_COUNT = 31;
 
 /** A column of no known quantity can be added up if its unit measures one of these. */
 const AMOUNT_DIMENSIONS = ['mass', 'volume', 'area'];
@@ -19,7 +15,7 @@ function listStatistics({ isCategorical, isSummable, quantityId, unit }) {
   return isAmount ? [...statistics, 'total'] : statistics;
 }
 
-function createReadingProvider(source, listPeriods) {
+export function createReadingProvider(source, listPeriods) {
   return {
     inputName: 'catalog',
 
@@ -33,7 +29,7 @@ function createReadingProvider(source, listPeriods) {
             value,
             label: translate(`readings.statistics.${value}`),
           })),
-          periods: listPeriods(metric, { label: translate(`readings.wholePeriod.${source}`) }),
+          periods: listPeriods(metric, translate),
         })),
 
     resolveMetricKey: ({ catalog }, metricKey) =>
@@ -63,20 +59,6 @@ function createReadingProvider(source, listPeriods) {
   };
 }
 
-export const sensorProvider = createReadingProvider('sensor', ({ dayKeys }, options) =>
-  listAllTimePeriods(dayKeys, options),
+export const sensorProvider = createReadingProvider('sensor', ({ dayKeys }, translate) =>
+  listAllTimePeriods(dayKeys, { label: translate('readings.wholePeriod.sensor') }),
 );
-
-export const machineProvider = createReadingProvider('machine', ({ columns, dayKeys }, options) => {
-  const metricDayKeys = new Set(dayKeys);
-  const datasets = columns
-    .filter(({ dataset, columnIndex }) => dataset.columns[columnIndex].valueCount > 0)
-    .map(({ dataset }) => ({
-      ...dataset,
-      dayKeys: dataset.dayKeys.filter((dayKey) => metricDayKeys.has(dayKey)),
-    }));
-  return listOperations(datasets).map((operation) => {
-    const isOperation = operation.dayKeys.length <= MAX_OPERATION_DAY_COUNT;
-    return { ...operation, ...options, isOperation, isDefault: isOperation };
-  });
-});

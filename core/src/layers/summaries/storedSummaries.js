@@ -5,7 +5,7 @@ import { getMetricVersion } from '../../datasets/index.js';
 import { defineFormat } from '../../schemas/formats.js';
 
 /** Raise this with any change to what `computeReadingSummary` returns for the same rows. */
-const ALGORITHM_VERSION = 1;
+const ALGORITHM_VERSION = 2;
 const SUMMARY_FORMAT = defineFormat('cellValues');
 /** Below Firestore's 1 MiB per document, with room for category names that are not ASCII. */
 const MAX_PAYLOAD_LENGTH = 900000;
@@ -25,12 +25,12 @@ export function hashGrid(grid) {
 }
 
 /** Identifies the summary of a layer choice by its data, grid, settings and algorithm version. */
-export function hashSummaryInputs({ field, grid }, { metric, period }) {
+export function hashSummaryInputs({ field, grid }, { metric, period, selection }) {
   return hashValue([
     [ALGORITHM_VERSION, SUMMARY_FORMAT.version],
     [field.id, field.timeZone, hashGrid(grid)],
     [metric.id, metric.unit, getMetricVersion(metric, period)],
-    [period.startMs, period.endMs, sort(period.datasetIds ?? [])],
+    [period.startMs, period.endMs, sort(period.datasetIds ?? []), selection.disabledRules],
   ]);
 }
 

@@ -1,11 +1,26 @@
 import { loadDeviceValues, loadMetricReadings } from '../../datasets/index.js';
 import { measureCells } from '../../grid/index.js';
+import { parseDisabledRules, summarizeOperation } from '../../operations/index.js';
+import { loadOperationDatasets } from '../../operations/loadOperationDatasets.js';
 import { containsDay } from '../../time/index.js';
-import { isPlainDataset } from '../operations.js';
 import { aggregateCells, aggregateField } from './aggregateReadings.js';
 import { locateReadings } from './locateReadings.js';
 import { findMajorityCategories } from './majorityCategories.js';
 import { computeRainfallTotals } from './rainfall.js';
+
+/** A harvester logs 0 for these while its sensor has no sample. */
+const SAMPLED_QUANTITY_IDS = ['grainMoisture', 'dryMatter', 'protein'];
+
+/** A standard CSV and version 1 data keep the plain daily mean of the containing cell. */
+const isPlainDataset = (dataset) => dataset.isStandardFormat || dataset.isVersion1;
+
+function removeZeroReadings(readings) {
+  const selectRows = (column) =>
+    ArrayBuffer.isView(column) ? column.filter((_, index) => readings.values[index] !== 0) : column;
+  return Object.fromEntries(
+    Object.entries(readings).map(([name, column]) => [name, selectRows(column)]),
+  );
+}
 
 function hasMachineLog({ source, columns }, period) {
   const isInPeriod = ({ id, dayKeys }) =>
@@ -17,23 +32,27 @@ function hasMachineLog({ source, columns }, period) {
 }
 
 /** The readings of `metric` in `period`, with their cells and `usesCellGround`. */
-export async function loadLocatedReadings({ grid, loadChunk }, { metric, period }) {
+export async function loadLocatedReadings({ grid, loadChunk }, { metric, period, wholePeriod }) {
   const readings = await loadMetricReadings({
     metric,
     period,
     datasetIds: period.datasetIds,
     loadChunk,
   });
-  const usesCellGround = hasMachineLog(metric, period);
-  return { ...locateReadings(readings, grid, usesCellGround), usesCellGround };
+  // The raw view of a cleaned layer is as plain as a standard CSV's.
+  const usesCellGround = hasMachineLog(metric, period) && !wholePeriod?.isCleaned;
+  const hasEmptySamples = usesCellGround && SAMPLED_QUANTITY_IDS.includes(metric.quantityId);
+  return {
+    ...locateReadings(
+      hasEmptySamples ? removeZeroReadings(readings) : readings,
+      grid,
+      usesCellGround,
+    ),
+    usesCellGround,
+  };
 }
 
-/**
- * Reduces the rows of a layer choice to everything shown for it, in the metric's own unit: `cells`
- * (one array per statistic), `field` (null without readings on the field), `devices`, and
- * `rainfall` or `categories` for such metrics. The phone and the server run the same code.
- */
-export async function computeReadingSummary(context, choice) {
+async function summarizeRawReadings(context, choice) {
   const { grid, loadChunk } = context;
   const { metric, period } = choice;
   const readings = await loadLocatedReadings(context, choice);
@@ -57,4 +76,21 @@ export async function computeReadingSummary(context, choice) {
     context.field.timeZone,
   );
   return { ...summary, cells: { ...cells, total: cellTotals }, rainfall };
+}
+
+/**
+ * Reduces the rows of a layer choice to everything shown for it, in the metric's own unit: `cells`
+ * (one array per statistic), `field` (null without readings on the field), `devices`, and
+ * `rainfall` or `categories` for such metrics. A cleaned period adds `cells.cleaned` and
+ * `operation`. The phone and the server run the same code.
+ */
+export async function computeReadingSummary(context, choice) {
+  const summary = await summarizeRawReadings(context, choice);
+  if (!choice.period.isCleaned) return summary;
+  const { values, operation } = summarizeOperation({
+    grid: context.grid,
+    datasets: await loadOperationDatasets(context, choice),
+    disabledRules: parseDisabledRules(choice.selection.disabledRules),
+  });
+  return { ...summary, cells: { ...summary.cells, cleaned: values }, operation };
 }

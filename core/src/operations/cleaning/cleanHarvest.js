@@ -1,7 +1,8 @@
 import { range } from 'd3-array';
 import { estimateMedian } from '../arrays.js';
 import { correctFlowDelay } from './flowDelay.js';
-import { computeLevellingFactors, findPartWidthStrips, flagOutliers } from './neighborRules.js';
+import { computeLevellingFactors } from './levelling.js';
+import { findPartWidthStrips, flagOutliers } from './neighborRules.js';
 import { FLAGS } from './reasons.js';
 import { linkStrips, listStrips } from './strips.js';
 import {
@@ -30,8 +31,9 @@ function measureUsualWork({ flags, rates, speeds, widths, durations }) {
  * `values`, and each machine's `delaysS` and levelling `factors`. A disabled reason is still
  * flagged, so that switching one off does not change what the others find.
  */
-export function cleanHarvest(track, machineCount, disabledRules) {
-  const { flags, rates, machines } = track;
+export function cleanHarvest(track, machines, disabledRules) {
+  const { flags, rates } = track;
+  const machineCount = machines.length;
   const usual = measureUsualWork(track);
   const uncorrected = { values: rates, delaysS: range(machineCount).fill(0) };
   let factors = range(machineCount).fill(1);
@@ -55,7 +57,7 @@ export function cleanHarvest(track, machineCount, disabledRules) {
     round < 2 && machineCount > 1 && !disabledRules.includes('levelling');
     round++
   ) {
-    factors = computeLevellingFactors(strips, partWidthStrips, machineCount, usual);
+    factors = computeLevellingFactors(strips, partWidthStrips, machines, usual);
     partWidthStrips = findPartWidthStrips(strips, factors);
   }
   for (const { start, end } of partWidthStrips) flags.fill(FLAGS.partWidth, start, end);
@@ -64,7 +66,7 @@ export function cleanHarvest(track, machineCount, disabledRules) {
   const levelledValues = new Float32Array(values.length);
   for (let point = 0; point < values.length; point++) {
     const value = Number.isNaN(values[point]) ? rates[point] : values[point];
-    levelledValues[point] = value * factors[machines[point]];
+    levelledValues[point] = value * factors[track.machines[point]];
   }
   return { values: levelledValues, delaysS, factors };
 }

@@ -1,4 +1,3 @@
-import { median, range, sum } from 'd3-array';
 import { createFlags, estimateMedian } from '../arrays.js';
 import { FLAGS } from './reasons.js';
 import { EMPTY_YIELD_RATIO } from './trackRules.js';
@@ -7,11 +6,6 @@ import { EMPTY_YIELD_RATIO } from './trackRules.js';
 const LONG_TEST = { reach: 6, maxRatio: 0.78 };
 const OVERLAP_TEST = { reach: 1, maxRatio: 0.9, minOverlap: 0.15 };
 const MIN_WINDOW_STRIP_COUNT = 2;
-
-const MIN_SHARED_STRIP_COUNT = 20;
-/** Below the first, the ground itself may differ; above the second, the crop does. */
-const [MIN_LEVEL_RATIO, MAX_LEVEL_RATIO] = [1.02, 1.5];
-const LEVELLING_ROUND_COUNT = 30;
 
 /** In median deviations of a point from its strip, and as a share of the usual yield. */
 const OUTLIER_DEVIATION_COUNT = 6;
@@ -80,59 +74,6 @@ export function findPartWidthStrips(strips, factors) {
   );
 }
 
-/** `[{ machine, other, count, logRatio }]`: how much more `other` reads where the two cut side by side. */
-function compareMachines(strips, excludedStrips, machineCount, usual) {
-  const isUsable = (strip) => strip.value > usual.rate / 4 && !excludedStrips.has(strip);
-  const logRatiosByPair = new Map();
-  for (const strip of strips.filter(isUsable)) {
-    for (const side of strip.sides) {
-      const other = side.find((neighbor) => isUsable(neighbor.strip))?.strip;
-      if (!other || other.machine === strip.machine || other.variety !== strip.variety) continue;
-      const key = strip.machine * machineCount + other.machine;
-      if (!logRatiosByPair.has(key)) logRatiosByPair.set(key, []);
-      logRatiosByPair.get(key).push(Math.log(other.value / strip.value));
-    }
-  }
-  return Array.from(logRatiosByPair, ([key, logRatios]) => ({
-    machine: Math.floor(key / machineCount),
-    other: key % machineCount,
-    count: logRatios.length,
-    logRatio: median(logRatios),
-  })).filter(
-    ({ count, logRatio }) =>
-      count >= MIN_SHARED_STRIP_COUNT && Math.abs(logRatio) < Math.log(MAX_LEVEL_RATIO),
-  );
-}
-
-/** The factor for each machine that makes their yields agree, and leaves the field's mean alone. */
-export function computeLevellingFactors(strips, excludedStrips, machineCount, usual) {
-  const comparisons = compareMachines(strips, excludedStrips, machineCount, usual);
-  const logFactors = range(machineCount).fill(0);
-  if (comparisons.every(({ logRatio }) => Math.abs(logRatio) < Math.log(MIN_LEVEL_RATIO)))
-    return logFactors.map(Math.exp);
-
-  // Gauss-Seidel iteration of the weighted least squares.
-  const comparisonsByMachine = logFactors.map((_, index) =>
-    comparisons.filter(({ machine }) => machine === index),
-  );
-  for (let round = 0; round < LEVELLING_ROUND_COUNT; round++) {
-    comparisonsByMachine.forEach((own, machine) => {
-      const total = sum(
-        own,
-        ({ other, count, logRatio }) => count * (logFactors[other] + logRatio),
-      );
-      logFactors[machine] = total / sum(own, ({ count }) => count) || 0;
-    });
-  }
-  const isCompared = (machine) => comparisonsByMachine[machine].length > 0;
-  const comparedStrips = strips.filter(({ machine }) => isCompared(machine));
-  const meanFactor =
-    sum(comparedStrips, ({ machine }) => Math.exp(logFactors[machine])) / comparedStrips.length;
-  return logFactors.map((logFactor, machine) =>
-    isCompared(machine) ? Math.exp(logFactor) / meanFactor : 1,
-  );
-}
-
 /** Flags the points far outside the range of the strips around them. A patch vouches for itself. */
 export function flagOutliers({ flags }, values, strips, factors, usual) {
   const deviation = estimateMedian(strips.length, (index) => {
@@ -144,6 +85,7 @@ export function flagOutliers({ flags }, values, strips, factors, usual) {
     MIN_OUTLIER_TOLERANCE * usual.rate,
   );
   strips.forEach((strip, index) => {
+    if (flags[strip.middle] & FLAGS.partWidth) return;
     const levels = [];
     const addLevel = (other) => {
       if (!(flags[other.middle] & FLAGS.partWidth))

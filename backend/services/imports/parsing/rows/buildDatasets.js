@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import {
   BUSHEL_UNIT,
   MAX_CATEGORY_COUNT,
+  addDerivedYield,
   computeDistanceM,
   createDataset,
   describeColumns,
@@ -104,7 +105,7 @@ export function buildDatasets(groups, { part, mapping, isStandardFormat }) {
         const isJob =
           isTask || (properties && MACHINE_OPERATION_TYPES.includes(dataset.operationType));
         return {
-          ...dataset,
+          ...addDerivedYield(dataset),
           isStationary,
           taskKey: isJob && !mapping.fixedDayKey ? computeTaskKey(dataset, labels) : null,
         };

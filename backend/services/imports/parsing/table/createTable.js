@@ -2,6 +2,7 @@ import { MAX_IMPORT_ROWS } from '@barazda/core';
 import { getCellType, getDominantType } from '../cells/cellTypes.js';
 import { getCellText, isEmptyCell, isEmptyRow } from '../cells/text.js';
 import { assertColumnCount, assertRowCount } from '../limits.js';
+import { findAgLeaderHeadings } from './agLeaderHeadings.js';
 import { findCellUnit, stripCellUnit } from './cellUnits.js';
 import { hasMeaning } from './columnNames.js';
 import { findDataStart, inferColumnTypes } from './findDataStart.js';
@@ -49,7 +50,10 @@ function readHeader(source, sample) {
   }
   const headRows = sample.slice(0, HEAD_ROW_COUNT).map(({ cells }) => cells);
   const columnTypes = inferColumnTypes(sample.map(({ types }) => types));
-  return readHeadings(headRows.slice(0, findDataStart(headRows, columnTypes)), columnTypes);
+  const header = readHeadings(headRows.slice(0, findDataStart(headRows, columnTypes)), columnTypes);
+  if (header.headings.some(({ label }) => label)) return header;
+  const dataRows = headRows.slice(header.startIndex).filter((cells) => cells.length > 0);
+  return { ...header, headings: findAgLeaderHeadings(dataRows) ?? header.headings };
 }
 
 function createColumn(index, heading, dataSample) {

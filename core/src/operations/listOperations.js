@@ -2,12 +2,9 @@ import { groups, sort } from 'd3-array';
 import { addDaysToKey } from '../time/index.js';
 
 /** Long enough for a harvest that rain interrupts, and shorter than the time between two cuts. */
-const DEFAULT_MAX_GAP_DAYS = 14;
+export const MAX_GAP_DAYS = 14;
 /** A sprayer or spreader can be back for the next job within a week. */
 const MAX_GAP_DAYS_BY_TYPE = { application: 3 };
-
-/** A standard CSV and version 1 data keep the plain daily mean of the containing cell. */
-export const isPlainDataset = (dataset) => Boolean(dataset.isStandardFormat || dataset.isVersion1);
 
 function splitAtGaps(dayKeys, maxGapDays) {
   const runs = [];
@@ -27,7 +24,7 @@ export function listOperations(datasets) {
   const operations = groups(datasets, ({ operationType }) => operationType).flatMap(
     ([operationType, typeDatasets]) => {
       const allDayKeys = sort(new Set(typeDatasets.flatMap(({ dayKeys }) => dayKeys)));
-      const maxGapDays = MAX_GAP_DAYS_BY_TYPE[operationType] ?? DEFAULT_MAX_GAP_DAYS;
+      const maxGapDays = MAX_GAP_DAYS_BY_TYPE[operationType] ?? MAX_GAP_DAYS;
       return splitAtGaps(allDayKeys, maxGapDays).map((dayKeys) => ({
         id: `${operationType}_${dayKeys[0]}`,
         operationType,
