@@ -6,8 +6,14 @@ import { parseISO } from 'date-fns/parseISO';
 
 const MISSING_VALUE = '–';
 const LOCALE_FORMATS = {
-  en: { dateLocale: enGB, day: 'd MMM yyyy', shortDay: 'd MMM', timeSeparator: ', ' },
-  hu: { dateLocale: hu, day: 'yyyy. MMM d.', shortDay: 'MMM d.', timeSeparator: ' ' },
+  en: {
+    dateLocale: enGB,
+    day: 'd MMM yyyy',
+    shortDay: 'd MMM',
+    timeSeparator: ', ',
+    seeds: 'seeds',
+  },
+  hu: { dateLocale: hu, day: 'yyyy. MMM d.', shortDay: 'MMM d.', timeSeparator: ' ', seeds: 'mag' },
 };
 
 /** Enough digits for 0.036 and 78.05 to stay exact, and none for 60,692. */
@@ -19,7 +25,7 @@ function chooseFractionDigits(value) {
 }
 
 export function createFormatters({ locale, unitSystem }) {
-  const { dateLocale, day, shortDay, timeSeparator } = LOCALE_FORMATS[locale];
+  const { dateLocale, day, shortDay, timeSeparator, seeds } = LOCALE_FORMATS[locale];
   const numberFormats = [];
 
   function formatNumber(value, maximumFractionDigits = chooseFractionDigits(value)) {
@@ -31,11 +37,14 @@ export function createFormatters({ locale, unitSystem }) {
     return numberFormats[maximumFractionDigits].format(roundsToZero ? 0 : value);
   }
 
-  /** Appends `unit` as it is. */
+  /** Every other unit is a symbol. */
+  const formatUnit = (unit) => unit.replace(/^seeds\b/, seeds);
+
+  /** Appends `unit` without converting. */
   function formatValue(value, unit, maximumFractionDigits) {
     const text = formatNumber(value, maximumFractionDigits);
     if (!unit || !Number.isFinite(value)) return text;
-    return unit === '%' || unit === '°' ? text + unit : `${text}\u00A0${unit}`;
+    return unit === '%' || unit === '°' ? text + unit : `${text}\u00A0${formatUnit(unit)}`;
   }
 
   /** Converts from `unit` to the user's unit system first. */
@@ -53,6 +62,7 @@ export function createFormatters({ locale, unitSystem }) {
 
   return {
     formatNumber,
+    formatUnit,
     formatValue,
     formatQuantity,
     formatArea: (areaHa) => formatQuantity(areaHa, 'ha', areaHa < 100 ? 2 : 1),

@@ -39,6 +39,7 @@ export function useFieldLayer(field) {
   return {
     ...(settledState.layerInputs.context.grid === context.grid ? settledState : layerState),
     requestedChoice: choice,
+    requestedSource: selection.source,
     requestedSpan: selection.span,
     selectSource: (selectedSource) => setSelection({ source: selectedSource }),
     updateSelection: (changes) => setSelection({ ...selection, source, ...changes }),

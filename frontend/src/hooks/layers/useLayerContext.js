@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getFieldGrid } from '../../services/fields/fieldList';
 import { createSummaryStore } from '../../services/layers/createSummaryStore';
 import { createChunkLoader } from '../../services/readings/createChunkStore';
+import { useOperationInputs } from '../operations/useOperationInputs';
 import { useMetricCatalog } from '../readings/useMetricCatalog';
 import { useLocatedEntries } from '../records/useLocatedEntries';
 import { usePreferences } from '../usePreferences';
@@ -25,10 +26,12 @@ export function useLayerContext(field, sources = Object.keys(LAYER_PROVIDERS)) {
     catalog: useMetricCatalog(field, { isEnabled: sources.length > 0 }),
     weather: useWeather(field, { isEnabled: isNeeded('weather') }),
     entries: useLocatedEntries(field.id, isNeeded('entries')),
+    operations: useOperationInputs(field.id, sources.length > 0),
   };
   const { catalog } = inputStates.catalog;
   const { days, todayKey } = inputStates.weather;
   const { entries } = inputStates.entries;
+  const { harvestEntries, cleaningSettings } = inputStates.operations;
 
   const context = useMemo(
     () =>
@@ -39,10 +42,24 @@ export function useLayerContext(field, sources = Object.keys(LAYER_PROVIDERS)) {
         catalog,
         weather: { days, todayKey },
         entries,
+        harvestEntries,
+        cleaningSettings,
         loadChunk: createChunkLoader(session, field.id),
         loadSummary: session.getService(createSummaryStore).loadSummary,
       }),
-    [field, t, locale, unitSystem, catalog, days, todayKey, entries, session],
+    [
+      field,
+      t,
+      locale,
+      unitSystem,
+      catalog,
+      days,
+      todayKey,
+      entries,
+      harvestEntries,
+      cleaningSettings,
+      session,
+    ],
   );
   return { context, inputStates };
 }

@@ -1,6 +1,12 @@
-import { convertWallTimeToUtc, entryDetailsSchema, getDayKey } from '@barazda/core';
+import {
+  ENTRY_CATEGORIES,
+  convertWallTimeToUtc,
+  entryDetailsSchema,
+  getDayKey,
+} from '@barazda/core';
 import { yupToFormErrors } from 'formik';
 import { getInitialLink, parseLink } from './entryLinks';
+import { createHarvestFormValues, parseHarvestFormValues } from './harvestFormValues';
 import { createTreatmentFormValues, parseTreatmentFormValues } from './treatmentFormValues';
 
 // A treatment or a harvest is a fact even without a word; these categories are not.
@@ -17,21 +23,24 @@ export function createEntryFormValues({ field, grid, base, params, preferences }
   // A stored treatment gets no defaults, even if all of its items are empty.
   const treatment = base?.treatment ?? (base?.category === 'treatment' ? {} : undefined);
   return {
-    category: base?.category ?? 'observation',
+    category:
+      base?.category ?? ENTRY_CATEGORIES.find((name) => name === params.category) ?? 'observation',
     text: base?.text ?? '',
     occurredAt: base?.occurredAt ?? getDefaultTimeMs(params.dayKey, field.timeZone),
     treatment: createTreatmentFormValues(treatment, preferences),
+    harvest: createHarvestFormValues(base?.harvest, preferences),
     link: getInitialLink({ grid, base, params }),
   };
 }
 
-function parseDetails({ category, occurredAt, text, treatment }) {
+function parseDetails({ category, occurredAt, text, treatment, harvest }, base) {
   const isTreatment = category === 'treatment';
   return {
     category,
     occurredAt,
     text,
     treatment: isTreatment ? parseTreatmentFormValues(treatment) : undefined,
+    harvest: category === 'harvest' ? parseHarvestFormValues(harvest, base?.harvest) : undefined,
   };
 }
 
@@ -39,7 +48,7 @@ function parseDetails({ category, occurredAt, text, treatment }) {
 export function parseEntryFormValues(values, base, place) {
   const isTreatmentHidden = values.category !== 'treatment' && base?.category !== 'treatment';
   return {
-    ...parseDetails(values),
+    ...parseDetails(values, base),
     ...(isTreatmentHidden && { treatment: base?.treatment }),
     ...parseLink(values.link, base, place),
     photoBase64: values.photoBase64,

@@ -16,9 +16,7 @@ function CellMetricRow({ layerInputs, selection, shownPeriod, cellIndex }) {
   const formatLayerValue = useFormatLayerValue();
   const formatPeriod = useFormatPeriod();
   const { choice, layer, error } = useLayer(layerInputs, selection);
-  const label = t(`readings.layerLabels.${choice.selection.statistic}`, {
-    metric: choice.metric.label,
-  });
+  const label = layer?.label ?? choice.metric.label;
   const periodText = formatPeriod(choice.period);
   return (
     <DetailRow

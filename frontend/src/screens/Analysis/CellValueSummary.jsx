@@ -23,7 +23,7 @@ export default function CellValueSummary({ layer, cellIndex, timeZone }) {
       : layer.label;
   const caption = <AppText variant="secondary">{`${label} · ${formatPeriod(period)}`}</AppText>;
 
-  if (count === 0) {
+  if (count === 0 && Number.isNaN(layer.values[cellIndex])) {
     return (
       <View>
         {caption}
@@ -32,7 +32,7 @@ export default function CellValueSummary({ layer, cellIndex, timeZone }) {
     );
   }
 
-  const details = [
+  const listDetails = () => [
     t('readings.readingCount', { count, number: formatNumber(count) }),
     cells.fieldWideCount > 0 &&
       t('readings.cell.fieldWide', { number: formatNumber(cells.fieldWideCount) }),
@@ -45,12 +45,14 @@ export default function CellValueSummary({ layer, cellIndex, timeZone }) {
         <AppText variant="statistic" testID="cell-value">
           {formatLayerValue(layer, cellIndex)}
         </AppText>
-        <AppText variant="caption">{details.filter(Boolean).join(' · ')}</AppText>
+        <AppText variant="caption">
+          {count > 0 ? listDetails().filter(Boolean).join(' · ') : t('operations.filledCell')}
+        </AppText>
       </View>
       {count > 1 && !metric.isCategorical ? (
         <StatisticRow
           items={LISTED_STATISTICS.map((statistic) => ({
-            label: t(`readings.statistics.${statistic}`),
+            label: metric.statistics.find(({ value }) => value === statistic).label,
             value: formatQuantity(cells[statistic][cellIndex], metric.unit),
           }))}
         />

@@ -1,16 +1,21 @@
+import { listHarvests } from '@barazda/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, useWindowDimensions } from 'react-native';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import ErrorBanner from '../../components/ErrorBanner';
 import Legend from '../../components/field/Legend';
 import { COLORS, SPACING } from '../../constants/theme';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import OperationCard from '../Operations/OperationCard';
 import DaySlider from './DaySlider';
 import LayerPickers from './LayerPickers';
 import { LAYER_VIEWS } from './layerViews';
 
 const TYPICAL_DESCRIPTION_HEIGHT = 74;
+/** A shorter phone shows fewer rows of controls, to leave their height to the field. */
+const MIN_FULL_CONTROLS_HEIGHT = 720;
 
 export default function LayerControls({ field, layerState, onNavigate }) {
   const { t } = useTranslation();
@@ -18,9 +23,22 @@ export default function LayerControls({ field, layerState, onNavigate }) {
   const [descriptionHeight, setDescriptionHeight] = useState(TYPICAL_DESCRIPTION_HEIGHT);
   const { source, status, error, retry, layer, choice } = layerState;
   const { Summary, emptyRoute } = LAYER_VIEWS[source];
+  const isWide = useIsWideLayout();
+  const isCompact = useWindowDimensions().height < MIN_FULL_CONTROLS_HEIGHT && !isWide;
+  // Its single days have raw values only, so the raw view can offer them.
+  const isOnlyOperation =
+    choice?.selection.statistic === 'cleaned' && choice.metric.periods.length === 1;
+  // A harvest without a monitor's log has no layer that could show it.
+  const weighedHarvest = listHarvests(layerState.layerInputs.context).at(-1)?.operation;
   return (
     <View style={styles.controls}>
-      <LayerPickers layerState={layerState} />
+      {weighedHarvest && (!layerState.requestedSource || source === 'machine') ? (
+        <OperationCard
+          operation={weighedHarvest}
+          onPress={() => onNavigate('Operation', { dayKey: weighedHarvest.lastDayKey })}
+        />
+      ) : null}
+      <LayerPickers layerState={layerState} isCompact={isCompact} />
       {layer ? (
         <View
           style={styles.description}
@@ -28,7 +46,13 @@ export default function LayerControls({ field, layerState, onNavigate }) {
             setDescriptionHeight(nativeEvent.layout.height || TYPICAL_DESCRIPTION_HEIGHT)
           }
         >
-          {Summary ? <Summary field={field} layerState={layerState} /> : null}
+          {layer.operation ? (
+            <OperationCard
+              operation={layer.operation}
+              onPress={() => onNavigate('Operation', layer.selection)}
+            />
+          ) : null}
+          {Summary && !layer.operation ? <Summary field={field} layerState={layerState} /> : null}
           {layer.isOutdated ? (
             <AppText role="status" variant="caption" color={COLORS.warning}>
               {t('layers.outdated')}
@@ -53,7 +77,7 @@ export default function LayerControls({ field, layerState, onNavigate }) {
           style={{ height: descriptionHeight }}
         />
       ) : null}
-      {choice ? <DaySlider layerState={layerState} /> : null}
+      {choice && !(isCompact && isOnlyOperation) ? <DaySlider layerState={layerState} /> : null}
     </View>
   );
 }

@@ -1,21 +1,16 @@
 import { listLayerMetrics } from '@barazda/core';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import ChoicePicker from '../../components/ChoicePicker';
 import SegmentedControl from '../../components/SegmentedControl';
 import { SPACING } from '../../constants/theme';
-import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { LAYER_VIEWS } from './layerViews';
 
-/** On a shorter phone the layer tabs fold into one button, to leave their height to the field. */
-const MIN_HEIGHT_FOR_TABS = 720;
-
-export default function LayerPickers({ layerState }) {
+/** With `isCompact` the layer tabs fold into one button. */
+export default function LayerPickers({ layerState, isCompact }) {
   const { t } = useTranslation();
-  const isWide = useIsWideLayout();
-  const { height } = useWindowDimensions();
   const { source, choice, layerInputs, selectSource, updateSelection } = layerState;
-  const hasTabs = isWide || height >= MIN_HEIGHT_FOR_TABS || !choice;
+  const hasTabs = !isCompact || !choice;
   const sourceProps = {
     label: t('fieldView.layer'),
     options: Object.entries(LAYER_VIEWS).map(([value, { icon }]) => ({

@@ -11,6 +11,7 @@ import ScrollScreen from '../../components/ScrollScreen';
 import { useEntryForm } from '../../hooks/records/useEntryForm';
 import EntryLinkField from './EntryLinkField';
 import EntryPhotoField from './EntryPhotoField';
+import HarvestFields from './HarvestFields';
 import TreatedAreaField from './TreatedAreaField';
 import TreatmentFields from './TreatmentFields';
 import { CATEGORY_ICONS } from './eventPresentation';
@@ -19,7 +20,8 @@ const LENGTH_HINT_THRESHOLD = 0.9 * MAX_ENTRY_TEXT_LENGTH;
 
 export default function EntryForm(formOptions) {
   const { t } = useTranslation();
-  const { field, base, draft } = formOptions;
+  const { field, base, draft, params } = formOptions;
+  const isOpenedForWeighing = params.category === 'harvest';
   const { formik, place, link, changeLink, photoPicker, ...form } = useEntryForm(formOptions);
   const { values, errors, submitCount, setFieldValue } = formik;
   const isTreatment = values.category === 'treatment';
@@ -71,10 +73,11 @@ export default function EntryForm(formOptions) {
           value={values.category}
           onChange={(category) => setFieldValue('category', category)}
         />
+        {values.category === 'harvest' ? <HarvestFields autoFocus={isOpenedForWeighing} /> : null}
         <FormTextField
           name="text"
           multiline
-          autoFocus={!base && !draft}
+          autoFocus={!base && !draft && !isOpenedForWeighing}
           label={t('records.editor.text')}
           placeholder={t(`records.editor.placeholders.${values.category}`)}
           hint={

@@ -19,9 +19,15 @@ export const getEventTitle = (t, { source, category }) =>
 
 export const joinParts = (parts) => parts.filter(Boolean).join(' · ');
 
+export const formatWeighing = (t, { formatQuantity }, { massTonnes, moisturePct }) =>
+  joinParts([
+    formatQuantity(massTonnes, 't', 3),
+    moisturePct && t('operations.withMoisture', { moisture: formatQuantity(moisturePct, '%') }),
+  ]);
+
 /** One or two lines that say what happened, for a list. */
 export function getEventSummary(t, { formatNumber, formatQuantity }, event) {
-  const { weatherSummary, importSummary, treatment, text } = event;
+  const { weatherSummary, importSummary, treatment, harvest, text } = event;
   if (weatherSummary) {
     const { minTempC, maxTempC, precipMm } = weatherSummary;
     return t('records.event.weatherSummary', {
@@ -37,5 +43,9 @@ export function getEventSummary(t, { formatNumber, formatQuantity }, event) {
       t('records.event.rowCount', { count: rowsOk, rows: formatNumber(rowsOk) }),
     ]);
   }
-  return joinParts([treatment?.product, text]);
+  return joinParts([
+    treatment?.product,
+    harvest && formatWeighing(t, { formatQuantity }, harvest),
+    text,
+  ]);
 }

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../useFormatters';
+
+/** The title of `operation`, and formatters for figures in its units. */
+export function useOperationFormatters(operation) {
+  const { t } = useTranslation();
+  const { formatArea, formatNumber, formatQuantity, formatValue } = useFormatters();
+  const { operationType, cropName, productName, harvestYear, amountUnit, rateUnit } = operation;
+  const typeName = t(`operations.types.${operationType}`);
+  const subject = productName ?? (operationType === 'sowing' ? cropName : null);
+  // The same for the total and its parts, so that they visibly add up.
+  const fractionDigitCount = [10, 1000].filter((limit) => operation.amount < limit).length;
+  return {
+    title:
+      operationType === 'harvest'
+        ? `${cropName ?? typeName} ${harvestYear}`
+        : [`${typeName} ${harvestYear}`, subject].filter(Boolean).join(' · '),
+    formatAmount: (amount) =>
+      amountUnit === 'seeds' && operation.amount >= 1e6
+        ? t('operations.millionSeeds', { number: formatNumber(amount / 1e6) })
+        : formatQuantity(amount, amountUnit, fractionDigitCount),
+    formatRate: (rate) => formatQuantity(rate, rateUnit),
+    formatMoisture: (moisturePct) => formatValue(moisturePct, '%', 1),
+    formatArea,
+  };
+}
