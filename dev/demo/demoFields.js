@@ -1,14 +1,19 @@
+import { formatReadingsCsv } from './formatReadingsCsv.js';
 import { convertToPosition, createFarmPolygon, SAND_RIDGE_POINT } from './landscape.js';
-import { simulateHarvest, simulateRainGauge, simulateSoilScans } from './simulateReadings.js';
+import { formatDemoHarvest, simulateRainGauge, simulateSoilScans } from './simulateReadings.js';
 
 const createPoint = (point) => ({ type: 'Point', coordinates: convertToPosition(point) });
 
 const defineUpload = (kind, fileName, simulate) => (options) => ({
   kind,
   fileName,
-  createReadings: (field) => simulate(field, options),
+  formatCsv: (field) => formatReadingsCsv(simulate(field, options)),
 });
-const defineHarvest = defineUpload('machine', 'combine-yield.csv', simulateHarvest);
+const defineHarvest = (options) => ({
+  kind: 'machine',
+  fileName: 'combine-yield.csv',
+  formatCsv: (field) => formatDemoHarvest(field, options),
+});
 const defineSoilScans = defineUpload('sensor', 'soil-scans.csv', simulateSoilScans);
 const defineRainGauge = defineUpload('sensor', 'rain-gauge.csv', simulateRainGauge);
 
@@ -36,7 +41,16 @@ export const DEMO_FIELDS = [
     ),
     isShared: true,
     uploads: [
-      defineHarvest({ daysAgo: 11, meanYieldTPerHa: 9.4, meanMoisturePct: 17 }),
+      defineHarvest({
+        daysAgo: 11,
+        meanYieldTPerHa: 9.4,
+        meanMoisturePct: 17,
+        varieties: ['Demo 350', 'Demo 410'],
+        combines: [
+          { name: 'Combine 1', gain: 1.05, delayS: 12 },
+          { name: 'Combine 2', gain: 0.96, delayS: 9 },
+        ],
+      }),
       defineSoilScans({ scanDaysAgo: [29, 22, 15, 8, 4, 1] }),
       defineRainGauge({ dayCount: 30 }),
     ],
@@ -106,12 +120,24 @@ export const DEMO_FIELDS = [
       '1030,190 1130,180 1150,260 1095,300 1025,275',
     ),
     isShared: true,
-    uploads: [defineHarvest({ daysAgo: 27, meanYieldTPerHa: 3.1, meanMoisturePct: 8.5 })],
+    uploads: [
+      defineHarvest({
+        daysAgo: 27,
+        meanYieldTPerHa: 3.1,
+        meanMoisturePct: 8.5,
+        varieties: ['Demo HO'],
+      }),
+    ],
     markers: [
       { name: 'Old well', note: 'Covered with planks.', geometry: createPoint([1175, 235]) },
     ],
     entries: [
-      { daysAgo: 27, category: 'harvest', text: 'Dry enough to store without drying.' },
+      {
+        daysAgo: 27,
+        category: 'harvest',
+        text: 'Dry enough to store without drying.',
+        harvest: { massTonnes: 71.4, moisturePct: 8.6 },
+      },
       { daysAgo: 20, category: 'other', text: 'Stalks chopped and disced in.', author: 'member' },
     ],
   },

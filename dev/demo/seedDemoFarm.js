@@ -15,7 +15,6 @@ import { closeClients, createUserClient } from '../stack/userClients.js';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from './accounts.js';
 import { DEMO_FIELDS } from './demoFields.js';
 import { getDemoTimeMs } from './demoTime.js';
-import { formatReadingsCsv } from './formatReadingsCsv.js';
 import { convertToPosition } from './landscape.js';
 
 async function saveRecord(user, collectionName, fieldId, content) {
@@ -32,10 +31,11 @@ function createCellLink({ boundary, cellSizeM }, point) {
   return { cellId, position: centroid };
 }
 
-function createEntryContent(field, marker, { daysAgo, category, text, point, treatment }) {
+function createEntryContent(field, marker, { daysAgo, category, text, point, treatment, harvest }) {
   return {
     category,
     text,
+    harvest,
     occurredAt: getDemoTimeMs(daysAgo, category === 'harvest' ? 18.5 : 9 + (daysAgo % 5)),
     ...(point && createCellLink(field, point)),
     ...(marker && { markerId: marker.id, position: computeInteriorPoint(marker.geometry) }),
@@ -59,8 +59,8 @@ export async function seedField(
     await users.member.call('acceptInvites');
   }
 
-  for (const { kind, fileName, createReadings } of uploads) {
-    const contentBase64 = Buffer.from(formatReadingsCsv(createReadings(field))).toString('base64');
+  for (const { kind, fileName, formatCsv } of uploads) {
+    const contentBase64 = Buffer.from(formatCsv(field)).toString('base64');
     await users.owner.call('importCsv', { fieldId, kind, fileName, contentBase64 });
   }
 

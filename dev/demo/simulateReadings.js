@@ -1,14 +1,11 @@
-import { buildGrid, computeCentroid, containsPosition, getCell, HOUR_MS } from '@barazda/core';
-import { extent, range, sum } from 'd3-array';
+import { buildGrid, computeCentroid, getCell, HOUR_MS } from '@barazda/core';
+import { range, sum } from 'd3-array';
 import { randomLcg, randomNormal } from 'd3-random';
+import { formatRowsCsv, simulateHarvest } from '../../test/fakes/simulateHarvest.js';
 import { simulateWeatherHour } from '../../test/fakes/simulateWeatherHour.js';
 import { getDemoTimeMs } from './demoTime.js';
-import { convertToPoint, convertToPosition, getGroundProperties } from './landscape.js';
+import { convertToPoint, getGroundProperties } from './landscape.js';
 
-const SWATH_WIDTH_M = 9;
-const LOG_DISTANCE_M = 8;
-const LOG_INTERVAL_MS = 6000;
-const LOG_POINTS_PER_DAY = (9 * HOUR_MS) / LOG_INTERVAL_MS;
 const SOIL_DRYING_HOURS = 96;
 
 const createErrorSource = () => randomNormal.source(randomLcg(0.7))();
@@ -17,34 +14,34 @@ function createReading(timeMs, metric, value, unit, [lon, lat] = []) {
   return { timeMs, metric, value: Number(value.toFixed(2)), unit, lon, lat };
 }
 
-/** The farm points that a combine logs while driving up and down the field. */
-function createHarvestPath(boundary) {
-  const vertices = boundary.coordinates[0].map(convertToPoint);
-  const [minX, maxX] = extent(vertices, ([x]) => x);
-  const [minY, maxY] = extent(vertices, ([, y]) => y);
-  return range(minX + 2, maxX, SWATH_WIDTH_M)
-    .flatMap((x, passIndex) => {
-      const pass = range(minY + 1, maxY, LOG_DISTANCE_M).map((y) => [x, y]);
-      return passIndex % 2 === 0 ? pass : pass.reverse();
-    })
-    .filter((point) => containsPosition(boundary, convertToPosition(point)));
-}
-
-/** The harvest ends in the evening `daysAgo` days ago, and starts as early as the area requires. */
-export function simulateHarvest({ boundary }, { daysAgo, meanYieldTPerHa, meanMoisturePct }) {
-  const getError = createErrorSource();
-  return createHarvestPath(boundary).flatMap((point, index, points) => {
-    const remainingCount = points.length - 1 - index;
-    const dayEndMs = getDemoTimeMs(daysAgo + Math.floor(remainingCount / LOG_POINTS_PER_DAY), 18);
-    const timeMs = dayEndMs - (remainingCount % LOG_POINTS_PER_DAY) * LOG_INTERVAL_MS;
-    const { elevationM, wetness, productivity } = getGroundProperties(point);
-    const position = convertToPosition(point);
-    return [
-      ['Yield', meanYieldTPerHa * (productivity + 0.025 * getError()), 't/ha'],
-      ['Grain moisture', meanMoisturePct * (1 + 0.12 * wetness + 0.012 * getError()), '%'],
-      ['Elevation', elevationM + 0.02 * getError(), 'm'],
-    ].map(([metric, value, unit]) => createReading(timeMs, metric, value, unit, position));
+/** The CSV of a harvest that starts at noon and goes on the next day, `daysAgo` days ago. */
+export function formatDemoHarvest(
+  { boundary, crop },
+  { daysAgo, meanYieldTPerHa, meanMoisturePct, varieties, ...options },
+) {
+  const getGround = (position) => getGroundProperties(convertToPoint(position));
+  const { rows } = simulateHarvest({
+    boundary,
+    startMs: getDemoTimeMs(daysAgo + 1, 12),
+    intervalS: 3,
+    partWidthShare: 0.06,
+    getYield: (position) => meanYieldTPerHa * getGround(position).productivity,
+    getMoisturePct: (position) => meanMoisturePct * (1 + 0.12 * getGround(position).wetness),
+    ...options,
   });
+  const [middleX] = convertToPoint(computeCentroid(boundary));
+  return formatRowsCsv(
+    rows.map((row, index) => {
+      const position = [row.longitude, row.latitude];
+      return {
+        ...row,
+        timeMs: row.timeMs + (index < rows.length / 2 ? 0 : 20 * HOUR_MS),
+        'Elevation (m)': getGround(position).elevationM,
+        Crop: crop,
+        Variety: varieties.at(convertToPoint(position)[0] < middleX ? 0 : -1),
+      };
+    }),
+  );
 }
 
 /** The rain of the simulated weather, so that the sensors agree with the Weather layer. */
