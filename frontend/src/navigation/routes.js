@@ -8,6 +8,7 @@ import importsRoutes from '../screens/Imports/routes';
 import mapRoutes from '../screens/Map/routes';
 import markersRoutes from '../screens/Markers/routes';
 import membersRoutes from '../screens/Members/routes';
+import operationsRoutes from '../screens/Operations/routes';
 import recordsRoutes from '../screens/Records/routes';
 import seasonsRoutes from '../screens/Seasons/routes';
 import syncRoutes from '../screens/Sync/routes';
@@ -25,6 +26,7 @@ export default [
   ...mapRoutes,
   ...markersRoutes,
   ...membersRoutes,
+  ...operationsRoutes,
   ...recordsRoutes,
   ...seasonsRoutes,
   ...syncRoutes,
