@@ -23,34 +23,29 @@ const getExtension = (path) => path.split('.').at(-1);
  * `yieldControl` is awaited after every small piece of work, and stops the export by rejecting.
  */
 export function createExportWriter({ writeBytes, yieldControl }) {
-  const bufferedPieces = [];
+  const buffer = new Uint8Array(BUFFER_BYTE_COUNT);
   let bufferedByteCount = 0;
   // Its content waits, unread, until it is known whether a second file follows.
   let firstFile = null;
   let zip = null;
 
   function flushBuffer() {
-    const bytes = new Uint8Array(bufferedByteCount);
-    let offset = 0;
-    for (const piece of bufferedPieces.splice(0)) {
-      bytes.set(piece, offset);
-      offset += piece.length;
-    }
+    const bytes = buffer.slice(0, bufferedByteCount);
     bufferedByteCount = 0;
     return writeBytes(bytes);
   }
 
-  async function writePieces(pieces) {
-    for (const piece of pieces) {
-      bufferedPieces.push(piece);
+  async function writeContent(content) {
+    for (const piece of encodeContent(content)) {
+      if (bufferedByteCount + piece.length > BUFFER_BYTE_COUNT) await flushBuffer();
+      buffer.set(piece, bufferedByteCount);
       bufferedByteCount += piece.length;
-      if (bufferedByteCount >= BUFFER_BYTE_COUNT) await flushBuffer();
       await yieldControl();
     }
   }
 
   const writeEntry = ({ path, content }) =>
-    writePieces(zip.encodeEntry(path, content, FILE_TYPES[getExtension(path)].compressionLevel));
+    writeContent(zip.encodeEntry(path, content, FILE_TYPES[getExtension(path)].compressionLevel));
 
   async function addFile(path, content) {
     if (!firstFile) {
@@ -70,7 +65,7 @@ export function createExportWriter({ writeBytes, yieldControl }) {
     /** Writes what remains. Resolves to `{ extension, mimeType }`, or null if no file was added. */
     async finishExport() {
       if (!firstFile) return null;
-      await writePieces(zip ? zip.encodeEnd() : encodeContent(firstFile.content));
+      await writeContent(zip ? zip.encodeEnd() : firstFile.content);
       await flushBuffer();
       const extension = zip ? 'zip' : getExtension(firstFile.path);
       return { extension, mimeType: FILE_TYPES[extension].mimeType };

@@ -50,8 +50,7 @@ export function listReadingBatches(metrics) {
   });
 }
 
-/** The batch with the arrays of `loadMetricReadings`: in the metric's unit, without masked rows. */
-export async function loadReadingBatch(batch, loadChunk) {
+async function loadBatchReadings(batch, loadChunk) {
   const { metric, dataset, columnIndex, precedenceIndex, block } = batch;
   const newerColumns = metric.columns
     .slice(0, precedenceIndex)
@@ -73,5 +72,22 @@ export async function loadReadingBatch(batch, loadChunk) {
       Number(value.toFixed(CONVERTED_TEMPERATURE_DIGITS)),
     );
   }
-  return { ...batch, ...readings };
+  return readings;
+}
+
+/** Returns a function that resolves to a batch with its unmasked rows, in the metric's unit. */
+export function createBatchLoader(loadChunk) {
+  // The complete columns of a block share one copy of its times and positions.
+  let sharedRows = null;
+  return async (batch) => {
+    const { block } = batch;
+    const { rowCount, times, longitudes, latitudes, values, categories } = await loadBatchReadings(
+      batch,
+      loadChunk,
+    );
+    const rows = { block, times, longitudes, latitudes };
+    const isComplete = rowCount === block.rowCount;
+    if (isComplete && sharedRows?.block !== block) sharedRows = rows;
+    return { ...batch, ...(isComplete ? sharedRows : rows), rowCount, values, categories };
+  };
 }

@@ -7,7 +7,7 @@ import { createReadingPartitioner } from './createReadingPartitioner.js';
 import { CELL_FORMATS, createWallDate, createWorkbook } from './createWorkbook.js';
 import { forEachPrefetched } from './forEachPrefetched.js';
 import { formatDecimal } from './formatDecimal.js';
-import { listReadingBatches, loadReadingBatch } from './readingBatches.js';
+import { createBatchLoader, listReadingBatches } from './readingBatches.js';
 
 const HEADERS = ['timestamp', 'metric', 'value', 'unit', 'lat', 'lon', 'file', 'device'];
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -115,6 +115,7 @@ export async function writeReadingFiles({
   onProgress,
 }) {
   const batches = listReadingBatches(catalog);
+  const loadBatch = createBatchLoader(loadChunk);
   const totalRowCount = sum(batches, ({ block }) => block.rowCount);
   let finishedRowCount = 0;
   for (const [prefix, fileBatches] of group(batches, getFilePrefix)) {
@@ -130,7 +131,6 @@ export async function writeReadingFiles({
       finishedRowCount += batch.block.rowCount;
       onProgress?.(finishedRowCount / totalRowCount);
     };
-    const loadBatch = (batch) => loadReadingBatch(batch, loadChunk);
     await forEachPrefetched(fileBatches, loadBatch, addBatch, PREFETCH_BATCH_COUNT);
     await partitioner.flushPart();
   }

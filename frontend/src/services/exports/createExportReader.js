@@ -33,7 +33,7 @@ const TRANSIENT_CODES = [
 const DEFAULT_PAGE_SIZE = 100;
 /** An event takes about 1 KB, and an import up to 1 MB. */
 const PAGE_SIZES = { events: 500, imports: 25 };
-const MAX_DECODED_BYTES = 16_000_000;
+const MAX_DECODED_BYTES = 8_000_000;
 
 /**
  * Reads for one export. It uses Firestore Lite, whose requests are plain fetches: the full SDK keeps
