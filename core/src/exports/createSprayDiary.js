@@ -1,7 +1,16 @@
 import { computeInteriorPoint } from '../geometry/index.js';
+import { findSeason } from '../seasons/index.js';
+import { getDayKey } from '../time/index.js';
 import { computeProductAmounts } from './computeProductAmounts.js';
 import { createWorkbook } from './createWorkbook.js';
 import { createColumnFactories, listRecordRows, roundValue } from './sheetColumns.js';
+
+/** An entry that names no crop has that of its day's season. */
+function findSeasonCrop({ field, occurredAt, treatment }) {
+  if (treatment?.crop || treatment?.eppoCode) return {};
+  const { season } = findSeason(field, { dayKey: getDayKey(occurredAt, field.timeZone) });
+  return { crop: season?.crop, eppoCode: season?.eppoCode };
+}
 
 /**
  * An XLSX file with one row per treatment entry, also for those that have only a note.
@@ -23,6 +32,7 @@ export function createSprayDiary(fieldRecords, localization) {
   const rows = listRecordRows(fieldRecords, selectTreatments).map((row) => ({
     ...row,
     ...row.treatment,
+    ...findSeasonCrop(row),
     amounts: computeProductAmounts(row.treatment),
     position: row.position ?? computeInteriorPoint(row.field.boundary),
   }));

@@ -4,7 +4,6 @@ export * from './createCellValuesWorkbook.js';
 export * from './createExportWriter.js';
 export * from './createRecordsWorkbook.js';
 export * from './createSprayDiary.js';
-export * from './crops.js';
 export * from './fileNames.js';
 export * from './forEachPrefetched.js';
 export * from './fullCopy.js';

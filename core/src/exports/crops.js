@@ -1,1 +1,0 @@
-export { CROPS, findEppoCode } from '../seasons/crops.js';
