@@ -17,7 +17,6 @@ export const files = {
   // Some Android document providers report no size.
   pickFile: () => pickFile().then((file) => file && { ...file, size: new File(file.uri).size }),
   readBytes,
-  readBase64: ({ uri }) => new File(uri).base64(),
   createOutputFile,
   shareFile,
 };
