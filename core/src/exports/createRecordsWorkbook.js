@@ -9,6 +9,7 @@ function buildEventSheet(fieldRecords, localization) {
     createColumn,
     createTextColumn,
     createTimeColumn,
+    createQuantityColumn,
     createPositionColumns,
     createAuthorColumns,
   } = createColumnFactories(localization);
@@ -30,6 +31,8 @@ function buildEventSheet(fieldRecords, localization) {
     createTextColumn('uploadedFile', (row) => row.importSummary?.fileName),
     createColumn('rowsOk', (row) => row.importSummary?.rowsOk),
     createColumn('rowsRejected', (row) => row.importSummary?.rowsRejected),
+    createQuantityColumn('weighedMass', 't', (row) => row.harvest?.massTonnes),
+    createQuantityColumn('moisture', '%', (row) => row.harvest?.moisturePct),
     ...createAuthorColumns(rows),
   ];
   return { name: translate('exports.sheets.events'), rows, columns };

@@ -6,7 +6,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { readSheetRecords } from '../../../test/support/readSheetRecords.js';
 import { containsPosition, createPolygon } from '../geometry/index.js';
 import { locateEntries } from '../records/index.js';
-import { DOSE_UNITS, treatmentSchema } from '../schemas/index.js';
+import { DOSE_UNITS } from '../schemas/index.js';
 import { computeProductAmounts, createRecordsWorkbook, createSprayDiary } from './index.js';
 
 const METRIC = { translate: (key) => key.split('.').at(-1), unitSystem: 'metric' };
