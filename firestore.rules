@@ -159,6 +159,10 @@ service cloud.firestore {
       allow get: if isFieldReader(resource.data.fieldId);
     }
 
+    match /importBatches/{uploadId} {
+      allow read: if isUser(resource.data.createdBy);
+    }
+
     match /markers/{markerId} {
       function isValidMarker(marker) {
         return marker.keys().hasOnly([

@@ -63,6 +63,7 @@ export const RECORD_TYPES = {
   sensorDevices: { parent: 'field', parentKey: 'fieldId' },
   readings: { parent: 'field', parentKey: 'fieldId' },
   cellValues: { parent: 'field', parentKey: 'fieldId' },
+  importBatches: { parent: 'user', parentKey: 'createdBy' },
 };
 
 /** The rows of `RECORD_TYPES` that satisfy `predicate`, each with its `collectionName`. */

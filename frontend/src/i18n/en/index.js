@@ -1,5 +1,6 @@
 import accountTexts from './account.json';
 import analysisTexts from './analysis.json';
+import batchesTexts from './batches.json';
 import calendarTexts from './calendar.json';
 import commonTexts from './common.json';
 import exportsTexts from './exports.json';
@@ -21,6 +22,7 @@ import weatherTexts from './weather.json';
 export default [
   accountTexts,
   analysisTexts,
+  batchesTexts,
   calendarTexts,
   commonTexts,
   exportsTexts,
