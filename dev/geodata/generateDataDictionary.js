@@ -2,7 +2,8 @@
 // which takes longer to load than a season's logs take to read.
 // Usage: node dev/geodata/generateDataDictionary.js
 import { writeFileSync } from 'node:fs';
-import { readIsoxmlArchive } from '../../backend/services/files/index.js';
+import { ISOXMLManager } from 'isoxml';
+import { packArchive } from '../../backend/services/files/index.js';
 
 const OUTPUT_URL = new URL(
   '../../backend/services/imports/parsing/formats/isoxml/dataDictionary.json',
@@ -22,12 +23,14 @@ const files = {
   'TLG00001.xml': `<TIM A="" D="4">${logValues.join('')}</TIM>`,
   'TLG00001.bin': '',
 };
-const manager = await readIsoxmlArchive(
+const archive = packArchive(
   Object.entries(files).map(([name, text]) => ({
     path: `TASKDATA/${name}`,
     bytes: Buffer.from(text),
   })),
 );
+const manager = new ISOXMLManager();
+await manager.parseISOXMLFile(archive, 'application/zip');
 const [timeLog] = manager.rootElement.attributes.Task[0].attributes.TimeLog;
 const lines = timeLog
   .parseBinaryFile()

@@ -2,8 +2,6 @@ import { posix } from 'node:path';
 import {
   DEFAULT_CELL_SIZE_M,
   DomainError,
-  MAX_UPLOAD_BYTES,
-  assertUploadSize,
   buildParcelName,
   chooseCellSize,
   countPolygonVertices,
@@ -12,14 +10,13 @@ import {
   truncateParcelText,
   validateBoundary,
 } from '@barazda/core';
-import { isZipArchive } from '../files/index.js';
+import { sum } from 'd3-array';
+import { listFileUnits } from '../files/index.js';
+import { createShapeCounter } from './createShapeCounter.js';
 import { extractClosedLines, extractPolygons } from './extractPolygons.js';
 import { describeAttributes, readAttributes } from './parcelAttributes.js';
 import { readBoundaryFeatures } from './readBoundaryFeatures.js';
 
-// These keep the response well under the 32 MB that a function may return.
-const MAX_PARCEL_COUNT = 5_000;
-const MAX_FILE_VERTEX_COUNT = 500_000;
 const MAX_BASE_NAME_LENGTH = 48;
 
 function findPolygonFeatures(features) {
@@ -29,18 +26,7 @@ function findPolygonFeatures(features) {
       .filter(({ polygons }) => polygons.length > 0);
     if (polygonFeatures.length > 0) return polygonFeatures;
   }
-  throw new DomainError('noParcels', `None of the ${features.length} features is a polygon.`);
-}
-
-function assertParcelLimits(polygons) {
-  const vertexCount = polygons.reduce((total, polygon) => total + countPolygonVertices(polygon), 0);
-  if (polygons.length <= MAX_PARCEL_COUNT && vertexCount <= MAX_FILE_VERTEX_COUNT) return;
-  throw new DomainError(
-    'tooManyParcels',
-    `The file has ${polygons.length} polygons and ${vertexCount} vertices; ` +
-      `the limits are ${MAX_PARCEL_COUNT} and ${MAX_FILE_VERTEX_COUNT}.`,
-    { maxParcelCount: MAX_PARCEL_COUNT, maxVertexCount: MAX_FILE_VERTEX_COUNT },
-  );
+  throw new DomainError('noParcels', 'The file has no polygon or closed line.');
 }
 
 /** Names features after their file, or after their layer in an archive of several layers. */
@@ -71,19 +57,30 @@ function measureParcel(boundary, preferredCellSizeM) {
 }
 
 /**
- * Reads the parcels of a GeoJSON, KML, KMZ, zipped shapefile or ISOXML file. Each of `fields` has
- * `name`, `areaHa` and `boundary`, and either `cellSizeM` or the `error` that prevents saving it.
- * `skippedCount` counts the features that have no polygon.
+ * Reads the parcels of an upload's `bytes`, or of one `unit` of it. Each of `fields` has `name`,
+ * `areaHa` and `boundary`, and either `cellSizeM` or the `error` that prevents saving it.
+ * `skippedCount` counts the features that have no polygon. See `placeFeatures` for the other options.
  */
-export async function parseBoundaryFile({ bytes, fileName, coordinateSystem }) {
-  assertUploadSize(bytes.length, isZipArchive(bytes) ? MAX_UPLOAD_BYTES : undefined);
-  const allFeatures = await readBoundaryFeatures({ bytes, fileName, coordinateSystem });
+export async function parseBoundaryFile({
+  bytes,
+  unit,
+  fileName,
+  coordinateSystem,
+  referencePosition,
+}) {
+  const units = unit ? [unit] : listFileUnits({ bytes, fileName });
+  const { features: allFeatures, skippedCount } = await readBoundaryFeatures(units, {
+    coordinateSystem,
+    referencePosition,
+  });
   const features = findPolygonFeatures(allFeatures);
-  assertParcelLimits(features.flatMap((feature) => feature.polygons));
+  const allPolygons = features.flatMap((feature) => feature.polygons);
+  // The readers count neither the parts of a multipart shape nor closed lines.
+  createShapeCounter()(allPolygons.length, sum(allPolygons, countPolygonVertices));
 
   const records = features.map((feature) => readAttributes(feature.properties));
   const attributeSummary = describeAttributes(records);
-  const defaultNames = buildDefaultNames(features, fileName);
+  const defaultNames = buildDefaultNames(features, unit?.path ?? fileName);
   const fields = features.flatMap(({ polygons }, featureIndex) =>
     polygons.map((polygon, partIndex) => {
       const boundary = repairParcelBoundary(polygon);
@@ -98,5 +95,9 @@ export async function parseBoundaryFile({ bytes, fileName, coordinateSystem }) {
       };
     }),
   );
-  return { fields, ...attributeSummary, skippedCount: allFeatures.length - features.length };
+  return {
+    fields,
+    ...attributeSummary,
+    skippedCount: skippedCount + allFeatures.length - features.length,
+  };
 }

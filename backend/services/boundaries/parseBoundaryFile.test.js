@@ -12,9 +12,10 @@ import {
 } from '@barazda/core';
 import fc from 'fast-check';
 import iconv from 'iconv-lite';
-import { packArchive, unpackArchive } from '../files/archive.js';
+import { createArchiveReader, packArchive } from '../files/archive.js';
 import { parseBoundaryFile } from './parseBoundaryFile.js';
 
+const unpackArchive = (bytes) => createArchiveReader()(bytes);
 const readFixture = (name) =>
   readFileSync(new URL(`../../../test/fixtures/boundaries/${name}`, import.meta.url));
 

@@ -1,68 +1,92 @@
 import { DomainError } from '@barazda/core';
-import {
-  decodeText,
-  detectEncoding,
-  isIsoxmlArchive,
-  isZipArchive,
-  unpackArchive,
-} from '../files/index.js';
-import { readShapefiles } from '../geodata/index.js';
-import { readGeoJsonFeatures } from './readGeoJsonFeatures.js';
+import { sum } from 'd3-array';
+import { openGeoJson, placeFeatures, readShapefile } from '../geodata/index.js';
+import { createShapeCounter } from './createShapeCounter.js';
+import { mergeGeometryCollection } from './extractPolygons.js';
+import { readAttributes } from './parcelAttributes.js';
 import { readPartfieldFeatures } from './readPartfieldFeatures.js';
 
-const XML_CODE_PAGE_PATTERN = /encoding=["'](windows-125[0-8]|iso-8859-[2-9])["']/i;
+/** Trimble displays write the worked swaths as polygons beside each field's Boundary.shp. */
+const COVERAGE_PATTERN = /(^|\/)coverage\.shp$/i;
 
-const createFormatError = () =>
-  new DomainError(
-    'unsupportedBoundaryFormat',
-    'Expected GeoJSON, KML, KMZ, a zipped shapefile or ISOXML task data.',
-  );
+const countVertices = (value) =>
+  Array.isArray(value) && value.some(Array.isArray) ? sum(value, countVertices) : 1;
 
-/** An XML declaration names its code page. It is stale if the file was saved again as UTF-8. */
-function decodeDocument(bytes) {
-  const codePage = XML_CODE_PAGE_PATTERN.exec(bytes.toString('latin1', 0, 100))?.[1];
-  return decodeText(bytes, detectEncoding(bytes, codePage));
+function readGeoJsonFeatures(unit, countShapes) {
+  const { featureCount, readFeature, declaration } = openGeoJson(unit);
+  const features = Array.from({ length: featureCount }, (_, index) => {
+    const feature = readFeature(index);
+    const geometry = mergeGeometryCollection(feature.geometry);
+    // A file of yield points may have millions, which are only counted as skipped.
+    if (!geometry || geometry.type === 'Point') return null;
+    countShapes(
+      Number(['Polygon', 'MultiPolygon'].includes(geometry.type)),
+      countVertices(geometry.coordinates),
+    );
+    return { geometry, properties: readAttributes(feature.properties) };
+  }).filter(Boolean);
+  return { features, declaration, skippedCount: featureCount - features.length };
 }
 
-async function readTextFeatures(bytes) {
-  const text = decodeDocument(bytes).trim();
-  if (text.startsWith('{')) return readGeoJsonFeatures(text);
-  if (text.includes('<ISO11783_TaskData')) {
-    return readPartfieldFeatures([{ path: 'TASKDATA/TASKDATA.XML', bytes: Buffer.from(text) }]);
-  }
-  if (!/<(\w+:)?(kml|Placemark)\b/.test(text)) throw createFormatError();
-  const { readKmlFeatures } = await import('./readKmlFeatures.js');
-  return readKmlFeatures(text);
-}
+/**
+ * By format, in order of preference. Each returns one or more layers of
+ * `{ features, declaration, name?, skippedCount? }`, in the file's own coordinates.
+ */
+const READERS = {
+  isoxml: readPartfieldFeatures,
+  shapefile: readShapefile,
+  kml: async (...args) => (await import('./readKmlFeatures.js')).readKmlFeatures(...args),
+  geojson: readGeoJsonFeatures,
+};
 
-/** An export often holds the same parcels in several formats, so only one format is read. */
-async function readArchiveFeatures(entries, coordinateSystem) {
-  const findEntries = (pattern) => entries.filter(({ path }) => pattern.test(path));
-  if (isIsoxmlArchive(entries)) return readPartfieldFeatures(entries);
-
-  const addSourcePath = ({ path, features }) =>
-    features.map((feature) => ({ ...feature, sourcePath: path }));
-  if (findEntries(/\.shp$/i).length > 0)
-    return (await readShapefiles(entries, coordinateSystem)).flatMap(addSourcePath);
-
-  const textEntries = [/\.kml$/i, /\.geojson$/i, /\.json$/i]
-    .map(findEntries)
-    .find((matches) => matches.length > 0);
-  if (!textEntries) throw createFormatError();
-  const layers = await Promise.all(
-    textEntries.map(async ({ path, bytes }) => ({ path, features: await readTextFeatures(bytes) })),
-  );
-  return layers.flatMap(addSourcePath);
-}
-
-/** Returns `[{ geometry, properties, sourcePath? }]` in WGS 84. The content decides the format. */
-export async function readBoundaryFeatures({ bytes, fileName, coordinateSystem }) {
-  if (isZipArchive(bytes)) return readArchiveFeatures(unpackArchive(bytes), coordinateSystem);
-  if (/\.(shp|shx|dbf|prj)$/i.test(fileName)) {
-    throw new DomainError(
+function createFormatError([unit]) {
+  if (unit?.path === null && /\.(shp|shx|dbf|prj)$/i.test(unit.entry.path)) {
+    return new DomainError(
       'boundaryShapefileNotZipped',
       'A shapefile must be a ZIP archive of its .shp, .dbf and .prj files.',
     );
   }
-  return readTextFeatures(bytes);
+  if (unit?.error && unit.error.reason !== 'legacyWorkbook') return unit.error;
+  return new DomainError(
+    'unsupportedBoundaryFormat',
+    'Expected GeoJSON, KML, KMZ, a GeoPackage, a zipped shapefile or ISOXML task data.',
+  );
+}
+
+async function readUnits(units, placement) {
+  const countShapes = createShapeCounter();
+  const result = { features: [], skippedCount: 0 };
+  for (const unit of units) {
+    for (const layer of [await READERS[unit.format](unit, countShapes)].flat()) {
+      const features = layer.features.map(({ geometry, properties }) => ({
+        geometry: mergeGeometryCollection(geometry),
+        properties,
+        sourcePath: layer.name ?? unit.path,
+      }));
+      result.features = result.features.concat(
+        await placeFeatures(features, layer.declaration, placement),
+      );
+      result.skippedCount += layer.skippedCount ?? 0;
+    }
+  }
+  return result;
+}
+
+/**
+ * Returns `{ features: [{ geometry, properties, sourcePath }], skippedCount }` in WGS 84. An export
+ * often holds the same parcels in several formats, so only the first format with shapes is read.
+ */
+export async function readBoundaryFeatures(units, placement) {
+  let result = null;
+  for (const format of Object.keys(READERS)) {
+    const formatUnits = units.filter((unit) => unit.format === format);
+    if (formatUnits.length === 0) continue;
+    result = await readUnits(
+      formatUnits.filter(({ path }) => !COVERAGE_PATTERN.test(path)),
+      placement,
+    );
+    if (result.features.some(({ geometry }) => geometry)) break;
+  }
+  if (!result) throw createFormatError(units);
+  return result;
 }

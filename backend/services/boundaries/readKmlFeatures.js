@@ -1,8 +1,7 @@
-import { DomainError } from '@barazda/core';
+import { BYTES_PER_MEGABYTE, DomainError } from '@barazda/core';
 import { kml } from '@tmcw/togeojson';
 import { DOMParser } from '@xmldom/xmldom';
-import { convertFeaturesToWgs84 } from '../geodata/index.js';
-import { mergeGeometryCollection } from './extractPolygons.js';
+import { assertUnpackedSize, decodeXml, scanXml } from '../files/index.js';
 
 /** ArcGIS uses these prefixes without declaring them, and Google Earth accepts that. */
 const IMPLICIT_NAMESPACES = {
@@ -10,6 +9,9 @@ const IMPLICIT_NAMESPACES = {
   gx: 'http://www.google.com/kml/ext/2.2',
   xsi: 'http://www.w3.org/2001/XMLSchema-instance',
 };
+const MAX_KML_BYTES = 50 * BYTES_PER_MEGABYTE;
+/** An element or attribute takes about a kilobyte in the DOM. */
+const MAX_NODE_COUNT = 200_000;
 const STYLE_PROPERTY_PATTERN = /^(style[A-Z]|(stroke|fill|icon)(-|$)|label-|visibility$|open$)/;
 
 /** togeojson splits at any whitespace, even after a comma, and drops tuples that it cannot read. */
@@ -51,14 +53,39 @@ function parseFeatures(text) {
   }
 }
 
-export async function readKmlFeatures(text) {
+/** Checks the limits before the DOM is built. */
+function assertDocumentSize(text, countShapes) {
+  let nodeCount = 0;
+  let isInCoordinates = false;
+  const countNodes = (count) => {
+    if ((nodeCount += count) <= MAX_NODE_COUNT) return;
+    throw new DomainError('fileTooComplex', `The KML has over ${MAX_NODE_COUNT} nodes.`);
+  };
+  scanXml(text, {
+    openTag(tag, getAttributes) {
+      isInCoordinates = tag.endsWith('coordinates');
+      if (tag.endsWith('Polygon')) countShapes(1, 0);
+      countNodes(1 + Object.keys(getAttributes()).length);
+    },
+    text(content) {
+      if (isInCoordinates) countShapes(0, content.match(/\d\s+(?=[\d-])/g)?.length ?? 0);
+    },
+    // The DOM parser forgives faults at which this scan stops.
+    error: () => countNodes(text.split(/<\w|=/, MAX_NODE_COUNT + 1).length),
+  });
+}
+
+export function readKmlFeatures({ entry }, countShapes) {
+  assertUnpackedSize(entry.size, MAX_KML_BYTES);
+  const text = decodeXml(entry);
+  assertDocumentSize(text, countShapes);
   const features = parseFeatures(text)
     .filter(({ properties }) => properties['@geometry-type'] !== 'groundoverlay')
     .map(({ geometry, properties }) => ({
-      geometry: mergeGeometryCollection(geometry),
+      geometry,
       properties: Object.fromEntries(
         Object.entries(properties).filter(([key]) => !STYLE_PROPERTY_PATTERN.test(key)),
       ),
     }));
-  return convertFeaturesToWgs84(features, 'EPSG:4326');
+  return { features, declaration: 'EPSG:4326' };
 }

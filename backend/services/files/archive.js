@@ -1,21 +1,20 @@
-import { inflateRawSync } from 'node:zlib';
-import { BYTES_PER_MEGABYTE, DomainError } from '@barazda/core';
+import { constants, inflateRawSync } from 'node:zlib';
+import { BYTES_PER_MEGABYTE, DomainError, MAX_UNPACKED_BYTES } from '@barazda/core';
 import AdmZip from 'adm-zip';
+import { sum } from 'd3-array';
 import { Inflate, zipSync } from 'fflate';
 
-const DIRECTORY_OR_METADATA_PATTERN = /[/\\]$|(^|\/)(__MACOSX\/|\._|\.DS_Store$)/;
+const DIRECTORY_OR_METADATA_PATTERN =
+  /\/$|(^|\/)(\._|\.DS_Store$|(__MACOSX|System Volume Information|\$RECYCLE\.BIN|\.Trash[^/]*)\/)/i;
 const [STORED_METHOD, DEFLATE_METHOD] = [0, 8];
 const MAX_ENTRY_COUNT = 30_000;
 /** What may be unpacked at once, beside the datasets, in the function's 1 GiB. */
 const MAX_RESIDENT_BYTES = 250 * BYTES_PER_MEGABYTE;
-/** A larger archive keeps only its last unpacked entry, and a larger entry is read in blocks. */
+/** Unpacked entries are kept up to this total, and a larger entry is read in blocks. */
 const MAX_CACHED_BYTES = 64 * BYTES_PER_MEGABYTE;
 /** Deflate expands at most a thousandfold, which bounds a block. */
 const COMPRESSED_BLOCK_BYTES = 32 * 1024;
-
-export function isZipArchive(bytes) {
-  return bytes[0] === 0x50 && bytes[1] === 0x4b && (bytes[2] === 3 || bytes[2] === 5);
-}
+const HEAD_BYTES = 4096;
 
 function runArchiveStep(readData) {
   try {
@@ -54,7 +53,7 @@ function* inflateBlocks(compressed, size) {
   }
 }
 
-function createEntry(zipEntry, cache, isSmallArchive) {
+function createEntry(zipEntry, cache) {
   const { size, method, encrypted } = zipEntry.header;
   const readCompressed = () => {
     if (encrypted || ![STORED_METHOD, DEFLATE_METHOD].includes(method)) {
@@ -72,11 +71,19 @@ function createEntry(zipEntry, cache, isSmallArchive) {
     );
   };
   const getBytes = () => {
-    if (!cache.has(zipEntry)) {
-      if (!isSmallArchive) cache.clear();
-      cache.set(zipEntry, readBytes());
+    if (!cache.bytesByEntry.has(zipEntry)) {
+      if ((cache.byteCount += size) > MAX_CACHED_BYTES) {
+        cache.bytesByEntry.clear();
+        cache.byteCount = size;
+      }
+      cache.bytesByEntry.set(zipEntry, readBytes());
     }
-    return cache.get(zipEntry);
+    return cache.bytesByEntry.get(zipEntry);
+  };
+  const readHead = () => {
+    const head = readCompressed().subarray(0, HEAD_BYTES);
+    if (method === STORED_METHOD) return head;
+    return inflateRawSync(head, { finishFlush: constants.Z_SYNC_FLUSH }).subarray(0, HEAD_BYTES);
   };
   return {
     path: zipEntry.entryName.replaceAll('\\', '/'),
@@ -84,6 +91,7 @@ function createEntry(zipEntry, cache, isSmallArchive) {
     get bytes() {
       return getBytes();
     },
+    readHead: () => runArchiveStep(readHead),
     readBlocks: () =>
       size > MAX_CACHED_BYTES && method === DEFLATE_METHOD
         ? inflateBlocks(runArchiveStep(readCompressed), size)
@@ -91,29 +99,36 @@ function createEntry(zipEntry, cache, isSmallArchive) {
   };
 }
 
-/**
- * Returns `[{ path, size, bytes, readBlocks() }]`. An entry is inflated only when its `bytes` or
- * blocks are read, and never beyond the size that it declares.
- */
-export function unpackArchive(bytes, maxByteCount = MAX_RESIDENT_BYTES) {
-  const zipEntries = runArchiveStep(() => {
-    const archive = new AdmZip(convertToBuffer(bytes), { noSort: true });
-    if (archive.getEntryCount() > MAX_ENTRY_COUNT)
-      throw new Error(`it has over ${MAX_ENTRY_COUNT} entries`);
-    return archive.getEntries();
-  });
-  const byteCount = zipEntries.reduce((total, { header }) => total + header.size, 0);
-  assertUnpackedSize(byteCount, maxByteCount);
-  const cache = new Map();
-  return zipEntries
-    .filter(({ entryName }) => !DIRECTORY_OR_METADATA_PATTERN.test(entryName))
-    .map((zipEntry) => createEntry(zipEntry, cache, byteCount <= MAX_CACHED_BYTES));
+/** An entry for a file that is in no archive. */
+export function createMemoryEntry(path, bytes) {
+  const readHead = () => bytes.subarray(0, HEAD_BYTES);
+  return { path, size: bytes.length, bytes, readHead, readBlocks: () => [bytes] };
 }
 
-/** Terminals and Windows programs vary the letter case of file names. */
-export function findEntry(entries, path) {
-  const lowerCasePath = path.toLowerCase();
-  return entries.find((entry) => entry.path.toLowerCase() === lowerCasePath);
+/**
+ * Returns `unpackArchive(bytes)`, which lists `[{ path, size, bytes, readHead(), readBlocks() }]`.
+ * An entry is inflated only when it is read, and never beyond the size that it declares. The limits
+ * and the cache are shared by all calls, so nested archives cannot multiply them.
+ */
+export function createArchiveReader() {
+  const cache = { bytesByEntry: new Map(), byteCount: 0 };
+  let entryCount = 0;
+  let byteCount = 0;
+  return function unpackArchive(bytes) {
+    const zipEntries = runArchiveStep(() => {
+      const archive = new AdmZip(convertToBuffer(bytes), { noSort: true });
+      if (entryCount + archive.getEntryCount() > MAX_ENTRY_COUNT)
+        throw new Error(`it has over ${MAX_ENTRY_COUNT} entries`);
+      return archive.getEntries();
+    });
+    entryCount += zipEntries.length;
+    const archiveByteCount = sum(zipEntries, ({ header }) => header.size);
+    assertUnpackedSize(byteCount + archiveByteCount, MAX_UNPACKED_BYTES);
+    byteCount += archiveByteCount;
+    return zipEntries
+      .map((zipEntry) => createEntry(zipEntry, cache))
+      .filter(({ path }) => !DIRECTORY_OR_METADATA_PATTERN.test(path));
+  };
 }
 
 /**

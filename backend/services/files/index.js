@@ -1,10 +1,7 @@
-export {
-  assertUnpackedSize,
-  findEntry,
-  isZipArchive,
-  packArchive,
-  unpackArchive,
-} from './archive.js';
+export { assertUnpackedSize, packArchive } from './archive.js';
 export { assertTableSize } from './assertTableSize.js';
 export { decodeText, detectEncoding } from './decodeText.js';
-export { isIsoxmlArchive, readIsoxmlArchive } from './readIsoxmlArchive.js';
+export { isBinary } from './detectFormat.js';
+export { listFileUnits } from './listFileUnits.js';
+export { listChildren, readTaskData } from './readTaskData.js';
+export { decodeXml, scanXml } from './xml.js';

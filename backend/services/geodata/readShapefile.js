@@ -1,7 +1,8 @@
+import { posix } from 'node:path';
 import { DomainError } from '@barazda/core';
-import { assertTableSize, decodeText, findEntry } from '../files/index.js';
+import { assertTableSize, decodeText } from '../files/index.js';
 import { openDbfTable } from './openDbfTable.js';
-import { reprojectFeatures, reprojectPoints } from './reprojectFeatures.js';
+import { placePoints } from './placeCoordinates.js';
 
 const SHP_FILE_CODE = 9994;
 const FILE_LENGTH_OFFSET = 24;
@@ -10,7 +11,9 @@ const FILE_HEADER_BYTES = 100;
 const RECORD_HEADER_BYTES = 8;
 /** By shape type: Point and MultiPoint, each plain, with Z and with M. */
 const FIRST_POINT_OFFSETS = { 1: 4, 11: 4, 21: 4, 8: 40, 18: 40, 28: 40 };
-const WGS84_PRJ_PATTERN = /^GEOGCS\["[^"]*",\s*DATUM\["(D_)?WGS_1984".*"Greenwich".*"degree"/is;
+const POLYGON_SHAPE_TYPES = [5, 15, 25];
+/** In the record of a line or polygon. */
+const VERTEX_COUNT_OFFSET = 40;
 
 function runShapefileStep(path, readData) {
   try {
@@ -34,33 +37,50 @@ function assertShapeCount(shapeCount, table) {
   throw new Error(`it has ${shapeCount} shapes but ${table.recordCount} .dbf records`);
 }
 
-/** The attribute table (null without a .dbf) and coordinate system beside the .shp at `path`. */
-async function openCompanions(path, entries, { encoding, coordinateSystem }) {
-  const findCompanion = (extension) => findEntry(entries, path.replace(/shp$/i, extension));
+/** The attribute table (undefined without a .dbf) and the .prj text of a shapefile unit. */
+function openSidecars({ entry: { path }, findSibling }, encoding) {
+  const findSidecar = (extension) => findSibling(posix.basename(path).replace(/shp$/i, extension));
   const readText = (extension) =>
-    decodeText(findCompanion(extension)?.bytes ?? Buffer.alloc(0)).trim();
-  const dbf = findCompanion('dbf');
+    decodeText(findSidecar(extension)?.readHead() ?? Buffer.alloc(0)).trim();
+  const dbf = findSidecar('dbf');
   const table =
     dbf && runShapefileStep(path, () => openDbfTable(dbf, { cpgText: readText('cpg'), encoding }));
-  const wkt = readText('prj');
-  if (!wkt && coordinateSystem?.startsWith('EPSG')) {
-    const { createSystemFromIdentifier } = await import('./createCoordinateSystem.js');
-    return { table, system: await createSystemFromIdentifier(coordinateSystem) };
-  }
-  if (!wkt || WGS84_PRJ_PATTERN.test(wkt))
-    return { table, system: wkt ? { name: 'WGS 84' } : null };
-  const { createSystemFromPrj } = await import('./createCoordinateSystem.js');
-  return { table, system: await createSystemFromPrj(wkt) };
+  return { table, declaration: readText('prj') };
+}
+
+function readShapeType(entry) {
+  return runShapefileStep(entry.path, () => entry.readHead().readInt32LE(SHAPE_TYPE_OFFSET));
+}
+
+/** Calls `visitShape(view, offset, byteCount)` with the content of each record of a .shp entry. */
+function forEachShape(entry, visitShape) {
+  runShapefileStep(entry.path, () => {
+    const shp = readShpBytes(entry);
+    const view = new DataView(shp.buffer, shp.byteOffset, 2 * shp.readInt32BE(FILE_LENGTH_OFFSET));
+    for (let offset = FILE_HEADER_BYTES; offset < view.byteLength;) {
+      const byteCount = 2 * view.getUint32(offset + 4);
+      visitShape(view, offset + RECORD_HEADER_BYTES, byteCount);
+      offset += RECORD_HEADER_BYTES + byteCount;
+    }
+  });
 }
 
 /**
- * Reads the .shp `entry`, with its companion files among `entries`, as features in WGS 84.
- * `coordinateSystem` applies where it has no .prj.
+ * Reads a shapefile `unit` of lines or polygons as `{ features, declaration }`, in its own
+ * coordinates. `countShapes(polygonCount, vertexCount)` may throw before anything is allocated.
  */
-export async function readShapefile(entry, entries, coordinateSystem) {
+export async function readShapefile(unit, countShapes) {
+  const { entry } = unit;
+  const shapeType = readShapeType(entry);
+  if (shapeType in FIRST_POINT_OFFSETS) return { features: [], declaration: null };
+  const polygonCount = Number(POLYGON_SHAPE_TYPES.includes(shapeType));
+  forEachShape(entry, (view, offset, byteCount) => {
+    if (byteCount <= VERTEX_COUNT_OFFSET) countShapes(0, 1);
+    else countShapes(polygonCount, view.getUint32(offset + VERTEX_COUNT_OFFSET, true));
+  });
   const { parseShp } = await import('shpjs');
-  const geometries = runShapefileStep(entry.path, () => parseShp(readShpBytes(entry)));
-  const { table, system } = await openCompanions(entry.path, entries, { coordinateSystem });
+  const geometries = runShapefileStep(entry.path, () => parseShp(entry.bytes));
+  const { table, declaration } = openSidecars(unit);
   const features = geometries.map((geometry) => ({
     type: 'Feature',
     geometry,
@@ -77,46 +97,34 @@ export async function readShapefile(entry, entries, coordinateSystem) {
       );
     });
   }
-  return reprojectFeatures(
-    features.filter(({ properties }) => properties),
-    system,
-  );
+  return { features: features.filter(({ properties }) => properties), declaration };
 }
 
 /** Returns x and y of each record's first point, interleaved, with NaN for a null shape. */
-function readPoints(shp, table) {
+function readPoints(entry, table) {
   const coordinates = new Float64Array(2 * table.recordCount).fill(NaN);
-  const view = new DataView(shp.buffer, shp.byteOffset, 2 * shp.readInt32BE(FILE_LENGTH_OFFSET));
   let shapeCount = 0;
-  for (let offset = FILE_HEADER_BYTES; offset < view.byteLength; shapeCount++) {
-    const contentLength = 2 * view.getUint32(offset + 4);
-    offset += RECORD_HEADER_BYTES;
+  forEachShape(entry, (view, offset, byteCount) => {
     const pointOffset = FIRST_POINT_OFFSETS[view.getInt32(offset, true)];
-    if (pointOffset + 16 <= contentLength) {
+    if (pointOffset + 16 <= byteCount) {
       coordinates[2 * shapeCount] = view.getFloat64(offset + pointOffset, true);
       coordinates[2 * shapeCount + 1] = view.getFloat64(offset + pointOffset + 8, true);
     }
-    offset += contentLength;
-  }
-  assertShapeCount(shapeCount, table);
+    shapeCount++;
+  });
+  runShapefileStep(entry.path, () => assertShapeCount(shapeCount, table));
   return coordinates;
 }
 
 /**
- * Opens a shapefile of points as `{ path, table, readPositions() }`, or returns null for other
- * shapes. `readPositions` returns longitudes and latitudes, interleaved. Without a .prj they stay
- * as they are, and the mapping's coordinate system applies.
+ * Opens a shapefile `unit` of points as `{ table, readPositions() }`, or returns null for other
+ * shapes. `readPositions` resolves to the result of `placePoints`.
  */
-export async function openPointShapefile(entry, entries, encoding) {
+export function openPointShapefile(unit, encoding) {
+  const { entry } = unit;
   const { path } = entry;
-  const [head] = entry.readBlocks();
-  const shapeType = runShapefileStep(path, () => head.readInt32LE(SHAPE_TYPE_OFFSET));
-  if (!(shapeType in FIRST_POINT_OFFSETS)) return null;
-  const { table, system } = await openCompanions(path, entries, { encoding });
+  if (!(readShapeType(entry) in FIRST_POINT_OFFSETS)) return null;
+  const { table, declaration } = openSidecars(unit, encoding);
   if (!table) throw new DomainError('invalidShapefile', `${path} has no .dbf file.`, { path });
-  const readPositions = () => {
-    const points = runShapefileStep(path, () => readPoints(readShpBytes(entry), table));
-    return system ? reprojectPoints(points, system) : points;
-  };
-  return { path, table, readPositions };
+  return { table, readPositions: () => placePoints(readPoints(entry, table), declaration) };
 }

@@ -35,11 +35,15 @@ function convertCoordinates(coordinates, convertPoint) {
   return coordinates.length > 2 ? [position[0], position[1], coordinates[2]] : position;
 }
 
+export function getFirstPoint(coordinates) {
+  let point = coordinates;
+  while (Array.isArray(point?.[0])) [point] = point;
+  return [point?.[0], point?.[1]];
+}
+
 function reprojectGeometry({ type, coordinates }, regions) {
   try {
-    let firstPoint = coordinates;
-    while (Array.isArray(firstPoint[0])) [firstPoint] = firstPoint;
-    const region = placePoint(firstPoint.slice(0, 2), regions)?.region;
+    const region = placePoint(getFirstPoint(coordinates), regions)?.region;
     return region
       ? { type, coordinates: convertCoordinates(coordinates, region.convertPoint) }
       : null;
@@ -88,18 +92,19 @@ export function reprojectPoint(point, system) {
   }
 }
 
-/** Like `reprojectFeatures`, in place, for interleaved x and y. NaN stands for no point. */
+/** Like `reprojectFeatures`, for interleaved x and y. NaN stands for no point. */
 export function reprojectPoints(coordinates, system) {
+  const positions = new Float64Array(coordinates.length).fill(NaN);
   let pointCount = 0;
   let placedCount = 0;
   for (let index = 0; index < coordinates.length; index += 2) {
-    if (Number.isNaN(coordinates[index])) continue;
+    if (!coordinates[index] && !coordinates[index + 1]) continue;
     const position = reprojectPoint([coordinates[index], coordinates[index + 1]], system);
-    coordinates[index] = position ? position[0] : NaN;
-    coordinates[index + 1] = position ? position[1] : NaN;
     pointCount++;
-    if (position) placedCount++;
+    if (!position) continue;
+    [positions[index], positions[index + 1]] = position;
+    placedCount++;
   }
   if (2 * placedCount < pointCount) throw createPlacementError(system);
-  return coordinates;
+  return positions;
 }

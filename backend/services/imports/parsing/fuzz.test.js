@@ -8,7 +8,7 @@ import {
   readDataFixture,
   STANDARD_HEADER,
 } from '../../../../test/fixtures/data/index.js';
-import { isZipArchive, packArchive, unpackArchive } from '../../files/index.js';
+import { createArchiveReader, packArchive } from '../../files/archive.js';
 import { parseNumber } from './cells/numbers.js';
 
 const OPTIONS = { seed: 20260501, numRuns: Number(process.env.FUZZ_RUN_COUNT ?? 200) };
@@ -17,7 +17,7 @@ const OPTIONS = { seed: 20260501, numRuns: Number(process.env.FUZZ_RUN_COUNT ?? 
 const FIXTURES = readdirSync(new URL('../../../../test/fixtures/data/', import.meta.url))
   .filter((fileName) => /\.(csv|txt|dat|xlsx|zip)$/.test(fileName))
   .map(readDataFixture)
-  .map((bytes) => (isZipArchive(bytes) ? packArchive(unpackArchive(bytes)) : bytes));
+  .map((bytes) => (bytes.indexOf('PK') === 0 ? packArchive(createArchiveReader()(bytes)) : bytes));
 
 test('parseNumber agrees with Number on decimal text', () => {
   fc.assert(

@@ -144,10 +144,13 @@ test('projected coordinates are converted with their datum shift', async () => {
     ['Date,Easting,Northing,pH', '2026-05-01,500000,5205164.11,7'],
     { referencePosition: [21.001, 47.001] },
   );
-  assert.deepEqual(listCandidates(utmResult), [
-    ['EPSG:32634', 'UTM 34'],
-    ['none', null],
-  ]);
+  assert.deepEqual(
+    listCandidates(utmResult).map((candidate) => candidate.slice(0, 2)),
+    [
+      ['EPSG:32634', 'UTM 34'],
+      ['none', null],
+    ],
+  );
   assert.ok(computeDistanceM(getFirstPosition(utmResult), [21, 47]) < 1);
 });
 

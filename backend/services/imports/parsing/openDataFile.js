@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { readRowSources } from './formats/readRowSources.js';
+import { listFileUnits } from '../../files/index.js';
 import { resolveMapping } from './mapping/resolveMapping.js';
 import { selectTable } from './mapping/selectTable.js';
 import { findMissingStandardColumn, findStandardRoles } from './mapping/standardFormat.js';
@@ -30,14 +30,15 @@ function hasDistinctiveHeader({ columns, namedColumnCount }) {
  */
 export async function openDataFile({
   bytes,
+  unit: chosenUnit,
   mapping: requestedMapping,
   findSavedMapping,
   restrictTable,
   ...context
 }) {
   const requested = requestedMapping ?? {};
-  const sources = await readRowSources(bytes, requested.encoding);
-  const { table: wholeTable, tableNames } = selectTable(sources, requested.tableName);
+  const units = chosenUnit ? [chosenUnit] : listFileUnits({ bytes, fileName: context.fileName });
+  const { unit, table: wholeTable, tableNames } = await selectTable(units, requested);
   const limitedTable = limitTableRows(wholeTable);
   const table = restrictTable ? await restrictTable(limitedTable) : limitedTable;
   assertUnsplitNumbers(table);
@@ -55,6 +56,7 @@ export async function openDataFile({
   const missingColumn =
     requested.columns || saved ? null : findMissingStandardColumn(table, mapping.columns);
   return {
+    unit,
     table,
     mapping,
     questions,

@@ -18,7 +18,8 @@ export function applyFixedPosition(dataset, position) {
  * Turns a sensor or machine file into datasets: format reader → table → mapping → datasets.
  *
  * @param {object} options
- * @param {Buffer} options.bytes
+ * @param {Buffer} [options.bytes]
+ * @param {object} [options.unit] One of `listFileUnits`, in place of `bytes`.
  * @param {string} options.fileName
  * @param {string} options.timeZone Applies to timestamps when neither file nor mapping gives one.
  * @param {object} [options.mapping] Any part of a `mappingSchema`; the rest is proposed.

@@ -126,7 +126,12 @@ const REFUSALS = [
   ['noDataRows', /no data rows/, () => [STANDARD_HEADER, ',,,,,']],
   ['binaryFile', /binary/, () => Buffer.from(createItems(2000, (index) => (index * 37) % 256))],
   ['legacyWorkbook', /XLS/, () => Buffer.from('d0cf11e0a1b11ae1', 'hex')],
-  ['markupFile', /XML/, () => '<?xml version="1.0"?><ISO11783_TaskData/>'],
+  ['markupFile', /XML/, () => '<?xml version="1.0"?><Report/>'],
+  [
+    'missingTimeLogs',
+    /TASKDATA/,
+    () => '<ISO11783_TaskData><TSK><TLG A="TLG00001"/></TSK></ISO11783_TaskData>',
+  ],
   ['invalidArchive', /ZIP/, () => 'PK\u0003\u0004 truncated'],
   ['allRowsRejected', /Line 2: invalidValue "x"/, () => [STANDARD_HEADER, '2026-05-01,rain,x,mm']],
   ['allRowsRejected', /Line 2: invalidTimestamp/, () => [STANDARD_HEADER, 'never,rain,x,mm']],

@@ -1,25 +1,14 @@
 import { assertUploadSize, DomainError } from '@barazda/core';
 import Papa from 'papaparse';
-import { decodeText, detectEncoding } from '../../../files/index.js';
+import { decodeText, detectEncoding, isBinary } from '../../../files/index.js';
 import { assertRowCount } from '../limits.js';
 import { detectDelimiter } from './detectDelimiter.js';
 import { repairQuotes } from './repairQuotes.js';
 
 const DELIMITER_SAMPLE_LINE_COUNT = 40;
-const SIGNATURE_LENGTH = 4096;
+const MAX_SAMPLE_LINE_LENGTH = 4096;
 // A spreadsheet can save every one of its rows, most of them as bare delimiters.
 const MAX_LINE_COUNT = 2 ** 20;
-const CONTROL_CHARACTER_PATTERN = /[\u0000-\u0008\u000e-\u0019]/g;
-const UTF16_MARK_PATTERN = /^(\xff\xfe|\xfe\xff)/;
-
-function assertTextBytes(bytes) {
-  const signature = bytes.toString('latin1', 0, SIGNATURE_LENGTH);
-  if (UTF16_MARK_PATTERN.test(signature)) return;
-  const controlCount = signature.match(CONTROL_CHARACTER_PATTERN)?.length ?? 0;
-  if (controlCount > signature.length * 0.03 || signature.startsWith('%PDF')) {
-    throw new DomainError('binaryFile', 'The file is binary, not delimited text, XLSX or ZIP.');
-  }
-}
 
 function assertTableText(text) {
   if (text === '') throw new DomainError('emptyFile', 'The file is empty.');
@@ -45,15 +34,20 @@ function sampleLines(text) {
   const stepLength = Math.floor(text.length / DELIMITER_SAMPLE_LINE_COUNT);
   const findLineEnd = (offset) => text.indexOf('\n', offset) + 1 || text.length + 1;
   for (let offset = 0; offset < text.length; offset = findLineEnd(offset + stepLength)) {
-    lines.push(text.slice(offset, Math.min(findLineEnd(offset) - 1, offset + SIGNATURE_LENGTH)));
+    lines.push(
+      text.slice(offset, Math.min(findLineEnd(offset) - 1, offset + MAX_SAMPLE_LINE_LENGTH)),
+    );
   }
   return lines.filter((line) => /\S/.test(line) && !line.startsWith('#'));
 }
 
 /** Returns a row source that parses lines on demand, so that no more than a block is in memory. */
-export function readDelimitedText(bytes, chosenEncoding, name = null) {
-  assertUploadSize(bytes.length);
-  assertTextBytes(bytes);
+export function readDelimitedText({ path: name, entry }, chosenEncoding) {
+  assertUploadSize(entry.size);
+  const { bytes } = entry;
+  if (isBinary(bytes)) {
+    throw new DomainError('binaryFile', 'The file is binary, not delimited text, XLSX or ZIP.');
+  }
   const encoding = chosenEncoding ?? detectEncoding(bytes);
   let decodedText = decodeText(bytes, encoding).trimEnd();
   if (decodedText.includes('\r')) decodedText = decodedText.replace(/\r\n?/g, '\n');

@@ -1,5 +1,8 @@
-import { BYTES_PER_MEGABYTE, DomainError } from '@barazda/core';
+import { BYTES_PER_MEGABYTE, DomainError, assertUploadSize } from '@barazda/core';
+import { sum } from 'd3-array';
 import { assertTableSize, assertUnpackedSize, packArchive } from '../../../files/index.js';
+import { assertRowCount } from '../limits.js';
+import { createPercentageMarker, parseMarkedNumber } from './workbookPercentages.js';
 
 // Dates are stored as fractions of a day, so 12:30 is read as 12:29:59.999.
 const TIME_PRECISION_MS = 10;
@@ -7,11 +10,14 @@ const TIME_PRECISION_MS = 10;
 const LAST_EPOCH_YEAR = 1904;
 // The reader needs about six times the XML's size in memory, and the function has 1 GiB.
 const MAX_WORKBOOK_BYTES = 100 * BYTES_PER_MEGABYTE;
+const MAX_WORKBOOK_ROW_COUNT = 2 ** 20;
+const UNIT_SAMPLE_ROW_COUNT = 200;
 
 const FILLED_CELL_PATTERN = /<(?:\w{1,9}:)?c\s[^<>]{0,99}?\br="([A-Z]{1,3})(\d+)"[^<>/]*>/g;
 
-/** The reader pads each row to the last filled column, even if that is one stray cell. */
-function assertSheetSize(bytes) {
+const isSheet = ({ path }) => path.startsWith('xl/worksheets/');
+
+function measureSheet({ bytes }) {
   let rowCount = 0;
   let columnCount = 0;
   for (const [, letters, row] of bytes.toString('latin1').matchAll(FILLED_CELL_PATTERN)) {
@@ -19,7 +25,16 @@ function assertSheetSize(bytes) {
     rowCount = Math.max(rowCount, Number(row));
     columnCount = Math.max(columnCount, column);
   }
-  assertTableSize(rowCount, columnCount);
+  return { rowCount, columnCount };
+}
+
+/** The reader holds all sheets, each padded to its last filled cell, even if that is a stray one. */
+function assertWorkbookSize(sheets) {
+  const sizes = sheets.map(measureSheet);
+  const rowCount = sum(sizes, (size) => size.rowCount);
+  const cellCount = sum(sizes, (size) => size.rowCount * size.columnCount);
+  assertTableSize(rowCount, Math.ceil(cellCount / rowCount) || 0);
+  if (rowCount > MAX_WORKBOOK_ROW_COUNT) assertRowCount(rowCount);
 }
 
 function formatWallTime(date) {
@@ -31,27 +46,39 @@ function formatWallTime(date) {
 
 function convertCell(cell) {
   if (cell instanceof Date) return formatWallTime(cell);
-  return typeof cell === 'boolean' ? String(cell) : cell;
+  return typeof cell === 'boolean' ? String(cell) : (cell?.percentage ?? cell);
 }
 
-export function isWorkbook(entries) {
-  return entries.some(({ path }) => path === 'xl/workbook.xml');
+/** A column is in percent if most of its numbers have that format. */
+function listColumnUnits(rows) {
+  return Array.from(rows[0] ?? [], (_, index) => {
+    const percentageCount = sum(rows, (cells) => cells[index]?.percentage !== undefined);
+    return percentageCount > sum(rows, (cells) => typeof cells[index] === 'number') ? '%' : '';
+  });
 }
 
-/** Returns one row source per sheet. */
-export async function readWorkbook(entries) {
-  const byteCount = entries.reduce((total, { size }) => total + size, 0);
-  assertUnpackedSize(byteCount, MAX_WORKBOOK_BYTES);
-  for (const { path, bytes } of entries) {
-    if (path.startsWith('xl/worksheets/')) assertSheetSize(bytes);
-  }
+/** Returns one row source per sheet of a workbook `unit`. */
+export async function readWorkbook({ path, byteCount, entries }) {
+  assertUploadSize(byteCount);
+  assertUnpackedSize(
+    sum(entries, ({ size }) => size),
+    MAX_WORKBOOK_BYTES,
+  );
+  assertWorkbookSize(entries.filter(isSheet));
+  const markPercentages = createPercentageMarker(
+    entries.find((entry) => entry.path === 'xl/styles.xml'),
+  );
+  const archive = packArchive(
+    entries.map((entry) => (isSheet(entry) ? markPercentages(entry) : entry)),
+  );
   const { default: readExcelFile } = await import('read-excel-file/node');
-  const sheets = await readExcelFile(packArchive(entries)).catch((error) => {
+  const sheets = await readExcelFile(archive, { parseNumber: parseMarkedNumber }).catch((error) => {
     throw new DomainError('invalidWorkbook', `The XLSX workbook is unreadable: ${error.message}`);
   });
   return sheets.map(({ sheet, data = [] }) => ({
-    name: sheet,
+    name: path === null ? sheet : `${path}/${sheet}`,
     rowCount: data.length,
+    columnUnits: listColumnUnits(data.slice(0, UNIT_SAMPLE_ROW_COUNT)),
     readRows: (startIndex, endIndex) =>
       data.slice(startIndex, endIndex).map((cells) => cells.map(convertCell)),
   }));

@@ -27,7 +27,7 @@ function createNoReadingsError({ rowsOk, rowsRejected, rejectedRows, rejectionCo
   );
 }
 
-function countStoredValues(part, mapping) {
+export function countStoredValues(part, mapping) {
   const { columns } = getPartMapping(part, mapping);
   const categoryCount = Math.max(
     0,

@@ -1,6 +1,6 @@
 import { QUANTITIES, createUnitConverter } from '@barazda/core';
+import { listChildren } from '../../../../files/index.js';
 import dataDictionary from './dataDictionary.json' with { type: 'json' };
-import { listChildren } from './readTaskData.js';
 
 /** The data dictionary's units, as `[unit that a farmer reads, factor, offset]`. */
 const READABLE_UNITS = {

@@ -1,7 +1,7 @@
 import { QUANTITIES } from '@barazda/core';
 import { max, min, sum } from 'd3-array';
+import { listChildren } from '../../../../files/index.js';
 import { getChannel, scaleValue } from './channels.js';
-import { listChildren } from './readTaskData.js';
 
 /**
  * A task's counters run on when it is resumed, so the last TIM that has one holds its total.

@@ -1,8 +1,8 @@
 import { DomainError } from '@barazda/core';
 import { group } from 'd3-array';
+import { listChildren, readTaskData } from '../../../../files/index.js';
 import { assertColumnCount, assertMachineRowCount } from '../../limits.js';
 import { describeTask } from './describeTask.js';
-import { readTaskData } from './readTaskData.js';
 import { decodeTimeLog, scanTimeLog } from './timeLog.js';
 
 const FIXED_HEADINGS = [
@@ -11,6 +11,15 @@ const FIXED_HEADINGS = [
   { name: 'Longitude', unit: '', role: 'longitude' },
   { name: 'Elevation', unit: 'm', role: 'measurement' },
 ];
+/** Geometry, which is most of a file, is left out. */
+const CHILD_TAGS_BY_TAG = {
+  root: ['TSK', 'PFD', 'CTP', 'PDT', 'DVC', 'TIM'],
+  TSK: ['TLG', 'TIM', 'PAN'],
+  TIM: ['PTN', 'DLV'],
+  CTP: ['CVT'],
+  DVC: ['DET', 'DPD', 'DPT', 'DVP'],
+  DET: ['DOR'],
+};
 const SAMPLE_ROW_COUNT = 300;
 const SAMPLE_STEP = 10;
 
@@ -84,12 +93,36 @@ function readSample(parts) {
   });
 }
 
+function listLoggedTasks(unit) {
+  const { children, elementsById, parseFile } = readTaskData(unit, CHILD_TAGS_BY_TAG);
+  const tasks = listChildren({ children }, 'TSK');
+  const logNames = tasks.flatMap((task) => listChildren(task, 'TLG')).map(({ A: name }) => name);
+  if (logNames.length > 0 && !logNames.some((name) => unit.findSibling(`${name}.bin`))) {
+    throw new DomainError(
+      'missingTimeLogs',
+      'The time logs that TASKDATA.XML names are not beside it.',
+    );
+  }
+  return tasks
+    .map((element) => ({
+      element,
+      elementsById,
+      timeLogs: listChildren(element, 'TLG')
+        .map(({ A: name }) => ({
+          header: parseFile(name)[0],
+          entry: unit.findSibling(`${name}.bin`),
+        }))
+        .filter(({ header, entry }) => header && entry?.size > 0),
+    }))
+    .filter(({ timeLogs }) => timeLogs.length > 0);
+}
+
 /** Returns one row source with a part for each task that has time logs. */
-export function readTimeLogs(entries) {
+export function readTimeLogs(unit) {
   const headings = [...FIXED_HEADINGS];
   const rejectionsByLine = new Map();
   let rowCount = 0;
-  const tasks = readTaskData(entries).filter(({ timeLogs }) => timeLogs.length > 0);
+  const tasks = listLoggedTasks(unit);
   if (tasks.length === 0) {
     throw new DomainError('noTimeLogs', 'The ISOXML task data has no time logs.');
   }
@@ -108,7 +141,7 @@ export function readTimeLogs(entries) {
   });
   assertMachineRowCount(rowCount);
   return {
-    name: null,
+    name: unit.path,
     headings: headings.map(({ key, ...heading }) => ({ ...heading, isNumeric: true })),
     rowCount,
     rejectionsByLine,

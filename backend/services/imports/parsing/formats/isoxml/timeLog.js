@@ -1,6 +1,6 @@
 import { DAY_MS } from '@barazda/core';
+import { listChildren } from '../../../../files/index.js';
 import { getChannel, scaleValue } from './channels.js';
-import { listChildren } from './readTaskData.js';
 
 const EPOCH_MS = Date.UTC(1980, 0, 1);
 const TIME_BYTE_COUNT = 6;

@@ -1,9 +1,10 @@
-import { DomainError } from '@barazda/core';
-import { decodeText, findEntry } from '../../../files/index.js';
+import { posix } from 'node:path';
+import { DomainError, assertUploadSize } from '@barazda/core';
+import { decodeText } from '../../../files/index.js';
 import { isNumericField, openPointShapefile } from '../../../geodata/index.js';
 import { assertColumnCount, assertMachineRowCount } from '../limits.js';
 
-const POSITION_HEADINGS = [
+export const POSITION_HEADINGS = [
   { name: 'Latitude', unit: '', role: 'latitude', isNumeric: true },
   { name: 'Longitude', unit: '', role: 'longitude', isNumeric: true },
 ];
@@ -15,12 +16,11 @@ const OPERATION_TYPES_BY_DEERE_NAME = {
 /** A larger .dbf is streamed, so rows from all over it would cost a pass of their own. */
 const MAX_SAMPLED_ROW_COUNT = 100_000;
 
-const isShapefile = ({ path }) => /\.shp$/i.test(path);
-
 /** John Deere's exports describe the job and each attribute's unit in a JSON file. */
-function readDeereMetadata(entries, shapefilePath) {
-  const entry = findEntry(entries, shapefilePath.replace(/\.shp$/i, '-Deere-Metadata.json'));
-  if (!entry) return { units: new Map(), labels: {} };
+function readDeereMetadata({ path, findSibling }) {
+  const entry = findSibling(posix.basename(path).replace(/\.shp$/i, '-Deere-Metadata.json'));
+  if (!entry?.size) return { units: new Map(), labels: {} };
+  assertUploadSize(entry.size);
   try {
     const {
       DataAttributes = [],
@@ -44,10 +44,17 @@ function readDeereMetadata(entries, shapefilePath) {
   }
 }
 
-function createLayerSource({ path, table, readPositions }, entries) {
+/** Returns the row source of a shapefile `unit` of points. */
+export async function readPointShapefile(unit, chosenEncoding) {
+  const { path } = unit;
+  const { table, readPositions } = openPointShapefile(unit, chosenEncoding) ?? {};
+  if (!table?.recordCount) {
+    throw new DomainError('noPointLayer', 'The shapefile has no point features.');
+  }
   const { fields, recordCount, encoding } = table;
+  assertMachineRowCount(recordCount);
   assertColumnCount(fields.length + POSITION_HEADINGS.length);
-  const { units, labels, ...properties } = readDeereMetadata(entries, path);
+  const { units, labels, ...properties } = readDeereMetadata(unit);
   const headings = [
     ...POSITION_HEADINGS,
     ...fields.map((field) => ({
@@ -56,7 +63,7 @@ function createLayerSource({ path, table, readPositions }, entries) {
       isNumeric: isNumericField(field),
     })),
   ];
-  const positions = readPositions();
+  const positions = await readPositions();
 
   function forEachRow(visitRow, columnIndexes = [...headings.keys()], isSelected) {
     const cells = headings.map(() => null);
@@ -93,22 +100,4 @@ function createLayerSource({ path, table, readPositions }, entries) {
       { rowCount: recordCount, labels, properties: { ...properties, name: path }, forEachRow },
     ],
   };
-}
-
-export function hasShapefile(entries) {
-  return entries.some(isShapefile);
-}
-
-/** Returns one row source per point layer. */
-export async function readPointShapefiles(entries, encoding) {
-  const layers = [];
-  for (const entry of entries.filter(isShapefile)) {
-    const layer = await openPointShapefile(entry, entries, encoding);
-    if (layer?.table.recordCount > 0) layers.push(layer);
-  }
-  if (layers.length === 0) {
-    throw new DomainError('noPointLayer', 'The shapefile has no point features.');
-  }
-  assertMachineRowCount(layers.reduce((total, { table }) => total + table.recordCount, 0));
-  return layers.map((layer) => createLayerSource(layer, entries));
 }
