@@ -79,9 +79,9 @@ export default function MetricsCard({ preview, onChange, onEditColumns }) {
       {visibleMetrics.map((metric) => (
         <ListRow
           key={`${metric.name}\n${metric.unit}`}
-          title={metric.name}
+          title={metric.isDerived ? t('operations.derivedYield') : metric.name}
           subtitle={describeMetric(metric)}
-          onPress={() => setEditedMetric(metric)}
+          onPress={metric.isDerived ? undefined : () => setEditedMetric(metric)}
         >
           {metric.quantityId ? (
             <Badge label={getQuantityName(metric)} style={styles.badge} />
