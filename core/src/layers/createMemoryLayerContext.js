@@ -1,5 +1,6 @@
 import { buildMetricCatalog, createMemoryImports } from '../datasets/index.js';
 import { buildGrid } from '../grid/index.js';
+import { applySeasonBushelWeights } from '../operations/index.js';
 import { createLayerContext } from './registry.js';
 
 /** A layer context without storage, over `files` of `{ kind, datasets }`, oldest first. */
@@ -11,7 +12,11 @@ export function createMemoryLayerContext({ field, files, sensorDevices, ...prope
   return createLayerContext({
     field,
     grid: buildGrid(field.boundary, field.cellSizeM),
-    catalog: buildMetricCatalog(imports, field.timeZone, sensorDevices),
+    catalog: buildMetricCatalog(
+      applySeasonBushelWeights(imports, field),
+      field.timeZone,
+      sensorDevices,
+    ),
     loadChunk,
     ...properties,
   });

@@ -172,6 +172,17 @@ describe("a field's harvests", () => {
     );
   });
 
+  it('include one in bushels once its season has a crop', async () => {
+    const files = [createFile(createPassRows(() => ({ 'Yield (bu/ac)': 100, 'Width (m)': 10 })))];
+    const seasonRecords = [{ id: 'field_2026_1', crop: 'Winter barley' }];
+    assert.deepEqual(await loadAmounts(createContext(files)), []);
+    // 4,800 lb/ac are 5.38 t/ha.
+    assert.deepEqual(
+      await loadAmounts(createContext(files, { field: { ...field, seasonRecords } })),
+      [21.5],
+    );
+  });
+
   it('leave out a standard CSV, which keeps its plain means', async () => {
     assert.deepEqual(
       await loadAmounts(createContext([createFile(rows, { isStandardFormat: true })])),

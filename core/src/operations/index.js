@@ -4,4 +4,5 @@ export { describeOperation } from './describeOperation.js';
 export { computeDatasetTotals, splitDataset } from './fieldTotals.js';
 export { computeFigures } from './figures.js';
 export { addDerivedYield } from './measureRows.js';
+export * from './seasonBushels.js';
 export { listRemovedPositions, summarizeOperation } from './summarizeOperation.js';

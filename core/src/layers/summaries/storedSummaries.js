@@ -2,6 +2,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { min, sort } from 'd3-array';
 import { getMetricVersion } from '../../datasets/index.js';
+import { overlapsPeriod } from '../../datasets/metricSlices.js';
 import { defineFormat } from '../../schemas/formats.js';
 
 /** Raise this with any change to what `computeReadingSummary` returns for the same rows. */
@@ -30,6 +31,9 @@ export function hashSummaryInputs({ field, grid }, { metric, period, selection }
     [ALGORITHM_VERSION, SUMMARY_FORMAT.version],
     [field.id, field.timeZone, hashGrid(grid)],
     [metric.id, metric.unit, getMetricVersion(metric, period)],
+    metric.columns
+      .filter(({ dataset }) => overlapsPeriod(dataset, period))
+      .map(({ dataset, columnIndex }) => dataset.columns[columnIndex].bushelWeightLb),
     [period.startMs, period.endMs, sort(period.datasetIds ?? []), selection.disabledRules],
   ]);
 }

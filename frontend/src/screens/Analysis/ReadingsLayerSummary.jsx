@@ -1,3 +1,4 @@
+import { BUSHEL_UNIT } from '@barazda/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
@@ -41,6 +42,11 @@ export default function ReadingsLayerSummary({ layerState }) {
         </>
       ) : null}
       {isSingleDay ? null : <AppText variant="caption">{formatPeriod(period)}</AppText>}
+      {metric.unit === BUSHEL_UNIT &&
+      period.operationType === 'harvest' &&
+      !metric.columns[0].dataset.isStandardFormat ? (
+        <AppText variant="caption">{t('operations.bushelHint')}</AppText>
+      ) : null}
       {cells.outsideCount > 0 ? (
         <AppText variant="caption" color={COLORS.warning}>
           {formatCount(
