@@ -208,3 +208,19 @@ describe("a field's harvests", () => {
     );
   });
 });
+
+it('two products that are applied on one day are two operations', async () => {
+  const files = Object.entries({ Urea: 150, Potash: 250 }).map(([Product, rate]) =>
+    createFile(createPassRows(() => ({ 'Applied rate (kg/ha)': rate, 'Width (m)': 10, Product }))),
+  );
+  const context = createContext(files);
+  const { periods } = (await loadLayer(context, {})).metric;
+  const layers = await Promise.all(periods.map(({ id }) => loadLayer(context, { periodId: id })));
+  assert.deepEqual(
+    layers.map(({ operation }) => [operation.productName, Math.round(operation.amount)]),
+    [
+      ['Potash', 1000],
+      ['Urea', 600],
+    ],
+  );
+});

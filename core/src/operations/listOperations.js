@@ -5,6 +5,15 @@ import { addDaysToKey } from '../time/index.js';
 export const MAX_GAP_DAYS = 14;
 /** A sprayer or spreader can be back for the next job within a week. */
 const MAX_GAP_DAYS_BY_TYPE = { application: 3 };
+/** The name is part of an id, which goes into addresses and requests. */
+const MAX_PRODUCT_NAME_LENGTH = 200;
+
+/** Two products are two jobs, even on one day. Two varieties are one sowing. */
+function getProductName({ operationType, columns }) {
+  const column =
+    operationType === 'application' && columns?.find(({ quantityId }) => quantityId === 'product');
+  return column ? sort(column.categories).join(' + ') : '';
+}
 
 function splitAtGaps(dayKeys, maxGapDays) {
   const runs = [];
@@ -18,25 +27,29 @@ function splitAtGaps(dayKeys, maxGapDays) {
 
 /**
  * Groups a field's machine `datasets` into jobs, however many days, files and machines each took:
- * `{ id, operationType, dayKeys, firstDayKey, lastDayKey, datasetIds }`, oldest first.
+ * `{ id, operationType, productName, dayKeys, firstDayKey, lastDayKey, datasetIds }`, oldest first.
  */
 export function listOperations(datasets) {
-  const operations = groups(datasets, ({ operationType }) => operationType).flatMap(
-    ([operationType, typeDatasets]) => {
-      const allDayKeys = sort(new Set(typeDatasets.flatMap(({ dayKeys }) => dayKeys)));
-      const maxGapDays = MAX_GAP_DAYS_BY_TYPE[operationType] ?? MAX_GAP_DAYS;
-      return splitAtGaps(allDayKeys, maxGapDays).map((dayKeys) => ({
-        id: `${operationType}_${dayKeys[0]}`,
-        operationType,
-        dayKeys,
-        firstDayKey: dayKeys[0],
-        lastDayKey: dayKeys.at(-1),
-        datasetIds: typeDatasets
-          .filter((dataset) => dataset.dayKeys.some((dayKey) => dayKeys.includes(dayKey)))
-          .map(({ id }) => id),
-      }));
-    },
-  );
+  const operations = groups(
+    datasets,
+    (dataset) => `${dataset.operationType} ${getProductName(dataset)}`,
+  ).flatMap(([, typeDatasets]) => {
+    const [{ operationType }] = typeDatasets;
+    const productName = getProductName(typeDatasets[0]).slice(0, MAX_PRODUCT_NAME_LENGTH);
+    const allDayKeys = sort(new Set(typeDatasets.flatMap(({ dayKeys }) => dayKeys)));
+    const maxGapDays = MAX_GAP_DAYS_BY_TYPE[operationType] ?? MAX_GAP_DAYS;
+    return splitAtGaps(allDayKeys, maxGapDays).map((dayKeys) => ({
+      id: [operationType, dayKeys[0], productName].filter(Boolean).join('_'),
+      operationType,
+      productName,
+      dayKeys,
+      firstDayKey: dayKeys[0],
+      lastDayKey: dayKeys.at(-1),
+      datasetIds: typeDatasets
+        .filter((dataset) => dataset.dayKeys.some((dayKey) => dayKeys.includes(dayKey)))
+        .map(({ id }) => id),
+    }));
+  });
   return sort(
     operations,
     ({ lastDayKey }) => lastDayKey,

@@ -59,11 +59,12 @@ function CategoryList({ scale: { labels, colors } }) {
 
 export default function Legend({ layer }) {
   const { t } = useTranslation();
+  const { formatUnit } = useFormatters();
   return (
     <View testID="legend" style={styles.legend}>
       <View style={styles.row}>
         <AppText variant="caption" color={COLORS.label} numberOfLines={2} style={styles.title}>
-          {layer.unit ? `${layer.label} (${layer.unit})` : layer.label}
+          {layer.unit ? `${layer.label} (${formatUnit(layer.unit)})` : layer.label}
         </AppText>
         <View style={styles.swatch} />
         <AppText variant="caption">{t('common.noData')}</AppText>

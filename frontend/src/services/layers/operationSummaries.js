@@ -5,7 +5,13 @@ import { loadDocument } from '../firestore/loadFromServer';
 
 /** The path leaves out the data's version, so that newer values replace the older file. */
 function getSummaryPath(session, field, { metric, period }, firstDayKey = period.firstDayKey) {
-  const name = hashValue([metric.id, metric.unit, period.operationType, firstDayKey]);
+  const name = hashValue([
+    metric.id,
+    metric.unit,
+    period.operationType,
+    period.productName,
+    firstDayKey,
+  ]);
   return `${getFieldDirectory(session, field.id)}/cellValues/${name}.json`;
 }
 
