@@ -1,5 +1,4 @@
 import {
-  applySeasonBushelWeights,
   buildMetricCatalog,
   decodeChunk,
   getReadingChunkId,
@@ -40,14 +39,7 @@ async function loadChunk({ importId, chunkIndex }) {
 /** The field's metrics as the app lists them, with the `loadChunk` argument of `loadRows`. */
 export async function loadFieldCatalog(field) {
   const { imports, deviceRecords } = await loadFieldImports(field.id);
-  return {
-    catalog: buildMetricCatalog(
-      applySeasonBushelWeights(imports, field),
-      field.timeZone,
-      deviceRecords,
-    ),
-    loadChunk,
-  };
+  return { catalog: buildMetricCatalog(imports, field.timeZone, deviceRecords), loadChunk };
 }
 
 /** The JSON of the mapping that `caller` last used for this header on any field, if any. */

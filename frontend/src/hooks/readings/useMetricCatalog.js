@@ -1,9 +1,4 @@
-import {
-  applySeasonBushelWeights,
-  buildMetricCatalog,
-  listSeasons,
-  listSensorDevices,
-} from '@barazda/core';
+import { buildMetricCatalog, listSensorDevices } from '@barazda/core';
 import { getLiveDeviceRecords, getLiveImports } from '../../services/imports/liveImports';
 import { useLiveValue } from '../useLiveValue';
 import { useSession } from '../useSession';
@@ -13,18 +8,13 @@ const NO_ITEMS = [];
 // Shared by all callers, so opening a sheet or a tab does not merge 200 manifests again.
 const resultsByImports = new WeakMap();
 
-function getCatalog(imports, deviceRecords, field) {
-  const fieldKey = JSON.stringify([field.timeZone, listSeasons(field)]);
+function getCatalog(imports, deviceRecords, timeZone) {
   const result = resultsByImports.get(imports);
-  if (result?.fieldKey !== fieldKey || result.deviceRecords !== deviceRecords) {
+  if (result?.timeZone !== timeZone || result.deviceRecords !== deviceRecords) {
     resultsByImports.set(imports, {
-      fieldKey,
+      timeZone,
       deviceRecords,
-      catalog: buildMetricCatalog(
-        applySeasonBushelWeights(imports, field),
-        field.timeZone,
-        deviceRecords,
-      ),
+      catalog: buildMetricCatalog(imports, timeZone, deviceRecords),
       devices: listSensorDevices(imports, deviceRecords),
     });
   }

@@ -21,7 +21,7 @@ export default function LayerPicker({ label, context, choice, onChange, hasStati
         value: getPeriodValue(period),
         label: formatPeriod(period),
         subtitle: period.isOperation
-          ? t(`layers.operationTypes.${period.operationType}`, period.label)
+          ? period.productName || t(`layers.operationTypes.${period.operationType}`, period.label)
           : period.label,
         changes,
       })),
