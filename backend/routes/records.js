@@ -1,23 +1,21 @@
 import { listRecordTypes } from '@barazda/core';
 import { onDocumentWritten } from 'firebase-functions/firestore';
-import { object, string } from 'yup';
+import { string } from 'yup';
 import { createCallable } from '../middleware/createCallable.js';
 import { createHttpsError } from '../middleware/createHttpsError.js';
 import { documentIdSchema } from '../middleware/documentIdSchema.js';
+import { recordEditSchema } from '../middleware/recordEditSchema.js';
 import { requireFieldRole } from '../middleware/requireFieldRole.js';
 import { refreshLastEventAt } from '../services/records/refreshLastEventAt.js';
 import { findRecordFieldId, updateRecord } from '../services/records/updateRecord.js';
 
 export const updateRecordAsFieldOwner = createCallable(
   {
-    schema: object({
+    schema: recordEditSchema.shape({
       collectionName: string()
         .required()
         .oneOf(listRecordTypes((type) => type.contentKeys).map((type) => type.collectionName)),
       recordId: documentIdSchema,
-      changes: object().strict().required(),
-      baseValues: object().strict().default(undefined),
-      editId: string().uuid(),
     }),
   },
   async ({ data, caller }) => {

@@ -16,8 +16,8 @@ export const saveSeason = createCallable(
   ({ data, caller }) =>
     getDatabase().runTransaction(async (transaction) => {
       const { fieldId } = parseSeasonId(data.recordId);
-      const field = await requireFieldRole(caller, fieldId, 'member', transaction);
-      const { fieldChanges, ...result } = editSeason(field, caller.uid, data);
+      const field = await requireFieldRole(caller, fieldId, 'owner', transaction);
+      const { fieldChanges, ...result } = editSeason(field, data);
       if (fieldChanges) transaction.update(collections.fields().doc(fieldId), fieldChanges);
       return result;
     }),

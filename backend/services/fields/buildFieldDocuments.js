@@ -4,9 +4,9 @@ import { findTimeZone } from './findTimeZone.js';
 
 /**
  * Validates the boundary and returns what a request determines of the `fields` and `gridCells`
- * documents. An absent `crop` is left out; an empty one becomes null.
+ * documents, other than the crop.
  */
-export async function buildFieldDocuments({ name, boundary, cellSizeM, crop }) {
+export async function buildFieldDocuments({ name, boundary, cellSizeM }) {
   const { areaHa, cellCount, grid, error } = validateBoundary(boundary, cellSizeM);
   if (error) throw error;
   const coordinates = boundary.coordinates.map((ring) => ring.map(([lon, lat]) => [lon, lat]));
@@ -17,7 +17,6 @@ export async function buildFieldDocuments({ name, boundary, cellSizeM, crop }) {
       areaHa,
       cellSizeM,
       cellCount,
-      ...(crop !== undefined && { crop: crop || null }),
       timeZone: await findTimeZone(computeCentroid(boundary)),
       updatedAt: FieldValue.serverTimestamp(),
       schemaVersion: DOCUMENT_FORMAT.version,

@@ -4,6 +4,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { runAccountTransaction } from '../../middleware/runAccountTransaction.js';
 import { collections } from '../../models/collections.js';
 import { buildMembership, getOwnerMembershipReference } from '../../models/membership.js';
+import { buildCropChanges } from '../seasons/editSeason.js';
 import { buildFieldDocuments } from './buildFieldDocuments.js';
 
 /**
@@ -24,10 +25,11 @@ async function readTargets(transaction, ownerId, idempotencyKeys, generation = 0
   return snapshots.map((snapshot) => (snapshot.get('deleted') ? successors.shift() : snapshot));
 }
 
-function writeField(transaction, caller, fieldId, { fieldData, gridData, idempotencyKey }) {
+function writeField(transaction, caller, fieldId, { fieldData, gridData, idempotencyKey, crop }) {
   transaction.create(collections.fields().doc(fieldId), {
     crop: null,
     ...fieldData,
+    ...buildCropChanges({ id: fieldId, timeZone: fieldData.timeZone }, crop),
     idempotencyKey,
     ownerId: caller.uid,
     memberIds: [caller.uid],
@@ -46,10 +48,10 @@ async function buildDrafts(requests) {
   const draftsByKey = new Map();
   let vertexCount = 0;
   for (const request of requests) {
-    const { idempotencyKey } = request;
+    const { idempotencyKey, crop } = request;
     const documents = await buildFieldDocuments(request);
     if (!draftsByKey.has(idempotencyKey)) {
-      draftsByKey.set(idempotencyKey, { ...documents, idempotencyKey });
+      draftsByKey.set(idempotencyKey, { ...documents, idempotencyKey, crop });
     }
     vertexCount += countPolygonVertices(request.boundary);
     if (vertexCount > MAX_BATCH_VERTEX_COUNT) {

@@ -2,6 +2,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { createHttpsError } from '../../middleware/createHttpsError.js';
 import { runAccountTransaction } from '../../middleware/runAccountTransaction.js';
 import { collections } from '../../models/collections.js';
+import { buildCropChanges } from '../seasons/editSeason.js';
 
 /** Undoes the owner's soft delete, which left the field's data and members in place. Idempotent. */
 export function restoreDeletedField(caller, fieldId) {
@@ -13,6 +14,10 @@ export function restoreDeletedField(caller, fieldId) {
     }
     if (!field.get('deleted')) return;
     chargeQuota({ fields: 1 });
-    transaction.update(field.ref, { deleted: false, updatedAt: FieldValue.serverTimestamp() });
+    transaction.update(field.ref, {
+      ...buildCropChanges({ ...field.data(), id: fieldId }),
+      deleted: false,
+      updatedAt: FieldValue.serverTimestamp(),
+    });
   });
 }

@@ -3,6 +3,7 @@ import { DomainError } from '@barazda/core';
 import { requireFieldRole } from '../../middleware/requireFieldRole.js';
 import { collections } from '../../models/collections.js';
 import { getDatabase } from '../../models/database.js';
+import { buildCropChanges } from '../seasons/editSeason.js';
 import { buildFieldDocuments } from './buildFieldDocuments.js';
 
 /** `boundaryKey` is the `idempotencyKey` that last wrote the boundary, whose retry is not stale. */
@@ -24,7 +25,10 @@ export function updateField(caller, { fieldId, ...request }) {
       fieldData.boundaryKey = request.idempotencyKey ?? null;
     }
     transaction
-      .update(collections.fields().doc(fieldId), fieldData)
+      .update(collections.fields().doc(fieldId), {
+        ...fieldData,
+        ...buildCropChanges(field, request.crop),
+      })
       .set(collections.gridCells().doc(fieldId), { ...gridData, fieldId });
     return { fieldId, areaHa: fieldData.areaHa, cellCount: fieldData.cellCount };
   });

@@ -1,49 +1,34 @@
 import {
-  DomainError,
   NO_SEASON_DETAILS,
-  canEditSeason,
   computeSeasonChanges,
   findCurrentSeason,
-  getCropKey,
   getDayKey,
   getHarvestYear,
   getSeasonId,
   getSeasonRecord,
   isSeasonActive,
   listSeasonRecords,
+  matchCrop,
   replaceSeasonCrop,
 } from '@barazda/core';
 import { applyRecordChanges } from '../records/applyRecordChanges.js';
 
-function hasValues(record, { updatedAt, crop = record.crop, ...values }) {
-  return (
-    getCropKey(String(crop)) === getCropKey(record.crop) &&
-    Object.entries(values).every(([key, value]) => (record[key] ?? null) === value)
-  );
-}
-
 /**
- * Merges the edit of user `uid` into a season of `field`. Returns the `record` and `supersededKeys`
+ * Merges one edit into a season of `field`. Returns the `record` and `supersededKeys`
  * of `applyRecordChanges`, and the `fieldChanges` to store if there are any.
  */
-export function editSeason(field, uid, { recordId, changes, editId, baseValues }) {
+export function editSeason(field, { recordId, changes, editId, baseValues }) {
   const stored = getSeasonRecord(field, recordId);
-  if (!canEditSeason(field, stored, uid)) {
-    // Two people who entered the same crop offline agree, so neither is refused.
-    if (hasValues(stored, changes)) return { record: stored, supersededKeys: [] };
-    throw new DomainError('seasonOfOtherUser', `Another user entered season ${recordId}.`);
-  }
   const nowMs = Date.now();
-  const base = isSeasonActive(stored) ? stored : { ...stored, createdBy: uid };
   // A device that never saw the deleted season cannot name the keys that it left behind.
   const isRecreation = stored.deleted && changes.deleted === false && 'crop' in changes;
-  const result = applyRecordChanges('seasons', base, {
+  const result = applyRecordChanges('seasons', stored, {
     changes: { ...(isRecreation && NO_SEASON_DETAILS), ...changes },
     editId,
     baseValues,
     nowMs,
   });
-  if (result.record === base) return result;
+  if (result.record === stored) return result;
 
   const { fieldId, createdByName, ...record } = result.record;
   const seasonRecords = [...listSeasonRecords(field).filter(({ id }) => id !== recordId), record];
@@ -63,7 +48,9 @@ export function buildCropChanges(field, crop) {
   const harvestYear = getHarvestYear({ dayKey: getDayKey(nowMs, field.timeZone), cropName: crop });
   const recordId = findCurrentSeason(field, nowMs)?.id ?? getSeasonId(field.id, harvestYear);
   const base = getSeasonRecord(field, recordId);
-  if (isSeasonActive(base) && base.crop === crop) return unchanged;
-  const changes = computeSeasonChanges(base, crop ? replaceSeasonCrop(base, crop) : null);
-  return editSeason(field, field.ownerId, { recordId, changes }).fieldChanges ?? unchanged;
+  // Unrecognised text may be a misspelling of `crop`, whose correction must keep the details.
+  const isCorrection = isSeasonActive(base) && !matchCrop(base.crop);
+  const content = isCorrection ? { ...base, crop } : replaceSeasonCrop(base, crop);
+  const changes = computeSeasonChanges(base, crop ? content : null);
+  return editSeason(field, { recordId, changes }).fieldChanges ?? unchanged;
 }

@@ -44,7 +44,7 @@ export function listSeasonRecords(field) {
   const updatedAt = Math.floor(savedAt?.toMillis?.() ?? savedAt ?? Date.now());
   const dayKey = getDayKey(updatedAt, field.timeZone);
   const id = getSeasonId(field.id, getHarvestYear({ dayKey, cropName: field.crop }));
-  return [{ id, crop: field.crop, createdBy: field.ownerId, updatedAt, deleted: false }];
+  return [{ id, crop: field.crop, updatedAt, deleted: false }];
 }
 
 /** The version that an edit of `seasonId` starts from: its record, or an empty one. */
@@ -52,10 +52,6 @@ export function getSeasonRecord(field, seasonId) {
   const record = listSeasonRecords(field).find(({ id }) => id === seasonId);
   return { id: seasonId, updatedAt: 0, deleted: false, ...record, fieldId: field.id };
 }
-
-/** Any member may enter a missing season. An entered one is its author's and the field owner's. */
-export const canEditSeason = (field, record, uid) =>
-  !isSeasonActive(record) || [record.createdBy, field.ownerId].includes(uid);
 
 /** The content of `record` with another `crop`. Wheat's variety and moisture do not pass to maize. */
 export function replaceSeasonCrop(record, crop) {

@@ -17,14 +17,14 @@ function buildOutlinePath(boundary, size) {
 }
 
 /** A north-up thumbnail of a polygon, `size` points square. */
-export default function FieldOutline({ boundary, size, color = COLORS.primary }) {
+export default function FieldOutline({ boundary, size, color = COLORS.primary, fillColor }) {
   const path = useMemo(() => buildOutlinePath(boundary, size), [boundary, size]);
   return (
     <Svg aria-hidden width={size} height={size}>
       <Path
         d={path}
-        fill={color}
-        fillOpacity={0.3}
+        fill={fillColor ?? color}
+        fillOpacity={fillColor ? 1 : 0.3}
         fillRule="evenodd"
         stroke={color}
         strokeWidth={STROKE_WIDTH}

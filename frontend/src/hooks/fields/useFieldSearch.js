@@ -1,3 +1,4 @@
+import { listYearSeasons } from '@barazda/core';
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { matchesSearch } from '../../utils/searchText';
@@ -5,8 +6,17 @@ import { sortFields } from '../../utils/sortFields';
 import { useLocation } from '../location/useLocation';
 import { usePreferences } from '../usePreferences';
 
-/** Filters `fields` by name or crop, and sorts them. `position` is set for the order 'nearest'. */
-export function useFieldSearch(fields) {
+const getSearchText = (field, harvestYear) =>
+  [
+    field.name,
+    ...listYearSeasons(field, harvestYear).flatMap(({ crop, variety }) => [crop, variety]),
+  ].join(' ');
+
+/**
+ * Filters `fields` by name, or by their crop or variety of `harvestYear`, and sorts them.
+ * `position` is set for the order 'nearest'.
+ */
+export function useFieldSearch(fields, harvestYear) {
   const { locale } = usePreferences();
   const { requestFix } = useLocation({ isEnabled: false });
   const [query, setQuery] = useState('');
@@ -28,11 +38,16 @@ export function useFieldSearch(fields) {
     [fields, sorting, locale],
   );
   const matches = useMemo(
-    () => sortedFields.filter(({ name, crop }) => matchesSearch(`${name} ${crop ?? ''}`, query)),
-    [sortedFields, query],
+    () =>
+      sortedFields.filter(
+        (field) => !query || matchesSearch(getSearchText(field, harvestYear), query),
+      ),
+    [sortedFields, query, harvestYear],
   );
 
   return {
+    fields,
+    harvestYear,
     matches,
     query,
     setQuery,

@@ -1,11 +1,11 @@
-import { getFieldListSource } from '../../services/fields/fieldList';
+import { createFarmSource } from '../../services/seasons/createFarmSource';
 import { useLiveValue } from '../useLiveValue';
-import { useSession } from '../useSession';
+import { useSessionService } from '../useSession';
 
 const NO_FIELDS = [];
 
-/** The user's fields in no particular order; `fields` is empty unless `status` is 'ready'. */
+/** The user's fields with their seasons, unordered; `fields` is empty unless `status` is 'ready'. */
 export function useFields() {
-  const { data, ...state } = useLiveValue(getFieldListSource(useSession()));
+  const { data, ...state } = useLiveValue(useSessionService(createFarmSource));
   return { fields: data ?? NO_FIELDS, ...state };
 }

@@ -1,3 +1,4 @@
+import { findSeason } from '@barazda/core';
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import HeaderTitle from '../HeaderTitle';
 import FieldMenuSheet from './FieldMenuSheet';
 
-function FieldTitle({ field, grid }) {
+function FieldTitle({ field, grid, seasonTitle }) {
   const { t } = useTranslation();
   const { formatArea, formatNumber } = useFormatters();
   const cellCountText = t('fieldView.cellCount', {
@@ -17,22 +18,32 @@ function FieldTitle({ field, grid }) {
   return (
     <HeaderTitle
       title={field.name}
-      subtitle={[formatArea(field.areaHa), cellCountText, field.crop].filter(Boolean).join(' · ')}
+      subtitle={[formatArea(field.areaHa), cellCountText, seasonTitle].filter(Boolean).join(' · ')}
       actionCount={2}
     />
   );
 }
 
+function findLayerSeason(field, layer) {
+  if (!layer) return field.currentSeason;
+  const { operation, period } = layer;
+  return operation
+    ? field.seasons.find(({ id }) => id === operation.seasonId)
+    : findSeason(field, { dayKey: period.lastDayKey, operationType: period.operationType }).season;
+}
+
 /** Fills the navigation header and renders the menu that it opens. */
-export default function FieldHeader({ field, grid, isOwner, onNavigate }) {
+export default function FieldHeader({ field, grid, layer, isOwner, onNavigate }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const season = findLayerSeason(field, layer);
+  const seasonTitle = season && t('seasons.title', season);
 
   useLayoutEffect(() => {
     navigation.setOptions({
       title: field.name,
-      headerTitle: () => <FieldTitle field={field} grid={grid} />,
+      headerTitle: () => <FieldTitle field={field} grid={grid} seasonTitle={seasonTitle} />,
       headerRight: () => (
         <View style={styles.actions}>
           <IconButton
@@ -51,7 +62,7 @@ export default function FieldHeader({ field, grid, isOwner, onNavigate }) {
       ),
     });
     return () => navigation.setOptions({ headerRight: undefined });
-  }, [navigation, field, grid, onNavigate, t]);
+  }, [navigation, field, grid, seasonTitle, onNavigate, t]);
 
   return (
     <FieldMenuSheet

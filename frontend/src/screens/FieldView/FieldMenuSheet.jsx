@@ -6,6 +6,7 @@ import { useLeaveField } from '../../hooks/members/useMemberships';
 import SharedFieldRows from '../Members/SharedFieldRows';
 
 const LINKS = [
+  { routeName: 'Rotation', icon: 'leaf-outline', labelKey: 'rotation' },
   { routeName: 'Weather', icon: 'partly-sunny-outline', labelKey: 'weather' },
   { routeName: 'Export', icon: 'download-outline', labelKey: 'export' },
   { routeName: 'OfflineMap', icon: 'cloud-download-outline', labelKey: 'offlineMap' },

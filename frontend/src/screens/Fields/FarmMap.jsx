@@ -1,18 +1,19 @@
 import {
   computeDistanceToPolygonM,
   doBoundsIntersect,
+  groupFieldsByCrop,
   mergeBounds,
   padBounds,
 } from '@barazda/core';
 import { least } from 'd3-array';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Banner from '../../components/Banner';
 import { SHADOWS, SPACING, TOUCH_TARGET } from '../../constants/theme';
 import { useServices } from '../../hooks/useServices';
+import CropLegend from '../Seasons/CropLegend';
 import FarmOverlay from './FarmOverlay';
-import FieldCard from './FieldCard';
 
 function findPressedField(fields, position, viewport) {
   const toleranceM = (TOUCH_TARGET / 2) * viewport.metersPerPixel;
@@ -23,46 +24,54 @@ function findPressedField(fields, position, viewport) {
   );
 }
 
-/** The fields that match `search` on one map. Pressing one shows its card, which opens it. */
-export default function FarmMap({ fields, search, onOpenField }) {
+/** The matches of `search`, coloured by crop. Without `onPressField`, a press shows a field's card. */
+export default function FarmMap({ search, cropColors, controls, renderCard, onPressField }) {
   const { t } = useTranslation();
   const { MapView } = useServices();
   const [selectedId, setSelectedId] = useState(null);
   const mapRef = useRef(null);
-  const { matches, query } = search;
+  const { fields, matches, query, harvestYear } = search;
+  const cropGroups = groupFieldsByCrop(matches, harvestYear);
   const selectedField = matches.find((field) => field.id === selectedId);
   useEffect(() => mapRef.current.followInitialBounds(), [query]);
 
+  function pressMap(position, { viewport }) {
+    const field = findPressedField(matches, position, viewport);
+    if (!onPressField) setSelectedId(field?.id);
+    else if (field) onPressField(field);
+  }
+
   return (
-    <MapView
-      ref={mapRef}
-      label={t('fields.map.label')}
-      initialBounds={mergeBounds(
-        (matches.length > 0 ? matches : fields).map((field) => field.bounds),
-      )}
-      onPress={(position, { viewport }) =>
-        setSelectedId(findPressedField(matches, position, viewport)?.id)
-      }
-      renderOverlay={(viewport) => (
-        <FarmOverlay fields={matches} selectedField={selectedField} viewport={viewport} />
-      )}
-    >
-      {selectedField ? (
-        <FieldCard
-          field={selectedField}
-          position={search.position}
-          onOpen={onOpenField}
-          style={styles.callout}
-        />
-      ) : null}
-      {matches.length === 0 ? (
-        <Banner icon="search" message={t('common.noMatches')} style={styles.callout} />
-      ) : null}
-    </MapView>
+    <View style={styles.container}>
+      <CropLegend cropGroups={cropGroups} cropColors={cropColors} />
+      <MapView
+        ref={mapRef}
+        label={t('fields.map.label')}
+        initialBounds={mergeBounds(
+          (matches.length > 0 ? matches : fields).map((field) => field.bounds),
+        )}
+        controls={controls}
+        onPress={pressMap}
+        renderOverlay={(viewport) => (
+          <FarmOverlay
+            cropGroups={cropGroups}
+            cropColors={cropColors}
+            selectedField={selectedField}
+            viewport={viewport}
+          />
+        )}
+      >
+        {selectedField ? renderCard(selectedField, styles.callout) : null}
+        {matches.length === 0 ? (
+          <Banner icon="search" message={t('common.noMatches')} style={styles.callout} />
+        ) : null}
+      </MapView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1 },
   callout: {
     position: 'absolute',
     top: SPACING.medium,

@@ -4,6 +4,7 @@ import {
   doBoundsIntersect,
   orientPolygon,
 } from '@barazda/core';
+import { useMemo } from 'react';
 import { Path } from 'react-native-svg';
 import OutlinedPath from '../../components/field/OutlinedPath';
 import MapLabel from '../../components/map/MapLabel';
@@ -34,31 +35,45 @@ function layOutField({ id, name, boundary, bounds }, viewport) {
   return { path, label: { id, x, y, text } };
 }
 
-/** Every visible field as one path, wound alike so that overlaps stay filled, and the names that fit. */
-export default function FarmOverlay({ fields, selectedField, viewport }) {
+/** `layOutField` with a cache, so that a new crop on one field projects no other field again. */
+function createLayoutCache(viewport) {
+  const shapesByField = new WeakMap();
+  return (field) => {
+    if (!shapesByField.has(field)) shapesByField.set(field, layOutField(field, viewport));
+    return shapesByField.get(field);
+  };
+}
+
+/** Each crop's visible fields as one path, wound alike so that overlaps stay filled, and the names that fit. */
+export default function FarmOverlay({ cropGroups, cropColors, selectedField, viewport }) {
+  const getShape = useMemo(() => createLayoutCache(viewport), [viewport]);
   const visibleBounds = viewport.getBounds(MAP_OVERSCAN_PX);
-  const shapes = fields
-    .filter((field) => doBoundsIntersect(field.bounds, visibleBounds))
-    .map((field) => layOutField(field, viewport));
+  const shapesByGroup = cropGroups.map(({ fields }) =>
+    fields.filter((field) => doBoundsIntersect(field.bounds, visibleBounds)).map(getShape),
+  );
   return (
     <>
-      <Path
-        testID="farm-outlines"
-        d={shapes.map((shape) => shape.path).join('')}
-        fill={COLORS.lime}
-        fillOpacity={0.65}
-        fillRule="nonzero"
-        stroke={COLORS.header}
-        strokeWidth={1.5}
-        strokeLinejoin="round"
-      />
+      {cropGroups.map(({ cropKey }, index) => (
+        <Path
+          key={cropKey ?? ''}
+          testID="farm-outlines"
+          d={shapesByGroup[index].map((shape) => shape.path).join('')}
+          fill={cropColors.get(cropKey)}
+          fillOpacity={0.85}
+          fillRule="nonzero"
+          stroke={COLORS.header}
+          strokeWidth={1.5}
+          strokeLinejoin="round"
+        />
+      ))}
       {selectedField ? (
         <OutlinedPath
           path={buildGeometryPath(selectedField.boundary, viewport.project)}
           color={COLORS.marker}
         />
       ) : null}
-      {shapes
+      {shapesByGroup
+        .flat()
         .filter((shape) => shape.label)
         .map(({ label: { id, ...label } }) => (
           <MapLabel key={id} {...label} />

@@ -1,79 +1,87 @@
+import { listYearSeasons } from '@barazda/core';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Button from '../../components/Button';
-import { RADII } from '../../constants/theme';
+import MapButton from '../../components/map/MapButton';
+import CropSheet from '../../components/seasons/CropSheet';
 import { useFieldSearch } from '../../hooks/fields/useFieldSearch';
-import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useHarvestYear } from '../../hooks/seasons/useHarvestYear';
+import { useSession } from '../../hooks/useSession';
+import HeaderYearSwitch from '../Seasons/HeaderYearSwitch';
+import FarmBrowser from './FarmBrowser';
 import FarmExportSheet from './FarmExportSheet';
-import FarmMap from './FarmMap';
 import FarmSummaryCard from './FarmSummaryCard';
-import FieldList from './FieldList';
-import FieldsToolbar from './FieldsToolbar';
 import VerificationNotice from './VerificationNotice';
 import WalkDraftsCard from './WalkDraftsCard';
 
-/** The list and the farm map: side by side on a wide screen, otherwise one at a time. */
 export default function FarmOverview({ fields, onNavigate }) {
   const { t } = useTranslation();
-  const isWideLayout = useIsWideLayout();
-  const search = useFieldSearch(fields);
-  const [isMapSelected, setIsMapSelected] = useState(false);
-  const [isExportOpen, setIsExportOpen] = useState(false);
+  const { user } = useSession();
+  const [harvestYear, setHarvestYear] = useHarvestYear(fields);
+  const search = useFieldSearch(fields, harvestYear);
+  const [openSheetName, setOpenSheetName] = useState(null);
+  const closeSheet = () => setOpenSheetName(null);
   const openField = useCallback(
     (field) => onNavigate('FieldView', { fieldId: field.id }),
     [onNavigate],
   );
 
-  const map = <FarmMap fields={fields} search={search} onOpenField={openField} />;
+  function assignCrop(crop) {
+    // The default year follows the fields' crops, and must not change between two taps.
+    setHarvestYear(harvestYear);
+    onNavigate('CropAssignment', { year: String(harvestYear), crop });
+  }
+
+  const cropAction = fields.some(({ ownerId }) => ownerId === user.uid) && {
+    icon: 'leaf-outline',
+    label: t('seasons.assign.action'),
+    onPress: () => setOpenSheetName('crops'),
+  };
+  const actions = [
+    cropAction,
+    {
+      icon: 'cloud-upload-outline',
+      label: t('fields.actions.import'),
+      onPress: () => onNavigate('BoundaryImport'),
+    },
+    { icon: 'walk', label: t('fields.actions.walk'), onPress: () => onNavigate('BoundaryWalk') },
+    {
+      icon: 'share-outline',
+      label: t('fields.actions.export'),
+      onPress: () => setOpenSheetName('export'),
+    },
+  ];
   const header = (
     <>
       <VerificationNotice />
-      <FarmSummaryCard
-        fields={search.matches}
-        onImport={() => onNavigate('BoundaryImport')}
-        onWalk={() => onNavigate('BoundaryWalk')}
-        onExport={() => setIsExportOpen(true)}
-      />
+      <FarmSummaryCard fields={search.matches} actions={actions.filter(Boolean)} />
       <WalkDraftsCard onNavigate={onNavigate} />
     </>
   );
 
   return (
-    <View style={styles.columns}>
-      <View style={isWideLayout ? styles.sidebar : styles.column}>
-        <FieldsToolbar search={search}>
-          {isWideLayout ? null : (
-            <Button
-              isCompact
-              variant="secondary"
-              icon={isMapSelected ? 'list' : 'map-outline'}
-              label={isMapSelected ? t('fields.map.showList') : t('fields.map.showMap')}
-              onPress={() => setIsMapSelected(!isMapSelected)}
-              style={styles.toggle}
-            />
-          )}
-        </FieldsToolbar>
-        {isMapSelected && !isWideLayout ? (
-          map
-        ) : (
-          <FieldList search={search} header={header} onOpenField={openField} />
-        )}
-      </View>
-      {isWideLayout ? map : null}
-      <FarmExportSheet
-        isOpen={isExportOpen}
-        fields={search.matches}
-        onOpenDiary={() => onNavigate('Export')}
-        onClose={() => setIsExportOpen(false)}
+    <>
+      <HeaderYearSwitch harvestYear={harvestYear} onChange={setHarvestYear} />
+      <FarmBrowser
+        search={search}
+        header={header}
+        mapControls={cropAction ? <MapButton {...cropAction} /> : null}
+        onPressField={openField}
       />
-    </View>
+      <CropSheet
+        isOpen={openSheetName === 'crops'}
+        title={t('seasons.assign.question', { harvestYear })}
+        onSelect={assignCrop}
+        onClose={closeSheet}
+      />
+      <FarmExportSheet
+        isOpen={openSheetName === 'export'}
+        fields={search.matches.map((field) => ({
+          ...field,
+          crop: listYearSeasons(field, harvestYear)[0]?.crop,
+        }))}
+        onOpenDiary={() => onNavigate('Export')}
+        onClose={closeSheet}
+      />
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  columns: { flex: 1, flexDirection: 'row' },
-  column: { flex: 1 },
-  sidebar: { width: 420 },
-  toggle: { borderRadius: RADII.pill },
-});

@@ -7,15 +7,10 @@ import Touchable from '../../components/Touchable';
 import { COLORS, RADII, SPACING, TOUCH_TARGET } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 
-/** The count and total area of `fields`, with the actions that concern the whole farm. */
-export default function FarmSummaryCard({ fields, onImport, onWalk, onExport }) {
+/** The count and total area of `fields`, with the `actions` that concern the whole farm. */
+export default function FarmSummaryCard({ fields, actions }) {
   const { t } = useTranslation();
   const { formatArea } = useFormatters();
-  const actions = [
-    { icon: 'cloud-upload-outline', label: t('fields.actions.import'), onPress: onImport },
-    { icon: 'walk', label: t('fields.actions.walk'), onPress: onWalk },
-    { icon: 'share-outline', label: t('fields.actions.export'), onPress: onExport },
-  ];
   return (
     <View style={styles.card}>
       <View accessible style={styles.totals}>

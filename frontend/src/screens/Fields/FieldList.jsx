@@ -6,10 +6,9 @@ import ErrorBanner from '../../components/ErrorBanner';
 import { FLOATING_BUTTON_CLEARANCE } from '../../components/FloatingAddButton';
 import ScreenList from '../../components/ScreenList';
 import { SPACING } from '../../constants/theme';
-import FieldCard from './FieldCard';
 
 /** The matches of `useFieldSearch`. During a search they precede `header`, to clear the keyboard. */
-export default function FieldList({ search, header, onOpenField }) {
+export default function FieldList({ search, header, renderCard }) {
   const { t } = useTranslation();
   if (search.matches.length === 0) {
     return (
@@ -22,7 +21,7 @@ export default function FieldList({ search, header, onOpenField }) {
     );
   }
   const summary = (
-    <View style={[styles.header, styles.item]}>
+    <View style={[styles.header, header && styles.item]}>
       {header}
       {search.isLocating ? <Banner icon="navigate" message={t('fields.sort.locating')} /> : null}
       <ErrorBanner error={search.locationError} />
@@ -33,14 +32,7 @@ export default function FieldList({ search, header, onOpenField }) {
       key={search.order}
       data={search.matches}
       keyExtractor={(field) => field.id}
-      renderItem={({ item }) => (
-        <FieldCard
-          field={item}
-          position={search.position}
-          onOpen={onOpenField}
-          style={styles.item}
-        />
-      )}
+      renderItem={({ item }) => renderCard(item, styles.item)}
       ListHeaderComponent={search.query ? null : summary}
       ListFooterComponent={search.query ? summary : null}
       contentContainerStyle={styles.content}

@@ -1,4 +1,10 @@
-import { DOSE_UNITS, computeProductAmounts, findEppoCode } from '@barazda/core';
+import {
+  DOSE_UNITS,
+  computeProductAmounts,
+  findEppoCode,
+  findSeason,
+  getDayKey,
+} from '@barazda/core';
 import { useFormikContext } from 'formik';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,10 +15,10 @@ import ChoicePicker from '../../components/ChoicePicker';
 import DetailRow from '../../components/DetailRow';
 import FormTextField from '../../components/FormTextField';
 import NumberField from '../../components/NumberField';
+import CropField from '../../components/seasons/CropField';
 import { SPACING } from '../../constants/theme';
 import { useTreatmentValues } from '../../hooks/records/useTreatmentValues';
 import { useFormatters } from '../../hooks/useFormatters';
-import CropField from './CropField';
 import ProductField from './ProductField';
 import { parseTreatmentFormValues } from '../../hooks/records/treatmentFormValues';
 
@@ -25,16 +31,23 @@ export default function TreatmentFields({ field, children }) {
   const { formatQuantity } = useFormatters();
   const [values, changeValues] = useTreatmentValues();
   const { unitSystem, isCropAutomatic } = values;
-  const crop = field.crop ?? '';
+  const { values: entryValues, validateForm } = useFormikContext();
+  const dayKey = getDayKey(entryValues.occurredAt, field.timeZone);
+  const crop = findSeason(field, { dayKey }).season?.crop ?? '';
 
   useEffect(() => {
     if (isCropAutomatic) changeValues({ crop, eppoCode: findEppoCode(crop) ?? '' });
   }, [changeValues, isCropAutomatic, crop]);
 
-  const { validateForm } = useFormikContext();
   useEffect(() => {
     validateForm();
   }, [validateForm, values]);
+
+  function changeCrop(name) {
+    // A code that came with the previous crop goes with it; one that the user typed stays.
+    const typedCode = values.eppoCode === findEppoCode(values.crop) ? '' : values.eppoCode;
+    changeValues({ crop: name, eppoCode: findEppoCode(name) ?? typedCode, isCropAutomatic: false });
+  }
 
   const doseUnits = new Set([...DOSE_UNITS[unitSystem], ...DOSE_UNITS.metric, values.doseUnit]);
   const amounts = computeProductAmounts(parseTreatmentFormValues(values));
@@ -72,7 +85,7 @@ export default function TreatmentFields({ field, children }) {
           value={formatQuantity(amounts.total, amounts.unit)}
         />
       ) : null}
-      <CropField />
+      <CropField name="treatment.crop" onChangeText={changeCrop} />
       <View style={styles.row}>
         <FormTextField
           name="treatment.eppoCode"

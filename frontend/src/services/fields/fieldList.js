@@ -55,19 +55,23 @@ export function getFieldGrid({ boundary, cellSizeM }) {
   return gridsByBoundary.get(boundary);
 }
 
-/** A callable's response can overtake the snapshot; opening the field before it would fail. */
-export function waitUntilFieldListed(session, fieldId) {
+/**
+ * A callable's response can overtake the snapshot. Resolves to true once the list has the field in
+ * a version that `isCurrent`, or to false after a timeout.
+ */
+export function waitUntilFieldListed(session, fieldId, isCurrent = () => true) {
   const source = getFieldListSource(session);
   return new Promise((resolve) => {
     const unsubscribe = source.subscribe(checkList);
-    const timer = setTimeout(stopWaiting, LISTING_TIMEOUT_MS);
-    function stopWaiting() {
+    const timer = setTimeout(() => stopWaiting(false), LISTING_TIMEOUT_MS);
+    function stopWaiting(isListed) {
       clearTimeout(timer);
       unsubscribe();
-      resolve();
+      resolve(isListed);
     }
     function checkList() {
-      if (source.getState().data?.some((field) => field.id === fieldId)) stopWaiting();
+      const field = source.getState().data?.find(({ id }) => id === fieldId);
+      if (field && isCurrent(field)) stopWaiting(true);
     }
     checkList();
   });

@@ -2,10 +2,12 @@ import {
   DomainError,
   applyQueueItem,
   computeRecordChanges,
+  computeSeasonChanges,
   createRecordIdentity,
   createRecordVersion,
   getMarkerKind,
   getPhotoPath,
+  listSeasonRecords,
   recordContentSchemas,
   setRecordValues,
 } from '@barazda/core';
@@ -47,8 +49,11 @@ export function createRecordActions(session, field, onQueued) {
   }
 
   function enqueueEdit(collectionName, base, changes, photoBase64) {
-    const source = session.getService(createRecordStore).getSource(collectionName, field.id);
-    const known = source.getState().data.find(({ id }) => id === base.id);
+    const knownRecords =
+      collectionName === 'seasons'
+        ? listSeasonRecords(field)
+        : session.getService(createRecordStore).getSource(collectionName, field.id).getState().data;
+    const known = knownRecords.find(({ id }) => id === base.id);
     return enqueueRecord({
       collectionName,
       // Without the keys that were derived for display.
@@ -89,6 +94,16 @@ export function createRecordActions(session, field, onQueued) {
       return saveRecord('events', { ...content, photoUrl }, base, photoBase64);
     },
     deleteEntry: (event) => deleteRecord('events', event),
+
+    /** Always an edit, since another device may have created `base`. Null `content` deletes it. */
+    async saveSeason(content, base) {
+      const changes = computeSeasonChanges(base, content);
+      validateRecord(
+        'seasons',
+        createRecordVersion('seasons', base, setRecordValues(base, changes), 0),
+      );
+      return Object.keys(changes).length > 0 ? enqueueEdit('seasons', base, changes) : base;
+    },
 
     canModify: ({ source = 'user', createdBy }) =>
       source === 'user' && (createdBy === user.uid || field.ownerId === user.uid),

@@ -1,4 +1,5 @@
-import { DomainError } from '@barazda/core';
+import { DomainError, getSeasonRecord } from '@barazda/core';
+import { waitUntilFieldListed } from '../fields/fieldList';
 import { isSessionActive } from '../firestore/isSessionActive';
 import { createRecordStore } from '../records/createRecordStore';
 import { writeCachedPhoto } from '../records/photoCache';
@@ -21,10 +22,22 @@ function rejectAfterTimeout(promise, timeoutMs) {
   return Promise.race([promise, timeout]).finally(() => clearTimeout(timer));
 }
 
+/** The device's copy of a season is its field list, and of any other record the record store. */
+async function storeRecord(session, collectionName, record) {
+  if (collectionName !== 'seasons') {
+    await session.getService(createRecordStore).applyRecord(collectionName, record);
+    return;
+  }
+  const hasRecord = (field) => getSeasonRecord(field, record.id).updatedAt >= record.updatedAt;
+  if (!(await waitUntilFieldListed(session, record.fieldId, hasRecord))) {
+    throw new DomainError('offline', `The field list has not received season ${record.id}`);
+  }
+}
+
 /**
  * Sends one queue item. Resolves to `{ record, supersededKeys }` or `{ failureReason }` once the
- * server has decided, and rejects if the item should be sent again. The server's record is in the
- * record store before this resolves.
+ * server has decided, and rejects if the item should be sent again. The server's record is on the
+ * device before this resolves.
  */
 export async function syncQueueItem(session, item, photoBase64) {
   await session.services.auth.authStateReady();
@@ -43,8 +56,6 @@ export async function syncQueueItem(session, item, photoBase64) {
     // Dated by the item, so that it counts as stale if a later version may have another photo.
     await writeCachedPhoto(session, { ...record, updatedAt: getSavedAt(item) }, photoBase64);
   }
-  await session
-    .getService(createRecordStore)
-    .applyRecord(item.collectionName, { ...record, syncStatus: 'synced' });
+  await storeRecord(session, item.collectionName, { ...record, syncStatus: 'synced' });
   return result;
 }

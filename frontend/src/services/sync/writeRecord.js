@@ -68,11 +68,11 @@ async function writeOwnRecord(session, item, photoBase64, refusedUpdatedAt) {
   }
 }
 
-async function writeAsFieldOwner(session, item) {
+async function sendEdits(session, item, callableName) {
   const result = { supersededKeys: [] };
   for (const { id, editedAt, changes, baseValues } of listQueuedEdits(item)) {
     const { record, supersededKeys } = await session
-      .callFunction('updateRecordAsFieldOwner', {
+      .callFunction(callableName, {
         collectionName: item.collectionName,
         recordId: item.record.id,
         changes: { ...changes, updatedAt: editedAt },
@@ -94,7 +94,8 @@ async function writeAsFieldOwner(session, item) {
  * `record` and the item's `supersededKeys`.
  */
 export function writeRecord(session, item, photoBase64) {
+  if (item.collectionName === 'seasons') return sendEdits(session, item, 'saveSeason');
   return item.record.createdBy === session.user.uid
     ? writeOwnRecord(session, item, photoBase64)
-    : writeAsFieldOwner(session, item);
+    : sendEdits(session, item, 'updateRecordAsFieldOwner');
 }
