@@ -74,11 +74,11 @@ function findGrowingSeason(schedules, { dayKey, cropName }) {
   }
   const year = Number(dayKey.slice(0, 4));
   const isStubble = latest?.season.harvestYear === year;
-  const harvestYear = isStubble ? year + 1 : getHarvestYear({ dayKey, cropName });
+  const getYear = (name) => (isStubble ? year + 1 : getHarvestYear({ dayKey, cropName: name }));
   const next = schedules.find((schedule) => !isSown(schedule))?.season;
-  return next?.harvestYear <= harvestYear
+  return next && next.harvestYear <= getYear(cropName ?? next.crop)
     ? { harvestYear: next.harvestYear, season: next }
-    : { harvestYear, season: null };
+    : { harvestYear: getYear(cropName), season: null };
 }
 
 /**
@@ -100,11 +100,10 @@ export function findSeason(field, activity) {
  * next is entered or the year ends.
  */
 export function findCurrentSeason(field, timeMs) {
-  const schedules = listSeasons(field).map(createSchedule);
-  if (schedules.length === 0) return null;
+  const seasons = listSeasons(field);
+  if (seasons.length === 0) return null;
   const dayKey = getDayKey(timeMs, field.timeZone);
-  const isCurrent = ({ season: { harvestYear, crop } }) =>
-    [Number(dayKey.slice(0, 4)), getHarvestYear({ dayKey, cropName: crop })].includes(harvestYear);
-  const { season } = findGrowingSeason(schedules, { dayKey });
-  return season ?? schedules.filter(isCurrent).pop()?.season ?? null;
+  const { season } = findGrowingSeason(seasons.map(createSchedule), { dayKey });
+  const year = Number(dayKey.slice(0, 4));
+  return season ?? seasons.filter(({ harvestYear }) => harvestYear === year).pop() ?? null;
 }

@@ -19,5 +19,4 @@ export const OTHER_CROP_COLORS = [
   '#E31A1C',
   '#8DD3C7',
   '#FDD0A2',
-  '#01451F',
 ];

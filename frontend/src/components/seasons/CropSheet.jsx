@@ -3,6 +3,7 @@ import { groups, sort } from 'd3-array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MAIN_CROP_COLORS } from '../../constants/cropColors';
 import { useFields } from '../../hooks/fields/useFields';
 import { usePreferences } from '../../hooks/usePreferences';
 import { matchesSearch } from '../../utils/searchText';
@@ -10,7 +11,9 @@ import CheckboxRow from '../CheckboxRow';
 import SearchField from '../SearchField';
 import Sheet from '../Sheet';
 
-/** The farm's own crops, commonest first, and then the rest of the catalogue. */
+const CATALOG_CROPS = sort(CROPS, ({ eppoCode }) => !(eppoCode in MAIN_CROP_COLORS));
+
+/** The farm's own crops, commonest first, and then the rest of the catalogue, main crops first. */
 function listCropOptions(fields, locale) {
   const seasons = fields.flatMap((field) => field.seasons);
   const farmCrops = sort(
@@ -18,7 +21,7 @@ function listCropOptions(fields, locale) {
     ([, cropSeasons]) => -cropSeasons.length,
   );
   const namesByKey = new Map(farmCrops.map(([cropKey, [season]]) => [cropKey, season.crop]));
-  for (const { eppoCode, names } of CROPS) namesByKey.set(eppoCode, names[locale]);
+  for (const { eppoCode, names } of CATALOG_CROPS) namesByKey.set(eppoCode, names[locale]);
   return Array.from(namesByKey, ([cropKey, name]) => ({ cropKey, name }));
 }
 

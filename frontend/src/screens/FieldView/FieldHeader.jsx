@@ -24,12 +24,13 @@ function FieldTitle({ field, grid, seasonTitle }) {
   );
 }
 
+/** A machine's map is never headed with the crop of another season. */
 function findLayerSeason(field, layer) {
   if (!layer) return field.currentSeason;
-  const { operation, period } = layer;
-  return operation
-    ? field.seasons.find(({ id }) => id === operation.seasonId)
-    : findSeason(field, { dayKey: period.lastDayKey, operationType: period.operationType }).season;
+  if (layer.operation) return field.seasons.find(({ id }) => id === layer.operation.seasonId);
+  const { lastDayKey: dayKey, operationType } = layer.period;
+  const { season } = findSeason(field, { dayKey, operationType });
+  return season ?? (layer.selection.source === 'machine' ? null : field.currentSeason);
 }
 
 /** Fills the navigation header and renders the menu that it opens. */

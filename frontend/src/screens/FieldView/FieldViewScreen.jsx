@@ -75,7 +75,13 @@ function FieldViewScreen({ navigation, field, grid, isOwner }) {
 
   return (
     <View style={styles.screen} onLayout={onLayout}>
-      <FieldHeader field={field} grid={grid} isOwner={isOwner} onNavigate={openScreen} />
+      <FieldHeader
+        field={field}
+        grid={grid}
+        layer={layerState.layer}
+        isOwner={isOwner}
+        onNavigate={openScreen}
+      />
       <SyncBanner />
       <View style={[styles.screen, isWide && styles.wideBody]}>
         <FieldModes

@@ -15,6 +15,10 @@ import { useServices } from '../../hooks/useServices';
 import CropLegend from '../Seasons/CropLegend';
 import FarmOverlay from './FarmOverlay';
 
+/** Keeps every field clear of the map's buttons. */
+const SIDE_PADDING = TOUCH_TARGET + SPACING.small;
+const FIT_PADDING = { top: 20, right: SIDE_PADDING, bottom: 34, left: SIDE_PADDING };
+
 function findPressedField(fields, position, viewport) {
   const toleranceM = (TOUCH_TARGET / 2) * viewport.metersPerPixel;
   const pressedBounds = padBounds([...position, ...position], toleranceM);
@@ -50,6 +54,7 @@ export default function FarmMap({ search, cropColors, controls, renderCard, onPr
         initialBounds={mergeBounds(
           (matches.length > 0 ? matches : fields).map((field) => field.bounds),
         )}
+        fitPadding={FIT_PADDING}
         controls={controls}
         onPress={pressMap}
         renderOverlay={(viewport) => (

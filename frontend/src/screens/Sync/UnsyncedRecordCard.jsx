@@ -1,4 +1,4 @@
-import { applyQueueItem, computeInteriorPoint } from '@barazda/core';
+import { applyQueueItem, computeInteriorPoint, parseSeasonId } from '@barazda/core';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
@@ -6,10 +6,12 @@ import DetailRow from '../../components/DetailRow';
 import ListRow from '../../components/ListRow';
 import SectionTitle from '../../components/SectionTitle';
 import SyncBadge from '../../components/sync/SyncBadge';
+import { useFields } from '../../hooks/fields/useFields';
 import { useRecords } from '../../hooks/records/useRecords';
 import { useFormatters } from '../../hooks/useFormatters';
 import EntryContent from '../Records/EntryContent';
 import { getEventIcon, getEventTitle } from '../Records/eventPresentation';
+import SeasonDetails from '../Seasons/SeasonDetails';
 import QueueItemActions from './QueueItemActions';
 import QueueItemNotice from './QueueItemNotice';
 
@@ -17,11 +19,13 @@ const formatPosition = ([lon, lat]) => `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 
 function getRecordTitle(t, collectionName, record) {
   if (record.category) return getEventTitle(t, record);
+  if (record.crop) return t('seasons.title', { crop: record.crop, ...parseSeasonId(record.id) });
   return record.name ?? t(`sync.recordTitles.${collectionName}`);
 }
 
 function getRecordIcon(record) {
   if (record.category) return getEventIcon(record);
+  if (record.crop) return 'leaf-outline';
   return record.geometry ? 'location-outline' : 'document-text-outline';
 }
 
@@ -34,6 +38,7 @@ function RecordContent({ record, timeZone }) {
     <>
       {record.note ? <AppText selectable>{record.note}</AppText> : null}
       <EntryContent event={record} />
+      <SeasonDetails season={record} />
       <DetailRow
         label={t('records.editor.occurredAt')}
         value={formatDateTime(record.occurredAt ?? record.updatedAt, timeZone)}
@@ -49,8 +54,9 @@ function RecordContent({ record, timeZone }) {
 function CurrentVersion({ item: { collectionName, record, field, photoPath } }) {
   const { t } = useTranslation();
   const { records } = useRecords({ collectionName, fieldId: record.fieldId, serverSource: null });
-  const current = records.find(({ id }) => id === record.id);
-  if (!current) return null;
+  const { seasonRecords = [] } = useFields().fields.find(({ id }) => id === record.fieldId) ?? {};
+  const current = [...records, ...seasonRecords].find(({ id }) => id === record.id);
+  if (!current || current.deleted) return null;
   const isSamePhoto = !photoPath && current.photoUrl === record.photoUrl;
   return (
     <>
