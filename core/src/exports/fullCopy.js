@@ -11,6 +11,7 @@ const UNCOPIED_COLLECTIONS = [
   // The files that the user uploaded: their readings and settings are exported.
   'uploads',
   'uploadParts',
+  'importBatches',
   // The server derives these or keeps them for itself.
   'gridCells',
   'cellValues',
