@@ -1,5 +1,4 @@
-import { range } from 'd3-array';
-import { estimateMedian } from '../arrays.js';
+import { median, range } from 'd3-array';
 import { correctFlowDelay } from './flowDelay.js';
 import { computeLevellingFactors } from './levelling.js';
 import { findPartWidthStrips, flagOutliers } from './neighborRules.js';
@@ -16,12 +15,20 @@ import {
 /** Reaches the second pass on either side. */
 const NEIGHBOR_WIDTH_COUNT = 2.4;
 const MIN_NEIGHBOR_RADIUS_M = 8;
+const USUAL_WORK_SAMPLE_COUNT = 2000;
+const MIN_FACTOR_CHANGE = 0.01;
 
 /** The medians while cutting crop. Every limit is relative to them, so none needs setting. */
 function measureUsualWork({ flags, rates, speeds, widths, durations }) {
-  const points = range(flags.length).filter((point) => flags[point] === 0 && rates[point] > 0);
+  const step = Math.ceil(flags.length / USUAL_WORK_SAMPLE_COUNT);
+  const points = [];
+  for (let point = 0; point < flags.length; point++) {
+    if (flags[point] !== 0 || !(rates[point] > 0)) continue;
+    points.push(point);
+    point += step - 1;
+  }
   const [rate, speed, width, duration] = [rates, speeds, widths, durations].map((values) =>
-    estimateMedian(points.length, (index) => values[points[index]] || NaN),
+    median(points, (point) => values[point] || NaN),
   );
   return { rate, speed, width, duration };
 }
@@ -57,7 +64,14 @@ export function cleanHarvest(track, machines, disabledRules) {
     round < 2 && machineCount > 1 && !disabledRules.includes('levelling');
     round++
   ) {
+    const previousFactors = factors;
     factors = computeLevellingFactors(strips, partWidthStrips, machines, usual);
+    if (
+      factors.every(
+        (factor, index) => Math.abs(factor - previousFactors[index]) < MIN_FACTOR_CHANGE,
+      )
+    )
+      break;
     partWidthStrips = findPartWidthStrips(strips, factors);
   }
   for (const { start, end } of partWidthStrips) flags.fill(FLAGS.partWidth, start, end);

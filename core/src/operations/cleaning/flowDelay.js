@@ -1,4 +1,4 @@
-import { cross, cumsum, group, groups, least, median, range } from 'd3-array';
+import { cross, group, groups, least, median, range } from 'd3-array';
 import { clampValue } from '../../clampValue.js';
 import { listRuns } from '../arrays.js';
 import { FLAGS, OFF_PASS_FLAGS } from './reasons.js';
@@ -18,7 +18,8 @@ const MIN_PASS_COUNT = 5;
 
 /** Returns `readLater(values, point, delayS)`, which is NaN beyond the point's segment. */
 function createDelayedReader({ durations, segments }, usual) {
-  const clock = cumsum(durations);
+  const clock = new Float64Array(durations);
+  for (let point = 1; point < clock.length; point++) clock[point] += clock[point - 1];
   return (values, point, delayS) => {
     const time = clock[point] + delayS;
     let before = clampValue(point + Math.floor(delayS / usual.duration), 0, clock.length - 1);

@@ -1,4 +1,9 @@
-import { buildMetricCatalog, listSensorDevices } from '@barazda/core';
+import {
+  applySeasonBushelWeights,
+  buildMetricCatalog,
+  listSeasons,
+  listSensorDevices,
+} from '@barazda/core';
 import { getLiveDeviceRecords, getLiveImports } from '../../services/imports/liveImports';
 import { useLiveValue } from '../useLiveValue';
 import { useSession } from '../useSession';
@@ -8,13 +13,18 @@ const NO_ITEMS = [];
 // Shared by all callers, so opening a sheet or a tab does not merge 200 manifests again.
 const resultsByImports = new WeakMap();
 
-function getCatalog(imports, deviceRecords, timeZone) {
+function getCatalog(imports, deviceRecords, field) {
+  const fieldKey = JSON.stringify([field.timeZone, listSeasons(field)]);
   const result = resultsByImports.get(imports);
-  if (result?.timeZone !== timeZone || result.deviceRecords !== deviceRecords) {
+  if (result?.fieldKey !== fieldKey || result.deviceRecords !== deviceRecords) {
     resultsByImports.set(imports, {
-      timeZone,
+      fieldKey,
       deviceRecords,
-      catalog: buildMetricCatalog(imports, timeZone, deviceRecords),
+      catalog: buildMetricCatalog(
+        applySeasonBushelWeights(imports, field),
+        field.timeZone,
+        deviceRecords,
+      ),
       devices: listSensorDevices(imports, deviceRecords),
     });
   }
@@ -35,7 +45,7 @@ export function useMetricCatalog(field, { isEnabled = true } = {}) {
   const { catalog, devices } = getCatalog(
     status === 'ready' ? imports.data : NO_ITEMS,
     records.data ?? NO_ITEMS,
-    field.timeZone,
+    field,
   );
   return { catalog, devices, status, error };
 }
