@@ -16,6 +16,7 @@ import { DEMO_ACCOUNTS, DEMO_PASSWORD } from './accounts.js';
 import { DEMO_FIELDS } from './demoFields.js';
 import { getDemoTimeMs } from './demoTime.js';
 import { convertToPosition } from './landscape.js';
+import { seedRotation } from './seedRotation.js';
 
 async function saveRecord(user, collectionName, fieldId, content) {
   const nowMs = Date.now();
@@ -53,7 +54,8 @@ export async function seedField(
   users,
   { isShared, uploads = [], markers = [], entries = [], ...field },
 ) {
-  const { fieldId } = await users.owner.call('saveField', field);
+  const { fieldId } = await users.owner.call('saveField', { ...field, crop: null });
+  await seedRotation(users.owner, { fieldId, crop: field.crop, entries });
   if (isShared) {
     await users.owner.call('inviteMember', { fieldId, email: users.member.email });
     await users.member.call('acceptInvites');
