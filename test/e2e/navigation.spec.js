@@ -43,7 +43,7 @@ test('a reload, a link and Back keep the screen', async ({ page, secondPage }) =
   await test.step('the link shows a stranger nothing', async () => {
     await signIn(secondPage, await createTestUser());
     await secondPage.goto(calendarUrl);
-    await expect(secondPage.getByText('This field is not available')).toBeVisible();
+    await expect(getButton(secondPage, 'Back to my fields')).toBeVisible();
     await expect(secondPage.getByText(name)).toHaveCount(0);
   });
 
