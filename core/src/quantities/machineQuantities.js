@@ -73,6 +73,7 @@ export const MACHINE_QUANTITIES = {
       names: { en: 'Singulation', hu: 'Szemenkénti pontosság' },
       units: ['%'],
       headers: /singulation|vereinzelung/,
+      ddis: [415],
     },
   },
   label: {

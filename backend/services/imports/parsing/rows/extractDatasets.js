@@ -36,6 +36,13 @@ export function countStoredValues(part, mapping) {
   return part.rowCount * (findRoleIndexes(columns, 'measurement', 'value').length + categoryCount);
 }
 
+function countMetrics(datasets) {
+  const metricColumns = datasets
+    .flatMap(({ columns }) => columns)
+    .filter((column) => !column.categories && hasValues(column));
+  return new Set(metricColumns.map(({ name, unit }) => `${name}\n${unit}`)).size;
+}
+
 /** Applies the mapping to every row of a file from `openDataFile`, one part at a time. */
 export async function extractDatasets({ table, mapping, missingColumn, isStandardFormat }) {
   if (missingColumn) throw createMissingColumnError(missingColumn);
@@ -65,14 +72,12 @@ export async function extractDatasets({ table, mapping, missingColumn, isStandar
     for (const { name } of groups.flatMap(({ columns }) => columns).filter(hasTooManyCategories)) {
       skippedColumnNames.add(name);
     }
-    datasets.push(...buildDatasets(groups, { part, mapping, isStandardFormat }));
+    const partDatasets = buildDatasets(groups, { part, mapping, isStandardFormat });
+    assertMetricCount(countMetrics(partDatasets));
+    datasets.push(...partDatasets);
   }
 
-  const metricColumns = datasets
-    .flatMap(({ columns }) => columns)
-    .filter((column) => !column.categories && hasValues(column));
-  if (metricColumns.length === 0) throw createNoReadingsError(tally);
-  assertMetricCount(new Set(metricColumns.map(({ name, unit }) => `${name}\n${unit}`)).size);
+  if (countMetrics(datasets) === 0) throw createNoReadingsError(tally);
   const isMachineFile = datasets.some(
     ({ taskKey, operationType }) => taskKey || MACHINE_OPERATION_TYPES.includes(operationType),
   );

@@ -39,14 +39,14 @@ export const createCellCounts = () => ({
   firstInvalidValue: null,
 });
 
-/** A task has only some of its table's columns. */
-export function getPartMapping({ columnIndexes }, mapping) {
+/** A task has only some of its table's columns, and is in UTC if it logs GPS time. */
+export function getPartMapping({ columnIndexes, timeZone }, mapping) {
   const isAbsent = ({ role }, index) =>
     ['measurement', 'category'].includes(role) && columnIndexes?.includes(index) === false;
   const columns = mapping.columns.map((column, index) =>
     isAbsent(column, index) ? { role: 'ignore' } : column,
   );
-  return { ...mapping, columns };
+  return { ...mapping, columns, timeZone: timeZone ?? mapping.timeZone };
 }
 
 /**

@@ -1,6 +1,6 @@
 import { QUANTITIES, createUnitConverter } from '@barazda/core';
-import { listChildren } from '../../../../files/index.js';
 import dataDictionary from './dataDictionary.json' with { type: 'json' };
+import { findObject, getNode } from './deviceTree.js';
 
 /** The data dictionary's units, as `[unit that a farmer reads, factor, offset]`. */
 const READABLE_UNITS = {
@@ -25,8 +25,8 @@ const READABLE_UNITS = {
 };
 /** Trigger methods "threshold limits" and "on change". */
 const ON_CHANGE_TRIGGER_MASK = 0b1100;
+const TOTAL_TRIGGER_MASK = 0b10000;
 const HELD_NAME_PATTERN = /setpoint|width|state/i;
-const MAX_ELEMENT_DEPTH = 10;
 
 /** Decimal scales as a fraction of integers, so that 812,000 × 0.00001 gives exactly 8.12. */
 function splitScale(scale) {
@@ -56,30 +56,14 @@ function findScale(ddi, presentation) {
   return { unit: targetUnit, offset, ...splitScale(scale) };
 }
 
-function countAncestors(element) {
-  const findParent = ({ F: parentId }) =>
-    listChildren(element.parent, 'DET').find(({ B: id }) => id === parentId);
-  let depth = 0;
-  for (let item = findParent(element); item && depth < MAX_ELEMENT_DEPTH; item = findParent(item))
-    depth++;
-  return depth;
-}
-
-function createChannel(ddi, element) {
-  const device = element?.parent;
-  const objectIds = listChildren(element, 'DOR').map(({ A: id }) => id);
-  const processData = listChildren(device, 'DPD').find(
-    ({ A: id, B: hexDdi }) => parseInt(hexDdi, 16) === ddi && objectIds.includes(id),
-  );
-  const presentation = listChildren(device, 'DVP').find(({ A: id }) => id === processData?.F);
+/** What a DDI means, by the standard and by the device's own DPD and DVP elements. */
+export function describeDdi(ddi, processData, presentation) {
   const standardName = dataDictionary[ddi]?.[0];
   return {
     ddi,
-    isStandard: Boolean(standardName),
+    standardName,
     name: processData?.E || standardName || `DDI ${ddi}`,
-    device,
-    elementName: [device?.B, element?.D].filter(Boolean).join(' - '),
-    depth: element ? countAncestors(element) : 0,
+    isCounter: Boolean(processData?.D & TOTAL_TRIGGER_MASK),
     isHeld:
       Boolean(processData?.D & ON_CHANGE_TRIGGER_MASK) ||
       HELD_NAME_PATTERN.test(standardName ?? ''),
@@ -90,7 +74,7 @@ function createChannel(ddi, element) {
 const channelCaches = new WeakMap();
 
 /**
- * What a DLV element logs: one DDI of one device element, `depth` levels below the whole machine.
+ * What a DLV element logs: one DDI of one `node` of a device's tree.
  * The same DDI and element always give the same object.
  */
 export function getChannel({ A: hexDdi, C: elementId }, elementsById) {
@@ -98,9 +82,12 @@ export function getChannel({ A: hexDdi, C: elementId }, elementsById) {
   const channels = channelCaches.get(elementsById);
   const key = `${hexDdi} ${elementId}`;
   if (!channels.has(key)) {
+    const ddi = parseInt(hexDdi, 16);
+    const node = getNode(elementId, elementsById);
+    const processData = findObject(node, 'DPD', ddi);
     channels.set(key, {
-      ...createChannel(parseInt(hexDdi, 16), elementsById.get(elementId)),
-      elementId,
+      node,
+      ...describeDdi(ddi, processData, node.objectsById.get(processData?.F)),
     });
   }
   return channels.get(key);
@@ -109,8 +96,8 @@ export function getChannel({ A: hexDdi, C: elementId }, elementsById) {
 // ISO 11783 marks a signed 32-bit value as unavailable with one of its extremes.
 const UNAVAILABLE_MAGNITUDE = 2 ** 31 - 1;
 
+export const isAvailable = (rawValue) => Math.abs(rawValue) < UNAVAILABLE_MAGNITUDE;
+
 export function scaleValue(rawValue, { offset, multiplier, divisor }) {
-  return Math.abs(rawValue) < UNAVAILABLE_MAGNITUDE
-    ? ((rawValue + offset) * multiplier) / divisor
-    : NaN;
+  return isAvailable(rawValue) ? ((rawValue + offset) * multiplier) / divisor : NaN;
 }

@@ -1,35 +1,51 @@
 import { QUANTITIES } from '@barazda/core';
-import { max, min, sum } from 'd3-array';
+import { group, max, sort, sum } from 'd3-array';
 import { listChildren } from '../../../../files/index.js';
 import { getChannel, scaleValue } from './channels.js';
+import { foldChannels } from './foldChannels.js';
 
-/**
- * A task's counters run on when it is resumed, so the last TIM that has one holds its total.
- * Sections add up, but a tractor and its implement count the same work.
- */
-function readTotal({ element, elementsById }, ddi) {
-  const listValues = (time) =>
-    listChildren(time, 'DLV').filter(
-      ({ A: hexDdi, B: value }) => value && parseInt(hexDdi, 16) === ddi,
-    );
-  const lastTime = listChildren(element, 'TIM')
-    .toSorted((first, second) => Date.parse(first.A) - Date.parse(second.A))
-    .findLast((time) => listValues(time).length > 0);
-  const counters = listValues(lastTime)
+/** Tools that work the same ground each count all of it, but each applies its own product. */
+const PRODUCT_QUANTITY_IDS = ['mass', 'dryMass', 'volume', 'seedCount'];
+
+/** A tractor and its implement count the same work, and a counter at zero was not running. */
+function readCounter(time, elementsById, ddi, quantityId) {
+  const counters = listChildren(time, 'DLV')
+    .filter(({ A: hexDdi, B: value }) => Number(value) && parseInt(hexDdi, 16) === ddi)
     .map((logValue) => {
       const channel = getChannel(logValue, elementsById);
-      return { depth: channel.depth, value: scaleValue(Number(logValue.B), channel) };
+      const maximum = scaleValue(Number(logValue.B), channel);
+      return { channel, maximum, nonZeroCount: 1 };
     })
-    .filter(({ value }) => Number.isFinite(value));
-  const topDepth = min(counters, ({ depth }) => depth);
-  const values = counters.filter(({ depth }) => depth === topDepth).map(({ value }) => value);
-  return topDepth > 0 ? sum(values) : max(values);
+    .filter(({ maximum }) => Number.isFinite(maximum));
+  const { graph, series } = foldChannels(counters);
+  const values = graph.createValues();
+  for (const { channel, maximum } of counters) values[graph.getChannelSlot(channel)] = maximum;
+  graph.runSteps(values);
+  const combineTools = PRODUCT_QUANTITY_IDS.includes(quantityId) ? sum : max;
+  const machines = group(
+    series.filter((item) => item.ddi === ddi),
+    ({ node }) => node.root,
+  );
+  return max(machines.values(), (tools) => combineTools(tools, ({ slot }) => values[slot]));
+}
+
+/**
+ * A task's counters run on when it is resumed, so the largest is its total, even where the TIM
+ * elements were counted out of order. Of an average, it is the latest.
+ */
+function readTotal({ element, elementsById }, ddi, { id, isSummable }) {
+  const values = sort(listChildren(element, 'TIM'), ({ A: start }) => Date.parse(start))
+    .map((time) => readCounter(time, elementsById, ddi, id))
+    .filter((value) => value !== undefined);
+  return isSummable ? max(values) : values.at(-1);
 }
 
 function readTotals(task) {
-  const entries = QUANTITIES.map(({ id, totalDdis = [] }) => [
-    id,
-    totalDdis.map((ddi) => readTotal(task, ddi)).find((total) => total !== undefined),
+  const entries = QUANTITIES.map((quantity) => [
+    quantity.id,
+    quantity.totalDdis
+      ?.map((ddi) => readTotal(task, ddi, quantity))
+      .find((total) => total !== undefined),
   ]).filter(([, total]) => total !== undefined);
   return entries.length > 0 ? Object.fromEntries(entries) : null;
 }
@@ -51,7 +67,7 @@ export function describeTask(task, channels) {
       product: joinNames(listChildren(element, 'PAN').map(({ A: id }) => elementsById.get(id)?.B)),
       // Two machines of one model differ only in their serial number.
       machine: joinNames(
-        channels.map(({ device }) => [...new Set([device?.B, device?.E])].join(' ').trim()),
+        channels.map(({ node: { device } }) => [...new Set([device.B, device.E])].join(' ').trim()),
       ),
     },
   };

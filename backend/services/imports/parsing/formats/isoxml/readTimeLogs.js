@@ -1,8 +1,9 @@
 import { DomainError } from '@barazda/core';
-import { group } from 'd3-array';
 import { listChildren, readTaskData } from '../../../../files/index.js';
 import { assertColumnCount, assertMachineRowCount } from '../../limits.js';
 import { describeTask } from './describeTask.js';
+import { createClockCorrector, selectTaskOffsetMs } from './gpsClock.js';
+import { findQuantity, planTaskColumns } from './planTaskColumns.js';
 import { decodeTimeLog, scanTimeLog } from './timeLog.js';
 
 const FIXED_HEADINGS = [
@@ -20,49 +21,38 @@ const CHILD_TAGS_BY_TAG = {
   DVC: ['DET', 'DPD', 'DPT', 'DVP'],
   DET: ['DOR'],
 };
+/** A season of many machines stays within the column limit, with room for known quantities. */
+const MAX_DIAGNOSTIC_COLUMN_COUNT = 350;
 const SAMPLE_ROW_COUNT = 300;
 const SAMPLE_STEP = 10;
 
-/** Of the elements that log one DDI, a single topmost one that is in use speaks for the machine. */
-function createHeading(channel, sameDdiChannels, nonZeroChannels) {
-  const others = sameDdiChannels.filter((other) => other !== channel);
-  const { ddi, name, unit, elementId, depth, device } = channel;
-  const isAtOrAbove = (other) =>
-    other.depth < depth || (other.depth === depth && other.device === device);
-  const isUsed = nonZeroChannels.has(channel);
-  const isPartial = others.some((other) =>
-    nonZeroChannels.has(other) === isUsed ? isAtOrAbove(other) : !isUsed,
-  );
-  return {
-    key: [ddi, unit, name, isPartial, others.length > 0 && elementId].join(),
-    name: others.length > 0 ? `${name} (${channel.elementName || elementId})` : name,
-    unit,
-    role: 'measurement',
-    ...(channel.isStandard && { ddi }),
-    ...(isPartial && { isPartial }),
-  };
-}
-
-/** Adds the task's channels to `headings`, where tasks share those that they have in common. */
+/** Adds the task's columns to `headings`, where tasks share those that they have in common. */
 function createTaskPart(task, logs, headings, firstLine) {
-  const channels = [...new Set(logs.flatMap((log) => log.channels))].filter(Boolean);
-  const channelsByDdi = group(channels, ({ ddi }) => ddi);
-  const nonZeroChannels = new Set(logs.flatMap((log) => log.nonZeroChannels));
-  const cellIndexesByChannel = new Map(
-    channels.map((channel) => {
-      const heading = createHeading(channel, channelsByDdi.get(channel.ddi), nonZeroChannels);
-      const index = headings.findIndex(({ key }) => key === heading.key);
-      return [channel, index < 0 ? headings.push(heading) - 1 : index];
-    }),
-  );
+  const { graph, channels, ...plan } = planTaskColumns(logs);
+  const findCellIndex = ({ heading }) => headings.findIndex(({ key }) => key === heading.key);
+  for (const { heading } of plan.columns) {
+    const hasRoom = headings.length < MAX_DIAGNOSTIC_COLUMN_COUNT || findQuantity(heading);
+    if (hasRoom && findCellIndex({ heading }) < 0) headings.push(heading);
+  }
+  const columns = plan.columns.filter((column) => findCellIndex(column) >= 0);
+  const cellIndexes = columns.map(findCellIndex);
   assertColumnCount(headings.length);
+  const clockOffsetMs = selectTaskOffsetMs(logs.map((log) => log.clockOffsetMs));
+  const isUtc = clockOffsetMs !== undefined;
 
   function forEachRow(visitRow) {
     const cells = new Float64Array(headings.length).fill(NaN);
+    const values = graph.createValues();
+    const correctClock = isUtc ? createClockCorrector(clockOffsetMs) : null;
     let line = firstLine;
-    const visitRecord = () => visitRow(cells, line++);
-    for (const log of logs) {
-      if (!decodeTimeLog(log, cells, cellIndexesByChannel, visitRecord)) return;
+    for (const [logIndex, log] of logs.entries()) {
+      const slots = columns.map(({ slotsByLog }) => slotsByLog[logIndex]);
+      const visitRecord = () => {
+        for (let index = 0; index < slots.length; index++)
+          cells[cellIndexes[index]] = values[slots[index]];
+        return visitRow(cells, line++);
+      };
+      if (!decodeTimeLog(log, { cells, graph, values, correctClock }, visitRecord)) return;
       if (log.isTruncated && visitRecord() === false) return;
     }
   }
@@ -71,8 +61,9 @@ function createTaskPart(task, logs, headings, firstLine) {
   const fixedIndexes = [...FIXED_HEADINGS.keys()].slice(0, hasElevation ? undefined : -1);
   return {
     ...describeTask(task, channels),
+    ...(isUtc && { timeZone: 'UTC' }),
     isTask: true,
-    columnIndexes: [...fixedIndexes, ...cellIndexesByChannel.values()],
+    columnIndexes: [...fixedIndexes, ...cellIndexes],
     forEachRow,
   };
 }
@@ -84,13 +75,23 @@ function readSample(parts) {
     let rowIndex = 0;
     forEachRow((cells, line) => {
       if (rowIndex++ % SAMPLE_STEP > 0) return true;
-      const wallTime = new Date(cells[0]).toISOString().slice(0, 19);
+      const wallTime = new Date(cells[0]).toJSON()?.slice(0, 19);
       return (
         rows.push({ rowIndex: line - 1, cells: [wallTime, ...cells.subarray(1)] }) < rowsPerPart
       );
     });
     return rows;
   });
+}
+
+/** A terminal that loses power leaves one log's header cut short, which must not cost the others. */
+function readLogHeader(parseFile, name) {
+  try {
+    return parseFile(name)[0];
+  } catch (error) {
+    if (error.reason === 'invalidIsoxml') return undefined;
+    throw error;
+  }
 }
 
 function listLoggedTasks(unit) {
@@ -109,10 +110,10 @@ function listLoggedTasks(unit) {
       elementsById,
       timeLogs: listChildren(element, 'TLG')
         .map(({ A: name }) => ({
-          header: parseFile(name)[0],
+          header: readLogHeader(parseFile, name),
           entry: unit.findSibling(`${name}.bin`),
         }))
-        .filter(({ header, entry }) => header && entry?.size > 0),
+        .filter(({ entry }) => entry?.size > 0),
     }))
     .filter(({ timeLogs }) => timeLogs.length > 0);
 }

@@ -1,8 +1,8 @@
 import { DAY_MS } from '@barazda/core';
 import { listChildren } from '../../../../files/index.js';
-import { getChannel, scaleValue } from './channels.js';
+import { getChannel, isAvailable, scaleValue } from './channels.js';
+import { createOffsetFinder, readTimeMs } from './gpsClock.js';
 
-const EPOCH_MS = Date.UTC(1980, 0, 1);
 const TIME_BYTE_COUNT = 6;
 const VALUE_BYTE_COUNT = 5;
 /** A PTN's attributes in record order: north, east, up, status, PDOP, HDOP, satellites, UTC. */
@@ -30,11 +30,28 @@ function readPositionLayout(header) {
     }
     if (isLogged) prefixByteCount += byteCount;
   }
-  return { positionFields, prefixByteCount };
+  return { positionFields, prefixByteCount, hasGpsTime: position.H === '' && position.I === '' };
 }
 
-/** Also sets the flags, by DLV index, of the values that the records hold. */
-function countRecords(bytes, prefixByteCount, loggedFlags, nonZeroFlags) {
+const UNREADABLE_LOG = {
+  recordCount: 0,
+  isTruncated: true,
+  positionFields: [],
+  loggedChannels: [],
+};
+
+const createView = (bytes) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+
+/** The GPS time is the last item before a record's values. All bits set mean unavailable. */
+function readGpsTimeMs(view, valuesOffset) {
+  const offset = valuesOffset - TIME_BYTE_COUNT;
+  return view.getUint32(offset, true) < DAY_MS ? readTimeMs(view, offset) : NaN;
+}
+
+/** Also updates `nonZeroCounts`, the raw `maxima` and the least values above zero, by DLV index. */
+function scanRecords(bytes, { prefixByteCount, hasGpsTime }, { nonZeroCounts, minima, maxima }) {
+  const view = createView(bytes);
+  const clock = createOffsetFinder();
   let recordCount = 0;
   let offset = 0;
   for (; offset + prefixByteCount < bytes.length; recordCount++) {
@@ -43,67 +60,86 @@ function countRecords(bytes, prefixByteCount, loggedFlags, nonZeroFlags) {
     if (endOffset > bytes.length) break;
     for (
       ;
-      valueOffset < endOffset && bytes[valueOffset] < loggedFlags.length;
+      valueOffset < endOffset && bytes[valueOffset] < maxima.length;
       valueOffset += VALUE_BYTE_COUNT
     ) {
       const index = bytes[valueOffset];
-      loggedFlags[index] = 1;
-      if (!nonZeroFlags[index] && bytes.readInt32LE(valueOffset + 1) !== 0) nonZeroFlags[index] = 1;
+      const value = view.getInt32(valueOffset + 1, true);
+      if (!isAvailable(value)) continue;
+      if (value !== 0) nonZeroCounts[index]++;
+      if (value > 0 && value < minima[index]) minima[index] = value;
+      if (value > maxima[index]) maxima[index] = value;
     }
     if (valueOffset < endOffset) break;
+    if (hasGpsTime && !clock.isSettled) {
+      clock.addRecord(readTimeMs(view, offset), readGpsTimeMs(view, offset + prefixByteCount));
+    }
     offset = endOffset;
   }
-  return { recordCount, isTruncated: offset < bytes.length };
+  return { recordCount, clockOffsetMs: clock.offsetMs, isTruncated: offset < bytes.length };
 }
 
 /**
- * Counts a time log's records and finds the channels that have values, without allocating any
- * row. `isTruncated` says that bytes remain after the last whole record.
+ * Counts a time log's records without allocating any row. `loggedChannels` has, by DLV index,
+ * `{ channel, constant, nonZeroCount, minimum, maximum }`, or null where no record has a value.
+ * `isTruncated` says that bytes remain after the last whole record.
  */
 export function scanTimeLog({ header, entry }, elementsById) {
+  if (!header) return UNREADABLE_LOG;
   const layout = readPositionLayout(header);
   const logValues = listChildren(header, 'DLV');
-  const loggedFlags = new Uint8Array(logValues.length);
-  const nonZeroFlags = Uint8Array.from(logValues, ({ B: value }) => Boolean(Number(value)));
-  const counts = countRecords(entry.bytes, layout.prefixByteCount, loggedFlags, nonZeroFlags);
-  const channels = logValues.map((value, index) =>
-    loggedFlags[index] || value.B ? getChannel(value, elementsById) : null,
-  );
-  return {
-    ...layout,
-    entry,
-    ...counts,
-    constants: logValues.map(({ B: value }) => (value ? Number(value) : null)),
-    channels,
-    nonZeroChannels: channels.filter((_, index) => nonZeroFlags[index]),
-  };
+  const constants = logValues.map(({ B: value }) => (value ? Number(value) : null));
+  const nonZeroCounts = Uint32Array.from(constants, Boolean);
+  const maxima = Float64Array.from(constants, (value) => value ?? -Infinity);
+  const minima = Float64Array.from(constants, (value) => value || Infinity);
+  const scan = scanRecords(entry.bytes, layout, { nonZeroCounts, minima, maxima });
+  const loggedChannels = logValues.map((logValue, index) => {
+    if (maxima[index] === -Infinity) return null;
+    const channel = getChannel(logValue, elementsById);
+    const [minimum, maximum] = [minima, maxima].map((values) => scaleValue(values[index], channel));
+    return {
+      channel,
+      constant: constants[index],
+      nonZeroCount: nonZeroCounts[index],
+      minimum,
+      maximum,
+    };
+  });
+  return { ...layout, entry, ...scan, loggedChannels };
 }
 
+/** One object shape keeps the record loop monomorphic. */
 const selectScale = ({ offset, multiplier, divisor }) => ({ offset, multiplier, divisor });
 
 /**
- * Writes each record to `cells` and calls `visitRecord()`; returns false if that did. A value that
- * is logged on change stays in its cell until the next one, and any other lasts for its record.
+ * Writes each record's time and position to `cells` and its channels to the graph's `values`, and
+ * calls `visitRecord()`; returns false if that did. A value lasts for its record, unless it is
+ * logged on change or is folded with others, which may come in other records.
  */
-export function decodeTimeLog(log, cells, cellIndexesByChannel, visitRecord) {
-  const { positionFields, prefixByteCount, channels, constants } = log;
-  const cellIndexes = channels.map((channel) => cellIndexesByChannel.get(channel));
-  const momentaryIndexes = cellIndexes.filter(
-    (_, index) => channels[index]?.isHeld === false && constants[index] === null,
-  );
-  constants.forEach((value, index) => {
-    if (value !== null) cells[cellIndexes[index]] = scaleValue(value, channels[index]);
-  });
+export function decodeTimeLog(log, { cells, graph, values, correctClock }, visitRecord) {
+  if (log.recordCount === 0) return true;
+  const { positionFields, prefixByteCount, hasGpsTime, loggedChannels } = log;
+  const slots = loggedChannels.map((item) => (item ? graph.getChannelSlot(item.channel) : -1));
+  const momentarySlots = [];
+  for (const { channel, constant } of loggedChannels.filter(Boolean)) {
+    const slot = graph.getChannelSlot(channel);
+    if (constant !== null) values[slot] = scaleValue(constant, channel);
+    else if (!channel.isHeld && !graph.isOperand(slot)) momentarySlots.push(slot);
+  }
   for (const { cellIndex } of Object.values(POSITION_CELLS)) cells[cellIndex] = NaN;
-
-  // One object shape keeps the loop below monomorphic.
-  const scales = channels.map((channel) => channel && selectScale(channel));
+  const scales = loggedChannels.map((item) => item && selectScale(item.channel));
   const positionScales = positionFields.map(selectScale);
 
   const { bytes } = log.entry;
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const view = createView(bytes);
   for (let recordIndex = 0, offset = 0; recordIndex < log.recordCount; recordIndex++) {
-    cells[0] = EPOCH_MS + view.getUint16(offset + 4, true) * DAY_MS + view.getUint32(offset, true);
+    cells[0] = readTimeMs(view, offset);
+    if (correctClock) {
+      cells[0] = correctClock(
+        cells[0],
+        hasGpsTime ? readGpsTimeMs(view, offset + prefixByteCount) : NaN,
+      );
+    }
     for (let index = 0; index < positionFields.length; index++) {
       const field = positionFields[index];
       cells[field.cellIndex] =
@@ -113,14 +149,16 @@ export function decodeTimeLog(log, cells, cellIndexesByChannel, visitRecord) {
     }
     // An unavailable coordinate means no fix, which is logged as zeros too.
     if (positionFields.length > 0 && Number.isNaN(cells[1] + cells[2])) cells.fill(0, 1, 3);
-    for (let index = 0; index < momentaryIndexes.length; index++)
-      cells[momentaryIndexes[index]] = NaN;
     offset += prefixByteCount + 1;
-    for (let count = bytes[offset - 1]; count > 0; count--, offset += VALUE_BYTE_COUNT) {
+    const valueCount = bytes[offset - 1];
+    for (let count = valueCount; count > 0; count--, offset += VALUE_BYTE_COUNT) {
       const index = bytes[offset];
-      cells[cellIndexes[index]] = scaleValue(view.getInt32(offset + 1, true), scales[index]);
+      if (slots[index] >= 0)
+        values[slots[index]] = scaleValue(view.getInt32(offset + 1, true), scales[index]);
     }
+    if (valueCount > 0 || recordIndex === 0) graph.runSteps(values);
     if (visitRecord() === false) return false;
+    for (let index = 0; index < momentarySlots.length; index++) values[momentarySlots[index]] = NaN;
   }
   return true;
 }

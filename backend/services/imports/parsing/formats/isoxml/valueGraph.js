@@ -1,0 +1,82 @@
+// Each operation reads `values` at `slots`, skips NaN, and gives NaN if nothing is left.
+
+export function addValues(values, slots) {
+  let total = NaN;
+  for (let index = 0; index < slots.length; index++) {
+    const value = values[slots[index]];
+    if (!Number.isNaN(value)) total = (total || 0) + value;
+  }
+  // Removes the binary error of sums such as 32 × 0.381.
+  return Math.round(total * 1e9) / 1e9;
+}
+
+/** The largest value, or with a `sign` of -1 the smallest. */
+export function findExtreme(values, slots, sign = 1) {
+  let extreme = NaN;
+  for (let index = 0; index < slots.length; index++) {
+    const value = values[slots[index]];
+    if (Number.isNaN(extreme) || sign * value > sign * extreme) extreme = value;
+  }
+  return extreme;
+}
+
+/** The mean by the weights at `weightSlots`, or the plain mean while none is positive. */
+export function averageValues(values, slots, weightSlots) {
+  let count = 0;
+  let total = 0;
+  let weightTotal = 0;
+  let weightedTotal = 0;
+  for (let index = 0; index < slots.length; index++) {
+    const value = values[slots[index]];
+    if (Number.isNaN(value)) continue;
+    const weight = values[weightSlots[index]] || 0;
+    count++;
+    total += value;
+    weightTotal += weight;
+    weightedTotal += weight * value;
+  }
+  return weightTotal > 0 ? weightedTotal / weightTotal : total / count;
+}
+
+/** The first value, or zero while the second, a work state, is off. */
+export function gateValue(values, slots) {
+  return values[slots[1]] === 0 ? 0 : values[slots[0]];
+}
+
+/** One section's two bits of a condensed work state. */
+export function readStateBits(values, slots, shift) {
+  const states = values[slots[0]];
+  return Number.isNaN(states) ? NaN : (states >> shift) & 0b11;
+}
+
+/**
+ * The values of one record, each in a slot of one array: a channel's logged value, a constant, or
+ * the result of a step over earlier slots.
+ */
+export function createValueGraph() {
+  const initialValues = [];
+  const steps = [];
+  const slotsByChannel = new Map();
+  const operandSlots = new Set();
+  const addSlot = (value = NaN) => initialValues.push(value) - 1;
+  return {
+    addSlot,
+    getChannelSlot(channel) {
+      if (!slotsByChannel.has(channel)) slotsByChannel.set(channel, addSlot());
+      return slotsByChannel.get(channel);
+    },
+    addStep(operation, slots, parameter) {
+      for (const slot of slots) operandSlots.add(slot);
+      steps.push({ operation, slots, parameter, resultSlot: addSlot() });
+      return steps.at(-1).resultSlot;
+    },
+    isOperand: (slot) => operandSlots.has(slot),
+    createValues: () => Float64Array.from(initialValues),
+    runSteps(values) {
+      for (let index = 0; index < steps.length; index++) {
+        const { operation, slots, parameter, resultSlot } = steps[index];
+        values[resultSlot] = operation(values, slots, parameter);
+      }
+    },
+  };
+}
