@@ -14,6 +14,12 @@ const CROP_PATTERNS = [
   /^crop(name|type)?$/,
   /^(noveny|novenynev|plodina|plodinana|kultura|kultur)$/,
 ];
+const AREA_TEXT_PATTERN =
+  /^((area|terület):? )?\d[\d .,]*(ha|hekt[aá]r|hectares?|ac|acres?|m2|m²|km²|sq\.? ?\w+)\.?$/iu;
+const DATE_TEXT_PATTERN = /^\d{1,4}[-./]\d\d?[-./]\d{1,4}[ T]\d\d?:/;
+/** A hectare in hectares, acres, ares and square metres. */
+const AREA_UNITS_PER_HECTARE = [1, 2.47105, 100, 10_000];
+const AREA_TOLERANCE = 0.05;
 
 /** The non-empty text and number values of `properties`, as single-line text. */
 export function readAttributes(properties) {
@@ -44,8 +50,22 @@ function findAttribute(attributeNames, patterns) {
   return attributeNames[indexes.find((index) => index >= 0)];
 }
 
+/** Whether most `texts` are areas or times. A code such as "1.2" is an area only if it fits one. */
+function hasMeasurements(texts, areasHa) {
+  const isMostly = (isMatch) =>
+    2 * texts.filter((text, index) => text && isMatch(text, index)).length >
+    texts.filter(Boolean).length;
+  const isArea = (factor) => (text, index) =>
+    /^\d+[.,]\d+$|^\d{4,}$/.test(text) &&
+    Math.abs(text.replace(',', '.') / (factor * areasHa[index]) - 1) < AREA_TOLERANCE;
+  return (
+    isMostly((text) => AREA_TEXT_PATTERN.test(text) || DATE_TEXT_PATTERN.test(text)) ||
+    AREA_UNITS_PER_HECTARE.map(isArea).some(isMostly)
+  );
+}
+
 /** Lists the attribute names of `records` and proposes those of the name and crop, or null. */
-export function describeAttributes(records) {
+export function describeAttributes(records, areasHa) {
   const attributeNames = [...new Set(records.flatMap(Object.keys))].slice(0, MAX_ATTRIBUTE_COUNT);
   const listValues = (name) =>
     records.filter((record) => Object.hasOwn(record, name)).map((record) => record[name]);
@@ -54,10 +74,23 @@ export function describeAttributes(records) {
     listValues(name).some((text) => /\p{L}{2}/u.test(text)),
   );
   const cropAttribute = findAttribute(textNames, CROP_PATTERNS) ?? null;
+  const candidateNames = attributeNames.filter(
+    (name) =>
+      !hasMeasurements(
+        records.map((record) => Object.hasOwn(record, name) && record[name]),
+        areasHa,
+      ),
+  );
   const nameAttribute =
-    findAttribute(attributeNames.filter(isDistinctive), NAME_PATTERNS) ??
-    findAttribute(attributeNames, NAME_PATTERNS) ??
-    textNames.find((name) => name !== cropAttribute && !/id$/i.test(name) && isDistinctive(name)) ??
+    findAttribute(candidateNames.filter(isDistinctive), NAME_PATTERNS) ??
+    findAttribute(candidateNames, NAME_PATTERNS) ??
+    candidateNames.find(
+      (name) =>
+        textNames.includes(name) &&
+        name !== cropAttribute &&
+        !/id$/i.test(name) &&
+        isDistinctive(name),
+    ) ??
     null;
   return { attributeNames, nameAttribute, cropAttribute };
 }

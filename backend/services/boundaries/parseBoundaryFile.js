@@ -4,6 +4,7 @@ import {
   DomainError,
   buildParcelName,
   chooseCellSize,
+  computeAreaHa,
   countPolygonVertices,
   listValidCellSizes,
   repairParcelBoundary,
@@ -79,7 +80,10 @@ export async function parseBoundaryFile({
   createShapeCounter()(allPolygons.length, sum(allPolygons, countPolygonVertices));
 
   const records = features.map((feature) => readAttributes(feature.properties));
-  const attributeSummary = describeAttributes(records);
+  const attributeSummary = describeAttributes(
+    records,
+    features.map(({ polygons }) => sum(polygons, computeAreaHa)),
+  );
   const defaultNames = buildDefaultNames(features, unit?.path ?? fileName);
   const fields = features.flatMap(({ polygons }, featureIndex) =>
     polygons.map((polygon, partIndex) => {

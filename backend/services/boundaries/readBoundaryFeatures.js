@@ -35,6 +35,8 @@ function readGeoJsonFeatures(unit, countShapes) {
 const READERS = {
   isoxml: readPartfieldFeatures,
   shapefile: readShapefile,
+  geopackage: async (...args) =>
+    (await import('./readGeoPackageLayers.js')).readGeoPackageLayers(...args),
   kml: async (...args) => (await import('./readKmlFeatures.js')).readKmlFeatures(...args),
   geojson: readGeoJsonFeatures,
 };

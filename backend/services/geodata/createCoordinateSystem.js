@@ -6,6 +6,9 @@ import { WORLD_BOUNDS } from './reprojectFeatures.js';
 
 const MAX_NAME_LENGTH = 80;
 const DATUM_NAME_PATTERN = /\bDATUM\s*\[\s*"([^"]*)"/;
+/** On GRS 80, an unnamed datum is ETRS89 or a like one, within two metres of WGS 84. */
+const UNNAMED_DATUM_PATTERN = /unknown|unnamed|not.specified|custom|user|^(D_)?GRS.?(19)?80/i;
+const GRS80_SEMI_MAJOR_AXIS_M = 6378137;
 const WEB_MERCATOR_PATTERN =
   /(pseudo|web|visualisation.crs.*?).mercator|mercator.auxiliary.sphere/i;
 
@@ -74,6 +77,9 @@ function getShifts(wkt, definition) {
   const shifts = findDatumShifts(datumName, definition.k0);
   if (shifts) return shifts;
   if (definition.datum_params) return [{ bounds: WORLD_BOUNDS, toWgs84: definition.datum_params }];
+  if (UNNAMED_DATUM_PATTERN.test(datumName) && definition.a === GRS80_SEMI_MAJOR_AXIS_M) {
+    return findDatumShifts('WGS 84');
+  }
   throw new DomainError('unknownDatum', `The datum "${datumName}" has no known shift to WGS 84.`, {
     datumName,
   });
