@@ -10,7 +10,7 @@ const MAX_NESTED_ARCHIVE_BYTES = 150 * BYTES_PER_MEGABYTE;
 const TASK_DATA_PATTERN = /(^|\/)taskdata\.xml$/i;
 /** A member's name says whether it may hold data; its content then decides the format. */
 const CANDIDATE_PATTERN = /\.(csv|tsv|txt|dat|xls[xm]?|(geo|g)?json|km[lz]|gpkg|zip)$/i;
-const NOTES_PATTERN = /(^|\/)(read_?me|licen[cs]e)[^/]*$|-Deere-Metadata\.json$/i;
+const NOTES_PATTERN = /(^|\/)(read_?me|licen[cs]e|version)[^/]*$|-Deere-Metadata\.json$/i;
 const REFUSALS_BY_FORMAT = {
   legacyWorkbook: 'The file is a binary XLS or encrypted workbook; save it as XLSX.',
   unzippedShapefile: 'The file is a binary .shp; zip it with its .dbf and .prj.',

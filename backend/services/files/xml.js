@@ -1,18 +1,17 @@
 import { BYTES_PER_MEGABYTE, DomainError } from '@barazda/core';
 import { Parser } from 'saxen';
 import { assertUnpackedSize } from './archive.js';
-import { decodeText, detectEncoding } from './decodeText.js';
+import { decodeText } from './decodeText.js';
 
 const MAX_XML_BYTES = 100 * BYTES_PER_MEGABYTE;
 const MAX_DEPTH = 100;
 const CODE_PAGE_PATTERN = /encoding=["'](windows-125[0-8]|iso-8859-[2-9])["']/i;
 
-/** An XML declaration names its code page. It is stale if the file was saved again as UTF-8. */
 export function decodeXml(entry) {
   assertUnpackedSize(entry.size, MAX_XML_BYTES);
   const { bytes } = entry;
   const codePage = CODE_PAGE_PATTERN.exec(bytes.toString('latin1', 0, 100))?.[1];
-  return decodeText(bytes, detectEncoding(bytes, codePage)).trim();
+  return decodeText(bytes, codePage).trim();
 }
 
 /** Calls `handlers`, named after saxen's events, without building a tree. */

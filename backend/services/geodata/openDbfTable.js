@@ -1,20 +1,23 @@
+import iconv from 'iconv-lite';
 import { detectEncoding } from '../files/index.js';
 import { createFieldReader } from './dbfFields.js';
 
 const LANGUAGE_DRIVER_OFFSET = 29;
 const DESCRIPTOR_BYTES = 32;
 const NAME_BYTES = 11;
+const ENCODING_SAMPLE_BYTES = 256 * 1024;
 const HEADER_TERMINATOR = 0x0d;
 const DELETED_RECORD_FLAG = 0x2a;
 const CODE_PAGES_BY_LANGUAGE_DRIVER = { 0x03: '1252', 0x64: '852', 0xc8: '1250', 0xc9: '1251' };
 
 /** ESRI writes "ANSI 1250" for Windows-1250, and "88592" for ISO 8859-2. */
 function getDeclaredEncoding(head, cpgText) {
-  return (cpgText || CODE_PAGES_BY_LANGUAGE_DRIVER[head[LANGUAGE_DRIVER_OFFSET]])
+  const encoding = (cpgText || CODE_PAGES_BY_LANGUAGE_DRIVER[head[LANGUAGE_DRIVER_OFFSET]])
     ?.toLowerCase()
     .replace(/^\D*(125\d)$/, 'windows-$1')
     .replace(/^\D*(8\d\d)$/, 'cp$1')
     .replace(/^8859-?/, 'iso-8859-');
+  return iconv.encodingExists(encoding) ? encoding : null;
 }
 
 function readFieldDescriptors(head, headerLength) {
@@ -60,15 +63,15 @@ export function openDbfTable(entry, { cpgText, encoding: chosenEncoding }) {
   if (descriptors.some(({ recordOffset, length }) => recordOffset + length > recordLength)) {
     throw new Error(`the .dbf fields are longer than its record length of ${recordLength}`);
   }
-  const recordBytes = head.subarray(
-    headerLength,
-    headerLength + recordLength * Math.floor((head.length - headerLength) / recordLength),
-  );
+  const sample = head.subarray(headerLength, headerLength + ENCODING_SAMPLE_BYTES);
   const encoding =
     chosenEncoding ??
+    getDeclaredEncoding(head, cpgText) ??
     detectEncoding(
-      Buffer.concat([...descriptors.map(({ nameBytes }) => nameBytes), recordBytes]),
-      getDeclaredEncoding(head, cpgText),
+      Buffer.concat([
+        ...descriptors.map(({ nameBytes }) => nameBytes),
+        sample.subarray(0, recordCount * recordLength),
+      ]),
     );
   const fields = descriptors.map(({ nameBytes, ...field }) => ({
     ...field,
