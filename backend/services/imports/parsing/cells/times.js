@@ -13,7 +13,10 @@ const OFFSET_HOURS_BY_ABBREVIATION = new Map(Object.entries({
 const OFFSET_PATTERN = /^(?:utc|gmt)? ?([+-]) ?(\d\d?)(?::?([0-5]\d))?$/;
 const TIME_PATTERN =
   /(?:^|[\sT,_-])(\d\d?)[:h](\d\d)(?::(\d\d(?:[.,]\d+)?))?\s?(?:([ap])\.?(?:m\.?)?(?![a-z]))?\s?([a-z+-][\w +:-]*)?$/i;
-const DOTTED_TIME_PATTERN = /(^|\d{2}\.?\s)(\d\d?)\.(\d\d)\.(\d\d)$/;
+const DOTTED_TIME_PATTERN = /(?<=[\d.,]\s)\d\d?\.\d\d(\.\d\d)?(?=(\s?\D{2,6})?$)/;
+/** The "am" and "pm" of Windows' regional settings. */
+const MERIDIEM_PATTERN =
+  /(?<!\p{L})(?:(de\.|dop\.?|vorm\.?|ap\.|fm|a\.\sm\.|ÖÖ|π\.?μ\.?|上午|午前|오전)|du\.|odp\.?|pop\.|nachm\.?|ip\.|em|p\.\sm\.|ÖS|μ\.?μ\.?|下午|午後|오후)(?!\p{L})\s?/iu;
 const COMPACT_PATTERN = /^(\d{8})[T _-]?(\d\d):?(\d\d)?(\d\d(?:\.\d+)?)?(Z|[+-][\d:]+)?$/;
 
 /** Parses "+02:00", "GMT-7" or "CEST" to wall time minus UTC. Returns NaN for other text. */
@@ -31,10 +34,10 @@ export function getTimeOfDayMs(hour, minute, second) {
   return timeMs >= 0 && timeMs <= DAY_MS && minute < 60 && second < 61 ? timeMs : NaN;
 }
 
-/** Hungarian writes "de." and "du." before or after the time. */
+/** Some languages write the marker before the time. */
 function translateMeridiem(text) {
-  const match = /\bd([eu])\. ?/.exec(text);
-  return match ? `${text.replace(match[0], '').trim()} ${match[1] === 'e' ? 'am' : 'pm'}` : text;
+  const match = MERIDIEM_PATTERN.exec(text);
+  return match ? `${text.replace(match[0], '').trim()} ${match[1] ? 'am' : 'pm'}` : text;
 }
 
 function convertTo24Hours(hour, meridiem) {
@@ -53,10 +56,10 @@ export function splitDateTime(cellText) {
   if (compactMatch) {
     const [, date, hour, minute = '00', second = '00', zone = ''] = compactMatch;
     text = `${date} ${hour}:${minute}:${second}${zone}`;
-  } else if (text.length > 14 && !text.includes(':')) {
-    text = text.replace(DOTTED_TIME_PATTERN, '$1$2:$3:$4');
+  } else if (text.length > 10 && !text.includes(':')) {
+    text = text.replace(DOTTED_TIME_PATTERN, (time) => time.replaceAll('.', ':'));
   }
-  const match = TIME_PATTERN.exec(text.includes('d') ? translateMeridiem(text) : text);
+  const match = TIME_PATTERN.exec(translateMeridiem(text));
   if (!match) return { dateText: text, timeOfDayMs: null, offsetMs: null };
   const [, hour, minute, second = '0', meridiem, zone] = match;
   return {

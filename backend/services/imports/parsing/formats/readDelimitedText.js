@@ -2,6 +2,7 @@ import { assertUploadSize, DomainError } from '@barazda/core';
 import Papa from 'papaparse';
 import { decodeText, detectEncoding, isBinary } from '../../../files/index.js';
 import { assertRowCount } from '../limits.js';
+import { alignSpacedColumns } from './alignSpacedColumns.js';
 import { detectDelimiter } from './detectDelimiter.js';
 import { repairQuotes } from './repairQuotes.js';
 
@@ -53,9 +54,17 @@ export function readDelimitedText({ path: name, entry }, chosenEncoding) {
   if (decodedText.includes('\r')) decodedText = decodedText.replace(/\r\n?/g, '\n');
   assertTableText(decodedText);
   const delimiter = detectDelimiter(sampleLines(decodedText));
-  if (delimiter === ' ') decodedText = decodedText.replace(/[ \t]+/g, ' ').replace(/^ | $/gm, '');
-  const { text, unclosedQuoteLines } = repairQuotes(decodedText, delimiter);
-  const lineOffsets = findLineOffsets(text);
+  // This also refuses millions of lines before they are split.
+  const decodedLineOffsets = findLineOffsets(decodedText);
+  const alignedText = delimiter === ' ' && alignSpacedColumns(decodedText);
+  const separator = alignedText ? '\t' : delimiter;
+  const { text, unclosedQuoteLines } = repairQuotes(
+    separator === ' '
+      ? decodedText.replace(/[ \t]+/g, ' ').replace(/^ | $/gm, '')
+      : alignedText || decodedText,
+    separator,
+  );
+  const lineOffsets = text === decodedText ? decodedLineOffsets : findLineOffsets(text);
   const rowCount = lineOffsets.length - 1;
 
   function readRows(startIndex, endIndex) {
@@ -64,7 +73,7 @@ export function readDelimitedText({ path: name, entry }, chosenEncoding) {
       lineOffsets[Math.min(endIndex, rowCount)] - 1,
     );
     // The "fast" mode uses String.split, which is slower than Papa Parse's own scanner.
-    return Papa.parse(block, { delimiter, newline: '\n', fastMode: false }).data;
+    return Papa.parse(block, { delimiter: separator, newline: '\n', fastMode: false }).data;
   }
 
   const rejectionsByLine = new Map([...unclosedQuoteLines].map((line) => [line, 'unclosedQuote']));

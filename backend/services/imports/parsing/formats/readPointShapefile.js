@@ -13,6 +13,21 @@ const OPERATION_TYPES_BY_DEERE_NAME = {
   Seeding: 'sowing',
   Application: 'application',
 };
+/** Ag Leader SMS cuts its names to a .dbf's ten characters, which hides units and "dry". */
+const HEADINGS_BY_TRUNCATED_NAME = new Map(
+  Object.entries({
+    Yld_Vol_Dr: { name: 'Yld Vol(Dry)' },
+    Yld_Vol_We: { name: 'Yld Vol(Wet)' },
+    Yld_Mass_D: { name: 'Yld Mass(Dry)' },
+    Yld_Mass_W: { name: 'Yld Mass(Wet)' },
+    Moisture__: { name: 'Moisture', unit: '%' },
+    Distance_f: { name: 'Distance', unit: 'ft' },
+    Distance_m: { name: 'Distance', unit: 'm' },
+    Duration_s: { name: 'Duration', unit: 's' },
+    Speed_mph_: { name: 'Speed', unit: 'mph' },
+    Speed_km_h: { name: 'Speed', unit: 'km/h' },
+  }),
+);
 /** A larger .dbf is streamed, so rows from all over it would cost a pass of their own. */
 const MAX_SAMPLED_ROW_COUNT = 100_000;
 
@@ -61,6 +76,7 @@ export async function readPointShapefile(unit, chosenEncoding) {
       name: field.name,
       unit: units.get(field.name.toLowerCase()),
       isNumeric: isNumericField(field),
+      ...HEADINGS_BY_TRUNCATED_NAME.get(field.name),
     })),
   ];
   const positions = await readPositions();

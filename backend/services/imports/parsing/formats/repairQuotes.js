@@ -24,14 +24,19 @@ function trimQuotedCells(text, delimiter) {
 
 const countDelimiters = (line, delimiter) => line.split(delimiter).length - 1;
 
-/** Returns the fewest delimiters that an ordinary row has. */
+/** Returns the fewest delimiters that an ordinary row has, or the header's if most rows are broken. */
 function countRowDelimiters(lines, delimiter) {
-  const counts = lines
-    .slice(-SAMPLE_LINE_COUNT)
-    .filter((line) => line.includes(delimiter) && line.split('"').length % 2 === 1)
-    .map((line) => countDelimiters(line, delimiter))
-    .sort((a, b) => a - b);
-  return counts[Math.floor(counts.length / 10)] ?? 1;
+  const isWhole = (line) => line.split('"').length % 2 === 1;
+  const listCounts = (sample) =>
+    sample
+      .filter((line) => line.includes(delimiter) && isWhole(line))
+      .map((line) => countDelimiters(line, delimiter))
+      .sort((a, b) => a - b);
+  const tail = lines.slice(-SAMPLE_LINE_COUNT);
+  const counts = listCounts(tail);
+  const rowCount = counts[Math.floor(counts.length / 10)];
+  if (counts.length > tail.filter((line) => !isWhole(line)).length) return rowCount;
+  return listCounts(lines.slice(0, SAMPLE_LINE_COUNT)).at(-1) ?? rowCount ?? Infinity;
 }
 
 /** Returns the index of the line that closes a cell with line breaks, or -1. */

@@ -33,8 +33,10 @@ export function assertUsableMapping({ columns }) {
     throw createMissingColumnError(hasRole('latitude') ? 'lon' : 'lat');
   }
   const hasDateParts = ['year', 'month', 'day', 'dayOfYear'].some(hasRole);
-  const hasWholeDate =
-    hasRole('year') && (hasRole('dayOfYear') || (hasRole('month') && hasRole('day')));
+  // Without a year, `fixedDayKey` completes the day of the month.
+  const hasWholeDate = hasRole('year')
+    ? hasRole('dayOfYear') || (hasRole('month') && hasRole('day'))
+    : hasRole('day');
   if (hasDateParts && !hasWholeDate && !hasRole('timestamp')) {
     throw new DomainError(
       'incompleteDateColumns',

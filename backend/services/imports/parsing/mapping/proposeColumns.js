@@ -12,6 +12,7 @@ import { findStandardRoles } from './standardFormat.js';
 
 const POSITION_MEANINGS = ['latitude', 'longitude', 'x', 'y'];
 const TIME_MEANINGS = ['year', 'month', 'day', 'dayOfYear', 'hour', 'clockTime', 'utcOffset'];
+const COMPASS_POINT_PATTERN = /^\s*[NSEW]\s*$/;
 
 function isCounter(column) {
   const values = getSampleNumbers(column).slice(0, 50);
@@ -46,7 +47,10 @@ function proposeLongLayout(columns) {
   const findColumn = (meaning) => columns.find(({ name }) => hasMeaning(name, meaning));
   const textColumns = columns.filter(({ type }) => type === 'text');
   const hasUnitContents = ({ sampleCells }) =>
-    sampleCells.filter((cell) => isUnitText(String(cell).trim())).length > sampleCells.length / 2;
+    sampleCells.filter(
+      (cell) => isUnitText(String(cell).trim()) && !COMPASS_POINT_PATTERN.test(cell),
+    ).length >
+    sampleCells.length / 2;
   const unit = findColumn('unit') ?? textColumns.find(hasUnitContents);
   const numberColumns = columns.filter(
     (column) => column.type === 'number' && isMeasurement(column, true),

@@ -1,21 +1,22 @@
 import { computeDistanceM } from '@barazda/core';
+import { parseDegrees } from '../cells/numbers.js';
 import { hasMeaning } from '../table/columnNames.js';
-import { getMedianCoordinate, getSampleNumbers } from './columnValues.js';
+import { getMedianCoordinate } from './columnValues.js';
 import { isEovPosition } from './coordinateSystems.js';
 
 const MAX_SPREAD_DEGREES = 0.2;
 const MAX_DISTANCE_FROM_FIELD_M = 20_000;
 const UNINFORMATIVE_NAME_PATTERN =
-  /^([a-z]?|(col|column|field|var|oszlop)[ _]?\w{1,2})$|[ck]oord|gps|pos|lat|lon/i;
+  /^([a-z]?\d{0,2}|(col|column|field|var|oszlop|spalte|unnamed:?)[ _]?\w{1,2})$|[ck]oord|gps|pos|lat|lon/i;
 
 /** Degrees within one farm have many decimals and barely vary. */
 function hasCoordinateContents(column) {
   if (column.type !== 'number' || column.unit) return false;
   const median = getMedianCoordinate(column);
-  const values = getSampleNumbers(column).filter(Boolean);
-  const isCoordinate = (value) =>
-    Math.abs(value - median) < MAX_SPREAD_DEGREES && /\.\d{5}/.test(String(value));
-  return Math.abs(median) <= 180 && values.filter(isCoordinate).length > values.length * 0.7;
+  const cells = column.sampleCells.filter(parseDegrees);
+  const isCoordinate = (cell) =>
+    Math.abs(parseDegrees(cell) - median) < MAX_SPREAD_DEGREES && /[.,]\d{5}/.test(cell);
+  return Math.abs(median) <= 180 && cells.filter(isCoordinate).length > cells.length * 0.7;
 }
 
 function findNamedPair(columns, xMeaning, yMeaning) {

@@ -41,10 +41,20 @@ function describeNumericTimestamps(column, isNamed, columns) {
   };
 }
 
+/** "12.10.15" beside a date column is a time of day, although it could be a date. */
+function isDottedTimeColumn({ name, index, sampleCells }, columns) {
+  return (
+    hasMeaning(name, 'clockTime') &&
+    columns.some((other) => other.type === 'date' && Math.abs(other.index - index) === 1) &&
+    sampleCells.every((cell) => /^\s*\d\d?\.\d\d\.\d\d\s*$/.test(cell))
+  );
+}
+
 function findTimestampCandidate(columns) {
   const hasDateColumn = columns.some(({ type }) => type === 'date');
   const candidates = columns.flatMap((column) => {
     const isNamed = hasMeaning(column.name, 'timestamp');
+    if (isDottedTimeColumn(column, columns)) return [];
     let traits = null;
     if (column.type === 'date') traits = describeTextTimestamps(column);
     else if (column.type === 'number' && (isNamed || !hasDateColumn)) {
@@ -85,10 +95,16 @@ function findTimeOfDayColumns(columns, findNumberColumn, dateColumn) {
     : { time };
 }
 
-function findDatePartColumns(findNumberColumn) {
+/** Without a date column, a leading day of the month takes the rest from the title or the user. */
+function findDatePartColumns(findNumberColumn, hasDateColumn) {
   const [year, month, day, dayOfYear] = ['year', 'month', 'day', 'dayOfYear'].map(findNumberColumn);
   if (year && month && day) return { year, month, day };
-  return year && (dayOfYear || day) ? { year, dayOfYear: dayOfYear ?? day } : null;
+  if (year && (dayOfYear || day)) return { year, dayOfYear: dayOfYear ?? day };
+  const isDayOfMonth = (value) => Number.isInteger(value) && value >= 1 && value <= 31;
+  const values = day?.index <= 1 ? getSampleNumbers(day) : [];
+  return !hasDateColumn && values.filter(isDayOfMonth).length > 0.7 * values.length
+    ? { month, day }
+    : null;
 }
 
 /** Returns the columns that make up the timestamp, by role. */
@@ -100,7 +116,7 @@ export function proposeTimeColumns(columns) {
       hasMeaning(name, 'utcOffset') && !Number.isNaN(parseUtcOffset(String(sampleCells[0]))),
   );
   const candidate = findTimestampCandidate(columns);
-  const dateParts = findDatePartColumns(findNumberColumn);
+  const dateParts = findDatePartColumns(findNumberColumn, Boolean(candidate));
 
   if (candidate && (!dateParts || candidate.isNamed)) {
     const timestamp = candidate.column;

@@ -1,5 +1,5 @@
 import { TEXT_ENCODINGS, getDayKey, matchQuantities } from '@barazda/core';
-import { parseDate } from '../cells/dates.js';
+import { findMonthDayKey, parseDate } from '../cells/dates.js';
 import { splitDateTime } from '../cells/times.js';
 import { findRoleIndex, findRoleIndexes } from './columnValues.js';
 import { detectCoordinateSystem } from './coordinateSystems.js';
@@ -102,7 +102,13 @@ export async function resolveMapping({
     fixedDayKey: null,
     isMidnightEndOfDay: null,
   };
-  if (findRoleIndexes(columns, 'timestamp', 'year').length === 0) {
+  const hasWholeDate = findRoleIndexes(columns, 'timestamp', 'year').length > 0;
+  const titleDayKey =
+    !hasWholeDate &&
+    findRoleIndex(columns, 'day') >= 0 &&
+    table.titleLines.map(findMonthDayKey).find(Boolean);
+  if (titleDayKey) mapping.fixedDayKey = titleDayKey;
+  else if (!hasWholeDate) {
     const candidates = listCandidates([proposeDayKey([fileName, ...table.titleLines], timeZone)]);
     mapping.fixedDayKey = askQuestion('missingDate', 'fixedDayKey', { candidates }, null);
   }

@@ -36,7 +36,14 @@ async function* readTables(units, encoding, errors) {
         getImportableRowCount,
       )) {
         const table = createTable(source);
-        if (table.hasRows) yield { unit, table, rowCount: getImportableRowCount(source) };
+        // A display's version and settings files are lines of numbers too.
+        const isSettingsFile =
+          unit.path !== null &&
+          /\.(txt|dat)$/i.test(unit.path) &&
+          table.namedColumnCount === 0 &&
+          !hasReadings(table);
+        if (table.hasRows && !isSettingsFile)
+          yield { unit, table, rowCount: getImportableRowCount(source) };
       }
     } catch (error) {
       if (!(error instanceof DomainError)) throw error;

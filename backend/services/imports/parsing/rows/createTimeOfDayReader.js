@@ -5,7 +5,20 @@ import { getTimeOfDayMs, SECOND_MS, splitDateTime } from '../cells/times.js';
 import { findRoleIndex } from '../mapping/columnValues.js';
 import { hasMeaning } from '../table/columnNames.js';
 
-/** A numeric time of day is a fraction of a day, hours, HHMM or HHMMSS, by its column's range. */
+const DOTTED_TIME_PATTERN = /^\s*\d\d?\.\d\d(\.\d\d)?(?![\d.])/;
+
+const getHundredths = (value) => Math.round((value % 1) * 1e4) / 100;
+
+/** Decimal hours have fractions of 0.6 and more, or else are whole, half and quarter hours. */
+function hasDottedMinutes(values) {
+  const hundredths = values.map(getHundredths);
+  return (
+    hundredths.every((value) => Number.isInteger(value) && value < 60) &&
+    hundredths.some((value) => value % 25 > 0)
+  );
+}
+
+/** A numeric time of day is a fraction of a day, hours, H.MM, HHMM or HHMMSS, by its column. */
 function createNumericTimeParser(table, columnIndex) {
   const values = [];
   table.forEachRow(
@@ -19,6 +32,9 @@ function createNumericTimeParser(table, columnIndex) {
   const isHourColumn = hasMeaning(table.columns[columnIndex].name, 'hour');
   if (highValue <= 24) {
     const unitMs = highValue < 1 && !isHourColumn ? DAY_MS : HOUR_MS;
+    if (unitMs === HOUR_MS && hasDottedMinutes(values)) {
+      return (value) => getTimeOfDayMs(Math.floor(value), getHundredths(value), 0);
+    }
     return (value) =>
       value >= 0 && value * unitMs <= DAY_MS
         ? Math.round((value * unitMs) / SECOND_MS) * SECOND_MS
@@ -39,7 +55,10 @@ export function createTimeOfDayReader(table, columnMappings) {
   if (timeIndex < 0) return null;
   if (table.columns[timeIndex].type !== 'number') {
     return (cells) => {
-      const { dateText, timeOfDayMs, offsetMs } = splitDateTime(String(cells[timeIndex] ?? ''));
+      const text = String(cells[timeIndex] ?? '').replace(DOTTED_TIME_PATTERN, (time) =>
+        time.replaceAll('.', ':'),
+      );
+      const { dateText, timeOfDayMs, offsetMs } = splitDateTime(text);
       // A spreadsheet's date-time at midnight has only its date.
       return { timeOfDayMs: timeOfDayMs ?? 0 * parseDate(dateText, null), offsetMs };
     };

@@ -67,7 +67,9 @@ function createDayReader({ columns, fixedDayKey }) {
     };
   }
   const fixedDayMs = parseDate(fixedDayKey, null);
-  return () => fixedDayMs;
+  if (!day) return () => fixedDayMs;
+  const [fixedYear, fixedMonth] = fixedDayKey.split('-').map(Number);
+  return (cells) => getCalendarDayMs(fixedYear, month ? month(cells) : fixedMonth, day(cells));
 }
 
 /** Returns a function from a row's cells to epoch milliseconds, or to NaN. */

@@ -1,10 +1,10 @@
 import { MAX_IMPORT_ROWS } from '@barazda/core';
-import { getCellType, getDominantType } from '../cells/cellTypes.js';
+import { countValueCells, getCellType, getDominantType } from '../cells/cellTypes.js';
 import { getCellText, isEmptyCell, isEmptyRow } from '../cells/text.js';
 import { assertColumnCount, assertRowCount } from '../limits.js';
 import { findAgLeaderHeadings } from './agLeaderHeadings.js';
-import { findCellUnit, stripCellUnit } from './cellUnits.js';
-import { hasMeaning } from './columnNames.js';
+import { findUnitCellReader } from './cellUnits.js';
+import { findCoordinateReaders } from './coordinateCells.js';
 import { findDataStart, inferColumnTypes } from './findDataStart.js';
 import { splitHeading } from './headingUnits.js';
 import { readHeadings } from './readHeadings.js';
@@ -51,24 +51,38 @@ function readHeader(source, sample) {
   const headRows = sample.slice(0, HEAD_ROW_COUNT).map(({ cells }) => cells);
   const columnTypes = inferColumnTypes(sample.map(({ types }) => types));
   const header = readHeadings(headRows.slice(0, findDataStart(headRows, columnTypes)), columnTypes);
-  if (header.headings.some(({ label }) => label)) return header;
-  const dataRows = headRows.slice(header.startIndex).filter((cells) => cells.length > 0);
-  return { ...header, headings: findAgLeaderHeadings(dataRows) ?? header.headings };
+  // A first row with a damaged cell passes for a header, although it is mostly numbers.
+  const labels = header.headings.map(({ label }) => label);
+  if (labels.some(Boolean) && 2 * countValueCells(labels) < labels.length) return header;
+  const headings = findAgLeaderHeadings(
+    headRows.slice(header.startIndex).filter((cells) => cells.length > 0),
+  );
+  return headings
+    ? { ...header, headings, startIndex: header.startIndex - Math.sign(labels.length) }
+    : header;
 }
 
 function createColumn(index, heading, dataSample) {
   const filledRows = dataSample.filter(({ types }) => (types[index] ?? 'missing') !== 'missing');
-  const column = {
+  return {
     index,
     ...(heading ?? { label: '', name: '', unit: '' }),
     type: getDominantType(filledRows.map(({ types }) => types[index])),
     sampleCells: filledRows.map(({ cells }) => cells[index]),
   };
-  const cellUnit =
-    column.type === 'text' && !hasMeaning(column.name, 'depth') && findCellUnit(column.sampleCells);
-  if (!cellUnit) return column;
-  const sampleCells = column.sampleCells.map((cell) => stripCellUnit(cell, cellUnit));
-  return { ...column, type: 'number', unit: cellUnit, cellUnit, sampleCells };
+}
+
+/** Gives a `readCell(cells)` to each column whose numbers have to be worked out from the row. */
+function addCellReaders(columns, dataSample) {
+  const coordinateReaders = findCoordinateReaders(columns);
+  return columns.map((column) => {
+    const reader = coordinateReaders.get(column) ?? findUnitCellReader(column);
+    if (!reader) return column;
+    const sampleCells = dataSample
+      .filter(({ types }) => (types[column.index] ?? 'missing') !== 'missing')
+      .map(({ cells }) => reader.readCell(cells));
+    return { ...column, ...reader, type: 'number', sampleCells };
+  });
 }
 
 /** A table's `parts` and its `forEachRow(visitRow, columnIndexes?)` over all of them. */
@@ -94,12 +108,11 @@ function createTablePart({ rowCount, readRows }, startIndex) {
   return { rowCount: rowCount - startIndex, forEachRow };
 }
 
-function stripCellUnits(part, columns) {
+function applyCellReaders(part, columns) {
   if (columns.length === 0) return part;
   const forEachRow = (visitRow, columnIndexes) =>
     part.forEachRow((cells, line) => {
-      for (const { index, cellUnit } of columns)
-        cells[index] = stripCellUnit(cells[index], cellUnit);
+      for (const { index, readCell } of columns) cells[index] = readCell(cells);
       return visitRow(cells, line);
     }, columnIndexes);
   return { ...part, forEachRow };
@@ -118,12 +131,14 @@ export function createTable(source) {
   const widths = dataSample.map(({ cells }) => cells.length).sort((a, b) => a - b);
   const namedColumnCount = headings.findLastIndex(({ label }) => label) + 1;
   const typicalWidth = widths[Math.floor((widths.length - 1) * (namedColumnCount ? 0.5 : 0.9))];
-  const columns = Array.from(
+  const plainColumns = Array.from(
     { length: Math.max(namedColumnCount, typicalWidth ?? 0) },
     (_, index) => createColumn(index, headings[index], dataSample),
   );
+  for (const column of plainColumns) column.unit ||= source.columnUnits?.[column.index] ?? '';
+  const columns = addCellReaders(plainColumns, dataSample);
 
-  const columnsWithCellUnit = columns.filter(({ cellUnit }) => cellUnit);
+  const convertedColumns = columns.filter(({ readCell }) => readCell);
   const parts = source.parts ?? [createTablePart(source, startIndex)];
   return {
     name: source.name,
@@ -135,7 +150,7 @@ export function createTable(source) {
     namedColumnCount,
     titleLines,
     columns,
-    ...joinParts(parts.map((part) => stripCellUnits(part, columnsWithCellUnit))),
+    ...joinParts(parts.map((part) => applyCellReaders(part, convertedColumns))),
   };
 }
 

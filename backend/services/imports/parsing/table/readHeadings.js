@@ -6,6 +6,8 @@ import { findLegendUnit, isUnitText, splitHeading, stripBrackets } from './headi
 const MAX_HEADER_ROW_COUNT = 6;
 const MAX_HEADING_LENGTH = 300;
 const STRAY_ROW_PENALTY = 0.15;
+const COMMENT_PATTERN = /^((comments?|notes?|remarks?|megjegyzés|kommentar|bemerkung)(:|$)|\/\/)/i;
+const UNIT_ROW_LABEL_PATTERN = /^(-+|units?|mértékegység|einheit)$/i;
 const STATISTIC_PATTERN = /^(avg|aver|average|mean|min|max|sum|last|time|átlag|összeg)\.?$/i;
 
 const countFilledCells = (row) => row.filter(Boolean).length;
@@ -21,6 +23,13 @@ function isUnitRow(row, columnTypes) {
 function isSubheaderRow(row, columnTypes) {
   const dateCell = row[Math.max(0, columnTypes.indexOf('date'))] ?? '';
   return /^([#-]*|TS|depth|mélység)$|yy|éé|^[([]/i.test(dateCell) || isUnitRow(row, columnTypes);
+}
+
+/** A first column may be named "Note" too, but then familiar names follow. */
+function isCommentRow([first, ...rest]) {
+  return (
+    COMMENT_PATTERN.test(first) && !rest.some((cell) => hasAnyMeaning(cell) && !/ .* /.test(cell))
+  );
 }
 
 /** Names cover the data's columns, differ from each other and include familiar words. */
@@ -45,12 +54,17 @@ function findNameRowIndex(rows, columnTypes) {
   const usedIndexes = [...Array(columnCount).keys()].filter(
     (index) => columnTypes[index] !== 'missing',
   );
-  const candidates = [...rows.keys()].slice(-MAX_HEADER_ROW_COUNT).flatMap((index) => {
+  // Any number of lines of prose may follow the names.
+  const isProse = (row) => Boolean(row[0]) && countFilledCells(row) === 1 && usedIndexes.length > 1;
+  const rowIndexes = [...rows.keys()].filter((index) => !isProse(rows[index]));
+  const candidates = rowIndexes.slice(-MAX_HEADER_ROW_COUNT).flatMap((index) => {
     const nameScore = scoreNameRow(rows[index], usedIndexes);
     const namesDateColumn = rows[index].some(
       (cell, columnIndex) => columnTypes[columnIndex] === 'date' && hasMeaning(cell, 'timestamp'),
     );
-    const strayRows = rows.slice(index + 1).filter((row) => !isSubheaderRow(row, columnTypes));
+    const strayRows = rows
+      .slice(index + 1)
+      .filter((row) => !isProse(row) && !isSubheaderRow(row, columnTypes));
     return nameScore > 0
       ? { index, score: nameScore + namesDateColumn - STRAY_ROW_PENALTY * strayRows.length }
       : [];
@@ -92,9 +106,11 @@ export function readHeadings(rowsAboveData, columnTypes) {
   const textRows = rowsAboveData
     .map((cells) => cells.map((cell) => truncateText(getCellText(cell), MAX_HEADING_LENGTH)))
     .map(([first = '', ...rest]) => [first.replace(/^#+ ?(?=\S)/, ''), ...rest]);
-  const rows = textRows.filter(countFilledCells);
+  const filledRows = textRows.filter(countFilledCells);
+  const rows = filledRows.filter((row) => !isCommentRow(row));
   const nameRowIndex = findNameRowIndex(rows, columnTypes);
-  const rowsAbove = nameRowIndex < 0 ? rows : rows.slice(0, nameRowIndex);
+  const rowsAbove =
+    nameRowIndex < 0 ? filledRows : filledRows.slice(0, filledRows.indexOf(rows[nameRowIndex]));
   const titleLines = rowsAbove.map((row) => row.join(' ').trim());
   if (nameRowIndex < 0) return { headings: [], titleLines, startIndex: textRows.length };
 
@@ -115,7 +131,7 @@ export function readHeadings(rowsAboveData, columnTypes) {
     const isQualified = isMeasured && (STATISTIC_PATTERN.test(name) || !hasAnyMeaning(name));
     const qualifierLabel = (isQualified && qualifierRow[index]) || '';
     const qualifier = splitHeading(qualifierLabel);
-    const unitBelow = stripBrackets(unitRow?.[index] ?? '').replace(/^-+$/, '');
+    const unitBelow = stripBrackets(unitRow?.[index] ?? '').replace(UNIT_ROW_LABEL_PATTERN, '');
     return {
       label: `${qualifierLabel} ${labels[index]}`.trim(),
       name: `${qualifier.name} ${name}`.trim(),
