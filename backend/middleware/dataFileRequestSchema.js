@@ -10,6 +10,9 @@ import { documentIdSchema } from './documentIdSchema.js';
 
 const optionalIdSchema = documentIdSchema.optional().nullable();
 
+/** The path of a file within an uploaded archive. */
+export const filePathSchema = string().strict().max(1000);
+
 /** A file is an `uploadId`, or comes whole as `fileName` and `contentBase64`. */
 function createFileRequestSchema(idKeys) {
   return object({
@@ -34,6 +37,7 @@ export const fileRequestSchema = createFileRequestSchema(['uploadId']);
 export const dataFileRequestSchema = createFileRequestSchema(['uploadId', 'importId']).shape({
   fieldId: documentIdSchema,
   kind: string().oneOf(IMPORT_KINDS, 'invalidRequest').nullable(),
+  filePath: filePathSchema.nullable(),
   mapping: mappingSchema,
   deviceId: optionalIdSchema,
   sensorDevices: array(

@@ -5,6 +5,20 @@ function hasRole(field, uid, role) {
   return role === 'member' ? field.memberIds.includes(uid) : field.ownerId === uid;
 }
 
+const convertField = (id, field) => ({ ...field, id, boundary: JSON.parse(field.boundary) });
+
+/** Every field on which `caller` has `role`, as `requireFieldRole` returns it. */
+export async function listFieldsWithRole(caller, role) {
+  const { docs } = await collections
+    .fields()
+    .where('memberIds', 'array-contains', caller.uid)
+    .where('deleted', '==', false)
+    .get();
+  return docs
+    .map((document) => convertField(document.id, document.data()))
+    .filter((field) => hasRole(field, caller.uid, role));
+}
+
 /**
  * Returns the field, with its boundary parsed, if `caller` has `role` ('member' or 'owner') on it.
  * The owner is a member too. A deleted or unknown field is refused like someone else's.
@@ -20,5 +34,5 @@ export async function requireFieldRole(caller, fieldId, role, transaction) {
       `The caller does not have the role "${role}" on field ${fieldId}.`,
     );
   }
-  return { ...field, id: fieldId, boundary: JSON.parse(field.boundary) };
+  return convertField(fieldId, field);
 }

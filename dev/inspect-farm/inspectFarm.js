@@ -1,7 +1,6 @@
 import {
   DomainError,
   chooseCellSize,
-  computeAreaHa,
   computeCentroid,
   createMemoryLayerContext,
   getCell,
@@ -10,57 +9,28 @@ import {
   loadHarvests,
   loadLayer,
   measureCells,
-  outlineDatasets,
-  routeDatasets,
+  readPiece,
 } from '@barazda/core';
+import { groups, sum } from 'd3-array';
 import { parseBoundaryFile } from '../../backend/services/boundaries/parseBoundaryFile.js';
 import { findTimeZone } from '../../backend/services/fields/findTimeZone.js';
-import { parseDataFile } from '../../backend/services/imports/parsing/parseDataFile.js';
+import { matchPieces } from '../../backend/services/imports/batches/matchPieces.js';
+import { readBatchFiles } from '../../backend/services/imports/batches/readBatchFiles.js';
+import {
+  addNewFields,
+  routeBatchFiles,
+} from '../../backend/services/imports/batches/routeBatchFiles.js';
 
-async function readParcels(file) {
-  return (await parseBoundaryFile(file)).fields.filter(({ error }) => !error);
+async function readFields(boundaryFile) {
+  const parcels = (await parseBoundaryFile(boundaryFile)).fields.filter(({ error }) => !error);
+  const addTimeZone = async (parcel) => ({
+    ...parcel,
+    timeZone: await findTimeZone(computeCentroid(parcel.boundary)),
+  });
+  return Promise.all(parcels.map(addTimeZone));
 }
 
-/** Most data files have no boundaries, which is not an error. */
-async function readOwnParcels(file) {
-  try {
-    return await readParcels(file);
-  } catch (error) {
-    if (error instanceof DomainError) return [];
-    throw error;
-  }
-}
-
-/** Parses `files` as if they were uploaded to a field with `boundary`, or in UTC without one. */
-async function parseFiles(files, dayKey, boundary) {
-  const referencePosition = boundary && computeCentroid(boundary);
-  const timeZone = boundary ? await findTimeZone(referencePosition) : 'UTC';
-  const uploads = [];
-  for (const file of files) {
-    const mapping = dayKey ? { fixedDayKey: dayKey } : {};
-    uploads.push(await parseDataFile({ ...file, timeZone, referencePosition, mapping }));
-  }
-  return { uploads, timeZone };
-}
-
-async function readFarm({ files, boundaryFile, dayKey }) {
-  const parcels = boundaryFile
-    ? await readParcels(boundaryFile)
-    : (await Promise.all(files.map(readOwnParcels))).flat();
-  const parsed = await parseFiles(files, dayKey, parcels[0]?.boundary);
-  if (boundaryFile || parcels.length > 0) return { ...parsed, parcels };
-
-  const outlines = outlineDatasets(parsed.uploads.flatMap(({ datasets }) => datasets));
-  // A Sensor layer shows one day, which depends on the zone. A whole operation does not.
-  const needsTimeZone = outlines.length > 0 && parsed.uploads.some(({ kind }) => kind === 'sensor');
-  return {
-    ...(needsTimeZone ? await parseFiles(files, dayKey, outlines[0]) : parsed),
-    parcels: outlines.map((boundary, index) => ({ name: `Field ${index + 1}`, boundary })),
-  };
-}
-
-function createField({ name, boundary, cellSizeM }, timeZone, preferredSizeM = cellSizeM) {
-  const areaHa = computeAreaHa(boundary);
+function createField({ name, boundary, areaHa, timeZone, cellSizeM }, preferredSizeM = cellSizeM) {
   const validCellSizesM = listValidCellSizes(boundary);
   return {
     name,
@@ -106,27 +76,44 @@ async function describeField(field, files) {
 }
 
 /** Imports `files` of `{ bytes, fileName }` in memory, and describes the fields that get data. */
-export async function inspectFarm({ cellSizeM, ...inputs }) {
-  const { uploads, timeZone, parcels } = await readFarm(inputs);
-  const fields = parcels
-    .map((parcel) => createField(parcel, timeZone, cellSizeM))
-    .filter((field) => field.cellSizeM);
-  const routedUploads = uploads.map(({ kind, datasets }) => ({
-    kind,
-    ...routeDatasets(datasets, fields),
-  }));
+export async function inspectFarm({ files: uploads, boundaryFile, cellSizeM, dayKey }) {
+  const givenFields = boundaryFile ? await readFields(boundaryFile) : [];
+  const [homeField] = givenFields;
+  const parsedFiles = await readBatchFiles(uploads, {
+    getMapping: () => dayKey && { fixedDayKey: dayKey },
+    timeZone: homeField?.timeZone ?? 'UTC',
+    referencePosition: homeField && computeCentroid(homeField.boundary),
+  });
+  const refusedFiles = parsedFiles.filter(({ error }) => error);
+  if (parsedFiles.every(({ datasets }) => datasets.length === 0)) {
+    throw (
+      refusedFiles[0]?.error ?? new DomainError('noDataRows', 'The files have only boundaries.')
+    );
+  }
+
+  const fields = (boundaryFile ? givenFields : await addNewFields(parsedFiles, [])).map((field) =>
+    createField(field, cellSizeM),
+  );
+  const files = routeBatchFiles(parsedFiles, fields);
+  const pieces = await matchPieces(files, () => []);
   const descriptions = [];
-  for (const [index, field] of fields.entries()) {
-    const files = routedUploads
-      .map(({ kind, datasetsByField }) => ({ kind, datasets: datasetsByField[index] }))
-      .filter(({ datasets }) => datasets.length > 0);
-    if (files.length > 0) descriptions.push(await describeField(field, files));
+  for (const field of fields) {
+    const imports = groups(
+      pieces.filter((piece) => piece.field === field),
+      ({ file }) => file,
+    ).map(([file, filePieces]) => ({
+      kind: file.result.kind,
+      fileName: file.name,
+      datasets: filePieces.map(readPiece),
+    }));
+    if (imports.length > 0) descriptions.push(await describeField(field, imports));
   }
   return {
-    unmatchedRowCount: routedUploads.reduce((total, upload) => total + upload.unmatchedRowCount, 0),
-    ambiguities: uploads.flatMap(({ ambiguities }) =>
-      ambiguities.map(({ reason }) => ({ reason })),
-    ),
+    unmatchedRowCount: sum(files, ({ unmatchedRowCount }) => unmatchedRowCount),
+    ambiguities: files
+      .flatMap(({ result, draft }) => (result ? draft.ambiguities : []))
+      .map(({ reason }) => ({ reason })),
+    refusedFiles: refusedFiles.map(({ path, error }) => ({ path, reason: error.reason })),
     fields: descriptions,
   };
 }

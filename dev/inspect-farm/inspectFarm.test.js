@@ -39,5 +39,8 @@ test('with boundaries, only the fields that receive rows are listed', async () =
   const [{ name, areaHa, cells, layers }] = fields;
   assert.deepEqual([fields.length, name, cells.length, unmatchedRowCount], [1, 'West', 30, 2000]);
   assert.equal(cells.reduce((total, cell) => total + cell.areaHa, 0).toFixed(6), areaHa.toFixed(6));
-  assert.deepEqual(layers[0].values, Array(30).fill(6));
+  assert.deepEqual(
+    layers[0].values.map((value) => value && Math.round(value)),
+    Array(6).fill([null, 6, 6, 6, 6]).flat(),
+  );
 });

@@ -32,3 +32,10 @@ export async function startTestUpload(user, content, fileName = 'logger.csv') {
     });
   return { ...upload, sendPart };
 }
+
+/** Uploads all of `content`, and returns its `uploadId`. */
+export async function uploadTestFile(user, content, fileName) {
+  const { uploadId, missingPartIndexes, sendPart } = await startTestUpload(user, content, fileName);
+  for (const partIndex of missingPartIndexes) await sendPart(partIndex);
+  return uploadId;
+}

@@ -16,6 +16,13 @@ export function computeImportId({ fieldId, kind, mapping }, content) {
   return `import_${hash.update(content).digest('hex').slice(0, 32)}`;
 }
 
+/** Identifies an opened file's table in any upload. A dated machine log is known by its rows instead. */
+export function computeFileHash({ unit, mapping }) {
+  if (['isoxml', 'shapefile'].includes(unit.format) && !mapping.fixedDayKey) return null;
+  const sheetName = unit.format === 'workbook' ? mapping.tableName.split('/').at(-1) : '';
+  return unit.readHash() + sheetName;
+}
+
 /** Version 1 took files up to this size and stored no hash, but its ids were made from the bytes. */
 const MAX_VERSION_1_BYTES = 10 * 2 ** 20;
 

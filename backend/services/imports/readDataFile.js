@@ -1,13 +1,19 @@
+import { posix } from 'node:path';
 import { DomainError, computeCentroid, listSensorDevices } from '@barazda/core';
 import { createHttpsError } from '../../middleware/createHttpsError.js';
+import { listFileUnits } from '../files/index.js';
 import { loadRequestFile } from '../uploads/index.js';
 import { findSameFileImports } from './importIdentity.js';
 import { openDataFile } from './parsing/openDataFile.js';
-import { restrictTableToField } from './parsing/table/restrictTableToField.js';
+import { restrictTableToField, restrictTableToImport } from './restrictTable.js';
 import { findCallerMapping, loadFieldImports } from './storage/index.js';
 
 export const canEditRecord = (caller, field, { createdBy }) =>
   [createdBy, field.ownerId].includes(caller.uid);
+
+/** Every ISOXML export calls its file TASKDATA.XML, so that one has the name of its upload. */
+export const getUnitName = ({ path, format }, uploadName) =>
+  path && format !== 'isoxml' ? posix.basename(path) : uploadName;
 
 function requireEditedImport({ caller, field, imports, importId }) {
   const record = imports.find(({ id }) => id === importId);
@@ -35,11 +41,17 @@ function mergeMappings({ columns, ...stored }, changes) {
 /** The options that read an import's file again. Only its uploader sees rows of other fields. */
 function getRereadOptions({ caller, field, editedImport, mapping: changes }) {
   const stored = JSON.parse(editedImport.mapping);
-  if (editedImport.createdBy === caller.uid) return { mapping: mergeMappings(stored, changes) };
+  const isUploader = editedImport.createdBy === caller.uid;
+  if (isUploader && !editedImport.isRouted) return { mapping: mergeMappings(stored, changes) };
   const uploaderMapping = JSON.parse(editedImport.uploaderMapping ?? editedImport.mapping);
   return {
     mapping: mergeMappings(stored, { ...changes, tableName: stored.tableName }),
-    restrictTable: (table) => restrictTableToField(table, uploaderMapping, field.boundary),
+    async restrictTable(wholeTable) {
+      const table = isUploader
+        ? wholeTable
+        : await restrictTableToField(wholeTable, uploaderMapping, field.boundary);
+      return editedImport.isRouted ? restrictTableToImport(table, editedImport, field) : table;
+    },
   };
 }
 
@@ -65,7 +77,7 @@ export async function readDataFile({ caller, field, request, keepsUnknownUnits }
   const { imports, deviceRecords } = await loadFieldImports(field.id);
   const { importId, mapping, sensorDevices } = request;
   const editedImport = importId ? requireEditedImport({ caller, field, imports, importId }) : null;
-  const content = await loadRequestFile(
+  const upload = await loadRequestFile(
     editedImport?.createdBy ?? caller.uid,
     editedImport ?? request,
   );
@@ -73,9 +85,12 @@ export async function readDataFile({ caller, field, request, keepsUnknownUnits }
   const devices = listSensorDevices(imports, deviceRecords);
   const deviceId = request.deviceId ?? sensorDevices?.find((choice) => choice.deviceId)?.deviceId;
   const device = devices.find(({ id }) => id === deviceId);
+  const { filePath } = editedImport ?? request;
+  const unit = filePath ? listFileUnits(upload).find(({ path }) => path === filePath) : undefined;
   const file = await openDataFile({
-    bytes: content.bytes,
-    fileName: content.fileName,
+    unit,
+    bytes: upload.bytes,
+    fileName: getUnitName(unit ?? {}, upload.fileName),
     timeZone: field.timeZone,
     referencePosition: computeCentroid(field.boundary),
     keepsUnknownUnits,
@@ -86,6 +101,8 @@ export async function readDataFile({ caller, field, request, keepsUnknownUnits }
           findSavedMapping: (format) => findSavedMapping({ caller, imports, device }, format),
         }),
   });
+  const uploadName = upload.fileName;
+  const content = { ...upload, uploadName, fileName: getUnitName(file.unit, uploadName) };
   const sameFileImports = editedImport
     ? [editedImport]
     : findSameFileImports(imports, content, file.mapping);

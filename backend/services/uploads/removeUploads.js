@@ -26,6 +26,7 @@ export async function removeUnusedUpload(uploadId, uploaderId) {
   });
   if (!isUnused) return;
   await deleteMatches(queryParts(uploadId));
+  await collections.importBatches().doc(uploadId).delete();
   await reference.delete();
 }
 

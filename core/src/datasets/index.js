@@ -7,7 +7,7 @@ export {
   summarizeValues,
 } from './createDataset.js';
 export { addImportEvents, createImportEvent } from './importEvents.js';
-export { getDefaultDeviceName, listSensorDevices } from './listDatasets.js';
+export { getDefaultDeviceName, listDatasets, listSensorDevices } from './listDatasets.js';
 export { loadDeviceValues, loadMetricReadings, loadRows } from './loadRows.js';
 export {
   buildMetricCatalog,
@@ -16,5 +16,5 @@ export {
   summarizeMetric,
 } from './metricCatalog.js';
 export { findMetricChunks, getMetricVersion } from './metricSlices.js';
-export { createMemoryImports, packDatasets } from './packDatasets.js';
+export { createMemoryImports, findFirstRow, packDatasets } from './packDatasets.js';
 export { parseImportRecord } from './parseImportRecord.js';

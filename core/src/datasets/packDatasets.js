@@ -29,7 +29,7 @@ function createSliceReader(times) {
     selectValues(values, indexes.slice(startIndex, endIndex));
 }
 
-function computeValueDayRuns(times, values, timeZone) {
+export function computeValueDayRuns(times, values, timeZone) {
   const stepTimes = [];
   for (let index = 0, lastStep = NaN; index < times.length; index++) {
     const step = Math.floor(Math.round(times[index]) / DAY_BOUNDARY_STEP_MS);
@@ -49,6 +49,17 @@ function describeColumn({ values, ...column }, times, timeZone) {
     ...(count > 0 && !column.categories && statistics),
     ...(count < times.length && { dayRuns: computeValueDayRuns(times, values, timeZone) }),
   };
+}
+
+/** The earliest row that has a position, by which another export of the same job is recognised. */
+export function findFirstRow({ times, longitudes, latitudes }) {
+  let first = -1;
+  for (let row = 0; row < times.length; row++) {
+    if ((first < 0 || times[row] < times[first]) && !Number.isNaN(longitudes[row])) first = row;
+  }
+  return first < 0
+    ? null
+    : { timeMs: times[first], position: [longitudes[first], latitudes[first]] };
 }
 
 function packDataset(dataset, timeZone, chunks) {
@@ -79,6 +90,7 @@ function packDataset(dataset, timeZone, chunks) {
 
   return {
     ...properties,
+    firstRow: findFirstRow(dataset),
     dayRuns: computeValueDayRuns(times, times, timeZone),
     ...(dataset.isStationary && { timeRuns: computeTimeRuns(sortedTimes.map(Math.round)) }),
     columns: columns.map((column) => describeColumn(column, times, timeZone)),

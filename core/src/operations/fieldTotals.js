@@ -1,5 +1,4 @@
 import { maxIndex, merge, sum } from 'd3-array';
-import { selectDatasetRows } from '../datasets/index.js';
 import { getBoundaryTest } from '../grid/index.js';
 import { getMarginTest } from '../grid/marginTest.js';
 import { createFlags, sumValues } from './arrays.js';
@@ -31,17 +30,14 @@ function computeShare({ amounts, areasHa }, rowFlags) {
 }
 
 /**
- * Divides a dataset among `pieces` of `{ boundary, rowIndexes }`, one for each field that has rows
- * of it. Returns each piece's dataset, whose `totalsShare` has its fractions `{ amount, area }` of
- * the task's `totals`. A task that belongs to one field leaves null for the others.
+ * Shares a task's `totals` among its `pieces` of `{ boundary, rowIndexes }`, one for each field that
+ * has rows of it. Returns the pieces with their `totalsShare`, the fractions `{ amount, area }`, or
+ * one piece with all of their rows if the task belongs to one field.
  */
-export function splitDataset(dataset, pieces) {
-  const selectRows = ({ rowIndexes }) =>
-    rowIndexes.length === dataset.rowCount ? dataset : selectDatasetRows(dataset, rowIndexes);
+export function divideTotals(dataset, pieces) {
   const [rateColumn] = listRateColumns(dataset);
   const isDivided = pieces.some(({ rowIndexes }) => rowIndexes.length < dataset.rowCount);
-  if (!isDivided || !dataset.totals || !rateColumn || !dataset.bounds)
-    return pieces.map(selectRows);
+  if (!isDivided || !dataset.totals || !rateColumn || !dataset.bounds) return pieces;
 
   const measures = measureRows(dataset, rateColumn);
   const shares = pieces.map(({ rowIndexes }) => {
@@ -54,10 +50,10 @@ export function splitDataset(dataset, pieces) {
     computeShare(measures, flagRows(dataset, getMarginTest(mainPiece.boundary))).amount <
     WHOLE_TASK_SHARE
   ) {
-    return pieces.map((piece, index) => ({ ...selectRows(piece), totalsShare: shares[index] }));
+    return pieces.map((piece, index) => ({ ...piece, totalsShare: shares[index] }));
   }
   const rowIndexes = Int32Array.from(merge(pieces.map((piece) => piece.rowIndexes))).sort();
-  return pieces.map((piece) => (piece === mainPiece ? selectRows({ rowIndexes }) : null));
+  return [{ ...mainPiece, rowIndexes }];
 }
 
 function sumByLabels({ columns, amounts, areasHa, moistures }, countedFlags) {

@@ -1,7 +1,7 @@
 export { CLEANING_RULES } from './cleaning/reasons.js';
 export { listCleaningSettings, parseDisabledRules } from './cleaning/settings.js';
 export { describeOperation } from './describeOperation.js';
-export { computeDatasetTotals, splitDataset } from './fieldTotals.js';
+export { computeDatasetTotals } from './fieldTotals.js';
 export { computeFigures } from './figures.js';
 export { addDerivedYield } from './measureRows.js';
 export * from './seasonBushels.js';

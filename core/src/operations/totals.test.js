@@ -4,11 +4,12 @@ import { range } from 'd3-array';
 import { convertRowsToDataset } from '../../../test/fakes/simulateHarvest.js';
 import { assertClose, createPassRows, createRectangle } from '../../../test/support/passRows.js';
 import { buildGrid, measureCells } from '../grid/index.js';
+import { selectDatasetRows } from '../datasets/index.js';
+import { divideTotals } from './fieldTotals.js';
 import {
   addDerivedYield,
   computeDatasetTotals,
   computeFigures,
-  splitDataset,
   summarizeOperation,
 } from './index.js';
 
@@ -176,15 +177,14 @@ describe("the machine's totals", () => {
         { boundary, rowIndexes: range(2000) },
         { boundary: createRectangle(200, 400), rowIndexes: range(2000, dataset.rowCount) },
       ];
-      return splitDataset(dataset, pieces).flatMap((piece, index) => {
-        const { amount = 0, areaHa = 0 } = piece
-          ? computeDatasetTotals(piece, pieces[index].boundary)
-          : {};
+      return divideTotals(dataset, pieces).flatMap(({ rowIndexes, totalsShare, ...piece }) => {
+        const rows = { ...selectDatasetRows(dataset, rowIndexes), totalsShare };
+        const { amount, areaHa } = computeDatasetTotals(rows, piece.boundary);
         return [amount, areaHa];
       });
     };
     assertClose(listShares(40), [22, 4.2, 44, 4.2]);
-    assertClose(listShares(21), [66, 8.4, 0, 0]);
+    assertClose(listShares(21), [66, 8.4]);
   });
 });
 

@@ -1,1 +1,2 @@
+export { getPositionKey } from './columns.js';
 export { createReadingsTemplate } from './createReadingsTemplate.js';

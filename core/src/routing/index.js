@@ -1,2 +1,5 @@
-export { outlineDatasets } from './outlineDatasets.js';
-export { routeDatasets } from './routeDatasets.js';
+export { describePiece, findCropName } from './describePiece.js';
+export { listJobs } from './listJobs.js';
+export { matchEarlierData } from './matchEarlierData.js';
+export { proposeFields } from './proposeFields.js';
+export { readPiece, routeDatasets } from './routeDatasets.js';

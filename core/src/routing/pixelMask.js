@@ -16,11 +16,15 @@ function mergeSortedRuns(runs, padding) {
 }
 
 function intersectRuns(runs, otherRuns, inset) {
-  return runs.flatMap(([start, end]) =>
-    otherRuns
-      .map((run) => [Math.max(start, run[0] + inset), Math.min(end, run[1] - inset)])
-      .filter((run) => run[0] < run[1]),
-  );
+  const shared = [];
+  for (let index = 0, otherIndex = 0; index < runs.length && otherIndex < otherRuns.length;) {
+    const start = Math.max(runs[index][0], otherRuns[otherIndex][0] + inset);
+    const end = Math.min(runs[index][1], otherRuns[otherIndex][1] - inset);
+    if (start < end) shared.push([start, end]);
+    if (end === runs[index][1]) index++;
+    else otherIndex++;
+  }
+  return shared;
 }
 
 /** The `[rowOffset, halfWidth]` of each row of a disc. */

@@ -1,86 +1,147 @@
-import { cross, range, sort, sum } from 'd3-array';
-import { computeAreaHa, computeBounds } from '../geometry/index.js';
-import { getBoundaryTest } from '../grid/index.js';
+import { bisectRight, extent, groups, sort, sum } from 'd3-array';
+import { selectDatasetRows } from '../datasets/index.js';
+import { computeAreaHa } from '../geometry/index.js';
 import { getMarginTest } from '../grid/marginTest.js';
-import { splitDataset } from '../operations/index.js';
+import { divideTotals } from '../operations/fieldTotals.js';
+import { MAX_GAP_DAYS } from '../operations/listOperations.js';
+import { DAY_MS } from '../time/index.js';
+import { isMachineJob } from './describePiece.js';
+import { NO_FIELD, createFieldIndex, getWorkFlags, listRowIndexes } from './locateRows.js';
 
-const NO_FIELD = -1;
-const TILES_PER_DEGREE = 200;
+/** A machine that only turns on a neighbour's ground stays near its own field, briefly and rarely. */
+const TURNS = { minNearShare: 0.9, maxVisitMs: 45_000, maxRelativeDensity: 0.2 };
+/** Fewer rows are samples, each of which belongs where it was taken. */
+const MIN_TURNING_ROW_COUNT = 200;
 
-const getTileIndex = (degrees) => Math.floor(degrees * TILES_PER_DEGREE);
-const getTileKey = (column, row) => column * 180 * TILES_PER_DEGREE + row;
+const normalizeName = (name) => name?.trim().toLowerCase() || null;
 
-/** Returns `findFieldIndex(lon, lat)`. Where fields overlap, the smaller one gets the position. */
-function createFieldIndex(fields) {
-  const entriesByTile = new Map();
-  for (const fieldIndex of sort(fields.keys(), (index) => computeAreaHa(fields[index].boundary))) {
-    const { boundary } = fields[fieldIndex];
-    const entry = { fieldIndex, isInside: getBoundaryTest(boundary) };
-    const [west, south, east, north] = computeBounds(boundary).map(getTileIndex);
-    for (const key of cross(range(west, east + 1), range(south, north + 1), getTileKey)) {
-      entriesByTile.set(key, [...(entriesByTile.get(key) ?? []), entry]);
-    }
+/** The field that contains each row, and the working rows and visits of each field that has any. */
+function listVisitedFields(dataset, fields, findFieldIndex) {
+  const { rowCount, times, longitudes, latitudes } = dataset;
+  const { workFlags } = getWorkFlags(dataset);
+  const fieldIndexes = new Int32Array(rowCount);
+  const visitedFields = [];
+  for (let row = 0; row < rowCount; row++) {
+    const fieldIndex = findFieldIndex(longitudes[row], latitudes[row]);
+    fieldIndexes[row] = fieldIndex;
+    if (fieldIndex === NO_FIELD) continue;
+    visitedFields[fieldIndex] ??= {
+      fieldIndex,
+      boundary: fields[fieldIndex].boundary,
+      workRows: [],
+      visitCount: 0,
+      durationMs: 0,
+    };
+    const visited = visitedFields[fieldIndex];
+    if (workFlags[row]) visited.workRows.push(row);
+    if (fieldIndexes[row - 1] !== fieldIndex) visited.visitCount++;
+    else if (workFlags[row]) visited.durationMs += Math.abs(times[row] - times[row - 1]);
   }
-  return (lon, lat) =>
-    entriesByTile
-      .get(getTileKey(getTileIndex(lon), getTileIndex(lat)))
-      ?.find((entry) => entry.isInside(lon, lat))?.fieldIndex ?? NO_FIELD;
+  return { fieldIndexes, visitedFields: visitedFields.filter(({ workRows }) => workRows.length) };
 }
 
-/** The indexes of the dataset's rows for each field. */
-function assignRows({ rowCount, longitudes, latitudes, fieldReference }, fields, findFieldIndex) {
-  const containingIndexes = new Int32Array(rowCount);
-  const insideCounts = new Uint32Array(fields.length);
-  for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
-    const fieldIndex = findFieldIndex(longitudes[rowIndex], latitudes[rowIndex]);
-    containingIndexes[rowIndex] = fieldIndex;
-    if (fieldIndex !== NO_FIELD) insideCounts[fieldIndex]++;
-  }
+function hasOnlyTurns({ longitudes, latitudes }, visited, worked, isReferenced) {
+  const getDensity = ({ workRows, boundary }) => workRows.length / computeAreaHa(boundary);
+  const isBrief =
+    visited.durationMs / visited.visitCount <= TURNS.maxVisitMs &&
+    getDensity(visited) < TURNS.maxRelativeDensity * getDensity(worked);
+  if (worked.workRows.length < MIN_TURNING_ROW_COUNT || !(isBrief || isReferenced)) return false;
+  const isNear = getMarginTest(worked.boundary);
+  const nearCount = sum(visited.workRows, (row) => isNear(longitudes[row], latitudes[row]));
+  return nearCount >= TURNS.minNearShare * visited.workRows.length;
+}
 
-  const referencedIndex =
-    fields.length === 1 ? 0 : fields.findIndex(({ name }) => name && name === fieldReference?.name);
-  const enteredFields = sort(
-    range(fields.length).filter((fieldIndex) => insideCounts[fieldIndex] > 0),
-    (fieldIndex) => (fieldIndex === referencedIndex ? -Infinity : -insideCounts[fieldIndex]),
-  ).map((fieldIndex) => ({ fieldIndex, isNear: getMarginTest(fields[fieldIndex].boundary) }));
-  const findOutsideFieldIndex = (lon, lat) =>
-    Number.isNaN(lon)
-      ? referencedIndex
-      : (enteredFields.find(({ isNear }) => isNear(lon, lat))?.fieldIndex ?? NO_FIELD);
-
-  const rowIndexesByField = fields.map(() => []);
-  for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
-    const fieldIndex =
-      containingIndexes[rowIndex] === NO_FIELD
-        ? findOutsideFieldIndex(longitudes[rowIndex], latitudes[rowIndex])
-        : containingIndexes[rowIndex];
-    if (fieldIndex !== NO_FIELD) rowIndexesByField[fieldIndex].push(rowIndex);
+function groupRowIndexes(fieldIndexes, workedFields) {
+  const counts = new Int32Array(Math.max(0, ...workedFields.map((item) => item.fieldIndex)) + 1);
+  for (const fieldIndex of fieldIndexes) if (fieldIndex !== NO_FIELD) counts[fieldIndex]++;
+  const groups = Array.from(counts, (count) => new Int32Array(count));
+  for (let row = fieldIndexes.length - 1; row >= 0; row--) {
+    const fieldIndex = fieldIndexes[row];
+    if (fieldIndex !== NO_FIELD) groups[fieldIndex][--counts[fieldIndex]] = row;
   }
-  return rowIndexesByField;
+  return workedFields.map(({ fieldIndex, boundary }) => ({
+    fieldIndex,
+    boundary,
+    rowIndexes: groups[fieldIndex],
+  }));
+}
+
+/** A machine's table can hold several years of one field, and each of them is a job of its own. */
+function splitAtLongGaps(piece, { times }) {
+  const maxGapMs = (MAX_GAP_DAYS + 1) * DAY_MS;
+  const [firstMs, lastMs] = extent(piece.rowIndexes, (row) => times[row]);
+  if (lastMs - firstMs <= maxGapMs) return [piece];
+  const startTimes = Float64Array.from(piece.rowIndexes, (row) => times[row])
+    .sort()
+    .filter((timeMs, index, sorted) => timeMs - sorted[index - 1] > maxGapMs);
+  return groups(piece.rowIndexes, (row) => bisectRight(startTimes, times[row])).map(
+    ([, rowIndexes]) => ({ ...piece, rowIndexes }),
+  );
+}
+
+function routePoints(dataset, fields, findFieldIndex) {
+  const { rowCount, longitudes, latitudes, fieldReference } = dataset;
+  const { fieldIndexes, visitedFields } = listVisitedFields(dataset, fields, findFieldIndex);
+  // The terminal and the app need not call a field the same, so a reference means the main field.
+  const workedFields = [];
+  for (const visited of sort(visitedFields, ({ workRows }) => -workRows.length)) {
+    const isTurningGround = (worked, rank) =>
+      hasOnlyTurns(dataset, visited, worked, rank === 0 && Boolean(fieldReference));
+    if (!workedFields.some(isTurningGround)) workedFields.push(visited);
+  }
+  if (workedFields.length === 0) return [];
+
+  const workedByIndex = new Map(workedFields.map((worked) => [worked.fieldIndex, worked]));
+  let [current] = workedFields;
+  for (let row = 0; row < rowCount; row++) {
+    if (fieldIndexes[row] === current.fieldIndex) continue;
+    const isNear = ({ boundary }) =>
+      Number.isNaN(longitudes[row]) || getMarginTest(boundary)(longitudes[row], latitudes[row]);
+    const worked =
+      workedByIndex.get(fieldIndexes[row]) ??
+      (isNear(current) ? current : workedFields.find(isNear));
+    fieldIndexes[row] = worked?.fieldIndex ?? NO_FIELD;
+    current = worked ?? current;
+  }
+  const pieces = groupRowIndexes(fieldIndexes, workedFields);
+  if (dataset.totals) return divideTotals(dataset, pieces);
+  const isMachineTable = isMachineJob(dataset) && !dataset.taskKey;
+  return isMachineTable ? pieces.flatMap((piece) => splitAtLongGaps(piece, dataset)) : pieces;
+}
+
+function routeByName(dataset, fields) {
+  const name = normalizeName(dataset.fieldReference?.name);
+  const fieldIndex = [
+    fields.findIndex((field) => name && normalizeName(field.name) === name),
+    fields.findIndex(({ isPreferred }) => isPreferred || fields.length === 1),
+  ].find((index) => index >= 0);
+  return fieldIndex === undefined ? [] : [{ fieldIndex, rowIndexes: listRowIndexes(dataset) }];
 }
 
 /**
- * Divides `datasets` among `fields` of `{ name, boundary }`. A row goes to the field that contains
- * it, or else to one within 30 m that its dataset entered. A row without a position goes to the
- * field that its dataset names, or to the only field. A task's totals follow its flow, as
- * `splitDataset` describes. `datasetsByField` follows `fields`.
+ * Divides `datasets` among `fields` of `{ name, boundary, isPreferred? }`, as pieces of
+ * `{ dataset, field, rowIndexes, totalsShare? }`. A row goes to the worked field that contains it,
+ * or else to one within 30 m. A dataset without positions goes to the field that it names, or else
+ * to the preferred or only one.
  */
 export function routeDatasets(datasets, fields) {
   const findFieldIndex = createFieldIndex(fields);
-  const datasetsByField = fields.map(() => []);
-  let unmatchedRowCount = 0;
-  for (const dataset of datasets) {
-    const pieces = assignRows(dataset, fields, findFieldIndex)
-      .map((rowIndexes, fieldIndex) => ({
-        fieldIndex,
-        boundary: fields[fieldIndex].boundary,
-        rowIndexes,
-      }))
-      .filter(({ rowIndexes }) => rowIndexes.length > 0);
-    unmatchedRowCount += dataset.rowCount - sum(pieces, ({ rowIndexes }) => rowIndexes.length);
-    splitDataset(dataset, pieces).forEach((piece, index) => {
-      if (piece) datasetsByField[pieces[index].fieldIndex].push(piece);
-    });
-  }
-  return { datasetsByField, unmatchedRowCount };
+  return datasets.flatMap((dataset) =>
+    (dataset.bounds ? routePoints : routeByName)(dataset, fields, findFieldIndex).map(
+      ({ fieldIndex, boundary, ...piece }) => ({ dataset, field: fields[fieldIndex], ...piece }),
+    ),
+  );
+}
+
+/** The dataset of a piece. It copies the piece's rows, so callers hold one at a time. */
+export function readPiece({ dataset, rowIndexes, totalsShare, maskKeys }) {
+  const isWhole = rowIndexes.length === dataset.rowCount;
+  const rows = isWhole ? dataset : selectDatasetRows(dataset, rowIndexes);
+  // One sample in a field is still a part of a survey, and not a fixed device.
+  return {
+    ...rows,
+    ...maskKeys,
+    isStationary: dataset.isStationary,
+    ...(totalsShare && { totalsShare }),
+  };
 }

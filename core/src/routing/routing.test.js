@@ -10,7 +10,7 @@ import {
   createPolygon,
   validateBoundary,
 } from '../index.js';
-import { outlineDatasets, routeDatasets } from './index.js';
+import { proposeFields, routeDatasets } from './index.js';
 
 const frame = createLocalFrame([20.2, 47.1]);
 
@@ -52,12 +52,26 @@ const FIELDS = [
 ];
 
 function routeRows(dataset) {
-  const { datasetsByField, unmatchedRowCount } = routeDatasets([dataset], FIELDS);
-  return [
-    ...datasetsByField.map(([routed]) => [...(routed?.columns[0].values ?? [])]),
-    unmatchedRowCount,
-  ];
+  const pieces = routeDatasets([dataset], FIELDS);
+  const rowLists = FIELDS.map((field) => [
+    ...(pieces.find((piece) => piece.field === field)?.rowIndexes ?? []),
+  ]);
+  return [...rowLists, dataset.rowCount - rowLists.flat().length];
 }
+
+const listProposals = (datasets, fields = []) =>
+  proposeFields([{ datasets, parcels: [], getTitle: () => null }], fields, String).slice(
+    fields.length,
+  );
+
+const outlineDatasets = (datasets) => listProposals(datasets).map(({ boundary }) => boundary);
+
+/** East-west passes 10 m apart from `westM` to `eastM`, there and back. */
+const listRowPoints = (westM, eastM, northM = 100) =>
+  range(5, northM, 10).flatMap((y, pass) => {
+    const points = range(westM + 1, eastM, 2).map((x) => [x, y]);
+    return pass % 2 ? points.reverse() : points;
+  });
 
 test('rows go to the field that contains them, and turns to a field that was entered', () => {
   const points = [
@@ -111,4 +125,34 @@ test('scattered samples and a single probe get one boundary around them', () => 
     assert.ok(computeAreaHa(outlines[0]) < 45);
   }
   assert.deepEqual(outlineDatasets([createTrack([null])]), []);
+});
+
+test('turns on a neighbour’s ground stay with the worked field, and passes there do not', () => {
+  const countRows = (points) => routeRows(createTrack(points)).map((rows) => rows.length ?? rows);
+  assert.deepEqual(countRows(listRowPoints(0, 320)), [1600, 0, 0, 0]);
+  const edgePass = range(1, 300, 2).map((y) => [315, y]);
+  assert.deepEqual(countRows([...listRowPoints(0, 300), ...edgePass]), [1500, 150, 0, 0]);
+});
+
+test('adjacent ground is one field unless the tasks or a column name different ones', () => {
+  const halves = [listRowPoints(0, 300), listRowPoints(300, 500)];
+  const describeProposals = (datasets) =>
+    listProposals(datasets).map(({ name, areaHa }) => `${name} ${Math.round(areaHa)}`);
+  const createTasks = (...names) =>
+    halves.map((points, id) => createTrack(points, { fieldReference: { id, name: names[id] } }));
+  assert.deepEqual(describeProposals(halves.map((points) => createTrack(points))), ['1 5']);
+  assert.deepEqual(describeProposals(createTasks('A', 'B')), ['A 3', 'B 2']);
+  assert.deepEqual(describeProposals(createTasks('A', 'A')), ['A 3', 'A (2) 2']);
+
+  const table = createTrack(halves.flat());
+  const values = Float32Array.from(halves.flat(), ([x]) => Number(x > 300));
+  table.columns.push({ name: 'Tábla', unit: '', categories: ['A', 'B'], values });
+  assert.deepEqual(describeProposals([table]), ['A 3', 'B 2']);
+});
+
+test('only work beyond the known fields is proposed, and their headlands are not', () => {
+  const listAreas = (...pointLists) =>
+    listProposals([createTrack(pointLists.flat())], FIELDS).map(({ areaHa }) => Math.round(areaHa));
+  assert.deepEqual(listAreas(listRowPoints(-26, 300)), []);
+  assert.deepEqual(listAreas(listRowPoints(0, 300), listRowPoints(-400, -200)), [2]);
 });

@@ -1,5 +1,6 @@
 import { DomainError } from '@barazda/core';
-import { collections } from '../../../models/collections.js';
+import { listFieldsWithRole } from '../../../middleware/requireFieldRole.js';
+import { answerBushelQuestion } from '../fileSeasons.js';
 import { hasSameMapping } from '../importIdentity.js';
 import { applyFixedPosition } from '../parsing/parseDataFile.js';
 import { extractDatasets } from '../parsing/rows/extractDatasets.js';
@@ -13,24 +14,8 @@ import { summarizeDataFile } from './summarizeDataFile.js';
 
 const EXAMPLE_COUNT = 3;
 
-async function loadOtherFields(caller, fieldId) {
-  const snapshot = await collections
-    .fields()
-    .where('memberIds', 'array-contains', caller.uid)
-    .where('deleted', '==', false)
-    .select('name', 'boundary')
-    .get();
-  return snapshot.docs
-    .filter(({ id }) => id !== fieldId)
-    .map((document) => ({
-      id: document.id,
-      name: document.get('name'),
-      boundary: JSON.parse(document.get('boundary')),
-    }));
-}
-
 /** What the mapping editor needs, whether or not the mapping yields readings. */
-function describeMapping({ table, mapping, questions, ambiguities, isMappingSaved }) {
+export function describeMapping({ table, mapping, questions, ambiguities, isMappingSaved }) {
   return {
     mapping,
     ambiguities,
@@ -64,14 +49,18 @@ export async function createImportPreview({ caller, field, request }) {
     checkPositions({
       datasets,
       boundary: field.boundary,
-      loadOtherFields: () => loadOtherFields(caller, field.id),
+      loadOtherFields: async () =>
+        (await listFieldsWithRole(caller, 'member')).filter(({ id }) => id !== field.id),
     }),
   ]);
   const summary = summarizeDataFile({ ...result, datasets }, content.fileName);
   const otherImports = imports.filter((record) => !sameFileImports.includes(record));
   return {
     ...summary,
-    ...draft,
+    ...answerBushelQuestion(
+      draft,
+      datasets.map(({ times }) => ({ field, firstMs: times[0] })),
+    ),
     rows,
     rejectedRows: result.rejectedRows,
     firstInvalidValue: result.firstInvalidValue,

@@ -51,23 +51,25 @@ export async function removeImportData(importId, uploadId) {
  * Hides the import and its event in one commit if `isDeletable(record)`, then removes its chunks.
  * The chunks of an import whose field was erased meanwhile are removed too.
  */
-export async function deleteImportIf(importId, isDeletable) {
+export async function deleteImportIf(importId, isDeletable, { keepsUpload } = {}) {
   const deletion = await getDatabase().runTransaction(async (transaction) => {
     const documents = await readImportDocuments(transaction, importId);
     const record = documents[0].data();
     if (record && !isDeletable(record)) return null;
     if (record) writeTombstones(transaction, documents);
     // The upload of an unfinished import stays until it expires, for another attempt.
-    return { uploadId: record?.status === 'done' ? record.uploadId : null };
+    return { uploadId: record?.status === 'done' && !keepsUpload ? record.uploadId : null };
   });
   if (deletion) await removeImportData(importId, deletion.uploadId);
 }
 
-export function deleteStoredImport(importId) {
-  return deleteImportIf(importId, (record) => {
+/** With `options.keepsUpload`, a caller that deletes many imports removes their upload once. */
+export function deleteStoredImport(importId, options) {
+  const isDeletable = (record) => {
     if (record.status === 'parsing' && !record.deleted) assertLeaseExpired(importId, record);
     return true;
-  });
+  };
+  return deleteImportIf(importId, isDeletable, options);
 }
 
 /** Removes what failed or killed imports and deletions left behind. */

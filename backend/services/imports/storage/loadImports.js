@@ -1,4 +1,5 @@
 import {
+  applySeasonBushelWeights,
   buildMetricCatalog,
   decodeChunk,
   getReadingChunkId,
@@ -31,7 +32,7 @@ export async function loadFieldImports(fieldId) {
   };
 }
 
-async function loadChunk({ importId, chunkIndex }) {
+export async function loadChunk({ importId, chunkIndex }) {
   const snapshot = await collections.readings().doc(getReadingChunkId(importId, chunkIndex)).get();
   return decodeChunk(snapshot.get('payload'));
 }
@@ -39,7 +40,14 @@ async function loadChunk({ importId, chunkIndex }) {
 /** The field's metrics as the app lists them, with the `loadChunk` argument of `loadRows`. */
 export async function loadFieldCatalog(field) {
   const { imports, deviceRecords } = await loadFieldImports(field.id);
-  return { catalog: buildMetricCatalog(imports, field.timeZone, deviceRecords), loadChunk };
+  return {
+    catalog: buildMetricCatalog(
+      applySeasonBushelWeights(imports, field),
+      field.timeZone,
+      deviceRecords,
+    ),
+    loadChunk,
+  };
 }
 
 /** The JSON of the mapping that `caller` last used for this header on any field, if any. */
@@ -51,6 +59,19 @@ export async function findCallerMapping(caller, headerHash) {
     .limit(1)
     .get();
   return docs[0]?.get('mapping');
+}
+
+/** A finished import of the file with this `fileHash` on one of `fields`, if any. */
+export async function findFileImport(fileHash, fields) {
+  const { docs } = await collections
+    .imports()
+    .where('fileHash', '==', fileHash)
+    .select('fieldId', 'uploadId', 'status', 'deleted')
+    .get();
+  return docs
+    .map((document) => ({ ...document.data(), id: document.id }))
+    .filter(({ status, deleted }) => status === 'done' && !deleted)
+    .find(({ fieldId }) => fields.some(({ id }) => id === fieldId));
 }
 
 /** The finished import that took the place of `importId` when its settings were changed, if any. */

@@ -25,7 +25,7 @@ const isImported = (record) => record?.status === 'done' && !record.deleted;
 function runImportTransaction({ caller, importId, properties }, applyUpdate) {
   const reference = collections.imports().doc(importId);
   return runAccountTransaction(caller, async (transaction, chargeQuota) => {
-    const [snapshot] = await Promise.all([
+    const [snapshot, field] = await Promise.all([
       transaction.get(reference),
       requireFieldRole(caller, properties.fieldId, 'member', transaction),
     ]);
@@ -33,6 +33,7 @@ function runImportTransaction({ caller, importId, properties }, applyUpdate) {
       transaction,
       chargeQuota,
       reference,
+      field,
       record: snapshot.data(),
       now: FieldValue.serverTimestamp(),
     });
@@ -66,7 +67,7 @@ function claimImport(job) {
 /** Returns the snapshots of the imports that it replaced. */
 function completeImport(job, manifest, storedBytes) {
   const { importId, properties, replacedImportIds, addWrites } = job;
-  return runImportTransaction(job, async ({ transaction, reference, record, now }) => {
+  return runImportTransaction(job, async ({ transaction, reference, field, record, now }) => {
     if (isImported(record)) return [];
     if (!record || record.deleted) {
       throw new DomainError('importBusy', `Import ${importId} was deleted before it completed.`);
@@ -95,7 +96,7 @@ function completeImport(job, manifest, storedBytes) {
       manifest.timeZone,
     );
     transaction.set(collections.events().doc(importId), event);
-    addWrites(transaction);
+    addWrites(transaction, field);
     return replacedPairs.map(([document]) => document);
   });
 }
@@ -115,7 +116,7 @@ async function abandonImport(importId, error) {
 
 /**
  * Stores `job.datasets` under `job.importId`: a claim, the chunks, then one commit with the
- * manifest, the event, the tombstones of `job.replacedImportIds` and `job.addWrites(transaction)`.
+ * manifest, the event, the tombstones of `job.replacedImportIds` and `job.addWrites`.
  * Readers follow only manifests, so they never see part of an import.
  */
 export async function storeImport(job) {

@@ -1,6 +1,7 @@
-import { extent, max, sort } from 'd3-array';
+import { extent, max, sort, sum } from 'd3-array';
 import simplify from 'simplify-js';
 import { computeAreaHa, createLocalFrame } from '../geometry/index.js';
+import { isMachineJob } from './describePiece.js';
 import { countSharedPixels, createMask, dilateMask, erodeMask, traceMask } from './pixelMask.js';
 
 const TRACK_PIXEL_M = 2.5;
@@ -14,31 +15,29 @@ const PASS_SPACINGS = [
 const ROAD_RADIUS = 3;
 /** A narrower spacing is preferred if it encloses this share of what the best one does. */
 const MIN_ENCLOSED_SHARE = 0.95;
-/** Fewer positions are samples, which are scattered and do not form passes. */
+/** Fewer positions that are no machine's are samples, which do not form passes. */
 const MIN_TRACK_POSITION_COUNT = 500;
 const SAMPLE_CLOSING_RADIUS = 100;
 const MIN_SAMPLE_MARGIN_M = 25;
 const MIN_AREA_HA = 0.1;
 const SIMPLIFICATION_TOLERANCE_PIXELS = 1.1;
 
-/** The positions at which a machine was not known to be idle, in metres from the first. */
-function listWorkPoints(datasets) {
-  const points = { frame: null, eastings: [], northings: [] };
-  for (const { rowCount, longitudes, latitudes, columns } of datasets) {
-    const workStates = columns.find(
-      ({ quantityId, categories }) => quantityId === 'workState' && !categories,
-    )?.values;
-    const hasWorkState = workStates?.some((state) => state > 0);
-    for (let index = 0; index < rowCount; index++) {
-      if (Number.isNaN(longitudes[index]) || (hasWorkState && workStates[index] === 0)) continue;
-      const position = [longitudes[index], latitudes[index]];
-      points.frame ??= createLocalFrame(position);
-      const point = points.frame.toLocal(position);
-      points.eastings.push(point[0]);
-      points.northings.push(point[1]);
+/** The positions of `selections`, in metres from the first. */
+function listPoints(selections) {
+  const count = sum(selections, ({ rowIndexes }) => rowIndexes.length);
+  const [eastings, northings] = [new Float32Array(count), new Float32Array(count)];
+  let frame = null;
+  let index = 0;
+  for (const { dataset, rowIndexes } of selections) {
+    for (const row of rowIndexes) {
+      const position = [dataset.longitudes[row], dataset.latitudes[row]];
+      frame ??= createLocalFrame(position);
+      const point = frame.toLocal(position);
+      eastings[index] = point[0];
+      northings[index++] = point[1];
     }
   }
-  return points;
+  return { frame, eastings, northings };
 }
 
 function rasterizePoints({ eastings, northings }, pixelM) {
@@ -73,15 +72,19 @@ function convertToPolygons(mask, frame, pixelM) {
 function outlineTrack(points) {
   const trackMask = rasterizePoints(points, TRACK_PIXEL_M);
   let dilatedMask = trackMask;
-  const candidates = PASS_SPACINGS.map(({ closingRadius, marginRadius }, index) => {
+  const pixelCount = countSharedPixels(trackMask, trackMask);
+  const candidates = [];
+  for (const [index, { closingRadius, marginRadius }] of PASS_SPACINGS.entries()) {
     dilatedMask = dilateMask(
       dilatedMask,
       closingRadius - (PASS_SPACINGS[index - 1]?.closingRadius ?? 0),
     );
     const coreMask = erodeMask(dilatedMask, closingRadius + ROAD_RADIUS);
     const mask = dilateMask(coreMask, ROAD_RADIUS + marginRadius);
-    return { mask, enclosedCount: countSharedPixels(mask, trackMask) };
-  });
+    const enclosedCount = countSharedPixels(mask, trackMask);
+    candidates.push({ mask, enclosedCount });
+    if (enclosedCount >= MIN_ENCLOSED_SHARE * pixelCount) break;
+  }
   const requiredCount = MIN_ENCLOSED_SHARE * max(candidates, ({ enclosedCount }) => enclosedCount);
   const { mask } = candidates.find(({ enclosedCount }) => enclosedCount >= requiredCount);
   return convertToPolygons(mask, points.frame, TRACK_PIXEL_M);
@@ -103,12 +106,17 @@ function outlineSamples(points) {
 }
 
 /**
- * Proposes field boundaries for point `datasets`: one GeoJSON Polygon for each separate piece of
- * worked ground, largest first, without the travel between them.
+ * Outlines the positioned rows of `selections` of `{ dataset, rowIndexes }`: one
+ * `{ boundary, isRough }` for each separate piece of worked ground, largest first, without the
+ * travel between them. Rows that form no passes get one rough outline around them all.
  */
-export function outlineDatasets(datasets) {
-  const points = listWorkPoints(datasets);
+export function outlineRows(selections) {
+  const points = listPoints(selections);
   if (!points.frame) return [];
-  const outlines = points.eastings.length >= MIN_TRACK_POSITION_COUNT ? outlineTrack(points) : [];
-  return outlines.length > 0 ? outlines : outlineSamples(points);
+  const isTrack =
+    points.eastings.length >= MIN_TRACK_POSITION_COUNT ||
+    selections.some(({ dataset }) => isMachineJob(dataset));
+  const boundaries = isTrack ? outlineTrack(points) : [];
+  const isRough = boundaries.length === 0;
+  return (isRough ? outlineSamples(points) : boundaries).map((boundary) => ({ boundary, isRough }));
 }

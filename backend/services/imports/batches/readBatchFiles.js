@@ -1,0 +1,145 @@
+import { posix } from 'node:path';
+import { DomainError, MAX_IMPORT_READINGS, MAX_MACHINE_ROWS } from '@barazda/core';
+import { sort, sum } from 'd3-array';
+import { parseBoundaryFile } from '../../boundaries/parseBoundaryFile.js';
+import { findTimeZone } from '../../fields/findTimeZone.js';
+import { listFileUnits } from '../../files/index.js';
+import { openDataFile } from '../parsing/openDataFile.js';
+import { createPositionReader } from '../parsing/rows/createPositionReader.js';
+import { countStoredValues, extractDatasets } from '../parsing/rows/extractDatasets.js';
+import { describeMapping } from '../preview/createImportPreview.js';
+import { getUnitName } from '../readDataFile.js';
+
+const MAX_FILE_COUNT = 2000;
+/** No file or mapping spells UTC this way, so it shows that neither gave a zone. */
+const UNSTATED_ZONE = 'Etc/UCT';
+const NO_DATA_REASONS = ['noTimeLogs', 'noPointLayer'];
+/** Polygons of a prescription or of coverage are no field boundaries. */
+const ZONE_PATH_PATTERN = /(?<![a-z])(rx|prescriptions?|coverage|zones?)(?![a-z])/i;
+const ZONE_ATTRIBUTE_PATTERN = /(?<![a-z])(t(ar)?ge?t|appl(ie)?d)?(rate|dos[ei]s?|yield)|^rx/i;
+
+/** The zone of the first row that has a position. A new user has no field that would give one. */
+async function findLocalZone({ table, mapping }) {
+  const roles = mapping.columns.map(({ role }) => role);
+  if (!roles.includes('latitude') || !roles.includes('longitude')) return null;
+  const readPosition = await createPositionReader(mapping);
+  const row = { longitude: NaN, latitude: NaN };
+  let isFound = false;
+  table.forEachRow(
+    (cells) => !(isFound = !readPosition(cells, row) && !Number.isNaN(row.latitude)),
+  );
+  return isFound ? findTimeZone([row.longitude, row.latitude]) : null;
+}
+
+/** The limits hold for the upload as a whole, because all of its datasets are in memory together. */
+function addUsage(usage, { table: { parts }, mapping }) {
+  const rowCount = usage.rowCount + sum(parts, (part) => part.rowCount);
+  const valueCount = usage.valueCount + sum(parts, (part) => countStoredValues(part, mapping));
+  if (usage.rowCount > 0 && (rowCount > MAX_MACHINE_ROWS || valueCount > MAX_IMPORT_READINGS)) {
+    throw new DomainError(
+      'batchTooLarge',
+      `With this file the upload has ${rowCount} rows and ${valueCount} values; ` +
+        `the limits are ${MAX_MACHINE_ROWS} and ${MAX_IMPORT_READINGS}.`,
+    );
+  }
+  return { rowCount, valueCount };
+}
+
+async function readParcels({ unit, name, path }) {
+  const { fields } = await parseBoundaryFile({ unit, fileName: name });
+  const isZone = ({ attributes }) =>
+    unit.format !== 'isoxml' &&
+    (ZONE_PATH_PATTERN.test(path) ||
+      Object.keys(attributes).some((key) => ZONE_ATTRIBUTE_PATTERN.test(key)));
+  return fields.filter((parcel) => !parcel.error && !isZone(parcel));
+}
+
+function requireDomainError(error) {
+  if (error instanceof DomainError) return error;
+  throw error;
+}
+
+function listFiles(uploads) {
+  const units = uploads.flatMap((upload) =>
+    listFileUnits(upload).map((unit) => ({
+      unit,
+      path: unit.path ?? upload.fileName,
+      name: getUnitName(unit, upload.fileName),
+    })),
+  );
+  if (units.length === 0) {
+    throw new DomainError(
+      'noDataInArchive',
+      'The ZIP has no table, shapefile or ISOXML task data.',
+    );
+  }
+  if (units.length > MAX_FILE_COUNT) {
+    const details = { actual: units.length, limit: MAX_FILE_COUNT };
+    const message = `The upload has ${units.length} data files; the limit is ${MAX_FILE_COUNT}.`;
+    throw new DomainError('tooManyFiles', message, details);
+  }
+  return units.map((file) => ({
+    ...file,
+    datasets: [],
+    parcels: [],
+    getTitle: (dataset) =>
+      file.unit.format === 'isoxml'
+        ? dataset.name
+        : units.length > 1 && posix.parse(file.name).name,
+  }));
+}
+
+/**
+ * Reads each file of `uploads` by itself, as `{ unit, path, name, datasets, parcels }`. One whose
+ * table opened has a `draft` of its mapping, one that was read a `result`, and one that was refused
+ * an `error`. The answers for a file, `getMapping(path)`, also hold for others with its header.
+ */
+export async function readBatchFiles(
+  uploads,
+  { getMapping, findSavedMapping, timeZone, referencePosition },
+) {
+  const files = listFiles(uploads);
+  const mappingsByHeader = new Map();
+  let usage = { rowCount: 0, valueCount: 0 };
+
+  async function findSharedMapping(format) {
+    const { headerHash } = format;
+    if (!mappingsByHeader.has(headerHash))
+      mappingsByHeader.set(headerHash, await findSavedMapping?.(format));
+    return mappingsByHeader.get(headerHash);
+  }
+
+  async function readData(file) {
+    const answers = getMapping(file.path);
+    const opened = await openDataFile({
+      unit: file.unit,
+      fileName: file.name,
+      mapping: answers,
+      timeZone: UNSTATED_ZONE,
+      referencePosition,
+      findSavedMapping: findSharedMapping,
+    });
+    const { mapping, headerHash } = opened;
+    if (answers && opened.ambiguities.length === 0 && !opened.isStandardFormat)
+      mappingsByHeader.set(headerHash, { ...mapping });
+    if (mapping.timeZone === UNSTATED_ZONE)
+      mapping.timeZone = (await findLocalZone(opened)) ?? timeZone;
+    file.draft = { ...describeMapping(opened), headerHash };
+    const nextUsage = addUsage(usage, opened);
+    ({ datasets: file.datasets, ...file.result } = await extractDatasets(opened));
+    usage = nextUsage;
+  }
+
+  for (const file of sort(files, ({ path }) => !getMapping(path))) {
+    file.error = await readData(file).catch(requireDomainError);
+    const hasNoData = NO_DATA_REASONS.includes(file.error?.reason);
+    if (!hasNoData && file.unit.format !== 'isoxml') continue;
+    try {
+      file.parcels = await readParcels(file);
+      if (hasNoData && file.parcels.length > 0) file.error = undefined;
+    } catch (error) {
+      if (requireDomainError(error).reason !== 'noParcels' && hasNoData) file.error = error;
+    }
+  }
+  return files;
+}

@@ -1,0 +1,51 @@
+import { extent, flatGroup, sum } from 'd3-array';
+import { listOperations } from '../operations/listOperations.js';
+
+function sumTotals(pieces) {
+  const totalsList = pieces.map(({ totals }) => totals).filter(Boolean);
+  if (totalsList.length === 0) return null;
+  const [{ amountUnit }] = totalsList;
+  return {
+    amountUnit,
+    amount: sum(totalsList, (totals) => (totals.amountUnit === amountUnit ? totals.amount : 0)),
+    areaHa: sum(totalsList, ({ areaHa }) => areaHa),
+    isEstimate: totalsList.some(({ isEstimate }) => isEstimate),
+  };
+}
+
+/**
+ * Groups results of `describePiece`, each with its `field`, into the rows of a batch's table: one
+ * for each operation and product on a field, however many files and machines it took.
+ */
+export function listJobs(allPieces) {
+  const pieceGroups = flatGroup(
+    allPieces,
+    ({ field }) => field,
+    ({ productName }) => productName,
+  );
+  return pieceGroups.flatMap(([field, productName, fieldPieces]) => {
+    // A piece that spans two operations is listed with the first.
+    const unlistedPieces = new Set(fieldPieces);
+    return listOperations(fieldPieces.map((piece, id) => ({ ...piece, id })))
+      .map(({ datasetIds }) =>
+        datasetIds
+          .map((index) => fieldPieces[index])
+          .filter((piece) => unlistedPieces.delete(piece)),
+      )
+      .filter((pieces) => pieces.length > 0)
+      .map((pieces) => {
+        const [firstDayKey, lastDayKey] = extent(pieces.flatMap(({ dayKeys }) => dayKeys));
+        return {
+          field,
+          pieces,
+          operationType: pieces[0].operationType,
+          firstDayKey,
+          lastDayKey,
+          productName,
+          cropName: pieces.find(({ cropName }) => cropName)?.cropName ?? null,
+          rowCount: sum(pieces, ({ rowCount }) => rowCount),
+          totals: sumTotals(pieces),
+        };
+      });
+  });
+}
