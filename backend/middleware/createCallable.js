@@ -3,6 +3,7 @@ import { onCall } from 'firebase-functions/https';
 import { ValidationError } from 'yup';
 import { authenticateCaller } from './authenticateCaller.js';
 import { createHttpsError } from './createHttpsError.js';
+import { runAccountTransaction } from './runAccountTransaction.js';
 
 const REASON_PATTERN = /^[a-z][A-Za-z0-9]*$/;
 
@@ -22,13 +23,22 @@ function convertError(error) {
 /**
  * Defines a callable that requires a signed-in caller and validates the request against `schema`.
  * A DomainError or Yup error, from `handleRequest` too, becomes `invalid-argument` with its reason.
+ * `requestQuota`, a key of QUOTAS, is charged for every valid request, whatever its outcome.
  */
-export function createCallable({ schema, maxSignInAgeMs, ...onCallOptions }, handleRequest) {
+export function createCallable(
+  { schema, maxSignInAgeMs, requestQuota, ...onCallOptions },
+  handleRequest,
+) {
   return onCall(onCallOptions, async (request) => {
     const caller = await authenticateCaller(request.auth, maxSignInAgeMs);
     try {
       const payload = request.data ?? {};
       const data = schema ? await schema.validate(payload) : payload;
+      if (requestQuota) {
+        await runAccountTransaction(caller, (transaction, chargeQuota) =>
+          chargeQuota({ [requestQuota]: 1 }),
+        );
+      }
       return (await handleRequest({ data, caller })) ?? {};
     } catch (error) {
       throw convertError(error);

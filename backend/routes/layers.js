@@ -20,6 +20,7 @@ const selectionSchema = object({
 export const computeCellValues = createCallable(
   {
     schema: object({ fieldId: documentIdSchema, selection: selectionSchema }),
+    requestQuota: 'layerComputations',
     memory: '1GiB',
     // An operation at the row limit takes about a third of the instance's memory.
     concurrency: 2,

@@ -6,13 +6,11 @@ import { documentIdSchema } from '../middleware/documentIdSchema.js';
 import { requireFieldRole } from '../middleware/requireFieldRole.js';
 import { createWeatherService } from '../services/weather/createWeatherService.js';
 
-const refreshWeatherSchema = object({ fieldId: documentIdSchema });
-
 export function createWeatherRoutes({ weatherProvider }) {
   const weatherService = createWeatherService({ weatherProvider });
 
   const refreshWeather = createCallable(
-    { schema: refreshWeatherSchema },
+    { schema: object({ fieldId: documentIdSchema }), requestQuota: 'weatherRefreshes' },
     async ({ data, caller }) => {
       const field = await requireFieldRole(caller, data.fieldId, 'member');
       const { cache, failureReason } = await weatherService.refreshFieldWeather(field);

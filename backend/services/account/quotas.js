@@ -25,9 +25,9 @@ async function sumStoredBytes(uid) {
 }
 
 /**
- * Per-account limits. `daily` bounds what is added in 24 hours. `stored` bounds what exists, and is
- * measured from the documents themselves, so every kind of deletion frees it. A message states the
- * limit in multiples of `displayUnit`.
+ * Per-account limits. `daily` bounds what is added or requested in 24 hours. `stored` bounds what
+ * exists, and is measured from the documents themselves, so every kind of deletion frees it. A
+ * message states the limit in multiples of `displayUnit`.
  */
 export const QUOTAS = {
   fields: {
@@ -37,6 +37,9 @@ export const QUOTAS = {
   invitations: { daily: { limit: 25_000, reason: 'dailyInvitationLimit' } },
   uploads: { daily: { limit: 10_000, reason: 'dailyUploadLimit' } },
   imports: { daily: { limit: 20_000, reason: 'dailyImportLimit' } },
+  fileReads: { daily: { limit: 60_000, reason: 'dailyFileReadLimit' } },
+  layerComputations: { daily: { limit: 50_000, reason: 'dailyLayerLimit' } },
+  weatherRefreshes: { daily: { limit: 25_000, reason: 'dailyWeatherLimit' } },
   bytes: {
     displayUnit: GIGABYTE,
     daily: { limit: 25 * GIGABYTE, reason: 'dailyDataLimit' },

@@ -2,7 +2,12 @@ import { DomainError } from '@barazda/core';
 import { Timestamp } from 'firebase-admin/firestore';
 
 /** A file at the limits takes most of an instance's memory, so each reads one at a time. */
-export const FILE_FUNCTION_OPTIONS = { memory: '1GiB', concurrency: 1, timeoutSeconds: 300 };
+export const FILE_FUNCTION_OPTIONS = {
+  memory: '1GiB',
+  concurrency: 1,
+  timeoutSeconds: 300,
+  requestQuota: 'fileReads',
+};
 
 /** Outlasts the function that holds it, so an expired lease has no writer left. */
 const LEASE_DURATION_MS = (FILE_FUNCTION_OPTIONS.timeoutSeconds + 10) * 1000;
