@@ -2,7 +2,7 @@ import { HOUR_MS, DOCUMENT_FORMAT, buildWeatherEvent, getDayRange } from '@baraz
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { collections } from './collections.js';
-import { getDatabase } from './database.js';
+import { writeUnlessFieldDeleted } from './writeUnlessFieldDeleted.js';
 
 /** Returns the field's weather cache with `fetchedAt` in epoch milliseconds, or null. */
 export async function readWeatherCache(fieldId) {
@@ -11,24 +11,24 @@ export async function readWeatherCache(fieldId) {
 }
 
 /** Stores `cache` and one Event per day of `eventDays` atomically. Repeating it adds no Event. */
-export async function writeWeather({ field, cache, eventDays }) {
-  const batch = getDatabase().batch();
-  batch.set(collections.weatherCache().doc(field.id), {
-    ...cache,
-    fieldId: field.id,
-    fetchedAt: Timestamp.fromMillis(cache.fetchedAt),
-    schemaVersion: DOCUMENT_FORMAT.version,
-  });
-  for (const day of eventDays) {
-    const { id, ...event } = buildWeatherEvent(field.id, day, cache);
-    // Noon keeps the event on its day if the field's time zone changes.
-    const noonMs = getDayRange(day.dayKey, field.timeZone).startMs + 12 * HOUR_MS;
-    batch.set(collections.events().doc(id), {
-      ...event,
-      occurredAt: Timestamp.fromMillis(Math.min(noonMs, cache.fetchedAt)),
-      updatedAt: Timestamp.fromMillis(cache.fetchedAt),
+export function writeWeather({ field, cache, eventDays }) {
+  return writeUnlessFieldDeleted(field.id, (transaction) => {
+    transaction.set(collections.weatherCache().doc(field.id), {
+      ...cache,
+      fieldId: field.id,
+      fetchedAt: Timestamp.fromMillis(cache.fetchedAt),
       schemaVersion: DOCUMENT_FORMAT.version,
     });
-  }
-  await batch.commit();
+    for (const day of eventDays) {
+      const { id, ...event } = buildWeatherEvent(field.id, day, cache);
+      // Noon keeps the event on its day if the field's time zone changes.
+      const noonMs = getDayRange(day.dayKey, field.timeZone).startMs + 12 * HOUR_MS;
+      transaction.set(collections.events().doc(id), {
+        ...event,
+        occurredAt: Timestamp.fromMillis(Math.min(noonMs, cache.fetchedAt)),
+        updatedAt: Timestamp.fromMillis(cache.fetchedAt),
+        schemaVersion: DOCUMENT_FORMAT.version,
+      });
+    }
+  });
 }

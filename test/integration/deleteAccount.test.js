@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { updateMatches } from '../../backend/services/account/bulkWrites.js';
 import { resumeErasures } from '../../backend/services/account/eraseAccount.js';
+import { createWeatherService } from '../../backend/services/weather/createWeatherService.js';
 import { doc, setDoc } from 'firebase/firestore';
 import { FUNCTIONS_REGION, PROJECT_ID } from '../../dev/project.js';
 import { getPorts, LOOPBACK_HOST } from '../../dev/stack/config.js';
+import { createFakeWeatherProvider } from '../fakes/createFakeWeatherProvider.js';
 import {
   addTestMember,
   assertCallableError,
@@ -80,6 +83,27 @@ test('an interrupted deletion admits no new data, and the schedule finishes it',
   assert.equal(await readDocument(`fields/${fieldId}`), undefined);
   await assert.rejects(getAdminAuth().getUser(user.uid), { code: 'auth/user-not-found' });
   assert.equal((await tombstone.get()).get('isErased'), true);
+});
+
+test('a repeated deletion skips a document that the first one erases under it', async () => {
+  const { fieldId } = await createTestField(await createTestUser());
+  const snapshot = await getAdminDatabase().doc(`fields/${fieldId}`).get();
+  await snapshot.ref.delete();
+  const outdatedQuery = { select: () => ({ get: async () => ({ docs: [snapshot] }) }) };
+
+  await updateMatches(outdatedQuery, { deleted: true });
+  assert.equal(await readDocument(`fields/${fieldId}`), undefined);
+});
+
+test('a weather refresh that outlasts the deletion stores nothing', async () => {
+  const user = await createTestUser();
+  const { fieldId, boundary } = await createTestField(user);
+  await user.call('deleteAccount');
+
+  const service = createWeatherService({ weatherProvider: createFakeWeatherProvider() });
+  const { cache } = await service.refreshFieldWeather({ id: fieldId, boundary, timeZone: 'UTC' });
+  assert.ok(cache);
+  assert.deepEqual(await listCollectionsWith('fieldId', fieldId), []);
 });
 
 test('refuses a signed-out caller, and one who signed in an hour ago', async () => {

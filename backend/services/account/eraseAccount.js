@@ -3,7 +3,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { FieldValue } from 'firebase-admin/firestore';
 import { collections } from '../../models/collections.js';
 import { getAdminApp } from '../../models/database.js';
-import { deleteMatches, updateMatches } from './bulkWrites.js';
+import { deleteDocuments, deleteMatches, updateMatches } from './bulkWrites.js';
 
 export const ERASURE_TIMEOUT_SECONDS = 540;
 
@@ -13,11 +13,11 @@ const FIELDS_PER_QUERY = 30;
 /** Deletes every document whose `parent` ('field' or 'user') has one of `parentIds`. */
 function deleteChildren(parent, parentIds) {
   return Promise.all(
-    listRecordTypes((type) => type.parent === parent).flatMap(({ collectionName, parentKey }) => {
+    listRecordTypes((type) => type.parent === parent).map(({ collectionName, parentKey }) => {
       const collection = collections[collectionName]();
       return parentKey
         ? deleteMatches(collection.where(parentKey, 'in', parentIds))
-        : parentIds.map((parentId) => collection.doc(parentId).delete());
+        : deleteDocuments(parentIds.map((parentId) => collection.doc(parentId)));
     }),
   );
 }
@@ -32,7 +32,7 @@ async function eraseOwnedFields(uid) {
     const fieldIds = allFieldIds.slice(start, start + FIELDS_PER_QUERY);
     await deleteChildren('field', fieldIds);
     // The field goes last, so that a retry after a failure still finds what is left of its data.
-    await Promise.all(fieldIds.map((fieldId) => collections.fields().doc(fieldId).delete()));
+    await deleteDocuments(fieldIds.map((fieldId) => collections.fields().doc(fieldId)));
   }
 }
 
