@@ -1,19 +1,9 @@
 import { greatest } from 'd3-array';
-import { computeAreaHa, computeBounds, createLocalFrame } from '../geometry/index.js';
+import { computeAreaHa, computeBounds } from '../geometry/index.js';
 import { doBoundsIntersect } from '../map/mapViewport.js';
-import { estimateWindingArea, orientPolygon } from './rings.js';
+import { estimateSharedAreaHa } from './estimateSharedAreaHa.js';
 
 const SCANLINE_COUNT = 50;
-
-function estimateSharedAreaHa(boundaries) {
-  const { toLocal, metersPerDegreeLat } = createLocalFrame(boundaries[0].coordinates[0][0]);
-  const heights = boundaries.map(computeBounds).map(([, south, , north]) => north - south);
-  const rings = boundaries
-    .flatMap((boundary) => orientPolygon(boundary).coordinates)
-    .map((ring) => ring.map(toLocal));
-  const spacing = (Math.min(...heights) * metersPerDegreeLat) / SCANLINE_COUNT;
-  return estimateWindingArea(rings, { windingCount: 2, spacing }) / 10_000;
-}
 
 /**
  * Finds the one of `fields` (with `boundary`, `bounds` and `areaHa`) that shares most ground with a
@@ -25,7 +15,11 @@ export function findFieldOverlap(boundary, fields) {
   const areaHa = computeAreaHa(boundary);
   const overlaps = fields
     .filter((field) => doBoundsIntersect(field.bounds, bounds))
-    .map((field) => ({ field, sharedHa: estimateSharedAreaHa([boundary, field.boundary]) }))
+    .map((field) => {
+      const [smaller, larger] =
+        areaHa < field.areaHa ? [boundary, field.boundary] : [field.boundary, boundary];
+      return { field, sharedHa: estimateSharedAreaHa(smaller, larger, SCANLINE_COUNT) };
+    })
     .filter(({ field, sharedHa }) => sharedHa > Math.min(areaHa, field.areaHa) / 2);
   if (overlaps.length === 0) return null;
   const { field, sharedHa } = greatest(overlaps, (overlap) => overlap.sharedHa);

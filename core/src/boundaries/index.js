@@ -1,5 +1,6 @@
 export { chooseCellSize, listValidCellSizes } from './chooseCellSize.js';
 export { findPolygonCrossings } from './crossings.js';
+export { estimateSharedAreaHa } from './estimateSharedAreaHa.js';
 export { findFieldOverlap } from './findFieldOverlap.js';
 export * from './limits.js';
 export { orientPolygon } from './rings.js';

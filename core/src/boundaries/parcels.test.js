@@ -9,6 +9,7 @@ import {
 import {
   buildParcelName,
   classifyParcels,
+  estimateSharedAreaHa,
   findFieldOverlap,
   getParcelKey,
   repairParcelBoundary,
@@ -91,4 +92,17 @@ it('repairParcelBoundary removes a 0.5 m overshoot, but not a figure of eight', 
   }
   const { boundary } = createParcel([0, 0], [400, 300], [400, 0], [0, 50]);
   assert.equal(repairParcelBoundary(boundary), boundary);
+});
+
+it('measures only the part of a polygon that is inside a boundary', () => {
+  const { boundary } = createParcel([0, 0], [500, 0], [500, 100], [100, 100], [100, 500], [0, 500]);
+  for (const [west, east, expectedAreaHa] of [
+    [0, 100, 3],
+    [-50, 50, 1.5],
+    [50, 250, 3],
+    [600, 700, 0],
+  ]) {
+    const areaHa = estimateSharedAreaHa(createBox(west, east).boundary, boundary);
+    assert.ok(Math.abs(areaHa - expectedAreaHa) < 0.003, `${west} to ${east} m: ${areaHa} ha`);
+  }
 });

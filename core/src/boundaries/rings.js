@@ -31,13 +31,18 @@ export function orientPolygon(polygon) {
 
 /**
  * Estimates the area that `rings` encircle exactly `windingCount` times in either direction, from
- * horizontal scanlines `spacing` apart. Unlike clipping, this cannot fail on coincident edges.
+ * horizontal scanlines `spacing` apart, between `minY` and `maxY`. Unlike clipping, this cannot fail
+ * on coincident edges.
  */
-export function estimateWindingArea(rings, { windingCount, spacing }) {
+export function estimateWindingArea(
+  rings,
+  { windingCount, spacing, minY = -Infinity, maxY = Infinity },
+) {
   const crossingsByLine = new Map();
   for (const [[startX, startY], [endX, endY]] of rings.flatMap(listRingEdges)) {
-    const endLine = Math.ceil(Math.max(startY, endY) / spacing);
-    for (let line = Math.ceil(Math.min(startY, endY) / spacing); line < endLine; line += 1) {
+    const startLine = Math.ceil(Math.max(Math.min(startY, endY), minY) / spacing);
+    const endLine = Math.ceil(Math.min(Math.max(startY, endY), maxY) / spacing);
+    for (let line = startLine; line < endLine; line += 1) {
       const x = startX + ((line * spacing - startY) * (endX - startX)) / (endY - startY);
       if (!crossingsByLine.has(line)) crossingsByLine.set(line, []);
       crossingsByLine.get(line).push({ x, direction: Math.sign(endY - startY) });

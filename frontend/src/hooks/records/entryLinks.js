@@ -1,6 +1,6 @@
 import {
-  computeAreaHa,
   computeInteriorPoint,
+  estimateSharedAreaHa,
   findCellIndexById,
   findEntryCellIndex,
   getCell,
@@ -10,7 +10,7 @@ import { convertAreaToInput } from './treatmentFormValues';
 
 /*
  * A link says where an entry applies: `{ type: 'field' | 'cell' | 'marker', position?, markerId?,
- * markerName?, isFromGps? }`. `place` is `{ field, grid, markers }`.
+ * markerName?, isFromGps? }`. `place` is `{ field, grid, markers }`; an inaccessible field has no `grid`.
  */
 
 // A treatment or a harvest covers the field, wherever the user stands while logging it.
@@ -48,11 +48,11 @@ export function parseLink(link, base, place) {
     const marker = findMarker(place, link);
     return { markerId, position: marker && computeInteriorPoint(marker.geometry) };
   }
-  const cellIndex = findEntryCellIndex(place.grid, position);
+  const cellIndex = place.grid ? findEntryCellIndex(place.grid, position) : -1;
   return { position, cellId: cellIndex < 0 ? undefined : getCell(place.grid, cellIndex).cellId };
 }
 
-/** The area of the linked field, cell or marker; undefined for a point or an unfinished link. */
+/** The linked area within the field; undefined if there is none, as for a point. */
 export function getLinkAreaHa(link, place) {
   const { field, grid } = place;
   if (link.type === 'field') return field.areaHa;
@@ -60,7 +60,7 @@ export function getLinkAreaHa(link, place) {
     return getCellGround(grid).areasHa[findEntryCellIndex(grid, link.position)];
   const marker = findMarker(place, link);
   if (marker?.kind !== 'polygon') return undefined;
-  return Math.min(computeAreaHa(marker.geometry), field.areaHa);
+  return estimateSharedAreaHa(marker.geometry, field.boundary) || undefined;
 }
 
 /** The form's `values` with another link. A treated area that was the old link's follows it. */

@@ -1,5 +1,5 @@
 import { getDisplayConversion } from '@barazda/core';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner';
 import NumberField from '../../components/NumberField';
@@ -21,7 +21,7 @@ export default function TreatedAreaField({ place, link, onChangeLink }) {
   const [values, changeValues] = useTreatmentValues();
   const { unitSystem, isAreaAutomatic } = values;
   const { unit } = getDisplayConversion('ha', unitSystem);
-  const linkAreaHa = getLinkAreaHa(link, place);
+  const linkAreaHa = useMemo(() => getLinkAreaHa(link, place), [link, place]);
   const linkArea = convertAreaToInput(linkAreaHa, unitSystem);
   const areaHa = parseTreatmentFormValues(values)?.areaHa;
 
