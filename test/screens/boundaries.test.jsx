@@ -4,7 +4,7 @@ import storedWalks from '../fixtures/stored/boundaryWalks.json';
 import { createFakeDevice } from '../jest/createFakeDevice';
 import { findText, pressControl, renderApp, typeText } from './renderApp';
 
-const [TRACK_PATH, DRAFTS_PATH] = Object.keys(storedWalks);
+const [TRACK_PATH, DRAFT_PATH] = Object.keys(storedWalks);
 
 async function renderWithStoredWalks(quota = Infinity) {
   const device = Object.assign(createFakeDevice(), { quota });
@@ -18,9 +18,10 @@ test('the version 1 track becomes a draft beside a stored one, and both open', a
   const files = await renderWithStoredWalks();
   await pressControl('button', /New field/);
   expect(files.has(TRACK_PATH)).toBe(false);
-  expect(JSON.parse(files.get(DRAFTS_PATH)).value).toMatchObject([
+  const walkFiles = [...files].filter(([path]) => path.includes('/drafts/walks/'));
+  expect(walkFiles.map(([, json]) => JSON.parse(json).value)).toMatchObject([
+    storedWalks[DRAFT_PATH].value,
     { positions: storedWalks[TRACK_PATH].value },
-    ...storedWalks[DRAFTS_PATH].value,
   ]);
 
   await pressControl('button', 'Finish');

@@ -5,7 +5,7 @@ import { useSessionService } from '../useSession';
 /** The drafts that have a track. `isStored` is false while this caller's last write has failed. */
 export function useWalkDrafts() {
   const store = useSessionService(createWalkDrafts);
-  const { value, isLoaded } = useSyncExternalStore(store.subscribe, store.getState);
+  const { drafts, isLoaded } = useSyncExternalStore(store.subscribe, store.getState);
   const [isStored, setIsStored] = useState(true);
   const actions = useMemo(() => {
     const observeWrite = (writing) =>
@@ -18,6 +18,10 @@ export function useWalkDrafts() {
       removeDraft: (id) => observeWrite(store.removeDraft(id)),
     };
   }, [store]);
-  const drafts = value.filter((draft) => draft.positions.length > 0);
-  return { drafts, isLoaded, isStored, ...actions };
+  return {
+    drafts: drafts.filter(({ positions }) => positions.length > 0),
+    isLoaded,
+    isStored,
+    ...actions,
+  };
 }

@@ -1,6 +1,10 @@
 import { defineFormat } from '@barazda/core';
+import { sort } from 'd3-array';
+import { AppState } from 'react-native';
+import { createMutex } from '../../utils/createMutex';
+import { createStore } from '../../utils/createStore';
 import { getUserDirectory } from '../cache/storageKeys';
-import { createFileBackedStore, readVersionedFile } from '../map/createFileBackedStore';
+import { readVersionedFile, writeVersionedFile } from '../map/createFileBackedStore';
 
 /**
  * `fieldId` and `baseBoundary` are those of the field whose boundary is walked again. `details`
@@ -18,44 +22,95 @@ const EMPTY_DRAFT = {
 };
 
 /** Version 1 held the positions of one walk. The id is stable, so that a repeat adds no draft. */
-const convertTrackToDrafts = ({ value: positions }) => ({
-  value: [{ ...EMPTY_DRAFT, id: `track:${positions[0]}`, positions }],
+const convertTrackToDraft = ({ value: positions }) => ({
+  value: { ...EMPTY_DRAFT, id: `track:${positions[0]}`, positions },
 });
 
-const WALK_FORMAT = defineFormat('boundary walks', [convertTrackToDrafts]);
+// A draft without positions holds an editor's details until its walk begins.
+const MAX_EMPTY_DRAFT_AGE_MS = 24 * 3_600_000;
 
-/** The boundary walks on this device that are not saved as fields yet. */
+const WALK_FORMAT = defineFormat('boundary walk', [convertTrackToDraft]);
+
+/**
+ * The boundary walks on this device that are not saved as fields yet, newest first. Each has its
+ * own file, so a second browser tab cannot overwrite the first one's walk.
+ */
 export function createWalkDrafts(session) {
   const { fileStore } = session.services;
-  const store = createFileBackedStore(session, 'drafts/boundary-walks.json', [], WALK_FORMAT);
+  const directory = `${getUserDirectory(session)}/drafts/walks`;
+  const store = createStore({ drafts: [], isLoaded: false });
+  const runExclusive = createMutex();
+  // By id, each draft (null once removed) whose write is pending or has failed.
+  const unstoredDrafts = new Map();
 
-  const listOtherDrafts = (id) =>
-    store.getState().value.filter((draft) => draft.id !== id && draft.positions.length > 0);
+  const findDraft = (id) => store.getState().drafts.find((draft) => draft.id === id);
+  const readDraft = (path) => readVersionedFile(fileStore, path, WALK_FORMAT);
 
-  function updateDraft(id, changes) {
-    const draft = store.getState().value.find((other) => other.id === id) ?? EMPTY_DRAFT;
-    return store.setValue([
-      { ...draft, id, updatedAt: Date.now(), ...changes },
-      ...listOtherDrafts(id),
-    ]);
+  function publishDrafts(storedDrafts) {
+    const drafts = [
+      ...unstoredDrafts.values(),
+      ...storedDrafts.filter(({ id }) => !unstoredDrafts.has(id)),
+    ];
+    store.setState({
+      drafts: sort(drafts.filter(Boolean), ({ updatedAt }) => -updatedAt),
+      isLoaded: true,
+    });
+  }
+
+  async function loadDrafts() {
+    const files = (await fileStore.listDirectory(directory)).filter(({ name }) =>
+      name.endsWith('.json'),
+    );
+    const drafts = await Promise.all(files.map(({ name }) => readDraft(`${directory}/${name}`)));
+    publishDrafts(drafts.filter(Boolean));
+  }
+
+  /** Takes effect at once, and rejects if the file cannot be written. A null `draft` removes it. */
+  async function storeDraft(id, draft) {
+    unstoredDrafts.set(id, draft);
+    publishDrafts(store.getState().drafts);
+    const path = `${directory}/${id.replace(/[^\w-]/g, '_')}.json`;
+    await runExclusive(() =>
+      draft ? writeVersionedFile(fileStore, path, draft, WALK_FORMAT) : fileStore.remove(path),
+    );
+    if (unstoredDrafts.get(id) === draft) unstoredDrafts.delete(id);
   }
 
   async function migrateTrackFile() {
     const path = `${getUserDirectory(session)}/boundary-track.json`;
-    const [draft] = (await readVersionedFile(fileStore, path, WALK_FORMAT)) ?? [];
+    const draft = await readDraft(path);
     if (!draft) return;
-    const isMigrated = store.getState().value.some(({ id }) => id === draft.id);
-    if (!isMigrated) await updateDraft(draft.id, draft);
+    if (!findDraft(draft.id)) await storeDraft(draft.id, draft);
     await fileStore.remove(path);
   }
 
+  async function removeEmptyDrafts() {
+    for (const { id, positions, updatedAt } of store.getState().drafts) {
+      if (positions.length === 0 && Date.now() - updatedAt > MAX_EMPTY_DRAFT_AGE_MS)
+        await storeDraft(id, null);
+    }
+  }
+
+  const reloadDrafts = () =>
+    runExclusive(loadDrafts).catch(() => publishDrafts(store.getState().drafts));
+
   // After a failed write the track file remains, and the next start migrates it.
-  store.loaded.then(migrateTrackFile).catch(() => {});
+  reloadDrafts()
+    .then(migrateTrackFile)
+    .then(removeEmptyDrafts)
+    .catch(() => {});
+  // Another browser tab may have changed the files while this one was hidden.
+  const subscription = AppState.addEventListener(
+    'change',
+    (state) => state === 'active' && reloadDrafts(),
+  );
 
   return {
     getState: store.getState,
     subscribe: store.subscribe,
-    updateDraft,
-    removeDraft: (id) => store.setValue(listOtherDrafts(id)),
+    updateDraft: (id, changes) =>
+      storeDraft(id, { ...EMPTY_DRAFT, ...findDraft(id), id, updatedAt: Date.now(), ...changes }),
+    removeDraft: (id) => storeDraft(id, null),
+    dispose: () => subscription.remove(),
   };
 }

@@ -22,14 +22,14 @@ export function writeVersionedFile(fileStore, path, value, format = FILE_FORMAT)
  * An observable `{ value, isLoaded }` that is kept in the user's directory, which the cache never
  * evicts. `setValue` takes effect at once and rejects if the file cannot be written.
  */
-export function createFileBackedStore(session, fileName, defaultValue, format = FILE_FORMAT) {
+export function createFileBackedStore(session, fileName, defaultValue) {
   const { fileStore } = session.services;
   const path = `${getUserDirectory(session)}/${fileName}`;
   const store = createStore({ value: defaultValue, isLoaded: false });
   const runExclusive = createMutex();
 
   const loaded = runExclusive(async () => {
-    const value = (await readVersionedFile(fileStore, path, format)) ?? defaultValue;
+    const value = (await readVersionedFile(fileStore, path)) ?? defaultValue;
     if (!store.getState().isLoaded) store.setState({ value, isLoaded: true });
   });
 
@@ -39,7 +39,7 @@ export function createFileBackedStore(session, fileName, defaultValue, format = 
     subscribe: store.subscribe,
     setValue(value) {
       store.setState({ value, isLoaded: true });
-      return runExclusive(() => writeVersionedFile(fileStore, path, value, format));
+      return runExclusive(() => writeVersionedFile(fileStore, path, value));
     },
   };
 }
