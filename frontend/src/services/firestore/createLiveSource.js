@@ -20,6 +20,7 @@ export function createLiveSource(connect) {
   let disconnect = null;
   let idleTimer = null;
   let isDisposed = false;
+  let isExpired = false;
 
   function stopConnection() {
     clearTimeout(idleTimer);
@@ -29,6 +30,7 @@ export function createLiveSource(connect) {
 
   function resetSource() {
     stopConnection();
+    isExpired = false;
     store.setState(LOADING_STATE);
   }
 
@@ -42,7 +44,7 @@ export function createLiveSource(connect) {
       unsubscribe();
       subscriberCount -= 1;
       if (subscriberCount > 0 || isDisposed) return;
-      if (store.getState().status === 'error') resetSource();
+      if (isExpired || store.getState().status === 'error') resetSource();
       else idleTimer = setTimeout(resetSource, KEEP_ALIVE_MS);
     };
   }
@@ -55,6 +57,11 @@ export function createLiveSource(connect) {
   return {
     getState: store.getState,
     subscribe,
+    /** Ends the connection with its last subscriber, so that the next one reads everything again. */
+    expireConnection() {
+      isExpired = true;
+      if (subscriberCount === 0) resetSource();
+    },
     dispose() {
       isDisposed = true;
       stopConnection();

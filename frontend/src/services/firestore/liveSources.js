@@ -1,9 +1,17 @@
 import { doc } from 'firebase/firestore';
+import { createCache } from '../cache/createCache';
+import { parseFieldId } from '../cache/storageKeys';
 import { connectSnapshots } from './connectSnapshots';
 import { createLiveSource } from './createLiveSource';
 
-function createSourceRegistry() {
+function createSourceRegistry(session) {
   const sources = new Map();
+  // A listener stores only changes, so it would not refill the purged copy of a restored field.
+  session.getService(createCache).addPurgeListener((fieldId) => {
+    for (const [cacheKey, source] of sources) {
+      if (parseFieldId(cacheKey) === fieldId) source.expireConnection();
+    }
+  });
   return { sources, dispose: () => sources.forEach((source) => source.dispose()) };
 }
 

@@ -145,3 +145,17 @@ test('subscribers share one listener, which outlives the last of them briefly', 
   await advanceTime(KEEP_ALIVE_MS);
   expect(listeners.size).toBe(0);
 });
+
+test.each(['before', 'after'])(
+  'a field purged %s its screen closes is stored anew',
+  async (order) => {
+    const unsubscribe = await openSource();
+    await emitSnapshot(DOCUMENTS);
+    const steps = [() => cache.purgeField('field'), unsubscribe];
+    for (const runStep of order === 'before' ? steps : steps.reverse()) await runStep();
+
+    await openSource();
+    await emitSnapshot(DOCUMENTS);
+    expect(await cache.read(CACHE_KEY)).toEqual(DOCUMENTS);
+  },
+);
