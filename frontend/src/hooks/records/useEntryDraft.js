@@ -2,8 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useId, useRef } from 'react';
 import { Platform } from 'react-native';
+import { getFieldListSource } from '../../services/fields/fieldList';
 import { createEntryDraftStore } from '../../services/records/createEntryDraftStore';
+import { createRecordActions } from '../../services/records/createRecordActions';
+import { createMutex } from '../../utils/createMutex';
 import { useSession } from '../useSession';
+import { parseEntryFormValues } from './entryFormValues';
+import { getDefaultLink } from './entryLinks';
 
 /** The stored draft of the form that `params` open: undefined while loading, null if there is none. */
 export function useRestoredDraft(params) {
@@ -37,13 +42,41 @@ export function useStoredDraft(draft, isDirty) {
   };
 }
 
+/** A form cannot open without its field, so such a draft moves to Unsynced records, unsent. */
+async function enqueueInaccessibleDrafts(session) {
+  const { data: fields, status, isFromCache } = getFieldListSource(session).getState();
+  if (status !== 'ready' || isFromCache) return;
+  const draftStore = session.getService(createEntryDraftStore);
+  for (const params of (await draftStore.listClosedDrafts()) ?? []) {
+    if (fields.some(({ id }) => id === params.fieldId)) continue;
+    const { field, base, values, gpsPosition } = await draftStore.readDraft(params);
+    const link = values.link ?? getDefaultLink(values.category, gpsPosition);
+    const { saveEntry } = createRecordActions(
+      session,
+      { id: params.fieldId, ...field },
+      { failureReason: 'draftFieldUnavailable' },
+    );
+    await saveEntry(parseEntryFormValues({ ...values, link }, base, { markers: [] }), base);
+    await draftStore.removeDraft(params);
+  }
+}
+
 /**
  * Reopens the entry form that was open when the system ended the app. On web the address does so,
  * and a second tab must not open the first one's form. Mount it once for the signed-in user.
  */
 export function useEntryDraftRecovery() {
   const navigation = useNavigation();
-  const draftStore = useSession().getService(createEntryDraftStore);
+  const session = useSession();
+  const draftStore = session.getService(createEntryDraftStore);
+
+  useEffect(() => {
+    const runExclusive = createMutex();
+    // After a failure the draft is still stored, and the next change of the list tries again.
+    return getFieldListSource(session).subscribe(() =>
+      runExclusive(() => enqueueInaccessibleDrafts(session)).catch(() => {}),
+    );
+  }, [session]);
 
   useEffect(() => {
     if (Platform.OS === 'web') return;

@@ -66,12 +66,13 @@ export function useEntryForm({ field, grid, base, draft, params, onDraftDiscarde
     useMemo(
       () => ({
         params: { fieldId: field.id, eventId: base?.id },
+        field: { name: field.name, timeZone: field.timeZone },
         base,
         values,
         gpsPosition,
         isPickingPhoto,
       }),
-      [field.id, base, values, gpsPosition, isPickingPhoto],
+      [field.id, field.name, field.timeZone, base, values, gpsPosition, isPickingPhoto],
     ),
     isDirty,
   );

@@ -29,9 +29,9 @@ export function useRecordActions(field) {
   const { showToast } = useDialog();
   return useMemo(
     () =>
-      createRecordActions(session, field, (item) =>
-        reportOutcome(session, item, (key) => showToast(t(key))),
-      ),
+      createRecordActions(session, field, {
+        onQueued: (item) => reportOutcome(session, item, (key) => showToast(t(key))),
+      }),
     [session, field, showToast, t],
   );
 }

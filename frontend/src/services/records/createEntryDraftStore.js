@@ -6,8 +6,9 @@ const DRAFT_FORMAT = defineFormat('entry draft');
 
 /**
  * The state of open entry forms, for when the app ends before they close. A draft is
- * `{ params: { fieldId, eventId? }, base?, values, gpsPosition, isPickingPhoto? }`. Every operation
- * is best effort and resolves to null on failure, since the form itself still holds the values.
+ * `{ params: { fieldId, eventId? }, field: { name, timeZone }, base?, values, gpsPosition,
+ * isPickingPhoto? }`. Every operation is best effort and resolves to null on failure, since the
+ * form itself still holds the values.
  */
 export function createEntryDraftStore(session) {
   const { fileStore, photos } = session.services;
@@ -71,7 +72,19 @@ export function createEntryDraftStore(session) {
     return latest?.params;
   }
 
+  /** The `params` of the stored drafts, except that of the form which is being written. */
+  async function listClosedDrafts() {
+    const paths = (await fileStore.listDirectory(directory))
+      .map(({ name }) => `${directory}/${name}`)
+      .filter(
+        (path) => path.endsWith('.json') && ![latestPath, `${written.path}.json`].includes(path),
+      );
+    const results = await Promise.allSettled(paths.map(readJson));
+    return results.flatMap(({ value }) => value?.params ?? []);
+  }
+
   return {
+    listClosedDrafts: serializeCalls(listClosedDrafts),
     writeDraft: serializeCalls(writeDraft),
     readDraft: serializeCalls(readDraft),
     removeDraft: serializeCalls(removeDraft),

@@ -28,9 +28,10 @@ function validateRecord(collectionName, record) {
 /**
  * Writes to one field's records. Each resolves to the record once it is queued, after passing the
  * queue item to `onQueued`. `base` is the record as it was when its form opened: an edit holds only
- * the keys in which the content differs from it.
+ * the keys in which the content differs from it. With `failureReason`, a write is queued as failed,
+ * neither validated nor sent.
  */
-export function createRecordActions(session, field, onQueued) {
+export function createRecordActions(session, field, { onQueued, failureReason } = {}) {
   const { user, services } = session;
 
   function createIdentity(collectionName) {
@@ -42,6 +43,7 @@ export function createRecordActions(session, field, onQueued) {
     const item = await session.getService(createRecordQueue).enqueueRecord({
       // Keeps the item readable after the field has become inaccessible.
       field: { name: field.name, timeZone: field.timeZone },
+      failureReason,
       ...options,
     });
     onQueued?.(item);
@@ -70,7 +72,7 @@ export function createRecordActions(session, field, onQueued) {
     if (photoBase64) changes.photoUrl = getPhotoPath(previous.id);
     const changedContent = setRecordValues(previous, changes);
     const record = createRecordVersion(collectionName, previous, changedContent, Date.now());
-    validateRecord(collectionName, record);
+    if (!failureReason) validateRecord(collectionName, record);
 
     if (!base) return enqueueRecord({ collectionName, record, photoBase64 });
     if (Object.keys(changes).length === 0) return base;

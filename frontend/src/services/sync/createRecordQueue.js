@@ -65,7 +65,15 @@ export function createRecordQueue(session) {
    * Queues `record`, or with `changes` an edit of it that outranks the version `knownUpdatedAt`.
    * Resolves to the item once it is on disk; rejects with `storageFull`, changing nothing.
    */
-  function enqueueRecord({ collectionName, field, record, changes, knownUpdatedAt, photoBase64 }) {
+  function enqueueRecord({
+    collectionName,
+    field,
+    record,
+    changes,
+    knownUpdatedAt,
+    photoBase64,
+    failureReason,
+  }) {
     const { id } = record;
     requestedItemIds.add(id);
     return mutateItem(id, async (previous) => {
@@ -86,6 +94,7 @@ export function createRecordQueue(session) {
           changes,
         });
       }
+      if (failureReason) item = { ...item, status: 'failed', failureReason };
       return photoBase64
         ? { ...item, photoPath: await storage.writePhoto(item, photoBase64) }
         : item;
