@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
-import { useUnsyncedCount } from '../../hooks/sync/useUnsyncedCount';
+import { useRecordQueue } from '../../hooks/sync/useRecordQueue';
 import { useSession } from '../../hooks/useSession';
 
 export default function DeletionEffectsCard({ fields }) {
   const { t } = useTranslation();
   const { user } = useSession();
-  const unsyncedCount = useUnsyncedCount();
+  const unsyncedCount = useRecordQueue().items.length;
   const sharedCount = fields.filter(({ ownerId }) => ownerId !== user.uid).length;
   const deletedCount = fields.filter(({ deleted }) => deleted).length;
   const ownedCount = fields.length - sharedCount - deletedCount;

@@ -6,7 +6,7 @@ import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import ScrollScreen from '../../components/ScrollScreen';
 import { LANGUAGE_OPTIONS } from '../../constants/languages';
-import { useUnsyncedCount } from '../../hooks/sync/useUnsyncedCount';
+import { useRecordQueue } from '../../hooks/sync/useRecordQueue';
 import { useAuth } from '../../hooks/account/useAuth';
 import { useProfileActions } from '../../hooks/account/useProfileActions';
 import { useDialog } from '../../hooks/useDialog';
@@ -20,7 +20,7 @@ export default function SettingsScreen({ navigation }) {
   const { confirm } = useDialog();
   const { locale, unitSystem } = usePreferences();
   const { saveChoices } = useProfileActions();
-  const unsyncedCount = useUnsyncedCount();
+  const unsyncedCount = useRecordQueue().items.length;
   const unsyncedText = t('settings.unsyncedCount', { count: unsyncedCount });
 
   async function confirmAndSignOut() {

@@ -1,6 +1,0 @@
-import { useRecordQueue } from './useRecordQueue';
-
-/** The number of pending and failed records. */
-export function useUnsyncedCount() {
-  return useRecordQueue().items.length;
-}
