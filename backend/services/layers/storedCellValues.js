@@ -9,22 +9,13 @@ import {
   resolveLayer,
 } from '@barazda/core';
 import { collections } from '../../models/collections.js';
-import { getDatabase } from '../../models/database.js';
+import { writeUnlessFieldDeleted } from '../../models/writeUnlessFieldDeleted.js';
 import { convertRecordSnapshot } from '../../models/record.js';
 import { loadFieldCatalog } from '../imports/storage/index.js';
 
 async function loadLayerContext(field) {
   const grid = buildGrid(field.boundary, field.cellSizeM);
   return createLayerContext({ field, grid, ...(await loadFieldCatalog(field)) });
-}
-
-/** The field can be erased while its rows are being reduced, and nothing of it may come back. */
-function writeUnlessFieldDeleted(reference, document) {
-  return getDatabase().runTransaction(async (transaction) => {
-    const fieldDocument = await transaction.get(collections.fields().doc(document.fieldId));
-    if (fieldDocument.get('deleted') === false)
-      transaction.set(reference, DOCUMENT_FORMAT.addVersion(document));
-  });
 }
 
 /** Deletes the field's cell values whose data, grid, rules or algorithm is no longer the current one. */
@@ -66,6 +57,11 @@ export async function storeCellValues(field, requestedSelection) {
   const payload = encodeSummary(await computeReadingSummary(context, choice), metric);
   // In this order, values for rules that the caller's queue has yet to send are not removed at once.
   await removeStaleCellValues(field);
-  await writeUnlessFieldDeleted(reference, { fieldId: field.id, selection, payload });
+  await writeUnlessFieldDeleted(field.id, (transaction) =>
+    transaction.set(
+      reference,
+      DOCUMENT_FORMAT.addVersion({ fieldId: field.id, selection, payload }),
+    ),
+  );
   return { version, payload };
 }
