@@ -7,6 +7,7 @@ import {
   createTestField,
   createTestUser,
   getAdminDatabase,
+  importTestCsv,
 } from '../support/index.js';
 import {
   expect,
@@ -20,6 +21,9 @@ import {
   test,
 } from './support/index.js';
 import { tapMap } from './support/map.js';
+
+const HARVEST_CSV =
+  'timestamp,metric,value,unit,lat,lon\n2025-07-10T10:00:00Z,yield,7,t/ha,47.1,20.2';
 
 /** The offset in metres of a field in a farm of 8 columns and 10 rows. */
 const getOffsetM = (index) => [((index % 8) - 3.5) * 220, (Math.floor(index / 8) - 4.5) * 220];
@@ -51,7 +55,6 @@ async function startAssignment(page, crop) {
 }
 
 async function openRotation(page) {
-  await openField(page, 'Test field');
   await pressButton(page, 'Field menu');
   await pressButton(page, 'Crop rotation');
 }
@@ -130,6 +133,7 @@ test('a season is edited in the rotation, and survives a mistaken tap', async ({
   const changes = { crop: 'Winter wheat' };
   await owner.call('saveSeason', { recordId: getSeasonId(fieldId, 2025), changes });
   await signIn(page, owner);
+  await openField(page, 'Test field');
   await openRotation(page);
   await expectAccessible(page);
   await pressButton(page, 'Maize');
@@ -172,7 +176,10 @@ test('a season is edited in the rotation, and survives a mistaken tap', async ({
   await expect(getInput(page, 'Crop')).toHaveValue('Winter wheat');
   await expect(getInput(page, 'EPPO code')).toHaveValue('TRZAW');
 
+  await importTestCsv(owner, fieldId, HARVEST_CSV, 'machine');
   await signIn(secondPage, await addTestMember(owner, fieldId));
+  await openField(secondPage, 'Test field');
+  await expect(secondPage.getByText('192 cells · Winter wheat 2025')).toBeVisible();
   await openRotation(secondPage);
   await pressButton(secondPage, /Early 350/);
   await expect(secondPage.getByText("Only the field's owner can change")).toBeVisible();

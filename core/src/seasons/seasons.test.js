@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import { describe, it } from 'node:test';
+import { readSheetRecords } from '../../../test/support/readSheetRecords.js';
+import { createSprayDiary } from '../exports/index.js';
 import {
   CROPS,
   attachSeasons,
@@ -170,4 +173,29 @@ describe('farm', () => {
     assert.equal(findFarmYear(fields, timeMs), 2026);
     assert.equal(findFarmYear(fields.slice(3), timeMs), 2027);
   });
+});
+
+it('stored seasons give the spray diary the crops that its entries lack', async () => {
+  const url = new URL('../../../test/fixtures/stored/seasons.json', import.meta.url);
+  const field = { ...JSON.parse(readFileSync(url)), name: 'North' };
+  const events = [['2026-05-01'], ['2026-11-01'], ['2027-04-01', { crop: 'Field margin' }]].map(
+    ([dayKey, treatment]) => ({
+      category: 'treatment',
+      occurredAt: Date.parse(dayKey),
+      position: [20, 47],
+      treatment,
+    }),
+  );
+  const localization = { translate: (key) => key.split('.').pop(), unitSystem: 'metric' };
+  const rows = await readSheetRecords(
+    createSprayDiary([{ field, events, markers: [] }], localization),
+  );
+  assert.deepEqual(
+    rows.map(({ crop, eppoCode }) => [crop, eppoCode]),
+    [
+      [null, null],
+      ['Őszi búza', 'TRZAW'],
+      ['Field margin', null],
+    ],
+  );
 });
