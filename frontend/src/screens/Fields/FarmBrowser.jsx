@@ -26,12 +26,13 @@ export default function FarmBrowser({ search, header, mapControls, isChecked, on
     () => assignCropColors(fields.map((field) => listYearSeasons(field, harvestYear)[0]?.cropKey)),
     [fields, harvestYear],
   );
+  const getColor = (field) => cropColors.get(listYearSeasons(field, harvestYear)[0]?.cropKey);
 
   const renderCard = (field, style) => (
     <FieldCard
       field={field}
       harvestYear={harvestYear}
-      cropColor={cropColors.get(listYearSeasons(field, harvestYear)[0]?.cropKey)}
+      cropColor={getColor(field)}
       position={position}
       isChecked={isChecked?.(field)}
       onPress={onPressField}
@@ -42,6 +43,7 @@ export default function FarmBrowser({ search, header, mapControls, isChecked, on
     <FarmMap
       search={search}
       cropColors={cropColors}
+      getColor={getColor}
       controls={isWideLayout ? null : mapControls}
       renderCard={renderCard}
       onPressField={isChecked && onPressField}

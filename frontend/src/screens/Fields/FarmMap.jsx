@@ -29,7 +29,14 @@ function findPressedField(fields, position, viewport) {
 }
 
 /** The matches of `search`, coloured by crop. Without `onPressField`, a press shows a field's card. */
-export default function FarmMap({ search, cropColors, controls, renderCard, onPressField }) {
+export default function FarmMap({
+  search,
+  cropColors,
+  getColor,
+  controls,
+  renderCard,
+  onPressField,
+}) {
   const { t } = useTranslation();
   const { MapView } = useServices();
   const [selectedId, setSelectedId] = useState(null);
@@ -59,8 +66,8 @@ export default function FarmMap({ search, cropColors, controls, renderCard, onPr
         onPress={pressMap}
         renderOverlay={(viewport) => (
           <FarmOverlay
-            cropGroups={cropGroups}
-            cropColors={cropColors}
+            fields={matches}
+            getColor={getColor}
             selectedField={selectedField}
             viewport={viewport}
           />

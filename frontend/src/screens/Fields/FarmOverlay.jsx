@@ -4,6 +4,7 @@ import {
   doBoundsIntersect,
   orientPolygon,
 } from '@barazda/core';
+import { groups } from 'd3-array';
 import { useMemo } from 'react';
 import { Path } from 'react-native-svg';
 import OutlinedPath from '../../components/field/OutlinedPath';
@@ -44,21 +45,24 @@ function createLayoutCache(viewport) {
   };
 }
 
-/** Each crop's visible fields as one path, wound alike so that overlaps stay filled, and the names that fit. */
-export default function FarmOverlay({ cropGroups, cropColors, selectedField, viewport }) {
+/** The visible fields as one path per colour, wound alike so that overlaps stay filled, and the names that fit. */
+export default function FarmOverlay({
+  fields,
+  getColor = () => COLORS.lime,
+  selectedField,
+  viewport,
+}) {
   const getShape = useMemo(() => createLayoutCache(viewport), [viewport]);
   const visibleBounds = viewport.getBounds(MAP_OVERSCAN_PX);
-  const shapesByGroup = cropGroups.map(({ fields }) =>
-    fields.filter((field) => doBoundsIntersect(field.bounds, visibleBounds)).map(getShape),
-  );
+  const visibleFields = fields.filter((field) => doBoundsIntersect(field.bounds, visibleBounds));
   return (
     <>
-      {cropGroups.map(({ cropKey }, index) => (
+      {groups(visibleFields, getColor).map(([color, colorFields]) => (
         <Path
-          key={cropKey ?? ''}
+          key={color}
           testID="farm-outlines"
-          d={shapesByGroup[index].map((shape) => shape.path).join('')}
-          fill={cropColors.get(cropKey)}
+          d={colorFields.map((field) => getShape(field).path).join('')}
+          fill={color}
           fillOpacity={0.85}
           fillRule="nonzero"
           stroke={COLORS.header}
@@ -72,8 +76,8 @@ export default function FarmOverlay({ cropGroups, cropColors, selectedField, vie
           color={COLORS.marker}
         />
       ) : null}
-      {shapesByGroup
-        .flat()
+      {visibleFields
+        .map(getShape)
         .filter((shape) => shape.label)
         .map(({ label: { id, ...label } }) => (
           <MapLabel key={id} {...label} />
