@@ -103,7 +103,8 @@ test('an operation opens whole from stored cell values, and a number is always t
       await expect(page.getByText(OUTDATED_NOTE)).toBeVisible();
     }
     await context.setOffline(false);
-    await expect(fieldMean).toContainText('· 8.5 t/ha');
+    // The east half is now 12 t/ha: the later and poorer passes over it count as overlap.
+    await expect(fieldMean).toContainText('108 t · 9 t/ha');
     await expect(page.getByText(OUTDATED_NOTE)).toBeHidden();
   });
 });
