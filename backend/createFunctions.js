@@ -1,6 +1,7 @@
 // Must be evaluated before the routes: a function reads the global options when it is defined.
 import './config/globalOptions.js';
 import * as accountRoutes from './routes/account.js';
+import * as batchRoutes from './routes/batches.js';
 import * as boundaryRoutes from './routes/boundaries.js';
 import * as fieldRoutes from './routes/fields.js';
 import * as importPreviewRoutes from './routes/importPreview.js';
@@ -17,6 +18,7 @@ import { createWebsiteRoutes } from './routes/website.js';
 export function createFunctions({ weatherProvider, loadWebsiteBundle }) {
   return {
     ...accountRoutes,
+    ...batchRoutes,
     ...boundaryRoutes,
     ...fieldRoutes,
     ...importPreviewRoutes,
