@@ -50,7 +50,7 @@ test('a reload, a link and Back keep the screen', async ({ page, secondPage }) =
   for (const screen of listRouteNames()) {
     await test.step(`${screen} opens as the first screen`, async () => {
       await page.goto(`/?screen=${screen}&fieldId=${fieldId}`);
-      await expect(getButton(page, 'Back')).toBeVisible();
+      await expect(getButton(page, 'Back').first()).toBeVisible();
       await expect(page.locator('[role=progressbar]:not([aria-valuenow]):visible')).toHaveCount(0);
       await expect(getButton(page, 'Restart')).toBeHidden();
     });

@@ -30,7 +30,9 @@ function createScreenDriver(page, { locale, units }) {
       await expect(
         page.locator('[role=progressbar]:not([aria-valuenow]):visible').first(),
       ).not.toBeInViewport();
-      await page.waitForFunction(() => document.getAnimations().length === 0);
+      await page.waitForFunction(() =>
+        document.getAnimations().every(({ effect }) => effect.getTiming().iterations === Infinity),
+      );
       await expectAccessible(page);
       const fileName = `${String(++screenCount).padStart(2, '0')}-${name}.png`;
       await page.screenshot({ path: test.info().outputPath(fileName) });
