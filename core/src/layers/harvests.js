@@ -11,7 +11,7 @@ export function listHarvests(context) {
   const { field, harvestEntries = [] } = context;
   const metric = listLayerMetrics(context, 'machine').find(({ key }) => key === 'yield');
   const periods = metric?.periods.filter(({ isCleaned }) => isCleaned) ?? [];
-  const harvests = assignWeighings(periods, harvestEntries, field.timeZone).map((period) => {
+  const harvests = assignWeighings(periods, harvestEntries, field).map((period) => {
     const { id, firstDayKey, lastDayKey, isLogged, entries } = period;
     const selection = {
       source: 'machine',

@@ -85,6 +85,40 @@ describe('the layer of a harvest', () => {
     assert.equal(hashSummaryInputs(contexts[0], plain), hashSummaryInputs(contexts[1], weighed));
   });
 
+  it('is shrunk once when a file without a width has a wet and a dry yield', async () => {
+    const rows = createPassRows(() => ({
+      'Wet yield (t/ha)': 8.45,
+      'Dry yield (t/ha)': 8,
+      'Moisture (%)': 20,
+      Crop: 'Maize',
+    }));
+    const { operation } = await loadLayer(createContext([createFile(rows)]), {});
+    assertClose([operation.wetAmount, operation.amount], [33.8, 32]);
+  });
+
+  it("has the same mass whether a section's row has its own width or the header's", async () => {
+    for (const widthM of [2.5, 10]) {
+      const rows = createPassRows(() => ({ 'Yield (t/ha)': 8, 'Width (m)': widthM }), {
+        sectionCount: 4,
+      });
+      const { operation } = await loadLayer(createContext([createFile(rows)]), {});
+      assertClose([operation.amount, operation.workedAreaHa], [32, 4]);
+    }
+  });
+
+  it('takes the loads of a month later for grain, but not for lucerne', async () => {
+    const harvestEntries = [createWeighing('2026-08-12', 20), createWeighing('2026-08-13', 13)];
+    const loadCropAmounts = (crop) =>
+      loadAmounts(
+        createContext(files, {
+          harvestEntries,
+          field: { ...field, seasonRecords: [{ id: 'field_2026_1', crop }] },
+        }),
+      );
+    assert.deepEqual(await loadCropAmounts('Őszi búza'), [33]);
+    assert.deepEqual(await loadCropAmounts('Lucerna'), [30.4, 33]);
+  });
+
   it('follows the newest cleaning settings of its own days', async () => {
     const cleaningSettings = [
       { dayKey: '2026-07-14', disabledRules: 'turn', updatedAt: 1 },

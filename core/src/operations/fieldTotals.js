@@ -19,6 +19,12 @@ export const AMOUNTS_BY_RATE_UNIT = {
   'seeds/ha': { unit: 'seeds', totalId: 'seedCount', factor: 1 },
 };
 
+/** What `computeFigures` needs to know about an amount that was summed from `column`. */
+export const getAmountBasis = (column) => ({
+  isAtStandardMoisture: column?.moistureBasis === 'standard',
+  bushelWeightLb: column?.bushelWeightLb,
+});
+
 const flagRows = ({ longitudes, latitudes }, isIncluded) =>
   createFlags(longitudes.length, (row) => isIncluded(longitudes[row], latitudes[row]));
 
@@ -133,10 +139,7 @@ export function computeFieldParts(dataset, measures, boundary) {
     loggedAmount: amount,
     areaHa: areaHa * areaScale || 0,
     moisturePct: water / testedAmount + moistureOffsetPct || totals?.grainMoisture || null,
-    ...(!hasTotal && {
-      isAtStandardMoisture: amountColumn?.moistureBasis === 'standard',
-      bushelWeightLb: amountColumn?.bushelWeightLb,
-    }),
+    ...(!hasTotal && getAmountBasis(amountColumn)),
   }));
   return {
     insideFlags,

@@ -3,7 +3,7 @@ import { createLocalFrame } from '../geometry/index.js';
 import { createFlags, estimatePositiveMedian, sumValues } from './arrays.js';
 import { findOperationColumns } from './operationColumns.js';
 import { readSeries } from './readSeries.js';
-import { traceRows } from './traceRows.js';
+import { measureStep, traceRows } from './traceRows.js';
 
 export const SQUARE_METERS_PER_HECTARE = 10_000;
 
@@ -26,6 +26,25 @@ function measureTravel({ duration, distance, speed }, { points, pointIndexes }) 
     durations[row] = seconds || (metersPerSecond > 0 ? distances[row] / metersPerSecond : NaN);
   }
   return { durations, distances };
+}
+
+/** Some exports repeat the whole implement's width on the row of each of its sections. */
+function computeSectionWidths(widths, trace) {
+  const { order, pointIndexes, points } = trace;
+  if (!widths || points.xs.length === order.length) return widths;
+  const spacings = new Float32Array(order.length);
+  let maxSectionCount = 1;
+  for (let index = 1, count = 1; index < order.length; index++) {
+    count = pointIndexes[order[index]] === pointIndexes[order[index - 1]] ? count + 1 : 1;
+    if (count > 1) spacings[index] = measureStep(trace, order[index - 1], order[index]);
+    maxSectionCount = Math.max(maxSectionCount, count);
+  }
+  const sectionCount = Math.round(
+    estimatePositiveMedian(widths) / estimatePositiveMedian(spacings),
+  );
+  return sectionCount > 1 && sectionCount <= maxSectionCount
+    ? widths.map((widthM) => widthM / sectionCount)
+    : widths;
 }
 
 /** The ground that the passes cover, divided by their length. */
@@ -76,7 +95,8 @@ export function measureRows(dataset, rateColumn, frame = createLocalFrame(datase
   const columns = findOperationColumns(dataset, rateColumn);
   const trace = traceRows(dataset, columns.machine?.values, frame);
   const series = readSeries(dataset, columns, trace.order);
-  const { rate: rates, workState, width, area } = series;
+  const { rate: rates, workState, area } = series;
+  const width = computeSectionWidths(series.width, trace);
   const { durations, distances } = measureTravel(series, trace);
   const sensorMasses = [
     series.massFlow && multiplyColumns(1 / 3600, series.massFlow, durations),

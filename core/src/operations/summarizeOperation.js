@@ -5,7 +5,7 @@ import { concatenateColumns } from './arrays.js';
 import { buildTrack } from './buildTrack.js';
 import { cleanHarvest } from './cleaning/cleanHarvest.js';
 import { FLAGS, OFF_CROP_FLAGS, REMOVAL_REASONS } from './cleaning/reasons.js';
-import { computeFieldParts } from './fieldTotals.js';
+import { computeFieldParts, getAmountBasis } from './fieldTotals.js';
 import { computeMeanMoisture } from './figures.js';
 import { mapSwaths } from './mapSwaths.js';
 import { measureRows } from './measureRows.js';
@@ -95,8 +95,14 @@ export function listRemovedPositions(grid, { steps }) {
   return positions;
 }
 
-/** Without any measured width, the map is the better measure: its mean times its area. */
-function scaleEstimates(parts, { areaHa, mean }) {
+/**
+ * Without any measured width, the map is the better measure: its mean times its area. The parts
+ * then have the moisture basis of the mapped column, even if a wet yield was summed.
+ */
+function scaleEstimates(logs, { areaHa, mean }) {
+  const parts = logs.flatMap((log) =>
+    log.parts.map((part) => ({ ...part, ...getAmountBasis(log.measures.columns.rate) })),
+  );
   const amountScale = (mean * areaHa) / sum(parts, (part) => part.amount) || 0;
   const areaScale = areaHa / sum(parts, (part) => part.areaHa) || 0;
   return parts.map((part) => ({
@@ -155,7 +161,7 @@ export function summarizeOperation({ grid, datasets, disabledRules = [] }) {
     parts: logs.every(
       ({ measures, parts: [part] }) => measures.isEstimate && part.origin === 'estimate',
     )
-      ? scaleEstimates(parts, map)
+      ? scaleEstimates(logs, map)
       : parts,
     coveredAreaHa: loggedShare < MIN_LOGGED_SHARE ? fieldAreaHa : map.areaHa,
     rowCount: flags.length,

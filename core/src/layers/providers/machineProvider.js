@@ -68,8 +68,8 @@ function listWeighingEntries({ field, harvestEntries = [] }, { metric, period })
     ({ isCleaned, operationType }) => isCleaned && operationType === 'harvest',
   );
   return (
-    assignWeighings(periods, harvestEntries, field.timeZone).find(({ id }) => id === period.id)
-      ?.entries ?? []
+    assignWeighings(periods, harvestEntries, field).find(({ id }) => id === period.id)?.entries ??
+    []
   );
 }
 
