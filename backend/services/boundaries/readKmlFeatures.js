@@ -68,8 +68,12 @@ function assertDocumentSize(text, countShapes) {
       countNodes(1 + Object.keys(getAttributes()).length);
     },
     text(content) {
-      if (isInCoordinates) countShapes(0, content.match(/\d\s+(?=[\d-])/g)?.length ?? 0);
+      const tuplePattern = /\d\s+(?=[\d-])/g;
+      while (isInCoordinates && tuplePattern.test(content)) countShapes(0, 1);
     },
+    cdata: () => countNodes(1),
+    comment: () => countNodes(1),
+    question: () => countNodes(1),
     // The DOM parser forgives faults at which this scan stops.
     error: () => countNodes(text.split(/<\w|=/, MAX_NODE_COUNT + 1).length),
   });

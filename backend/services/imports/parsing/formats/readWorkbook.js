@@ -10,22 +10,28 @@ const TIME_PRECISION_MS = 10;
 const LAST_EPOCH_YEAR = 1904;
 // The reader needs about six times the XML's size in memory, and the function has 1 GiB.
 const MAX_WORKBOOK_BYTES = 100 * BYTES_PER_MEGABYTE;
-const MAX_WORKBOOK_ROW_COUNT = 2 ** 20;
+// It also allocates the rows that are only formatted, of which a sheet can have 2 ** 20.
+const MAX_LINE_COUNT = 2 ** 23;
 const UNIT_SAMPLE_ROW_COUNT = 200;
 
-const FILLED_CELL_PATTERN = /<(?:\w{1,9}:)?c\s[^<>]{0,99}?\br="([A-Z]{1,3})(\d+)"[^<>/]*>/g;
+const FILLED_CELL_PATTERN = /<(?:\w{1,9}:)?c\s[^<>]{0,999}?\br=["']([A-Z]{1,9})(\d+)["'][^<>/]*>/g;
+const ROW_PATTERN = /<(?:\w{1,9}:)?row\s[^<>]{0,999}?\br=["']([^"']+)/g;
 
 const isSheet = ({ path }) => path.startsWith('xl/worksheets/');
 
 function measureSheet({ bytes }) {
   let rowCount = 0;
   let columnCount = 0;
-  for (const [, letters, row] of bytes.toString('latin1').matchAll(FILLED_CELL_PATTERN)) {
+  let lineCount = 0;
+  const text = bytes.toString('latin1');
+  for (const [, row] of text.matchAll(ROW_PATTERN))
+    lineCount = Math.max(lineCount, Number(row) || 0);
+  for (const [, letters, row] of text.matchAll(FILLED_CELL_PATTERN)) {
     const column = [...letters].reduce((total, letter) => total * 26 + parseInt(letter, 36) - 9, 0);
     rowCount = Math.max(rowCount, Number(row));
     columnCount = Math.max(columnCount, column);
   }
-  return { rowCount, columnCount };
+  return { rowCount, columnCount, lineCount };
 }
 
 /** The reader holds all sheets, each padded to its last filled cell, even if that is a stray one. */
@@ -34,7 +40,8 @@ function assertWorkbookSize(sheets) {
   const rowCount = sum(sizes, (size) => size.rowCount);
   const cellCount = sum(sizes, (size) => size.rowCount * size.columnCount);
   assertTableSize(rowCount, Math.ceil(cellCount / rowCount) || 0);
-  if (rowCount > MAX_WORKBOOK_ROW_COUNT) assertRowCount(rowCount);
+  const lineCount = sum(sizes, (size) => Math.max(size.lineCount, size.rowCount));
+  if (lineCount > MAX_LINE_COUNT) assertRowCount(lineCount);
 }
 
 function formatWallTime(date) {

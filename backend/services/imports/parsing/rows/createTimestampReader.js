@@ -1,4 +1,4 @@
-import { convertWallTimeToUtc, DAY_MS } from '@barazda/core';
+import { convertWallTimeToUtc, DAY_MS, HOUR_MS } from '@barazda/core';
 import { getCalendarDayMs, parseDate } from '../cells/dates.js';
 import { parseNumber } from '../cells/numbers.js';
 import { findNumericTimestampFormat, MAX_TIME_MS } from '../cells/numericTimestamps.js';
@@ -7,6 +7,7 @@ import { findRoleIndex, getSampleNumbers } from '../mapping/columnValues.js';
 import { createTimeOfDayReader } from './createTimeOfDayReader.js';
 
 const ISO_PATTERN = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d:\d\d(\.\d{3})?(Z|[+-]\d\d:\d\d)?$/;
+const ZONE_STEP_MS = HOUR_MS / 4;
 
 const readTwoDigits = (text, index) =>
   text.charCodeAt(index) * 10 + text.charCodeAt(index + 1) - 11 * '0'.charCodeAt(0);
@@ -19,6 +20,14 @@ function memoizeLast(compute) {
     if (input !== lastInput) [lastInput, lastResult] = [input, compute(input)];
     return lastResult;
   };
+}
+
+/** Zone transitions fall on quarter hours, so the offset is looked up once for each. */
+function createWallTimeConverter(timeZone) {
+  const getOffsetMs = memoizeLast(
+    (step) => step * ZONE_STEP_MS - convertWallTimeToUtc(step * ZONE_STEP_MS, timeZone),
+  );
+  return (wallTimeMs) => wallTimeMs - getOffsetMs(Math.floor(wallTimeMs / ZONE_STEP_MS));
 }
 
 /** The reader fills `parts` in place, so that the row loop allocates no result. */
@@ -75,10 +84,10 @@ function createDayReader({ columns, fixedDayKey }) {
 /** Returns a function from a row's cells to epoch milliseconds, or to NaN. */
 export function createTimestampReader(table, mapping) {
   const timestampColumn = table.columns[findRoleIndex(mapping.columns, 'timestamp')];
+  const convertWallTime = createWallTimeConverter(mapping.timeZone);
   if (timestampColumn?.isWallTimeMs) {
     const { index } = timestampColumn;
-    return (cells) =>
-      cells[index] < MAX_TIME_MS ? convertWallTimeToUtc(cells[index], mapping.timeZone) : NaN;
+    return (cells) => (cells[index] < MAX_TIME_MS ? convertWallTime(cells[index]) : NaN);
   }
   const readTimestampCell =
     timestampColumn && createTimestampCellReader(timestampColumn, mapping.dateOrder);
@@ -87,7 +96,7 @@ export function createTimestampReader(table, mapping) {
   const offsetIndex = findRoleIndex(mapping.columns, 'utcOffset');
   const parts = { dayMs: NaN, timeOfDayMs: NaN, offsetMs: null };
 
-  return function readTimestamp(cells) {
+  function readTimestamp(cells) {
     if (readTimestampCell) readTimestampCell(cells, parts);
     else Object.assign(parts, { dayMs: readDayMs(cells), timeOfDayMs: 0, offsetMs: null });
     if (readTimeOfDay) {
@@ -100,8 +109,16 @@ export function createTimestampReader(table, mapping) {
     const isEndOfDay = mapping.isMidnightEndOfDay && parts.timeOfDayMs % DAY_MS === 0;
     const wallTimeMs = parts.dayMs + parts.timeOfDayMs - (isEndOfDay ? SECOND_MS : 0);
     if (Number.isNaN(wallTimeMs)) return NaN;
-    return parts.offsetMs === null
-      ? convertWallTimeToUtc(wallTimeMs, mapping.timeZone)
-      : wallTimeMs - parts.offsetMs;
+    return parts.offsetMs === null ? convertWallTime(wallTimeMs) : wallTimeMs - parts.offsetMs;
+  }
+  if (!timestampColumn || readTimeOfDay || offsetIndex >= 0) return readTimestamp;
+
+  // The rows of a machine's sections, and of a long file's metrics, repeat one timestamp.
+  let lastCell = NaN;
+  let lastTimeMs = NaN;
+  return (cells) => {
+    if (cells[timestampColumn.index] !== lastCell) lastTimeMs = readTimestamp(cells);
+    lastCell = cells[timestampColumn.index];
+    return lastTimeMs;
   };
 }

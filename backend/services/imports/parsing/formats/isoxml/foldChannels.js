@@ -1,4 +1,4 @@
-import { group, groups, mean, rollup, sort } from 'd3-array';
+import { group, groups, max, mean, rollup, sort } from 'd3-array';
 import { describeDdi } from './channels.js';
 import { WIDTH_DDI, WORK_STATE_DDI, createWidthFolder } from './createWidthFolder.js';
 import { groupSideBySide } from './deviceTree.js';
@@ -37,6 +37,11 @@ function foldMachine(root, channels, graph) {
     (items) => new Set(items.map(({ ddi }) => ddi)),
     ({ node }) => node.depth,
   );
+  const maxDepthsByDdi = rollup(
+    channels,
+    (items) => max(items, ({ node }) => node.depth),
+    ({ ddi }) => ddi,
+  );
   const isInUse = ({ depth }, ddi) => Boolean(usedDdisByDepth.get(depth)?.has(ddi));
   const { foldWidth, getWeightSlot } = createWidthFolder(graph, { findChannel, isInUse });
   const width = foldWidth(root);
@@ -64,6 +69,7 @@ function foldMachine(root, channels, graph) {
   /** One series for each product or tool below `node`. A row may itself have several. */
   function foldNode(node, ddi) {
     const own = findChannel(node, ddi);
+    if (node.depth === maxDepthsByDdi.get(ddi)) return own ? [own] : [];
     if (own?.nonZeroCount > 0 && getOperation(own) !== averageValues) return [own];
     const partLists = groupSideBySide(node).flatMap((children) => {
       const parts = children.flatMap((child) =>

@@ -150,13 +150,15 @@ export function decodeTimeLog(log, { cells, graph, values, correctClock }, visit
     // An unavailable coordinate means no fix, which is logged as zeros too.
     if (positionFields.length > 0 && Number.isNaN(cells[1] + cells[2])) cells.fill(0, 1, 3);
     offset += prefixByteCount + 1;
-    const valueCount = bytes[offset - 1];
-    for (let count = valueCount; count > 0; count--, offset += VALUE_BYTE_COUNT) {
+    let changedMask = 0;
+    for (let count = bytes[offset - 1]; count > 0; count--, offset += VALUE_BYTE_COUNT) {
       const index = bytes[offset];
-      if (slots[index] >= 0)
-        values[slots[index]] = scaleValue(view.getInt32(offset + 1, true), scales[index]);
+      if (slots[index] < 0) continue;
+      values[slots[index]] = scaleValue(view.getInt32(offset + 1, true), scales[index]);
+      changedMask |= graph.slotMasks[slots[index]];
     }
-    if (valueCount > 0 || recordIndex === 0) graph.runSteps(values);
+    if (recordIndex === 0) graph.runSteps(values);
+    else if (changedMask !== 0) graph.runSteps(values, changedMask);
     if (visitRecord() === false) return false;
     for (let index = 0; index < momentarySlots.length; index++) values[momentarySlots[index]] = NaN;
   }

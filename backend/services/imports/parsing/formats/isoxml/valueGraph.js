@@ -49,33 +49,46 @@ export function readStateBits(values, slots, shift) {
   return Number.isNaN(states) ? NaN : (states >> shift) & 0b11;
 }
 
+/** Channels beyond this share bits, which costs needless steps but no accuracy. */
+const MASK_BIT_COUNT = 30;
+
 /**
  * The values of one record, each in a slot of one array: a channel's logged value, a constant, or
- * the result of a step over earlier slots.
+ * the result of a step over earlier slots. A slot's mask has a bit for each channel that it depends
+ * on, so `runSteps` can skip the steps that a record does not change.
  */
 export function createValueGraph() {
   const initialValues = [];
   const steps = [];
   const slotsByChannel = new Map();
   const operandSlots = new Set();
-  const addSlot = (value = NaN) => initialValues.push(value) - 1;
+  const slotMasks = [];
+  function addSlot(value = NaN, mask = 0) {
+    slotMasks.push(mask);
+    return initialValues.push(value) - 1;
+  }
   return {
     addSlot,
     getChannelSlot(channel) {
-      if (!slotsByChannel.has(channel)) slotsByChannel.set(channel, addSlot());
+      if (!slotsByChannel.has(channel))
+        slotsByChannel.set(channel, addSlot(NaN, 1 << (slotsByChannel.size % MASK_BIT_COUNT)));
       return slotsByChannel.get(channel);
     },
     addStep(operation, slots, parameter) {
       for (const slot of slots) operandSlots.add(slot);
-      steps.push({ operation, slots, parameter, resultSlot: addSlot() });
+      const inputSlots = Array.isArray(parameter) ? [...slots, ...parameter] : slots;
+      const mask = inputSlots.reduce((bits, slot) => bits | slotMasks[slot], 0);
+      steps.push({ operation, slots, parameter, mask, resultSlot: addSlot(NaN, mask) });
       return steps.at(-1).resultSlot;
     },
     isOperand: (slot) => operandSlots.has(slot),
     createValues: () => Float64Array.from(initialValues),
-    runSteps(values) {
+    slotMasks,
+    runSteps(values, changedMask) {
       for (let index = 0; index < steps.length; index++) {
-        const { operation, slots, parameter, resultSlot } = steps[index];
-        values[resultSlot] = operation(values, slots, parameter);
+        const { operation, slots, parameter, mask, resultSlot } = steps[index];
+        if (changedMask === undefined || mask & changedMask)
+          values[resultSlot] = operation(values, slots, parameter);
       }
     },
   };
