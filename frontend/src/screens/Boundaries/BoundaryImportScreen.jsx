@@ -7,6 +7,7 @@ import LoadingState from '../../components/LoadingState';
 import ScrollScreen from '../../components/ScrollScreen';
 import FileUploadButton from '../../components/upload/FileUploadButton';
 import { useBoundaryFile } from '../../hooks/boundaries/useBoundaryFile';
+import CoordinateSystemQuestion from '../Imports/CoordinateSystemQuestion';
 import ParcelPreview from './ParcelPreview';
 
 const FORMAT_ICONS = {
@@ -18,10 +19,11 @@ const FORMAT_ICONS = {
 
 export default function BoundaryImportScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { uploadId, fileName } = route.params ?? {};
-  const { upload, parsing } = useBoundaryFile(uploadId, (id, name) =>
-    navigation.setParams({ uploadId: id, fileName: name }),
+  const { uploadId, fileName, coordinateSystem } = route.params ?? {};
+  const { upload, parsing } = useBoundaryFile({ uploadId, coordinateSystem }, (id, name) =>
+    navigation.setParams({ uploadId: id, fileName: name, coordinateSystem: undefined }),
   );
+  const setCoordinateSystem = (system) => navigation.setParams({ coordinateSystem: system });
   const { data: summary, error } = upload.isUploading || upload.error ? {} : parsing;
 
   if (parsing.isFetching) return <LoadingState label={t('fields.import.reading', { fileName })} />;
@@ -30,15 +32,18 @@ export default function BoundaryImportScreen({ navigation, route }) {
       <ParcelPreview
         fileName={fileName}
         summary={summary}
+        coordinateSystem={coordinateSystem}
+        onChangeSystem={() => setCoordinateSystem(undefined)}
         onPickFile={upload.pickFile}
         onDone={() => navigation.goBack()}
       />
     );
   }
+  const candidates = error?.details?.candidates;
   const footer = (
     <>
       <ErrorBanner
-        error={error}
+        error={candidates && !coordinateSystem ? null : error}
         onRetry={error?.code === 'functions/invalid-argument' ? null : parsing.refetch}
       />
       <FileUploadButton
@@ -48,6 +53,14 @@ export default function BoundaryImportScreen({ navigation, route }) {
       />
     </>
   );
+  if (candidates) {
+    return (
+      <ScrollScreen footer={footer}>
+        <AppText variant="heading">{fileName}</AppText>
+        <CoordinateSystemQuestion candidates={candidates} onAnswer={setCoordinateSystem} />
+      </ScrollScreen>
+    );
+  }
   return (
     <ScrollScreen footer={footer} tabIndex={0}>
       <AppText variant="heading">{t('fields.import.heading')}</AppText>

@@ -16,7 +16,14 @@ import ParcelMap from './ParcelMap';
 import ParcelOptionsCard from './ParcelOptionsCard';
 import ParcelRow from './ParcelRow';
 
-export default function ParcelPreview({ fileName, summary, onPickFile, onDone }) {
+export default function ParcelPreview({
+  fileName,
+  summary,
+  coordinateSystem,
+  onChangeSystem,
+  onPickFile,
+  onDone,
+}) {
   const { t } = useTranslation();
   const { formatArea } = useFormatters();
   const selection = useParcelSelection(summary);
@@ -44,6 +51,13 @@ export default function ParcelPreview({ fileName, summary, onPickFile, onDone })
   const header = (
     <View style={styles.header}>
       <ParcelMap rows={rows} />
+      {coordinateSystem ? (
+        <Button
+          variant="text"
+          label={t('fields.coordinateSystem.change', { system: coordinateSystem })}
+          onPress={onChangeSystem}
+        />
+      ) : null}
       <ParcelOptionsCard
         fileName={fileName}
         summary={summary}
