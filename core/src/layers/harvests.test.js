@@ -119,6 +119,21 @@ describe('the layer of a harvest', () => {
     assert.deepEqual(await loadCropAmounts('Lucerna'), [30.4, 33]);
   });
 
+  it('is in bushels for imperial users, if it is grain of a known crop', async () => {
+    const localization = { translate: String, language: 'en', unitSystem: 'imperial' };
+    const loadImperialLayer = (columns, selection = {}) => {
+      const rows = createPassRows(() => ({ 'Yield (t/ha)': 10, 'Width (m)': 10, ...columns }));
+      return loadLayer(createContext([createFile(rows)], { localization }), selection);
+    };
+    for (const statistic of ['cleaned', 'mean']) {
+      const { unit, values } = await loadImperialLayer({ Crop: 'Maize' }, { statistic });
+      assert.equal(unit, 'bu/ac');
+      assertClose(values, [159.3]);
+    }
+    for (const columns of [{}, { Crop: 'Maize', 'Moisture (%)': 65 }])
+      assert.equal((await loadImperialLayer(columns)).unit, 'US ton/ac');
+  });
+
   it('follows the newest cleaning settings of its own days', async () => {
     const cleaningSettings = [
       { dayKey: '2026-07-14', disabledRules: 'turn', updatedAt: 1 },

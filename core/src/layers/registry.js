@@ -77,8 +77,12 @@ export async function loadLayer(context, selection) {
   const { metric } = choice;
   const { translate, unitSystem } = context.localization;
   const { values, ...details } = await LAYER_PROVIDERS[metric.source].loadValues(context, choice);
-  const { categories } = details;
-  const { unit, convert } = getDisplayConversion(categories ? '' : metric.unit, unitSystem);
+  const { categories, bushelWeightLb } = details;
+  const { unit, convert } = getDisplayConversion(
+    categories ? '' : metric.unit,
+    unitSystem,
+    bushelWeightLb,
+  );
   return createLayer({
     ...choice,
     quantity: getQuantity(metric.quantityId),

@@ -1,7 +1,6 @@
 import { findSeason, getSeasonId, matchCrop } from '../seasons/index.js';
-import { createUnitConverter } from '../units/index.js';
 import { AMOUNTS_BY_RATE_UNIT } from './fieldTotals.js';
-import { computeFigures, findMainLabel } from './figures.js';
+import { MAX_GRAIN_MOISTURE_PCT, computeFigures, findMainLabel } from './figures.js';
 
 /** The season's crop, or else the file's. */
 function findCrop({ field, localization }, { operationType, lastDayKey }, cropName) {
@@ -17,7 +16,8 @@ function findCrop({ field, localization }, { operationType, lastDayKey }, cropNa
     cropName: season?.crop ?? listedCrop?.names[localization.language] ?? cropName,
     standardMoisturePct: (season ?? listedCrop)?.standardMoisturePct,
     bushelWeightLb: (season ?? listedCrop)?.bushelWeightLb,
-    hasTypedBushelWeight: Boolean(season) && season.bushelWeightLb !== listedCrop?.bushelWeightLb,
+    typedBushelWeightLb:
+      season?.bushelWeightLb === listedCrop?.bushelWeightLb ? null : season?.bushelWeightLb,
   };
 }
 
@@ -38,18 +38,17 @@ export function describeOperation(
   const { parts, coveredAreaHa, ...cleaning } = measured;
   const productName = findMainLabel(parts, 'product');
   // Several monitors call the harvested crop their product.
-  const crop = findCrop(
+  const { typedBushelWeightLb, ...crop } = findCrop(
     context,
     period,
     findMainLabel(parts, 'crop') ?? (operationType === 'harvest' ? productName : null),
   );
   const figures = computeFigures(measured, {
     // The import has the weight that the monitor used, so the catalogue's does not replace it.
-    crop: crop.hasTypedBushelWeight ? crop : { ...crop, bushelWeightLb: undefined },
+    crop: { ...crop, bushelWeightLb: typedBushelWeightLb },
     weighings: entries.map(({ harvest }) => harvest),
   });
-  const poundsPerAcre =
-    operationType === 'harvest' && createUnitConverter(rateUnit, 'lb/ac')(figures.rate);
+  const isGrain = operationType === 'harvest' && figures.moisturePct < MAX_GRAIN_MOISTURE_PCT;
   return {
     id,
     operationType,
@@ -62,6 +61,8 @@ export function describeOperation(
     ...crop,
     ...cleaning,
     ...figures,
-    bushelsPerAcre: poundsPerAcre / crop.bushelWeightLb || null,
+    bushelWeightLb: isGrain
+      ? (typedBushelWeightLb ?? findMainLabel(parts, 'bushelWeightLb') ?? crop.bushelWeightLb)
+      : null,
   };
 }

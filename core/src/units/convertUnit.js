@@ -2,6 +2,9 @@ import { findUnitDefinition, normalizeUnit } from './normalizeUnit.js';
 
 const keepValue = (value) => value;
 
+/** By a harvest's unit: the same in bushels, and in pounds. */
+const BUSHEL_UNITS = { t: ['bu', 'lb'], 't/ha': ['bu/ac', 'lb/ac'] };
+
 /** Returns a function that converts a value in `sourceUnit` to `targetUnit`. */
 export function createUnitConverter(sourceUnit, targetUnit) {
   if (normalizeUnit(sourceUnit) === normalizeUnit(targetUnit)) return keepValue;
@@ -19,8 +22,18 @@ export function createUnitConverter(sourceUnit, targetUnit) {
  * An unknown unit is displayed unchanged.
  *
  * @param {'metric' | 'imperial'} unitSystem
+ * @param {number} [bushelWeightLb] Makes the imperial unit of a harvest's mass or yield the bushel.
  */
-export function getDisplayConversion(unit, unitSystem) {
+export function getDisplayConversion(unit, unitSystem, bushelWeightLb) {
+  if (unitSystem === 'imperial' && bushelWeightLb > 0 && BUSHEL_UNITS[unit]) {
+    const [bushelUnit, poundUnit] = BUSHEL_UNITS[unit];
+    const factor = createUnitConverter(unit, poundUnit)(1) / bushelWeightLb;
+    return {
+      unit: bushelUnit,
+      convert: (value) => value * factor,
+      invert: (value) => value / factor,
+    };
+  }
   const displayUnit = findUnitDefinition(unit)?.[unitSystem] ?? normalizeUnit(unit);
   return {
     unit: displayUnit,

@@ -48,9 +48,9 @@ export function createFormatters({ locale, unitSystem }) {
   }
 
   /** Converts from `unit` to the user's unit system first. */
-  function formatQuantity(value, unit, maximumFractionDigits) {
+  function formatQuantity(value, unit, maximumFractionDigits, bushelWeightLb) {
     if (!Number.isFinite(value)) return MISSING_VALUE;
-    const conversion = getDisplayConversion(unit, unitSystem);
+    const conversion = getDisplayConversion(unit, unitSystem, bushelWeightLb);
     return formatValue(conversion.convert(value), conversion.unit, maximumFractionDigits);
   }
 
@@ -65,6 +65,9 @@ export function createFormatters({ locale, unitSystem }) {
     formatUnit,
     formatValue,
     formatQuantity,
+    /** A figure of a layer's summary, which is in the metric's unit, in the layer's unit. */
+    formatSummaryValue: ({ metric, bushelWeightLb }, value) =>
+      formatQuantity(value, metric.unit, undefined, bushelWeightLb),
     formatArea: (areaHa) => formatQuantity(areaHa, 'ha', areaHa < 100 ? 2 : 1),
     formatDistance: (distanceM) =>
       distanceM < 1000

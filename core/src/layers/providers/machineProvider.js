@@ -106,8 +106,9 @@ export const machineProvider = {
     const label = context.localization.translate(`operations.layerLabels.${selection.statistic}`, {
       metric: metric.label,
     });
-    if (selection.statistic !== 'cleaned') return { ...details, label };
-    if (!summary.operation) return { ...details, values: summary.cells.mean };
+    const isRaw = selection.statistic !== 'cleaned';
+    if (!summary.operation)
+      return { ...details, ...(isRaw ? { label } : { values: summary.cells.mean }) };
 
     const entries = listWeighingEntries(context, choice);
     const operation = describeOperation(context, {
@@ -116,10 +117,13 @@ export const machineProvider = {
       entries,
       measured: summary.operation,
     });
+    const { bushelWeightLb } = operation;
+    if (isRaw) return { ...details, label, bushelWeightLb };
     const scale = operation.rate / measureCells(context.grid, details.values).mean;
     return {
       ...details,
       label,
+      bushelWeightLb,
       values: details.values.map((value) => value && value * scale),
       summary: { ...summary, field: summary.field && { ...summary.field, mean: operation.rate } },
       operation,

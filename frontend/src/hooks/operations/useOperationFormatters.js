@@ -1,15 +1,26 @@
+import { getDisplayConversion } from '@barazda/core';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../useFormatters';
+import { usePreferences } from '../usePreferences';
 
 /** The title of `operation`, and formatters for figures in its units. */
 export function useOperationFormatters(operation) {
   const { t } = useTranslation();
   const { formatArea, formatNumber, formatQuantity, formatValue } = useFormatters();
-  const { operationType, cropName, productName, harvestYear, amountUnit, rateUnit } = operation;
+  const {
+    operationType,
+    cropName,
+    productName,
+    harvestYear,
+    amountUnit,
+    rateUnit,
+    bushelWeightLb,
+  } = operation;
   const typeName = t(`operations.types.${operationType}`);
   const subject = productName ?? (operationType === 'sowing' ? cropName : null);
+  const { convert } = getDisplayConversion(amountUnit, usePreferences().unitSystem, bushelWeightLb);
   // The same for the total and its parts, so that they visibly add up.
-  const fractionDigitCount = [10, 1000].filter((limit) => operation.amount < limit).length;
+  const fractionDigitCount = [10, 1000].filter((limit) => convert(operation.amount) < limit).length;
   return {
     title:
       operationType === 'harvest'
@@ -18,8 +29,8 @@ export function useOperationFormatters(operation) {
     formatAmount: (amount) =>
       amountUnit === 'seeds' && operation.amount >= 1e6
         ? t('operations.millionSeeds', { number: formatNumber(amount / 1e6) })
-        : formatQuantity(amount, amountUnit, fractionDigitCount),
-    formatRate: (rate) => formatQuantity(rate, rateUnit),
+        : formatQuantity(amount, amountUnit, fractionDigitCount, bushelWeightLb),
+    formatRate: (rate) => formatQuantity(rate, rateUnit, undefined, bushelWeightLb),
     formatMoisture: (moisturePct) => formatValue(moisturePct, '%', 1),
     formatArea,
   };

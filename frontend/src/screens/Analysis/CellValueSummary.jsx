@@ -10,7 +10,7 @@ const LISTED_STATISTICS = ['minimum', 'mean', 'maximum'];
 
 export default function CellValueSummary({ layer, cellIndex, timeZone }) {
   const { t } = useTranslation();
-  const { formatDateTime, formatNumber, formatQuantity } = useFormatters();
+  const { formatDateTime, formatNumber, formatSummaryValue } = useFormatters();
   const formatPeriod = useFormatPeriod();
   const formatLayerValue = useFormatLayerValue();
   const { metric, period } = layer;
@@ -53,7 +53,7 @@ export default function CellValueSummary({ layer, cellIndex, timeZone }) {
         <StatisticRow
           items={LISTED_STATISTICS.map((statistic) => ({
             label: metric.statistics.find(({ value }) => value === statistic).label,
-            value: formatQuantity(cells[statistic][cellIndex], metric.unit),
+            value: formatSummaryValue(layer, cells[statistic][cellIndex]),
           }))}
         />
       ) : null}

@@ -9,7 +9,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 /** The field's mean, or its rainfall total, and the readings that no cell shows. */
 export default function ReadingsLayerSummary({ layerState }) {
   const { t } = useTranslation();
-  const { formatNumber, formatQuantity } = useFormatters();
+  const { formatNumber, formatSummaryValue } = useFormatters();
   const formatPeriod = useFormatPeriod();
   const { metric, period, summary } = layerState.layer;
   const { cells, field, rainfall, usesCellGround } = summary;
@@ -36,7 +36,7 @@ export default function ReadingsLayerSummary({ layerState }) {
       {headline ? (
         <>
           <AppText variant="label" color={COLORS.text}>
-            {`${headline.label}: ${formatQuantity(headline.value, metric.unit)}`}
+            {`${headline.label}: ${formatSummaryValue(layerState.layer, headline.value)}`}
           </AppText>
           <AppText variant="caption">{headline.basis}</AppText>
         </>

@@ -10,11 +10,11 @@ import CategoryCard from './CategoryCard';
 import HistogramChart from './HistogramChart';
 import NoCellDataState from './NoCellDataState';
 
-function ReadingStatisticsCard({ layer: { metric, summary } }) {
+function ReadingStatisticsCard({ layer }) {
   const { t } = useTranslation();
-  const { formatNumber, formatQuantity } = useFormatters();
-  const { field, cells, rainfall, usesCellGround } = summary;
-  const formatReading = (value) => formatQuantity(value, metric.unit);
+  const { formatNumber, formatSummaryValue } = useFormatters();
+  const { field, cells, rainfall, usesCellGround } = layer.summary;
+  const formatReading = (value) => formatSummaryValue(layer, value);
   return (
     <Card title={t(rainfall ? 'readings.rainfall.periodTotal' : 'readings.fieldMean')}>
       <AppText variant="statistic">

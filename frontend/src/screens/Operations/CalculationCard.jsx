@@ -1,4 +1,3 @@
-import { BUSHEL_UNIT } from '@barazda/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
@@ -6,8 +5,6 @@ import Card from '../../components/Card';
 import DetailRow from '../../components/DetailRow';
 import { COLORS, SPACING } from '../../constants/theme';
 import { useOperationFormatters } from '../../hooks/operations/useOperationFormatters';
-import { useFormatters } from '../../hooks/useFormatters';
-import { usePreferences } from '../../hooks/usePreferences';
 
 /** A smaller overlap would be shown as 0 ha. */
 const MIN_OVERLAP_HA = 0.005;
@@ -30,8 +27,6 @@ export default function CalculationCard({ operation, onEditCrop }) {
     moisturePct,
     standardMoisturePct,
   } = operation;
-  const { formatValue } = useFormatters();
-  const { unitSystem } = usePreferences();
   const context = operation.operationType === 'harvest' ? 'harvest' : undefined;
   const moistures = {
     moisture: formatMoisture(moisturePct),
@@ -68,11 +63,6 @@ export default function CalculationCard({ operation, onEditCrop }) {
     ],
     [
       [getLabel('rate'), formatRate(operation.rate)],
-      unitSystem === 'imperial' &&
-        operation.bushelsPerAcre && [
-          getLabel('bushels'),
-          formatValue(operation.bushelsPerAcre, BUSHEL_UNIT, 1),
-        ],
       measured &&
         measured.origin !== 'estimate' && [getLabel('machineRate'), formatRate(measured.rate)],
     ],
