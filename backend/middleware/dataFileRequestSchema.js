@@ -10,6 +10,9 @@ import { documentIdSchema } from './documentIdSchema.js';
 
 const optionalIdSchema = documentIdSchema.optional().nullable();
 
+/** The language in which new fields and seasons are named. */
+export const localeSchema = string().oneOf(['en', 'hu'], 'invalidRequest');
+
 /** The path of a file within an uploaded archive. */
 export const filePathSchema = string().strict().max(1000);
 
@@ -38,6 +41,7 @@ export const dataFileRequestSchema = createFileRequestSchema(['uploadId', 'impor
   fieldId: documentIdSchema,
   kind: string().oneOf(IMPORT_KINDS, 'invalidRequest').nullable(),
   filePath: filePathSchema.nullable(),
+  locale: localeSchema,
   mapping: mappingSchema,
   deviceId: optionalIdSchema,
   sensorDevices: array(

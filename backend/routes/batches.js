@@ -1,7 +1,7 @@
 import { IMPORT_KINDS, mappingSchema } from '@barazda/core';
 import { array, object, string } from 'yup';
 import { createCallable } from '../middleware/createCallable.js';
-import { filePathSchema } from '../middleware/dataFileRequestSchema.js';
+import { filePathSchema, localeSchema } from '../middleware/dataFileRequestSchema.js';
 import { documentIdSchema } from '../middleware/documentIdSchema.js';
 import { describeBatch, isSingleFieldFile } from '../services/imports/batches/describeBatch.js';
 import { planBatch } from '../services/imports/batches/planBatch.js';
@@ -19,6 +19,7 @@ const uploadSchema = object({ uploadId: documentIdSchema });
 const previewSchema = uploadSchema.shape({
   fieldId: documentIdSchema.optional().nullable(),
   kind: string().oneOf(IMPORT_KINDS, 'invalidRequest').nullable(),
+  locale: localeSchema,
   answers: array(object({ filePath: filePathSchema.required(), mapping: mappingSchema }))
     .nullable()
     .test(

@@ -18,24 +18,17 @@ import { editSeason } from '../seasons/editSeason.js';
 /** A terminal's crop setting is most often right where the job depends on it. Lower is better. */
 export const getCropRank = ({ operationType }) => ({ harvest: 0, sowing: 1 })[operationType] ?? 2;
 
-export async function loadLocale({ uid }) {
-  return (await collections.users().doc(uid).get()).get('locale') ?? 'en';
-}
-
-/** The `findSeason` activities of the `datasets` that name a crop, in the caller's language. */
-export async function listFileCrops(caller, datasets, timeZone) {
-  const crops = sort(datasets, getCropRank)
-    .map((dataset) => ({
-      cropName: findCropName(dataset),
+/** The `findSeason` activities of the `datasets` that name a crop, in the language of `locale`. */
+export function listFileCrops(datasets, timeZone, locale = 'en') {
+  return sort(datasets, getCropRank).flatMap((dataset) => {
+    const name = findCropName(dataset);
+    if (!name) return [];
+    return {
+      cropName: matchCrop(name)?.names[locale] ?? name,
       operationType: dataset.operationType,
       dayKey: getDayKey(dataset.times[0], timeZone),
-    }))
-    .filter(({ cropName }) => cropName);
-  const locale = crops.length > 0 && (await loadLocale(caller));
-  return crops.map((crop) => ({
-    ...crop,
-    cropName: matchCrop(crop.cropName)?.names[locale] ?? crop.cropName,
-  }));
+    };
+  });
 }
 
 const getOrigin = (uploadId, { updatedAt }) => `${uploadId}_${updatedAt}`;

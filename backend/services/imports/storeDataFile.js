@@ -91,7 +91,7 @@ export async function storeDataFile(context, result) {
       ...((routing ?? editedImport)?.supersededImportIds ?? []),
     ],
   };
-  const crops = editedImport ? [] : await listFileCrops(caller, datasets, field.timeZone);
+  const crops = editedImport ? [] : listFileCrops(datasets, field.timeZone, request.locale);
   const { isDuplicate } = await storeImport({
     caller,
     importId,

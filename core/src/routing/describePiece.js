@@ -1,9 +1,11 @@
 import { extent, maxIndex, median, pairs, range } from 'd3-array';
 import simplify from 'simplify-js';
 import { summarizeValues } from '../datasets/index.js';
+import { getMetricKey } from '../datasets/metricCatalog.js';
 import { computeValueDayRuns, findFirstRow } from '../datasets/packDatasets.js';
 import { createLocalFrame } from '../geometry/index.js';
 import { computeDatasetTotals } from '../operations/index.js';
+import { listRateColumns } from '../operations/operationColumns.js';
 import { convertDayNumberToKey, expandDayRuns } from '../readings/dayNumbers.js';
 import { matchCrop } from '../seasons/index.js';
 
@@ -73,6 +75,7 @@ export function describePiece(dataset, field, maxPointCount) {
     columns: columns.map(({ values, ...column }) =>
       column.quantityId === 'yield' ? { ...column, ...summarizeValues(values) } : column,
     ),
+    metricKey: getMetricKey(listRateColumns(dataset)[0] ?? columns[0]),
     dayKeys: expandDayRuns(dayRuns).map(convertDayNumberToKey),
     cropName: findCropName(dataset),
     productName: operationType === 'harvest' ? null : findMainCategory(dataset, 'product'),

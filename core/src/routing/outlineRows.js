@@ -1,6 +1,7 @@
 import { extent, max, sort, sum } from 'd3-array';
 import simplify from 'simplify-js';
 import { computeAreaHa, createLocalFrame } from '../geometry/index.js';
+import { clusterRows } from './clusterRows.js';
 import { isMachineJob } from './describePiece.js';
 import { countSharedPixels, createMask, dilateMask, erodeMask, traceMask } from './pixelMask.js';
 
@@ -22,9 +23,11 @@ const MIN_SAMPLE_MARGIN_M = 25;
 const MIN_AREA_HA = 0.1;
 const SIMPLIFICATION_TOLERANCE_PIXELS = 1.1;
 
+const countRows = (selections) => sum(selections, ({ rowIndexes }) => rowIndexes.length);
+
 /** The positions of `selections`, in metres from the first. */
 function listPoints(selections) {
-  const count = sum(selections, ({ rowIndexes }) => rowIndexes.length);
+  const count = countRows(selections);
   const [eastings, northings] = [new Float32Array(count), new Float32Array(count)];
   let frame = null;
   let index = 0;
@@ -59,13 +62,12 @@ function convertToPolygons(mask, frame, pixelM) {
       true,
     ).map(({ x, y }) => frame.toPosition([x * pixelM, y * pixelM]));
   const isLargeEnough = (ring) => computeAreaHa({ coordinates: [ring] }) >= MIN_AREA_HA;
-  const polygons = traceMask(mask)
+  return traceMask(mask)
     .map((rings) => ({
       type: 'Polygon',
       coordinates: rings.map(convertRing).filter(isLargeEnough),
     }))
     .filter(({ coordinates }) => coordinates.length > 0);
-  return sort(polygons, (polygon) => -computeAreaHa(polygon));
 }
 
 /** A morphological closing joins the passes, and an opening then removes the roads. */
@@ -111,12 +113,17 @@ function outlineSamples(points) {
  * travel between them. Rows that form no passes get one rough outline around them all.
  */
 export function outlineRows(selections) {
-  const points = listPoints(selections);
-  if (!points.frame) return [];
+  if (countRows(selections) === 0) return [];
   const isTrack =
-    points.eastings.length >= MIN_TRACK_POSITION_COUNT ||
+    countRows(selections) >= MIN_TRACK_POSITION_COUNT ||
     selections.some(({ dataset }) => isMachineJob(dataset));
-  const boundaries = isTrack ? outlineTrack(points) : [];
+  // Each cluster has a pass spacing of its own.
+  const boundaries = isTrack
+    ? clusterRows(selections).flatMap((cluster) => outlineTrack(listPoints(cluster)))
+    : [];
   const isRough = boundaries.length === 0;
-  return (isRough ? outlineSamples(points) : boundaries).map((boundary) => ({ boundary, isRough }));
+  return sort(
+    isRough ? outlineSamples(listPoints(selections)) : boundaries,
+    (boundary) => -computeAreaHa(boundary),
+  ).map((boundary) => ({ boundary, isRough }));
 }

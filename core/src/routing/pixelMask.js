@@ -1,5 +1,5 @@
 /* eslint-disable es-x/no-set-prototype-union -- polygonClipping is not a Set */
-import { range } from 'd3-array';
+import { range, sort } from 'd3-array';
 import polygonClipping from 'polygon-clipping';
 
 // A mask maps a row to its runs of set pixels, `[start, end)` in ascending order, so its size
@@ -94,9 +94,19 @@ export function countSharedPixels(mask, otherMask) {
   return pixelCount;
 }
 
+/** The library's memory grows with the square of the shapes in one call, so few go into each. */
+function uniteShapes(shapes) {
+  if (shapes.length <= 16) return polygonClipping.union(...shapes);
+  const middle = shapes.length >> 1;
+  return polygonClipping.union(
+    uniteShapes(shapes.slice(0, middle)),
+    uniteShapes(shapes.slice(middle)),
+  );
+}
+
 /** The connected parts of a mask, each as closed rings of `[column, row]`. */
 export function traceMask(mask) {
-  const rectangles = Array.from(mask).flatMap(([row, runs]) =>
+  const rectangles = sort(mask, ([row]) => row).flatMap(([row, runs]) =>
     runs.map(([start, end]) => [
       [
         [start, row],
@@ -106,5 +116,5 @@ export function traceMask(mask) {
       ],
     ]),
   );
-  return rectangles.length > 0 ? polygonClipping.union(rectangles) : [];
+  return rectangles.length > 0 ? uniteShapes(rectangles) : [];
 }

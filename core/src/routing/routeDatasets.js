@@ -133,6 +133,18 @@ export function routeDatasets(datasets, fields) {
   );
 }
 
+/** A label that only other fields' rows have, such as another client's name, must not be stored. */
+function dropUnusedCategories(column) {
+  if (!column.categories) return column;
+  const usedIndexes = [...new Set(column.values)].filter((index) => index >= 0);
+  const newIndexes = new Map(usedIndexes.map((index, newIndex) => [index, newIndex]));
+  return {
+    ...column,
+    categories: usedIndexes.map((index) => column.categories[index]),
+    values: column.values.map((index) => newIndexes.get(index) ?? NaN),
+  };
+}
+
 /** The dataset of a piece. It copies the piece's rows, so callers hold one at a time. */
 export function readPiece({ dataset, rowIndexes, totalsShare, maskKeys }) {
   const isWhole = rowIndexes.length === dataset.rowCount;
@@ -140,6 +152,7 @@ export function readPiece({ dataset, rowIndexes, totalsShare, maskKeys }) {
   // One sample in a field is still a part of a survey, and not a fixed device.
   return {
     ...rows,
+    ...(!isWhole && { columns: rows.columns.map(dropUnusedCategories) }),
     ...maskKeys,
     isStationary: dataset.isStationary,
     ...(totalsShare && { totalsShare }),

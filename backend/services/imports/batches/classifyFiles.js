@@ -5,11 +5,15 @@ import { findFileImport, loadFieldImports } from '../storage/index.js';
 import { matchPieces } from './matchPieces.js';
 
 const CONCURRENT_QUERY_COUNT = 16;
+/** Their answers can give a file the positions that it lacks so far. */
+const POSITION_QUESTIONS = ['coordinateSystem', 'headerlessColumns'];
 
 /** Why the user must see a file before it is imported, or null. */
 function findHoldStatus({ error, draft, datasets, pieces }) {
   if (error) return 'failed';
   if (datasets.length === 0) return 'boundaries';
+  if (draft.ambiguities.some(({ reason }) => POSITION_QUESTIONS.includes(reason)))
+    return 'question';
   // Only the user knows where a logger stands, and which of the field's devices it is.
   const needsPreview = (dataset) =>
     (dataset.isStationary || !dataset.bounds) &&
@@ -47,7 +51,7 @@ export async function classifyFiles(routedFiles, knownFields) {
   for (const file of files.filter(({ status }) => status === 'question')) {
     const isOpen = (piece) => piece.file === file && piece.status !== 'existing';
     const hasOtherSheets = file.draft.ambiguities.some(({ reason }) => reason === 'severalTables');
-    if (!hasOtherSheets && !pieces.some(isOpen)) file.status = 'ready';
+    if (!hasOtherSheets && file.pieces.length > 0 && !pieces.some(isOpen)) file.status = 'ready';
   }
   return { files, pieces: pieces.filter(({ file }) => file.status === 'ready') };
 }

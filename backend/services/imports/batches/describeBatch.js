@@ -1,4 +1,4 @@
-import { sort } from 'd3-array';
+import { flatGroup, sort } from 'd3-array';
 import { checkPositions } from '../preview/checkPositions.js';
 
 /**
@@ -22,6 +22,13 @@ export async function isSingleFieldFile({ upload, fields, files, jobs }) {
   return !jobs.some((job) => job.pieces.some(repeatsJob));
 }
 
+const listMetrics = (rows) =>
+  flatGroup(
+    rows.flatMap(({ readings }) => readings ?? []),
+    ({ metric }) => metric,
+    ({ unit }) => unit,
+  ).map(([name, unit]) => ({ name, unit }));
+
 function describeFile({ path, name, unit, status, error, draft, result, record, pieces, ...file }) {
   const [fieldId, ...otherIds] = new Set(pieces.map(({ field }) => field.id));
   return {
@@ -31,13 +38,16 @@ function describeFile({ path, name, unit, status, error, draft, result, record, 
     status,
     error: error ? { reason: error.reason, details: error.details ?? {} } : null,
     draft: draft ?? null,
+    timeZone: file.timeZone ?? null,
+    rows: file.rows ?? [],
+    metrics: listMetrics(file.rows ?? []),
     rowsOk: result?.rowsOk ?? 0,
     rowsRejected: result?.rowsRejected ?? 0,
     rejectedRows: result?.rejectedRows.slice(0, 5) ?? [],
     unmatchedRowCount: status === 'ready' ? file.unmatchedRowCount : 0,
     parcelCount: file.parcels.length,
     fieldId: record?.fieldId ?? (otherIds.length === 0 ? fieldId : null) ?? null,
-    importId: record?.id ?? null,
+
     uploadId: record?.uploadId ?? null,
   };
 }

@@ -2,7 +2,7 @@ import { BUSHEL_UNIT, computeCentroid, listJobs } from '@barazda/core';
 import { sort } from 'd3-array';
 import { listFieldsWithRole, requireFieldRole } from '../../../middleware/requireFieldRole.js';
 import { loadRequestFile } from '../../uploads/index.js';
-import { answerBushelQuestion, loadLocale } from '../fileSeasons.js';
+import { answerBushelQuestion } from '../fileSeasons.js';
 import { findCallerMapping } from '../storage/index.js';
 import { computeFieldKey, computeKey, hasTrackOutline } from './batchKeys.js';
 import { classifyFiles } from './classifyFiles.js';
@@ -52,11 +52,10 @@ function getJobStatus(pieces, uploadId) {
  * caller's fields and new ones. A `key` follows from the data, so a field or job has the same one
  * before and after it is stored.
  */
-export async function planBatch(caller, { uploadId, fieldId, answers }) {
-  const [upload, knownFields, locale] = await Promise.all([
+export async function planBatch(caller, { uploadId, fieldId, answers, locale }) {
+  const [upload, knownFields] = await Promise.all([
     loadRequestFile(caller.uid, { uploadId }),
     loadFields(caller, fieldId),
-    loadLocale(caller),
   ]);
   const [homeField] = knownFields;
   const parsedFiles = await readBatchFiles([upload], {

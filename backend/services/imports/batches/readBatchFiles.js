@@ -8,6 +8,7 @@ import { openDataFile } from '../parsing/openDataFile.js';
 import { createPositionReader } from '../parsing/rows/createPositionReader.js';
 import { countStoredValues, extractDatasets } from '../parsing/rows/extractDatasets.js';
 import { describeMapping } from '../preview/createImportPreview.js';
+import { readPreviewRows } from '../preview/readPreviewRows.js';
 import { getUnitName } from '../readDataFile.js';
 
 const MAX_FILE_COUNT = 2000;
@@ -122,11 +123,12 @@ export async function readBatchFiles(
     const { mapping, headerHash } = opened;
     if (answers && opened.ambiguities.length === 0 && !opened.isStandardFormat)
       mappingsByHeader.set(headerHash, { ...mapping });
-    if (mapping.timeZone === UNSTATED_ZONE)
-      mapping.timeZone = (await findLocalZone(opened)) ?? timeZone;
+    file.timeZone = (await findLocalZone(opened)) ?? timeZone;
+    if (mapping.timeZone === UNSTATED_ZONE) mapping.timeZone = file.timeZone;
     file.draft = { ...describeMapping(opened), headerHash };
     const nextUsage = addUsage(usage, opened);
     ({ datasets: file.datasets, ...file.result } = await extractDatasets(opened));
+    file.rows = await readPreviewRows(opened);
     usage = nextUsage;
   }
 

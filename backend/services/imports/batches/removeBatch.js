@@ -53,7 +53,7 @@ function revertField(caller, fieldId, uploadId) {
 }
 
 /**
- * Undoes everything that the caller imported from an upload. The batch's record goes with the last
+ * Undoes everything that the caller imported from an upload. The batch's record goes after the last
  * import, so an interrupted undo can be repeated from the list of batches.
  */
 export async function removeBatch(caller, uploadId) {
@@ -62,7 +62,8 @@ export async function removeBatch(caller, uploadId) {
     collections.imports().where('uploadId', '==', uploadId).select('fieldId', 'createdBy').get(),
     listFieldsWithRole(caller, 'member'),
   ]);
-  if (batch.get('createdBy') === caller.uid) assertLeaseExpired(uploadId, batch.data());
+  const isOwnBatch = batch.get('createdBy') === caller.uid;
+  if (isOwnBatch) assertLeaseExpired(uploadId, batch.data());
   const imports = docs.filter(
     (document) =>
       document.get('createdBy') === caller.uid &&
@@ -80,6 +81,7 @@ export async function removeBatch(caller, uploadId) {
     CONCURRENCY,
   );
   await pMap(imports, ({ id }) => deleteStoredImport(id, { keepsUpload: true }), CONCURRENCY);
+  if (isOwnBatch) await batch.ref.delete();
   await removeUnusedUpload(uploadId, caller.uid);
   await pMap(results, ({ field }) => removeStaleCellValues(field), CONCURRENCY);
   return {

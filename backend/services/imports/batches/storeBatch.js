@@ -82,7 +82,7 @@ async function storePieces({ caller, request, upload }, pieces) {
   const context = {
     caller,
     field,
-    request: { kind, deviceId: pieces[0].maskKeys.deviceId },
+    request: { kind, locale: request.locale, deviceId: pieces[0].maskKeys.deviceId },
     content: { ...upload, uploadName: upload.fileName, fileName: file.name },
     file: { ...file.draft, unit: file.unit },
     devices: hasDevices ? await loadDevices(field.id) : [],
