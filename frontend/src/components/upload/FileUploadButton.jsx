@@ -3,17 +3,18 @@ import Button from '../Button';
 import ErrorBanner from '../ErrorBanner';
 import ProgressBar from '../ProgressBar';
 
-/** Picks a file for an `upload` from `useFileUpload`, then shows its progress in the button's place. */
-export default function FileUploadButton({ upload, ...buttonProps }) {
+/** Picks files for an `upload` from `useFileUpload`, then shows its progress in the button's place. */
+export default function FileUploadButton({ upload, hasFolderButton = false, ...buttonProps }) {
   const { t } = useTranslation();
   const { fileName, progress, isUploading, isInterrupted } = upload;
+  const uploadingKey = fileName ? 'imports.upload.progress' : 'imports.upload.packing';
   return (
     <>
       <ErrorBanner error={upload.error} />
       {isUploading || isInterrupted ? (
         <>
           <ProgressBar
-            label={t(isUploading ? 'imports.upload.progress' : 'imports.upload.interrupted', {
+            label={t(isUploading ? uploadingKey : 'imports.upload.interrupted', {
               fileName,
               percent: Math.floor(progress * 100),
             })}
@@ -29,7 +30,17 @@ export default function FileUploadButton({ upload, ...buttonProps }) {
           />
         </>
       ) : (
-        <Button icon="cloud-upload-outline" onPress={upload.pickFile} {...buttonProps} />
+        <>
+          <Button icon="cloud-upload-outline" onPress={upload.pickFile} {...buttonProps} />
+          {hasFolderButton && upload.pickFolder ? (
+            <Button
+              variant="secondary"
+              icon="folder-open-outline"
+              label={t('imports.upload.chooseFolder')}
+              onPress={upload.pickFolder}
+            />
+          ) : null}
+        </>
       )}
     </>
   );

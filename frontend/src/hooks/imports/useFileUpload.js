@@ -1,6 +1,7 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
-import { uploadFile } from '../../services/imports/uploads';
+import { useCallback, useState } from 'react';
+import { uploadFiles } from '../../services/imports/uploads';
 import { getErrorReason } from '../../utils/errorReason';
 import { useSession } from '../useSession';
 
@@ -12,40 +13,62 @@ const RESUMABLE_REASONS = [
   'uploadExpired',
 ];
 
-/** Picks and uploads a file, for `FileUploadButton`, then calls `onUploaded(uploadId, fileName)`. */
+/**
+ * Uploads picked files, or those dropped on the focused screen, as one file, and then calls
+ * `onUploaded(uploadId, fileName)`. `fileName` is null while several files are being packed.
+ */
 export function useFileUpload(onUploaded) {
   const session = useSession();
-  const [progress, setProgress] = useState(0);
+  const { pickFiles, pickFolder, subscribeToDrops } = session.services.files;
+  const [status, setStatus] = useState({ fileName: null, progress: 0 });
+  const [isDragging, setIsDragging] = useState(false);
   const uploading = useMutation({
-    mutationFn: ({ file, controller }) =>
-      uploadFile(session, file, { signal: controller.signal, onProgress: setProgress }),
+    mutationFn: ({ files, controller }) =>
+      uploadFiles(session, files, { signal: controller.signal, onProgress: setStatus }),
   });
-  const startUpload = (file) =>
+  const startUpload = (files) =>
     uploading.mutate(
-      { file, controller: new AbortController() },
-      { onSuccess: (uploadId) => onUploaded(uploadId, file.name) },
+      { files, controller: new AbortController() },
+      { onSuccess: ({ uploadId, fileName }) => onUploaded(uploadId, fileName) },
     );
-  const picking = useMutation({
-    mutationFn: () => session.services.files.pickFile(),
-    onSuccess(file) {
-      if (!file) return;
-      setProgress(0);
-      startUpload(file);
+  const {
+    mutate: selectFiles,
+    error: selectionError,
+    reset: resetSelection,
+  } = useMutation({
+    mutationFn: (getFiles) => getFiles(),
+    onSuccess(files) {
+      if (files.length === 0) return;
+      setStatus({ fileName: files.length === 1 ? files[0].name : null, progress: 0 });
+      startUpload(files);
     },
   });
+  const isUploading = uploading.isPending;
+  useFocusEffect(
+    useCallback(
+      () =>
+        subscribeToDrops?.({
+          onDragChange: setIsDragging,
+          onDrop: (filesPromise) => isUploading || selectFiles(() => filesPromise),
+        }),
+      [subscribeToDrops, selectFiles, isUploading],
+    ),
+  );
 
-  const { file, controller } = uploading.variables ?? {};
+  const { files, controller } = uploading.variables ?? {};
   return {
-    fileName: file?.name,
-    progress,
-    isUploading: uploading.isPending,
+    ...status,
+    isUploading,
+    isDragging: isDragging && !isUploading,
     isInterrupted: uploading.isError && RESUMABLE_REASONS.includes(getErrorReason(uploading.error)),
-    error: picking.error ?? uploading.error,
-    pickFile: () => picking.mutate(),
-    resumeUpload: () => startUpload(file),
+    error: selectionError ?? uploading.error,
+    pickFile: () => selectFiles(pickFiles),
+    pickFolder: pickFolder && (() => selectFiles(pickFolder)),
+    resumeUpload: () => startUpload(files),
     cancelUpload() {
-      controller.abort();
+      if (!uploading.isSuccess) controller?.abort();
       uploading.reset();
+      resetSelection();
     },
   };
 }

@@ -1,10 +1,17 @@
 import { keepPreviousData, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { FILE_CALL_OPTIONS } from '../../services/imports/uploads';
+import { usePreferences } from '../usePreferences';
 import { useSession } from '../useSession';
 
 const NO_CHOICES = { mapping: {}, deviceId: null };
 /** Bridges the moment in which one screen of the preview replaces another. */
-const SHARED_QUERY_OPTIONS = { staleTime: Infinity, gcTime: 200 };
+export const SHARED_QUERY_OPTIONS = { staleTime: Infinity, gcTime: 200 };
+
+/** Another sheet has other columns, and another encoding other column names. */
+export const mergeMappingChoices = ({ columns, ...settings }, changes) =>
+  changes.tableName
+    ? changes
+    : { ...settings, ...(columns && !changes.encoding && { columns }), ...changes };
 
 /** A file that another mapping could rescue resolves to its mapping draft and a `refusal`. */
 async function loadPreview(session, request) {
@@ -20,7 +27,8 @@ async function loadPreview(session, request) {
  * The preview of an upload, or of an import's stored file. The screens that show it share
  * `mapping`, which holds only the user's choices. The last preview stays while the next one loads.
  */
-export function useImportPreview({ fieldId, uploadId, importId }) {
+export function useImportPreview({ fieldId, uploadId, filePath, importId }) {
+  const { locale } = usePreferences();
   const session = useSession();
   const queryClient = useQueryClient();
   const choicesKey = ['importChoices', uploadId ?? importId];
@@ -29,7 +37,7 @@ export function useImportPreview({ fieldId, uploadId, importId }) {
     queryFn: skipToken,
     ...SHARED_QUERY_OPTIONS,
   });
-  const request = { fieldId, uploadId, importId, ...choices };
+  const request = { fieldId, uploadId, filePath, importId, ...choices };
   const query = useQuery({
     queryKey: ['importPreview', request],
     queryFn: () => loadPreview(session, request),
@@ -45,19 +53,17 @@ export function useImportPreview({ fieldId, uploadId, importId }) {
   return {
     query,
     mapping: choices.mapping,
-    /** Another sheet has other columns, and another encoding other column names. */
     changeMapping: (changes) =>
-      updateChoices(({ mapping: { columns, ...settings } }) => ({
-        mapping: changes.tableName
-          ? changes
-          : { ...settings, ...(columns && !changes.encoding && { columns }), ...changes },
-      })),
-    importFile: (details) =>
-      session.callFunction(
+      updateChoices(({ mapping }) => ({ mapping: mergeMappingChoices(mapping, changes) })),
+    async importFile(details) {
+      const result = await session.callFunction(
         'importCsv',
-        { fieldId, uploadId, importId, ...details },
+        { fieldId, uploadId, filePath, importId, locale, ...details },
         FILE_CALL_OPTIONS,
-      ),
+      );
+      queryClient.invalidateQueries({ queryKey: ['batchTable', uploadId] });
+      return result;
+    },
     /** Reads the file with the settings of that device's last file. */
     selectDevice: (deviceId) => updateChoices(() => ({ deviceId })),
   };

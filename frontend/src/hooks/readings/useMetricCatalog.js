@@ -35,13 +35,15 @@ function getCatalog(imports, deviceRecords, field) {
 export function useMetricCatalog(field, { isEnabled = true } = {}) {
   const session = useSession();
   const imports = useLiveValue(isEnabled ? getLiveImports(session, field.id) : null);
-  const hasDatasetWith = (key) =>
-    imports.data?.some(({ manifest }) => manifest?.datasets.some((dataset) => dataset[key]));
+  const hasDatasetWith = (...keys) =>
+    imports.data?.some(({ manifest }) =>
+      manifest?.datasets.some((dataset) => keys.every((key) => dataset[key])),
+    );
   const records = useLiveValue(
     hasDatasetWith('isStationary') ? getLiveDeviceRecords(session, field.id) : null,
   );
   // Version 1 stored a probe's position with its rows, so those open without the records.
-  const { status, error } = hasDatasetWith('deviceId') ? records : imports;
+  const { status, error } = hasDatasetWith('isStationary', 'deviceId') ? records : imports;
   const { catalog, devices } = getCatalog(
     status === 'ready' ? imports.data : NO_ITEMS,
     records.data ?? NO_ITEMS,

@@ -5,6 +5,7 @@ import EmptyState from '../../components/EmptyState';
 import { FLOATING_BUTTON_CLEARANCE } from '../../components/FloatingAddButton';
 import ScrollScreen from '../../components/ScrollScreen';
 import { SPACING } from '../../constants/theme';
+import UnfinishedBatchesCard from '../Batches/UnfinishedBatchesCard';
 import VerificationNotice from './VerificationNotice';
 import WalkDraftsCard from './WalkDraftsCard';
 
@@ -13,6 +14,7 @@ export default function EmptyFarm({ onNavigate }) {
   return (
     <ScrollScreen contentStyle={styles.content}>
       <VerificationNotice />
+      <UnfinishedBatchesCard />
       <WalkDraftsCard onNavigate={onNavigate} />
       <EmptyState
         icon="map-outline"
@@ -22,13 +24,19 @@ export default function EmptyFarm({ onNavigate }) {
       >
         <View style={styles.actions}>
           <Button
+            icon="cloud-upload-outline"
+            label={t('batches.action')}
+            onPress={() => onNavigate('FarmUploads')}
+          />
+          <Button
+            variant="secondary"
             icon="pencil"
             label={t('fields.actions.draw')}
             onPress={() => onNavigate('FieldEditor')}
           />
           <Button
             variant="secondary"
-            icon="cloud-upload-outline"
+            icon="map-outline"
             label={t('fields.actions.import')}
             onPress={() => onNavigate('BoundaryImport')}
           />

@@ -51,6 +51,7 @@ export default function FarmOverlay({
   getColor = () => COLORS.lime,
   selectedField,
   viewport,
+  children,
 }) {
   const getShape = useMemo(() => createLayoutCache(viewport), [viewport]);
   const visibleBounds = viewport.getBounds(MAP_OVERSCAN_PX);
@@ -70,6 +71,7 @@ export default function FarmOverlay({
           strokeLinejoin="round"
         />
       ))}
+      {children}
       {selectedField ? (
         <OutlinedPath
           path={buildGeometryPath(selectedField.boundary, viewport.project)}

@@ -6,6 +6,7 @@ import CropSheet from '../../components/seasons/CropSheet';
 import { useFieldSearch } from '../../hooks/fields/useFieldSearch';
 import { useHarvestYear } from '../../hooks/seasons/useHarvestYear';
 import { useSession } from '../../hooks/useSession';
+import UnfinishedBatchesCard from '../Batches/UnfinishedBatchesCard';
 import HeaderYearSwitch from '../Seasons/HeaderYearSwitch';
 import FarmBrowser from './FarmBrowser';
 import FarmExportSheet from './FarmExportSheet';
@@ -39,7 +40,7 @@ export default function FarmOverview({ fields, onNavigate }) {
   const actions = [
     cropAction,
     {
-      icon: 'cloud-upload-outline',
+      icon: 'map-outline',
       label: t('fields.actions.import'),
       onPress: () => onNavigate('BoundaryImport'),
     },
@@ -53,7 +54,12 @@ export default function FarmOverview({ fields, onNavigate }) {
   const header = (
     <>
       <VerificationNotice />
-      <FarmSummaryCard fields={search.matches} actions={actions.filter(Boolean)} />
+      <FarmSummaryCard
+        fields={search.matches}
+        actions={actions.filter(Boolean)}
+        onUpload={() => onNavigate('FarmUploads')}
+      />
+      <UnfinishedBatchesCard />
       <WalkDraftsCard onNavigate={onNavigate} />
     </>
   );

@@ -2,24 +2,34 @@ import { sum } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
+import Button from '../../components/Button';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import { COLORS, RADII, SPACING, TOUCH_TARGET } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 
 /** The count and total area of `fields`, with the `actions` that concern the whole farm. */
-export default function FarmSummaryCard({ fields, actions }) {
+export default function FarmSummaryCard({ fields, actions, onUpload }) {
   const { t } = useTranslation();
   const { formatArea } = useFormatters();
   return (
     <View style={styles.card}>
-      <View accessible style={styles.totals}>
-        <AppText variant="heading" color={COLORS.lime}>
-          {formatArea(sum(fields, (field) => field.areaHa))}
-        </AppText>
-        <AppText variant="label" color={COLORS.onPrimary}>
-          {t('fields.totalCount', { count: fields.length })}
-        </AppText>
+      <View style={styles.totals}>
+        <View accessible>
+          <AppText variant="heading" color={COLORS.lime}>
+            {formatArea(sum(fields, (field) => field.areaHa))}
+          </AppText>
+          <AppText variant="label" color={COLORS.onPrimary}>
+            {t('fields.totalCount', { count: fields.length })}
+          </AppText>
+        </View>
+        <Button
+          isCompact
+          variant="lime"
+          icon="cloud-upload-outline"
+          label={t('batches.action')}
+          onPress={onUpload}
+        />
       </View>
       <View style={styles.actions}>
         {actions.map(({ icon, label, onPress }) => (
@@ -40,9 +50,9 @@ const styles = StyleSheet.create({
   totals: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
+    alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: SPACING.medium,
+    gap: SPACING.small,
     paddingHorizontal: SPACING.page,
     paddingVertical: SPACING.medium,
   },

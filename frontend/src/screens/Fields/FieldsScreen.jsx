@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import FloatingAddButton from '../../components/FloatingAddButton';
 import KeyboardScreen from '../../components/KeyboardScreen';
 import { useInvitationAcceptance } from '../../hooks/members/useInvitationAcceptance';
+import FarmDropTarget from '../Batches/FarmDropTarget';
 import SyncBanner from '../Sync/SyncBanner';
 import EmptyFarm from './EmptyFarm';
 import FarmLoader from './FarmLoader';
@@ -29,6 +30,7 @@ export default function FieldsScreen({ navigation }) {
         label={t('fields.actions.add')}
         onPress={() => openScreen('FieldEditor')}
       />
+      <FarmDropTarget onNavigate={openScreen} />
     </KeyboardScreen>
   );
 }

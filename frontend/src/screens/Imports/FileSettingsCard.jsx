@@ -18,13 +18,13 @@ const FIXED_OFFSETS = [
   '+10:30',
 ].sort();
 
-export default function FileSettingsCard({ field, mapping, onChange, children }) {
+export default function FileSettingsCard({ timeZone: localZone, mapping, onChange, children }) {
   const { t } = useTranslation();
-  const zones = new Set([field.timeZone, 'UTC', ...FIXED_OFFSETS, mapping.timeZone]);
+  const zones = new Set([localZone, 'UTC', ...FIXED_OFFSETS, mapping.timeZone]);
   const zoneOptions = [...zones].map((zone) => ({
     value: zone,
     label: zone.replace(/^[+-]/, 'UTC$&'),
-    subtitle: zone === field.timeZone ? t('mapping.settings.fieldZone') : undefined,
+    subtitle: zone === localZone ? t('mapping.settings.fieldZone') : undefined,
   }));
 
   return (

@@ -18,9 +18,7 @@ import PreviewPlaceholder from './PreviewPlaceholder';
 import PreviewRowsCard from './PreviewRowsCard';
 import ProbePositionField from './ProbePositionField';
 import RefusalCard from './RefusalCard';
-import { getConfirmedColumns, replaceColumnRoles } from './columnRoles';
-
-const SWAPPED_ROLES = { latitude: 'longitude', longitude: 'latitude' };
+import { swapCoordinateRoles } from './columnRoles';
 
 function PreviewForm({ field, grid, navigation, route, preview, draft }) {
   // Unless the user chose a kind, the file's contents decide.
@@ -41,8 +39,7 @@ function PreviewForm({ field, grid, navigation, route, preview, draft }) {
   const allowLeave = useDiscardGuard(hasChoices && !importing.isPending);
 
   const editColumns = () => navigation.navigate('ImportColumns', route.params);
-  const swapCoordinates = () =>
-    changeMapping({ columns: replaceColumnRoles(getConfirmedColumns(preview), SWAPPED_ROLES) });
+  const swapCoordinates = () => changeMapping({ columns: swapCoordinateRoles(preview) });
   function showResult(result) {
     allowLeave();
     const params = {
@@ -120,7 +117,7 @@ function PreviewForm({ field, grid, navigation, route, preview, draft }) {
         </>
       )}
       <FileSettingsCard
-        field={field}
+        timeZone={field.timeZone}
         mapping={{ ...preview.mapping, ...mapping }}
         onChange={changeMapping}
       >

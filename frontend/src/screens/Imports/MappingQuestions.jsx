@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import { useFormatters } from '../../hooks/useFormatters';
+import CoordinateSystemQuestion from './CoordinateSystemQuestion';
 import DateAnswer from './DateAnswer';
 import QuestionCard from './QuestionCard';
 import { getConfirmedColumns } from './columnRoles';
@@ -20,10 +21,7 @@ export default function MappingQuestions({ preview, choices, onChange, onEditCol
           label: translateOption('about', { number: formatNumber(result, 0) }),
           subtitle: translateOption(value === ',' ? 'comma' : 'point'),
         };
-      case 'coordinateSystem':
-        return value === 'none'
-          ? { label: translateOption('none'), subtitle: translateOption('noneHint') }
-          : { label: result, subtitle: value };
+
       case 'midnightTimestamps':
         return { label: translateOption(value ? 'previousDay' : 'sameDay') };
       case 'unknownUnit':
@@ -64,6 +62,17 @@ export default function MappingQuestions({ preview, choices, onChange, onEditCol
             onPress={onEditColumns}
           />
         </QuestionCard>
+      );
+    }
+    if (reason === 'coordinateSystem') {
+      return (
+        <CoordinateSystemQuestion
+          key={reason}
+          {...cardProps}
+          candidates={candidates}
+          value={isAnswered ? value : undefined}
+          onAnswer={answerQuestion}
+        />
       );
     }
     if (reason === 'missingDate') {

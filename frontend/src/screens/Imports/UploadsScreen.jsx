@@ -63,9 +63,7 @@ function UploadsScreen({ navigation, route, field, grid }) {
             grid={grid}
             kind={kind ?? 'sensor'}
             onChangeKind={(selectedKind) => navigation.setParams({ kind: selectedKind })}
-            onUploaded={(uploadId) =>
-              navigation.navigate('ImportPreview', { fieldId, kind, uploadId })
-            }
+            onUploaded={(uploadId) => navigation.navigate('Batch', { fieldId, kind, uploadId })}
           />
           {devices.length > 0 ? (
             <Card>

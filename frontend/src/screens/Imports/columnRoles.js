@@ -21,6 +21,12 @@ export function getConfirmedColumns({ mapping, ambiguities }) {
   );
 }
 
+export const swapCoordinateRoles = (preview) =>
+  replaceColumnRoles(getConfirmedColumns(preview), {
+    latitude: 'longitude',
+    longitude: 'latitude',
+  });
+
 /** Lets the server recognise each edited column anew, unless the user chose its quantity. */
 export function clearStaleQuantities(columns, initialColumns) {
   return columns.map(({ quantityId, moistureBasis, ...column }, index) => {

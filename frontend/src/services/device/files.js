@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 import { createOutputFile } from './createOutputFile';
-import { pickFile } from './pickFile';
+import { pickFiles } from './pickFiles';
 import { shareFile } from './shareFile';
 
 async function readBytes({ uri }, offset, byteCount) {
@@ -15,7 +15,8 @@ async function readBytes({ uri }, offset, byteCount) {
 
 export const files = {
   // Some Android document providers report no size.
-  pickFile: () => pickFile().then((file) => file && { ...file, size: new File(file.uri).size }),
+  pickFiles: async () =>
+    (await pickFiles()).map((file) => ({ ...file, size: new File(file.uri).size })),
   readBytes,
   createOutputFile,
   shareFile,

@@ -1,8 +1,10 @@
 import { parseImportRecord } from '@barazda/core';
-import { collection, query, where } from 'firebase/firestore';
+import { collection, limit, orderBy, query, where } from 'firebase/firestore';
 import { getFieldCacheKey } from '../cache/storageKeys';
 import { getLiveQuery } from '../firestore/liveSources';
 import { createChunkStore } from '../readings/createChunkStore';
+
+const MAX_LISTED_BATCH_COUNT = 20;
 
 function getFieldQueryOptions(fieldId, collectionName) {
   return {
@@ -29,4 +31,18 @@ export function getLiveImports(session, fieldId) {
 
 export function getLiveDeviceRecords(session, fieldId) {
   return getLiveQuery(session, getFieldQueryOptions(fieldId, 'sensorDevices'));
+}
+
+export function getLiveBatches(session) {
+  return getLiveQuery(session, {
+    cacheKey: 'importBatches',
+    createQuery: (firestore) =>
+      query(
+        collection(firestore, 'importBatches'),
+        where('createdBy', '==', session.user.uid),
+        orderBy('updatedAt', 'desc'),
+        limit(MAX_LISTED_BATCH_COUNT),
+      ),
+    parse: (document) => ({ ...document, request: JSON.parse(document.request) }),
+  });
 }

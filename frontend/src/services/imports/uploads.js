@@ -2,6 +2,7 @@ import { UPLOAD_PART_BYTES, assertUploadSize, getUploadLimitBytes } from '@baraz
 import { range } from 'd3-array';
 import { Bytes, doc, getDocFromServer } from 'firebase/firestore';
 import pMap from 'p-map';
+import { packFiles } from './packFiles';
 
 /** Enough for the parts in flight over a weak mobile connection. */
 const PART_TIMEOUT_MS = 180_000;
@@ -10,19 +11,23 @@ const CONCURRENT_PART_COUNT = 3;
 export const FILE_CALL_OPTIONS = { timeoutMs: 300_000 };
 
 /**
- * Uploads a `file` from `files.pickFile()` in parts and resolves to its `uploadId`. Uploading the
- * same file again sends only the missing parts. Aborting `signal` discards what was sent.
+ * Uploads picked `files` as one, in parts, and resolves to `{ uploadId, fileName }`. Uploading them
+ * again sends only the missing parts. Aborting `signal` discards what was sent.
  */
-export async function uploadFile(session, file, { signal, onProgress }) {
-  const { name: fileName, size: byteCount, version: fileVersion } = file;
+export async function uploadFiles(session, files, { signal, onProgress }) {
+  const { readBytes } = session.services.files;
+  const source =
+    files.length === 1
+      ? { ...files[0], readPart: (offset, count) => readBytes(files[0], offset, count) }
+      : await packFiles({ readBytes }, files, {
+          signal,
+          onProgress: (progress) => onProgress({ fileName: null, progress }),
+        });
+  const { name: fileName, size: byteCount, version: fileVersion } = source;
   assertUploadSize(byteCount, getUploadLimitBytes(fileName));
   async function sendPart(functionName, request, partIndex) {
     const offset = partIndex * UPLOAD_PART_BYTES;
-    const bytes = await session.services.files.readBytes(
-      file,
-      offset,
-      Math.min(UPLOAD_PART_BYTES, byteCount - offset),
-    );
+    const bytes = await source.readPart(offset, Math.min(UPLOAD_PART_BYTES, byteCount - offset));
     // eslint-disable-next-line es-x/no-uint8array-prototype-tobase64 -- This is Firestore's method.
     const contentBase64 = Bytes.fromUint8Array(bytes).toBase64();
     return session.callFunction(
@@ -39,7 +44,8 @@ export async function uploadFile(session, file, { signal, onProgress }) {
   );
   let missingCount = missingPartIndexes.length;
   const reportProgress = () =>
-    signal.aborted || onProgress(1 - missingCount / Math.ceil(byteCount / UPLOAD_PART_BYTES));
+    signal.aborted ||
+    onProgress({ fileName, progress: 1 - missingCount / Math.ceil(byteCount / UPLOAD_PART_BYTES) });
   async function sendMissingPart(partIndex) {
     await sendPart('uploadPart', { uploadId, partIndex }, partIndex);
     missingCount--;
@@ -53,11 +59,14 @@ export async function uploadFile(session, file, { signal, onProgress }) {
 
   reportProgress();
   await pMap(missingPartIndexes, sendMissingPart, { concurrency: CONCURRENT_PART_COUNT, signal });
-  return uploadId;
+  return { uploadId, fileName };
 }
 
 /** Shares the file of an import as it was uploaded. The rules allow only its uploader. */
-export async function shareOriginalFile(session, { uploadId, fileName, byteCount }) {
+export async function shareOriginalFile(
+  session,
+  { uploadId, fileName, uploadName = fileName, byteCount },
+) {
   const { files, firestore } = session.services;
   const content = new Uint8Array(byteCount);
   async function downloadPart(offset, partIndex) {
@@ -70,7 +79,7 @@ export async function shareOriginalFile(session, { uploadId, fileName, byteCount
     concurrency: CONCURRENT_PART_COUNT,
   });
   await files.shareFile({
-    name: fileName.replace(/[/\\]/g, '_'),
+    name: uploadName.replace(/[/\\]/g, '_'),
     mimeType: 'application/octet-stream',
     content,
   });
