@@ -162,3 +162,11 @@ test('the mapping’s encoding reads a Western header that is too short to detec
   const result = await parseContent(bytes, { mapping: { encoding: 'windows-1252' } });
   assert.deepEqual(getValuesByMetric(result), { 'Water content [m³/m³]': [0.25] });
 });
+
+test('a unit at the end of a snake-case name needs no question', async () => {
+  for (const unit of ['kg/ha', 't/ha', 'dt/ha']) {
+    const header = `Date,yield_${unit.replace('/', '_')}`;
+    const { series, ambiguities } = await parseLines([header, '2026-10-21,12']);
+    assert.deepEqual([series[0].unit, ambiguities], [unit, []]);
+  }
+});

@@ -14,7 +14,7 @@ const UNITS_BY_SUFFIX = [
   [/(wind|speed).*_m_?s$/i, 'm/s'],
 ];
 const UNIT_SUFFIX_PATTERN =
-  /(?<!\d)_(mm|hpa|kpa|kmh|mph|ft|(t|kg|l)_ha|(bu|lb|gal)_ac)$|(?<=(elev|alt)[a-z]*)_m$/i;
+  /(?<!\d)_(mm|hpa|kpa|kmh|mph|ft|(d?t|kg|l)_ha|(bu|lb|gal)_ac)$|(?<=(elev|alt)[a-z]*)_m$/i;
 
 export function isUnitText(text) {
   return isKnownUnit(text) || UNIT_WORD_PATTERN.test(text) || COMPOUND_UNIT_PATTERN.test(text);
