@@ -1,4 +1,5 @@
 import { getQuantity, markPrimaryColumns, matchQuantities } from '../quantities/index.js';
+import { removeAccents } from '../removeAccents.js';
 import { normalizeUnit } from '../units/index.js';
 
 export const IMPORT_KINDS = ['sensor', 'machine'];
@@ -14,13 +15,19 @@ export const OPERATION_TYPES = [
   'prescription',
 ];
 
+/** A drill's rate in kg/ha differs from a spreader's by its header alone. */
+const isSeedRate = ({ name, unit, quantityId }) =>
+  unit.includes('seeds/') ||
+  (getQuantity(quantityId)?.group === 'application' &&
+    /seed|sowing|planting|saat|vetes|vetomag|magnorma/i.test(removeAccents(name)));
+
 /** What kind of job produced `columns`, judged by their quantities. */
 export function inferOperationType(columns, isStationary) {
   const hasQuantity = (...ids) => columns.some(({ quantityId }) => ids.includes(quantityId));
   const hasGroup = (name) =>
     columns.some((column) => getQuantity(column.quantityId)?.group === name);
   if (hasQuantity('yield')) return 'harvest';
-  if (hasGroup('sowing') || columns.some(({ unit }) => unit.includes('seeds/'))) return 'sowing';
+  if (hasGroup('sowing') || columns.some(isSeedRate)) return 'sowing';
   if (hasGroup('application')) return 'application';
   if (isStationary) return 'logger';
   if (hasQuantity('massFlow')) return 'harvest';

@@ -8,7 +8,7 @@ export const MACHINE_QUANTITIES = {
       units: ['t/ha'],
       headers: /yield|\byld\b|hozam|\btermes(atlag)?\b|ertrag|^(wet|dry) ?mass$/,
       qualifiers:
-        /^vr|(vol(ume)?|mass?|wet|dry|crop|grain|nedves|szaraz|feucht|trocken|korn)|p(er|ro) (area|flae?che)/g,
+        /^vr|(vol(ume)?|mass?|wet|dry|crop|grain|nedves|szaraz|szaritott|feucht|nass|frisch|trocken|korn)|p(er|ro) (area|flae?che)/g,
       exclusions: /moist|humid|nedvesseg|feuchte\b|goal|target|potential|loss|verlust|calib|factor/,
       ddis: [84, 181],
       unitChoices: ['t/ha', 'kg/ha', 'dt/ha', 'bu/ac', 'lb/ac'],
@@ -19,7 +19,7 @@ export const MACHINE_QUANTITIES = {
       units: ['%'],
       palette: 'water',
       headers:
-        /(grain|crop|yield|harvest) ?moist(ure)?( content)?|(szem|termeny) ?nedvesseg|(korn|gut)feuchte/,
+        /(grain|crop|yield|harvest) ?moist(ure)?( content)?|(szem|termeny) ?nedvesseg|(korn|gut|ernte)feucht(e|igkeit)/,
       contextHeaders: /^(moist(ure)?( content)?|mst|nedvesseg(tartalom)?|viztartalom|feucht\w*)$/,
       ddis: [99],
       totalDdis: [262, 99],
@@ -42,8 +42,9 @@ export const MACHINE_QUANTITIES = {
       names: { en: 'Applied rate', hu: 'Kijuttatott dózis' },
       units: RATE_UNITS,
       headers:
-        /(as )?(applied|appl?|act|seed(ing)?) ?rate|\brt apd( \w+)?|^(rate|population|dozis|toszam)$|kijuttatott \w+|(ausbring|aussaat)menge/,
-      exclusions: /target|\btgt|setpoint|soll|default|\bmin|\bmax/,
+        /(as )?(applied|application|appl?|act|seed(ing)?|sowing|planting|spray|fertili[sz]er) ?rate|\b(rt apd|rate applied)( \w+)?|^(rate|dose|as applied|(seed |plant )?population|dozis|toszam)$|kijuttat(ott|asi) (mennyiseg|dozis|norma)|kijuttatott \w+|(vetesi|vetomag|mag) ?norma|(permet)?lemennyiseg|(ausbring(ungs)?|(aus)?saat(gut)?|aufwand|streu|\bist) ?menge|(aus)?saatstae?rke/,
+      exclusions:
+        /target|\btgt|setpoint|prescri|\brx\b|soll|eloirt|tervezett|\bcel|default|\bmin|\bmax/,
       ddis: [2, 7, 12],
       unitChoices: [...RATE_UNITS, 'lb/ac', 'gal/ac', 'seeds/ac'],
     },
@@ -51,7 +52,7 @@ export const MACHINE_QUANTITIES = {
       names: { en: 'Target rate', hu: 'Előírt dózis' },
       units: RATE_UNITS,
       headers:
-        /(target|tgt|rx|prescribed|prescription|setpoint) ?(\w+ )?(rate|rt\b|population)|(eloirt|cel|tervezett) ?(dozis|mennyiseg|toszam)|soll\w* ?\w*menge/,
+        /(target|tgt|rx|prescribed|prescription|setpoint) ?(\w+ )?(rate|rt\b|population)|(eloirt|cel|tervezett) ?(dozis|(le)?mennyiseg|toszam|(vetesi )?norma)|soll\w* ?\w*(menge|saatstae?rke)/,
       ddis: [1, 6, 11],
       unitChoices: [...RATE_UNITS, 'lb/ac', 'gal/ac', 'seeds/ac'],
     },
@@ -105,7 +106,7 @@ export const MACHINE_QUANTITIES = {
       names: { en: 'Working width', hu: 'Munkaszélesség' },
       units: ['m'],
       headers:
-        /^((swa?th|work(ing)?|header|cut(ting)?|implement) ?)?wi?dth$|^swath$|(munka|vagasi )szelesseg|^(arbeits|schnitt)breite/,
+        /^((swa?th|work(ing)?|header|cut(ting)?|implement|boom|section|spread(ing)?|effective) ?)?wi?dth$|^swath$|(munka|vagasi?|(vago)?asztal|adapter|fogas|keret|szorasi?) ?szelessege?|^(arbeits|schnitt|schneidwerks?|gestae?nge|streu)breite/,
       ddis: [67],
       unitChoices: ['m', 'ft', 'cm', 'in', 'mm'],
       typicalValue: 7,
@@ -145,7 +146,7 @@ export const MACHINE_QUANTITIES = {
       names: { en: 'Work state', hu: 'Munkahelyzet' },
       units: [''],
       headers:
-        /^((work(ing)?|header|implement) ?(state|status|down)|active|working|recording|munka(helyzet|allapot)|arbeits(status|stellung))$/,
+        /^((work(ing)?|header|implement) ?(state|status|down)|master( (switch|state|status))?|active|working|recording|munka(helyzet|allapot)|arbeits(status|stellung))$/,
       ddis: [141],
     },
     area: {

@@ -49,7 +49,8 @@ function findMoistureBasis({ name, unit, ddi }) {
   if (ddi) return ddi === DRY_YIELD_DDI ? 'standard' : 'wet';
   const words = getHeaderWords(name);
   if (/wet|nedves|feucht/.test(words)) return 'wet';
-  const isStandard = /dry|szaraz|trocken|^vryield/.test(words) || unit === BUSHEL_UNIT;
+  const isStandard =
+    /dry|dried|szaraz|szaritott|trocken|^vryield/.test(words) || unit === BUSHEL_UNIT;
   return isStandard ? 'standard' : 'wet';
 }
 

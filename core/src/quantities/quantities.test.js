@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { inferOperationType } from '../datasets/createDataset.js';
 import { PALETTES } from '../layers/colorScale.js';
 import { QUANTITIES, markPrimaryColumns, matchQuantities } from './index.js';
 
@@ -13,6 +14,14 @@ test('every quantity has both names and a palette', () => {
     assert.ok(names.en && names.hu && palette in PALETTES, id);
 });
 
+test('a rate in kg/ha is a sowing if its header names seed', () => {
+  const names = ['Seed rate', 'Saatmenge', 'Vetési norma', 'Streumenge'];
+  assert.deepEqual(
+    names.map((name) => inferOperationType(createColumns(`${name}|kg/ha`))),
+    ['sowing', 'sowing', 'sowing', 'application'],
+  );
+});
+
 test('headers are recognised in English, Hungarian, German and vendors’ abbreviations', () => {
   const headersByQuantity = {
     yield: [
@@ -24,15 +33,37 @@ test('headers are recognised in English, Hungarian, German and vendors’ abbrev
     ],
     massFlow: ['Ertrag pro Zeit|t/h', 'Crop Flw(M)|lb/s'],
     mass: ['Wet mass|kg'],
-    grainMoisture: ['Yield moisture|%', 'Kornfeuchte|%', 'Szemnedvesség|%'],
+    grainMoisture: ['Yield moisture|%', 'Kornfeuchte|%', 'Kornfeuchtigkeit|%', 'Szemnedvesség|%'],
     appliedRate: [
       'AppliedRate|gal/ac',
       'Rt Apd Ms|kg/ha',
+      'Application rate|l/ha',
+      'Istmenge|l/ha',
+      'Aufwandmenge|l/ha',
+      'Saatstärke|seeds/m²',
+      'Lémennyiség|l/ha',
+      'Vetési norma|kg/ha',
       'Istwert Ausbringmenge|kg/ha',
       'Kijuttatott mennyiség|l/ha',
     ],
-    targetRate: ['Tgt_Rate|kg/ha', 'Target seeding rate|seeds/ha', 'Sollwert Ausbringmenge|kg/ha'],
-    width: ['SWATHWIDTH|ft', 'Swth Wdth|m', 'Aktuelle Arbeitsbreite|m', 'Munkaszélesség|m'],
+    targetRate: [
+      'Target application rate|l/ha',
+      'Prescribed seed rate|kg/ha',
+      'Tervezett lémennyiség|l/ha',
+      'Tgt_Rate|kg/ha',
+      'Target seeding rate|seeds/ha',
+      'Sollwert Ausbringmenge|kg/ha',
+    ],
+    width: [
+      'Boom width|m',
+      'Schneidwerksbreite|cm',
+      'Vágásszélesség|m',
+      'Vágóasztal szélessége|m',
+      'SWATHWIDTH|ft',
+      'Swth Wdth|m',
+      'Aktuelle Arbeitsbreite|m',
+      'Munkaszélesség|m',
+    ],
     soilMoisture: ['soil_moisture|%', 'VWC_10cm|m3/m3', 'Talajnedvesség|%', 'Bodenfeuchte|%'],
     ph: ['pH|', 'pH (KCl)|-'],
     phosphate: ['P₂O₅|mg/kg'],

@@ -14,6 +14,8 @@ function ReadingStatisticsCard({ layer }) {
   const { t } = useTranslation();
   const { formatNumber, formatSummaryValue } = useFormatters();
   const { field, cells, rainfall, usesCellGround } = layer.summary;
+  // A cleaned map leaves out the extreme readings, and uses those outside the cells' squares.
+  const isRaw = !layer.operation;
   const formatReading = (value) => formatSummaryValue(layer, value);
   return (
     <Card title={t(rainfall ? 'readings.rainfall.periodTotal' : 'readings.fieldMean')}>
@@ -23,15 +25,17 @@ function ReadingStatisticsCard({ layer }) {
       {rainfall ? (
         <DetailRow label={t('analysis.statistics.readingMean')} value={formatReading(field.mean)} />
       ) : null}
-      <DetailRow
-        label={t('analysis.statistics.readingRange')}
-        value={`${formatReading(field.minimum)} – ${formatReading(field.maximum)}`}
-      />
+      {isRaw ? (
+        <DetailRow
+          label={t('analysis.statistics.readingRange')}
+          value={`${formatReading(field.minimum)} – ${formatReading(field.maximum)}`}
+        />
+      ) : null}
       <DetailRow
         label={t('analysis.statistics.readingCount')}
         value={formatNumber(field.readingCount)}
       />
-      {cells.outsideCount > 0 ? (
+      {isRaw && cells.outsideCount > 0 ? (
         <DetailRow
           label={t(`analysis.statistics.${usesCellGround ? 'outsideFieldCount' : 'outsideCount'}`)}
           value={formatNumber(cells.outsideCount)}
