@@ -134,6 +134,27 @@ describe('the layer of a harvest', () => {
       assert.equal((await loadImperialLayer(columns)).unit, 'US ton/ac');
   });
 
+  it('counts two exports of one job once, and two combines in alternate passes both', async () => {
+    const rows = createRows();
+    const shiftedRows = rows.slice(5).map((row) => ({ ...row, timeMs: row.timeMs + 7_200_000 }));
+    const sectionRows = createPassRows(() => ({ 'Yield (t/ha)': 7.6, 'Width (m)': 2.5 }), {
+      sectionCount: 4,
+    });
+    const listPassRows = (parity) =>
+      rows.filter((row, index) => Math.floor(index / 100) % 2 === parity);
+    for (const fileRows of [
+      [shiftedRows, rows],
+      [rows, sectionRows],
+      [shiftedRows, sectionRows],
+      [0, 1].map(listPassRows),
+    ]) {
+      assert.deepEqual(
+        await loadAmounts(createContext(fileRows.map((item) => createFile(item)))),
+        [30.4],
+      );
+    }
+  });
+
   it('follows the newest cleaning settings of its own days', async () => {
     const cleaningSettings = [
       { dayKey: '2026-07-14', disabledRules: 'turn', updatedAt: 1 },

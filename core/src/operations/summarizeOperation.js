@@ -7,6 +7,7 @@ import { cleanHarvest } from './cleaning/cleanHarvest.js';
 import { FLAGS, OFF_CROP_FLAGS, REMOVAL_REASONS } from './cleaning/reasons.js';
 import { computeFieldParts, getAmountBasis } from './fieldTotals.js';
 import { computeMeanMoisture } from './figures.js';
+import { findRepeatedLogs } from './findRepeatedLogs.js';
 import { mapSwaths } from './mapSwaths.js';
 import { measureRows } from './measureRows.js';
 import { listRateColumns } from './operationColumns.js';
@@ -25,10 +26,12 @@ function measureDatasets(datasets, grid, frame) {
         frame,
       );
       const { parts, ...share } = computeFieldParts(dataset, measures, grid.boundary);
-      const { importId, fileName } = dataset;
+      const { importId, fileName, times, totals } = dataset;
       return {
         importId,
         fileName,
+        times,
+        hasTotals: Boolean(totals),
         measures,
         ...share,
         parts: parts.map((part) => ({ ...part, fileName })),
@@ -119,10 +122,13 @@ function scaleEstimates(logs, { areaHa, mean }) {
  */
 export function summarizeOperation({ grid, datasets, disabledRules = [] }) {
   const frame = createLocalFrame(grid.origin);
-  const logs = measureDatasets(datasets, grid, frame);
-  if (logs.length === 0)
+  const allLogs = measureDatasets(datasets, grid, frame);
+  if (allLogs.length === 0)
     return { values: new Float64Array(grid.cellCount).fill(NaN), operation: null };
 
+  const isHarvest = datasets[0].operationType === 'harvest';
+  const repeatedLogs = isHarvest ? findRepeatedLogs(allLogs) : [];
+  const logs = allLogs.filter((log) => !repeatedLogs.includes(log));
   const parts = logs.flatMap((log) => log.parts);
   const machineNames = [];
   const { track, rows } = joinLogs(logs, {
@@ -134,8 +140,7 @@ export function summarizeOperation({ grid, datasets, disabledRules = [] }) {
     const unnamedLog = logs.find(({ importId }) => importId === name);
     return { name: unnamedLog?.fileName ?? name, isNamed: !unnamedLog };
   });
-  const cleaning =
-    datasets[0].operationType === 'harvest' && cleanHarvest(track, machines, disabledRules);
+  const cleaning = isHarvest && cleanHarvest(track, machines, disabledRules);
 
   const { pointIndexes } = rows;
   const flags = rows.flags.map((rowFlags, row) => rowFlags | track.flags[pointIndexes[row]]);
@@ -166,6 +171,7 @@ export function summarizeOperation({ grid, datasets, disabledRules = [] }) {
     coveredAreaHa: loggedShare < MIN_LOGGED_SHARE ? fieldAreaHa : map.areaHa,
     rowCount: flags.length,
     hasVersion1Data: datasets.some(({ isVersion1 }) => isVersion1),
+    repeatedFileNames: [...new Set(repeatedLogs.map(({ fileName }) => fileName))],
     removals: listRemovals(rows, removalFlags),
     corrections: (cleaning ? machines : []).map(({ name }, index) => ({
       machine: name,

@@ -47,6 +47,13 @@ export default function ResultCard({ operation, isOutdated, onNavigate }) {
           })}
         />
       ) : null}
+      {operation.repeatedFileNames?.length > 0 ? (
+        <Banner
+          message={t('operations.repeatedFiles', {
+            fileNames: operation.repeatedFileNames.join(', '),
+          })}
+        />
+      ) : null}
       {operation.hasVersion1Data ? (
         <Banner
           message={t('operations.olderUpload.message')}
