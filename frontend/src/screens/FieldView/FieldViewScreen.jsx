@@ -41,7 +41,7 @@ function FieldViewScreen({ navigation, field, grid, isOwner }) {
   const closeDetail = useCallback(() => showDetail(), [showDetail]);
 
   function openAction(name) {
-    openScreen(name, name === 'Analysis' ? layerState.choice?.selection : {});
+    openScreen(name, name === 'Analysis' ? layerState.requestedChoice?.selection : {});
   }
 
   function setWalkTarget(target) {
