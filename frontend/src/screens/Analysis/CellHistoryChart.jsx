@@ -27,7 +27,7 @@ export default function CellHistoryChart({ context, choice: { metric, selection 
   const { field, grid } = context;
   const period = selectHistoryPeriod(metric, selection.dayKey, field.timeZone);
   const { data, error, refetch } = useQuery({
-    queryKey: ['cellHistories', hashSummaryInputs(context, { metric, period })],
+    queryKey: ['cellHistories', hashSummaryInputs(context, { metric, period, selection })],
     queryFn: () => loadCellHistories(context, { metric, period }),
     staleTime: Infinity,
     gcTime: UNUSED_HISTORY_LIFETIME_MS,
