@@ -1,4 +1,4 @@
-import { quantile, range } from 'd3-array';
+import { range } from 'd3-array';
 
 const MAX_CLASS_COUNT = 8;
 const STEP_MANTISSAS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10, 15];
@@ -74,13 +74,12 @@ function computeBreaks(low, high, minimumStep) {
  * end classes instead of flattening the map. NaN is ignored.
  */
 export function createColorScale(values, { palette } = {}) {
-  const finiteValues = values.filter(Number.isFinite);
+  const finiteValues = new Float64Array(values).filter(Number.isFinite).sort();
   if (finiteValues.length === 0) return createFixedScale([], palette);
-  const computeLimits = (tail) =>
-    [tail, 1 - tail].map((probability) => removeResidue(quantile(finiteValues, probability)));
+  const computeLimits = (rank) =>
+    [finiteValues[rank], finiteValues[finiteValues.length - 1 - rank]].map(removeResidue);
   // Whole ranks: interpolating towards an outlier would stretch the scale of a small grid.
-  const lastRank = finiteValues.length - 1;
-  let [low, high] = computeLimits(Math.round(0.02 * lastRank) / (lastRank || 1));
+  let [low, high] = computeLimits(Math.round(0.02 * (finiteValues.length - 1)));
   if (low === high) [low, high] = computeLimits(0);
   if (high - low <= Math.abs(high) * 1e-9) return createFixedScale([], palette);
   const minimumStep = finiteValues.every(Number.isInteger) ? 1 : 0;

@@ -1,5 +1,5 @@
 import { groups, sort } from 'd3-array';
-import { addDaysToKey } from '../time/index.js';
+import { DAY_MS } from '../time/index.js';
 
 /** Long enough for a harvest that rain interrupts, and shorter than the time between two cuts. */
 export const MAX_GAP_DAYS = 14;
@@ -19,7 +19,7 @@ function splitAtGaps(dayKeys, maxGapDays) {
   const runs = [];
   for (const dayKey of dayKeys) {
     const run = runs.at(-1);
-    if (run && dayKey <= addDaysToKey(run.at(-1), maxGapDays)) run.push(dayKey);
+    if (run && Date.parse(dayKey) - Date.parse(run.at(-1)) <= maxGapDays * DAY_MS) run.push(dayKey);
     else runs.push([dayKey]);
   }
   return runs;
