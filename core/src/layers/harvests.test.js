@@ -155,6 +155,14 @@ describe('the layer of a harvest', () => {
     }
   });
 
+  it('adds up loads of grain that are weeks apart on a field without a monitor', async () => {
+    const context = createContext([], {
+      harvestEntries: [createWeighing('2026-08-12', 13), createWeighing('2026-07-14', 20)],
+      field: { ...field, seasonRecords: [{ id: 'field_2026_1', crop: 'Őszi búza' }] },
+    });
+    assert.deepEqual(await loadAmounts(context), [33]);
+  });
+
   it('follows the newest cleaning settings of its own days', async () => {
     const cleaningSettings = [
       { dayKey: '2026-07-14', disabledRules: 'turn', updatedAt: 1 },

@@ -1,8 +1,8 @@
-import { group, least } from 'd3-array';
+import { least, sort } from 'd3-array';
 import { findSeason, matchCrop } from '../seasons/index.js';
 import { DAY_MS, getDayKey } from '../time/index.js';
 import { MAX_GRAIN_MOISTURE_PCT } from './figures.js';
-import { MAX_GAP_DAYS, listOperations } from './listOperations.js';
+import { MAX_GAP_DAYS } from './listOperations.js';
 
 /** Grain can wait in a store until it is weighed. A second crop takes longer than this to ripen. */
 const MAX_STORAGE_DAYS = 60;
@@ -24,45 +24,38 @@ function isStoredGrain(field, period, dayKey) {
   return isGrain && season.id === weighingSeason?.id;
 }
 
+function findHarvest(field, harvests, dayKey) {
+  const countDays = (harvest) => countDaysFrom(harvest, dayKey);
+  const isNear = (harvest) =>
+    countDays(harvest) <= MAX_GAP_DAYS || isStoredGrain(field, harvest, dayKey);
+  return least(harvests.filter(isNear), countDays);
+}
+
 /**
  * Gives each harvest entry that has a mass to the nearest of the logged harvests `periods`, within
  * the days that one harvest can pause or its grain be stored. The others form harvests of their
- * own. Returns all harvests as periods with `entries` and `isLogged`.
+ * own by the same rule. Returns all harvests as periods with `entries` and `isLogged`.
  */
 export function assignWeighings(periods, harvestEntries, field) {
-  const getEntryDay = ({ occurredAt }) => getDayKey(occurredAt, field.timeZone);
-  const findPeriod = (entry) => {
-    const dayKey = getEntryDay(entry);
-    const countDays = (period) => countDaysFrom(period, dayKey);
-    return least(
-      periods.filter(
-        (period) => countDays(period) <= MAX_GAP_DAYS || isStoredGrain(field, period, dayKey),
-      ),
-      countDays,
-    );
-  };
-  const entriesByPeriod = group(
-    harvestEntries.filter(({ harvest }) => harvest?.massTonnes > 0),
-    findPeriod,
-  );
-  const otherEntries = entriesByPeriod.get(undefined) ?? [];
-  const weighedPeriods = listOperations(
-    otherEntries.map((entry) => ({
-      id: entry.id,
-      operationType: 'harvest',
-      dayKeys: [getEntryDay(entry)],
-    })),
-  );
-  return [
-    ...periods.map((period) => ({
-      ...period,
-      isLogged: true,
-      entries: entriesByPeriod.get(period) ?? [],
-    })),
-    ...weighedPeriods.map(({ datasetIds: entryIds, ...period }) => ({
-      ...period,
-      isLogged: false,
-      entries: otherEntries.filter(({ id }) => entryIds.includes(id)),
-    })),
-  ];
+  const loggedHarvests = periods.map((period) => ({ ...period, isLogged: true, entries: [] }));
+  const weighedHarvests = [];
+  const weighings = harvestEntries.filter(({ harvest }) => harvest?.massTonnes > 0);
+  for (const entry of sort(weighings, ({ occurredAt }) => occurredAt)) {
+    const dayKey = getDayKey(entry.occurredAt, field.timeZone);
+    let harvest =
+      findHarvest(field, loggedHarvests, dayKey) ?? findHarvest(field, weighedHarvests, dayKey);
+    if (!harvest) {
+      harvest = {
+        id: `harvest_${dayKey}`,
+        operationType: 'harvest',
+        firstDayKey: dayKey,
+        isLogged: false,
+        entries: [],
+      };
+      weighedHarvests.push(harvest);
+    }
+    if (!harvest.isLogged) harvest.lastDayKey = dayKey;
+    harvest.entries.push(entry);
+  }
+  return [...loggedHarvests, ...weighedHarvests];
 }
