@@ -50,14 +50,14 @@ export async function restrictTableToField(table, mapping, boundary) {
   );
 }
 
-const getRowKey = (timeMs, longitude, latitude) =>
-  getPositionKey(longitude, latitude) + Math.round(timeMs);
-
 async function loadRowKeys(importId, { blocks }) {
-  const keys = new Set();
+  const keys = { times: new Set(), positions: new Set() };
   for (const { chunkIndex } of blocks) {
     const { times, longitudes, latitudes } = await loadChunk({ importId, chunkIndex });
-    times.forEach((timeMs, row) => keys.add(getRowKey(timeMs, longitudes[row], latitudes[row])));
+    times.forEach((timeMs, row) => {
+      keys.times.add(timeMs);
+      keys.positions.add(getPositionKey(longitudes[row], latitudes[row]));
+    });
   }
   return keys;
 }
@@ -79,16 +79,16 @@ export async function restrictTableToImport(table, record, { boundary }) {
       if (rejection) return rejectedLines.add(row.line);
       // Chunks hold rounded coordinates, and rounding twice must not change the key.
       const position = [row.longitude, row.latitude].map((value) => Math.round(value * 1e8) / 1e8);
-      const key = getRowKey(row.timeMs, ...position);
-      return keySets.forEach((keys, index) => {
-        if (!keys.has(key)) return;
+      const positionKey = getPositionKey(...position);
+      return keySets.forEach(({ times, positions }, index) => {
+        if (!positions.has(positionKey) || !times.has(Math.round(row.timeMs))) return;
         matchCounts[index]++;
         storedLines.add(row.line);
       });
     });
     // A task can begin with the very row with which the previous one ended.
     const index = maxIndex(matchCounts);
-    if (matchCounts[index] <= keySets[index].size / 2) continue;
+    if (matchCounts[index] <= keySets[index].positions.size / 2) continue;
     const { taskKey, deviceId, totalsShare } = datasets[index];
     const isIncluded = (cells, line) =>
       storedLines.has(line) || (rejectedLines.has(line) && isInside(cells));
