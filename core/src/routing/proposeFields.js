@@ -6,6 +6,7 @@ import { MAX_FIELD_NAME_LENGTH } from '../schemas/fieldSchema.js';
 import { addMeasures, addNewGround } from './addNewGround.js';
 import { getWorkFlags, listRowIndexes } from './locateRows.js';
 
+const PLACEHOLDER_NAME_PATTERN = /^(n\/?a|-+|none|unknown)$/i;
 const FIELD_COLUMN_PATTERN = /^(field|tabla|schlag|feld|parcel(la|le)?)[ _]?(name|nev|neve|id)?$/;
 
 /** The parcels with work in them, or that a task without positions names. Named ones come first. */
@@ -57,7 +58,8 @@ function assignNames(outlines, otherFields, formatName) {
   const usedNames = new Set(otherFields.map(({ name }) => name));
   const outlinesByTitle = group(outlines, ({ title }) => title);
   return outlines.map(({ title, ...outline }) => {
-    const base = outline.name || (outlinesByTitle.get(title).length === 1 && title);
+    const name = PLACEHOLDER_NAME_PATTERN.test(outline.name) ? null : outline.name;
+    const base = name || (outlinesByTitle.get(title).length === 1 && title);
     const createName = (number) =>
       base
         ? truncateParcelText(base, MAX_FIELD_NAME_LENGTH - 6) + (number > 1 ? ` (${number})` : '')

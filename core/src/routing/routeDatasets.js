@@ -92,7 +92,7 @@ function routePoints(dataset, fields, findFieldIndex) {
   if (workedFields.length === 0) return [];
 
   const workedByIndex = new Map(workedFields.map((worked) => [worked.fieldIndex, worked]));
-  let [current] = workedFields;
+  let current = workedByIndex.get(fieldIndexes.find((index) => workedByIndex.has(index)));
   for (let row = 0; row < rowCount; row++) {
     if (fieldIndexes[row] === current.fieldIndex) continue;
     const isNear = ({ boundary }) =>

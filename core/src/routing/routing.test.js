@@ -156,3 +156,8 @@ test('only work beyond the known fields is proposed, and their headlands are not
   assert.deepEqual(listAreas(listRowPoints(-26, 300)), []);
   assert.deepEqual(listAreas(listRowPoints(0, 300), listRowPoints(-400, -200)), [2]);
 });
+
+test('rows before the first field go to the one that is entered next', () => {
+  const points = [305, 400, 50, 60].map((x) => [x, 50]);
+  assert.deepEqual(routeRows(createTrack(points)), [[2, 3], [0, 1], [], 0]);
+});
