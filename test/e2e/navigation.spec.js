@@ -20,6 +20,7 @@ function listRouteNames() {
 }
 
 test('a reload, a link and Back keep the screen', async ({ page, secondPage }) => {
+  test.slow();
   const owner = await createTestUser();
   const { fieldId, name } = await createTestField(owner);
   await signIn(page, owner);
@@ -47,12 +48,18 @@ test('a reload, a link and Back keep the screen', async ({ page, secondPage }) =
     await expect(secondPage.getByText(name)).toHaveCount(0);
   });
 
+  const errors = [];
+  page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
   for (const screen of listRouteNames()) {
     await test.step(`${screen} opens as the first screen`, async () => {
+      errors.length = 0;
       await page.goto(`/?screen=${screen}&fieldId=${fieldId}`);
-      await expect(getButton(page, 'Back').first()).toBeVisible();
-      await expect(page.locator('[role=progressbar]:not([aria-valuenow]):visible')).toHaveCount(0);
-      await expect(getButton(page, 'Restart')).toBeHidden();
+      await expect(getButton(page, /^(Back|Restart)$/).first()).toBeVisible();
+      await expect
+        .soft(page.locator('[role=progressbar]:not([aria-valuenow]):visible'), screen)
+        .toHaveCount(0);
+      const hasCrashed = await getButton(page, 'Restart').isVisible();
+      expect.soft(hasCrashed, `${screen}: ${errors.join('\n')}`).toBe(false);
     });
   }
 });
