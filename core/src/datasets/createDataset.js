@@ -4,17 +4,6 @@ import { normalizeUnit } from '../units/index.js';
 
 export const IMPORT_KINDS = ['sensor', 'machine'];
 
-export const OPERATION_TYPES = [
-  'harvest',
-  'sowing',
-  'application',
-  'soilSampling',
-  'survey',
-  'logger',
-  'imagery',
-  'prescription',
-];
-
 /** A drill's rate in kg/ha differs from a spreader's by its header alone. */
 const isSeedRate = ({ name, unit, quantityId }) =>
   unit.includes('seeds/') ||

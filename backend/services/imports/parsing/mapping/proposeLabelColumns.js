@@ -7,8 +7,12 @@ export function proposeLabelColumns(columns, measurementColumns, hasPosition) {
     ...columns.map(({ name }) => ({ name, unit: '', categories: [] })),
     ...measurementColumns,
   ]);
+  // Totals need a work state that is written in words, such as On and Off.
+  const isWorkState = ({ name }) =>
+    hasPosition && matchQuantities([{ name, unit: '' }])[0].quantityId === 'workState';
   const labelColumns = columns.filter(
-    (_, index) => measurementColumns.length > 0 && matches[index].quantityId,
+    (column, index) =>
+      measurementColumns.length > 0 && (matches[index].quantityId || isWorkState(column)),
   );
   // Beside coordinates, a name that no row repeats is that of a sample.
   const device = columns.find(
