@@ -45,7 +45,9 @@ function createScreenDriver(page, { locale, units }) {
 
 async function visitLayers(page, { t, press, goBack, checkScreen }) {
   await checkScreen('grid', t('operations.statistics.cleaned'));
-  await page.getByTestId('grid-cells').click({ force: true });
+  // South of the markers, whose pins would take the tap.
+  const { x, y, width, height } = await page.getByTestId('grid-cells').boundingBox();
+  await page.mouse.click(x + width * 0.6, y + height * 0.82);
   await checkScreen('cell-detail', t('fieldView.cell.addEntry'));
   await press('button', 'fieldView.cell.walkTo');
   await checkScreen('walk', /\d\s(m|ft)/);
@@ -85,6 +87,7 @@ async function visitLayers(page, { t, press, goBack, checkScreen }) {
     await checkScreen(`weather-${card}`, title);
   }
   await goBack();
+  await selectLayer('machine');
 }
 
 async function visitActions(page, { t, press, goBack, checkScreen }) {
@@ -154,6 +157,9 @@ for (const configuration of CONFIGURATIONS) {
       await driver.checkScreen('settings', driver.t('settings.units'));
       await driver.press('tab', 'tabs.fields');
       await driver.checkScreen('fields', DEMO_FIELDS[0].name);
+      await driver.press('button', 'batches.action');
+      await driver.checkScreen('farm-upload', driver.t('batches.upload.title'));
+      await driver.goBack();
       await openField(page, DEMO_FIELDS[0].name);
       await visitLayers(page, driver);
       await visitActions(page, driver);

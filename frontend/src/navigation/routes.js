@@ -1,5 +1,6 @@
 import accountRoutes from '../screens/Account/routes';
 import analysisRoutes from '../screens/Analysis/routes';
+import batchesRoutes from '../screens/Batches/routes';
 import boundariesRoutes from '../screens/Boundaries/routes';
 import calendarRoutes from '../screens/Calendar/routes';
 import exportsRoutes from '../screens/Exports/routes';
@@ -18,6 +19,7 @@ import weatherRoutes from '../screens/Weather/routes';
 export default [
   ...accountRoutes,
   ...analysisRoutes,
+  ...batchesRoutes,
   ...boundariesRoutes,
   ...calendarRoutes,
   ...exportsRoutes,

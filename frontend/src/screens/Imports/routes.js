@@ -1,4 +1,3 @@
-import batchRoutes from '../Batches/routes';
 import ImportColumnsScreen from './ImportColumnsScreen';
 import ImportDetailScreen from './ImportDetailScreen';
 import ImportPreviewScreen from './ImportPreviewScreen';
@@ -7,7 +6,6 @@ import SensorDevicesScreen from './SensorDevicesScreen';
 import UploadsScreen from './UploadsScreen';
 
 export default [
-  ...batchRoutes,
   { name: 'Uploads', component: UploadsScreen, titleKey: 'imports.uploadsTitle' },
   { name: 'ImportPreview', component: ImportPreviewScreen, titleKey: 'mapping.title' },
   { name: 'ImportColumns', component: ImportColumnsScreen, titleKey: 'mapping.columns.title' },

@@ -24,7 +24,7 @@ function getGridFocus({ source, importSummary }, grid, cellIndex) {
 function EventDetailScreen({ field, grid, route, navigation }) {
   const { t } = useTranslation();
   const { confirm } = useDialog();
-  const { fieldId, eventId } = route.params;
+  const { fieldId, eventId = '' } = route.params;
   const { event, isLoading, error } = useCalendarEvent(field, eventId);
   const { canModify, deleteEntry } = useRecordActions(field);
   const deletion = useMutation({
