@@ -1,3 +1,4 @@
+import { getSeasonId } from '@barazda/core';
 import {
   addTestMember,
   createTestField,
@@ -86,6 +87,61 @@ test("open editors keep each other's changes, and a refused one never says saved
   await getButton(page, 'Save').click();
   await expect(page.getByText(/^(Entry saved|The server refused this change)/)).toHaveText(
     /refused/,
+  );
+});
+
+test('an edit keeps the version that it replaces unseen', async ({ page, context }) => {
+  const owner = await createTestUser();
+  const { fieldId } = await createTestField(owner);
+  const member = await addTestMember(owner, fieldId);
+  const entry = await writeTestRecord(member, 'events', buildEntry(member, fieldId));
+  await signIn(page, owner);
+  await openScreen(page, { screen: 'EventDetail', fieldId, eventId: entry.id });
+  await getButton(page, 'Edit').click();
+  await getInput(page, 'Notes').fill('Aphids.');
+  await context.setOffline(true);
+  const text = 'Rust on the flag leaf';
+  await writeTestRecord(member, 'events', { ...entry, text, updatedAt: Date.now() });
+  await getButton(page, 'Save').click();
+  await context.setOffline(false);
+  await expect(page.getByText(/replaced one that you had not seen: notes/)).toBeVisible();
+  await expect.poll(() => readEntry(fieldId)).toMatchObject({ text: 'Aphids.' });
+
+  await getButton(page, 'Show it').click();
+  await expect(page.getByText(text)).toBeVisible();
+  await getButton(page, 'Restore').click();
+  await expect(page.getByText('Everything is synced')).toBeVisible();
+  expect(await readEntry(fieldId)).toMatchObject({ text });
+});
+
+test("a season's replaced version survives a lost reply and a reload", async ({ page }) => {
+  const owner = await createTestUser();
+  const { fieldId } = await createTestField(owner);
+  const seasonId = getSeasonId(fieldId, 2024);
+  const saveSeason = (changes) => owner.call('saveSeason', { recordId: seasonId, changes });
+  await saveSeason({ crop: 'Oats', deleted: false });
+  await signIn(page, owner);
+  await openScreen(page, { screen: 'Season', fieldId, seasonId });
+  await getInput(page, 'Variety').fill('Phone variety');
+  await saveSeason({ variety: 'Office variety' });
+  let isWritten = false;
+  await page.route('**/saveSeason', async (route) => {
+    const response = await route.fetch();
+    if (isWritten || !response.ok()) return route.fulfill({ response });
+    isWritten = true;
+    return route.abort();
+  });
+  await getButton(page, 'Save').click();
+  await expect.poll(() => isWritten).toBe(true);
+
+  await openScreen(page, { screen: 'UnsyncedRecords' });
+  await expect(page.getByText('Office variety')).toHaveCount(1);
+  await expect(page.getByText('Pending', { exact: true })).toBeHidden();
+  await getButton(page, 'Restore').click();
+  await expect(page.getByText('Everything is synced')).toBeVisible();
+  const field = await getAdminDatabase().doc(`fields/${fieldId}`).get();
+  expect(field.get('seasonRecords').find(({ id }) => id === seasonId).variety).toBe(
+    'Office variety',
   );
 });
 

@@ -36,7 +36,8 @@ function normalizeValues(collectionName, values) {
 /**
  * `applyRecordEdit` for a request, with the checks of firestore.rules. `changes.updatedAt` is the
  * time of the edit. Times are epoch milliseconds or ISO 8601. Throws `recordSuperseded`, with the
- * result as its details, if later edits leave nothing to apply.
+ * result as its details, if later edits leave nothing to apply, and with `{ record, isStale }` if
+ * the edit would change a version other than `baseValues.updatedAt`.
  */
 export function applyRecordChanges(collectionName, stored, request) {
   const { updatedAt: editedAt = getNextUpdatedAt(request.nowMs, stored.updatedAt), ...changes } =
@@ -48,11 +49,12 @@ export function applyRecordChanges(collectionName, stored, request) {
     throw new DomainError('recordInvalid', 'changes.updatedAt must be at most one day ahead.');
   }
 
+  const baseValues = request.baseValues && normalizeValues(collectionName, request.baseValues);
   const { record, supersededKeys } = applyRecordEdit(collectionName, stored, {
     id: request.editId,
     editedAt,
     changes,
-    baseValues: request.baseValues && normalizeValues(collectionName, request.baseValues),
+    baseValues,
   });
   if (record === stored && supersededKeys.length > 0) {
     const message = `A deletion or a later edit supersedes ${supersededKeys.join(', ')}.`;
@@ -60,6 +62,10 @@ export function applyRecordChanges(collectionName, stored, request) {
   }
   if (record !== stored) {
     recordContentSchemas[collectionName].validateSync(record, { strict: true });
+    if (baseValues?.updatedAt !== undefined && baseValues.updatedAt !== stored.updatedAt) {
+      const message = `baseValues.updatedAt is not the stored updatedAt, ${stored.updatedAt}.`;
+      throw new DomainError('recordSuperseded', message, { record: stored, isStale: true });
+    }
     // Only a record's author stores its photo.
     if (!stored.photoUrl) delete record.photoUrl;
   }

@@ -9,3 +9,4 @@ export * from './recordEdits.js';
 export * from './recordLimits.js';
 export * from './recordTypes.js';
 export * from './recordVersions.js';
+export * from './replacedValues.js';

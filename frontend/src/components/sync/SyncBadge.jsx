@@ -5,6 +5,7 @@ const BADGE_PROPS = {
   pending: { tone: 'warning', icon: 'time-outline' },
   failed: { tone: 'error', icon: 'alert-circle' },
   superseded: { tone: 'warning', icon: 'warning' },
+  replaced: { tone: 'warning', icon: 'warning' },
 };
 
 /** Renders nothing for a synced record. */

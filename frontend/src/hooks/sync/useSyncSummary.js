@@ -5,12 +5,12 @@ import { useRecordQueue } from './useRecordQueue';
 // A save on a good connection syncs sooner than this, and should not flash a message.
 export const SLOW_SYNC_MS = 2000;
 
-/** `state` is 'offline', 'failed', 'superseded', 'syncing', or null when there is nothing to report. */
+/** `state` is 'offline', 'failed', 'superseded', 'replaced', 'syncing' or null. */
 export function useSyncSummary() {
   const isOnline = useIsOnline();
   const { items } = useRecordQueue();
   const [isSlow, setIsSlow] = useState(false);
-  const countItems = (status) => items.filter((item) => item.status === status).length;
+  const countItems = (status) => items.filter((item) => item.displayStatus === status).length;
   const hasPendingItems = countItems('pending') > 0;
 
   useEffect(() => {
@@ -22,8 +22,8 @@ export function useSyncSummary() {
     };
   }, [hasPendingItems]);
 
-  if (!isOnline) return { state: 'offline', count: items.length - countItems('superseded') };
-  const state = ['failed', 'superseded'].find(countItems);
+  if (!isOnline) return { state: 'offline', count: countItems('pending') + countItems('failed') };
+  const state = ['failed', 'superseded', 'replaced'].find(countItems);
   if (state) return { state, count: countItems(state) };
   return { state: hasPendingItems && isSlow ? 'syncing' : null, count: items.length };
 }

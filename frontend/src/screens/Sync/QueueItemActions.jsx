@@ -7,7 +7,11 @@ import { SPACING } from '../../constants/theme';
 import { useRecordQueue } from '../../hooks/sync/useRecordQueue';
 import { useDialog } from '../../hooks/useDialog';
 
-const RESEND_KEYS = { recordSuperseded: 'reapply', recordDeleted: 'restore' };
+const RESEND_KEYS = {
+  recordSuperseded: 'reapply',
+  recordDeleted: 'restore',
+  recordReplaced: 'restore',
+};
 
 /** Sends a failed or superseded item again, or discards it. */
 export default function QueueItemActions({ item }) {
@@ -36,7 +40,7 @@ export default function QueueItemActions({ item }) {
           variant="secondary"
           icon="refresh"
           label={t(`sync.unsynced.${RESEND_KEYS[item.failureReason] ?? 'retry'}`)}
-          isDisabled={action.isPending}
+          isDisabled={action.isPending || !item.canResend}
           onPress={() => action.mutate(resendItem)}
           style={styles.action}
         />

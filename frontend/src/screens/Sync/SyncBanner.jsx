@@ -12,6 +12,7 @@ const APPEARANCES = {
   syncing: { ...TONES.info, icon: 'cloud-upload' },
   failed: TONES.error,
   superseded: TONES.warning,
+  replaced: TONES.warning,
 };
 
 /** A full-width strip for being offline and for unsynced records. Otherwise it renders nothing. */

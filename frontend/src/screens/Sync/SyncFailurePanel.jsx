@@ -19,7 +19,7 @@ export default function SyncFailurePanel({ recordId }) {
       {supersededItem ? (
         <QueueItemNotice
           item={supersededItem}
-          actionLabel={t('sync.unsynced.showOwnVersion')}
+          actionLabel={t(`sync.unsynced.showVersion.${supersededItem.displayStatus}`)}
           onAction={() => navigation.navigate('UnsyncedRecords')}
         />
       ) : null}

@@ -85,10 +85,14 @@ export default function UnsyncedRecordCard({ item }) {
         icon={getRecordIcon(record)}
         title={record.deleted ? t('sync.unsynced.deletion', { name }) : name}
         subtitle={field.name}
-        trailing={<SyncBadge syncStatus={status} />}
+        trailing={<SyncBadge syncStatus={item.displayStatus} />}
       />
       {status === 'pending' ? null : <QueueItemNotice item={item} />}
-      {isSuperseded ? <SectionTitle>{t('sync.unsynced.ownVersion', { name })}</SectionTitle> : null}
+      {isSuperseded ? (
+        <SectionTitle>
+          {t(`sync.unsynced.keptVersion.${item.displayStatus}`, { name })}
+        </SectionTitle>
+      ) : null}
       <RecordContent record={{ ...record, queueItemId: item.id }} timeZone={field.timeZone} />
       {isSuperseded ? <CurrentVersion item={item} /> : null}
       {status === 'pending' ? null : <QueueItemActions item={item} />}

@@ -59,7 +59,11 @@ export function createRecordActions(session, field, { onQueued, failureReason } 
     return enqueueRecord({
       collectionName,
       // Without the keys that were derived for display.
-      record: { ...createRecordVersion(collectionName, base, base, 0), updatedAt: base.updatedAt },
+      record: {
+        ...createRecordVersion(collectionName, base, base, 0),
+        updatedAt: base.updatedAt,
+        ...(base.editLog && { editLog: base.editLog }),
+      },
       changes,
       knownUpdatedAt: known?.updatedAt,
       photoBase64,

@@ -6,8 +6,10 @@ import { createStore } from '../../utils/createStore';
 import { createQueueStorage } from './createQueueStorage';
 import {
   appendEdit,
+  collectSeenValues,
   createSupersededItem,
   getItemChanges,
+  getReappliedChanges,
   getSavedAt,
   removeSentEdits,
   resetFailure,
@@ -63,6 +65,7 @@ export function createRecordQueue(session) {
 
   /**
    * Queues `record`, or with `changes` an edit of it that outranks the version `knownUpdatedAt`.
+   * `seenValues` are the values that the user saw, by default those of `record`.
    * Resolves to the item once it is on disk; rejects with `storageFull`, changing nothing.
    */
   function enqueueRecord({
@@ -71,6 +74,7 @@ export function createRecordQueue(session) {
     record,
     changes,
     knownUpdatedAt,
+    seenValues,
     photoBase64,
     failureReason,
   }) {
@@ -88,11 +92,9 @@ export function createRecordQueue(session) {
       };
       if (changes) {
         const editedAt = getNextUpdatedAt(Date.now(), knownUpdatedAt);
-        item = appendEdit(previous ?? item, {
-          id: session.services.createUuid(),
-          editedAt,
-          changes,
-        });
+        item = { ...(previous ?? item), seenValues: { ...seenValues, ...previous?.seenValues } };
+        if (!seenValues) item.seenValues = collectSeenValues(item, record, changes);
+        item = appendEdit(item, { id: session.services.createUuid(), editedAt, changes });
       }
       if (failureReason) item = { ...item, status: 'failed', failureReason };
       return photoBase64
@@ -101,23 +103,38 @@ export function createRecordQueue(session) {
     });
   }
 
+  /** Stores a superseded item, unless an earlier attempt to send the same edit has stored it. */
+  function addItem(item, photoBase64) {
+    const includesItem = (other) =>
+      other.failureReason === item.failureReason &&
+      other.record.id === item.record.id &&
+      other.edits[0].editedAt >= item.edits[0].editedAt &&
+      isEqual(getItemChanges(other), { ...getItemChanges(other), ...getItemChanges(item) });
+    return mutateItem(item.id, async (previous) => {
+      if (store.getState().data.some(includesItem)) return previous;
+      return {
+        ...item,
+        photoPath: photoBase64 ? await storage.writePhoto(item, photoBase64) : null,
+      };
+    });
+  }
+
   const discardItem = (itemId) => mutateItem(itemId, () => null);
 
   /** Queues a superseded item's changes as a new edit, which restores a deleted record. */
   async function reapplyItem(item) {
-    const { collectionName, field, record, failureReason } = item;
+    const { collectionName, field, record, seenValues = {}, isPhotoReadOnly } = item;
     await enqueueRecord({
       collectionName,
       field,
       record,
-      changes: {
-        ...(failureReason === 'recordDeleted' && { deleted: false }),
-        ...getItemChanges(item),
-      },
+      changes: getReappliedChanges(item),
+      seenValues,
       knownUpdatedAt: record.updatedAt,
-      photoBase64: await storage.readPhoto(item.photoPath),
+      photoBase64: isPhotoReadOnly ? null : await storage.readPhoto(item.photoPath),
     });
-    await discardItem(item.id);
+    // The item has the only copy of a photo that cannot be sent.
+    if (!isPhotoReadOnly) await discardItem(item.id);
   }
 
   /** Applies the server's `{ record, supersededKeys }` for `sent`. Edits made since stay pending. */
@@ -152,6 +169,7 @@ export function createRecordQueue(session) {
     reloadItems: () => runExclusive(loadItems),
     readPhoto: (item) => storage.readPhoto(item.photoPath),
     enqueueRecord,
+    addItem,
     waitForOutcome,
     markSynced,
     markFailed: (sent, failureReason) =>

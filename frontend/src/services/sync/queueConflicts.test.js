@@ -95,14 +95,80 @@ describe.each(['earlier', 'later'])('when the %s edit arrives first', (firstName
     });
   });
 
-  test('the later edit of a key wins', async () => {
+  test('the later edit of a key wins, and the earlier one can be applied again', async () => {
     const [entry, earlier, later] = await createSharedEntry({ photoBase64: 'original' });
     await earlier.editEntry(entry, { text: 'Earlier', photoBase64: 'earlier' });
     await later.editEntry(entry, { text: 'Later', photoBase64: 'later' });
     await syncBoth(earlier, later);
     expect(readEntry(entry)).toMatchObject({ text: 'Later', photoBase64: 'later' });
-    expect(later.getItems()).toEqual([]);
+    const [keeper, other] = firstName === 'earlier' ? [later, earlier] : [earlier, later];
+    expect(other.getItems()).toEqual([]);
+    expect(keeper.getItems()).toMatchObject([
+      { status: 'superseded', record: { text: 'Earlier' } },
+    ]);
+
+    await keeper.queue.reapplyItem(keeper.getItems()[0]);
+    await keeper.syncOnce();
+    expect(readEntry(entry)).toMatchObject({ text: 'Earlier', photoBase64: 'earlier' });
+    expect(keeper.getItems()).toEqual([]);
   });
+});
+
+/** Delivers the client's next requests, one for each of `faults`. */
+async function deliverRequests(client, faults) {
+  client.device.connectivity.setState(true);
+  for (const fault of faults) {
+    await advanceTime();
+    server.deliverRequest(0, fault);
+  }
+  client.device.connectivity.setState(false);
+}
+
+test.each(['lostRequest', 'lostAcknowledgement', undefined])(
+  'a replaced version is kept once if the app ends after a commit with fault %s',
+  async (fault) => {
+    const [entry, earlier, later] = await createSharedEntry({ photoBase64: 'original' });
+    await earlier.editEntry(entry, { photoBase64: 'earlier' });
+    await earlier.syncOnce();
+    await later.editEntry(entry, { photoBase64: 'later' });
+    await deliverRequests(later, [undefined, undefined, fault]);
+    later.kill();
+    expect(readEntry(entry).photoBase64).toBe(fault === 'lostRequest' ? 'earlier' : 'later');
+
+    later.device.connectivity.setState(true);
+    const restarted = startFakeApp(later.device, server, 'stored-user');
+    apps.push(restarted);
+    await restarted.finishSync();
+    expect(readEntry(entry).photoBase64).toBe('later');
+    expect(restarted.getItems()).toMatchObject([{ failureReason: 'recordReplaced' }]);
+    expect(await restarted.queue.readPhoto(restarted.getItems()[0])).toBe('earlier');
+  },
+);
+
+test("a user's consecutive edits raise no notice, also after a lost reply", async () => {
+  const [entry, client] = await createSharedEntry({ photoBase64: 'original' });
+  const first = await client.editEntry(entry, { text: 'First', photoBase64: 'first' });
+  await deliverRequests(client, [undefined, 'lostAcknowledgement']);
+  expect(readEntry(entry).text).toBe('First');
+  const second = await client.editEntry(first, { text: 'Second', photoBase64: 'second' });
+  await client.editEntry(second, { text: 'Third', photoBase64: 'third' });
+  await client.syncOnce();
+  expect(readEntry(entry)).toMatchObject({ text: 'Third', photoBase64: 'third' });
+  expect(client.getItems()).toEqual([]);
+});
+
+test('a deletion keeps the edit that its author never saw', async () => {
+  const [entry, editing, deleting] = await createSharedEntry();
+  await editing.editEntry(entry, { text: 'Rust', photoBase64: 'leaf' });
+  await editing.syncOnce();
+  await advanceTime(1000);
+  await deleting.deleteEntry(entry);
+  await deleting.syncOnce();
+  expect(readEntry(entry).deleted).toBe(true);
+
+  await deleting.queue.reapplyItem(deleting.getItems()[0]);
+  await deleting.syncOnce();
+  expect(readEntry(entry)).toMatchObject({ deleted: false, text: 'Rust', photoBase64: 'leaf' });
 });
 
 test('a superseded edit stays with its photo, and can be applied again', async () => {
@@ -188,11 +254,12 @@ describe('stored queues', () => {
 
   test("a version 1 edit applies and keeps the server's photo; a deletion applies", async () => {
     storeEntry({ ...record, text: 'Older', updatedAt: record.updatedAt - 10 });
-    await syncVersion1Item({
+    const items = await syncVersion1Item({
       isEdit: true,
       photoPath: null,
       record: { ...record, photoUrl: undefined },
     });
+    expect(items).toEqual([]);
     expect(readEntry(record)).toMatchObject({ text: 'Hail damage', photoUrl: record.photoUrl });
 
     await syncVersion1Item({

@@ -1,7 +1,9 @@
 import {
   MAX_CLOCK_SKEW_MS,
+  addSeenValues,
   applyQueueItem,
   defineFormat,
+  findReplacedEdit,
   getNextUpdatedAt,
   listEditableKeys,
   pickRecordValues,
@@ -10,10 +12,12 @@ import {
 /*
  * A queue item is `{ id, collectionName, field: { name, timeZone }, record, edits, photoPath,
  * status, failureReason }`. `record` is a new record, or the version that the user began to edit.
- * `edits` are `{ id, editedAt, changes }`, oldest first, and no key is in two of them.
+ * `edits` are `{ id, editedAt, changes }`, oldest first, and no key is in two of them. The
+ * optional `seenValues` are those that the edits may replace without a notice.
  *
  * A record has at most one 'pending' or 'failed' item, whose id is the record's. Changes that lost
- * to a later edit or a deletion move to a 'superseded' item of their own.
+ * to a later edit or a deletion move to a 'superseded' item of their own, as do the values that an
+ * edit replaces unseen.
  */
 
 // A key that was added after version 1 is unknown to its items, not removed by them.
@@ -68,6 +72,22 @@ export function appendEdit({ failureReason, ...item }, edit) {
   };
 }
 
+/** The `seenValues` of `item` once the user has made `changes` to the version `base`. */
+export function collectSeenValues(item, base, changes) {
+  const queuedChanges = getItemChanges(item);
+  const keys = changes.deleted ? listEditableKeys(item.collectionName) : Object.keys(changes);
+  // The base of a migrated edit is unknown, so any stored value may have been seen.
+  const isTracked = (key) =>
+    key !== 'deleted' && (item.seenValues?.[key] || !(key in queuedChanges));
+  return addSeenValues(item.seenValues, keys.filter(isTracked), [
+    base,
+    applyQueueItem(item).record,
+  ]);
+}
+
+const listContentKeys = (edits) =>
+  Object.keys(getItemChanges({ edits })).filter((key) => key !== 'deleted');
+
 /** What remains of `item` once `sent`, an earlier state of it, is on the server; null if nothing. */
 export function removeSentEdits(item, sent) {
   const edits = item.edits.filter(({ editedAt }) => editedAt > getSavedAt(sent));
@@ -93,10 +113,49 @@ export function createSupersededItem(item, sent, { record, supersededKeys }) {
     id: `${sent.id}_${getSavedAt(sent)}`,
     record: ownRecord,
     edits,
+    seenValues: addSeenValues(
+      sent.seenValues,
+      [...listContentKeys(edits), ...Object.keys(sent.seenValues ?? {})],
+      [record],
+    ),
     photoPath,
     status: 'superseded',
     failureReason: record.deleted ? 'recordDeleted' : 'recordSuperseded',
   };
+}
+
+/**
+ * The superseded `item` that keeps the values of `stored` which `sent` replaces unseen, and whether
+ * they include the stored photo; null if there are none.
+ */
+export function createReplacedItem(sent, stored, uid) {
+  const { collectionName, field, seenValues } = sent;
+  const { record } = applyQueueItem(sent, stored);
+  const edit = findReplacedEdit(collectionName, stored, record, seenValues);
+  if (!edit) return null;
+  const hasPhoto = Boolean(edit.changes.photoUrl);
+  const keys = listContentKeys([edit]);
+  const item = {
+    id: `${sent.id}_${getSavedAt(sent)}_${stored.updatedAt}`,
+    collectionName,
+    field,
+    record: { ...stored, updatedAt: record.updatedAt },
+    edits: [edit],
+    seenValues: addSeenValues({}, keys, [record]),
+    photoPath: null,
+    // Only a record's author stores its photo.
+    isPhotoReadOnly: hasPhoto && stored.createdBy !== uid,
+    status: 'superseded',
+    failureReason: 'recordReplaced',
+  };
+  return { item, hasPhoto };
+}
+
+/** The changes that apply a superseded item again. They restore a deleted record. */
+export function getReappliedChanges(item) {
+  const changes = getItemChanges(item);
+  if (item.isPhotoReadOnly) delete changes.photoUrl;
+  return { ...(item.failureReason === 'recordDeleted' && { deleted: false }), ...changes };
 }
 
 export function resetFailure({ failureReason, record, edits, ...item }) {

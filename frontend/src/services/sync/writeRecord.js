@@ -9,7 +9,10 @@ import { deleteField, doc, runTransaction } from 'firebase/firestore';
 import isEqual from 'react-fast-compare';
 import { convertFirestoreError } from '../firestore/convertFirestoreError';
 import { convertSnapshot } from '../firestore/convertSnapshot';
+import { loadDocument } from '../firestore/loadFromServer';
 import { parseRecord } from '../records/parseRecord';
+import { createRecordQueue } from './createRecordQueue';
+import { createReplacedItem } from './queueItems';
 
 // The rules run before the transaction's precondition, so a concurrent write can look like a refusal.
 const CONFLICT_CODES = ['aborted', 'already-exists', 'failed-precondition', 'permission-denied'];
@@ -20,6 +23,14 @@ function createUpdate(stored, record) {
     (key) => !isEqual(before[key], after[key]),
   );
   return Object.fromEntries(changedKeys.map((key) => [key, after[key] ?? deleteField()]));
+}
+
+/** Runs before the write, so that neither a lost reply nor a crash can lose the replaced version. */
+async function keepReplacedVersion(session, item, stored) {
+  const replaced = createReplacedItem(item, stored, session.user.uid);
+  if (!replaced) return;
+  const photo = replaced.hasPhoto ? await loadDocument(session, getPhotoPath(stored.id)) : null;
+  await session.getService(createRecordQueue).addItem(replaced.item, photo?.contentBase64);
 }
 
 function writeQueueItem({ firestore, transaction }, item, stored, photoBase64) {
@@ -55,6 +66,7 @@ async function writeOwnRecord(session, item, photoBase64, refusedUpdatedAt) {
     const snapshot = await transaction.get(doc(firestore, item.collectionName, item.record.id));
     const stored = snapshot.exists() ? parseRecord(convertSnapshot(snapshot)) : null;
     storedUpdatedAt = stored?.updatedAt ?? null;
+    if (stored) await keepReplacedVersion(session, item, stored);
     return writeQueueItem({ firestore, transaction }, item, stored, photoBase64);
   }
 
@@ -68,22 +80,31 @@ async function writeOwnRecord(session, item, photoBase64, refusedUpdatedAt) {
   }
 }
 
+/** The callable changes only the version `updatedAt`, and returns any other as stale. */
 async function sendEdits(session, item, callableName) {
-  const result = { supersededKeys: [] };
-  for (const { id, editedAt, changes, baseValues } of listQueuedEdits(item)) {
-    const { record, supersededKeys } = await session
+  async function sendEdit(edit, updatedAt) {
+    const reply = await session
       .callFunction(callableName, {
         collectionName: item.collectionName,
         recordId: item.record.id,
-        changes: { ...changes, updatedAt: editedAt },
-        baseValues,
-        ...(id && { editId: id }),
+        changes: { ...edit.changes, updatedAt: edit.editedAt },
+        baseValues: { ...edit.baseValues, updatedAt },
+        ...(edit.id && { editId: edit.id }),
       })
       .catch((error) => {
         if (error.reason === 'recordSuperseded') return error.details;
         throw error;
       });
-    result.record = parseRecord(record);
+    const record = parseRecord(reply.record);
+    // Also after a replay, whose record is the version that the item's next edit changes.
+    await keepReplacedVersion(session, item, record);
+    return reply.isStale ? sendEdit(edit, record.updatedAt) : { ...reply, record };
+  }
+
+  const result = { record: item.record, supersededKeys: [] };
+  for (const edit of listQueuedEdits(item)) {
+    const { record, supersededKeys } = await sendEdit(edit, result.record.updatedAt);
+    result.record = record;
     result.supersededKeys.push(...supersededKeys);
   }
   return result;
