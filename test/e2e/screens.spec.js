@@ -10,7 +10,7 @@ const CONFIGURATIONS = [
   { viewport: { width: 390, height: 844 }, locale: 'en', units: 'metric' },
   { viewport: { width: 1280, height: 800 }, locale: 'en', units: 'imperial' },
 ];
-const BROKEN_TEXT = /\bNaN\b|undefined|\[object|\{\{|\b[a-z]{3,}\.[a-z]\w+\.[a-z]\w+\b|\berrors\./;
+const BROKEN_TEXT = /\bNaN\b|undefined|\[object|\{\{|\b[a-z]\w{2,}\.(?!csv\b|com\b)[a-z]\w+/;
 const METRIC_QUANTITY = /\d\s?(ha|mm|km|m|°C|t\/ha|m\/s)(?![\p{L}/])/u;
 
 function createScreenDriver(page, { locale, units }) {
