@@ -92,7 +92,10 @@ export function createRecordQueue(session) {
       };
       if (changes) {
         const editedAt = getNextUpdatedAt(Date.now(), knownUpdatedAt);
-        item = { ...(previous ?? item), seenValues: { ...seenValues, ...previous?.seenValues } };
+        item = { ...(previous ?? item), seenValues: { ...previous?.seenValues } };
+        for (const [key, values] of Object.entries(seenValues ?? {})) {
+          item.seenValues[key] = [...(item.seenValues[key] ?? []), ...values];
+        }
         if (!seenValues) item.seenValues = collectSeenValues(item, record, changes);
         item = appendEdit(item, { id: session.services.createUuid(), editedAt, changes });
       }
