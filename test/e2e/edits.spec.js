@@ -102,6 +102,14 @@ test('an edit keeps the version that it replaces unseen', async ({ page, context
   await context.setOffline(true);
   const text = 'Rust on the flag leaf';
   await writeTestRecord(member, 'events', { ...entry, text, updatedAt: Date.now() });
+  // The write's reply is withheld until after Restore, which then joins an unsynced edit.
+  let releaseReply;
+  const replyRelease = new Promise((resolve) => (releaseReply = resolve));
+  await page.route('**/updateRecordAsFieldOwner', async (route) => {
+    const response = await route.fetch();
+    if (response.ok()) await replyRelease;
+    await route.fulfill({ response });
+  });
   await getButton(page, 'Save').click();
   await context.setOffline(false);
   await expect(page.getByText(/replaced one that you had not seen: notes/)).toBeVisible();
@@ -110,6 +118,8 @@ test('an edit keeps the version that it replaces unseen', async ({ page, context
   await getButton(page, 'Show it').click();
   await expect(page.getByText(text)).toBeVisible();
   await getButton(page, 'Restore').click();
+  await expect(getButton(page, 'Restore')).toBeHidden();
+  releaseReply();
   await expect(page.getByText('Everything is synced')).toBeVisible();
   expect(await readEntry(fieldId)).toMatchObject({ text });
 });
