@@ -14,13 +14,18 @@ service cloud.firestore {
       return isSignedIn() && request.auth.uid == uid;
     }
 
-    function isMember(field) {
+    function hasAccess(field) {
       return request.auth.uid in field.memberIds && field.deleted == false;
+    }
+
+    // A viewer is in memberIds too, but only reads.
+    function isMember(field) {
+      return hasAccess(field) && !(request.auth.uid in field.get('viewerIds', []));
     }
 
     // The owner also reads a deleted field, to restore or export it.
     function isReader(field) {
-      return isMember(field) || request.auth.uid == field.ownerId;
+      return hasAccess(field) || request.auth.uid == field.ownerId;
     }
 
     function getField(fieldId) {
@@ -124,7 +129,7 @@ service cloud.firestore {
       }
 
       allow read: if isUser(getField(resource.data.fieldId).ownerId);
-      allow get: if resource.data.role == 'owner' && isFieldMember(resource.data.fieldId);
+      allow get: if resource.data.role == 'owner' && isFieldReader(resource.data.fieldId);
       allow list: if isOwnInvitation(resource.data);
     }
 

@@ -1,9 +1,6 @@
+import { hasFieldRole } from '@barazda/core';
 import { collections } from '../models/collections.js';
 import { createHttpsError } from './createHttpsError.js';
-
-function hasRole(field, uid, role) {
-  return role === 'member' ? field.memberIds.includes(uid) : field.ownerId === uid;
-}
 
 const convertField = (id, field) => ({ ...field, id, boundary: JSON.parse(field.boundary) });
 
@@ -16,18 +13,18 @@ export async function listFieldsWithRole(caller, role) {
     .get();
   return docs
     .map((document) => convertField(document.id, document.data()))
-    .filter((field) => hasRole(field, caller.uid, role));
+    .filter((field) => hasFieldRole(field, caller.uid, role));
 }
 
 /**
- * Returns the field, with its boundary parsed, if `caller` has `role` ('member' or 'owner') on it.
- * The owner is a member too. A deleted or unknown field is refused like someone else's.
+ * Returns the field, with its boundary parsed, if `caller` has at least `role` ('viewer', 'member'
+ * or 'owner') on it. A deleted or unknown field is refused like someone else's.
  * With `transaction`, the role holds until that transaction commits.
  */
 export async function requireFieldRole(caller, fieldId, role, transaction) {
   const reference = collections.fields().doc(fieldId);
   const field = (await (transaction ? transaction.get(reference) : reference.get())).data();
-  if (!field || field.deleted || !hasRole(field, caller.uid, role)) {
+  if (!field || field.deleted || !hasFieldRole(field, caller.uid, role)) {
     throw createHttpsError(
       'permission-denied',
       'forbidden',

@@ -1,4 +1,4 @@
-import { LAYER_PROVIDERS, listLayerMetrics, listPeriodChoices } from '../layers/index.js';
+import { LAYER_SOURCES, listLayerMetrics, listPeriodChoices } from '../layers/index.js';
 
 const selectMetric = ({ source, key }) => ({ source, metricKey: key });
 
@@ -17,8 +17,6 @@ export function suggestComparison(context, { metric, period, selection }) {
     choices.find((choice) => choice.period.lastDayKey < period.firstDayKey) ??
     choices.find((choice) => choice.period.firstDayKey > period.lastDayKey);
   if (otherChoice) return { ...selection, ...otherChoice.selection };
-  const metrics = Object.keys(LAYER_PROVIDERS).flatMap((source) =>
-    listLayerMetrics(context, source),
-  );
+  const metrics = LAYER_SOURCES.flatMap((source) => listLayerMetrics(context, source));
   return selectMetric(metrics.find(isOther) ?? metric);
 }

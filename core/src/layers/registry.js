@@ -1,3 +1,4 @@
+import { findMetric } from '../datasets/index.js';
 import { getQuantity } from '../quantities/index.js';
 import { getDisplayConversion } from '../units/index.js';
 import { PALETTES, createCategoricalScale } from './colorScale.js';
@@ -9,13 +10,16 @@ import { weatherProvider } from './providers/weatherProvider.js';
 import { resolveSelection } from './selection.js';
 import { computeReadingSummary } from './summaries/summarizeReadings.js';
 
-/** The provider of each `source`, in the pickers' order. docs/layers.md describes their members. */
-export const LAYER_PROVIDERS = {
-  weather: weatherProvider,
-  sensor: sensorProvider,
-  machine: machineProvider,
-  entries: entriesProvider,
-};
+/** The choices of the layer picker, in its order. */
+export const LAYER_SOURCES = ['weather', 'sensor', 'machine', 'entries', 'maps'];
+
+/** A derived provider comes after its inputs. docs/layers.md describes the members. */
+export const LAYER_PROVIDERS = [
+  { id: 'weather', source: 'weather', ...weatherProvider },
+  { id: 'sensor', source: 'sensor', ...sensorProvider },
+  { id: 'machine', source: 'machine', ...machineProvider },
+  { id: 'entries', source: 'entries', ...entriesProvider },
+];
 
 const UNTRANSLATED = { translate: (key) => key, language: 'en', unitSystem: 'metric' };
 
@@ -25,29 +29,43 @@ const UNTRANSLATED = { translate: (key) => key, language: 'en', unitSystem: 'met
  * Operations also read `harvestEntries` and `cleaningSettings`.
  */
 export function createLayerContext(properties) {
-  return {
+  const context = {
     localization: UNTRANSLATED,
     loadSummary: computeReadingSummary,
     ...properties,
-    metricsBySource: {},
+    metricsByProvider: {},
+    // A derived provider cannot import this module, which imports the provider.
+    resolveInput: (selection) => resolveLayer(context, selection),
+    loadInput: (selection) => loadLayer(context, selection, 'metric'),
   };
+  return context;
+}
+
+const getProvider = ({ providerId }) => LAYER_PROVIDERS.find(({ id }) => id === providerId);
+
+export const listSourceProviders = (source) =>
+  LAYER_PROVIDERS.filter((provider) => provider.source === source);
+
+function listProviderMetrics(context, provider) {
+  const { id, source, inputName } = provider;
+  if (!context[inputName]) return [];
+  const listInputMetrics = () =>
+    LAYER_PROVIDERS.slice(0, LAYER_PROVIDERS.indexOf(provider)).flatMap((earlierProvider) =>
+      listProviderMetrics(context, earlierProvider),
+    );
+  context.metricsByProvider[id] ??= provider
+    .listMetrics(context, listInputMetrics)
+    .map((metric) => ({ ...metric, source, providerId: id, id: `${source}|${metric.key}` }));
+  return context.metricsByProvider[id];
 }
 
 /** What `source` can show on the field, most useful first. */
-export function listLayerMetrics(context, source) {
-  const provider = LAYER_PROVIDERS[source];
-  if (!context[provider?.inputName]) return [];
-  context.metricsBySource[source] ??= provider
-    .listMetrics(context)
-    .map((metric) => ({ ...metric, source, id: `${source}|${metric.key}` }));
-  return context.metricsBySource[source];
-}
+export const listLayerMetrics = (context, source) =>
+  listSourceProviders(source).flatMap((provider) => listProviderMetrics(context, provider));
 
-/** `source` if it has a provider, or else the source of the field's most useful imported metric. */
+/** `source` if it is one, or else the source of the field's most useful imported metric. */
 export function resolveLayerSource({ catalog }, source) {
-  return Object.keys(LAYER_PROVIDERS).includes(source)
-    ? source
-    : (catalog?.[0]?.source ?? 'sensor');
+  return LAYER_SOURCES.includes(source) ? source : (catalog?.[0]?.source ?? 'sensor');
 }
 
 /**
@@ -56,12 +74,14 @@ export function resolveLayerSource({ catalog }, source) {
  */
 export function resolveLayer(context, selection) {
   const source = resolveLayerSource(context, selection.source);
-  const provider = LAYER_PROVIDERS[source];
   const metrics = listLayerMetrics(context, source);
   if (metrics.length === 0) return null;
-  const metricKey =
-    provider.resolveMetricKey?.(context, selection.metricKey) ?? selection.metricKey;
-  const metric = metrics.find(({ key }) => key === metricKey) ?? metrics[0];
+  const findByKey = (metricKey) => metrics.find(({ key }) => key === metricKey);
+  const metric =
+    findByKey(selection.metricKey) ??
+    findByKey(findMetric(context.catalog ?? [], source, selection.metricKey)?.key) ??
+    metrics[0];
+  const provider = getProvider(metric);
   const choice = resolveSelection(metric, selection, context.field.timeZone);
   Object.assign(choice.selection, provider.resolveSettings?.(context, choice, selection));
   return { ...choice, version: provider.getVersion(context, choice) };
@@ -71,12 +91,12 @@ export function resolveLayer(context, selection) {
  * Resolves to the layer of `selection` in display units, or to null if its source has no data. The
  * layer carries its own label and choice, so its values cannot appear under another layer's name.
  */
-export async function loadLayer(context, selection) {
+export async function loadLayer(context, selection, unitSystem = context.localization.unitSystem) {
   const choice = resolveLayer(context, selection);
   if (!choice) return null;
   const { metric } = choice;
-  const { translate, unitSystem } = context.localization;
-  const { values, ...details } = await LAYER_PROVIDERS[metric.source].loadValues(context, choice);
+  const { translate } = context.localization;
+  const { values, ...details } = await getProvider(metric).loadValues(context, choice);
   const { categories, bushelWeightLb } = details;
   const { unit, convert } = getDisplayConversion(
     categories ? '' : metric.unit,

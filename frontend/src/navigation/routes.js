@@ -6,14 +6,20 @@ import calendarRoutes from '../screens/Calendar/routes';
 import exportsRoutes from '../screens/Exports/routes';
 import fieldViewRoutes from '../screens/FieldView/routes';
 import importsRoutes from '../screens/Imports/routes';
+import jobsRoutes from '../screens/Jobs/routes';
 import mapRoutes from '../screens/Map/routes';
 import markersRoutes from '../screens/Markers/routes';
 import membersRoutes from '../screens/Members/routes';
 import operationsRoutes from '../screens/Operations/routes';
+import prescriptionsRoutes from '../screens/Prescriptions/routes';
 import recordsRoutes from '../screens/Records/routes';
+import resultsRoutes from '../screens/Results/routes';
 import seasonsRoutes from '../screens/Seasons/routes';
+import soilRoutes from '../screens/Soil/routes';
 import syncRoutes from '../screens/Sync/routes';
+import todayRoutes from '../screens/Today/routes';
 import weatherRoutes from '../screens/Weather/routes';
+import zonesRoutes from '../screens/Zones/routes';
 
 /** The screens above the tabs, as { name, component, titleKey, options? }. */
 export default [
@@ -25,12 +31,18 @@ export default [
   ...exportsRoutes,
   ...fieldViewRoutes,
   ...importsRoutes,
+  ...jobsRoutes,
   ...mapRoutes,
   ...markersRoutes,
   ...membersRoutes,
   ...operationsRoutes,
+  ...prescriptionsRoutes,
   ...recordsRoutes,
+  ...resultsRoutes,
   ...seasonsRoutes,
+  ...soilRoutes,
   ...syncRoutes,
+  ...todayRoutes,
   ...weatherRoutes,
+  ...zonesRoutes,
 ];

@@ -7,8 +7,8 @@ import { useErrorMessage } from '../hooks/useErrorMessage';
 import HeaderTitle from './HeaderTitle';
 
 /**
- * Gives `Screen` the `field`, `grid` and `isOwner` of the route's `fieldId`, once they exist, and
- * names the field in its header.
+ * Gives `Screen` the `field`, `grid`, `isOwner` and `canEdit` of the route's `fieldId`, once they
+ * exist, and names the field in its header.
  * `isKeptAfterAccessLoss` keeps a form and its text on screen if the field is deleted meanwhile.
  */
 export default function withField(Screen, { isKeptAfterAccessLoss = false } = {}) {
@@ -20,7 +20,7 @@ export default function withField(Screen, { isKeptAfterAccessLoss = false } = {}
     const [fieldProps, setFieldProps] = useState(null);
     const isReady = status === 'ready';
     if (isReady && (fieldProps?.field !== field || fieldProps.grid !== grid)) {
-      setFieldProps({ field, grid, isOwner });
+      setFieldProps({ field, grid, isOwner, canEdit: field.canEdit });
     }
 
     // Field view has the name as its title.

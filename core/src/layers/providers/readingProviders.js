@@ -1,4 +1,4 @@
-import { findMetric, getMetricLabel } from '../../datasets/index.js';
+import { getMetricLabel } from '../../datasets/index.js';
 import { getUnitDimension } from '../../units/normalizeUnit.js';
 import { listAllTimePeriods } from '../selection.js';
 import { hashSummaryInputs } from '../summaries/storedSummaries.js';
@@ -31,9 +31,6 @@ export function createReadingProvider(source, listPeriods) {
           })),
           periods: listPeriods(metric, translate),
         })),
-
-    resolveMetricKey: ({ catalog }, metricKey) =>
-      metricKey && findMetric(catalog, source, metricKey)?.key,
 
     getVersion: hashSummaryInputs,
 

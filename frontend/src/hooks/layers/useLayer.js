@@ -1,4 +1,4 @@
-import { LAYER_PROVIDERS, loadLayer, resolveLayer, resolveLayerSource } from '@barazda/core';
+import { listSourceProviders, loadLayer, resolveLayer, resolveLayerSource } from '@barazda/core';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useIsOnline } from '../useIsOnline';
@@ -6,6 +6,12 @@ import { useIsOnline } from '../useIsOnline';
 /** A layer of 20,000 cells takes about 1 MB, and dragging the slider creates one per day. */
 const UNUSED_LAYER_LIFETIME_MS = 3000;
 const OUTDATED_RETRY_INTERVAL_MS = 5000;
+
+/** A source is loading while any of its inputs is; otherwise its first input speaks for it. */
+function getInputState(inputStates, source) {
+  const states = listSourceProviders(source).map(({ inputName }) => inputStates[inputName]);
+  return states.find(({ status }) => status === 'loading') ?? states[0] ?? inputStates.catalog;
+}
 
 function getStatus({ layer, choice, error, inputStatus }) {
   if (layer) return 'ready';
@@ -47,7 +53,7 @@ export function useLayer({ context, inputStates }, selection) {
   });
 
   const source = resolveLayerSource(context, selection?.source);
-  const inputState = inputStates[LAYER_PROVIDERS[source].inputName];
+  const inputState = getInputState(inputStates, source);
   const layer = query.data ?? null;
   const inputError = inputState.error ?? { reason: inputState.failureReason };
   const error = query.error ?? (inputState.status === 'error' ? inputError : null);

@@ -1,4 +1,4 @@
-import { LAYER_PROVIDERS, createLayerContext } from '@barazda/core';
+import { LAYER_SOURCES, createLayerContext, listSourceProviders } from '@barazda/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getFieldGrid } from '../../services/fields/fieldList';
@@ -15,12 +15,12 @@ import { useWeather } from '../weather/useWeather';
  * The `context` of `loadLayer`, kept current with the inputs that `sources` need, and the loading
  * state of each input in `inputStates`.
  */
-export function useLayerContext(field, sources = Object.keys(LAYER_PROVIDERS)) {
+export function useLayerContext(field, sources = LAYER_SOURCES) {
   const { t } = useTranslation();
   const session = useSession();
   const { locale, unitSystem } = usePreferences();
   const isNeeded = (inputName) =>
-    sources.some((source) => LAYER_PROVIDERS[source]?.inputName === inputName);
+    sources.flatMap(listSourceProviders).some((provider) => provider.inputName === inputName);
   const inputStates = {
     // The catalogue also decides which source is the default.
     catalog: useMetricCatalog(field, { isEnabled: sources.length > 0 }),

@@ -1,4 +1,4 @@
-import { LAYER_PROVIDERS, listLayerMetrics, listPeriodChoices } from '@barazda/core';
+import { LAYER_SOURCES, listLayerMetrics, listPeriodChoices } from '@barazda/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -27,10 +27,7 @@ export default function LayerPicker({ label, context, choice, onChange, hasStati
       })),
     [metric, formatPeriod, t],
   );
-  const sources = new Set([
-    ...context.catalog.map(({ source }) => source),
-    ...Object.keys(LAYER_PROVIDERS),
-  ]);
+  const sources = new Set([...context.catalog.map(({ source }) => source), ...LAYER_SOURCES]);
   const metrics = [...sources].flatMap((source) => listLayerMetrics(context, source));
   const selectMetric = (metricId) => {
     const { source, key } = metrics.find(({ id }) => id === metricId);

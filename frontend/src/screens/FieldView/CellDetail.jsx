@@ -7,12 +7,12 @@ import LoadingState from '../../components/LoadingState';
 import SyncBadge from '../../components/sync/SyncBadge';
 import { SPACING } from '../../constants/theme';
 import CellEntriesSection from '../Records/CellEntriesSection';
-import { LAYER_VIEWS } from './layerViews';
+import { getLayerView } from './layerViews';
 
 export default function CellDetail({ markers, onWalkTo, ...sectionProps }) {
   const { t } = useTranslation();
   const { grid, cellIndex, layerState } = sectionProps;
-  const { CellSection } = LAYER_VIEWS[layerState.source];
+  const { CellSection } = getLayerView(layerState.layer);
   const cellMarkers = markers.filter(({ geometry }) =>
     doesGeometryTouchCell(grid, cellIndex, geometry),
   );
@@ -39,7 +39,7 @@ export default function CellDetail({ markers, onWalkTo, ...sectionProps }) {
         />
       ))}
       {layerState.status === 'loading' ? <LoadingState /> : null}
-      {CellSection && layerState.layer ? <CellSection {...sectionProps} /> : null}
+      {CellSection ? <CellSection {...sectionProps} /> : null}
       <CellEntriesSection {...sectionProps} />
     </View>
   );

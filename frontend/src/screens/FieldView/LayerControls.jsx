@@ -11,7 +11,7 @@ import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import OperationCard from '../Operations/OperationCard';
 import DaySlider from './DaySlider';
 import LayerPickers from './LayerPickers';
-import { LAYER_VIEWS } from './layerViews';
+import { SOURCE_VIEWS, getLayerView } from './layerViews';
 
 const TYPICAL_DESCRIPTION_HEIGHT = 74;
 /** A shorter phone shows fewer rows of controls, to leave their height to the field. */
@@ -22,7 +22,8 @@ export default function LayerControls({ field, layerState, onNavigate }) {
   // The spinner takes this height, so that the map keeps its size while a layer loads.
   const [descriptionHeight, setDescriptionHeight] = useState(TYPICAL_DESCRIPTION_HEIGHT);
   const { source, status, error, retry, layer, choice } = layerState;
-  const { Summary, emptyRoute } = LAYER_VIEWS[source];
+  const { emptyRoute } = SOURCE_VIEWS[source];
+  const { Summary } = getLayerView(layer);
   const isWide = useIsWideLayout();
   const isCompact = useWindowDimensions().height < MIN_FULL_CONTROLS_HEIGHT && !isWide;
   // Its single days have raw values only, so the raw view can offer them.
@@ -52,7 +53,9 @@ export default function LayerControls({ field, layerState, onNavigate }) {
               onPress={() => onNavigate('Operation', layer.selection)}
             />
           ) : null}
-          {Summary && !layer.operation ? <Summary field={field} layerState={layerState} /> : null}
+          {Summary && !layer.operation ? (
+            <Summary field={field} layerState={layerState} onNavigate={onNavigate} />
+          ) : null}
           {layer.isOutdated ? (
             <AppText role="status" variant="caption" color={COLORS.warning}>
               {t('layers.outdated')}

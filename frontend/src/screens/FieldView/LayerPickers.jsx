@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import ChoicePicker from '../../components/ChoicePicker';
 import SegmentedControl from '../../components/SegmentedControl';
 import { SPACING } from '../../constants/theme';
-import { LAYER_VIEWS } from './layerViews';
+import { SOURCE_VIEWS } from './layerViews';
 
 /** With `isCompact` the layer tabs fold into one button. */
 export default function LayerPickers({ layerState, isCompact }) {
@@ -13,7 +13,7 @@ export default function LayerPickers({ layerState, isCompact }) {
   const hasTabs = !isCompact || !choice;
   const sourceProps = {
     label: t('fieldView.layer'),
-    options: Object.entries(LAYER_VIEWS).map(([value, { icon }]) => ({
+    options: Object.entries(SOURCE_VIEWS).map(([value, { icon }]) => ({
       value,
       label: t(`fieldView.sources.${value}`),
       icon: hasTabs ? undefined : icon,

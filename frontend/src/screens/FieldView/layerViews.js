@@ -3,25 +3,27 @@ import ReadingsLayerSummary from '../Analysis/ReadingsLayerSummary';
 import { SOURCE_ICONS } from '../Records/eventPresentation';
 import CellWeatherSection from '../Weather/CellWeatherSection';
 import WeatherLayerSummary from '../Weather/WeatherLayerSummary';
+import CellValueSection from './CellValueSection';
 
-const createReadingsView = (kind) => ({
-  icon: SOURCE_ICONS[kind],
-  Summary: ReadingsLayerSummary,
-  CellSection: CellReadingsSection,
-  emptyRoute: ['Uploads', { kind }],
-});
-
-/**
- * One row per source of `LAYER_PROVIDERS`. Only `icon` is required. `Summary` goes above the legend
- * and `CellSection` into Cell detail, once the layer has loaded. `emptyRoute` is where to add data.
- */
-export const LAYER_VIEWS = {
-  weather: {
-    icon: SOURCE_ICONS.weather,
-    Summary: WeatherLayerSummary,
-    CellSection: CellWeatherSection,
-  },
-  sensor: createReadingsView('sensor'),
-  machine: createReadingsView('machine'),
+/** One row per item of `LAYER_SOURCES`. `emptyRoute` is where to add data. */
+export const SOURCE_VIEWS = {
+  weather: { icon: SOURCE_ICONS.weather },
+  sensor: { icon: SOURCE_ICONS.sensor, emptyRoute: ['Uploads', { kind: 'sensor' }] },
+  machine: { icon: SOURCE_ICONS.machine, emptyRoute: ['Uploads', { kind: 'machine' }] },
   entries: { icon: 'document-text-outline', emptyRoute: ['EntryEditor'] },
+  maps: { icon: 'layers-outline', emptyRoute: ['Uploads'] },
 };
+
+const READINGS_VIEW = { Summary: ReadingsLayerSummary, CellSection: CellReadingsSection };
+
+/** By provider id. `Summary` goes above the legend and `CellSection` into Cell detail. */
+const PROVIDER_VIEWS = {
+  weather: { Summary: WeatherLayerSummary, CellSection: CellWeatherSection },
+  sensor: READINGS_VIEW,
+  machine: READINGS_VIEW,
+  entries: { CellSection: null },
+};
+
+/** The components for a loaded layer. By default, Cell detail shows the cell's value. */
+export const getLayerView = (layer) =>
+  layer ? { CellSection: CellValueSection, ...PROVIDER_VIEWS[layer.metric.providerId] } : {};

@@ -1,4 +1,4 @@
-import { buildGrid, computeBounds } from '@barazda/core';
+import { buildGrid, computeBounds, getFieldRole } from '@barazda/core';
 import { collection, query, where } from 'firebase/firestore';
 import { createCache } from '../cache/createCache';
 import { getLiveQuery } from '../firestore/liveSources';
@@ -8,7 +8,7 @@ const LISTING_TIMEOUT_MS = 5000;
 const gridsByBoundary = new WeakMap();
 
 /** Keeps `boundary` identical when only another key changes, so that layers are not recomputed. */
-function createFieldParser() {
+function createFieldParser({ user }) {
   const geometriesById = new Map();
   function parseField(document) {
     if (geometriesById.get(document.id)?.text !== document.boundary) {
@@ -17,7 +17,8 @@ function createFieldParser() {
       geometriesById.set(document.id, { text: document.boundary, boundary, bounds });
     }
     const { boundary, bounds } = geometriesById.get(document.id);
-    return { ...document, boundary, bounds };
+    const role = getFieldRole(document, user.uid);
+    return { ...document, boundary, bounds, role, canEdit: role !== 'viewer' };
   }
   return { parseField };
 }
