@@ -1,1 +1,3 @@
-export {};
+export * from './zoneCells.js';
+export * from './zoneMapSchema.js';
+export * from './zoneMaps.js';

@@ -1,0 +1,14 @@
+import { object, string } from 'yup';
+import { MAX_ZONE_CELLS_LENGTH } from './zoneCells.js';
+
+export const MAX_ZONE_MAP_NAME_LENGTH = 60;
+export const MAX_ZONE_DEFINITION_LENGTH = 20_000;
+
+export const zoneMapSchema = object({
+  name: string()
+    .trim()
+    .required('zoneMapNameRequired')
+    .max(MAX_ZONE_MAP_NAME_LENGTH, 'zoneMapNameTooLong'),
+  definition: string().required('recordInvalid').max(MAX_ZONE_DEFINITION_LENGTH, 'recordInvalid'),
+  cells: string().required('recordInvalid').max(MAX_ZONE_CELLS_LENGTH, 'recordInvalid'),
+});

@@ -1,0 +1,70 @@
+import { getCellGround } from '../grid/index.js';
+import { createLayer } from '../layers/createLayer.js';
+import { defineFormat } from '../schemas/formats.js';
+import { decodeZoneCells, encodeZoneCells } from './zoneCells.js';
+
+const ZONE_DEFINITION_FORMAT = defineFormat('zoneDefinition');
+
+/*
+ * A zone map is `{ name, inputs, zones, isHigherStronger, zoneIndexes }`.
+ *
+ * - `inputs`: the `{ selection, label }` of each layer that it was made from.
+ * - `zones`: `{ color, level, description? }`. `level` runs from -1, the lowest values, to 1.
+ * - `isHigherStronger`: whether a higher `level` is stronger ground. It is not for elevation.
+ */
+
+/** The content of a `zoneMaps` record. */
+export function serializeZoneMap(grid, { name, inputs, zones, isHigherStronger, zoneIndexes }) {
+  const definition = ZONE_DEFINITION_FORMAT.addVersion({ inputs, zones, isHigherStronger });
+  return {
+    name,
+    definition: JSON.stringify(definition),
+    cells: encodeZoneCells(grid, zoneIndexes),
+  };
+}
+
+/** A `zoneMaps` record with its zone map on `grid`, or null if this version cannot read it. */
+export function parseZoneMap(record, grid) {
+  try {
+    const { inputs, zones, isHigherStronger } = ZONE_DEFINITION_FORMAT.migrateValue(
+      JSON.parse(record.definition),
+    );
+    const zoneIndexes = decodeZoneCells(record.cells, grid);
+    const isValid = Array.isArray(inputs) && zoneIndexes.every((zoneIndex) => zones[zoneIndex]);
+    return isValid ? { ...record, inputs, zones, isHigherStronger, zoneIndexes } : null;
+  } catch {
+    return null;
+  }
+}
+
+/** The area of each zone. They add up to the field's. */
+export function computeZoneAreasHa(grid, { zones, zoneIndexes }) {
+  const zoneAreasHa = zones.map(() => 0);
+  getCellGround(grid).areasHa.forEach((areaHa, cellIndex) => {
+    zoneAreasHa[zoneIndexes[cellIndex]] += areaHa;
+  });
+  return zoneAreasHa;
+}
+
+/** "Zone 1", or with a description "Zone 1: < 5.5". */
+export function formatZoneLabel(translate, { description }, zoneIndex) {
+  const key = description ? 'zones.describedLabel' : 'zones.label';
+  return translate(key, { number: zoneIndex + 1, description });
+}
+
+/** The categorical layer that draws a zone map. */
+export function createZoneLayer(translate, { name, zones, zoneIndexes }) {
+  const labels = zones.map((zone, zoneIndex) => formatZoneLabel(translate, zone, zoneIndex));
+  return createLayer({
+    label: name,
+    unit: '',
+    values: Float64Array.from(zoneIndexes),
+    scaleType: 'categorical',
+    categories: labels,
+    scale: {
+      breaks: [...zones.keys()].slice(1),
+      colors: zones.map(({ color }) => color),
+      labels,
+    },
+  });
+}
