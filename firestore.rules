@@ -69,8 +69,21 @@ service cloud.firestore {
       return value.matches('^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$');
     }
 
-    function isOwnRecord(recordId, record) {
+    // Last write wins. An equal updatedAt is accepted, which makes a replay idempotent.
+    function isLatestVersion() {
+      return !getChangedKeys().hasAny(['fieldId', 'source', 'createdBy', 'createdByName', 'createdAt'])
+        && request.resource.data.updatedAt >= resource.data.updatedAt;
+    }
+
+    // A user's entry has a source in place of createdAt.
+    function isOwnRecord(recordId, record, contentKeys) {
       return isUser(record.createdBy)
+        && (resource == null || isLatestVersion())
+        && record.keys().hasOnly(contentKeys.concat([
+          'schemaVersion', 'fieldId', 'createdBy', 'createdByName', 'createdAt', 'updatedAt',
+          'deleted', 'editLog'
+        ]))
+        && ('source' in record ? !('createdAt' in record) : record.createdAt is timestamp)
         && isUuid(recordId)
         && record.schemaVersion == 1
         && isString(record.createdByName, 0, 254)
@@ -85,12 +98,6 @@ service cloud.firestore {
     // A transaction reads a record before it creates it.
     function isUnusedRecordId(recordId) {
       return isSignedIn() && resource == null && isUuid(recordId);
-    }
-
-    // Last write wins. An equal updatedAt is accepted, which makes a replay idempotent.
-    function isLatestVersion() {
-      return !getChangedKeys().hasAny(['fieldId', 'source', 'createdBy', 'createdByName', 'createdAt'])
-        && request.resource.data.updatedAt >= resource.data.updatedAt;
     }
 
     match /users/{uid} {
@@ -168,42 +175,43 @@ service cloud.firestore {
       allow read: if isUser(resource.data.createdBy);
     }
 
+    match /zoneMaps/{zoneMapId} {
+      function isValidZoneMap(zoneMap) {
+        return isOwnRecord(zoneMapId, zoneMap, ['name', 'definition', 'cells'])
+          && isString(zoneMap.name, 1, 60)
+          && isString(zoneMap.definition, 1, 20000)
+          && isString(zoneMap.cells, 1, 400000);
+      }
+
+      allow read: if isFieldReader(resource.data.fieldId);
+      allow get: if isUnusedRecordId(zoneMapId);
+      allow create, update: if isValidZoneMap(request.resource.data);
+    }
+
     match /markers/{markerId} {
       function isValidMarker(marker) {
-        return marker.keys().hasOnly([
-            'schemaVersion', 'fieldId', 'createdBy', 'createdByName', 'createdAt', 'updatedAt',
-            'deleted', 'editLog', 'kind', 'geometry', 'name', 'note'
-          ])
+        return isOwnRecord(markerId, marker, ['kind', 'geometry', 'name', 'note'])
           && marker.kind in ['point', 'polygon']
           && isString(marker.geometry, 1, 50000)
           && isString(marker.name, 1, 40)
-          && isOptionalString(marker, 'note', 2000)
-          && marker.createdAt is timestamp
-          && isOwnRecord(markerId, marker);
+          && isOptionalString(marker, 'note', 2000);
       }
 
       allow read: if isFieldReader(resource.data.fieldId);
       allow get: if isUnusedRecordId(markerId);
-      allow create: if isValidMarker(request.resource.data);
-      allow update: if isLatestVersion() && isValidMarker(request.resource.data);
+      allow create, update: if isValidMarker(request.resource.data);
     }
 
     match /cleaningSettings/{settingsId} {
       function isValidSettings(settings) {
-        return settings.keys().hasOnly([
-            'schemaVersion', 'fieldId', 'createdBy', 'createdByName', 'createdAt', 'updatedAt',
-            'deleted', 'editLog', 'dayKey', 'disabledRules'
-          ])
+        return isOwnRecord(settingsId, settings, ['dayKey', 'disabledRules'])
           && settings.dayKey.matches('^[0-9]{4}-[0-9]{2}-[0-9]{2}$')
-          && isOptionalMatch(settings, 'disabledRules', '^[A-Za-z,]{0,200}$')
-          && settings.createdAt is timestamp
-          && isOwnRecord(settingsId, settings);
+          && isOptionalMatch(settings, 'disabledRules', '^[A-Za-z,]{0,200}$');
       }
 
       allow read: if isFieldReader(resource.data.fieldId);
       allow get: if isUnusedRecordId(settingsId);
-      allow create: if isValidSettings(request.resource.data);
-      allow update: if isLatestVersion() && isValidSettings(request.resource.data);
+      allow create, update: if isValidSettings(request.resource.data);
     }
 
     match /events/{eventId} {
@@ -239,10 +247,9 @@ service cloud.firestore {
       }
 
       function isValidEntry(event) {
-        return event.keys().hasOnly([
-            'schemaVersion', 'fieldId', 'createdBy', 'createdByName', 'updatedAt', 'deleted',
+        return isOwnRecord(eventId, event, [
             'source', 'category', 'occurredAt', 'text', 'photoUrl', 'cellId', 'position',
-            'markerId', 'treatment', 'harvest', 'editLog'
+            'markerId', 'treatment', 'harvest'
           ])
           && event.source == 'user'
           && event.category in ['observation', 'treatment', 'harvest', 'other']
@@ -254,8 +261,7 @@ service cloud.firestore {
           && (isAbsent(event, 'position') || isPosition(event.position))
           && (isAbsent(event, 'markerId') || isUuid(event.markerId))
           && (isAbsent(event, 'treatment') || isTreatment(event.treatment))
-          && (isAbsent(event, 'harvest') || isHarvest(event.harvest))
-          && isOwnRecord(eventId, event);
+          && (isAbsent(event, 'harvest') || isHarvest(event.harvest));
       }
 
       function leavesNoOrphanPhoto(event) {
@@ -265,8 +271,7 @@ service cloud.firestore {
       allow read: if isFieldReader(resource.data.fieldId);
       allow get: if isUnusedRecordId(eventId);
       allow create: if isValidEntry(request.resource.data);
-      allow update: if isLatestVersion()
-        && isValidEntry(request.resource.data)
+      allow update: if isValidEntry(request.resource.data)
         && leavesNoOrphanPhoto(request.resource.data);
     }
 

@@ -25,7 +25,7 @@ import {
 } from './rulesEnvironment.js';
 
 const { owner, member, nonMember, unverifiedInvitee } = callers;
-const MEMBER_UIDS = ['owner', 'member', 'otherMember'];
+const READER_UIDS = ['owner', 'member', 'otherMember', 'viewer'];
 const SERVER_COLLECTIONS = ['gridCells', 'weatherCache', 'imports', 'readings', 'memberships'];
 const FIELD_COLLECTIONS = [...SERVER_COLLECTIONS, 'markers', 'events', 'photos'];
 
@@ -76,7 +76,7 @@ const fieldId = await seedPopulatedField();
 for (const name of FIELD_COLLECTIONS) {
   describe(name, () => {
     const path = `${name}/${fieldId}`;
-    const readerUids = name === 'memberships' ? ['owner'] : MEMBER_UIDS;
+    const readerUids = name === 'memberships' ? ['owner'] : READER_UIDS;
 
     test(`is read and listed only by ${readerUids.join(', ')}`, async () => {
       assert.deepEqual(await listAllowedCallers(readDocument(path)), readerUids);
@@ -120,7 +120,7 @@ describe('fields', () => {
   const path = `fields/${fieldId}`;
 
   test("is read by members, and nobody lists another user's fields", async () => {
-    assert.deepEqual(await listAllowedCallers(readDocument(path)), MEMBER_UIDS);
+    assert.deepEqual(await listAllowedCallers(readDocument(path)), READER_UIDS);
     assert.deepEqual(await listAllowedCallers(listFieldsOf('member')), ['member']);
     assert.deepEqual(await listAllowedCallers(listDocuments('fields')), []);
     assert.equal((await listFieldsOf('nonMember')(nonMember)).size, 0);
@@ -141,6 +141,7 @@ describe('fields', () => {
     for (const changes of [
       { name: 'Renamed' },
       { ownerId: 'member' },
+      { viewerIds: [] },
       { deleted: true, memberIds: ['nonMember'] },
     ]) {
       assert.deepEqual(await listAllowedCallers(updateDocument(path, changes)), []);
@@ -183,7 +184,7 @@ describe('fields', () => {
   test('members can wait for a weather cache that does not exist yet', async () => {
     assert.deepEqual(
       await listAllowedCallers(readDocument(`weatherCache/${await seedField()}`)),
-      MEMBER_UIDS,
+      READER_UIDS,
     );
   });
 });
@@ -192,7 +193,7 @@ describe('sharing', () => {
   test("members read the owner's membership, which names who shared the field", async () => {
     const path = `memberships/${fieldId}_owner`;
     await seedDocuments({ [path]: { fieldId, role: 'owner' } });
-    assert.deepEqual(await listAllowedCallers(readDocument(path)), MEMBER_UIDS);
+    assert.deepEqual(await listAllowedCallers(readDocument(path)), READER_UIDS);
   });
 
   test('only the verified holder of an address lists its invitations', async () => {

@@ -31,6 +31,7 @@ export const callers = {
   owner: createSignedInCaller('owner'),
   member: createSignedInCaller('member'),
   otherMember: createSignedInCaller('otherMember'),
+  viewer: createSignedInCaller('viewer'),
   nonMember: createSignedInCaller('nonMember'),
   unverifiedInvitee: createSignedInCaller('unverifiedInvitee', false),
   signedOut: createCaller('signedOut', environment.unauthenticatedContext()),
@@ -50,7 +51,12 @@ export function seedDocuments(documentsByPath) {
 
 export async function seedField(overrides) {
   const fieldId = randomUUID();
-  const field = { ownerId: 'owner', memberIds: ['owner', 'member', 'otherMember'], deleted: false };
+  const field = {
+    ownerId: 'owner',
+    memberIds: ['owner', 'member', 'otherMember', 'viewer'],
+    viewerIds: ['viewer'],
+    deleted: false,
+  };
   await seedDocuments({ [`fields/${fieldId}`]: { ...field, ...overrides } });
   return fieldId;
 }

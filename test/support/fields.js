@@ -26,9 +26,9 @@ export async function createTestField(owner, overrides = {}) {
   return { ...request, ...(await owner.call('saveField', request)) };
 }
 
-export async function addTestMember(owner, fieldId, overrides = {}) {
+export async function addTestMember(owner, fieldId, { role, ...overrides } = {}) {
   const member = await createTestUser({ displayName: 'Test member', ...overrides });
-  await owner.call('inviteMember', { fieldId, email: member.email });
+  await owner.call('inviteMember', { fieldId, email: member.email, role });
   await member.call('acceptInvites');
   return member;
 }

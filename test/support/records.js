@@ -7,6 +7,9 @@ import {
   MAX_MARKER_NAME_LENGTH,
   MAX_MARKER_NOTE_LENGTH,
   TREATMENT_LIMITS,
+  MAX_ZONE_CELLS_LENGTH,
+  MAX_ZONE_DEFINITION_LENGTH,
+  MAX_ZONE_MAP_NAME_LENGTH,
   createRecordDocument,
   createRecordIdentity,
   createRecordVersion,
@@ -15,42 +18,32 @@ import { doc, setDoc } from 'firebase/firestore';
 
 const POINT_JSON = JSON.stringify({ type: 'Point', coordinates: [20.2001, 47.1001] });
 
-function buildRecord(collectionName, user, fieldId, content) {
+const createBuilder = (collectionName, content) => (user, fieldId, overrides) => {
   const nowMs = Date.now();
   const identity = createRecordIdentity(collectionName, { id: randomUUID(), fieldId, user, nowMs });
-  return createRecordVersion(collectionName, identity, content, nowMs);
-}
+  return { ...createRecordVersion(collectionName, identity, content, nowMs), ...overrides };
+};
 
-export const buildEntry = (user, fieldId, overrides) => ({
-  ...buildRecord('events', user, fieldId, {
-    category: 'observation',
+export const buildEntry = (user, fieldId, overrides) =>
+  createBuilder('events', { category: 'observation', text: 'Aphids' })(user, fieldId, {
     occurredAt: Date.now(),
-    text: 'Aphids',
-  }),
-  ...overrides,
-});
+    ...overrides,
+  });
 
-export const buildMarker = (user, fieldId, overrides) => ({
-  ...buildRecord('markers', user, fieldId, {
-    kind: 'point',
-    geometry: POINT_JSON,
-    name: 'Wet corner',
-  }),
-  ...overrides,
-});
-
-const buildCleaningSettings = (user, fieldId, overrides) => ({
-  ...buildRecord('cleaningSettings', user, fieldId, {
-    dayKey: '2026-07-14',
-    disabledRules: 'turn',
-  }),
-  ...overrides,
+export const buildMarker = createBuilder('markers', {
+  kind: 'point',
+  geometry: POINT_JSON,
+  name: 'Wet corner',
 });
 
 export const RECORD_BUILDERS = {
+  zoneMaps: createBuilder('zoneMaps', { name: 'Lime', definition: '{}', cells: '{}' }),
   events: buildEntry,
   markers: buildMarker,
-  cleaningSettings: buildCleaningSettings,
+  cleaningSettings: createBuilder('cleaningSettings', {
+    dayKey: '2026-07-14',
+    disabledRules: 'turn',
+  }),
 };
 
 /** Writes `record` as `user`, through the security rules, and returns it. */
@@ -63,6 +56,11 @@ const createText = (length) => 'ő'.repeat(length);
 
 /** Changes at the limits, which both the rules and `updateRecordAsFieldOwner` must accept. */
 export const LIMIT_CHANGES = {
+  zoneMaps: {
+    name: createText(MAX_ZONE_MAP_NAME_LENGTH),
+    definition: 'a'.repeat(MAX_ZONE_DEFINITION_LENGTH),
+    cells: 'a'.repeat(MAX_ZONE_CELLS_LENGTH),
+  },
   cleaningSettings: { disabledRules: CLEANING_RULES.join() },
   markers: {
     name: createText(MAX_MARKER_NAME_LENGTH),
@@ -99,6 +97,14 @@ const INVALID_RECORD_CHANGES = {
 
 /** Changes that both the rules and `updateRecordAsFieldOwner` must refuse. */
 export const INVALID_CHANGES = {
+  zoneMaps: {
+    ...INVALID_RECORD_CHANGES,
+    'an empty name': { name: '' },
+    'a long name': { name: createText(MAX_ZONE_MAP_NAME_LENGTH + 1) },
+    'a long definition': { definition: 'a'.repeat(MAX_ZONE_DEFINITION_LENGTH + 1) },
+    'long cells': { cells: 'a'.repeat(MAX_ZONE_CELLS_LENGTH + 1) },
+    'cells as a list': { cells: [0, 1] },
+  },
   cleaningSettings: {
     ...INVALID_RECORD_CHANGES,
     'a malformed dayKey': { dayKey: '14 July' },

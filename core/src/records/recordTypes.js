@@ -64,6 +64,13 @@ export const RECORD_TYPES = {
   readings: { parent: 'field', parentKey: 'fieldId' },
   cellValues: { parent: 'field', parentKey: 'fieldId' },
   importBatches: { parent: 'user', parentKey: 'createdBy' },
+  zoneMaps: {
+    parent: 'field',
+    parentKey: 'fieldId',
+    hasAuthor: true,
+    contentKeys: ['name', 'definition', 'cells'],
+    keyGroups: [['cells', 'definition']],
+  },
 };
 
 /** The rows of `RECORD_TYPES` that satisfy `predicate`, each with its `collectionName`. */
