@@ -17,6 +17,7 @@ export const {
   importCsv,
   importFields,
   inviteMember,
+  listTeam,
   parseBoundaryFile,
   previewBatch,
   previewImport,

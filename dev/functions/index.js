@@ -16,6 +16,7 @@ export const {
   importCsv,
   importFields,
   inviteMember,
+  listTeam,
   parseBoundaryFile,
   previewBatch,
   previewImport,

@@ -3,12 +3,10 @@ import { getAuth } from 'firebase-admin/auth';
 import { FieldValue } from 'firebase-admin/firestore';
 import { collections } from '../../models/collections.js';
 import { getAdminApp } from '../../models/database.js';
+import { listOwnedFields, splitIntoBatches } from '../../models/ownedFields.js';
 import { deleteDocuments, deleteMatches, updateMatches } from './bulkWrites.js';
 
 export const ERASURE_TIMEOUT_SECONDS = 540;
-
-/** Firestore's limit on the values of an `in` filter. */
-const FIELDS_PER_QUERY = 30;
 
 /** Deletes every document whose `parent` ('field' or 'user') has one of `parentIds`. */
 function deleteChildren(parent, parentIds) {
@@ -23,13 +21,11 @@ function deleteChildren(parent, parentIds) {
 }
 
 async function eraseOwnedFields(uid) {
-  const ownedFields = collections.fields().where('ownerId', '==', uid);
   // From here on, the rules and callables refuse members' writes.
-  await updateMatches(ownedFields, { deleted: true });
+  await updateMatches(collections.fields().where('ownerId', '==', uid), { deleted: true });
 
-  const allFieldIds = (await ownedFields.select().get()).docs.map(({ id }) => id);
-  for (let start = 0; start < allFieldIds.length; start += FIELDS_PER_QUERY) {
-    const fieldIds = allFieldIds.slice(start, start + FIELDS_PER_QUERY);
+  for (const fields of splitIntoBatches(await listOwnedFields(uid))) {
+    const fieldIds = fields.map(({ id }) => id);
     await deleteChildren('field', fieldIds);
     // The field goes last, so that a retry after a failure still finds what is left of its data.
     await deleteDocuments(fieldIds.map((fieldId) => collections.fields().doc(fieldId)));
@@ -40,9 +36,15 @@ async function eraseOwnedFields(uid) {
 async function leaveSharedFields(uid) {
   await updateMatches(collections.fields().where('memberIds', 'array-contains', uid), {
     memberIds: FieldValue.arrayRemove(uid),
+    viewerIds: FieldValue.arrayRemove(uid),
   });
+  const memberships = collections.memberships().where('userId', '==', uid);
+  const { docs } = await memberships.select('invitedEmail').get();
+  for (const email of new Set(docs.map((membership) => membership.get('invitedEmail')))) {
+    await deleteMatches(collections.teamGrants().where('email', '==', email));
+  }
   await Promise.all([
-    deleteMatches(collections.memberships().where('userId', '==', uid)),
+    deleteMatches(memberships),
     ...listRecordTypes((type) => type.hasAuthor).map(({ collectionName, contentKeys }) =>
       updateMatches(collections[collectionName]().where('createdBy', '==', uid), {
         createdByName: '',

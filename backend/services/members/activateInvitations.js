@@ -1,9 +1,8 @@
-import { FieldValue } from 'firebase-admin/firestore';
+import { MAX_INVITATION_FIELD_COUNT } from '@barazda/core';
 import { runAccountTransaction } from '../../middleware/runAccountTransaction.js';
 import { collections } from '../../models/collections.js';
-import { buildMembership } from '../../models/membership.js';
-
-const INVITATIONS_PER_TRANSACTION = 100;
+import { buildMembership, writeFieldRole } from '../../models/membership.js';
+import { splitIntoBatches } from '../../models/ownedFields.js';
 
 async function activateBatch(transaction, caller, references) {
   // The owner can cancel an invitation after the query, so each one is read again under a lock.
@@ -23,11 +22,9 @@ async function activateBatch(transaction, caller, references) {
       transaction.delete(invitation.ref);
       return;
     }
-    transaction.set(
-      invitation.ref,
-      buildMembership({ fieldId: field.id, role: 'member', email: caller.email, user: caller }),
-    );
-    transaction.update(field.ref, { memberIds: FieldValue.arrayUnion(caller.uid) });
+    const membership = buildMembership({ ...invitation.data(), email: caller.email, user: caller });
+    transaction.update(invitation.ref, membership);
+    writeFieldRole(transaction, membership);
     acceptedCount += 1;
   });
   return acceptedCount;
@@ -42,8 +39,8 @@ export async function activateInvitations(caller) {
     .select()
     .get();
   let acceptedCount = 0;
-  for (let start = 0; start < docs.length; start += INVITATIONS_PER_TRANSACTION) {
-    const references = docs.slice(start, start + INVITATIONS_PER_TRANSACTION).map(({ ref }) => ref);
+  for (const batch of splitIntoBatches(docs, MAX_INVITATION_FIELD_COUNT)) {
+    const references = batch.map(({ ref }) => ref);
     acceptedCount += await runAccountTransaction(caller, (transaction) =>
       activateBatch(transaction, caller, references),
     );

@@ -1,34 +1,68 @@
-import { DomainError } from '@barazda/core';
+import { DomainError, MAX_INVITATION_FIELD_COUNT } from '@barazda/core';
 import { requireFieldRole } from '../../middleware/requireFieldRole.js';
 import { runAccountTransaction } from '../../middleware/runAccountTransaction.js';
-import { buildMembership, getMembershipReference } from '../../models/membership.js';
+import {
+  buildMembership,
+  getMembershipReference,
+  writeFieldRole,
+} from '../../models/membership.js';
+import { listOwnedFields, splitIntoBatches } from '../../models/ownedFields.js';
+import { saveTeamGrant } from './teamGrants.js';
 
 /**
- * Invites `email` to those of `fieldIds` that lack it, in one commit, and returns their count.
+ * In one commit, invites `email` to those of `fields` that lack it, and gives the other memberships
+ * `role`, if that is stated. Returns the number of changed fields and the first earlier status.
  * Never looks `email` up, so neither the response nor its timing reveals an account.
  */
-export async function createInvitations(caller, fieldIds, email) {
-  await Promise.all(fieldIds.map((fieldId) => requireFieldRole(caller, fieldId, 'owner')));
-  if (email === caller.email) {
-    throw new DomainError('cannotInviteSelf', 'email is the address of the field owner.');
-  }
+function writeInvitations(caller, fields, { email, role }) {
   return runAccountTransaction(caller, async (transaction, chargeQuota) => {
     const memberships = await transaction.getAll(
-      ...fieldIds.map((fieldId) => getMembershipReference(fieldId, email)),
+      ...fields.map(({ id }) => getMembershipReference(id, email)),
     );
-    const newFieldIds = fieldIds.filter((fieldId, index) => !memberships[index].exists);
-    if (newFieldIds.length === 0) {
-      const status = memberships[0].get('status');
-      throw new DomainError(
-        status === 'active' ? 'alreadyMember' : 'alreadyInvited',
-        `email already has a membership with status "${status}" on field ${fieldIds[0]}.`,
-      );
-    }
-    chargeQuota({ invitations: newFieldIds.length });
-    for (const fieldId of newFieldIds) {
-      const invitation = buildMembership({ fieldId, role: 'member', email });
-      transaction.create(getMembershipReference(fieldId, email), invitation);
-    }
-    return newFieldIds.length;
+    let invitedCount = 0;
+    fields.forEach(({ id: fieldId, deleted }, index) => {
+      const membership = memberships[index];
+      if (membership.exists && role && role !== membership.get('role')) {
+        transaction.update(membership.ref, { role });
+        writeFieldRole(transaction, { ...membership.data(), role });
+        invitedCount += 1;
+      } else if (!membership.exists && !deleted) {
+        transaction.create(membership.ref, buildMembership({ fieldId, role, email }));
+        invitedCount += 1;
+      }
+    });
+    chargeQuota({ invitations: invitedCount });
+    return { invitedCount, status: memberships[0].get('status') };
   });
+}
+
+function assertOtherAddress(caller, { email }) {
+  if (email !== caller.email) return;
+  throw new DomainError('cannotInviteSelf', 'email is the address of the field owner.');
+}
+
+/** All of `fieldIds` or none. Returns the number of changed fields, and rejects if that is zero. */
+export async function inviteToFields(caller, fieldIds, invitation) {
+  const fields = await Promise.all(
+    fieldIds.map((fieldId) => requireFieldRole(caller, fieldId, 'owner')),
+  );
+  assertOtherAddress(caller, invitation);
+  const { invitedCount, status } = await writeInvitations(caller, fields, invitation);
+  if (invitedCount > 0) return invitedCount;
+  throw new DomainError(
+    status === 'active' ? 'alreadyMember' : 'alreadyInvited',
+    `email already has a membership with status "${status}" on field ${fieldIds[0]}.`,
+  );
+}
+
+/** Idempotent. The grant comes first, so that a field created meanwhile is not missed. */
+export async function inviteToAllFields(caller, invitation) {
+  assertOtherAddress(caller, invitation);
+  await saveTeamGrant(caller, invitation);
+  const fields = await listOwnedFields(caller.uid);
+  let invitedCount = 0;
+  for (const batch of splitIntoBatches(fields, MAX_INVITATION_FIELD_COUNT)) {
+    invitedCount += (await writeInvitations(caller, batch, invitation)).invitedCount;
+  }
+  return invitedCount;
 }

@@ -17,6 +17,7 @@ const UNCOPIED_COLLECTIONS = [
   'cellValues',
   'weatherCache',
   'quotas',
+  'teamGrants',
 ];
 
 /** The record types whose documents a full copy holds for each 'field' or for the 'user'. */

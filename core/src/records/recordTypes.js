@@ -19,6 +19,7 @@ export const RECORD_TYPES = {
   gridCells: { parent: 'field' },
   weatherCache: { parent: 'field' },
   memberships: { parent: 'field', parentKey: 'fieldId' },
+  teamGrants: { parent: 'user', parentKey: 'ownerId' },
   markers: {
     parent: 'field',
     parentKey: 'fieldId',
