@@ -1,1 +1,10 @@
-export {};
+export { createOverlapVisitor } from './createOverlapVisitor.js';
+export { clipShapes, listShapesOnField } from './fieldShapes.js';
+export { rasterizeShapes } from './rasterizeShapes.js';
+export {
+  computeShapeBounds,
+  createShape,
+  decodeShapes,
+  encodeShapes,
+  measureShape,
+} from './shapes.js';

@@ -1,0 +1,109 @@
+import { range, sum } from 'd3-array';
+import { computeDegreeLengths } from '../geometry/index.js';
+import { clipRing } from '../spatial/rings.js';
+
+// A shape is the rings of all parts of a polygon. A ring is a flat, open list of longitudes and
+// latitudes: counter-clockwise around ground, and clockwise around a hole.
+
+/** Seven decimals resolve 1 cm. */
+const COORDINATE_SCALE = 1e7;
+
+/** A ring's signed `area` in square degrees, and its centroid. */
+function measureRing(ring) {
+  let [doubleArea, momentX, momentY] = [0, 0, 0];
+  for (let index = 4; index < ring.length; index += 2) {
+    const [startX, startY] = [ring[index - 2] - ring[0], ring[index - 1] - ring[1]];
+    const [endX, endY] = [ring[index] - ring[0], ring[index + 1] - ring[1]];
+    const crossProduct = startX * endY - endX * startY;
+    doubleArea += crossProduct;
+    momentX += (startX + endX) * crossProduct;
+    momentY += (startY + endY) * crossProduct;
+  }
+  const getOffset = (moment) => (doubleArea === 0 ? 0 : moment / (3 * doubleArea));
+  return {
+    area: doubleArea / 2,
+    lon: ring[0] + getOffset(momentX),
+    lat: ring[1] + getOffset(momentY),
+  };
+}
+
+/** The shape of a GeoJSON Polygon or MultiPolygon, whichever way its rings are wound. */
+export function createShape({ type, coordinates }) {
+  return (type === 'Polygon' ? [coordinates] : coordinates).flatMap((rings) =>
+    rings.map((positions, ringIndex) => {
+      const [first, last] = [positions[0], positions.at(-1)];
+      const vertices =
+        first[0] === last[0] && first[1] === last[1] ? positions.slice(1) : positions;
+      const ring = vertices.flatMap(([lon, lat]) => [lon, lat]);
+      const isWoundCorrectly = measureRing(ring).area > 0 === (ringIndex === 0);
+      return isWoundCorrectly ? ring : vertices.flatMap(([lon, lat]) => [lat, lon]).reverse();
+    }),
+  );
+}
+
+/** A shape's `areaHa` and `centroid`, which is NaN without an area. */
+export function measureShape(shape) {
+  const rings = shape.map(measureRing);
+  const area = sum(rings, (ring) => ring.area);
+  const centroid = ['lon', 'lat'].map(
+    (axis) => sum(rings, (ring) => ring[axis] * ring.area) / area,
+  );
+  const { metersPerDegreeLon, metersPerDegreeLat } = computeDegreeLengths(centroid[1]);
+  return { areaHa: (area * metersPerDegreeLon * metersPerDegreeLat) / 10_000 || 0, centroid };
+}
+
+/** `[west, south, east, north]` of a list of shapes. */
+export function computeShapeBounds(shapes) {
+  const bounds = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const ring of shapes.flat()) {
+    for (let index = 0; index < ring.length; index++) {
+      const axis = index % 2;
+      if (ring[index] < bounds[axis]) bounds[axis] = ring[index];
+      if (ring[index] > bounds[axis + 2]) bounds[axis + 2] = ring[index];
+    }
+  }
+  return bounds;
+}
+
+/** The part of `shape` within `bounds`. */
+export function clipShape(shape, [west, south, east, north]) {
+  const planes = [
+    { a: 1, b: 0, c: 0, d: -west },
+    { a: -1, b: 0, c: 0, d: east },
+    { a: 0, b: 1, c: 0, d: -south },
+    { a: 0, b: -1, c: 0, d: north },
+  ];
+  return shape
+    .map((ring) => range(0, ring.length, 2).map((index) => [ring[index], ring[index + 1], 0]))
+    .map((vertices) => planes.reduce(clipRing, vertices))
+    .filter((vertices) => vertices.length > 2)
+    .map((vertices) => vertices.flatMap(([lon, lat]) => [lon, lat]));
+}
+
+/** Integers: each shape's ring count, then each ring's length and its steps between vertices. */
+export function encodeShapes(shapes) {
+  const numbers = [];
+  const previous = [0, 0];
+  for (const shape of shapes) {
+    numbers.push(shape.length);
+    for (const ring of shape) {
+      numbers.push(ring.length);
+      for (let index = 0; index < ring.length; index++) {
+        const scaled = Math.round(ring[index] * COORDINATE_SCALE);
+        numbers.push(scaled - previous[index % 2]);
+        previous[index % 2] = scaled;
+      }
+    }
+  }
+  return numbers;
+}
+
+export function decodeShapes(numbers) {
+  const shapes = [];
+  const scaled = [0, 0];
+  let offset = 0;
+  const readList = (readItem) => Array.from({ length: numbers[offset++] }, readItem);
+  const readCoordinate = (_, index) => (scaled[index % 2] += numbers[offset++]) / COORDINATE_SCALE;
+  while (offset < numbers.length) shapes.push(readList(() => readList(readCoordinate)));
+  return shapes;
+}
