@@ -188,6 +188,12 @@ service cloud.firestore {
       allow create, update: if isValidZoneMap(request.resource.data);
     }
 
+    // The owner lists all of theirs without a look-up per field.
+    match /fieldDigests/{fieldId} {
+      allow read: if isUser(resource.data.ownerId);
+      allow read: if isFieldReader(resource.data.fieldId);
+    }
+
     match /markers/{markerId} {
       function isValidMarker(marker) {
         return isOwnRecord(markerId, marker, ['kind', 'geometry', 'name', 'note'])

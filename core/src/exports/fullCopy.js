@@ -16,6 +16,8 @@ const UNCOPIED_COLLECTIONS = [
   'gridCells',
   'cellValues',
   'weatherCache',
+  'weatherAreas',
+  'fieldDigests',
   'quotas',
   'teamGrants',
 ];

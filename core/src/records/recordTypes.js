@@ -72,6 +72,10 @@ export const RECORD_TYPES = {
     contentKeys: ['name', 'definition', 'cells'],
     keyGroups: [['cells', 'definition']],
   },
+  fieldDigests: { parent: 'field' },
+  weatherAreas: { parent: 'user', parentKey: 'ownerId' },
+  // Leases and the count of provider calls, without personal data.
+  weatherRequests: {},
 };
 
 /** The rows of `RECORD_TYPES` that satisfy `predicate`, each with its `collectionName`. */
