@@ -65,6 +65,9 @@ export const COLUMN_ROLES = [
   'utcOffset',
 ];
 
+/** The roles of a raster's bands. A red and a near-infrared band together become NDVI. */
+export const BAND_ROLES = ['measurement', 'category', 'red', 'nearInfrared', 'ignore'];
+
 /** Every other role belongs to at most one column. */
 export const REPEATABLE_COLUMN_ROLES = ['measurement', 'ignore', 'category', 'metricName'];
 
@@ -98,7 +101,9 @@ const meaningSchema = object({
 });
 
 const columnMappingSchema = meaningSchema.shape({
-  role: string().oneOf(COLUMN_ROLES, 'invalidMapping').required('invalidMapping'),
+  role: string()
+    .oneOf([...COLUMN_ROLES, ...BAND_ROLES], 'invalidMapping')
+    .required('invalidMapping'),
   name: string()
     .max(MAX_METRIC_NAME_LENGTH, 'metricNameTooLong')
     .when('role', {
@@ -142,6 +147,16 @@ export const mappingSchema = object({
     .nullable()
     .test('fixedDayKey', 'invalidMapping', (key) => typeof key !== 'string' || isCalendarDay(key)),
   isMidnightEndOfDay: boolean().nullable(),
+  reflectanceOffset: number().oneOf([0, -1000], 'invalidMapping').nullable(),
+  // The fields chosen for a lab table's unmatched samples, by the first line of each group.
+  sampleFields: array(
+    object({
+      line: number().integer('invalidMapping').required('invalidMapping'),
+      fieldId: string().required('invalidMapping').max(128, 'invalidMapping'),
+    }),
+  )
+    .max(MAX_CATEGORY_COUNT, 'invalidMapping')
+    .nullable(),
 })
   .nullable()
   .default(undefined);

@@ -1,1 +1,1 @@
-export {};
+export { getEstimateKey } from './estimateProvider.js';

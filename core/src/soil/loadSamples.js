@@ -1,0 +1,74 @@
+import { range, sort } from 'd3-array';
+import { loadRows } from '../datasets/index.js';
+import { computeDistanceM, computeInteriorPoint } from '../geometry/index.js';
+import { getBoundaryTest, getMarginTest } from '../grid/index.js';
+
+/** Chunks hold coordinates to about a millimetre. */
+const POSITION_TOLERANCE_M = 0.01;
+
+/** "0 - 30 cm" and "00-30" are both "0–30". */
+const normalizeDepth = (label) =>
+  label
+    .match(/\d+([.,]\d+)?/g)
+    ?.map((text) => Number(text.replace(',', '.')))
+    .join('–') ?? label;
+
+/** The distinct depths among `labels`, shallowest first. */
+export const listDepths = (labels) =>
+  sort(
+    new Set(labels.map(normalizeDepth)),
+    (depth) => parseFloat(depth) || Number(/^(sub|al|unter)/i.test(depth)),
+    (depth) => Number(depth.split('–')[1] ?? 0),
+  );
+
+function findSampleArea({ sampleMarkers = [] }, position) {
+  return sampleMarkers.find(
+    ({ geometry }) =>
+      geometry.type === 'Polygon' &&
+      computeDistanceM(computeInteriorPoint(geometry), position) < POSITION_TOLERANCE_M,
+  )?.geometry;
+}
+
+/**
+ * The field's `samples` of a catalogue `metric` in a sampling `round`, as `{ value, name?,
+ * position?, area? }`, and their `depth`: the requested one, or else the shallowest.
+ */
+export async function loadSamples({ catalog, grid, loadChunk }, { metric, round, depth }) {
+  const findLabelMetric = (quantityId) =>
+    catalog.find((other) => other.source === metric.source && other.quantityId === quantityId) ?? {
+      columns: [],
+      isCategorical: true,
+    };
+  const rows = await loadRows({
+    metrics: [metric, findLabelMetric('sampleId'), findLabelMetric('sampleDepth')],
+    period: round,
+    datasetIds: round.datasetIds,
+    isValueRequired: true,
+    loadChunk,
+  });
+  const [{ values }, names, depths] = rows.columns;
+  const getLabel = (column, row) => column.categories[column.values[row]];
+  const isOnField = (position) =>
+    [getBoundaryTest, getMarginTest].some((getTest) => getTest(grid.boundary)(...position));
+
+  const samples = range(rows.rowCount)
+    .map((row) => {
+      const longitude = rows.longitudes[row];
+      const position = Number.isNaN(longitude) ? undefined : [longitude, rows.latitudes[row]];
+      return {
+        value: values[row],
+        name: getLabel(names, row),
+        depth: normalizeDepth(getLabel(depths, row) ?? ''),
+        position,
+        area: position && findSampleArea(rows.datasets[rows.datasetIndexes[row]], position),
+      };
+    })
+    .filter(({ position, area }) => !position || area || isOnField(position));
+  const [topDepth] = listDepths(samples.map((sample) => sample.depth).filter(Boolean));
+  // A sample of no stated depth is topsoil.
+  const selectedDepths = depth ? [depth] : [topDepth, ''];
+  return {
+    depth: depth ?? topDepth,
+    samples: samples.filter((sample) => selectedDepths.includes(sample.depth)),
+  };
+}
