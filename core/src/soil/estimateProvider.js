@@ -60,7 +60,10 @@ function listPeriods({ grid, localization: { translate } }, metric) {
   });
 }
 
-/** A continuous map of each sampled column. Its metric's `measuredMetric` is that of the catalogue. */
+/**
+ * A continuous map of each sampled column. A metric names the catalogue's `measuredMetric`, and
+ * `isDefault` if that has samples alone.
+ */
 export const estimateProvider = {
   inputName: 'catalog',
 
@@ -82,6 +85,7 @@ export const estimateProvider = {
         dayKeys: periods.map(({ lastDayKey }) => lastDayKey),
         periods,
         measuredMetric: metric,
+        isDefault: metric.columns.every(({ dataset }) => isSampleDataset(dataset, context.grid)),
       };
     }),
 
