@@ -1,11 +1,7 @@
 import { quantile, range } from 'd3-array';
 import { clampValue } from '../clampValue.js';
-import {
-  findCellIndex,
-  findCellIndexAt,
-  findFieldCellIndex,
-  getCellGround,
-} from '../grid/index.js';
+import { createNeighborFinder } from '../grid/createNeighborFinder.js';
+import { findCellIndex, findFieldCellIndex, getCellGround } from '../grid/index.js';
 import { SQUARE_METERS_PER_HECTARE } from './measureRows.js';
 
 const MAX_SAMPLES_PER_SIDE = 24;
@@ -46,17 +42,6 @@ function sumSwaths(grid, frame, { xs, ys, directions, widths, distances, values,
     }
   }
   return { workedAreas, keptAreas, totals };
-}
-
-/** Returns `findNeighbor(cell, rowOffset, columnOffset)`, which is -1 outside the grid. */
-function createNeighborFinder(grid) {
-  const [rows, columns] = range(2).map(() => new Int32Array(grid.cellCount));
-  for (const { row, startColumn, length, firstCellIndex } of grid.runs) {
-    rows.fill(row, firstCellIndex, firstCellIndex + length);
-    columns.set(range(startColumn, startColumn + length), firstCellIndex);
-  }
-  return (cell, rowOffset, columnOffset) =>
-    findCellIndexAt(grid, rows[cell] + rowOffset, columns[cell] + columnOffset);
 }
 
 function closeGaps(coveredFlags, findNeighbor, cellSizeM) {

@@ -1,1 +1,2 @@
-export {};
+export { findElevation } from './findElevation.js';
+export { getLayerHeights } from './reliefProvider.js';

@@ -1,31 +1,21 @@
-import { IMPORT_KINDS, createUnitConverter } from '@barazda/core';
-import { greatest, sum } from 'd3-array';
+import { IMPORT_KINDS, findElevation, getLayerHeights, listLayerMetrics } from '@barazda/core';
 import { useMemo } from 'react';
 import { useLayer } from './useLayer';
 import { useLayerContext } from './useLayerContext';
 
-/**
- * `heightsM` has a height per cell (NaN without a reading), or is null without elevation data. It
- * comes from the latest operation alone, because GPS heights of different days differ by metres.
- */
+const ELEVATION_SOURCES = [...IMPORT_KINDS, 'maps'];
+
+/** `heightsM` has a height per cell (NaN without a reading), or is null without elevation data. */
 export function useElevation(field) {
   const layerInputs = useLayerContext(field, IMPORT_KINDS);
-  const metric = greatest(
-    layerInputs.context.catalog.filter(
-      ({ quantityId, hasPositions }) => quantityId === 'elevation' && hasPositions,
-    ),
-    ({ columns }) => sum(columns, ({ dataset }) => dataset.rowCount),
+  const { context } = layerInputs;
+  const elevation = findElevation(
+    ELEVATION_SOURCES.flatMap((source) => listLayerMetrics(context, source)),
   );
-  const { layer, status } = useLayer(
-    layerInputs,
-    metric && { source: metric.source, metricKey: metric.key, span: 'whole' },
-  );
-  const heightsM = useMemo(
-    () =>
-      layer?.values.some(Number.isFinite)
-        ? layer.values.map(createUnitConverter(layer.unit || 'm', 'm'))
-        : null,
-    [layer],
-  );
+  const { layer, status } = useLayer(layerInputs, elevation?.selection);
+  const heightsM = useMemo(() => {
+    const layerHeightsM = layer && getLayerHeights(layer);
+    return layerHeightsM?.some(Number.isFinite) ? layerHeightsM : null;
+  }, [layer]);
   return { heightsM, status: status === 'empty' ? 'ready' : status };
 }
