@@ -19,19 +19,10 @@ function getStatus({ layer, choice, error, inputStatus }) {
   return choice || inputStatus === 'loading' ? 'loading' : 'empty';
 }
 
-/**
- * The state of one layer of `useLayerContext`. `choice` is known at once and drives the pickers.
- * `layer` is null until the values of exactly that choice have loaded.
- */
-export function useLayer({ context, inputStates }, selection) {
-  const isOnline = useIsOnline();
-  const selectionText = JSON.stringify(selection);
-  const choice = useMemo(
-    () => (selectionText ? resolveLayer(context, JSON.parse(selectionText)) : null),
-    [context, selectionText],
-  );
+/** The `useQuery` options that load the layer of `choice`. */
+export function createLayerQuery(context, choice, isOnline) {
   const { field, grid, localization } = context;
-  const query = useQuery({
+  return {
     queryKey: [
       'layer',
       [
@@ -50,7 +41,21 @@ export function useLayer({ context, inputStates }, selection) {
     gcTime: UNUSED_LAYER_LIFETIME_MS,
     refetchInterval: ({ state }) =>
       isOnline && state.data?.isOutdated ? OUTDATED_RETRY_INTERVAL_MS : false,
-  });
+  };
+}
+
+/**
+ * The state of one layer of `useLayerContext`. `choice` is known at once and drives the pickers.
+ * `layer` is null until the values of exactly that choice have loaded.
+ */
+export function useLayer({ context, inputStates }, selection) {
+  const isOnline = useIsOnline();
+  const selectionText = JSON.stringify(selection);
+  const choice = useMemo(
+    () => (selectionText ? resolveLayer(context, JSON.parse(selectionText)) : null),
+    [context, selectionText],
+  );
+  const query = useQuery(createLayerQuery(context, choice, isOnline));
 
   const source = resolveLayerSource(context, selection?.source);
   const inputState = getInputState(inputStates, source);
