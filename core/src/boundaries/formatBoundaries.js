@@ -1,6 +1,6 @@
 import { orientPolygon } from './rings.js';
 
-const XML_ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;' };
+const XML_ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
 
 /** KML colours are aabbggrr. */
 const KML_STYLE =
@@ -21,10 +21,10 @@ export function formatBoundariesAsGeoJson(fields) {
 }
 
 /** XML 1.0 cannot represent control characters, even as references. */
-function escapeXmlText(value) {
+export function escapeXmlText(value) {
   return String(value)
     .replace(/[^\u0020-\uFFFD]/g, ' ')
-    .replace(/[&<>]/g, (character) => XML_ENTITIES[character]);
+    .replace(/[&<>"]/g, (character) => XML_ENTITIES[character]);
 }
 
 function formatPlacemark(field) {
