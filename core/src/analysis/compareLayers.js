@@ -1,5 +1,7 @@
-import { extent, mean, quantile, range, tickStep } from 'd3-array';
-import { PALETTES, createFixedScale, createLayer } from '../layers/index.js';
+import { extent, mean, range } from 'd3-array';
+import { measureCells } from '../grid/index.js';
+import { RELATIVE_SCALE, createDivergingScale, createLayer } from '../layers/index.js';
+import { findSeason } from '../seasons/index.js';
 import { createUnitConverter } from '../units/convertUnit.js';
 import { getUnitDimension } from '../units/normalizeUnit.js';
 
@@ -57,16 +59,6 @@ export function compareLayers(firstLayer, secondLayer) {
   return createResult(strength, correlation);
 }
 
-/** Symmetric around zero, so the two hues always mean "less" and "more". */
-function createDifferenceScale(differences) {
-  const magnitudes = differences.filter(Number.isFinite).map(Math.abs);
-  const limit = quantile(magnitudes, 0.98) || quantile(magnitudes, 1);
-  if (!limit) return createFixedScale([], PALETTES.diverging);
-  const step = tickStep(0, limit, 4);
-  const breaks = range(-3, 4).map((multiple) => Number((multiple * step).toPrecision(12)));
-  return createFixedScale(breaks, PALETTES.diverging);
-}
-
 /** Yields in t/ha and kg/ha can be subtracted; rainfall in mm and elevation in m cannot. */
 function canSubtractUnits(firstUnit, secondUnit) {
   return (
@@ -88,6 +80,26 @@ export function createDifferenceLayer(firstLayer, secondLayer, label) {
     label,
     unit: firstLayer.unit,
     values,
-    scale: createDifferenceScale(values),
+    scale: createDivergingScale(values),
   });
+}
+
+/** Whether both layers are yields, and not known to be of one crop. */
+export function areYieldsOfDifferentCrops(field, layers) {
+  if (!layers.every(({ quantity }) => quantity?.id === 'yield')) return false;
+  const [firstKey, secondKey] = layers.map(({ period }) => {
+    const { season, harvestYear } = findSeason(field, {
+      dayKey: period.firstDayKey,
+      operationType: 'harvest',
+    });
+    return season?.cropKey ?? harvestYear;
+  });
+  return firstKey !== secondKey;
+}
+
+/** `layer` as a percentage of its own area-weighted mean. */
+export function createRelativeLayer(grid, layer) {
+  const layerMean = measureCells(grid, layer.values).mean;
+  const values = layer.values.map((value) => (layerMean > 0 ? (100 * value) / layerMean : NaN));
+  return createLayer({ ...layer, unit: '%', values, scale: RELATIVE_SCALE });
 }

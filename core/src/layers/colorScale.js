@@ -1,4 +1,4 @@
-import { range } from 'd3-array';
+import { quantile, range, tickStep } from 'd3-array';
 
 const MAX_CLASS_COUNT = 8;
 const STEP_MANTISSAS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10, 15];
@@ -85,6 +85,22 @@ export function createColorScale(values, { palette } = {}) {
   const minimumStep = finiteValues.every(Number.isInteger) ? 1 : 0;
   return createFixedScale(computeBreaks(low, high, minimumStep), palette);
 }
+
+/** Symmetric around zero, so the two hues always mean "less" and "more". */
+export function createDivergingScale(values) {
+  const magnitudes = values.filter(Number.isFinite).map(Math.abs);
+  const limit = quantile(magnitudes, 0.98) || quantile(magnitudes, 1);
+  if (!limit) return createFixedScale([], PALETTES.diverging);
+  const step = tickStep(0, limit, 4);
+  const breaks = range(-3, 4).map((multiple) => Number((multiple * step).toPrecision(12)));
+  return createFixedScale(breaks, PALETTES.diverging);
+}
+
+/** For percentages of a mean. */
+export const RELATIVE_SCALE = createFixedScale(
+  [80, 90, 95, 100, 105, 110, 120],
+  PALETTES.diverging,
+);
 
 /** A scale for values that are indexes into `categories`. Those beyond the colours share the last. */
 export function createCategoricalScale(categories, otherLabel) {

@@ -1,7 +1,9 @@
+import { range } from 'd3-array';
 import { getCellGround } from '../grid/index.js';
 import { createLayer } from '../layers/createLayer.js';
 import { defineFormat } from '../schemas/formats.js';
 import { decodeZoneCells, encodeZoneCells } from './zoneCells.js';
+import { zoneDefinitionSchema } from './zoneMapSchema.js';
 
 const ZONE_DEFINITION_FORMAT = defineFormat('zoneDefinition');
 
@@ -26,11 +28,12 @@ export function serializeZoneMap(grid, { name, inputs, zones, isHigherStronger, 
 /** A `zoneMaps` record with its zone map on `grid`, or null if this version cannot read it. */
 export function parseZoneMap(record, grid) {
   try {
-    const { inputs, zones, isHigherStronger } = ZONE_DEFINITION_FORMAT.migrateValue(
-      JSON.parse(record.definition),
+    const { inputs, zones, isHigherStronger } = zoneDefinitionSchema.validateSync(
+      ZONE_DEFINITION_FORMAT.migrateValue(JSON.parse(record.definition)),
+      { strict: true },
     );
     const zoneIndexes = decodeZoneCells(record.cells, grid);
-    const isValid = Array.isArray(inputs) && zoneIndexes.every((zoneIndex) => zones[zoneIndex]);
+    const isValid = zoneIndexes.every((zoneIndex) => zoneIndex < zones.length);
     return isValid ? { ...record, inputs, zones, isHigherStronger, zoneIndexes } : null;
   } catch {
     return null;
@@ -52,19 +55,23 @@ export function formatZoneLabel(translate, { description }, zoneIndex) {
   return translate(key, { number: zoneIndex + 1, description });
 }
 
-/** The categorical layer that draws a zone map. */
-export function createZoneLayer(translate, { name, zones, zoneIndexes }) {
-  const labels = zones.map((zone, zoneIndex) => formatZoneLabel(translate, zone, zoneIndex));
-  return createLayer({
-    label: name,
-    unit: '',
-    values: Float64Array.from(zoneIndexes),
+/** The properties of a categorical layer whose values index `classes` of `{ label, color, level }`. */
+export function describeClasses(classes) {
+  const labels = classes.map(({ label }) => label);
+  return {
     scaleType: 'categorical',
     categories: labels,
-    scale: {
-      breaks: [...zones.keys()].slice(1),
-      colors: zones.map(({ color }) => color),
-      labels,
-    },
-  });
+    levels: classes.map(({ level }) => level),
+    scale: { breaks: range(1, classes.length), colors: classes.map(({ color }) => color), labels },
+  };
+}
+
+/** The layer that draws a zone map. */
+export function createZoneLayer(translate, { name, zones, zoneIndexes }) {
+  const classes = zones.map((zone, zoneIndex) => ({
+    ...zone,
+    label: formatZoneLabel(translate, zone, zoneIndex),
+  }));
+  const values = new Float64Array(zoneIndexes);
+  return createLayer({ label: name, unit: '', values, ...describeClasses(classes) });
 }
