@@ -1,4 +1,7 @@
+import { SITE_QUANTITIES } from './siteQuantities.js';
+
 const RATE_UNITS = ['kg/ha', 'l/ha', 'seeds/ha'];
+const LABORATORY_IDS = Object.keys(SITE_QUANTITIES.laboratory);
 
 /** What machines log, by group. The keys are described in quantities.js. */
 export const MACHINE_QUANTITIES = {
@@ -220,7 +223,24 @@ export const MACHINE_QUANTITIES = {
     sampleId: {
       names: { en: 'Sample', hu: 'Minta' },
       headers:
-        /^(sample ?(id|no|number|name)?|minta ?(szam|azonosito|kod|jel)?|proben? ?(nr|nummer))$/,
+        /^((soil |client |your )?sample ?(id|no|number|name|code|ref(erence)?|point)?|(talaj)?minta ?(szama?|azonosito(ja)?|kod(ja)?|jele?|neve?|megnevezese)|proben? ?(nr|nummer))$/,
+      contextHeaders:
+        /^(id|name|(sampling )?(point|marker|zone|location|site)( (id|name|no))?|sampling area|jel|azonosito|nev|megnevezes|(talaj)?minta|((mintaveteli )?(pont|hely)|mintater|zona|jelolo)( (jele|neve|szama))?|probe)$/,
+      contextIds: LABORATORY_IDS,
+    },
+    fieldName: {
+      names: { en: 'Field', hu: 'Tábla' },
+      headers: /^sampled field$/,
+      contextHeaders:
+        /^(field|paddock|parcel(la)?|tabla|dulo|schlag) ?(name|id|no|number|ref(erence)?|neve?|jele?|szama?|azonosito(ja)?)?$/,
+      contextIds: LABORATORY_IDS,
+    },
+    sampleDepth: {
+      names: { en: 'Sampling depth', hu: 'Mintavételi mélység' },
+      headers: /^(sampl(e|ing) depth|mintaveteli? melysege?)$/,
+      contextHeaders:
+        /^((soil|upper|top|start) )?(depth|melyseg|(talaj)?reteg|szint|tiefe)( (from|top|range))?( (cm|in|inch(es)?))?$/,
+      contextIds: LABORATORY_IDS,
     },
   },
 };

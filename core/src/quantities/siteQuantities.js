@@ -8,6 +8,12 @@ function defineNutrient(en, hu, words, symbols) {
   };
 }
 
+const defineShare = (en, hu, words) => ({
+  names: { en, hu },
+  units: ['%'],
+  headers: new RegExp(`^(${words}) ?(content|tartalom|gehalt)?$`),
+});
+
 /** What describes the ground, the crop and the air, by group. The keys are in quantities.js. */
 export const SITE_QUANTITIES = {
   soil: {
@@ -51,6 +57,9 @@ export const SITE_QUANTITIES = {
     calcium: defineNutrient('Calcium', 'Kalcium', '[ck]al[cz]ium', 'ca'),
     sulfur: defineNutrient('Sulphur', 'Kén', 'sul(ph|f)ur|ken|schwefel', 's'),
     zinc: defineNutrient('Zinc', 'Cink', 'zin[ck]|cink|zn', 'zn'),
+    clay: defineShare('Clay', 'Agyag', 'clay|agyag'),
+    silt: defineShare('Silt', 'Iszap', 'silt|iszap|schluff'),
+    sand: defineShare('Sand', 'Homok', 'sand|homok'),
   },
   weather: {
     rainfall: {

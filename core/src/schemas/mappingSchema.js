@@ -152,7 +152,7 @@ export const mappingSchema = object({
   sampleFields: array(
     object({
       line: number().integer('invalidMapping').required('invalidMapping'),
-      fieldId: string().required('invalidMapping').max(128, 'invalidMapping'),
+      fieldId: string().max(128, 'invalidMapping').nullable(),
     }),
   )
     .max(MAX_CATEGORY_COUNT, 'invalidMapping')

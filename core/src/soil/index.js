@@ -1,1 +1,3 @@
 export { getEstimateKey } from './estimateProvider.js';
+export { matchSamples } from './matchSamples.js';
+export * from './samplingPlans.js';

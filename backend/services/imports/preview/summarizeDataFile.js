@@ -111,6 +111,7 @@ export function summarizeDataFile(
       })),
     missingValueCount: details.missingValueCount,
     invalidValueCount: details.invalidValueCount,
+    censoredValueCount: details.censoredValueCount,
     rejectionCounts: details.rejectionCounts,
     skippedColumnNames: details.skippedColumnNames,
     ambiguities,

@@ -1,7 +1,7 @@
 import { DATE_ORDERS } from '@barazda/core';
 import { parseDate } from './dates.js';
 import { isStandardMissingValue } from './missingValues.js';
-import { parseNumber } from './numbers.js';
+import { parseCensoredNumber, parseNumber } from './numbers.js';
 import { splitDateTime } from './times.js';
 
 /** @returns {'missing' | 'number' | 'date' | 'time' | 'text'} A date may have a time too. */
@@ -10,6 +10,7 @@ export function getCellType(cell) {
   if (!Number.isNaN(value)) return 'number';
   if (isStandardMissingValue(cell, value)) return 'missing';
   if (!/\d/.test(cell)) return 'text';
+  if (!Number.isNaN(parseCensoredNumber(cell, null))) return 'number';
   const { dateText, timeOfDayMs, offsetMs } = splitDateTime(cell);
   if (Number.isNaN(timeOfDayMs) || Number.isNaN(offsetMs)) return 'text';
   if (dateText === '') return 'time';

@@ -4,7 +4,7 @@ const [COMMA, MINUS, POINT, ZERO] = [...',-.0'].map((character) => character.cha
 const DECIMAL_PATTERN = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i;
 const GROUPED_PATTERN = /^[+-]?[1-9]\d{0,2}([.,' ])\d{3}(?:\1\d{3})*(?:(?!\1)([.,])\d+)?$/;
 const AMBIGUOUS_PATTERN = /^[+-]?[1-9]\d{0,2}([.,])\d{3}$/;
-
+const CENSORED_PATTERN = /^\s*([<≤>≥])=?(.+)$/;
 const ACCOUNTING_NEGATIVE_PATTERN = /^(?:\(([\d.,' ]+)\)|([\d.,' ]*\d)-)$/;
 
 function normalizeNumberText(text) {
@@ -53,6 +53,15 @@ export function parseNumber(cell, decimalMark) {
   }
   const value = parseFormattedNumber(cell, decimalMark);
   return Number.isFinite(value) ? value : NaN;
+}
+
+/**
+ * A result beyond a laboratory's limits, or NaN. By the usual convention, one below the detection
+ * limit ("<0,1") counts as half of it, and one above the range (">200") as the limit.
+ */
+export function parseCensoredNumber(cell, decimalMark) {
+  const match = typeof cell === 'string' && CENSORED_PATTERN.exec(cell);
+  return match ? parseNumber(match[2], decimalMark) / ('<≤'.includes(match[1]) ? 2 : 1) : NaN;
 }
 
 /** Returns the mark of a number such as "1,234", which may group thousands or start decimals. */

@@ -10,7 +10,7 @@ const findRepeatedItem = (items, getKey = (item) => item) =>
   items.find((item, index) => items.findIndex((other) => getKey(other) === getKey(item)) < index);
 
 /** Checks that the columns' roles together describe readings. */
-export function assertUsableMapping({ columns }) {
+export function assertUsableMapping({ columns }, isZoneMap) {
   const roles = columns.map(({ role }) => role);
   const hasRole = (role) => roles.includes(role);
   const repeatedRole = findRepeatedItem(
@@ -28,7 +28,8 @@ export function assertUsableMapping({ columns }) {
     });
   }
 
-  if (!hasRole('measurement') && !hasRole('value')) throw createMissingColumnError('value');
+  const valueRoles = ['measurement', 'value', ...(isZoneMap ? ['category'] : [])];
+  if (!valueRoles.some(hasRole)) throw createMissingColumnError('value');
   if (hasRole('latitude') !== hasRole('longitude')) {
     throw createMissingColumnError(hasRole('latitude') ? 'lon' : 'lat');
   }

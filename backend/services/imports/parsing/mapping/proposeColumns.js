@@ -1,4 +1,5 @@
 import { MAX_METRIC_NAME_LENGTH, MAX_UNIT_LENGTH, normalizeUnit } from '@barazda/core';
+import { proposeSampleColumns } from '../../soil/proposeSampleColumns.js';
 import { getCellType } from '../cells/cellTypes.js';
 import { truncateText } from '../cells/text.js';
 import { hasMeaning } from '../table/columnNames.js';
@@ -99,7 +100,7 @@ function makeNamesUnique(columnMappings) {
   return columnMappings;
 }
 
-/** Returns a `{ role, name, unit }` for each of the table's `columns`. */
+/** Returns a `{ role, name, unit, quantityId? }` for each of the table's `columns`. */
 export function proposeColumns(columns, referencePosition) {
   const roles = new Map();
   const assignRoles = (pairs) =>
@@ -116,6 +117,12 @@ export function proposeColumns(columns, referencePosition) {
     );
   }
   const hasPosition = listColumns('latitude', 'longitude').length > 0;
+  const sampleQuantityIds = standardRoles ? new Map() : proposeSampleColumns(columns);
+  assignRoles(
+    getUnassignedColumns()
+      .filter((column) => sampleQuantityIds.has(column))
+      .map((column) => ['category', column]),
+  );
   assignRoles(
     standardRoles ??
       proposeLongLayout(getUnassignedColumns()) ??
@@ -139,6 +146,8 @@ export function proposeColumns(columns, referencePosition) {
       role: roles.get(column) ?? 'ignore',
       name: truncateText(column.name, MAX_METRIC_NAME_LENGTH - 6) || `#${column.index + 1}`,
       unit: truncateText(normalizeUnit(column.unit), MAX_UNIT_LENGTH),
+      ...(roles.get(column) === 'category' && { quantityId: sampleQuantityIds.get(column) }),
+      ...(column.quantityId && { quantityId: column.quantityId }),
     })),
   );
 }

@@ -20,15 +20,19 @@ function proposeTableColumns(table, referencePosition) {
     : columns;
 }
 
-/** A version 1 mapping, which has no `metrics`, had to ignore label and device columns. */
+/**
+ * A version 1 mapping, which has no `metrics`, had to ignore label and device columns. No saved
+ * mapping hides the columns that say which field a sample is from.
+ */
 function selectColumns(table, { requested, saved, referencePosition }) {
-  if (requested.columns || saved?.metrics) return requested.columns ?? saved.columns;
+  if (requested.columns) return requested.columns;
   const proposedColumns = proposeTableColumns(table, referencePosition);
-  const hasNewRole = ({ role }, index) =>
-    role === 'ignore' && ['category', 'device'].includes(proposedColumns[index].role);
+  const hasNewRole = ({ role }, proposed) =>
+    ['category', 'device'].includes(proposed.role) &&
+    (proposed.quantityId || (!saved.metrics && role === 'ignore'));
   return (
     saved?.columns.map((column, index) =>
-      hasNewRole(column, index) ? proposedColumns[index] : column,
+      hasNewRole(column, proposedColumns[index]) ? proposedColumns[index] : column,
     ) ?? proposedColumns
   );
 }

@@ -101,6 +101,7 @@ export async function resolveMapping({
     fixedPosition: requested.fixedPosition ?? null,
     fixedDayKey: null,
     isMidnightEndOfDay: null,
+    ...(requested.sampleFields && { sampleFields: requested.sampleFields }),
   };
   const hasWholeDate = findRoleIndexes(columns, 'timestamp', 'year').length > 0;
   const titleDayKey =

@@ -21,12 +21,20 @@ export const hasTooManyCategories = ({ categories }) => categories?.length > MAX
 
 const getBytes = (array) => Buffer.from(array.buffer, array.byteOffset, array.byteLength);
 
+/** Samples without positions differ by their labels alone. */
+const listRowKeys = (group) =>
+  [
+    ...ROW_ARRAY_NAMES.map((name) => group[name]),
+    ...group.columns.filter(({ categories }) => categories).map(({ values }) => values),
+  ].map(getBytes);
+
 /** The metrics of a long file share their rows where they were logged together. */
 function joinGroups(groups) {
   const joinedGroups = [];
   for (const group of groups) {
+    const keys = listRowKeys(group);
     const match = joinedGroups.find((other) =>
-      ROW_ARRAY_NAMES.every((name) => getBytes(other[name]).equals(getBytes(group[name]))),
+      listRowKeys(other).every((key, index) => key.equals(keys[index])),
     );
     if (match) match.columns.push(group.columns[0]);
     else joinedGroups.push(group);
@@ -53,7 +61,7 @@ function addLabelColumns(columns, labels, rowCount) {
 }
 
 /** A column of nothing but missing-value codes stays, to mask an older import's values. */
-function selectColumns({ columns, times }, labels, { bushelWeightLb }) {
+function selectColumns({ columns, times, shapes }, labels, { bushelWeightLb }) {
   const filledColumns = columns
     .filter(
       (column) => (column.hasMissingCodes || hasValues(column)) && !hasTooManyCategories(column),
@@ -61,7 +69,7 @@ function selectColumns({ columns, times }, labels, { bushelWeightLb }) {
     .map(({ hasMissingCodes, ...column }) =>
       column.unit === BUSHEL_UNIT && bushelWeightLb ? { ...column, bushelWeightLb } : column,
     );
-  return filledColumns.some(({ categories }) => !categories)
+  return filledColumns.some(({ categories }) => !categories || shapes)
     ? addLabelColumns(filledColumns, labels, times.length)
     : [];
 }
@@ -72,12 +80,18 @@ function computeTaskKey({ times, longitudes, latitudes, operationType }, { machi
   return createHash('sha256').update(JSON.stringify(identity)).digest('hex').slice(0, 20);
 }
 
+/** Rows that were joined to a field, or one sampling of one spot, which no logger would write. */
+const isSampleDataset = ({ sampleLines, columns, times }) =>
+  Boolean(sampleLines) ||
+  (columns.some(({ quantityId }) => quantityId === 'sampleId') &&
+    times.every((timeMs) => timeMs === times[0]));
+
 /** Whether all of a device's datasets were measured over time at one spot. */
 function isOneFixedDevice(datasets, mapping) {
   const corners = datasets.filter(({ bounds }) => bounds).map(({ bounds }) => bounds.slice(0, 2));
   return (
     (!mapping.fixedDayKey || mapping.columns.some(({ role }) => role === 'time')) &&
-    datasets.every(({ isStationary }) => isStationary) &&
+    datasets.every((dataset) => dataset.isStationary && !isSampleDataset(dataset)) &&
     [0, datasets.length].includes(corners.length) &&
     corners.every((corner) => computeDistanceM(corner, corners[0]) <= MAX_DEVICE_EXTENT_M)
   );

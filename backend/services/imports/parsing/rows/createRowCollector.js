@@ -1,4 +1,5 @@
 import { MAX_IMPORT_METRICS, MAX_SENSOR_DEVICES } from '@barazda/core';
+import { max } from 'd3-array';
 import { assertDeviceCount, assertMetricCount } from '../limits.js';
 
 const ROW_ARRAY_COUNT = 3;
@@ -15,9 +16,9 @@ function growArrays(group, capacity) {
 
 /**
  * Collects the rows of one part of a table in groups, each of which becomes a dataset: one per
- * device that the file names and, in a long file, per metric.
+ * device that the file names and, in a long file, per metric. A zone map has `shapes`, one per line.
  */
-export function createRowCollector({ maxRowCount, isSingleGroup }) {
+export function createRowCollector({ maxRowCount, isSingleGroup, shapes }) {
   const groupsByColumns = new Map();
   const deviceNames = new Set();
   let group = null;
@@ -47,6 +48,7 @@ export function createRowCollector({ maxRowCount, isSingleGroup }) {
       const capacity = isSingleGroup ? maxRowCount : rowIndex * GROWTH_FACTOR || INITIAL_CAPACITY;
       growArrays(group, Math.min(capacity, maxRowCount));
     }
+    if (shapes) (group.shapes ??= []).push(shapes[row.line - 1]);
     const { arrays } = group;
     arrays[0][rowIndex] = row.timeMs;
     arrays[1][rowIndex] = row.longitude;
@@ -62,7 +64,7 @@ export function createRowCollector({ maxRowCount, isSingleGroup }) {
     const groups = [...groupsByColumns.values()].flatMap((groupsByDevice) => [
       ...groupsByDevice.values(),
     ]);
-    return groups.map(({ columns, deviceName, rowCount, arrays }) => {
+    return groups.map(({ columns, deviceName, rowCount, arrays, shapes: groupShapes }) => {
       const [times, longitudes, latitudes, ...values] = arrays.map((array) =>
         array.subarray(0, rowCount),
       );
@@ -71,6 +73,7 @@ export function createRowCollector({ maxRowCount, isSingleGroup }) {
         times,
         longitudes,
         latitudes,
+        ...(groupShapes && { shapes: groupShapes, times: times.fill(max(times)) }),
         columns: columns.map((column, index) => ({ ...column, values: values[index] })),
       };
     });

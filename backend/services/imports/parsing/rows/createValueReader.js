@@ -1,6 +1,6 @@
 import { MAX_METRIC_NAME_LENGTH, MAX_UNIT_LENGTH, getQuantity, normalizeUnit } from '@barazda/core';
 import { createMissingValueMatcher, listMissingNumbers } from '../cells/missingValues.js';
-import { parseNumber } from '../cells/numbers.js';
+import { parseCensoredNumber, parseNumber } from '../cells/numbers.js';
 import { getCellText, isEmptyCell } from '../cells/text.js';
 import { findRoleIndex, findRoleIndexes } from '../mapping/columnValues.js';
 import { findColumnDecimalMark } from '../mapping/detectDecimalMark.js';
@@ -111,10 +111,18 @@ export function createValueReader(table, mapping, row, counts) {
         counts.missingValueCount++;
         if (lookUpMetric && position === 0) rejection = { reason: 'missingValue', value: cell };
         else if (!isEmptyCell(cell)) column.hasMissingCodes = true;
-      } else if (Number.isNaN(value)) {
-        invalidCount++;
-        rejection ??= { reason: 'invalidValue', value: cell };
-      } else valueCount++;
+        continue;
+      }
+      if (Number.isNaN(value)) {
+        values[position] = parseCensoredNumber(cell, decimalMark);
+        if (Number.isNaN(values[position])) {
+          invalidCount++;
+          rejection ??= { reason: 'invalidValue', value: cell };
+          continue;
+        }
+        counts.censoredValueCount++;
+      }
+      valueCount++;
     }
     for (let position = 0; position < labelReaders.length; position++) {
       const { index, readLabel } = labelReaders[position];

@@ -46,7 +46,9 @@ function countMetrics(datasets) {
 /** Applies the mapping to every row of a file from `openDataFile`, one part at a time. */
 export async function extractDatasets({ table, mapping, missingColumn, isStandardFormat }) {
   if (missingColumn) throw createMissingColumnError(missingColumn);
-  assertUsableMapping(mapping);
+  // A zone map may have classes only.
+  const isZoneMap = table.parts.some(({ readShapes }) => readShapes);
+  assertUsableMapping(mapping, isZoneMap);
   assertReadingCount(sum(table.parts, (part) => countStoredValues(part, mapping)));
   const isSingleGroup = findRoleIndexes(mapping.columns, 'value', 'device').length === 0;
   const counts = createCellCounts();
@@ -55,7 +57,8 @@ export async function extractDatasets({ table, mapping, missingColumn, isStandar
   const skippedColumnNames = new Set();
 
   for (const part of table.parts) {
-    const collector = createRowCollector({ maxRowCount: part.rowCount, isSingleGroup });
+    const shapes = await part.readShapes?.(mapping.coordinateSystem);
+    const collector = createRowCollector({ maxRowCount: part.rowCount, isSingleGroup, shapes });
     await readPartRows({ table, part, mapping, counts }, (row, rejection) => {
       // A long file's row without a value still says that the device was logging at that time.
       if (!rejection || (rejection.reason === 'missingValue' && row.columns)) collector.addRow(row);
@@ -77,7 +80,8 @@ export async function extractDatasets({ table, mapping, missingColumn, isStandar
     datasets.push(...partDatasets);
   }
 
-  if (countMetrics(datasets) === 0) throw createNoReadingsError(tally);
+  if ((isZoneMap ? datasets.length : countMetrics(datasets)) === 0)
+    throw createNoReadingsError(tally);
   const isMachineFile = datasets.some(
     ({ taskKey, operationType }) => taskKey || MACHINE_OPERATION_TYPES.includes(operationType),
   );

@@ -36,6 +36,7 @@ function createShiftTest(table, columnMappings) {
 export const createCellCounts = () => ({
   missingValueCount: 0,
   invalidValueCount: 0,
+  censoredValueCount: 0,
   firstInvalidValue: null,
 });
 
@@ -86,7 +87,9 @@ export async function readPartRows({ table, part, counts, ...options }, visitRow
       };
     }
     if (deviceIndex >= 0) row.deviceName = getLabel(cells[deviceIndex]);
-    return readPosition(cells, row) ?? readValues(cells);
+    if (!part.getPosition) return readPosition(cells, row) ?? readValues(cells);
+    [row.longitude, row.latitude] = part.getPosition(line);
+    return readValues(cells);
   }
 
   const usedIndexes = [...mapping.columns.keys()].filter(

@@ -1,0 +1,138 @@
+import { computeInteriorPoint, getMarkerKind, getQuantity, matchSamples } from '@barazda/core';
+import { flatGroup, greatest, groups, sort, sum } from 'd3-array';
+import { isEmptyCell } from '../parsing/cells/text.js';
+import { findRoleIndex } from '../parsing/mapping/columnValues.js';
+import { getLabel } from '../parsing/rows/createLabelReader.js';
+import { joinParts } from '../parsing/table/createTable.js';
+import { hasClockTimes } from './proposeSampleColumns.js';
+
+const MAX_LISTED_GROUP_COUNT = 300;
+const MAX_LISTED_NAME_COUNT = 6;
+const NO_POSITION = [NaN, NaN];
+
+const findLabelIndexes = ({ columns }, quantityId) =>
+  [...columns.keys()].filter((index) => columns[index].quantityId === quantityId);
+
+/** Without a known laboratory quantity, only a table without dates can be told from a logger's. */
+function isLabTable(table, mapping) {
+  const { columns, fixedDayKey } = mapping;
+  const hasRole = (role) => findRoleIndex(columns, role) >= 0;
+  const isNamed = ['sampleId', 'fieldName'].some((id) => findLabelIndexes(mapping, id).length > 0);
+  if (!isNamed || table.isMachineFormat || hasRole('device')) return false;
+  const quantityGroups = columns
+    .filter(({ role }) => role === 'measurement')
+    .map(({ quantityId }) => getQuantity(quantityId)?.group);
+  const hasResults =
+    quantityGroups.includes('laboratory') ||
+    ((fixedDayKey || hasRole('value')) && !quantityGroups.some(Boolean));
+  return hasResults && !hasClockTimes(table.columns);
+}
+
+/** Of several columns that could name the samples, takes the one that matches most. */
+function matchRows(rows, mapping, fields, { isRestricted }) {
+  const listIndexes = (quantityId) => {
+    const indexes = findLabelIndexes(mapping, quantityId);
+    return indexes.length > 0 ? indexes.slice(0, 3) : [-1];
+  };
+  const candidates = listIndexes('fieldName').flatMap((fieldIndex) =>
+    listIndexes('sampleId').map((nameIndex) => {
+      const samples = rows.map((row) => ({
+        ...row,
+        name: getLabel(row.cells[nameIndex]),
+        fieldName: isRestricted ? fields[0].name : getLabel(row.cells[fieldIndex]),
+      }));
+      return matchSamples(samples, fields, mapping.sampleFields);
+    }),
+  );
+  return greatest(candidates, (samples) =>
+    sum(
+      samples,
+      ({ field, marker, choiceLine }) => Boolean(field && !choiceLine) + Boolean(marker),
+    ),
+  );
+}
+
+const createPart = (rows) => ({
+  rowCount: rows.length,
+  forEachRow: (visitRow) => rows.every(({ cells, line }) => visitRow(cells, line) !== false),
+});
+
+/** The dataset keeps a copy of its markers, so that moving or deleting them changes no result. */
+function createFieldPart([field, samples]) {
+  const markers = new Map(samples.map(({ line, marker }) => [line, marker]));
+  return {
+    ...createPart(samples),
+    getPosition: (line) =>
+      markers.get(line) ? computeInteriorPoint(markers.get(line).geometry) : NO_POSITION,
+    properties: {
+      operationType: 'soilSampling',
+      fieldReference: field && { id: field.id ?? null, name: field.name },
+      sampleLines: [...markers.keys()],
+      sampleMarkers: [...new Set(markers.values())].filter(Boolean),
+    },
+  };
+}
+
+/** What joined to what: one item per field and kind of target, with what matched nothing first. */
+function describeJoin(samples, fieldId) {
+  function getTarget({ field, marker }) {
+    if (!field) return 'unmatched';
+    if (fieldId && field.id !== fieldId) return 'otherField';
+    return marker ? getMarkerKind(marker.geometry) : 'field';
+  }
+  const items = flatGroup(
+    samples,
+    ({ choiceLine }) => choiceLine,
+    ({ field }) => field,
+    getTarget,
+  ).map(([choiceLine, field, target, members]) => ({
+    line: members[0].line,
+    choiceLine,
+    target,
+    fieldId: field?.id ?? null,
+    fieldName: field?.name ?? null,
+    nameInFile: members[0].fieldName,
+    rowCount: members.length,
+    sampleNames: members.slice(0, MAX_LISTED_NAME_COUNT).flatMap(({ name }) => name ?? []),
+  }));
+  return {
+    unmatchedCount: sum(samples, ({ field }) => !field),
+    groups: sort(items, ({ choiceLine }) => !choiceLine).slice(0, MAX_LISTED_GROUP_COUNT),
+  };
+}
+
+/**
+ * Joins a lab table's rows without coordinates to markers and fields. Returns the `table` with one
+ * part per field and its `sampleJoin` for the preview, or any other table as it is.
+ *
+ * @param {() => Promise<object[]>} targets.loadFields The fields, each with its `markers`.
+ * @param {string} [targets.fieldId] Rejects the rows that do not join to this field.
+ * @param {boolean} [targets.isRestricted] Says that all rows are those of the first field.
+ */
+export async function joinLabTable(table, mapping, targets) {
+  if (!targets || !(targets.isRestricted || isLabTable(table, mapping))) return { table };
+  const latitudeIndex = findRoleIndex(mapping.columns, 'latitude');
+  const [locatedRows, rows] = [[], []];
+  table.forEachRow((cells, line) =>
+    (isEmptyCell(cells[latitudeIndex]) ? rows : locatedRows).push({ cells: [...cells], line }),
+  );
+  if (rows.length === 0) return { table };
+
+  const { fieldId, loadFields } = targets;
+  const samples = matchRows(rows, mapping, await loadFields(), targets);
+  const rejections = samples
+    .filter(({ field }) => fieldId && field?.id !== fieldId)
+    .map(({ line, field }) => [line, field ? 'sampleOfOtherField' : 'unmatchedSample']);
+  const parts = sort(
+    groups(samples, ({ field }) => field),
+    ([field]) => !field || field.id !== fieldId,
+  ).map(createFieldPart);
+  return {
+    table: {
+      ...table,
+      ...joinParts(locatedRows.length > 0 ? [createPart(locatedRows), ...parts] : parts),
+      rejectionsByLine: new Map([...table.rejectionsByLine, ...rejections]),
+    },
+    sampleJoin: describeJoin(samples, fieldId),
+  };
+}
