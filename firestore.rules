@@ -194,6 +194,39 @@ service cloud.firestore {
       allow read: if isFieldReader(resource.data.fieldId);
     }
 
+    match /prescriptions/{prescriptionId} {
+      function isRate(rate) {
+        return rate is number && rate >= 0;
+      }
+
+      // Rules have no loops, so the caller pads the list to eight rates.
+      function areRates(rates) {
+        return isRate(rates[0]) && isRate(rates[1]) && isRate(rates[2]) && isRate(rates[3])
+          && isRate(rates[4]) && isRate(rates[5]) && isRate(rates[6]) && isRate(rates[7]);
+      }
+
+      function isValidPrescription(prescription) {
+        return isOwnRecord(prescriptionId, prescription, [
+            'seasonId', 'product', 'rateUnit', 'rates', 'flatRate', 'zoneMapName', 'zoneDefinition',
+            'zoneCells', 'untreatedAreas'
+          ])
+          && prescription.seasonId.matches('^[A-Za-z0-9_-]{1,128}_[0-9]{4}_[12]$')
+          && isString(prescription.product, 1, 100)
+          && prescription.rateUnit.matches('^((kg|l|t|seeds)/ha|(lb|gal|seeds)/ac)$')
+          && prescription.rates is list && prescription.rates.size() >= 1 && prescription.rates.size() <= 8
+          && areRates(prescription.rates.concat([0, 0, 0, 0, 0, 0, 0]))
+          && isRate(prescription.get('flatRate', 0))
+          && isString(prescription.zoneMapName, 1, 60)
+          && isString(prescription.zoneDefinition, 1, 20000)
+          && isString(prescription.zoneCells, 1, 400000)
+          && isOptionalString(prescription, 'untreatedAreas', 200000);
+      }
+
+      allow read: if isFieldReader(resource.data.fieldId);
+      allow get: if isUnusedRecordId(prescriptionId);
+      allow create, update: if isValidPrescription(request.resource.data);
+    }
+
     match /markers/{markerId} {
       function isValidMarker(marker) {
         return isOwnRecord(markerId, marker, ['kind', 'geometry', 'name', 'note'])

@@ -10,6 +10,7 @@ import {
   MAX_ZONE_CELLS_LENGTH,
   MAX_ZONE_DEFINITION_LENGTH,
   MAX_ZONE_MAP_NAME_LENGTH,
+  PRESCRIPTION_LIMITS,
   createRecordDocument,
   createRecordIdentity,
   createRecordVersion,
@@ -37,6 +38,15 @@ export const buildMarker = createBuilder('markers', {
 });
 
 export const RECORD_BUILDERS = {
+  prescriptions: createBuilder('prescriptions', {
+    seasonId: 'field_2027_1',
+    product: 'Lime',
+    rateUnit: 'kg/ha',
+    rates: [3000, 0],
+    zoneMapName: 'pH',
+    zoneDefinition: '{}',
+    zoneCells: '{}',
+  }),
   zoneMaps: createBuilder('zoneMaps', { name: 'Lime', definition: '{}', cells: '{}' }),
   events: buildEntry,
   markers: buildMarker,
@@ -56,6 +66,14 @@ const createText = (length) => 'ő'.repeat(length);
 
 /** Changes at the limits, which both the rules and `updateRecordAsFieldOwner` must accept. */
 export const LIMIT_CHANGES = {
+  prescriptions: {
+    product: createText(PRESCRIPTION_LIMITS.productLength),
+    rateUnit: 'seeds/ac',
+    rates: Array(PRESCRIPTION_LIMITS.zoneCount).fill(32_375.125),
+    flatRate: 0,
+    zoneCells: '0'.repeat(MAX_ZONE_CELLS_LENGTH),
+    untreatedAreas: '0'.repeat(PRESCRIPTION_LIMITS.untreatedAreasLength),
+  },
   zoneMaps: {
     name: createText(MAX_ZONE_MAP_NAME_LENGTH),
     definition: 'a'.repeat(MAX_ZONE_DEFINITION_LENGTH),
@@ -97,6 +115,21 @@ const INVALID_RECORD_CHANGES = {
 
 /** Changes that both the rules and `updateRecordAsFieldOwner` must refuse. */
 export const INVALID_CHANGES = {
+  prescriptions: {
+    ...INVALID_RECORD_CHANGES,
+    'a malformed seasonId': { seasonId: '2027' },
+    'an empty product': { product: '' },
+    'a long product': { product: createText(PRESCRIPTION_LIMITS.productLength + 1) },
+    'an unknown rateUnit': { rateUnit: 'kg' },
+    'no rates': { rates: [] },
+    'a negative rate': { rates: [100, -1] },
+    'a rate as text': { rates: ['100'] },
+    'too many rates': { rates: Array(PRESCRIPTION_LIMITS.zoneCount + 1).fill(1) },
+    'a negative flatRate': { flatRate: -1 },
+    'long untreatedAreas': {
+      untreatedAreas: '0'.repeat(PRESCRIPTION_LIMITS.untreatedAreasLength + 1),
+    },
+  },
   zoneMaps: {
     ...INVALID_RECORD_CHANGES,
     'an empty name': { name: '' },

@@ -1,4 +1,5 @@
 import { findMetric } from '../datasets/index.js';
+import { prescriptionProvider } from '../prescriptions/prescriptionProvider.js';
 import { getQuantity } from '../quantities/index.js';
 import { getDisplayConversion } from '../units/index.js';
 import { PALETTES, createCategoricalScale } from './colorScale.js';
@@ -19,6 +20,7 @@ export const LAYER_PROVIDERS = [
   { id: 'sensor', source: 'sensor', ...sensorProvider },
   { id: 'machine', source: 'machine', ...machineProvider },
   { id: 'entries', source: 'entries', ...entriesProvider },
+  { id: 'prescriptions', source: 'maps', ...prescriptionProvider },
 ];
 
 const UNTRANSLATED = { translate: (key) => key, language: 'en', unitSystem: 'metric' };

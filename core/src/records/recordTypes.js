@@ -76,6 +76,23 @@ export const RECORD_TYPES = {
   weatherAreas: { parent: 'user', parentKey: 'ownerId' },
   // Leases and the count of provider calls, without personal data.
   weatherRequests: {},
+  prescriptions: {
+    parent: 'field',
+    parentKey: 'fieldId',
+    hasAuthor: true,
+    contentKeys: [
+      'seasonId',
+      'product',
+      'rateUnit',
+      'rates',
+      'flatRate',
+      'zoneMapName',
+      'zoneDefinition',
+      'zoneCells',
+      'untreatedAreas',
+    ],
+    keyGroups: [['rates', 'rateUnit', 'flatRate']],
+  },
 };
 
 /** The rows of `RECORD_TYPES` that satisfy `predicate`, each with its `collectionName`. */

@@ -12,6 +12,7 @@ import { RECORD_TYPES } from '../records/recordTypes.js';
 import { seasonRecordSchema } from '../seasons/seasonSchema.js';
 import { treatmentSchema } from './treatmentSchema.js';
 import { zoneMapSchema } from '../zones/zoneMapSchema.js';
+import { prescriptionSchema } from '../prescriptions/prescriptionSchema.js';
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const MAX_OCCURRED_AT_MS = Date.UTC(2100, 0, 1);
@@ -57,6 +58,7 @@ export const entryDetailsSchema = object({
 export const recordContentSchemas = {
   cleaningSettings: cleaningSettingsSchema,
   seasons: seasonRecordSchema,
+  prescriptions: prescriptionSchema,
   zoneMaps: zoneMapSchema,
   markers: markerDetailsSchema.shape({
     geometry: string()

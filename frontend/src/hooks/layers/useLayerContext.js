@@ -5,6 +5,7 @@ import { getFieldGrid } from '../../services/fields/fieldList';
 import { createSummaryStore } from '../../services/layers/createSummaryStore';
 import { createChunkLoader } from '../../services/readings/createChunkStore';
 import { useOperationInputs } from '../operations/useOperationInputs';
+import { usePrescriptions } from '../prescriptions/usePrescriptions';
 import { useMetricCatalog } from '../readings/useMetricCatalog';
 import { useLocatedEntries } from '../records/useLocatedEntries';
 import { usePreferences } from '../usePreferences';
@@ -27,11 +28,13 @@ export function useLayerContext(field, sources = LAYER_SOURCES) {
     weather: useWeather(field, { isEnabled: isNeeded('weather') }),
     entries: useLocatedEntries(field.id, isNeeded('entries')),
     operations: useOperationInputs(field.id, sources.length > 0),
+    prescriptions: usePrescriptions(field, isNeeded('prescriptions')),
   };
   const { catalog } = inputStates.catalog;
   const { days, todayKey } = inputStates.weather;
   const { entries } = inputStates.entries;
   const { harvestEntries, cleaningSettings } = inputStates.operations;
+  const { prescriptions } = inputStates.prescriptions;
 
   const context = useMemo(
     () =>
@@ -44,6 +47,7 @@ export function useLayerContext(field, sources = LAYER_SOURCES) {
         entries,
         harvestEntries,
         cleaningSettings,
+        prescriptions,
         loadChunk: createChunkLoader(session, field.id),
         loadSummary: session.getService(createSummaryStore).loadSummary,
       }),
@@ -58,6 +62,7 @@ export function useLayerContext(field, sources = LAYER_SOURCES) {
       entries,
       harvestEntries,
       cleaningSettings,
+      prescriptions,
       session,
     ],
   );

@@ -16,6 +16,7 @@ import {
   writeReadingFiles,
 } from '@barazda/core';
 import { sum } from 'd3-array';
+import { writePrescription, writeYearPrescriptions } from '../prescriptions/writePrescriptions';
 import { loadChildDocuments, loadEventPhoto, loadFieldRecords } from './loadFieldRecords';
 
 /** A workbook's rows are sorted in memory, so the next field starts another after this many. */
@@ -207,5 +208,7 @@ export const EXPORT_WRITERS = {
   geometry: writeGeometry,
   cellValues: writeCellValues,
   readings: writeReadings,
+  prescription: writePrescription,
+  yearPrescriptions: writeYearPrescriptions,
   everything: writeEverything,
 };
