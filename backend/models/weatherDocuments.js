@@ -1,8 +1,36 @@
-import { HOUR_MS, DOCUMENT_FORMAT, buildWeatherEvent, getDayRange } from '@barazda/core';
+import { createHash } from 'node:crypto';
+import { gunzipSync, gzipSync } from 'node:zlib';
+
+import {
+  HOUR_MS,
+  DOCUMENT_FORMAT,
+  buildWeatherEvent,
+  getDayRange,
+  getWeatherAreaKey,
+} from '@barazda/core';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { collections } from './collections.js';
 import { writeUnlessFieldDeleted } from './writeUnlessFieldDeleted.js';
+
+export const getAreaId = (field) =>
+  createHash('sha256').update(getWeatherAreaKey(field)).digest('hex');
+
+/** Returns the weather that `field` shares with its neighbours, or null. */
+export async function readAreaWeather(field) {
+  const area = await collections.weatherAreas().doc(getAreaId(field)).get();
+  return area.exists ? JSON.parse(gunzipSync(area.get('payload'))) : null;
+}
+
+export function writeAreaWeather(field, weather) {
+  const area = { ownerId: field.ownerId, payload: gzipSync(JSON.stringify(weather)) };
+  return writeUnlessFieldDeleted(field.id, (transaction) => {
+    transaction.set(
+      collections.weatherAreas().doc(getAreaId(field)),
+      DOCUMENT_FORMAT.addVersion(area),
+    );
+  });
+}
 
 /** Returns the field's weather cache with `fetchedAt` in epoch milliseconds, or null. */
 export async function readWeatherCache(fieldId) {

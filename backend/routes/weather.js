@@ -3,6 +3,7 @@ import { object } from 'yup';
 import { createCallable } from '../middleware/createCallable.js';
 import { createHttpsError } from '../middleware/createHttpsError.js';
 import { documentIdSchema } from '../middleware/documentIdSchema.js';
+import { fieldIdsSchema, loadReadableFields } from '../middleware/loadReadableFields.js';
 import { requireFieldRole } from '../middleware/requireFieldRole.js';
 import { createWeatherService } from '../services/weather/createWeatherService.js';
 
@@ -12,7 +13,7 @@ export function createWeatherRoutes({ weatherProvider }) {
   const refreshWeather = createCallable(
     { schema: object({ fieldId: documentIdSchema }), requestQuota: 'weatherRefreshes' },
     async ({ data, caller }) => {
-      const field = await requireFieldRole(caller, data.fieldId, 'member');
+      const field = await requireFieldRole(caller, data.fieldId, 'viewer');
       const { cache, failureReason } = await weatherService.refreshFieldWeather(field);
       if (!cache) {
         const code = weatherProvider ? 'unavailable' : 'failed-precondition';
@@ -27,5 +28,11 @@ export function createWeatherRoutes({ weatherProvider }) {
     },
   );
 
-  return { refreshWeather };
+  const refreshFarmWeather = createCallable(
+    { schema: fieldIdsSchema, requestQuota: 'weatherRefreshes' },
+    async ({ data, caller }) =>
+      weatherService.refreshFarmWeather(await loadReadableFields(caller, data.fieldIds)),
+  );
+
+  return { refreshWeather, refreshFarmWeather };
 }

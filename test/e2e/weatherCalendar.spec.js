@@ -1,6 +1,7 @@
 import { HOUR_MS, addDaysToKey, computeCentroid, getDayKey, getDayRange } from '@barazda/core';
 import { writeWeather } from '../../backend/models/weatherDocuments.js';
-import { fetchFieldWeather } from '../../backend/services/weather/fetchFieldWeather.js';
+import { fetchAreaWeather } from '../../backend/services/weather/fetchAreaWeather.js';
+import { mergeFieldWeather } from '../../backend/services/weather/mergeWeather.js';
 import { createFakeWeatherProvider } from '../fakes/createFakeWeatherProvider.js';
 import { createTestUser } from '../support/index.js';
 import { createWeatherTestField } from '../support/weather.js';
@@ -53,13 +54,13 @@ test('after weeks, an expired forecast is labelled and the calendar completes it
   const { startMs, endMs } = getDayRange(fetchDayKey, TIME_ZONE);
   const position = computeCentroid(field.boundary);
   const storedField = { id: field.fieldId, timeZone: TIME_ZONE };
-  const { cache, eventDays } = await fetchFieldWeather({
-    field: storedField,
+  const weather = await fetchAreaWeather({
+    timeZone: TIME_ZONE,
     position,
     weatherProvider: { ...weatherProvider, maxPastDayCount: 7 },
     nowMs: startMs + HOUR_MS / 2,
   });
-  await writeWeather({ field: storedField, cache, eventDays });
+  await writeWeather({ field: storedField, ...mergeFieldWeather(null, weather) });
 
   const hours = await weatherProvider.fetchHourlyWeather({
     longitude: position[0],

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { before, describe, it } from 'node:test';
+import { beforeEach, describe, it } from 'node:test';
 
 import { DAY_MS, addDaysToKey, getDayKey, getDayRange } from '@barazda/core';
 
@@ -39,7 +39,8 @@ function listEventIds(fieldId, fetchedAt, dayCount) {
 
 describe('refreshWeather', () => {
   let owner;
-  before(async () => {
+  // Fields of one owner could share an area, and with it their weather.
+  beforeEach(async () => {
     owner = await createTestUser();
   });
 

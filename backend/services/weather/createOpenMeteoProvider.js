@@ -1,6 +1,18 @@
+import { DAY_MS, HOUR_MS } from '@barazda/core';
+
 import { HOURLY_VARIABLES, parseOpenMeteoResponse } from './parseOpenMeteoResponse.js';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
+
+/** The limits of the free plan. A request counts as one call for each two weeks that it spans. */
+const FREE_CALL_LIMITS = {
+  dayCountPerCall: 14,
+  windows: [
+    { durationMs: 60_000, maxCallCount: 600 },
+    { durationMs: HOUR_MS, maxCallCount: 5_000 },
+    { durationMs: DAY_MS, maxCallCount: 10_000 },
+  ],
+};
 
 function formatUtcDate(time) {
   return new Date(time).toISOString().slice(0, 10);
@@ -36,6 +48,7 @@ export function createOpenMeteoProvider({ apiUrl, apiKey, timeoutMs = DEFAULT_TI
     attribution: 'Weather data by Open-Meteo.com',
     attributionUrl: 'https://open-meteo.com/',
     maxPastDayCount: 92,
+    callLimits: apiKey ? null : FREE_CALL_LIMITS,
 
     /** Resolves to the hours of every UTC day from `startTime` to `endTime` (ISO 8601). */
     async fetchHourlyWeather({ latitude, longitude, startTime, endTime }) {

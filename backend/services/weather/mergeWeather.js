@@ -1,9 +1,14 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { HOUR_MS, hasForecast } from '@barazda/core';
 
 const MEASUREMENT_KEYS = ['tempC', 'precipMm', 'windMs', 'windGustMs', 'humidityPct'];
 /** Spray and frost decisions rest on these hours, so old values must not pass for new ones there. */
 const DECISION_HORIZON_MS = 48 * HOUR_MS;
 const MIN_RENEWED_SHARE = 0.9;
+const MAX_FIELD_HOUR_COUNT = 15 * 24;
+/** Longer than a winter crop's season from sowing to harvest. */
+export const MAX_DAY_COUNT = 400;
 
 const fillMissingValues = (fetched, stored) => ({
   ...stored,
@@ -65,4 +70,18 @@ export function mergeWeatherDays(storedDays, fetchedDays) {
     }
   }
   return [...daysByKey.keys()].sort().map((dayKey) => daysByKey.get(dayKey));
+}
+
+/** A field's next `cache` from its area's weather, and the `eventDays` whose Events are outdated. */
+export function mergeFieldWeather(previousCache, areaWeather) {
+  const storedDays = previousCache?.days ?? [];
+  const days = mergeWeatherDays(storedDays, areaWeather.days);
+  const writtenDays = new Map(
+    previousCache?.hasEventPerDay ? storedDays.map((day) => [day.dayKey, day]) : [],
+  );
+  const hours = areaWeather.hours.slice(-MAX_FIELD_HOUR_COUNT);
+  return {
+    cache: { ...areaWeather, hours, days: days.slice(-MAX_DAY_COUNT), hasEventPerDay: true },
+    eventDays: days.filter((day) => !isDeepStrictEqual(day, writtenDays.get(day.dayKey))),
+  };
 }

@@ -2,16 +2,18 @@ import assert from 'node:assert/strict';
 import { describe, it, mock } from 'node:test';
 
 import { createFakeWeatherProvider } from '../../../test/fakes/createFakeWeatherProvider.js';
-import { fetchFieldWeather } from './fetchFieldWeather.js';
+import { fetchAreaWeather } from './fetchAreaWeather.js';
+import { mergeFieldWeather } from './mergeWeather.js';
 
-function fetchWeatherAt(time, previousCache, weatherProvider = createFakeWeatherProvider()) {
-  return fetchFieldWeather({
-    field: { timeZone: 'Europe/Budapest' },
+async function fetchWeatherAt(time, previous, weatherProvider = createFakeWeatherProvider()) {
+  const { fetchId, ...weather } = await fetchAreaWeather({
     position: [20.2, 47.1],
-    previousCache,
+    timeZone: 'Europe/Budapest',
+    previous,
     weatherProvider,
     nowMs: Date.parse(time),
   });
+  return mergeFieldWeather(previous, weather);
 }
 
 const EMPTY_VALUES = {
@@ -38,7 +40,7 @@ const overrideHours =
   (hours) =>
     hours.map((hour) => (matchesTime(hour.time) ? { ...hour, ...values } : hour));
 
-describe('fetchFieldWeather', () => {
+describe('fetchAreaWeather', () => {
   it("rewrites today's summary until the day ends", async () => {
     const morning = await fetchWeatherAt('2026-05-10T06:30:00Z', null);
     const nextDay = await fetchWeatherAt('2026-05-10T22:30:00Z', morning.cache);
@@ -102,7 +104,7 @@ describe('fetchFieldWeather', () => {
   });
 });
 
-describe('fetchFieldWeather with a faulty response', () => {
+describe('fetchAreaWeather with a faulty response', () => {
   const STORED_TIME = '2026-05-10T06:10:00Z';
   const NOW_TIME = '2026-05-10T07:20:00Z';
   const truncateHours = (endTime) => (hours) => hours.filter(({ time }) => time < endTime);

@@ -1,0 +1,38 @@
+import { randomUUID } from 'node:crypto';
+import { createLocalFrame } from '@barazda/core';
+import { range } from 'd3-array';
+import { TEST_CENTER, createRectangle, getAdminDatabase } from './index.js';
+
+const COLUMN_COUNT = 20;
+
+/** Writes `fieldCount` fields of 12 ha, `spacingM` apart, without their grids and memberships. */
+export async function seedFarmFields(
+  owner,
+  { fieldCount = 300, spacingM = 600, members = [] } = {},
+) {
+  const database = getAdminDatabase();
+  const frame = createLocalFrame(TEST_CENTER);
+  const batch = database.batch();
+  const fields = range(fieldCount).map((index) => {
+    const center = frame.toPosition([
+      (index % COLUMN_COUNT) * spacingM,
+      Math.floor(index / COLUMN_COUNT) * spacingM,
+    ]);
+    const boundary = createRectangle({ center, widthM: 400, heightM: 300 });
+    const field = { name: `Field ${index + 1}`, ownerId: owner.uid, timeZone: 'Europe/Budapest' };
+    const id = randomUUID();
+    batch.create(database.doc(`fields/${id}`), {
+      ...field,
+      boundary: JSON.stringify(boundary),
+      memberIds: [owner, ...members].map((user) => user.uid),
+      areaHa: 12,
+      cellSizeM: 25,
+      lastEventAt: null,
+      deleted: false,
+      schemaVersion: 1,
+    });
+    return { ...field, id, boundary };
+  });
+  await batch.commit();
+  return fields;
+}
