@@ -1,7 +1,7 @@
 import { computeInteriorPoint } from '../geometry/index.js';
 import { findSeason } from '../seasons/index.js';
 import { getDayKey } from '../time/index.js';
-import { computeProductAmounts } from './computeProductAmounts.js';
+import { computeProductAmounts } from '../jobs/products.js';
 import { createWorkbook } from './createWorkbook.js';
 import { createColumnFactories, listRecordRows, roundValue } from './sheetColumns.js';
 

@@ -1,4 +1,3 @@
-export * from './computeProductAmounts.js';
 export { encodeJson } from './contentStreams.js';
 export * from './createCellValuesWorkbook.js';
 export * from './createExportWriter.js';

@@ -5,9 +5,10 @@ import { strFromU8, unzipSync } from 'fflate';
 
 import { readSheetRecords } from '../../../test/support/readSheetRecords.js';
 import { containsPosition, createPolygon } from '../geometry/index.js';
+import { computeProductAmounts } from '../jobs/index.js';
 import { locateEntries } from '../records/index.js';
 import { DOSE_UNITS } from '../schemas/index.js';
-import { computeProductAmounts, createRecordsWorkbook, createSprayDiary } from './index.js';
+import { createRecordsWorkbook, createSprayDiary } from './index.js';
 
 const METRIC = { translate: (key) => key.split('.').at(-1), unitSystem: 'metric' };
 const IMPERIAL = { ...METRIC, unitSystem: 'imperial' };

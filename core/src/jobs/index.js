@@ -1,1 +1,3 @@
-export {};
+export * from './jobTypes.js';
+export * from './plans.js';
+export * from './products.js';

@@ -1,5 +1,5 @@
 // More than the edits that one queue item can hold, which is one per key.
-const MAX_EDIT_ID_COUNT = 20;
+const MAX_EDIT_ID_COUNT = 30;
 
 function parseEditLog(json) {
   try {

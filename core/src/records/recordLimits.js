@@ -9,3 +9,5 @@ export const MAX_PHOTO_SIZE_PX = 1600;
 export const MAX_PHOTO_BASE64_LENGTH = 900_000;
 /** How far `updatedAt` may be ahead of the server's clock. */
 export const MAX_CLOCK_SKEW_MS = 24 * 60 * 60 * 1000;
+/** The rules may read ten documents for a query: the account's tombstone, and one per field. */
+export const MAX_QUERY_FIELD_COUNT = 9;

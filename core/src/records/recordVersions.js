@@ -2,7 +2,15 @@ import { DOCUMENT_FORMAT } from '../schemas/formats.js';
 import { MAX_AUTHOR_NAME_LENGTH } from './recordLimits.js';
 import { RECORD_TYPES } from './recordTypes.js';
 
-const IDENTITY_KEYS = ['id', 'fieldId', 'source', 'createdBy', 'createdByName', 'createdAt'];
+const IDENTITY_KEYS = [
+  'id',
+  'fieldId',
+  'jobId',
+  'source',
+  'createdBy',
+  'createdByName',
+  'createdAt',
+];
 
 function pickPresentValues(object, keys) {
   const entries = keys.map((key) => [key, object[key] ?? '']);

@@ -7,6 +7,9 @@ import { SLOW_SYNC_MS } from '../sync/useSyncSummary';
 import { useDialog } from '../useDialog';
 import { useSession } from '../useSession';
 
+/** Stands in for the field of a record that belongs to the user, such as a saved mix. */
+const NO_FIELD = { timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone };
+
 /** Calls `showMessage` with a translation key. It says "saved" only once the server has said so. */
 async function reportOutcome(session, item, showMessage) {
   const action = getItemChanges(item).deleted ? 'deleted' : 'saved';
@@ -23,7 +26,7 @@ async function reportOutcome(session, item, showMessage) {
 }
 
 /** The actions of `createRecordActions` for `field`. Each write reports its outcome in a toast. */
-export function useRecordActions(field) {
+export function useRecordActions(field = NO_FIELD) {
   const session = useSession();
   const { t } = useTranslation();
   const { showToast } = useDialog();

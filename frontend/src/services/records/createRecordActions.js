@@ -71,7 +71,7 @@ export function createRecordActions(session, field, { onQueued, failureReason } 
   }
 
   async function saveRecord(collectionName, content, base, photoBase64) {
-    const previous = base ?? createIdentity(collectionName);
+    const previous = base ?? { ...createIdentity(collectionName), jobId: content.jobId };
     const changes = computeRecordChanges(collectionName, previous, content);
     if (photoBase64) changes.photoUrl = getPhotoPath(previous.id);
     const changedContent = setRecordValues(previous, changes);
@@ -112,6 +112,6 @@ export function createRecordActions(session, field, { onQueued, failureReason } 
     },
 
     canModify: ({ source = 'user', createdBy }) =>
-      source === 'user' && (createdBy === user.uid || field.ownerId === user.uid),
+      field.canEdit && source === 'user' && (createdBy === user.uid || field.ownerId === user.uid),
   };
 }

@@ -24,6 +24,10 @@ function mergeServerRecords(records, serverRecords, isCovered) {
   return hasChanged || merged.length !== records.length ? merged : records;
 }
 
+/** Without `fieldId`, the records are the user's own, such as saved mixes. */
+export const getRecordsCacheKey = (fieldId, name) =>
+  fieldId ? getFieldCacheKey(fieldId, name) : `records/${name}`;
+
 const EMPTY_COPY = { records: [], fetchedFilters: [] };
 
 function parseStoredCopy(stored) {
@@ -44,7 +48,7 @@ function truncateEvents({ records, fetchedFilters }) {
 }
 
 function createRecordSet(cache, collectionName, fieldId) {
-  const cacheKey = getFieldCacheKey(fieldId, collectionName);
+  const cacheKey = getRecordsCacheKey(fieldId, collectionName);
   const store = createStore({ data: [], fetchedFilters: [], status: 'loading' });
   const isRestored = () => store.getState().status === 'ready';
   const publishCopy = ({ records, fetchedFilters }) =>
@@ -94,7 +98,7 @@ export function createRecordStore(session) {
   const recordSets = new Map();
 
   function getRecordSet(collectionName, fieldId) {
-    const key = getFieldCacheKey(fieldId, collectionName);
+    const key = getRecordsCacheKey(fieldId, collectionName);
     if (!recordSets.has(key)) recordSets.set(key, createRecordSet(cache, collectionName, fieldId));
     return recordSets.get(key);
   }

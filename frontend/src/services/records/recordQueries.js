@@ -1,3 +1,4 @@
+import { RECORD_TYPES } from '@barazda/core';
 import {
   collection,
   documentId,
@@ -8,9 +9,12 @@ import {
   where,
 } from 'firebase/firestore';
 
-/** A field's records with their tombstones: a deleted marker still names its entries. */
-export const createCollectionQuery = (firestore, collectionName, fieldId) =>
-  query(collection(firestore, collectionName), where('fieldId', '==', fieldId));
+/** A field's or user's records with their tombstones: a deleted marker still names its entries. */
+export const createCollectionQuery = (firestore, collectionName, parentId) =>
+  query(
+    collection(firestore, collectionName),
+    where(RECORD_TYPES[collectionName].parentKey, '==', parentId),
+  );
 
 /** The query for a filter of `matchesEventFilter`, with an optional `pageSize`. */
 export function createEventQuery(firestore, fieldId, filter) {

@@ -1,8 +1,7 @@
 import { compareEvents, matchesEventFilter } from '@barazda/core';
-import { getFieldCacheKey } from '../cache/storageKeys';
 import { getLiveDocument, getLiveQuery } from '../firestore/liveSources';
 import { loadDocuments } from '../firestore/loadFromServer';
-import { createRecordStore } from './createRecordStore';
+import { createRecordStore, getRecordsCacheKey } from './createRecordStore';
 import { startFilterAfter } from './fetchedFilters';
 import { parseRecord } from './parseRecord';
 import { createEventQuery, createCollectionQuery } from './recordQueries';
@@ -10,7 +9,7 @@ import { createEventQuery, createCollectionQuery } from './recordQueries';
 /* These sources feed the record store, which holds the stored copy for all of them. */
 
 const createOptions = (fieldId, name) => ({
-  cacheKey: getFieldCacheKey(fieldId, `listeners/${name}`),
+  cacheKey: getRecordsCacheKey(fieldId, `listeners/${name}`),
   isPersisted: false,
   parse: parseRecord,
 });
@@ -26,12 +25,13 @@ function storeEvents(session, fieldId, filter, events) {
     .applyQueryResult('events', fieldId, events, { isCovered, fetchedFilter });
 }
 
-/** For a collection that is small enough to be held whole. */
+/** For a collection that is small enough to be held whole: a field's, or else the user's. */
 export function getCollectionSource(session, collectionName, fieldId) {
   const scope = { isCovered: () => true, fetchedFilter: {} };
   return getLiveQuery(session, {
     ...createOptions(fieldId, collectionName),
-    createQuery: (firestore) => createCollectionQuery(firestore, collectionName, fieldId),
+    createQuery: (firestore) =>
+      createCollectionQuery(firestore, collectionName, fieldId ?? session.user.uid),
     onServerData: (records) =>
       session
         .getService(createRecordStore)

@@ -22,7 +22,7 @@ import {
 
 // A key that was added after version 1 is unknown to its items, not removed by them.
 const VERSION_1_KEY_PATTERN =
-  /^(kind|geometry|name|note|category|occurredAt|text|cellId|position|markerId|treatment)\b/;
+  /^(kind|geometry|name|note|category|occurredAt|text|cellId|position|markerId|treatment\.(product|authorisationNumber|dose|doseUnit|areaHa|crop|eppoCode|growthStage))$/;
 
 /** Version 1 held whole records, so its edit changes every key, except that it removes no photo. */
 function convertRecordToEdits({ isEdit, ...item }) {
