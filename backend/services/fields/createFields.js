@@ -4,6 +4,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { runAccountTransaction } from '../../middleware/runAccountTransaction.js';
 import { collections } from '../../models/collections.js';
 import { buildMembership, getOwnerMembershipReference } from '../../models/membership.js';
+import { queryTeamGrants, writeGrantedInvitations } from '../members/teamGrants.js';
 import { buildCropChanges } from '../seasons/editSeason.js';
 import { buildFieldDocuments } from './buildFieldDocuments.js';
 
@@ -78,10 +79,15 @@ export async function createFields(caller, requests) {
 
   return runAccountTransaction(caller, async (transaction, chargeQuota) => {
     const targets = await readTargets(transaction, caller.uid, keys);
-    chargeQuota({ fields: targets.filter((target) => !target.exists).length });
+    const grants = (await transaction.get(queryTeamGrants(caller.uid))).docs;
+    const newFieldCount = targets.filter((target) => !target.exists).length;
+    chargeQuota({ fields: newFieldCount, invitations: newFieldCount * grants.length });
     const results = targets.map((target, index) => {
       const draft = draftsByKey.get(keys[index]);
-      if (!target.exists) writeField(transaction, caller, target.id, draft);
+      if (!target.exists) {
+        writeField(transaction, caller, target.id, draft);
+        writeGrantedInvitations(transaction, grants, target.id);
+      }
       const { areaHa, cellCount } = target.data() ?? draft.fieldData;
       return { fieldId: target.id, areaHa, cellCount, isExisting: target.exists };
     });
