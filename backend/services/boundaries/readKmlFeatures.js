@@ -1,6 +1,7 @@
 import { BYTES_PER_MEGABYTE, DomainError } from '@barazda/core';
 import { kml } from '@tmcw/togeojson';
 import { DOMParser } from '@xmldom/xmldom';
+import { range } from 'd3-array';
 import { assertUnpackedSize, decodeXml, scanXml } from '../files/index.js';
 
 /** ArcGIS uses these prefixes without declaring them, and Google Earth accepts that. */
@@ -12,6 +13,8 @@ const IMPLICIT_NAMESPACES = {
 const MAX_KML_BYTES = 50 * BYTES_PER_MEGABYTE;
 /** An element or attribute takes about a kilobyte in the DOM. */
 const MAX_NODE_COUNT = 200_000;
+const PLACEMARK_BATCH_SIZE = 100;
+const DESCRIPTION_ROW_PATTERN = /<t[dh]>([^<]+)<\/t[dh]>\s*<td>([^<]*)<\/td>\s*<\/tr>/gi;
 const STYLE_PROPERTY_PATTERN = /^(style[A-Z]|(stroke|fill|icon)(-|$)|label-|visibility$|open$)/;
 
 /** togeojson splits at any whitespace, even after a comma, and drops tuples that it cannot read. */
@@ -31,11 +34,8 @@ function normalizeCoordinates(text) {
 }
 
 function parseDocument(text) {
-  // togeojson matches unprefixed tag names only.
-  const prefix = /<(\w+):kml\b/.exec(text)?.[1];
-  const source = prefix ? text.replace(new RegExp(`(</?)${prefix}:`, 'g'), '$1') : text;
   const parser = new DOMParser({ xmlns: IMPLICIT_NAMESPACES, onError: () => {} });
-  const document = parser.parseFromString(source, 'text/xml');
+  const document = parser.parseFromString(text, 'text/xml');
   for (const element of Array.from(document.getElementsByTagName('coordinates'))) {
     element.textContent = normalizeCoordinates(element.textContent);
   }
@@ -79,11 +79,9 @@ function assertDocumentSize(text, countShapes) {
   });
 }
 
-export function readKmlFeatures({ entry }, countShapes) {
-  assertUnpackedSize(entry.size, MAX_KML_BYTES);
-  const text = decodeXml(entry);
+function readFeatures(text, countShapes) {
   assertDocumentSize(text, countShapes);
-  const features = parseFeatures(text)
+  return parseFeatures(text)
     .filter(({ properties }) => properties['@geometry-type'] !== 'groundoverlay')
     .map(({ geometry, properties }) => ({
       geometry,
@@ -91,5 +89,44 @@ export function readKmlFeatures({ entry }, countShapes) {
         Object.entries(properties).filter(([key]) => !STYLE_PROPERTY_PATTERN.test(key)),
       ),
     }));
-  return { features, declaration: 'EPSG:4326' };
+}
+
+function readText({ entry }) {
+  assertUnpackedSize(entry.size, MAX_KML_BYTES);
+  const text = decodeXml(entry);
+  // togeojson matches unprefixed tag names only.
+  const prefix = /<(\w+):kml\b/.exec(text)?.[1];
+  return prefix ? text.replace(new RegExp(`(</?)${prefix}:`, 'g'), '$1') : text;
+}
+
+export function readKmlFeatures(unit, countShapes) {
+  return { features: readFeatures(readText(unit), countShapes), declaration: 'EPSG:4326' };
+}
+
+/** ArcGIS exports the attributes only as an HTML table in the description. */
+function readDescriptionTable({ description }) {
+  const rows = String(description?.value ?? description).matchAll(DESCRIPTION_ROW_PATTERN);
+  return Object.fromEntries(Array.from(rows, ([, name, value]) => [name.trim(), value.trim()]));
+}
+
+/** Like `openGeoJson`. Placemarks are parsed in batches, so that the DOM's size is no limit. */
+export function openKml(unit) {
+  const document = readText(unit);
+  const rootTag = /<kml\b[^<>]*>/.exec(document)?.[0] ?? '<kml>';
+  const placemarks = document
+    .split('</Placemark>')
+    .slice(0, -1)
+    .map((text) => `${text.slice(text.lastIndexOf('<Placemark'))}</Placemark>`);
+  const features = range(0, placemarks.length, PLACEMARK_BATCH_SIZE)
+    .map((start) => placemarks.slice(start, start + PLACEMARK_BATCH_SIZE).join(''))
+    .flatMap((text) => readFeatures(`${rootTag}${text}</kml>`, () => {}))
+    .map(({ geometry, properties }) => ({
+      geometry,
+      properties: { ...readDescriptionTable(properties), ...properties },
+    }));
+  return {
+    featureCount: features.length,
+    readFeature: (index) => features[index],
+    declaration: 'EPSG:4326',
+  };
 }

@@ -1,6 +1,7 @@
 import { posix } from 'node:path';
-import { DomainError } from '@barazda/core';
+import { DomainError, orientShape } from '@barazda/core';
 import { assertTableSize, decodeText } from '../files/index.js';
+import { createShapeList } from './createShapeList.js';
 import { openDbfTable } from './openDbfTable.js';
 import { placePoints } from './placeCoordinates.js';
 
@@ -13,7 +14,7 @@ const RECORD_HEADER_BYTES = 8;
 const FIRST_POINT_OFFSETS = { 1: 4, 11: 4, 21: 4, 8: 40, 18: 40, 28: 40 };
 const POLYGON_SHAPE_TYPES = [5, 15, 25];
 /** In the record of a line or polygon. */
-const VERTEX_COUNT_OFFSET = 40;
+const [RING_COUNT_OFFSET, VERTEX_COUNT_OFFSET, RING_STARTS_OFFSET] = [36, 40, 44];
 
 function runShapefileStep(path, readData) {
   try {
@@ -116,15 +117,58 @@ function readPoints(entry, table) {
   return coordinates;
 }
 
+/** A polygon record's rings, open and reversed: a shapefile winds its outer rings clockwise. */
+function readRings(view) {
+  const ringCount = view.getUint32(RING_COUNT_OFFSET, true);
+  const vertexCount = view.getUint32(VERTEX_COUNT_OFFSET, true);
+  const verticesOffset = RING_STARTS_OFFSET + 4 * ringCount;
+  const rings = [];
+  for (let ringIndex = 1, start = 0; ringIndex <= ringCount; ringIndex++) {
+    const end =
+      ringIndex < ringCount
+        ? view.getUint32(RING_STARTS_OFFSET + 4 * ringIndex, true)
+        : vertexCount;
+    if (end < start) throw new Error(`ring ${ringIndex} of a polygon ends before its start`);
+    const ring = [];
+    for (let vertex = end - 1; vertex > start; vertex--) {
+      const vertexOffset = verticesOffset + 16 * vertex;
+      ring.push(view.getFloat64(vertexOffset, true), view.getFloat64(vertexOffset + 8, true));
+    }
+    if (ring.length >= 6) rings.push(ring);
+    start = end;
+  }
+  return rings;
+}
+
+function readPolygons(entry, table) {
+  const shapeList = createShapeList();
+  let shapeCount = 0;
+  forEachShape(entry, (view, offset, byteCount) => {
+    const record = new DataView(view.buffer, view.byteOffset + offset, byteCount);
+    shapeList.addShape(byteCount > RING_STARTS_OFFSET ? orientShape(readRings(record)) : []);
+    shapeCount++;
+  });
+  runShapefileStep(entry.path, () => assertShapeCount(shapeCount, table));
+  return shapeList;
+}
+
 /**
- * Opens a shapefile `unit` of points as `{ table, readPositions() }`, or returns null for other
- * shapes. `readPositions` resolves to the result of `placePoints`.
+ * Opens a shapefile `unit` as `{ table, readGeometry() }`, or returns null for lines and for
+ * polygons without attributes. `readGeometry` resolves to the `positions` of `placePoints`, or for
+ * polygons to the result of `placeShapes`.
  */
-export function openPointShapefile(unit, encoding) {
+export function openShapefile(unit, encoding) {
   const { entry } = unit;
   const { path } = entry;
-  if (!(readShapeType(entry) in FIRST_POINT_OFFSETS)) return null;
+  const shapeType = readShapeType(entry);
+  const hasPoints = shapeType in FIRST_POINT_OFFSETS;
+  if (!hasPoints && !POLYGON_SHAPE_TYPES.includes(shapeType)) return null;
   const { table, declaration } = openSidecars(unit, encoding);
+  if (!table && !hasPoints) return null;
   if (!table) throw new DomainError('invalidShapefile', `${path} has no .dbf file.`, { path });
-  return { table, readPositions: () => placePoints(readPoints(entry, table), declaration) };
+  const readGeometry = async () =>
+    hasPoints
+      ? { positions: await placePoints(readPoints(entry, table), declaration) }
+      : readPolygons(entry, table).placeShapes(declaration);
+  return { table, readGeometry };
 }

@@ -47,6 +47,14 @@ function computeSectionWidths(widths, trace) {
     : widths;
 }
 
+/** A swath polygon's area is exact, so its length follows from that and the width. */
+function measureSwaths(areasHa, loggedWidths, travelledDistances, maxWidthM) {
+  const areasM2 = multiplyColumns(SQUARE_METERS_PER_HECTARE, areasHa);
+  const meanWidthM = Math.min(maxWidthM, sumValues(areasM2) / sumValues(travelledDistances));
+  const width = areasM2.map((_, row) => loggedWidths?.[row] || meanWidthM);
+  return { width, distances: areasM2.map((areaM2, row) => areaM2 / width[row]) };
+}
+
 /** The ground that the passes cover, divided by their length. */
 function estimatePassSpacing({ xs, ys }, areaFlags, lengthM, squareSizeM) {
   const squares = new Set();
@@ -96,8 +104,12 @@ export function measureRows(dataset, rateColumn, frame = createLocalFrame(datase
   const trace = traceRows(dataset, columns.machine?.values, frame);
   const series = readSeries(dataset, columns, trace.order);
   const { rate: rates, workState, area } = series;
-  const width = computeSectionWidths(series.width, trace);
-  const { durations, distances } = measureTravel(series, trace);
+  const loggedWidths = computeSectionWidths(series.width, trace);
+  const { durations, distances: travelledDistances } = measureTravel(series, trace);
+  const { width, distances } =
+    dataset.hasSwathAreas && area
+      ? measureSwaths(area, loggedWidths, travelledDistances, SQUARE_SIZES_M[operationType])
+      : { width: loggedWidths, distances: travelledDistances };
   const sensorMasses = [
     series.massFlow && multiplyColumns(1 / 3600, series.massFlow, durations),
     series.mass && multiplyColumns(1 / 1000, series.mass),

@@ -37,7 +37,7 @@ function convertCounterToSteps(values, order) {
 }
 
 /** The values of each role that has any, with one value for each row. */
-export function readSeries({ times, operationType }, columns, order) {
+export function readSeries({ times, operationType, hasSwathAreas }, columns, order) {
   const series = {};
   for (const [role, column] of Object.entries(columns)) {
     const isSetting =
@@ -45,7 +45,9 @@ export function readSeries({ times, operationType }, columns, order) {
     let values = readColumnValues(column, role);
     if (isSetting || MEASUREMENT_ROLES.includes(role)) {
       values = holdValues(values, times, order, isSetting ? Infinity : MEASUREMENT_HOLD_MS);
-    } else if (COUNTER_ROLES.includes(role)) values = convertCounterToSteps(values, order);
+    } else if (COUNTER_ROLES.includes(role) && !(hasSwathAreas && role === 'area')) {
+      values = convertCounterToSteps(values, order);
+    }
     if (role === 'rate' || role === 'workState' || values.some((value) => value > 0))
       series[role] = values;
   }

@@ -7,4 +7,5 @@ export {
   decodeShapes,
   encodeShapes,
   measureShape,
+  orientShape,
 } from './shapes.js';

@@ -1,5 +1,5 @@
 import { range, sum } from 'd3-array';
-import { computeDegreeLengths } from '../geometry/index.js';
+import { computeDegreeLengths, isSamePosition } from '../geometry/index.js';
 import { clipRing } from '../spatial/rings.js';
 
 // A shape is the rings of all parts of a polygon. A ring is a flat, open list of longitudes and
@@ -8,7 +8,7 @@ import { clipRing } from '../spatial/rings.js';
 /** Seven decimals resolve 1 cm. */
 const COORDINATE_SCALE = 1e7;
 
-/** A ring's signed `area` in square degrees, and its centroid. */
+/** A ring's signed `area` and its centroid. */
 function measureRing(ring) {
   let [doubleArea, momentX, momentY] = [0, 0, 0];
   for (let index = 4; index < ring.length; index += 2) {
@@ -27,21 +27,25 @@ function measureRing(ring) {
   };
 }
 
+const reverseRing = (ring) => ring.map((_, index) => ring[(ring.length - 1 - index) ^ 1]);
+
 /** The shape of a GeoJSON Polygon or MultiPolygon, whichever way its rings are wound. */
 export function createShape({ type, coordinates }) {
   return (type === 'Polygon' ? [coordinates] : coordinates).flatMap((rings) =>
     rings.map((positions, ringIndex) => {
-      const [first, last] = [positions[0], positions.at(-1)];
-      const vertices =
-        first[0] === last[0] && first[1] === last[1] ? positions.slice(1) : positions;
-      const ring = vertices.flatMap(([lon, lat]) => [lon, lat]);
-      const isWoundCorrectly = measureRing(ring).area > 0 === (ringIndex === 0);
-      return isWoundCorrectly ? ring : vertices.flatMap(([lon, lat]) => [lat, lon]).reverse();
+      const isClosed = isSamePosition(positions[0], positions.at(-1));
+      const ring = positions.slice(isClosed ? 1 : 0).flatMap(([lon, lat]) => [lon, lat]);
+      const isCounterClockwise = measureRing(ring).area > 0;
+      return isCounterClockwise === (ringIndex === 0) ? ring : reverseRing(ring);
     }),
   );
 }
 
-/** A shape's `areaHa` and `centroid`, which is NaN without an area. */
+/** Makes a shape of `rings` that are all wound one way or all the other, as some writers do. */
+export const orientShape = (rings) =>
+  measureShape(rings).area < 0 ? rings.map(reverseRing) : rings;
+
+/** A shape's `area` in its coordinates, its `areaHa`, and its `centroid`: NaN without an area. */
 export function measureShape(shape) {
   const rings = shape.map(measureRing);
   const area = sum(rings, (ring) => ring.area);
@@ -49,7 +53,7 @@ export function measureShape(shape) {
     (axis) => sum(rings, (ring) => ring[axis] * ring.area) / area,
   );
   const { metersPerDegreeLon, metersPerDegreeLat } = computeDegreeLengths(centroid[1]);
-  return { areaHa: (area * metersPerDegreeLon * metersPerDegreeLat) / 10_000 || 0, centroid };
+  return { area, areaHa: (area * metersPerDegreeLon * metersPerDegreeLat) / 10_000 || 0, centroid };
 }
 
 /** `[west, south, east, north]` of a list of shapes. */

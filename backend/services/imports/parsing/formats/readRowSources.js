@@ -1,14 +1,15 @@
 import { DomainError } from '@barazda/core';
 import { readTimeLogs } from './isoxml/readTimeLogs.js';
 import { readDelimitedText } from './readDelimitedText.js';
-import { readGeoJsonPoints } from './readGeoJsonPoints.js';
-import { readPointShapefile } from './readPointShapefile.js';
+import { readGeoJsonRows, readKmlRows } from './readFeatureRows.js';
+import { readShapefileRows } from './readShapefileRows.js';
 import { readWorkbook } from './readWorkbook.js';
 
 const READERS = {
   isoxml: readTimeLogs,
-  shapefile: readPointShapefile,
-  geojson: readGeoJsonPoints,
+  shapefile: readShapefileRows,
+  geojson: readGeoJsonRows,
+  kml: readKmlRows,
   workbook: readWorkbook,
   text: readDelimitedText,
 };
@@ -20,6 +21,7 @@ const READERS = {
  * - A free-form table has `readRows(startIndex, endIndex)`, whose row 0 is line 1.
  * - A machine format declares its `headings`, and has `readSample(ranges)` and `parts`, one per
  *   task. A part's `forEachRow(visitRow, columnIndexes)` decodes into one reused array of cells.
+ *   A zone map's part also has `readShapes(coordinateSystem)`, which gives one shape per line.
  */
 export async function readRowSources(unit, encoding) {
   if (unit.error) throw unit.error;

@@ -1,8 +1,9 @@
 import { posix } from 'node:path';
 import { DomainError, assertUploadSize } from '@barazda/core';
 import { decodeText } from '../../../files/index.js';
-import { isNumericField, openPointShapefile } from '../../../geodata/index.js';
+import { isNumericField, openShapefile } from '../../../geodata/index.js';
 import { assertColumnCount, assertMachineRowCount } from '../limits.js';
+import { createPolygonSource } from './polygons/createPolygonSource.js';
 
 export const POSITION_HEADINGS = [
   { name: 'Latitude', unit: '', role: 'latitude', isNumeric: true },
@@ -59,12 +60,12 @@ function readDeereMetadata({ path, findSibling }) {
   }
 }
 
-/** Returns the row source of a shapefile `unit` of points. */
-export async function readPointShapefile(unit, chosenEncoding) {
+/** Returns the row source of a shapefile `unit` of points or polygons. */
+export async function readShapefileRows(unit, chosenEncoding) {
   const { path } = unit;
-  const { table, readPositions } = openPointShapefile(unit, chosenEncoding) ?? {};
+  const { table, readGeometry } = openShapefile(unit, chosenEncoding) ?? {};
   if (!table?.recordCount) {
-    throw new DomainError('noPointLayer', 'The shapefile has no point features.');
+    throw new DomainError('noPointLayer', 'The shapefile has no points or polygons with values.');
   }
   const { fields, recordCount, encoding } = table;
   assertMachineRowCount(recordCount);
@@ -79,7 +80,8 @@ export async function readPointShapefile(unit, chosenEncoding) {
       ...HEADINGS_BY_TRUNCATED_NAME.get(field.name),
     })),
   ];
-  const positions = await readPositions();
+  const geometry = await readGeometry();
+  const { positions } = geometry;
 
   function forEachRow(visitRow, columnIndexes = [...headings.keys()], isSelected) {
     const cells = headings.map(() => null);
@@ -105,7 +107,7 @@ export async function readPointShapefile(unit, chosenEncoding) {
     return rows;
   }
 
-  return {
+  const source = {
     name: path,
     headings,
     encoding,
@@ -116,4 +118,5 @@ export async function readPointShapefile(unit, chosenEncoding) {
       { rowCount: recordCount, labels, properties: { ...properties, name: path }, forEachRow },
     ],
   };
+  return geometry.readShapes ? createPolygonSource(unit, source, geometry) : source;
 }
