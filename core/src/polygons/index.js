@@ -2,6 +2,7 @@ export { createOverlapVisitor } from './createOverlapVisitor.js';
 export { clipShapes, listShapesOnField } from './fieldShapes.js';
 export { rasterizeShapes } from './rasterizeShapes.js';
 export {
+  clipShape,
   computeShapeBounds,
   createShape,
   decodeShapes,
@@ -9,3 +10,4 @@ export {
   measureShape,
   orientShape,
 } from './shapes.js';
+export { subtractPolygons } from './subtractPolygons.js';

@@ -1,4 +1,4 @@
-import { DomainError, createShape, isRingList } from '@barazda/core';
+import { createShape, isRingList } from '@barazda/core';
 import { mergeGeometryCollection } from '../../../boundaries/extractPolygons.js';
 import {
   createShapeList,
@@ -8,7 +8,7 @@ import {
 } from '../../../geodata/index.js';
 import { assertColumnCount } from '../limits.js';
 import { createPolygonSource } from './polygons/createPolygonSource.js';
-import { POSITION_HEADINGS } from './readShapefileRows.js';
+import { POSITION_HEADINGS, createNoValuesError } from './readShapefileRows.js';
 
 const POINT_TYPES = ['Point', 'MultiPoint'];
 const POLYGON_TYPES = ['Polygon', 'MultiPolygon'];
@@ -81,19 +81,21 @@ async function readFeatureRows(unit, { featureCount, readFeature, declaration })
     const isPolygon = POLYGON_TYPES.includes(geometry?.type);
     shapeList.addShape(isPolygon ? readShape(geometry) : []);
     if (isPolygon) polygons.addFeature(index, feature.properties);
-    if (geometry && !POINT_TYPES.includes(geometry.type)) continue;
+    // A KML file's points are pins.
+    if (unit.format === 'kml' || (geometry && !POINT_TYPES.includes(geometry.type))) continue;
     points.addFeature(index, feature.properties);
     const point = getFirstPoint(geometry?.coordinates);
     if (!point.every(Number.isFinite)) continue;
     coordinates.set(point, 2 * index);
     pointCount++;
   }
-  if (pointCount > polygons.featureIndexes.length && unit.format !== 'kml')
-    return points.createSource(await placePoints(coordinates, declaration));
-  if (polygons.featureIndexes.length === 0)
-    throw new DomainError('noPointLayer', 'The file has no points or polygons with values.');
-  const shapes = await shapeList.placeShapes(declaration);
-  return createPolygonSource(unit, polygons.createSource(shapes.positions), shapes);
+  if (polygons.featureIndexes.length >= Math.max(1, pointCount)) {
+    const shapes = await shapeList.placeShapes(declaration);
+    const source = createPolygonSource(unit, polygons.createSource(shapes.positions), shapes);
+    if (source) return source;
+  }
+  if (pointCount === 0) throw createNoValuesError();
+  return points.createSource(await placePoints(coordinates, declaration));
 }
 
 // In both formats, a line number is a feature's number.

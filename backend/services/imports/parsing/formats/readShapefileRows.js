@@ -32,6 +32,10 @@ const HEADINGS_BY_TRUNCATED_NAME = new Map(
 /** A larger .dbf is streamed, so rows from all over it would cost a pass of their own. */
 const MAX_SAMPLED_ROW_COUNT = 100_000;
 
+/** An upload then reads the file as field boundaries. */
+export const createNoValuesError = () =>
+  new DomainError('noPointLayer', 'The file has no points or polygons with values.');
+
 /** John Deere's exports describe the job and each attribute's unit in a JSON file. */
 function readDeereMetadata({ path, findSibling }) {
   const entry = findSibling(posix.basename(path).replace(/\.shp$/i, '-Deere-Metadata.json'));
@@ -64,9 +68,7 @@ function readDeereMetadata({ path, findSibling }) {
 export async function readShapefileRows(unit, chosenEncoding) {
   const { path } = unit;
   const { table, readGeometry } = openShapefile(unit, chosenEncoding) ?? {};
-  if (!table?.recordCount) {
-    throw new DomainError('noPointLayer', 'The shapefile has no points or polygons with values.');
-  }
+  if (!table?.recordCount) throw createNoValuesError();
   const { fields, recordCount, encoding } = table;
   assertMachineRowCount(recordCount);
   assertColumnCount(fields.length + POSITION_HEADINGS.length);
@@ -118,5 +120,8 @@ export async function readShapefileRows(unit, chosenEncoding) {
       { rowCount: recordCount, labels, properties: { ...properties, name: path }, forEachRow },
     ],
   };
-  return geometry.readShapes ? createPolygonSource(unit, source, geometry) : source;
+  if (!geometry.readShapes) return source;
+  const polygonSource = createPolygonSource(unit, source, geometry);
+  if (!polygonSource) throw createNoValuesError();
+  return polygonSource;
 }

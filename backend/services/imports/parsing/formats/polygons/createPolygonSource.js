@@ -84,7 +84,7 @@ function createZoneSource({ parts: [part], ...source }, attributes, readShapes, 
     });
   }
   const roles = selectLayerAttributes(attributes, isPrescription);
-  if (roles.size === 0) throw new DomainError('noPointLayer', 'The polygons have no values.');
+  if (roles.size === 0) return null;
   const findConstant = (kind) =>
     attributes.find((attribute) => attribute.kind === kind && attribute.distinctCells.length === 1);
   const [unit, productName] = ['unit', 'product'].map((kind) => findConstant(kind)?.cells[0]);
@@ -114,7 +114,7 @@ function createZoneSource({ parts: [part], ...source }, attributes, readShapes, 
 
 /**
  * Completes the row `source` of a `unit` of polygons, whose positions are the centroids of its
- * `shapes` (see `createShapeList`). Parcels are refused, which leaves them to the boundary import.
+ * `shapes` (see `createShapeList`). Returns null for parcels, and for polygons without values.
  */
 export function createPolygonSource(unit, source, { areasHa, getShape, readShapes }) {
   const sample = sampleRows(source);
@@ -126,8 +126,7 @@ export function createPolygonSource(unit, source, { areasHa, getShape, readShape
     shapes: sample.map(({ rowIndex }) => getShape(rowIndex)),
     operationType: source.parts[0].properties.operationType,
   });
-  if (type === 'parcels')
-    throw new DomainError('noPointLayer', 'The polygons are field boundaries, not a map.');
+  if (type === 'parcels') return null;
   return type === 'swaths'
     ? createSwathSource(source, attributes, areasHa)
     : createZoneSource(source, attributes, readShapes, type === 'prescription');
