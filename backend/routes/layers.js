@@ -14,7 +14,9 @@ const selectionSchema = object({
       string().max(MAX_SELECTION_VALUE_LENGTH),
     ]),
   ),
-  source: string().required().oneOf(IMPORT_KINDS),
+  source: string()
+    .required()
+    .oneOf([...IMPORT_KINDS, 'maps']),
 });
 
 export const computeCellValues = createCallable(
@@ -26,5 +28,5 @@ export const computeCellValues = createCallable(
     concurrency: 2,
   },
   async ({ data: { fieldId, selection }, caller }) =>
-    storeCellValues(await requireFieldRole(caller, fieldId, 'member'), selection),
+    storeCellValues(await requireFieldRole(caller, fieldId, 'viewer'), selection),
 );

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { basename, resolve } from 'node:path';
+import { basename, dirname, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { CELL_SIZES_M, DomainError, mappingSchema } from '@barazda/core';
 import { inspectFarm } from './inspectFarm.js';
@@ -14,9 +14,12 @@ const OPTIONS = {
 
 async function readInputFile(path) {
   // npm runs scripts in the project's root and passes the caller's directory in INIT_CWD.
+  const absolutePath = resolve(process.env.INIT_CWD ?? '.', path);
+  const fileName = basename(path);
   return {
-    bytes: await readFile(resolve(process.env.INIT_CWD ?? '.', path)),
-    fileName: basename(path),
+    bytes: await readFile(absolutePath),
+    fileName,
+    path: `${basename(dirname(absolutePath))}/${fileName}`,
   };
 }
 

@@ -14,12 +14,15 @@ import {
 import { groups, sum } from 'd3-array';
 import { parseBoundaryFile } from '../../backend/services/boundaries/parseBoundaryFile.js';
 import { findTimeZone } from '../../backend/services/fields/findTimeZone.js';
+import { packArchive } from '../../backend/services/files/index.js';
 import { matchPieces } from '../../backend/services/imports/batches/matchPieces.js';
 import { readBatchFiles } from '../../backend/services/imports/batches/readBatchFiles.js';
 import {
   addNewFields,
   routeBatchFiles,
 } from '../../backend/services/imports/batches/routeBatchFiles.js';
+
+const RASTER_FILE_PATTERN = /\.(tiff?|tfw|prj)$|^MTD_.*\.xml$/i;
 
 async function readFields(boundaryFile) {
   const parcels = (await parseBoundaryFile(boundaryFile)).fields.filter(({ error }) => !error);
@@ -75,26 +78,38 @@ async function describeField(field, files) {
   return { name, areaHa, boundary, cells, harvests, layers };
 }
 
+/** GeoTIFFs go into one archive with their sidecars, as they do in the app. */
+function packRasterFiles(uploads) {
+  const rasterFiles = uploads.filter(({ fileName }) => RASTER_FILE_PATTERN.test(fileName));
+  if (rasterFiles.length < 2) return uploads;
+  const bytes = packArchive(rasterFiles.map((file) => ({ path: file.fileName, ...file })));
+  return [
+    ...uploads.filter((file) => !rasterFiles.includes(file)),
+    { bytes, fileName: 'maps.zip' },
+  ];
+}
+
 /** Imports `files` of `{ bytes, fileName }` in memory, and describes the fields that get data. */
 export async function inspectFarm({ files: uploads, boundaryFile, cellSizeM, dayKey }) {
   const givenFields = boundaryFile ? await readFields(boundaryFile) : [];
   const [homeField] = givenFields;
-  const parsedFiles = await readBatchFiles(uploads, {
-    getMapping: () => dayKey && { fixedDayKey: dayKey },
+  const parsedFiles = await readBatchFiles(packRasterFiles(uploads), {
+    getMapping: (_path, { format }) =>
+      dayKey && format !== 'geotiff' ? { fixedDayKey: dayKey } : null,
+    defaultDayKey: dayKey,
     timeZone: homeField?.timeZone ?? 'UTC',
     referencePosition: homeField && computeCentroid(homeField.boundary),
   });
-  const refusedFiles = parsedFiles.filter(({ error }) => error);
-  if (parsedFiles.every(({ datasets }) => datasets.length === 0)) {
+  const fields = (boundaryFile ? givenFields : await addNewFields(parsedFiles, [])).map((field) =>
+    createField(field, cellSizeM),
+  );
+  const files = await routeBatchFiles(parsedFiles, fields);
+  const refusedFiles = files.filter(({ error }) => error);
+  if (files.every(({ datasets, error }) => error || datasets.length === 0)) {
     throw (
       refusedFiles[0]?.error ?? new DomainError('noDataRows', 'The files have only boundaries.')
     );
   }
-
-  const fields = (boundaryFile ? givenFields : await addNewFields(parsedFiles, [])).map((field) =>
-    createField(field, cellSizeM),
-  );
-  const files = routeBatchFiles(parsedFiles, fields);
   const pieces = await matchPieces(files, () => []);
   const descriptions = [];
   for (const field of fields) {

@@ -3,6 +3,15 @@ const FORMATS_BY_SIGNATURE = {
   '504b0506': 'archive',
   '53514c69': 'geopackage',
   d0cf11e0: 'legacyWorkbook',
+  '49492a00': 'geotiff',
+  '49492b00': 'geotiff',
+  '4d4d002a': 'geotiff',
+  '4d4d002b': 'geotiff',
+  '0000000c': 'jpeg2000',
+  '89504e47': 'noGeoreference',
+  ffd8ffdb: 'noGeoreference',
+  ffd8ffe0: 'noGeoreference',
+  ffd8ffe1: 'noGeoreference',
   '0000270a': 'unzippedShapefile',
 };
 const TEXT_FORMAT_PATTERNS = {

@@ -4,4 +4,5 @@ export { decodeText, detectEncoding } from './decodeText.js';
 export { isBinary } from './detectFormat.js';
 export { listFileUnits } from './listFileUnits.js';
 export { listChildren, readTaskData } from './readTaskData.js';
+export { findSpectralBand } from './spectralBands.js';
 export { decodeXml, scanXml } from './xml.js';

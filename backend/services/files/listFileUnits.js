@@ -3,16 +3,20 @@ import { posix } from 'node:path';
 import { BYTES_PER_MEGABYTE, DomainError, MAX_UPLOAD_BYTES, assertUploadSize } from '@barazda/core';
 import { assertUnpackedSize, createArchiveReader, createMemoryEntry } from './archive.js';
 import { detectFormat, findProprietaryVendor } from './detectFormat.js';
+import { joinBandUnits } from './spectralBands.js';
 
 const MAX_ARCHIVE_DEPTH = 3;
 /** Nested archives stay in memory while their units are read. */
 const MAX_NESTED_ARCHIVE_BYTES = 150 * BYTES_PER_MEGABYTE;
 const TASK_DATA_PATTERN = /(^|\/)taskdata\.xml$/i;
 /** A member's name says whether it may hold data; its content then decides the format. */
-const CANDIDATE_PATTERN = /\.(csv|tsv|txt|dat|xls[xm]?|(geo|g)?json|km[lz]|gpkg|zip)$/i;
+const CANDIDATE_PATTERN =
+  /\.(csv|tsv|txt|dat|xls[xm]?|(geo|g)?json|km[lz]|gpkg|tiff?|zip)$|_B04(_10m)?\.jp2$/i;
 const NOTES_PATTERN = /(^|\/)(read_?me|licen[cs]e|version)[^/]*$|-Deere-Metadata\.json$/i;
 const REFUSALS_BY_FORMAT = {
   legacyWorkbook: 'The file is a binary XLS or encrypted workbook; save it as XLSX.',
+  jpeg2000: 'The file is a JPEG 2000 image; export it as a GeoTIFF.',
+  noGeoreference: 'The file is a binary picture without a georeference; export it as a GeoTIFF.',
   unzippedShapefile: 'The file is a binary .shp; zip it with its .dbf and .prj.',
 };
 
@@ -82,16 +86,17 @@ function listArchiveUnits(archive, path, context, depth) {
       return refuseUnit(createUnit(prefix + entry.path, 'other', entry), error);
     }
   });
-  return [...units, ...listProprietaryUnits(entries, prefix, context)];
+  return [...joinBandUnits(units, entries), ...listProprietaryUnits(entries, prefix, context)];
 }
 
 /**
  * Splits an upload into the units that are read, and fail, on their own: a TASKDATA set, a
- * shapefile with its sidecars, or a single file. No more than the head of a member is inflated.
+ * shapefile with its sidecars, a red GeoTIFF with its near-infrared one, or a single file. No more
+ * than the head of a member is inflated.
  *
  * A unit is `{ path, format, byteCount, entry, findSibling(name), readHash() }`. `path` is null
  * where the unit is the whole upload. `format` is isoxml, shapefile, workbook, text, geojson, kml,
- * geopackage, or unreadable, which has the `error`.
+ * geopackage, geotiff, or unreadable, which has the `error`.
  */
 export function listFileUnits({ bytes, fileName = '' }) {
   assertUploadSize(bytes.length, MAX_UPLOAD_BYTES);

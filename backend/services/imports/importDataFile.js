@@ -1,6 +1,5 @@
 import { DomainError } from '@barazda/core';
 import { hasSameMapping } from './importIdentity.js';
-import { extractDatasets } from './parsing/rows/extractDatasets.js';
 import { readDataFile } from './readDataFile.js';
 import { findReplacingImport } from './storage/index.js';
 import { storeDataFile } from './storeDataFile.js';
@@ -36,7 +35,7 @@ export async function importDataFile({ caller, field, request }) {
   const reading = await readDataFile({ caller, field, request, keepsUnknownUnits: isWholeFile });
   const { file, editedImport, sameFileImports } = reading;
   const { mapping } = file;
-  const result = await extractDatasets(file);
+  const result = await file.readDatasets(field.boundary);
   assertSettledMapping(file);
   const duplicate = sameFileImports.find(
     (record) =>

@@ -20,7 +20,7 @@ export function computeImportId({ fieldId, kind, mapping }, content) {
 export function computeFileHash({ unit, mapping }) {
   if (['isoxml', 'shapefile'].includes(unit.format) && !mapping.fixedDayKey) return null;
   const sheetName = unit.format === 'workbook' ? mapping.tableName.split('/').at(-1) : '';
-  return unit.readHash() + sheetName;
+  return unit.readHash() + (unit.nearInfraredUnit?.readHash() ?? sheetName);
 }
 
 /** Version 1 took files up to this size and stored no hash, but its ids were made from the bytes. */
@@ -40,7 +40,8 @@ export function findSameFileImports(imports, content, mapping) {
     const stored = JSON.parse(record.mapping);
     return (
       (mapping.tableName === null || stored.tableName === mapping.tableName) &&
-      listValueIndexes(stored).some((index) => valueIndexes.includes(index)) &&
+      (valueIndexes.length === 0 ||
+        listValueIndexes(stored).some((index) => valueIndexes.includes(index))) &&
       hasSameContent(record, content)
     );
   });

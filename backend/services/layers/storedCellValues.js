@@ -33,7 +33,7 @@ export async function removeStaleCellValues(field) {
   };
   const isStale = (document) => {
     const choice = resolveLayer(context, document.get('selection'));
-    return !choice || hashSummaryInputs(context, choice) !== document.id;
+    return !choice?.metric.columns || hashSummaryInputs(context, choice) !== document.id;
   };
   await Promise.all(docs.filter(isStale).map((document) => document.ref.delete()));
 }
@@ -42,7 +42,8 @@ export async function removeStaleCellValues(field) {
 export async function storeCellValues(field, requestedSelection) {
   const context = await loadLayerContext(field);
   const choice = resolveLayer(context, requestedSelection);
-  if (!choice) {
+  // A derived layer has no columns, and is computed on the device.
+  if (!choice?.metric.columns) {
     throw new DomainError(
       'invalidRequest',
       `Field ${field.id} has no ${requestedSelection.source} data.`,

@@ -1,8 +1,13 @@
+import { computeShapeBounds } from '../polygons/index.js';
 import { getQuantity, markPrimaryColumns, matchQuantities } from '../quantities/index.js';
+import { getPixelRadii } from '../rasters/pixels.js';
 import { removeAccents } from '../removeAccents.js';
 import { normalizeUnit } from '../units/index.js';
 
 export const IMPORT_KINDS = ['sensor', 'machine'];
+
+/** A map's rows are pixels or polygons, which cover ground and share one time. */
+export const isMapDataset = ({ geometryType }) => ['raster', 'polygons'].includes(geometryType);
 
 /** A drill's rate in kg/ha differs from a spreader's by its header alone. */
 const isSeedRate = ({ name, unit, quantityId }) =>
@@ -66,6 +71,13 @@ function describePositions(rows) {
   return { bounds: [west, south, east, north], isStationary };
 }
 
+/** The box around a map's ground, given the box around its rows' positions. */
+function computeMapBounds({ shapes, pixelSteps }, [west, south, east, north]) {
+  if (shapes) return computeShapeBounds(shapes);
+  const [lonRadius, latRadius] = getPixelRadii(pixelSteps);
+  return [west - lonRadius, south - latRadius, east + lonRadius, north + latRadius];
+}
+
 /** Gives one file's columns canonical units, their quantities and `isPrimary`. */
 export function describeColumns(columns) {
   return markPrimaryColumns(
@@ -76,7 +88,8 @@ export function describeColumns(columns) {
 /**
  * A dataset is columns that share rows. `times`, `longitudes`, `latitudes` and each column's
  * `values` are typed arrays of one length. A NaN position stands for the whole field, and a NaN
- * value is missing. The values of a column with `categories` are indexes into them.
+ * value is missing. The values of a column with `categories` are indexes into them. A
+ * `geometryType` of 'raster' adds `pixelSteps`, and 'polygons' adds `shapes`, one for each row.
  */
 export function createDataset({ times, longitudes, latitudes, columns, ...properties }) {
   const noPositions = longitudes ? null : new Float64Array(times.length).fill(NaN);
@@ -86,6 +99,10 @@ export function createDataset({ times, longitudes, latitudes, columns, ...proper
     latitudes: latitudes ?? noPositions,
   };
   const positions = describePositions(rows);
+  if (isMapDataset(properties) && positions.bounds) {
+    positions.bounds = computeMapBounds(properties, positions.bounds);
+    positions.isStationary = false;
+  }
   const isDescribed = columns.every((column) => 'isPrimary' in column);
   const describedColumns = isDescribed ? columns : describeColumns(columns);
   return {
@@ -119,6 +136,7 @@ export function selectDatasetRows(dataset, rowIndexes) {
     times: selectValues(dataset.times, rowIndexes),
     longitudes: selectValues(dataset.longitudes, rowIndexes),
     latitudes: selectValues(dataset.latitudes, rowIndexes),
+    ...(dataset.shapes && { shapes: Array.from(rowIndexes, (row) => dataset.shapes[row]) }),
     columns: dataset.columns.map((column) => ({
       ...column,
       values: selectValues(column.values, rowIndexes),

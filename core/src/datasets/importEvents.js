@@ -23,7 +23,8 @@ function joinDayKeys(dayKeys) {
 /** The one Event of a finished import, whose id it shares. `periods` are the days of its data. */
 export function createImportEvent(record, timeZone) {
   const { id: importId, fieldId, kind, fileName, rowsOk, rowsRejected, completedAt } = record;
-  const metric = buildMetricCatalog([record], timeZone).find(({ isCategorical }) => !isCategorical);
+  const metrics = buildMetricCatalog([record], timeZone);
+  const metric = metrics.find(({ isCategorical }) => !isCategorical) ?? metrics[0];
   return DOCUMENT_FORMAT.addVersion({
     fieldId,
     source: kind,
@@ -33,6 +34,7 @@ export function createImportEvent(record, timeZone) {
       fileName,
       rowsOk,
       rowsRejected,
+      ...(metric.source !== kind && { source: metric.source }),
       metricKey: metric.key,
       dayKey: metric.dayKeys.at(-1),
       periods: joinDayKeys(listImportDayKeys(record, timeZone)),

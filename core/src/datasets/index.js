@@ -3,6 +3,7 @@ export {
   IMPORT_KINDS,
   createDataset,
   describeColumns,
+  isMapDataset,
   selectDatasetRows,
   summarizeValues,
 } from './createDataset.js';

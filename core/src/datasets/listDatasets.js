@@ -2,6 +2,7 @@ import { ascending, group, max, min, sort } from 'd3-array';
 import { convertDayNumberToKey, expandDayRuns, getDayNumber } from '../readings/dayNumbers.js';
 import { MAX_LABEL_LENGTH } from '../schemas/mappingSchema.js';
 import { getDayRange } from '../time/index.js';
+import { isMapDataset } from './createDataset.js';
 
 /** A boundary edit can move a field to another zone, where a stored day spans two days. */
 export function listDayNumbers(dataset, dayRuns, timeZone) {
@@ -39,7 +40,7 @@ export function listDatasets(imports) {
       ...dataset,
       id: `${id}/${index}`,
       importId: id,
-      source: kind,
+      source: isMapDataset(dataset) ? 'maps' : kind,
       fileName,
       createdBy,
       completedAt,

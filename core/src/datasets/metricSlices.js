@@ -1,4 +1,5 @@
 import { bisectLeft } from 'd3-array';
+import { decodeShapes } from '../polygons/index.js';
 import { getColumnChunkIndex } from './packDatasets.js';
 
 export const ALL_TIME = { startMs: -Infinity, endMs: Infinity };
@@ -38,6 +39,15 @@ export function getMetricVersion(metric, period = ALL_TIME) {
       [id, Math.floor(completedAt), columnIndex, device?.isPlaced, device?.position].join(),
     );
   return [metric.id, metric.unit, ...columnVersions].join(';');
+}
+
+/** Resolves to the polygon of each row of a stored `dataset`, or to undefined if it has none. */
+export async function loadShapes(dataset, loadChunk) {
+  if (!dataset.shapeChunkIndexes) return undefined;
+  const chunks = await Promise.all(
+    dataset.shapeChunkIndexes.map((chunkIndex) => loadChunk(getChunkAddress(dataset, chunkIndex))),
+  );
+  return decodeShapes(chunks.flatMap(({ shapes }) => Array.from(shapes)));
 }
 
 /**

@@ -1,4 +1,5 @@
 import { range } from 'd3-array';
+import { encodeShapes } from '../polygons/index.js';
 import { computeDayRuns } from '../readings/dayNumbers.js';
 import { HOUR_MS } from '../time/index.js';
 import { selectValues, summarizeValues } from './createDataset.js';
@@ -62,8 +63,19 @@ export function findFirstRow({ times, longitudes, latitudes }) {
     : { timeMs: times[first], position: [longitudes[first], latitudes[first]] };
 }
 
+/** Appends the chunks of a dataset's polygons, and returns their indexes. */
+function packShapes(shapes, block, chunks) {
+  const numbers = encodeShapes(shapes);
+  return range(0, numbers.length, MAX_CHUNK_VALUE_COUNT).map((startIndex) => {
+    const readParts = () => ({
+      shapes: numbers.slice(startIndex, startIndex + MAX_CHUNK_VALUE_COUNT),
+    });
+    return chunks.push({ ...block, chunkIndex: chunks.length, readParts }) - 1;
+  });
+}
+
 function packDataset(dataset, timeZone, chunks) {
-  const { times, longitudes, latitudes, columns, ...properties } = dataset;
+  const { times, longitudes, latitudes, columns, shapes, ...properties } = dataset;
   const readSlice = createSliceReader(times);
   const sortedTimes = readSlice(times, 0, times.length);
 
@@ -95,6 +107,7 @@ function packDataset(dataset, timeZone, chunks) {
     ...(dataset.isStationary && { timeRuns: computeTimeRuns(sortedTimes.map(Math.round)) }),
     columns: columns.map((column) => describeColumn(column, times, timeZone)),
     blocks,
+    ...(shapes && { shapeChunkIndexes: packShapes(shapes, blocks[0], chunks) }),
   };
 }
 

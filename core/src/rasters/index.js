@@ -1,1 +1,2 @@
-export {};
+export { createRasterDataset } from './createRasterDataset.js';
+export { createPixelFrame } from './pixels.js';

@@ -60,7 +60,7 @@ function selectOutsideRows(selections, fields, isDistant) {
   });
 }
 
-function createValidOutline({ boundary: rawBoundary, isRough }) {
+export function createValidOutline({ boundary: rawBoundary, isRough }) {
   const outline = addMeasures({ boundary: repairParcelBoundary(rawBoundary) });
   const { boundary, areaHa } = outline;
   if (areaHa > MAX_AREA_HA) return [];

@@ -1,6 +1,6 @@
 import { extent, maxIndex, median, pairs, range } from 'd3-array';
 import simplify from 'simplify-js';
-import { summarizeValues } from '../datasets/index.js';
+import { isMapDataset, summarizeValues } from '../datasets/index.js';
 import { getMetricKey } from '../datasets/metricCatalog.js';
 import { computeValueDayRuns, findFirstRow } from '../datasets/packDatasets.js';
 import { createLocalFrame } from '../geometry/index.js';
@@ -15,8 +15,11 @@ const TRACK_TOLERANCE_M = 4;
 const TRACK_GAP_FACTOR = 8;
 const MAX_SAMPLE_POINT_COUNT = 300;
 
-export const isMachineJob = ({ taskKey, operationType, isStandardFormat }) =>
-  Boolean(taskKey) || (MACHINE_OPERATION_TYPES.includes(operationType) && !isStandardFormat);
+export function isMachineJob(dataset) {
+  const { taskKey, operationType, isStandardFormat } = dataset;
+  if (isMapDataset(dataset)) return false;
+  return Boolean(taskKey) || (MACHINE_OPERATION_TYPES.includes(operationType) && !isStandardFormat);
+}
 
 function findMainCategory({ columns }, quantityId) {
   const column = columns.find((item) => item.categories && item.quantityId === quantityId);
@@ -37,7 +40,7 @@ export function findCropName(dataset) {
 /** Lines of `[lon, lat]` that show where the rows are. A sample is a line of one position. */
 function traceLines(dataset, maxPointCount) {
   const { bounds, rowCount, longitudes, latitudes } = dataset;
-  if (!bounds) return [];
+  if (!bounds || isMapDataset(dataset)) return [];
   const isTrack = isMachineJob(dataset);
   const frame = createLocalFrame(bounds);
   const step = Math.ceil(rowCount / (isTrack ? maxPointCount : MAX_SAMPLE_POINT_COUNT));
@@ -59,13 +62,15 @@ function traceLines(dataset, maxPointCount) {
 
 /** What the table of a batch and `matchEarlierData` need of a `dataset` on `field`, without its rows. */
 export function describePiece(dataset, field, maxPointCount) {
-  const { operationType, taskKey, rowCount, times, columns } = dataset;
+  const { name, geometryType, operationType, taskKey, rowCount, times, columns } = dataset;
   const [firstMs, lastMs] = extent(times).map(Math.round);
   const dayRuns = computeValueDayRuns(times, times, field.timeZone);
   const firstRow = findFirstRow(dataset);
   // A table has no tasks, so its rows on one field stand for one.
   const isTableJob = firstRow && isMachineJob(dataset);
   return {
+    name,
+    geometryType,
     operationType,
     taskKey: taskKey ?? (isTableJob ? [firstRow.timeMs, ...firstRow.position].join() : null),
     rowCount,
@@ -73,12 +78,17 @@ export function describePiece(dataset, field, maxPointCount) {
     lastMs,
     firstRow,
     columns: columns.map(({ values, ...column }) =>
-      column.quantityId === 'yield' ? { ...column, ...summarizeValues(values) } : column,
+      column.quantityId === 'yield' || isMapDataset(dataset)
+        ? { ...column, ...summarizeValues(values) }
+        : column,
     ),
     metricKey: getMetricKey(listRateColumns(dataset)[0] ?? columns[0]),
     dayKeys: expandDayRuns(dayRuns).map(convertDayNumberToKey),
     cropName: findCropName(dataset),
-    productName: operationType === 'harvest' ? null : findMainCategory(dataset, 'product'),
+    productName:
+      operationType === 'harvest'
+        ? null
+        : (dataset.productName ?? findMainCategory(dataset, 'product')),
     totals: computeDatasetTotals(dataset, field.boundary),
     lines: traceLines(dataset, maxPointCount),
   };

@@ -1,4 +1,5 @@
 import { greatest } from 'd3-array';
+import { isMapDataset } from '../datasets/index.js';
 import { computeDistanceM } from '../geometry/index.js';
 import { DAY_MS } from '../time/index.js';
 
@@ -37,6 +38,27 @@ const hasAllRows = (earlier, { lastMs, rowCount }, isUndated) =>
     ? earlier.rowCount >= MIN_SAME_ROW_SHARE * rowCount
     : earlier.lastMs > lastMs;
 
+/** A map is never continued. A prescription gets a new date when its task comes back as worked. */
+function matchEarlierMap(piece, earlierDatasets) {
+  const getIdentity = ({ name, operationType, firstRow, rowCount, columns }) =>
+    JSON.stringify([
+      operationType === 'prescription' && name
+        ? [name, new Date(firstRow.timeMs).getUTCFullYear()]
+        : firstRow.timeMs,
+      firstRow.position,
+      rowCount,
+      columns.map((column) => [column.name, column.unit, column.categories ?? column.mean]),
+    ]);
+  const earlier = earlierDatasets
+    .filter(isMapDataset)
+    .find(
+      (dataset) =>
+        getIdentity(dataset) === getIdentity(piece) &&
+        (dataset.productName ?? piece.productName) === piece.productName,
+    );
+  return { status: earlier ? 'existing' : 'new', earlier, maskKeys: {} };
+}
+
 /**
  * Compares a result of `describePiece` with the field's `earlierDatasets`. A job that is exported
  * again starts with the same row, whatever its file. Returns the `status` ('new', 'continued' or
@@ -46,6 +68,7 @@ const hasAllRows = (earlier, { lastMs, rowCount }, isUndated) =>
  *   that the piece is from, and whether the user gave its date.
  */
 export function matchEarlierData(piece, earlierDatasets, { fileFirstRow, isUndated } = {}) {
+  if (isMapDataset(piece)) return matchEarlierMap(piece, earlierDatasets);
   const isJob = Boolean(piece.taskKey);
   const toleranceMs = isJob && isUndated ? MAX_UNDATED_OFFSET_MS : TIME_TOLERANCE_MS;
   const isSameRow = (row, other) =>
@@ -53,7 +76,8 @@ export function matchEarlierData(piece, earlierDatasets, { fileFirstRow, isUndat
     Math.abs(row.timeMs - other.timeMs) < toleranceMs &&
     computeDistanceM(row.position, other.position) <= (isUndated ? 0 : POSITION_TOLERANCE_M);
   const overlapping = earlierDatasets.filter(
-    ({ operationType, firstMs, lastMs, isStationary, columns }) =>
+    ({ geometryType, operationType, firstMs, lastMs, isStationary, columns }) =>
+      !isMapDataset({ geometryType }) &&
       operationType === piece.operationType &&
       (!piece.productName || hasSameProduct(piece, { columns })) &&
       !isStationary &&

@@ -54,7 +54,7 @@ function rasterizePoints({ eastings, northings }, pixelM) {
   return createMask(columnsByRow, PASS_SPACINGS[0].closingRadius);
 }
 
-function convertToPolygons(mask, frame, pixelM) {
+export function convertToPolygons(mask, frame, pixelM) {
   const convertRing = (ring) =>
     simplify(
       ring.map(([x, y]) => ({ x, y })),

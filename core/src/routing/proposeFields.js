@@ -1,10 +1,13 @@
 import { group, groups, sort, sum } from 'd3-array';
 import { findFieldOverlap, truncateParcelText } from '../boundaries/index.js';
+import { isMapDataset } from '../datasets/index.js';
 import { doBoundsIntersect } from '../map/mapViewport.js';
 import { removeAccents } from '../removeAccents.js';
 import { MAX_FIELD_NAME_LENGTH } from '../schemas/fieldSchema.js';
-import { addMeasures, addNewGround } from './addNewGround.js';
+import { addMeasures, addNewGround, createValidOutline } from './addNewGround.js';
 import { getWorkFlags, listRowIndexes } from './locateRows.js';
+import { outlineMap } from './outlineMap.js';
+import { routeDatasets } from './routeDatasets.js';
 
 const PLACEHOLDER_NAME_PATTERN = /^(n\/?a|-+|none|unknown)$/i;
 const FIELD_COLUMN_PATTERN = /^(field|tabla|schlag|feld|parcel(la|le)?)[ _]?(name|nev|neve|id)?$/;
@@ -50,7 +53,28 @@ function listSelections(file) {
       ([name, rows]) => ({ ...selection, rowIndexes: rows, name, key: name ? `${name} 0` : null }),
     );
   };
-  return file.datasets.filter(({ bounds }) => bounds).flatMap(selectRows);
+  return file.datasets
+    .filter((dataset) => dataset.bounds && !isMapDataset(dataset))
+    .flatMap(selectRows);
+}
+
+/** `fields`, and the outlines of each map in `files` that covers none of them. */
+function addMapOutlines(files, fields) {
+  const allFields = [...fields];
+  for (const file of files) {
+    for (const dataset of file.datasets.filter(isMapDataset)) {
+      if (routeDatasets([dataset], allFields).length > 0) continue;
+      const outlines = outlineMap(dataset)
+        .flatMap((boundary) => createValidOutline({ boundary, isRough: true }))
+        .map((outline) => ({
+          ...outline,
+          name: dataset.fieldReference?.name,
+          title: file.getTitle(dataset),
+        }));
+      allFields.push(...sort(outlines, ({ areaHa }) => -areaHa));
+    }
+  }
+  return allFields;
 }
 
 /** A task or file lends its title to a field only if the two stand for each other. */
@@ -75,6 +99,7 @@ function assignNames(outlines, otherFields, formatName) {
  * `fields`, and new ones for the data in none of them: `{ name, boundary, areaHa, cellSizeM,
  * origin }`. The origin is a file's 'boundary', the outline of a 'track', or a rough one around
  * 'points'. Data that names its field is outlined apart from the rest, however close that lies.
+ * A map is outlined only for a farm without `fields`, since most maps reach beyond the farm.
  *
  * @param {{ datasets: object[], parcels: object[], getTitle: Function }[]} files
  * @param {(number: number) => string} formatName Names a field that nothing else names.
@@ -93,10 +118,11 @@ export function proposeFields(files, fields, formatName) {
   const unnamedSelections = selectionGroups.flat().filter(({ key }) => key === null);
   const singles = unnamedSelections.length > 1 ? unnamedSelections.map((item) => [item]) : [];
 
-  const allFields = [...selectionGroups, ...singles].reduce(
+  const workedFields = [...selectionGroups, ...singles].reduce(
     (currentFields, selections) => addNewGround(selections, currentFields),
     knownFields,
   );
+  const allFields = fields.length > 0 ? workedFields : addMapOutlines(files, workedFields);
   const outlines = allFields.splice(knownFields.length);
   return [...allFields, ...assignNames(outlines, allFields, formatName)];
 }

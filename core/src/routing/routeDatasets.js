@@ -1,11 +1,13 @@
 import { bisectRight, extent, groups, sort, sum } from 'd3-array';
-import { selectDatasetRows } from '../datasets/index.js';
+import { isMapDataset, selectDatasetRows } from '../datasets/index.js';
 import { computeAreaHa } from '../geometry/index.js';
 import { getMarginTest } from '../grid/marginTest.js';
 import { divideTotals } from '../operations/fieldTotals.js';
 import { MAX_GAP_DAYS } from '../operations/listOperations.js';
+import { clipShapes, computeShapeBounds, listShapesOnField } from '../polygons/index.js';
 import { DAY_MS } from '../time/index.js';
 import { isMachineJob } from './describePiece.js';
+import { listPixelsOnField } from './listPixelsOnField.js';
 import { NO_FIELD, createFieldIndex, getWorkFlags, listRowIndexes } from './locateRows.js';
 
 /** A machine that only turns on a neighbour's ground stays near its own field, briefly and rarely. */
@@ -118,18 +120,32 @@ function routeByName(dataset, fields) {
   return fieldIndex === undefined ? [] : [{ fieldIndex, rowIndexes: listRowIndexes(dataset) }];
 }
 
+function routeMap(dataset, fields) {
+  const listRows = dataset.shapes ? listShapesOnField : listPixelsOnField;
+  return fields
+    .map(({ boundary }, fieldIndex) => ({ fieldIndex, rowIndexes: listRows(dataset, boundary) }))
+    .filter(({ rowIndexes }) => rowIndexes.length > 0);
+}
+
+function routeDataset(dataset, fields, findFieldIndex) {
+  if (isMapDataset(dataset)) return routeMap(dataset, fields);
+  return (dataset.bounds ? routePoints : routeByName)(dataset, fields, findFieldIndex);
+}
+
 /**
  * Divides `datasets` among `fields` of `{ name, boundary, isPreferred? }`, as pieces of
  * `{ dataset, field, rowIndexes, totalsShare? }`. A row goes to the worked field that contains it,
  * or else to one within 30 m. A dataset without positions goes to the field that it names, or else
- * to the preferred or only one.
+ * to the preferred or only one. A map goes to every field that it covers.
  */
 export function routeDatasets(datasets, fields) {
   const findFieldIndex = createFieldIndex(fields);
   return datasets.flatMap((dataset) =>
-    (dataset.bounds ? routePoints : routeByName)(dataset, fields, findFieldIndex).map(
-      ({ fieldIndex, boundary, ...piece }) => ({ dataset, field: fields[fieldIndex], ...piece }),
-    ),
+    routeDataset(dataset, fields, findFieldIndex).map(({ fieldIndex, boundary, ...piece }) => ({
+      dataset,
+      field: fields[fieldIndex],
+      ...piece,
+    })),
   );
 }
 
@@ -146,13 +162,15 @@ function dropUnusedCategories(column) {
 }
 
 /** The dataset of a piece. It copies the piece's rows, so callers hold one at a time. */
-export function readPiece({ dataset, rowIndexes, totalsShare, maskKeys }) {
+export function readPiece({ dataset, field, rowIndexes, totalsShare, maskKeys }) {
   const isWhole = rowIndexes.length === dataset.rowCount;
   const rows = isWhole ? dataset : selectDatasetRows(dataset, rowIndexes);
+  const shapes = rows.shapes && clipShapes(rows.shapes, field.boundary);
   // One sample in a field is still a part of a survey, and not a fixed device.
   return {
     ...rows,
     ...(!isWhole && { columns: rows.columns.map(dropUnusedCategories) }),
+    ...(shapes && { shapes, bounds: computeShapeBounds(shapes) }),
     ...maskKeys,
     isStationary: dataset.isStationary,
     ...(totalsShare && { totalsShare }),

@@ -1,3 +1,4 @@
+import { isMapDataset } from '@barazda/core';
 import { flatGroup, sort } from 'd3-array';
 import { checkPositions } from '../preview/checkPositions.js';
 
@@ -55,7 +56,9 @@ function describeFile({ path, name, unit, status, error, draft, result, record, 
 const describeJob = ({ field, pieces, ...job }) => ({
   ...job,
   fieldKey: field.key,
-  kind: pieces[0].earlier?.source ?? pieces[0].kind ?? pieces[0].file.result.kind,
+  kind: isMapDataset(pieces[0])
+    ? 'maps'
+    : (pieces[0].earlier?.source ?? pieces[0].kind ?? pieces[0].file.result.kind),
   lines: pieces.flatMap(({ lines }) => lines),
 });
 

@@ -69,7 +69,7 @@ export async function planBatch(caller, { uploadId, fieldId, answers, locale }) 
     ...field,
     key: computeFieldKey(field),
   }));
-  const routedFiles = routeBatchFiles(parsedFiles, fields).map(applySeasonBushelWeight);
+  const routedFiles = (await routeBatchFiles(parsedFiles, fields)).map(applySeasonBushelWeight);
   const { files, pieces } = await classifyFiles(routedFiles, knownFields);
   const jobs = listJobs(pieces).map((job) => ({
     ...job,

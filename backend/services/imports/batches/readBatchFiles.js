@@ -4,14 +4,16 @@ import { sort, sum } from 'd3-array';
 import { parseBoundaryFile } from '../../boundaries/parseBoundaryFile.js';
 import { findTimeZone } from '../../fields/findTimeZone.js';
 import { listFileUnits } from '../../files/index.js';
+import { createMapResult } from '../parsing/maps/mapResults.js';
 import { openDataFile } from '../parsing/openDataFile.js';
 import { createPositionReader } from '../parsing/rows/createPositionReader.js';
-import { countStoredValues, extractDatasets } from '../parsing/rows/extractDatasets.js';
+import { countStoredValues } from '../parsing/rows/extractDatasets.js';
 import { describeMapping } from '../preview/createImportPreview.js';
 import { readPreviewRows } from '../preview/readPreviewRows.js';
 import { getUnitName } from '../readDataFile.js';
 
 const MAX_FILE_COUNT = 2000;
+const MAX_OUTLINED_RASTER_M = 15_000;
 /** No file or mapping spells UTC this way, so it shows that neither gave a zone. */
 const UNSTATED_ZONE = 'Etc/UCT';
 const NO_DATA_REASONS = ['noTimeLogs', 'noPointLayer'];
@@ -55,7 +57,7 @@ async function readParcels({ unit, name, path }) {
   return fields.filter((parcel) => !parcel.error && !isZone(parcel));
 }
 
-function requireDomainError(error) {
+export function requireDomainError(error) {
   if (error instanceof DomainError) return error;
   throw error;
 }
@@ -71,7 +73,7 @@ function listFiles(uploads) {
   if (units.length === 0) {
     throw new DomainError(
       'noDataInArchive',
-      'The ZIP has no table, shapefile or ISOXML task data.',
+      'The ZIP has no table, shapefile, GeoTIFF or ISOXML task data.',
     );
   }
   if (units.length > MAX_FILE_COUNT) {
@@ -97,7 +99,7 @@ function listFiles(uploads) {
  */
 export async function readBatchFiles(
   uploads,
-  { getMapping, findSavedMapping, timeZone, referencePosition },
+  { getMapping, findSavedMapping, timeZone, referencePosition, defaultDayKey },
 ) {
   const files = listFiles(uploads);
   const mappingsByHeader = new Map();
@@ -111,13 +113,14 @@ export async function readBatchFiles(
   }
 
   async function readData(file) {
-    const answers = getMapping(file.path);
+    const answers = getMapping(file.path, file.unit);
     const opened = await openDataFile({
       unit: file.unit,
       fileName: file.name,
       mapping: answers,
       timeZone: UNSTATED_ZONE,
       referencePosition,
+      defaultDayKey,
       findSavedMapping: findSharedMapping,
     });
     const { mapping, headerHash } = opened;
@@ -127,12 +130,18 @@ export async function readBatchFiles(
     if (mapping.timeZone === UNSTATED_ZONE) mapping.timeZone = file.timeZone;
     file.draft = { ...describeMapping(opened), headerHash };
     const nextUsage = addUsage(usage, opened);
-    ({ datasets: file.datasets, ...file.result } = await extractDatasets(opened));
+    // A raster is read around each field once those are known, and whole only to outline one.
+    const isDeferred =
+      opened.readWindows && (referencePosition || opened.diagonalM > MAX_OUTLINED_RASTER_M);
+    ({ datasets: file.datasets, ...file.result } = isDeferred
+      ? createMapResult([])
+      : await opened.readDatasets());
+    file.readWindows = opened.readWindows;
     file.rows = await readPreviewRows(opened);
     usage = nextUsage;
   }
 
-  for (const file of sort(files, ({ path }) => !getMapping(path))) {
+  for (const file of sort(files, ({ path, unit }) => !getMapping(path, unit))) {
     file.error = await readData(file).catch(requireDomainError);
     const hasNoData = NO_DATA_REASONS.includes(file.error?.reason);
     if (!hasNoData && file.unit.format !== 'isoxml') continue;

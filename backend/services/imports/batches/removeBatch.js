@@ -28,7 +28,9 @@ async function hasOtherData(transaction, fieldId, uploadId) {
         Object.entries(identity).every(([key, value]) => record[key] === value),
     );
   const findings = await Promise.all([
-    listDocuments('memberships').then((memberships) => memberships.length > 1),
+    listDocuments('memberships', 'role', 'isAutomatic').then((memberships) =>
+      memberships.some(({ role, isAutomatic }) => role !== 'owner' && !isAutomatic),
+    ),
     ...listRecordTypes(({ parent, hasAuthor }) => parent === 'field' && hasAuthor).map(hasRecords),
   ]);
   return findings.includes(true);

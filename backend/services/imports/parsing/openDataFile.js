@@ -1,8 +1,12 @@
 import { createHash } from 'node:crypto';
+import { DomainError } from '@barazda/core';
 import { listFileUnits } from '../../files/index.js';
 import { resolveMapping } from './mapping/resolveMapping.js';
 import { selectTable } from './mapping/selectTable.js';
 import { findMissingStandardColumn, findStandardRoles } from './mapping/standardFormat.js';
+import { createMapResult, cutMapsToField } from './maps/mapResults.js';
+import { openRasterFile } from './maps/openRasterFile.js';
+import { extractDatasets } from './rows/extractDatasets.js';
 import { assertUnsplitNumbers } from './table/assertUnsplitNumbers.js';
 import { limitTableRows } from './table/createTable.js';
 
@@ -24,20 +28,7 @@ function hasDistinctiveHeader({ columns, namedColumnCount }) {
   );
 }
 
-/**
- * Reads a file as far as its table and its complete mapping. See `parseDataFile`. `restrictTable`
- * may replace the table with a part of it.
- */
-export async function openDataFile({
-  bytes,
-  unit: chosenUnit,
-  mapping: requestedMapping,
-  findSavedMapping,
-  restrictTable,
-  ...context
-}) {
-  const requested = requestedMapping ?? {};
-  const units = chosenUnit ? [chosenUnit] : listFileUnits({ bytes, fileName: context.fileName });
+async function openTableFile(units, { requested, findSavedMapping, restrictTable, ...context }) {
   const { unit, table: wholeTable, tableNames } = await selectTable(units, requested);
   const limitedTable = limitTableRows(wholeTable);
   const table = restrictTable ? await restrictTable(limitedTable) : limitedTable;
@@ -66,4 +57,35 @@ export async function openDataFile({
     isStandardFormat,
     isMappingSaved: Boolean(saved),
   };
+}
+
+/** A GeoTIFF is read if the mapping names it, or if the upload has no table. */
+async function openFile(units, context) {
+  const rasterUnits = units.filter(({ format }) => format === 'geotiff');
+  const namedUnit = rasterUnits.find(({ path }) => path === context.requested.tableName);
+  if (namedUnit) return openRasterFile({ ...context, unit: namedUnit });
+  return openTableFile(units, context).catch((error) => {
+    if (rasterUnits.length === 0 || !(error instanceof DomainError)) throw error;
+    return openRasterFile({ ...context, unit: rasterUnits[0] });
+  });
+}
+
+/**
+ * Reads a file as far as its table and its complete mapping. See `parseDataFile`. `restrictTable`
+ * may replace the table with a part of it. `readDatasets(boundary)` resolves as `extractDatasets`
+ * does, with only that part of a map that lies at the optional `boundary`.
+ */
+export async function openDataFile({ bytes, unit, mapping, ...context }) {
+  const units = unit ? [unit] : listFileUnits({ bytes, fileName: context.fileName });
+  const file = await openFile(units, { ...context, requested: mapping ?? {} });
+  async function readDatasets(boundary) {
+    const result = file.readWindows
+      ? createMapResult((await file.readWindows([boundary])).filter(Boolean))
+      : await extractDatasets(file);
+    if (boundary) return cutMapsToField(result, boundary);
+    if (result.rowsOk === 0)
+      throw new DomainError('noReadings', 'Every pixel of the map is missing.');
+    return result;
+  }
+  return { ...file, readDatasets };
 }

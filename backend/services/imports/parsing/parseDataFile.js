@@ -1,6 +1,5 @@
 import { createDataset } from '@barazda/core';
 import { openDataFile } from './openDataFile.js';
-import { extractDatasets } from './rows/extractDatasets.js';
 
 /** Puts the dataset's rows that have no coordinates at `position`, if there is one. */
 export function applyFixedPosition(dataset, position) {
@@ -32,7 +31,7 @@ export function applyFixedPosition(dataset, position) {
 export async function parseDataFile(options) {
   const file = await openDataFile(options);
   const { mapping, headerHash, ambiguities } = file;
-  const result = await extractDatasets(file);
+  const result = await file.readDatasets();
   const datasets = result.datasets.map((dataset) =>
     applyFixedPosition(dataset, mapping.fixedPosition),
   );

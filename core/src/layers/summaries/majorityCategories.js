@@ -5,13 +5,14 @@ import { WHOLE_FIELD } from './locateReadings.js';
 /**
  * The most frequent category in each cell, as an index into the returned `categories`, which are
  * ordered by area. Readings without a position fill the cells that have none of their own.
+ * Without `weights`, each reading counts once.
  */
-export function findMajorityCategories({ values, cellIndexes, categories }, grid) {
+export function findMajorityCategories({ values, cellIndexes, weights, categories }, grid) {
   const countsByCell = new Map();
   for (let index = 0; index < values.length; index++) {
     if (!countsByCell.has(cellIndexes[index])) countsByCell.set(cellIndexes[index], new Map());
     const counts = countsByCell.get(cellIndexes[index]);
-    counts.set(values[index], (counts.get(values[index]) ?? 0) + 1);
+    counts.set(values[index], (counts.get(values[index]) ?? 0) + (weights?.[index] ?? 1));
   }
   const { areasHa } = getCellGround(grid);
   const winners = areasHa.map((_, cellIndex) => {

@@ -6,7 +6,7 @@ import { overlapsPeriod } from '../../datasets/metricSlices.js';
 import { defineFormat } from '../../schemas/formats.js';
 
 /** Raise this with any change to what `computeReadingSummary` returns for the same rows. */
-const ALGORITHM_VERSION = 4;
+export const ALGORITHM_VERSION = 5;
 const SUMMARY_FORMAT = defineFormat('cellValues');
 /** Below Firestore's 1 MiB per document, with room for category names that are not ASCII. */
 const MAX_PAYLOAD_LENGTH = 900000;
@@ -40,7 +40,7 @@ export function hashSummaryInputs({ field, grid }, { metric, period, selection }
 
 /** The JSON payload of a summary, with the cell statistics that `metric` offers. */
 export function encodeSummary({ cells, ...summary }, metric) {
-  const { counts, latestTimes, fieldWideCount, outsideCount } = cells;
+  const { counts = [], latestTimes = [], fieldWideCount, outsideCount } = cells;
   const baseTimeMs = min(latestTimes) ?? 0;
   const content = {
     summary,

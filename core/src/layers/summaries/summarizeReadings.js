@@ -2,11 +2,13 @@ import { loadDeviceValues, loadMetricReadings } from '../../datasets/index.js';
 import { measureCells } from '../../grid/index.js';
 import { parseDisabledRules, summarizeOperation } from '../../operations/index.js';
 import { loadOperationDatasets } from '../../operations/loadOperationDatasets.js';
+import { levelElevations } from '../../relief/levelElevations.js';
 import { containsDay } from '../../time/index.js';
 import { aggregateCells, aggregateField } from './aggregateReadings.js';
 import { locateReadings } from './locateReadings.js';
 import { findMajorityCategories } from './majorityCategories.js';
 import { computeRainfallTotals } from './rainfall.js';
+import { summarizeMap } from './summarizeMap.js';
 
 /** A harvester logs 0 for these while its sensor has no sample. */
 const SAMPLED_QUANTITY_IDS = ['grainMoisture', 'dryMatter', 'protein'];
@@ -69,6 +71,8 @@ async function summarizeRawReadings(context, choice) {
   const devices =
     metric.source === 'sensor' ? await loadDeviceValues({ metric, period, loadChunk }) : [];
   const summary = { cells, field, devices, usesCellGround };
+  if (metric.quantityId === 'elevation')
+    return { ...summary, levelledHeightsM: levelElevations(readings, grid) };
   if (metric.quantityId !== 'rainfall') return summary;
   const { cellTotals, ...rainfall } = computeRainfallTotals(
     readings,
@@ -85,6 +89,7 @@ async function summarizeRawReadings(context, choice) {
  * `operation`. The phone and the server run the same code.
  */
 export async function computeReadingSummary(context, choice) {
+  if (choice.period.isMap) return summarizeMap(context, choice);
   const summary = await summarizeRawReadings(context, choice);
   if (!choice.period.isCleaned) return summary;
   const { values, operation } = summarizeOperation({

@@ -8,6 +8,8 @@ const MAX_CACHED_CELL_COUNT = 200_000;
 const PREFETCH_DAY_OFFSETS = [-1, 1, -2, 2];
 const MAX_PREFETCH_CHUNKS_PER_DAY = 3;
 
+const isReducedOnServer = ({ wholePeriod }) => wholePeriod?.isOperation || wholePeriod?.isMap;
+
 /** The summary of the imports whose rows are on the device, or null if there is none. */
 async function summarizeStoredRows(context, choice) {
   const { metric, period } = choice;
@@ -24,20 +26,20 @@ async function summarizeStoredRows(context, choice) {
   return { ...summary, isOutdated: columns.length < metric.columns.length };
 }
 
-/** Loads the summaries of Sensor and Machine layers: an operation's from the server, others from rows. */
+/** Loads the summaries of imported layers: an operation's or map's from the server, others from rows. */
 export function createSummaryStore(session) {
   const summaries = new LRUCache({ maxSize: MAX_CACHED_CELL_COUNT });
 
   async function loadAvailableSummary(context, choice) {
-    const isOperation = choice.wholePeriod?.isOperation;
+    const isStored = isReducedOnServer(choice);
     try {
-      return await (isOperation
+      return await (isStored
         ? loadOperationSummary(session, context, choice)
         : computeReadingSummary(context, choice));
     } catch (error) {
-      if (!isOperation && getErrorReason(error) !== 'offline') throw error;
+      if (!isStored && getErrorReason(error) !== 'offline') throw error;
       const summary =
-        (isOperation && (await readOutdatedSummary(session, context, choice))) ||
+        (isStored && (await readOutdatedSummary(session, context, choice))) ||
         (await summarizeStoredRows(context, choice));
       if (!summary) throw error;
       return summary;
@@ -61,7 +63,7 @@ export function createSummaryStore(session) {
 
 /** Loads the rows of the days next to the chosen one, so that a slider step does not wait. */
 export function prefetchAdjacentDays({ field, loadChunk }, { metric, selection, wholePeriod }) {
-  if (!metric.columns || wholePeriod?.isOperation) return;
+  if (!metric.columns || isReducedOnServer({ wholePeriod })) return;
   const dayIndex = metric.dayKeys.indexOf(selection.dayKey);
   const chunks = PREFETCH_DAY_OFFSETS.map((offset) => metric.dayKeys[dayIndex + offset])
     .filter(Boolean)

@@ -10,7 +10,7 @@ function getSummaryPath(session, field, { metric, period }, firstDayKey = period
     metric.unit,
     period.operationType,
     period.productName,
-    firstDayKey,
+    period.isMap ? period.id : firstDayKey,
   ]);
   return `${getFieldDirectory(session, field.id)}/cellValues/${name}.json`;
 }
@@ -33,7 +33,7 @@ async function downloadCellValues(session, fieldId, { version, selection }) {
   return session.callFunction('computeCellValues', { fieldId, selection });
 }
 
-/** An operation's cell values from the device's files, or else from the server. */
+/** An operation's or map's cell values from the device's files, or else from the server. */
 export async function loadOperationSummary(session, context, choice) {
   const { field, grid } = context;
   const path = getSummaryPath(session, field, choice);

@@ -1,0 +1,149 @@
+import { posix } from 'node:path';
+import {
+  BUSHEL_UNIT,
+  DomainError,
+  computeDistanceM,
+  describeColumns,
+  getDayRange,
+  getQuantity,
+  hashValue,
+} from '@barazda/core';
+import { median } from 'd3-array';
+import pMap from 'p-map';
+import { findTimeZone } from '../../../fields/findTimeZone.js';
+import { resolveSystem } from '../../../geodata/index.js';
+import { createGeoreference } from '../../../rasters/index.js';
+import { assertMetricCount } from '../limits.js';
+import { findRoleIndex, findRoleIndexes } from '../mapping/columnValues.js';
+import { openRaster, sampleBand } from './openRaster.js';
+import { proposeBands } from './proposeBands.js';
+import { readRasterDatasets } from './readRasterDatasets.js';
+import { computeNdvi } from './reflectance.js';
+import { resolveRasterMapping } from './resolveRasterMapping.js';
+
+const OPERATION_TYPES = {
+  yield: 'harvest',
+  targetRate: 'prescription',
+  appliedRate: 'application',
+};
+/** An index that is stored as whole numbers above 255 has been multiplied by 10,000. */
+const INTEGER_INDEX = { quantityIds: ['ndvi', 'ndre'], minMedian: 256, scale: 10_000 };
+
+/** The columns of `readRasterDatasets` that `mapping` makes of the bands of an opened raster. */
+function listColumns({ bands }, { mapping, reflectanceOffset }, table) {
+  const columns = findRoleIndexes(mapping.columns, 'measurement', 'category').map((index) => {
+    const { role, unit = '', ...column } = mapping.columns[index];
+    const { readValues } = bands[index];
+    const isScaled =
+      INTEGER_INDEX.quantityIds.includes(column.quantityId) &&
+      table.columns[index].sampleCells[0] >= INTEGER_INDEX.minMedian;
+    return {
+      ...column,
+      unit,
+      ...(unit === BUSHEL_UNIT && { bushelWeightLb: mapping.bushelWeightLb }),
+      ...(role === 'category' && { categories: [] }),
+      readValues: isScaled
+        ? async (...window) =>
+            (await readValues(...window)).map((value) => value / INTEGER_INDEX.scale)
+        : readValues,
+    };
+  });
+  const [red, nearInfrared] = ['red', 'nearInfrared'].map(
+    (role) => bands[findRoleIndex(mapping.columns, role)],
+  );
+  if (red && nearInfrared) {
+    const readValues = async (...window) =>
+      computeNdvi(
+        await red.readValues(...window),
+        await nearInfrared.readValues(...window),
+        reflectanceOffset,
+      );
+    columns.unshift({ name: 'NDVI', unit: '', quantityId: 'ndvi', isDerived: true, readValues });
+  }
+  if (columns.length === 0)
+    throw new DomainError(
+      'noBands',
+      'The mapping uses no band, or only one of red and near-infrared.',
+    );
+  assertMetricCount(columns.length);
+  return describeColumns(columns);
+}
+
+function getOperationType([{ quantityId }]) {
+  return (
+    OPERATION_TYPES[quantityId] ??
+    (getQuantity(quantityId)?.group === 'vegetation' ? 'imagery' : 'survey')
+  );
+}
+
+async function placeRaster(raster, { coordinateSystem }) {
+  const [{ width, height }] = raster.levels;
+  const system = await resolveSystem(raster.declaration ?? coordinateSystem ?? 'WGS 84');
+  return createGeoreference({ toPoint: raster.toPoint, system, size: [width, height] });
+}
+
+/** Opens the file anew for each call, since an upload's files do not fit into memory together. */
+function createWindowReader(unit, settings, table) {
+  return async (boundaries) => {
+    const raster = await openRaster(unit);
+    const { mapping } = settings;
+    const columns = listColumns(raster, settings, table);
+    const { startMs, endMs } = getDayRange(mapping.fixedDayKey, mapping.timeZone);
+    return readRasterDatasets({
+      raster: { ...raster, georeference: await placeRaster(raster, mapping) },
+      columns,
+      boundaries,
+      timeMs: (startMs + endMs) / 2,
+      operationType: getOperationType(columns),
+    });
+  };
+}
+
+/**
+ * `openDataFile` for a 'geotiff' unit. `readWindows(boundaries)` is `readRasterDatasets`, and
+ * `diagonalM` the size of the image.
+ */
+export async function openRasterFile({ unit, fileName, findSavedMapping, ...context }) {
+  const raster = await openRaster(unit);
+  if (raster.isColorImage)
+    throw new DomainError('colorImage', 'The GeoTIFF is a colour picture without values.');
+  const path = unit.path ?? fileName;
+  const proposal = proposeBands(raster, posix.parse(path).name);
+  const samples = await pMap(raster.bands, (band) => sampleBand(raster, band), { concurrency: 1 });
+  const table = {
+    name: unit.path,
+    parts: [],
+    columns: raster.bands.map(({ description }, index) => ({
+      index,
+      label: description || proposal.columns[index].name,
+      unit: proposal.columns[index].unit,
+      sampleCells: samples[index].length > 0 ? [Number(median(samples[index]).toPrecision(4))] : [],
+    })),
+  };
+  const headerHash = hashValue(proposal.columns);
+  const settings = await resolveRasterMapping({
+    ...context,
+    raster,
+    table,
+    samples,
+    proposal,
+    path,
+    saved: await findSavedMapping?.({ headerHash, isDistinctive: false }),
+    productXml: unit.productEntry?.bytes.toString(),
+  });
+  const { mapping, questions, ambiguities } = settings;
+  const { toPosition } = await placeRaster(raster, mapping);
+  const [{ width, height }] = raster.levels;
+  const center = toPosition([width / 2, height / 2]);
+  mapping.timeZone = await findTimeZone(center);
+  return {
+    unit,
+    table,
+    mapping,
+    questions,
+    ambiguities,
+    headerHash,
+    diagonalM: 4 * computeDistanceM(center, toPosition([width / 4, height / 4])),
+    readWindows: createWindowReader(unit, settings, table),
+  };
+}

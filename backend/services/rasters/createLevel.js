@@ -1,0 +1,59 @@
+import { createBlockReader } from './createBlockReader.js';
+
+const MASK_BAND = { index: 0, scale: 1, offset: 0, noData: 0, minimum: 0 };
+/** Larger values are fill values, such as the largest Float32. */
+const MAX_VALUE = 1e30;
+
+function copyRow(samples, sampleIndex, stride, target, { scale, offset, noData, minimum }) {
+  for (let index = 0; index < target.length; index++) {
+    const value = samples[sampleIndex + index * stride];
+    const isValid = value !== noData && value > minimum && value < MAX_VALUE;
+    target[index] = isValid ? value * scale + offset : NaN;
+  }
+}
+
+function createBandReader(image) {
+  const readBlock = createBlockReader(image);
+  const [blockWidth, blockHeight] = [image.getTileWidth(), image.getTileHeight()];
+  return async ([left, top, right, bottom], band) => {
+    const values = new Float64Array((right - left) * (bottom - top));
+    for (let y = top - (top % blockHeight); y < bottom; y += blockHeight) {
+      for (let x = left - (left % blockWidth); x < right; x += blockWidth) {
+        const { samples, offset, stride } = await readBlock(
+          x / blockWidth,
+          y / blockHeight,
+          band.index,
+        );
+        const startColumn = Math.max(x, left);
+        const length = Math.min(x + blockWidth, right) - startColumn;
+        for (let row = Math.max(y, top); row < Math.min(y + blockHeight, bottom); row++) {
+          const sampleIndex = offset + stride * ((row - y) * blockWidth + startColumn - x);
+          const index = (row - top) * (right - left) + startColumn - left;
+          copyRow(samples, sampleIndex, stride, values.subarray(index, index + length), band);
+        }
+      }
+    }
+    return values;
+  };
+}
+
+/**
+ * The full image or one of its overviews, as `{ width, height, readWindow(window, band) }`. A
+ * window is `[left, top, right, bottom]` in pixels. Its values are scaled, and NaN where the band
+ * has no data or the alpha band or `maskImage` is 0.
+ */
+export function createLevel({ image, maskImage, alphaIndex }) {
+  const readBand = createBandReader(image);
+  const readMask = maskImage ? createBandReader(maskImage) : alphaIndex >= 0 && readBand;
+  const maskBand = maskImage ? MASK_BAND : { ...MASK_BAND, index: alphaIndex };
+  return {
+    width: image.getWidth(),
+    height: image.getHeight(),
+    async readWindow(window, band) {
+      const values = await readBand(window, band);
+      const mask = readMask ? await readMask(window, maskBand) : [];
+      for (let index = 0; index < mask.length; index++) if (!mask[index]) values[index] = NaN;
+      return values;
+    },
+  };
+}

@@ -1,0 +1,3 @@
+export { createGeoreference, readPixelTransform } from './georeference.js';
+export { readSystemDeclaration } from './geoKeys.js';
+export { openGeoTiff } from './openGeoTiff.js';

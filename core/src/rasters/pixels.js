@@ -1,0 +1,40 @@
+// A raster dataset has one row per pixel, at the pixel's centre. Its `pixelSteps` are the
+// `[lon, lat]` offsets to the next column and to the next row, so a pixel is a parallelogram.
+
+/** The `[lon, lat]` half-size of the box around a pixel. */
+export const getPixelRadii = ([columnStep, rowStep]) =>
+  [0, 1].map((axis) => (Math.abs(columnStep[axis]) + Math.abs(rowStep[axis])) / 2);
+
+const computeDeterminant = ([[columnLon, columnLat], [rowLon, rowLat]]) =>
+  columnLon * rowLat - rowLon * columnLat;
+
+/** In square degrees. */
+export const computePixelArea = (pixelSteps) => Math.abs(computeDeterminant(pixelSteps));
+
+/** Converts between positions and fractional `[column, row]`, which is `[0, 0]` at `origin`. */
+export function createPixelFrame([originLon, originLat], pixelSteps) {
+  const [[columnLon, columnLat], [rowLon, rowLat]] = pixelSteps;
+  const determinant = computeDeterminant(pixelSteps);
+  return {
+    toPosition: ([column, row]) => [
+      originLon + column * columnLon + row * rowLon,
+      originLat + column * columnLat + row * rowLat,
+    ],
+    toPixel: ([lon, lat]) => [
+      ((lon - originLon) * rowLat - (lat - originLat) * rowLon) / determinant,
+      ((lat - originLat) * columnLon - (lon - originLon) * columnLat) / determinant,
+    ],
+  };
+}
+
+/** The corners of a pixel around its centre, as a counterclockwise flat ring. */
+export function listPixelCorners(pixelSteps) {
+  const half = Math.sign(computeDeterminant(pixelSteps)) / 2;
+  const corners = [
+    [-0.5, -half],
+    [0.5, -half],
+    [0.5, half],
+    [-0.5, half],
+  ];
+  return corners.flatMap(createPixelFrame([0, 0], pixelSteps).toPosition);
+}
