@@ -1,7 +1,11 @@
 import { findMetric } from '../datasets/index.js';
 import { prescriptionProvider } from '../prescriptions/prescriptionProvider.js';
 import { getQuantity } from '../quantities/index.js';
+import { reliefProvider } from '../relief/reliefProvider.js';
+import { estimateProvider } from '../soil/estimateProvider.js';
 import { getDisplayConversion } from '../units/index.js';
+import { stabilityProvider } from '../zones/stabilityProvider.js';
+import { zonesProvider } from '../zones/zonesProvider.js';
 import { PALETTES, createCategoricalScale } from './colorScale.js';
 import { createLayer } from './createLayer.js';
 import { entriesProvider } from './providers/entriesProvider.js';
@@ -20,6 +24,10 @@ export const LAYER_PROVIDERS = [
   { id: 'sensor', source: 'sensor', ...sensorProvider },
   { id: 'machine', source: 'machine', ...machineProvider },
   { id: 'entries', source: 'entries', ...entriesProvider },
+  { id: 'estimate', source: 'maps', ...estimateProvider },
+  { id: 'relief', source: 'maps', ...reliefProvider },
+  { id: 'stability', source: 'maps', ...stabilityProvider },
+  { id: 'zones', source: 'maps', ...zonesProvider },
   { id: 'prescriptions', source: 'maps', ...prescriptionProvider },
 ];
 
@@ -65,9 +73,20 @@ function listProviderMetrics(context, provider) {
 export const listLayerMetrics = (context, source) =>
   listSourceProviders(source).flatMap((provider) => listProviderMetrics(context, provider));
 
+/** The layer that stands for a catalogue metric: the estimated map of samples, or else its own. */
+export function getDefaultSelection(context, metric) {
+  const estimates = listProviderMetrics(context, getProvider({ providerId: 'estimate' }));
+  const { source, key } =
+    estimates.find(({ isDefault, measuredMetric }) => isDefault && measuredMetric === metric) ??
+    metric;
+  return { source, metricKey: key };
+}
+
 /** `source` if it is one, or else the source of the field's most useful imported metric. */
-export function resolveLayerSource({ catalog }, source) {
-  return LAYER_SOURCES.includes(source) ? source : (catalog?.[0]?.source ?? 'sensor');
+export function resolveLayerSource(context, source) {
+  if (LAYER_SOURCES.includes(source)) return source;
+  const metric = context.catalog?.[0];
+  return metric ? getDefaultSelection(context, metric).source : 'sensor';
 }
 
 /**

@@ -11,6 +11,7 @@ import { useLocatedEntries } from '../records/useLocatedEntries';
 import { usePreferences } from '../usePreferences';
 import { useSession } from '../useSession';
 import { useWeather } from '../weather/useWeather';
+import { useZoneMaps } from '../zones/useZoneMaps';
 
 /**
  * The `context` of `loadLayer`, kept current with the inputs that `sources` need, and the loading
@@ -29,12 +30,14 @@ export function useLayerContext(field, sources = LAYER_SOURCES) {
     entries: useLocatedEntries(field.id, isNeeded('entries')),
     operations: useOperationInputs(field.id, sources.length > 0),
     prescriptions: usePrescriptions(field, isNeeded('prescriptions')),
+    zoneMaps: useZoneMaps(field.id, isNeeded('zoneMaps')),
   };
   const { catalog } = inputStates.catalog;
   const { days, todayKey } = inputStates.weather;
   const { entries } = inputStates.entries;
   const { harvestEntries, cleaningSettings } = inputStates.operations;
   const { prescriptions } = inputStates.prescriptions;
+  const { zoneMaps } = inputStates.zoneMaps;
 
   const context = useMemo(
     () =>
@@ -48,6 +51,7 @@ export function useLayerContext(field, sources = LAYER_SOURCES) {
         harvestEntries,
         cleaningSettings,
         prescriptions,
+        zoneMaps,
         loadChunk: createChunkLoader(session, field.id),
         loadSummary: session.getService(createSummaryStore).loadSummary,
       }),
@@ -63,6 +67,7 @@ export function useLayerContext(field, sources = LAYER_SOURCES) {
       harvestEntries,
       cleaningSettings,
       prescriptions,
+      zoneMaps,
       session,
     ],
   );

@@ -80,7 +80,9 @@ export default function LayerControls({ field, layerState, onNavigate }) {
           style={{ height: descriptionHeight }}
         />
       ) : null}
-      {choice && !(isCompact && isOnlyOperation) ? <DaySlider layerState={layerState} /> : null}
+      {choice && !choice.metric.isUndated && !(isCompact && isOnlyOperation) ? (
+        <DaySlider layerState={layerState} />
+      ) : null}
     </View>
   );
 }

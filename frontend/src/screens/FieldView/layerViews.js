@@ -1,6 +1,9 @@
 import CellReadingsSection from '../Analysis/CellReadingsSection';
 import ReadingsLayerSummary from '../Analysis/ReadingsLayerSummary';
 import { SOURCE_ICONS } from '../Records/eventPresentation';
+import CellEstimateSection from '../Soil/CellEstimateSection';
+import EstimateSummary from '../Soil/EstimateSummary';
+import ReliefLayerSummary from '../Spatial/ReliefLayerSummary';
 import CellWeatherSection from '../Weather/CellWeatherSection';
 import WeatherLayerSummary from '../Weather/WeatherLayerSummary';
 import CellValueSection from './CellValueSection';
@@ -22,6 +25,8 @@ const PROVIDER_VIEWS = {
   sensor: READINGS_VIEW,
   machine: READINGS_VIEW,
   entries: { CellSection: null },
+  estimate: { Summary: EstimateSummary, CellSection: CellEstimateSection },
+  relief: { Summary: ReliefLayerSummary },
 };
 
 /** The components for a loaded layer. By default, Cell detail shows the cell's value. */
