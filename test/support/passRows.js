@@ -42,7 +42,7 @@ export function createPassRows(
 
 export function assertClose(actualValues, expectedValues, relativeTolerance = 0.002) {
   const isClose = (expected, index) =>
-    Math.abs(actualValues[index] - expected) <= relativeTolerance * expected;
+    Math.abs(actualValues[index] - expected) <= relativeTolerance * Math.abs(expected);
   assert.ok(
     expectedValues.every(isClose),
     `actual [${actualValues}], expected [${expectedValues}]`,

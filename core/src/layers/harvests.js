@@ -1,6 +1,7 @@
 import { sort } from 'd3-array';
 import { describeOperation } from '../operations/index.js';
 import { assignWeighings } from '../operations/weighings.js';
+import { getHarvestSelection, listHarvestPeriods } from './harvestPeriods.js';
 import { listLayerMetrics, loadLayer } from './registry.js';
 
 /**
@@ -9,23 +10,15 @@ import { listLayerMetrics, loadLayer } from './registry.js';
  */
 export function listHarvests(context) {
   const { field, harvestEntries = [] } = context;
-  const metric = listLayerMetrics(context, 'machine').find(({ key }) => key === 'yield');
-  const periods = metric?.periods.filter(({ isCleaned }) => isCleaned) ?? [];
+  const periods = listHarvestPeriods(listLayerMetrics(context, 'machine'));
   const harvests = assignWeighings(periods, harvestEntries, field).map((period) => {
     const { id, firstDayKey, lastDayKey, isLogged, entries } = period;
-    const selection = {
-      source: 'machine',
-      metricKey: 'yield',
-      dayKey: lastDayKey,
-      span: 'whole',
-      periodId: id,
-    };
     return {
       id,
       firstDayKey,
       lastDayKey,
       ...(isLogged
-        ? { selection }
+        ? { selection: getHarvestSelection(period) }
         : { operation: describeOperation(context, { period, entries }) }),
     };
   });

@@ -1,1 +1,5 @@
-export {};
+export * from './createResultsWorkbook.js';
+export * from './farmResults.js';
+export * from './harvestSummary.js';
+export * from './prices.js';
+export * from './seasonResults.js';

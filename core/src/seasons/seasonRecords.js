@@ -13,6 +13,9 @@ import { getHarvestYear } from './getHarvestYear.js';
 export const MIN_HARVEST_YEAR = 1980;
 export const MAX_HARVEST_YEAR = 2100;
 
+export const isHarvestYear = (year) =>
+  Number.isInteger(year) && year >= MIN_HARVEST_YEAR && year <= MAX_HARVEST_YEAR;
+
 export const NO_SEASON_DETAILS = {
   variety: null,
   sownOn: null,
@@ -27,8 +30,7 @@ export const getSeasonId = (fieldId, harvestYear, sequence = 1) =>
 export function parseSeasonId(seasonId) {
   const [, fieldId, year, sequence] = /^([\w-]{1,128})_(\d{4})_([12])$/.exec(seasonId) ?? [];
   const harvestYear = Number(year);
-  const isValid = harvestYear >= MIN_HARVEST_YEAR && harvestYear <= MAX_HARVEST_YEAR;
-  return isValid ? { fieldId, harvestYear, sequence: Number(sequence) } : null;
+  return isHarvestYear(harvestYear) ? { fieldId, harvestYear, sequence: Number(sequence) } : null;
 }
 
 export const isSeasonActive = (record) => Boolean(record?.crop) && !record.deleted;

@@ -65,6 +65,11 @@ export function createFormatters({ locale, unitSystem }) {
     formatUnit,
     formatValue,
     formatQuantity,
+    /** The fraction digits of an operation's total, in the unit in which it is displayed. */
+    countTotalDigits(total, unit, bushelWeightLb) {
+      const { convert } = getDisplayConversion(unit, unitSystem, bushelWeightLb);
+      return [10, 1000].filter((limit) => convert(total) < limit).length;
+    },
     /** A figure of a layer's summary, which is in the metric's unit, in the layer's unit. */
     formatSummaryValue: ({ metric, bushelWeightLb }, value) =>
       formatQuantity(value, metric.unit, undefined, bushelWeightLb),

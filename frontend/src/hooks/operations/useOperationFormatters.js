@@ -1,12 +1,11 @@
-import { getDisplayConversion } from '@barazda/core';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../useFormatters';
-import { usePreferences } from '../usePreferences';
 
 /** The title of `operation`, and formatters for figures in its units. */
 export function useOperationFormatters(operation) {
   const { t } = useTranslation();
-  const { formatArea, formatNumber, formatQuantity, formatValue } = useFormatters();
+  const { countTotalDigits, formatArea, formatNumber, formatQuantity, formatValue } =
+    useFormatters();
   const {
     operationType,
     cropName,
@@ -18,9 +17,8 @@ export function useOperationFormatters(operation) {
   } = operation;
   const typeName = t(`operations.types.${operationType}`);
   const subject = productName ?? (operationType === 'sowing' ? cropName : null);
-  const { convert } = getDisplayConversion(amountUnit, usePreferences().unitSystem, bushelWeightLb);
   // The same for the total and its parts, so that they visibly add up.
-  const fractionDigitCount = [10, 1000].filter((limit) => convert(operation.amount) < limit).length;
+  const fractionDigitCount = countTotalDigits(operation.amount, amountUnit, bushelWeightLb);
   return {
     title:
       operationType === 'harvest'

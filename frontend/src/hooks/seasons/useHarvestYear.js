@@ -1,4 +1,4 @@
-import { MAX_HARVEST_YEAR, MIN_HARVEST_YEAR, findFarmYear } from '@barazda/core';
+import { findFarmYear, isHarvestYear } from '@barazda/core';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
 import { createStore } from '../../utils/createStore';
@@ -22,9 +22,7 @@ export function useHarvestYear(fields) {
     },
     [store, navigation],
   );
-  const isRouteYearValid =
-    Number.isInteger(routeYear) && routeYear >= MIN_HARVEST_YEAR && routeYear <= MAX_HARVEST_YEAR;
   const harvestYear =
-    chosenYear ?? (isRouteYearValid ? routeYear : findFarmYear(fields, Date.now()));
+    chosenYear ?? (isHarvestYear(routeYear) ? routeYear : findFarmYear(fields, Date.now()));
   return [harvestYear, setHarvestYear];
 }

@@ -51,6 +51,7 @@ export default function CleaningRuleList({ context, choice, operation }) {
           title={t(`operations.cleaning.rules.${rule}`)}
           subtitle={describeEffect(rule)}
           isChecked={!disabledRules.includes(rule)}
+          disabled={!context.field.canEdit}
           onChange={(isEnabled) => switchRule(rule, isEnabled)}
         />
       ))}

@@ -2,13 +2,16 @@ import { listHarvests } from '@barazda/core';
 import { least } from 'd3-array';
 import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import ErrorBanner from '../../components/ErrorBanner';
+import ListRow from '../../components/ListRow';
 import LoadingState from '../../components/LoadingState';
 import ScrollScreen from '../../components/ScrollScreen';
 import { useLayer } from '../../hooks/layers/useLayer';
 import { useLayerContext } from '../../hooks/layers/useLayerContext';
 import { useSelectionParams } from '../../hooks/layers/useSelectionParams';
+import { getPricesParams } from '../Results/priceSubjects';
 import SyncBanner from '../Sync/SyncBanner';
 import withField from '../withField';
 import CalculationCard from './CalculationCard';
@@ -62,6 +65,7 @@ function OperationScreen({ navigation, field, isOwner }) {
             <ResultCard
               operation={operation}
               isOutdated={layer?.isOutdated}
+              canEdit={field.canEdit}
               onNavigate={openScreen}
             />
             <CalculationCard
@@ -70,6 +74,16 @@ function OperationScreen({ navigation, field, isOwner }) {
             />
             {operationType === 'harvest' ? (
               <WeighingsCard field={field} operation={operation} onNavigate={openScreen} />
+            ) : null}
+            {operationType === 'harvest' && isOwner ? (
+              <Card>
+                <ListRow
+                  icon="cash-outline"
+                  title={t('results.prices.title')}
+                  subtitle={t('results.prices.purpose')}
+                  onPress={() => openScreen('Prices', getPricesParams(operation))}
+                />
+              </Card>
             ) : null}
             <SharesCard operation={operation} />
             {operationType === 'harvest' && layer ? (

@@ -13,7 +13,7 @@ const allowBreakBeforeUnit = ({ label, value }) => ({
 });
 
 /** The answer, and whatever makes it less certain. */
-export default function ResultCard({ operation, isOutdated, onNavigate }) {
+export default function ResultCard({ operation, isOutdated, canEdit, onNavigate }) {
   const { t } = useTranslation();
   const formatPeriod = useFormatPeriod();
   const { title, formatAmount, formatRate, formatArea } = useOperationFormatters(operation);
@@ -58,7 +58,7 @@ export default function ResultCard({ operation, isOutdated, onNavigate }) {
         <Banner
           message={t('operations.olderUpload.message')}
           actionLabel={t('operations.olderUpload.action')}
-          onAction={() => onNavigate('Uploads', { kind: 'machine' })}
+          onAction={canEdit && (() => onNavigate('Uploads', { kind: 'machine' }))}
         />
       ) : null}
     </Card>

@@ -26,12 +26,14 @@ export default function WeighingsCard({ field, operation: { entries, lastDayKey 
           <SyncBadge syncStatus={syncStatus} />
         </ListRow>
       ))}
-      <Button
-        label={t(hasEntries ? 'operations.weighing.addAnother' : 'operations.weighing.add')}
-        icon="add"
-        variant="secondary"
-        onPress={() => onNavigate('EntryEditor', { category: 'harvest', dayKey: lastDayKey })}
-      />
+      {field.canEdit ? (
+        <Button
+          label={t(hasEntries ? 'operations.weighing.addAnother' : 'operations.weighing.add')}
+          icon="add"
+          variant="secondary"
+          onPress={() => onNavigate('EntryEditor', { category: 'harvest', dayKey: lastDayKey })}
+        />
+      ) : null}
     </Card>
   );
 }

@@ -1,1 +1,3 @@
-export default [];
+import PricesScreen from './PricesScreen';
+
+export default [{ name: 'Prices', component: PricesScreen, titleKey: 'results.prices.title' }];

@@ -1,0 +1,48 @@
+import { MAX_SUMMARY_REQUEST_FIELD_COUNT, parsePriceId } from '@barazda/core';
+import { onDocumentWritten } from 'firebase-functions/firestore';
+import pMap from 'p-map';
+import { array, object, string } from 'yup';
+import { createCallable } from '../middleware/createCallable.js';
+import { documentIdSchema } from '../middleware/documentIdSchema.js';
+import { recordEditSchema } from '../middleware/recordEditSchema.js';
+import { requireFieldRole } from '../middleware/requireFieldRole.js';
+import { editPrice } from '../services/results/editPrice.js';
+import { refreshHarvestSummary, trackHarvestChange } from '../services/results/harvestSummaries.js';
+
+/** A harvest at the row limit takes about a sixth of the instance's memory. */
+const PARALLEL_FIELD_COUNT = 4;
+
+export const savePrice = createCallable(
+  {
+    schema: recordEditSchema.shape({
+      recordId: string().test('isPriceId', 'invalidRequest', (id) => parsePriceId(id) !== null),
+    }),
+  },
+  ({ data, caller }) => editPrice(caller, data),
+);
+
+export const refreshHarvestSummaries = createCallable(
+  {
+    schema: object({
+      fieldIds: array(documentIdSchema).required().max(MAX_SUMMARY_REQUEST_FIELD_COUNT),
+    }),
+    requestQuota: 'layerComputations',
+    memory: '2GiB',
+    concurrency: 1,
+    timeoutSeconds: 300,
+  },
+  async ({ data, caller }) => {
+    const fields = await Promise.all(
+      data.fieldIds.map((fieldId) => requireFieldRole(caller, fieldId, 'viewer')),
+    );
+    await pMap(fields, refreshHarvestSummary, {
+      concurrency: PARALLEL_FIELD_COUNT,
+      stopOnError: false,
+    });
+  },
+);
+
+export const trackCleaningSettings = onDocumentWritten(
+  { document: 'cleaningSettings/{settingsId}', retry: true },
+  ({ data: { after } }) => after.exists && trackHarvestChange(after.get('fieldId')),
+);

@@ -1,0 +1,103 @@
+import {
+  CURRENCY_SYMBOLS,
+  findCurrency,
+  getDisplayConversion,
+  getPriceId,
+  getPriceRecord,
+  matchCrop,
+  priceRecordSchema,
+} from '@barazda/core';
+import { useNavigation } from '@react-navigation/native';
+import { useFormik } from 'formik';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { array, object } from 'yup';
+import { savePrice } from '../../services/results/priceLists';
+import { reportOutcome } from '../records/useRecordActions';
+import { useDialog } from '../useDialog';
+import { useDiscardGuard } from '../useDiscardGuard';
+import { usePreferences } from '../usePreferences';
+import { useSession } from '../useSession';
+
+export const AMOUNT_KEYS = ['pricePerTonne', 'costPerHa'];
+
+const formSchema = object({ amounts: array(priceRecordSchema) });
+
+const mapAmounts = (getValue) => Object.fromEntries(AMOUNT_KEYS.map((key) => [key, getValue(key)]));
+
+/** An amount per unit converts the opposite way to its unit. */
+function createRow(subject, base, unitSystem) {
+  const conversions = {
+    pricePerTonne: getDisplayConversion(
+      't',
+      unitSystem,
+      matchCrop(subject.cropName)?.bushelWeightLb,
+    ),
+    costPerHa: getDisplayConversion('ha', unitSystem),
+  };
+  const initialAmounts = mapAmounts(
+    (key) => base[key] && Number(conversions[key].invert(base[key]).toPrecision(10)),
+  );
+  return {
+    ...subject,
+    base,
+    initialAmounts,
+    getUnit: (key, currency) => `${CURRENCY_SYMBOLS[currency]}/${conversions[key].unit}`,
+    createContent: (amounts) =>
+      mapAmounts((key) =>
+        amounts[key] === initialAmounts[key]
+          ? base[key]
+          : amounts[key] && conversions[key].convert(amounts[key]),
+      ),
+  };
+}
+
+/**
+ * A form of the year's currency and one row for each of `subjects`: `{ cropKey, cropName, field? }`.
+ * It edits the records as they were when it opened, and saves only what the user changed.
+ */
+export function usePriceForm({ prices, harvestYear, subjects, timeZone }) {
+  const { t } = useTranslation();
+  const session = useSession();
+  const navigation = useNavigation();
+  const { showToast } = useDialog();
+  const { locale: language, unitSystem } = usePreferences();
+  const [{ rows, currencyRecord, currency }] = useState(() => ({
+    rows: subjects.map((subject) => {
+      const priceId = getPriceId({ ...subject, harvestYear, fieldId: subject.field?.id });
+      return createRow(subject, getPriceRecord(prices, priceId), unitSystem);
+    }),
+    currencyRecord: getPriceRecord(prices, getPriceId({ harvestYear })),
+    currency: findCurrency(prices, harvestYear, { language, unitSystem }),
+  }));
+
+  async function saveValues(values) {
+    const edits = [
+      { base: currencyRecord, content: { currency: values.currency }, name: String(harvestYear) },
+      ...rows.map(({ base, createContent, cropName, field }, index) => ({
+        base,
+        content: createContent(values.amounts[index]),
+        name: [field?.name, cropName, harvestYear].filter(Boolean).join(' · '),
+      })),
+    ];
+    const items = await Promise.all(edits.map((edit) => savePrice(session, { ...edit, timeZone })));
+    const lastItem = items.filter(Boolean).at(-1);
+    if (lastItem) reportOutcome(session, lastItem, (key) => showToast(t(key)));
+  }
+
+  const form = useFormik({
+    initialValues: { currency, amounts: rows.map(({ initialAmounts }) => initialAmounts) },
+    validationSchema: formSchema,
+    async onSubmit(values, { setStatus }) {
+      try {
+        await saveValues(values);
+        allowLeave();
+        if (navigation.isFocused()) navigation.goBack();
+      } catch (error) {
+        setStatus(error);
+      }
+    },
+  });
+  const allowLeave = useDiscardGuard(form.dirty);
+  return { form, rows };
+}
