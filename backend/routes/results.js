@@ -1,4 +1,4 @@
-import { MAX_SUMMARY_REQUEST_FIELD_COUNT, parsePriceId } from '@barazda/core';
+import { MAX_SUMMARY_REQUEST_FIELD_COUNT, parsePriceId, reportSchema } from '@barazda/core';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import pMap from 'p-map';
 import { array, object, string } from 'yup';
@@ -39,6 +39,23 @@ export const refreshHarvestSummaries = createCallable(
       concurrency: PARALLEL_FIELD_COUNT,
       stopOnError: false,
     });
+  },
+);
+
+export const renderReport = createCallable(
+  {
+    schema: reportSchema,
+    requestQuota: 'layerComputations',
+    memory: '1GiB',
+    concurrency: 1,
+    timeoutSeconds: 300,
+  },
+  async ({ data: report, caller }) => {
+    const fields = await Promise.all(
+      report.pages.map(({ fieldId }) => requireFieldRole(caller, fieldId, 'viewer')),
+    );
+    const { createReportPdf } = await import('../services/results/createReportPdf.js');
+    return { contentBase64: await createReportPdf(report, fields) };
   },
 );
 

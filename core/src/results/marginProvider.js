@@ -4,9 +4,9 @@ import { createDivergingScale } from '../layers/colorScale.js';
 import { getHarvestSelection, listHarvestPeriods } from '../layers/harvestPeriods.js';
 import { hashValue } from '../layers/summaries/storedSummaries.js';
 import { findSeason } from '../seasons/index.js';
-import { loadHarvestLogs, sumLayerValues } from './harvestLogs.js';
+import { sumLayerValues } from './harvestLogs.js';
 import { addMargin, computeMarginPerHa, getMoneyUnits } from './prices.js';
-import { canBelongToYear, listSeasonResults } from './seasonResults.js';
+import { loadSeasonResults, selectYearPeriods } from './seasonResults.js';
 
 /** The crop that a harvest's files name, as far as their manifests tell. */
 function findLoggedCropName(catalog, { datasetIds }) {
@@ -31,23 +31,11 @@ function listSeasonPeriods({ field, catalog }, harvestPeriods) {
   return sort(lastPeriods, ({ lastDayKey }) => lastDayKey);
 }
 
-/** A harvest of the year before can claim a weighing that was made in January. */
-const listInputPeriods = ({ metric, period: { harvestYear } }) =>
-  metric.harvestPeriods.filter(
-    (period) =>
-      canBelongToYear(period, harvestYear) || period.lastDayKey.startsWith(`${harvestYear - 1}-1`),
-  );
-
 /** The season's `result`, and its yield in each cell, whose mean is the result's. */
-async function loadSeasonYields(context, choice) {
-  const { id } = choice.period;
-  const { layers, logs } = await loadHarvestLogs(context, listInputPeriods(choice));
-  const { harvestYear } = layers.find(({ period }) => period.id === id).operation ?? choice.period;
+async function loadSeasonYields(context, { metric, period: { id, harvestYear } }) {
+  const { results, layers } = await loadSeasonResults(context, metric.harvestPeriods, harvestYear);
   const hasHarvest = ({ operations }, periodId) => operations.some((item) => item.id === periodId);
-  const summary = { logs, weighings: context.harvestEntries ?? [] };
-  const result = listSeasonResults(context, summary, harvestYear).find((item) =>
-    hasHarvest(item, id),
-  );
+  const result = results.find((item) => hasHarvest(item, id));
   if (!result) return {};
 
   const totals = sumLayerValues(layers.filter(({ period }) => hasHarvest(result, period.id)));
@@ -89,11 +77,12 @@ export const marginProvider = {
     ];
   },
 
-  getVersion: (context, choice) =>
+  getVersion: (context, { metric, period: { harvestYear } }) =>
     hashValue([
-      listInputPeriods(choice).map(
+      selectYearPeriods(metric.harvestPeriods, harvestYear).map(
         (period) => context.resolveInput(getHarvestSelection(period)).version,
       ),
+      context.harvestEntries?.map(({ occurredAt, harvest }) => [occurredAt, harvest]),
       Array.from(context.prices.values(), ({ updatedAt }) => updatedAt),
     ]),
 

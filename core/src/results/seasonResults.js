@@ -3,9 +3,10 @@ import { getHarvestSelection } from '../layers/harvestPeriods.js';
 import { describeOperation } from '../operations/index.js';
 import { assignWeighings } from '../operations/weighings.js';
 import { getCropKey, getSeasonRecord } from '../seasons/index.js';
+import { loadHarvestLogs } from './harvestLogs.js';
 
 /** Maize can stand until the end of the next February. */
-export const canBelongToYear = ({ lastDayKey }, harvestYear) =>
+const canBelongToYear = ({ lastDayKey }, harvestYear) =>
   lastDayKey >= `${harvestYear}-01-01` && lastDayKey < `${harvestYear + 1}-04-01`;
 
 /** Several cuts of the same ground count once, and parts of a field harvested weeks apart add up. */
@@ -68,6 +69,20 @@ export function listSeasonResults({ field, localization }, { logs, weighings }, 
   return groups(operations, ({ seasonId, cropKey }) => `${seasonId} ${cropKey}`).map(
     ([, seasonOperations]) => createResult(field, seasonOperations, logs),
   );
+}
+
+/** The logged harvests that a year's results depend on. Last autumn's can claim a January weighing. */
+export const selectYearPeriods = (periods, harvestYear) =>
+  periods.filter(
+    (period) =>
+      canBelongToYear(period, harvestYear) || period.lastDayKey.startsWith(`${harvestYear - 1}-1`),
+  );
+
+/** `listSeasonResults` from the field's own yield `layers`, which need no stored summary. */
+export async function loadSeasonResults(context, periods, harvestYear) {
+  const { layers, logs } = await loadHarvestLogs(context, selectYearPeriods(periods, harvestYear));
+  const summary = { logs, weighings: context.harvestEntries ?? [] };
+  return { layers, results: listSeasonResults(context, summary, harvestYear) };
 }
 
 /** The selection of a result's margin layer, or null if no monitor logged any of its harvests. */
