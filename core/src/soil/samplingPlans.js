@@ -1,5 +1,27 @@
 import { groups, max, sort } from 'd3-array';
+import { number, object } from 'yup';
+import { clampValue } from '../clampValue.js';
 import { removeAccents } from '../removeAccents.js';
+import { MIN_PATTERN_POINT_COUNT } from './interpolateSamples.js';
+
+const MAX_SAMPLE_POINT_COUNT = 200;
+const DEFAULT_HECTARES_PER_POINT = 2;
+
+export const suggestPointCount = (areaHa) =>
+  clampValue(
+    Math.round(areaHa / DEFAULT_HECTARES_PER_POINT),
+    MIN_PATTERN_POINT_COUNT,
+    MAX_SAMPLE_POINT_COUNT,
+  );
+
+export const samplingPlanSchema = object({
+  pointCount: number()
+    .typeError('samplePointCountInvalid')
+    .required('samplePointCountInvalid')
+    .integer('samplePointCountInvalid')
+    .min(1, 'samplePointCountInvalid')
+    .max(MAX_SAMPLE_POINT_COUNT, 'samplePointCountInvalid'),
+});
 
 /** A plan is the point markers whose names share a field code and year, as in "KUTD-27-05". */
 const POINT_NAME_PATTERN = /^([A-Z][A-Z\d]{0,10}-\d\d[A-Z]*)-\d{2,3}$/;
@@ -29,6 +51,13 @@ export function listSamplingPlans(markers) {
     markers: sort(points, (marker) => marker.name),
   }));
   return sort(plans, (plan) => -max(plan.markers, ({ createdAt }) => createdAt));
+}
+
+/** The one of `markers` that follows `marker` in its plan, or undefined. */
+export function findNextPlanMarker(markers, marker) {
+  return listSamplingPlans(markers)
+    .find(({ name }) => name === getPlanName(marker.name))
+    ?.markers.find(({ name }) => name > marker.name);
 }
 
 /**

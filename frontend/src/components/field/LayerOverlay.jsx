@@ -1,11 +1,14 @@
+import { getDisplayConversion } from '@barazda/core';
 import { G, Rect } from 'react-native-svg';
 import { COLORS } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { usePreferences } from '../../hooks/usePreferences';
 import MapLabel from '../map/MapLabel';
 
-const SYMBOL_SIZE_PX = 12;
 const LINE_HEIGHT_PX = 14;
-const LABEL_WIDTH_PX = 70;
+/** In pixels. Points without a name are samples, of which there are many. */
+const NAMED_SYMBOL = { size: 12, labelWidth: 70 };
+const PLAIN_SYMBOL = { size: 6, labelWidth: 40 };
 const MAX_NAME_LENGTH = 18;
 
 const shortenName = (name) =>
@@ -16,38 +19,42 @@ function layoutPoints(points, viewport) {
   const placedPoints = [];
   for (const point of points) {
     const [x, y] = viewport.project(point.position);
+    const { size, labelWidth } = point.name ? NAMED_SYMBOL : PLAIN_SYMBOL;
     const isCrowded = placedPoints.some(
       (other) =>
         other.hasLabel &&
-        Math.abs(other.x - x) < LABEL_WIDTH_PX &&
+        Math.abs(other.x - x) < labelWidth &&
         Math.abs(other.y - y) < 2 * LINE_HEIGHT_PX,
     );
-    placedPoints.push({ ...point, x, y, hasLabel: !isCrowded });
+    placedPoints.push({ ...point, x, y, size, hasLabel: !isCrowded });
   }
   return placedPoints;
 }
 
-/** A layer's `overlay`: `points` of `{ id, name, position, value }`, with values in its `unit`. */
+/** A layer's `overlay`: `points` of `{ id, name?, position, value }`, with values in its `unit`. */
 export default function LayerOverlay({ overlay: { points, unit }, viewport }) {
-  const { formatQuantity } = useFormatters();
-  return layoutPoints(points, viewport).map(({ id, name, value, x, y, hasLabel }) => (
+  const { formatNumber, formatQuantity } = useFormatters();
+  const { convert } = getDisplayConversion(unit, usePreferences().unitSystem);
+  const listLines = ({ name, value }) =>
+    name ? [formatQuantity(value, unit), shortenName(name)] : [formatNumber(convert(value))];
+  return layoutPoints(points, viewport).map(({ id, x, y, size, hasLabel, ...point }) => (
     <G key={id} testID="layer-point" transform={`translate(${x} ${y})`}>
       <Rect
-        x={-SYMBOL_SIZE_PX / 2}
-        y={-SYMBOL_SIZE_PX / 2}
-        width={SYMBOL_SIZE_PX}
-        height={SYMBOL_SIZE_PX}
+        x={-size / 2}
+        y={-size / 2}
+        width={size}
+        height={size}
         rx={3}
         fill={COLORS.header}
         stroke={COLORS.card}
-        strokeWidth={2}
+        strokeWidth={size / 6}
       />
       {hasLabel
-        ? [formatQuantity(value, unit), shortenName(name)].map((text, lineIndex) => (
+        ? listLines(point).map((text, lineIndex) => (
             <MapLabel
               key={lineIndex}
               x={0}
-              y={SYMBOL_SIZE_PX / 2 + (lineIndex + 1) * LINE_HEIGHT_PX}
+              y={size / 2 + (lineIndex + 1) * LINE_HEIGHT_PX}
               text={text}
             />
           ))

@@ -1,4 +1,9 @@
-import { computeInteriorPoint, decodeGeometry, encodeGeometry } from '@barazda/core';
+import {
+  computeInteriorPoint,
+  decodeGeometry,
+  encodeGeometry,
+  findNextPlanMarker,
+} from '@barazda/core';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,8 +18,8 @@ export function createWalkParams({ id, name, geometry } = {}) {
 }
 
 /**
- * The route's `{ id?, name, geometry, position }`, or null. A marker is looked up by its id, so
- * guidance follows its edits and ends with its deletion.
+ * The route's `{ id?, name, geometry, position, nextMarker? }`, or null. A marker is looked up by
+ * its id, so guidance follows its edits and ends with its deletion.
  */
 export function useWalkTarget(markers) {
   const { t } = useTranslation();
@@ -22,6 +27,7 @@ export function useWalkTarget(markers) {
   const navigation = useNavigation();
   const { fieldId, walkMarkerId, walkName = '', walkGeometry } = useRoute().params;
   const marker = markers.find(({ id }) => id === walkMarkerId);
+  const nextMarker = marker && findNextPlanMarker(markers, marker);
 
   // Only a tombstone proves deletion: a snapshot can briefly lack a marker that has just synced.
   const { records } = useRecords({ collectionName: 'markers', fieldId, includesDeleted: true });
@@ -34,6 +40,8 @@ export function useWalkTarget(markers) {
 
   return useMemo(() => {
     const target = marker ?? { name: walkName, geometry: decodeGeometry(walkGeometry) };
-    return target.geometry && { ...target, position: computeInteriorPoint(target.geometry) };
-  }, [marker, walkName, walkGeometry]);
+    return (
+      target.geometry && { ...target, nextMarker, position: computeInteriorPoint(target.geometry) }
+    );
+  }, [marker, nextMarker, walkName, walkGeometry]);
 }

@@ -1,0 +1,126 @@
+import { extent, group, least, maxIndex, mean, range, sort } from 'd3-array';
+import {
+  RADIANS_PER_DEGREE,
+  computeAreaHa,
+  computeDistanceM,
+  createLocalFrame,
+  findNearestEdgePosition,
+} from '../geometry/index.js';
+import {
+  buildGrid,
+  findNearestCellIndex,
+  getBoundaryTest,
+  getGridPosition,
+} from '../grid/index.js';
+import { sortByWalkingOrder } from './sortByWalkingOrder.js';
+
+const CANDIDATE_COUNT = 4000;
+/** A headland's soil is not the field's. Narrow ground takes the first clearance that fits. */
+const CLEARANCES_M = [20, 10, 5];
+
+const getDirection = (degrees) => [
+  Math.cos(degrees * RADIANS_PER_DEGREE),
+  Math.sin(degrees * RADIANS_PER_DEGREE),
+];
+const PROBE_DIRECTIONS = range(0, 360, 45).map(getDirection);
+
+function computeSpan(items, getValue) {
+  const [low, high] = extent(items, getValue);
+  return high - low;
+}
+
+/** A plane in metres whose axes follow the sides of the smallest rectangle around the field. */
+function createAlignedFrame(fineGrid) {
+  const frame = createLocalFrame(fineGrid.origin);
+  const edgePoints = fineGrid.runs.flatMap(({ row, startColumn, length }) =>
+    [0, length].map((offset) =>
+      frame.toLocal(getGridPosition(fineGrid, row, startColumn + offset)),
+    ),
+  );
+  const [cosine, sine] = least(
+    range(0, 90, 2).map(getDirection),
+    ([cos, sin]) =>
+      computeSpan(edgePoints, (point) => point[0] * cos + point[1] * sin) *
+      computeSpan(edgePoints, (point) => point[1] * cos - point[0] * sin),
+  );
+  return {
+    toPoint(position) {
+      const [east, north] = frame.toLocal(position);
+      return { x: east * cosine + north * sine, y: north * cosine - east * sine, position };
+    },
+    toPosition: (x, y) => frame.toPosition([x * cosine - y * sine, x * sine + y * cosine]),
+  };
+}
+
+/** Divides `points` into `partCount` near-square parts of equal area: into strips, then each strip. */
+function divideGround(points, partCount, spacingM) {
+  const getLengthM = (axis) => computeSpan(points, (point) => point[axis]) + spacingM;
+  const [shortAxis, longAxis] = sort(['x', 'y'], getLengthM);
+  const partSideM = spacingM * Math.sqrt(points.length / partCount);
+  const stripCount = Math.min(partCount, Math.round(getLengthM(longAxis) / partSideM));
+  const sliceShare = (items, start, end, total) =>
+    items.slice((items.length * start) / total, (items.length * end) / total);
+  const sortedPoints = sort(points, (point) => point[longAxis]);
+  return range(stripCount).flatMap((stripIndex) => {
+    const [start, end] = [stripIndex, stripIndex + 1].map((index) =>
+      Math.round((index * partCount) / stripCount),
+    );
+    const strip = sort(
+      sliceShare(sortedPoints, start, end, partCount),
+      (point) => point[shortAxis],
+    );
+    return range(end - start).map((index) => sliceShare(strip, index, index + 1, end - start));
+  });
+}
+
+/** Each zone gets one point, and the others go to whichever zone has the most ground per point. */
+function allocatePoints(zones, pointCount) {
+  const counts = zones.map(() => 1);
+  for (let total = zones.length; total < pointCount; total++)
+    counts[maxIndex(zones, (points, index) => points.length / (counts[index] + 0.5))]++;
+  return counts;
+}
+
+/**
+ * `pointCount` positions in walking order, each in the middle of an equal share of the field and
+ * clear of its edges and holes. With `zoneIndexes`, one for each cell of `grid`, the points are
+ * shared among the zones by area, at least one each, and keep clear of the zones' edges too.
+ */
+export function placeSamplePoints(grid, pointCount, zoneIndexes) {
+  const { boundary } = grid;
+  const spacingM = Math.sqrt((computeAreaHa(boundary) * 10_000) / CANDIDATE_COUNT);
+  const fineGrid = buildGrid(boundary, spacingM);
+  const frame = createAlignedFrame(fineGrid);
+  const isInside = getBoundaryTest(boundary);
+  const getZone = (position) => zoneIndexes?.[findNearestCellIndex(grid, position)];
+  const candidates = fineGrid.runs.flatMap(({ row, startColumn, length }) =>
+    range(length).map((offset) =>
+      frame.toPoint(getGridPosition(fineGrid, row + 0.5, startColumn + offset + 0.5)),
+    ),
+  );
+
+  // The probes rule out most candidates before the exact test, which visits every vertex.
+  const isClear = ({ x, y, position }, clearanceM) =>
+    PROBE_DIRECTIONS.every((direction) => {
+      const probe = frame.toPosition(x + clearanceM * direction[0], y + clearanceM * direction[1]);
+      return isInside(probe[0], probe[1]) && getZone(probe) === getZone(position);
+    }) && computeDistanceM(position, findNearestEdgePosition(boundary, position)) >= clearanceM;
+
+  function choosePoint(part) {
+    const [centerX, centerY] = ['x', 'y'].map((axis) => mean(part, (point) => point[axis]));
+    const points = sort(part, ({ x, y }) => Math.hypot(x - centerX, y - centerY));
+    for (const clearanceM of CLEARANCES_M) {
+      const point = points.find((candidate) => isClear(candidate, clearanceM));
+      if (point) return point;
+    }
+    return points[0];
+  }
+
+  const zones = [...group(candidates, ({ position }) => getZone(position)).values()];
+  const points = allocatePoints(zones, pointCount)
+    .flatMap((count, index) => divideGround(zones[index], count, spacingM))
+    .map(choosePoint);
+  return sortByWalkingOrder(points).map(({ position }) =>
+    position.map((degrees) => Number(degrees.toFixed(7))),
+  );
+}
