@@ -8,10 +8,10 @@ import {
 } from '../../../test/support/stripField.js';
 import {
   addDaysToKey,
-  classifyZones,
   listPeriodChoices,
   loadCellHistories,
   loadLayer,
+  measureClasses,
   resolveLayer,
   selectHistoryPeriod,
 } from '../index.js';
@@ -171,8 +171,8 @@ describe('a Machine layer', () => {
       ['categorical', ['Late', 'Early'], [1, 0, 0]],
     );
     assert.deepEqual(
-      classifyZones(layer, context.grid, 5).zones.map(({ category, areaHa }) => [
-        category,
+      measureClasses(layer, context.grid).map(({ areaHa }, classIndex) => [
+        layer.scale.labels[classIndex],
         areaHa.toFixed(3),
       ]),
       [

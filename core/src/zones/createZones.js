@@ -9,12 +9,14 @@ import { applyMedianFilter, fillDataGaps, smoothZones } from './smoothing.js';
 
 export const ZONE_METHODS = ['naturalBreaks', 'equalArea', 'thresholds'];
 export const ZONE_COUNTS = [2, 3, 4, 5, 6];
+export const MAX_THRESHOLD_COUNT = 5;
 export const MAX_ZONE_INPUT_COUNT = 5;
 /** 0 turns smoothing off. */
 export const MIN_PATCH_AREAS_HA = [0, 0.1, 0.25, 0.5, 1, 2];
 
 const MAX_DEFAULT_PATCH_AREA_HA = 0.5;
 const MAX_DEFAULT_PATCH_SHARE = 0.025;
+const MAX_LIMIT_FRACTION_DIGITS = 6;
 const NO_DATA_COLOR = '#C4C8CE';
 
 export function getDefaultPatchAreaHa(fieldAreaHa) {
@@ -71,31 +73,40 @@ function describeRanges(limits, formatLimit) {
   ]);
 }
 
+/** Several layers are clustered and a categorical one gives its classes, whatever is requested. */
+export function resolveZoneMethod(layers, requestedMethod) {
+  if (layers.length > 1) return 'clusters';
+  return layers[0]?.scaleType === 'categorical' ? 'classes' : requestedMethod;
+}
+
 /** `groups` has the cell indexes of each zone. `descriptions`, `colors` and `levels` are optional. */
-function classifyCells(grid, layers, { method, zoneCount, thresholds, minAreaHa }, formatValue) {
+function classifyCells(grid, layers, settings, formatValue) {
+  const { zoneCount, thresholds, minAreaHa } = settings;
   const [layer] = layers;
-  const isSingle = layers.length === 1;
-  const hasThresholds = isSingle && method === 'thresholds';
-  const columns = layers.map((input) => createColumn(grid, input, minAreaHa > 0 && !hasThresholds));
+  const method = resolveZoneMethod(layers, settings.method);
+  const isFiltered = minAreaHa > 0 && method !== 'thresholds';
+  const columns = layers.map((input) => createColumn(grid, input, isFiltered));
   const cellIndexes = range(grid.cellCount).filter((cellIndex) =>
     columns.some(({ values }) => !Number.isNaN(values[cellIndex])),
   );
   if (cellIndexes.length === 0) return null;
-  const [{ values, classCount }] = columns;
+  const [{ values }] = columns;
   const splitCells = (breaks) => groupByBreaks(values, cellIndexes, breaks);
 
-  if (isSingle && classCount) {
+  if (method === 'classes') {
     const { breaks, colors, labels } = layer.scale;
     return { groups: splitCells(breaks), descriptions: labels, colors, levels: layer.levels };
   }
-  if (hasThresholds) {
+  if (method === 'thresholds') {
     const limits = sort(new Set(thresholds.filter(Number.isFinite)));
-    const descriptions = describeRanges(limits, (limit) => formatValue(limit, layer.unit));
+    const descriptions = describeRanges(limits, (limit) =>
+      formatValue(limit, layer.unit, MAX_LIMIT_FRACTION_DIGITS),
+    );
     return { groups: splitCells(limits.map(Math.fround)), descriptions };
   }
-  const distinctValues = isSingle && listDistinctValues(values, zoneCount);
+  const distinctValues = method !== 'clusters' && listDistinctValues(values, zoneCount);
   if (distinctValues) return { groups: splitCells(distinctValues.slice(1)) };
-  if (isSingle && method === 'equalArea') {
+  if (method === 'equalArea') {
     const { areasHa } = getCellGround(grid);
     return { groups: splitCells(computeEqualAreaBreaks(values, areasHa, cellIndexes, zoneCount)) };
   }
@@ -105,8 +116,7 @@ function classifyCells(grid, layers, { method, zoneCount, thresholds, minAreaHa 
 }
 
 /**
- * The `{ zones, zoneIndexes, isHigherStronger }` of a zone map, or null if no cell has a value.
- * Several layers are clustered, and a categorical layer gives its classes, whatever `method` is.
+ * The `{ grid, zones, zoneIndexes, isHigherStronger }` of a zone map, or null if no cell has a value.
  * Ground far from any value is a last zone, and `mergedZoneCount` counts those lost to smoothing.
  *
  * @param {{ method: string, zoneCount?: number, thresholds?: number[], minAreaHa: number }} settings
@@ -137,6 +147,7 @@ export function createZones(grid, layers, settings, { translate, formatValue }) 
 
   const usedIndexes = sort(new Set(candidateIndexes));
   return {
+    grid,
     zones: usedIndexes.map((index) => candidates[index]),
     zoneIndexes: candidateIndexes.map((index) => usedIndexes.indexOf(index)),
     isHigherStronger: layers.some(isStrengthLayer),

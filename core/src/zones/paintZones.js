@@ -7,7 +7,8 @@ const MIN_STROKE_RADIUS = 0.5;
 
 /**
  * A copy of `zoneIndexes` with `zoneIndex` in the cell at `endPosition`, and in every cell whose
- * centroid is within `radiusM` of the segment from `startPosition`.
+ * centroid is within `radiusM` of the segment from `startPosition`. If no cell changes, it is
+ * `zoneIndexes` itself.
  */
 export function paintZoneCells(
   grid,
@@ -34,9 +35,11 @@ export function paintZoneCells(
       }
     }
   }
+  const changedIndexes = cellIndexes.filter(
+    (index) => index >= 0 && zoneIndexes[index] !== zoneIndex,
+  );
+  if (changedIndexes.length === 0) return zoneIndexes;
   const paintedIndexes = zoneIndexes.slice();
-  for (const cellIndex of cellIndexes) {
-    if (cellIndex >= 0) paintedIndexes[cellIndex] = zoneIndex;
-  }
+  for (const cellIndex of changedIndexes) paintedIndexes[cellIndex] = zoneIndex;
   return paintedIndexes;
 }

@@ -16,10 +16,20 @@ export function encodeZoneCells(grid, zoneIndexes) {
   return JSON.stringify(ZONE_CELLS_FORMAT.addVersion({ grid: serializeGrid(grid), zoneRuns }));
 }
 
-/**
- * The zone index of every cell of `grid`: that of the nearest encoded cell, so `grid` may have
- * another boundary or cell size than the encoded one.
- */
+/** For each cell of `grid`, the zone index of the nearest cell of `sourceGrid`. */
+export function resampleZoneCells(sourceGrid, sourceIndexes, grid) {
+  const zoneIndexes = new Uint8Array(grid.cellCount);
+  for (const { row, startColumn, length, firstCellIndex } of grid.runs) {
+    for (let offset = 0; offset < length; offset++) {
+      const centroid = getGridPosition(grid, row + 0.5, startColumn + offset + 0.5);
+      zoneIndexes[firstCellIndex + offset] =
+        sourceIndexes[findNearestCellIndex(sourceGrid, centroid)];
+    }
+  }
+  return zoneIndexes;
+}
+
+/** The zone index of every cell of `grid`, whose boundary or cell size may differ from the encoded. */
 export function decodeZoneCells(encodedCells, grid) {
   const { grid: gridDocument, zoneRuns } = ZONE_CELLS_FORMAT.migrateValue(JSON.parse(encodedCells));
   const storedGrid = parseGrid(gridDocument);
@@ -28,13 +38,5 @@ export function decodeZoneCells(encodedCells, grid) {
     storedIndexes.fill(zoneRuns[index], offset, offset + zoneRuns[index + 1]);
     offset += zoneRuns[index + 1];
   }
-  const zoneIndexes = new Uint8Array(grid.cellCount);
-  for (const { row, startColumn, length, firstCellIndex } of grid.runs) {
-    for (let offset = 0; offset < length; offset++) {
-      const centroid = getGridPosition(grid, row + 0.5, startColumn + offset + 0.5);
-      zoneIndexes[firstCellIndex + offset] =
-        storedIndexes[findNearestCellIndex(storedGrid, centroid)];
-    }
-  }
-  return zoneIndexes;
+  return resampleZoneCells(storedGrid, storedIndexes, grid);
 }

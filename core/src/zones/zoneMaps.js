@@ -1,5 +1,5 @@
-import { range } from 'd3-array';
-import { getCellGround } from '../grid/index.js';
+import { mode, range } from 'd3-array';
+import { getCellGround, measureCells } from '../grid/index.js';
 import { createLayer } from '../layers/createLayer.js';
 import { defineFormat } from '../schemas/formats.js';
 import { decodeZoneCells, encodeZoneCells } from './zoneCells.js';
@@ -8,7 +8,7 @@ import { zoneDefinitionSchema } from './zoneMapSchema.js';
 const ZONE_DEFINITION_FORMAT = defineFormat('zoneDefinition');
 
 /*
- * A zone map is `{ name, inputs, zones, isHigherStronger, zoneIndexes }`.
+ * A zone map is `{ name, inputs, zones, isHigherStronger, grid, zoneIndexes }`.
  *
  * - `inputs`: the `{ selection, label }` of each layer that it was made from.
  * - `zones`: `{ color, level, description? }`. `level` runs from -1, the lowest values, to 1.
@@ -16,7 +16,7 @@ const ZONE_DEFINITION_FORMAT = defineFormat('zoneDefinition');
  */
 
 /** The content of a `zoneMaps` record. */
-export function serializeZoneMap(grid, { name, inputs, zones, isHigherStronger, zoneIndexes }) {
+export function serializeZoneMap({ grid, name, inputs, zones, isHigherStronger, zoneIndexes }) {
   const definition = ZONE_DEFINITION_FORMAT.addVersion({ inputs, zones, isHigherStronger });
   return {
     name,
@@ -34,7 +34,7 @@ export function parseZoneMap(record, grid) {
     );
     const zoneIndexes = decodeZoneCells(record.cells, grid);
     const isValid = zoneIndexes.every((zoneIndex) => zoneIndex < zones.length);
-    return isValid ? { ...record, inputs, zones, isHigherStronger, zoneIndexes } : null;
+    return isValid ? { ...record, inputs, zones, isHigherStronger, grid, zoneIndexes } : null;
   } catch {
     return null;
   }
@@ -47,6 +47,27 @@ export function computeZoneAreasHa(grid, { zones, zoneIndexes }) {
     zoneAreasHa[zoneIndexes[cellIndex]] += areaHa;
   });
   return zoneAreasHa;
+}
+
+/** The zones with their `areaHa` and `means`: per layer, the mean or the most frequent class. */
+export function measureZones(grid, zoneMap, layers) {
+  const areasHa = computeZoneAreasHa(grid, zoneMap);
+  const cellIndexesByZone = zoneMap.zones.map(() => []);
+  zoneMap.zoneIndexes.forEach((zoneIndex, cellIndex) =>
+    cellIndexesByZone[zoneIndex].push(cellIndex),
+  );
+  const computeMean = ({ scaleType, values, scale }, cellIndexes) =>
+    scaleType === 'categorical'
+      ? Math.min(
+          scale.labels.length - 1,
+          mode(cellIndexes, (cellIndex) => values[cellIndex]),
+        )
+      : measureCells(grid, values, cellIndexes).mean;
+  return zoneMap.zones.map((zone, zoneIndex) => ({
+    ...zone,
+    areaHa: areasHa[zoneIndex],
+    means: layers.map((layer) => computeMean(layer, cellIndexesByZone[zoneIndex])),
+  }));
 }
 
 /** "Zone 1", or with a description "Zone 1: < 5.5". */

@@ -18,6 +18,7 @@ import {
   getQuantity,
   getZoneMapSelection,
   loadLayer,
+  measureZones,
   paintZoneCells,
   parseZoneMap,
   serializeZoneMap,
@@ -74,6 +75,10 @@ test('a value equal to a threshold is not below it, and an empty range is no zon
   assert.deepEqual(
     zoneMap.zones.map(({ description }) => description),
     ['3 – 5.5', '5.5 – 6.3', '≥ 6.3'],
+  );
+  assert.deepEqual(
+    measureZones(grid, zoneMap, [layer]).map(({ means }) => means[0].toFixed(2)),
+    ['5.05', '5.85', '7.45'],
   );
   assert.equal(zoneMap.isHigherStronger, false);
 });
@@ -185,7 +190,7 @@ test('a stored zone map keeps its ground after an edit of the cell size or bound
 
 test('a zone map survives serialization, and a damaged one is not read', () => {
   const zoneMap = parseZoneMap(storedRecord, grid);
-  const record = { ...storedRecord, ...serializeZoneMap(grid, zoneMap) };
+  const record = { ...storedRecord, ...serializeZoneMap(zoneMap) };
   assert.deepEqual(parseZoneMap(record, grid).zoneIndexes, zoneMap.zoneIndexes);
   for (const changes of [
     { cells: '{' },

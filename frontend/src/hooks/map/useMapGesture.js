@@ -34,8 +34,11 @@ function createGestureCallbacks(controller, handlersRef) {
     },
 
     onPanChange(event) {
-      if (drag) handlersRef.current.onDragChange({ ...drag, position: getDragPosition(event) });
-      else controller.panBy([event.changeX, event.changeY]);
+      if (drag && event.numberOfPointers > 1) endDrag();
+      if (!drag) controller.panBy([event.changeX, event.changeY]);
+      // A target with `onMove` draws itself, and needs no preview.
+      else if (drag.target.onMove) drag.target.onMove(getDragPosition(event));
+      else handlersRef.current.onDragChange({ ...drag, position: getDragPosition(event) });
     },
 
     onPanEnd(event, isCompleted) {

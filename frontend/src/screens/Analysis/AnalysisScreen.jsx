@@ -1,6 +1,4 @@
-import { RATE_UNITS, ZONE_COUNTS, suggestComparison } from '@barazda/core';
-import { FormikProvider, useFormik } from 'formik';
-import { useState } from 'react';
+import { suggestComparison } from '@barazda/core';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner';
 import EmptyState from '../../components/EmptyState';
@@ -12,39 +10,34 @@ import { useCellParam } from '../../hooks/layers/useCellParam';
 import { useLayer } from '../../hooks/layers/useLayer';
 import { useLayerContext } from '../../hooks/layers/useLayerContext';
 import { useSelectionParams } from '../../hooks/layers/useSelectionParams';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { usePreferences } from '../../hooks/usePreferences';
 import withField from '../withField';
+import SavedZonesCard from '../Zones/SavedZonesCard';
+import StabilityCard from '../Zones/StabilityCard';
+import Columns, { COLUMNS_PAGE_STYLE } from './Columns';
 import CompareTab from './CompareTab';
 import ExportLinkButton from './ExportLinkButton';
 import LayerPicker from './LayerPicker';
+import SpotsCard from './SpotsCard';
 import StatisticsTab from './StatisticsTab';
-import ZonesTab from './ZonesTab';
 
 const TABS = ['statistics', 'compare', 'zones'];
 
-/** Holds the state of all tabs, so that switching between them loses no choice or typed rate. */
 function AnalysisScreen({ navigation, route, field, grid }) {
   const { t } = useTranslation();
-  const { unitSystem } = usePreferences();
   const tab = TABS.includes(route.params.tab) ? route.params.tab : TABS[0];
   const isComparing = tab === 'compare';
   const [cellIndex, selectCell] = useCellParam(grid);
-  const [zoneCount, setZoneCount] = useState(ZONE_COUNTS[0]);
-  const rateForm = useFormik({ initialValues: { rateUnit: RATE_UNITS[unitSystem][0] } });
-  useDiscardGuard(rateForm.dirty);
 
   const layerInputs = useLayerContext(field);
   const { context } = layerInputs;
   const [firstSelection, setFirstSelection] = useSelectionParams();
   const [secondSelection, setSecondSelection] = useSelectionParams('B');
   const first = useLayer(layerInputs, firstSelection);
-  const getSecondSelection = () =>
-    secondSelection.source ? secondSelection : suggestComparison(context, first.choice);
-  const second = useLayer(
-    layerInputs,
-    isComparing && first.choice ? getSecondSelection() : undefined,
-  );
+  const comparedSelection =
+    isComparing && first.choice
+      ? suggestComparison(context, first.choice, secondSelection)
+      : undefined;
+  const second = useLayer(layerInputs, comparedSelection);
   const layerStates = isComparing ? [first, second] : [first];
 
   if (first.status === 'empty') {
@@ -66,6 +59,7 @@ function AnalysisScreen({ navigation, route, field, grid }) {
     if (pendingState?.error)
       return <ErrorBanner error={pendingState.error} onRetry={pendingState.retry} />;
     if (pendingState?.status === 'empty') {
+      if (!comparedSelection) return <Banner message={t('analysis.compare.noOtherLayer')} />;
       return (
         <Banner
           message={t('analysis.compare.layerMissing')}
@@ -87,15 +81,7 @@ function AnalysisScreen({ navigation, route, field, grid }) {
         onSelectCell={selectCell}
       />
     ) : (
-      <FormikProvider value={rateForm}>
-        <ZonesTab
-          field={field}
-          grid={grid}
-          layer={first.layer}
-          zoneCount={zoneCount}
-          onChangeZoneCount={setZoneCount}
-        />
-      </FormikProvider>
+      <SpotsCard field={field} grid={grid} layer={first.layer} />
     );
   }
 
@@ -109,20 +95,38 @@ function AnalysisScreen({ navigation, route, field, grid }) {
       />
     ) : null;
 
+  const layerSection = (
+    <>
+      <Columns>
+        {renderPicker(isComparing ? 'firstLayer' : 'layer', first, setFirstSelection)}
+        {renderPicker('secondLayer', second, setSecondSelection)}
+      </Columns>
+      {layerStates.some(({ layer }) => layer?.isOutdated) ? (
+        <Banner tone="warning" icon="cloud-offline" message={t('layers.outdated')} />
+      ) : null}
+      {renderTab()}
+    </>
+  );
+
   return (
-    <ScrollScreen>
+    <ScrollScreen contentStyle={COLUMNS_PAGE_STYLE}>
       <SegmentedControl
         label={t('analysis.title')}
         options={TABS.map((value) => ({ value, label: t(`analysis.tabs.${value}`) }))}
         value={tab}
         onChange={(value) => navigation.setParams({ tab: value })}
       />
-      {renderPicker(isComparing ? 'firstLayer' : 'layer', first, setFirstSelection)}
-      {renderPicker('secondLayer', second, setSecondSelection)}
-      {layerStates.some(({ layer }) => layer?.isOutdated) ? (
-        <Banner tone="warning" icon="cloud-offline" message={t('layers.outdated')} />
-      ) : null}
-      {renderTab()}
+      {tab === 'zones' ? (
+        <Columns>
+          <>
+            <SavedZonesCard field={field} selection={first.choice?.selection} />
+            <StabilityCard layerInputs={layerInputs} />
+          </>
+          {layerSection}
+        </Columns>
+      ) : (
+        layerSection
+      )}
       {tab === 'statistics' ? (
         <ExportLinkButton fieldId={field.id} selection={first.choice?.selection} />
       ) : null}

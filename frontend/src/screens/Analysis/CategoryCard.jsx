@@ -1,9 +1,7 @@
 import { measureClasses } from '@barazda/core';
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
-import AppText from '../../components/AppText';
 import Card from '../../components/Card';
-import ZoneRow from './ZoneRow';
+import ClassRow from './ClassRow';
 
 /** A row per class of a categorical layer, with `formatClass({ areaHa, mean })` of `values` in it. */
 export default function CategoryCard({ title, layer, grid, values, formatClass }) {
@@ -12,17 +10,14 @@ export default function CategoryCard({ title, layer, grid, values, formatClass }
   return (
     <Card title={title}>
       {classes.map((measurement, index) => (
-        <ZoneRow
+        <ClassRow
           key={index}
-          zone={{ ...measurement, category: labels[index], color: colors[index] }}
-        >
-          <AppText variant="strong" style={styles.value}>
-            {formatClass(measurement)}
-          </AppText>
-        </ZoneRow>
+          label={labels[index]}
+          color={colors[index]}
+          areaHa={measurement.areaHa}
+          value={formatClass(measurement)}
+        />
       ))}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ value: { textAlign: 'right' } });

@@ -1,4 +1,10 @@
-import { compareLayers, createDifferenceLayer, measureCells } from '@barazda/core';
+import {
+  areYieldsOfDifferentCrops,
+  compareLayers,
+  createDifferenceLayer,
+  createRelativeLayer,
+  measureCells,
+} from '@barazda/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
@@ -8,6 +14,7 @@ import DetailRow from '../../components/DetailRow';
 import StatisticRow from '../../components/StatisticRow';
 import { useFormatters } from '../../hooks/useFormatters';
 import CategoryCard from './CategoryCard';
+import Columns from './Columns';
 import { formatLayerTitle } from './formatLayerTitle';
 import LinkedGridsCard from './LinkedGridsCard';
 import ScatterChart from './ScatterChart';
@@ -56,15 +63,19 @@ function CorrelationCard({ layers, comparison, selectedCellIndex, onSelectCell }
 export default function CompareTab({ firstLayer, secondLayer, ...sharedProps }) {
   const { t } = useTranslation();
   const { formatValue } = useFormatters();
+  const { field, grid } = sharedProps;
+  const isRelative = areYieldsOfDifferentCrops(field, [firstLayer, secondLayer]);
   const { layers, comparison, differenceLayer } = useMemo(() => {
-    const pair = [addSymbol(firstLayer, 'A'), addSymbol(secondLayer, 'B')];
+    const pair = [addSymbol(firstLayer, 'A'), addSymbol(secondLayer, 'B')].map((layer) =>
+      isRelative ? createRelativeLayer(grid, layer) : layer,
+    );
     const difference = createDifferenceLayer(...pair, DIFFERENCE_SYMBOL);
     return {
       layers: pair,
       comparison: compareLayers(...pair),
       differenceLayer: difference && { ...difference, symbol: DIFFERENCE_SYMBOL },
     };
-  }, [firstLayer, secondLayer]);
+  }, [firstLayer, secondLayer, isRelative, grid]);
 
   const categoricalLayer = layers.find(({ categories }) => categories);
   const numericLayer = layers.find(({ categories }) => !categories);
@@ -77,7 +88,7 @@ export default function CompareTab({ firstLayer, secondLayer, ...sharedProps }) 
       <CategoryCard
         title={t('analysis.compare.categoryMeans', { metric: numericLayer.metric.label })}
         layer={categoricalLayer}
-        grid={sharedProps.grid}
+        grid={grid}
         values={numericLayer.values}
         formatClass={({ mean }) => formatValue(mean, numericLayer.unit)}
       />
@@ -86,28 +97,35 @@ export default function CompareTab({ firstLayer, secondLayer, ...sharedProps }) 
 
   return (
     <>
-      <LinkedGridsCard {...sharedProps} layers={layers}>
-        <AppText variant="caption">{t('analysis.compare.selectHint')}</AppText>
-      </LinkedGridsCard>
-      {renderRelationship()}
-      {differenceLayer && comparison.cellIndexes.length > 0 ? (
-        <LinkedGridsCard
-          {...sharedProps}
-          title={t('analysis.compare.difference')}
-          layers={[differenceLayer]}
-        >
-          <DetailRow
-            label={t('analysis.compare.meanDifference')}
-            value={formatValue(
-              measureCells(sharedProps.grid, differenceLayer.values).mean,
-              differenceLayer.unit,
-            )}
-          />
-        </LinkedGridsCard>
-      ) : null}
-      {differenceLayer || categoricalLayer ? null : (
-        <AppText variant="caption">{t('analysis.compare.unitsDiffer')}</AppText>
-      )}
+      {isRelative ? <Banner message={t('analysis.compare.relativeYield')} /> : null}
+      <Columns>
+        <>
+          <LinkedGridsCard {...sharedProps} layers={layers}>
+            <AppText variant="caption">{t('analysis.compare.selectHint')}</AppText>
+          </LinkedGridsCard>
+          {differenceLayer && comparison.cellIndexes.length > 0 ? (
+            <LinkedGridsCard
+              {...sharedProps}
+              title={t('analysis.compare.difference')}
+              layers={[differenceLayer]}
+            >
+              {isRelative ? null : (
+                <DetailRow
+                  label={t('analysis.compare.meanDifference')}
+                  value={formatValue(
+                    measureCells(grid, differenceLayer.values).mean,
+                    differenceLayer.unit,
+                  )}
+                />
+              )}
+            </LinkedGridsCard>
+          ) : null}
+          {differenceLayer || categoricalLayer ? null : (
+            <AppText variant="caption">{t('analysis.compare.unitsDiffer')}</AppText>
+          )}
+        </>
+        {renderRelationship()}
+      </Columns>
     </>
   );
 }

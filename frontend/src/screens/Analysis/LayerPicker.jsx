@@ -9,8 +9,26 @@ import { useFormatPeriod } from '../../hooks/readings/useFormatPeriod';
 
 const getPeriodValue = (period) => period.id ?? period.firstDayKey;
 
-/** Chooses the metric, statistic and period of a layer among all sources, imported ones first. */
-export default function LayerPicker({ label, context, choice, onChange, hasStatistic = true }) {
+/** The metrics of all sources, imported ones first. */
+function listAllMetrics(context) {
+  const sources = new Set([
+    ...context.catalog.map(({ source }) => source),
+    'maps',
+    ...LAYER_SOURCES,
+  ]);
+  return [...sources].flatMap((source) => listLayerMetrics(context, source));
+}
+
+/** Chooses the metric, statistic and period of a layer. `trailing` ends the row of the metric. */
+export default function LayerPicker({
+  label,
+  context,
+  choice,
+  onChange,
+  metrics = listAllMetrics(context),
+  hasStatistic = true,
+  trailing,
+}) {
   const { t } = useTranslation();
   const formatPeriod = useFormatPeriod();
   const { metric, selection } = choice;
@@ -27,8 +45,6 @@ export default function LayerPicker({ label, context, choice, onChange, hasStati
       })),
     [metric, formatPeriod, t],
   );
-  const sources = new Set([...context.catalog.map(({ source }) => source), ...LAYER_SOURCES]);
-  const metrics = [...sources].flatMap((source) => listLayerMetrics(context, source));
   const selectMetric = (metricId) => {
     const { source, key } = metrics.find(({ id }) => id === metricId);
     onChange({ source, metricKey: key });
@@ -65,15 +81,18 @@ export default function LayerPicker({ label, context, choice, onChange, hasStati
             style={styles.statistic}
           />
         ) : null}
+        {trailing}
       </View>
-      <ChoicePicker
-        isCompact
-        isLabelHidden
-        label={t('analysis.picker.period')}
-        options={periodOptions}
-        value={getPeriodValue(choice.period)}
-        onChange={selectPeriod}
-      />
+      {metric.isUndated ? null : (
+        <ChoicePicker
+          isCompact
+          isLabelHidden
+          label={t('analysis.picker.period')}
+          options={periodOptions}
+          value={getPeriodValue(choice.period)}
+          onChange={selectPeriod}
+        />
+      )}
     </View>
   );
 }

@@ -4,9 +4,12 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import DetailRow from '../../components/DetailRow';
+import Legend from '../../components/field/Legend';
 import ProgressBar from '../../components/ProgressBar';
 import { useFormatters } from '../../hooks/useFormatters';
 import CategoryCard from './CategoryCard';
+import Columns from './Columns';
+import GridPreview from './GridPreview';
 import HistogramChart from './HistogramChart';
 import NoCellDataState from './NoCellDataState';
 
@@ -86,24 +89,34 @@ export default function StatisticsTab({ field, grid, layer }) {
   const { t } = useTranslation();
   const { formatValue } = useFormatters();
   const statistics = useMemo(() => computeLayerStatistics(layer, grid), [layer, grid]);
-  if (statistics && layer.scaleType === 'categorical') {
+  const readingCard = layer.summary?.field ? <ReadingStatisticsCard layer={layer} /> : null;
+  if (!statistics) {
     return (
-      <CategoryCard
-        title={t('analysis.statistics.categoryAreas')}
-        layer={layer}
-        grid={grid}
-        formatClass={({ areaHa }) => formatValue((100 * areaHa) / field.areaHa, '%', 0)}
-      />
+      <>
+        {readingCard}
+        <NoCellDataState />
+      </>
     );
   }
   return (
-    <>
-      {layer.summary?.field ? <ReadingStatisticsCard layer={layer} /> : null}
-      {statistics ? (
-        <CellStatisticsCard layer={layer} grid={grid} statistics={statistics} />
+    <Columns>
+      {layer.scaleType === 'categorical' ? (
+        <CategoryCard
+          title={t('analysis.statistics.categoryAreas')}
+          layer={layer}
+          grid={grid}
+          formatClass={({ areaHa }) => formatValue((100 * areaHa) / field.areaHa, '%', 0)}
+        />
       ) : (
-        <NoCellDataState />
+        <>
+          {readingCard}
+          <CellStatisticsCard layer={layer} grid={grid} statistics={statistics} />
+        </>
       )}
-    </>
+      <Card>
+        <GridPreview field={field} grid={grid} layer={layer} label={layer.label} />
+        <Legend layer={layer} />
+      </Card>
+    </Columns>
   );
 }
