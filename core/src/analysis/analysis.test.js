@@ -2,12 +2,18 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sum } from 'd3-array';
 import { createRectangleGrid } from '../../../test/support/rectangleGrid.js';
+import { createStripContext } from '../../../test/support/stripField.js';
 import {
+  areYieldsOfDifferentCrops,
   compareLayers,
   computeLayerStatistics,
   createDifferenceLayer,
   createLayer,
+  createRelativeLayer,
+  getSeasonId,
   findSpots,
+  resolveLayer,
+  suggestComparison,
 } from '../index.js';
 
 const createTestLayer = (values, unit = 't/ha') =>
@@ -87,4 +93,39 @@ test('one cell, equal values and no data give no NaN', () => {
       findSpots(layer, grid, { direction: 'high' }),
     ]);
   }
+});
+
+test('yields are compared relative to their means unless they are of one crop', () => {
+  const seasonRecords = Object.entries({
+    2023: 'Winter wheat',
+    2024: 'Maize',
+    2025: 'Őszi búza',
+  }).map(([year, crop]) => ({
+    id: getSeasonId('field', Number(year), 1),
+    crop,
+    deleted: false,
+  }));
+  const areDifferent = (...dayKeys) =>
+    areYieldsOfDifferentCrops(
+      { id: 'field', seasonRecords },
+      dayKeys.map((firstDayKey) => ({ quantity: { id: 'yield' }, period: { firstDayKey } })),
+    );
+  assert.equal(areDifferent('2023-07-10', '2024-10-01'), true);
+  assert.equal(areDifferent('2023-07-10', '2025-07-10'), false);
+  assert.equal(areDifferent('2020-07-10', '2021-07-10'), true);
+
+  const layers = [
+    [4, 6],
+    [9, 11],
+  ].map((values) => createRelativeLayer(createRectangleGrid(2, 1), createTestLayer(values)));
+  assert.deepEqual([...createDifferenceLayer(...layers).values].map(Math.round), [-10, 10]);
+});
+
+test('a layer is never compared with itself', () => {
+  const context = createStripContext([
+    { kind: 'machine', name: 'Yield', unit: 't/ha', rows: '07-01T12:00 7 5, 07-01T12:01 8 15' },
+  ]);
+  const choice = resolveLayer(context, {});
+  assert.equal(suggestComparison(context, choice), undefined);
+  assert.equal(suggestComparison(context, choice, { source: 'machine' }).statistic, 'minimum');
 });

@@ -1,6 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createRectangleGrid } from '../../../test/support/rectangleGrid.js';
+import { createStripContext } from '../../../test/support/stripField.js';
+import {
+  STABILITY_SELECTION,
+  createZones,
+  listLayerMetrics,
+  loadLayer,
+  resolveLayer,
+  resolveSavedInput,
+} from '../index.js';
 import { STABILITY_CLASSES, computeStability } from './stability.js';
 
 /** `valuesByDay` has the cell values of each harvest, whose year is its season. */
@@ -74,4 +83,37 @@ test('harvests without a cell value give no class', () => {
   assert.deepEqual(describeStability({ '2024-07-10': [NaN], '2025-07-10': [0] }).classes, [
     undefined,
   ]);
+});
+
+const createHarvestFile = (year, yields) => ({
+  kind: 'machine',
+  name: 'Yield',
+  unit: 't/ha',
+  rows: yields.map((value, index) => `07-01T12:00 ${value} ${5 + 10 * index}`).join(', '),
+  times: new Float64Array(yields.length).fill(Date.UTC(year, 6, 1, 12)),
+});
+const HARVEST_FILES = [createHarvestFile(2025, [4, 6, 5]), createHarvestFile(2026, [9, 11, 10])];
+
+test('two mapped seasons give the stability layers, and zones ranked by class', async () => {
+  const context = createStripContext(HARVEST_FILES);
+  const relativeLayer = await loadLayer(context, { source: 'maps', metricKey: 'relativeYield' });
+  assert.deepEqual([...relativeLayer.values].map(Math.round), [85, 115, 100]);
+  const layer = await loadLayer(context, STABILITY_SELECTION);
+  const zoneMap = createZones(context.grid, [layer], { minAreaHa: 0 }, context.localization);
+  assert.deepEqual(
+    [...zoneMap.zoneIndexes].map((index) => zoneMap.zones[index].level),
+    [-1, 1, 0],
+  );
+  assert.ok(zoneMap.isHigherStronger);
+});
+
+test('deleting a harvest removes stability, and no other harvest stands in for it', () => {
+  const context = createStripContext(HARVEST_FILES);
+  const { selection } = resolveLayer(context, { source: 'machine' });
+  const laterContext = createStripContext(HARVEST_FILES.slice(0, 1));
+  assert.ok(
+    listLayerMetrics(laterContext, 'maps').every(({ providerId }) => providerId !== 'stability'),
+  );
+  assert.ok(resolveSavedInput(context, { selection }));
+  assert.equal(resolveSavedInput(laterContext, { selection }), null);
 });

@@ -10,38 +10,30 @@ const RELATIVE_YIELD_KEY = 'relativeYield';
 const isYieldMetric = ({ quantityId, source, hasPositions }) =>
   quantityId === 'yield' && source !== 'sensor' && hasPositions !== false;
 
-/** A machine's harvests are its operations, and a raster's or polygon map's are its days. */
-function listMetricHarvests({ source, key, periods, dayKeys }) {
-  const isLog = source === 'machine';
-  const spans = isLog
-    ? periods
-    : dayKeys.map((dayKey) => ({ firstDayKey: dayKey, lastDayKey: dayKey }));
-  return spans.map(({ id, firstDayKey, lastDayKey }) => ({
-    firstDayKey,
-    lastDayKey,
-    selection: {
-      source,
-      metricKey: key,
-      dayKey: lastDayKey,
-      span: isLog ? 'whole' : 'day',
-      periodId: id,
-    },
-  }));
-}
+const doPeriodsOverlap = (first, second) =>
+  first.firstDayKey <= second.lastDayKey && second.firstDayKey <= first.lastDayKey;
 
-/** Each harvest once: of two yield columns or maps of the same days, the first listed counts. */
+/** Each harvest once: of two yield metrics with the same days, the first listed counts. */
 function listMappedHarvests(field, metrics) {
   const harvests = [];
-  for (const harvest of metrics.filter(isYieldMetric).flatMap(listMetricHarvests)) {
-    const isRepeated = harvests.some(
-      (other) => other.firstDayKey <= harvest.lastDayKey && harvest.firstDayKey <= other.lastDayKey,
+  for (const { source, key, periods } of metrics.filter(isYieldMetric)) {
+    const newPeriods = periods.filter(
+      (period) => !harvests.some((other) => doPeriodsOverlap(period, other)),
     );
-    if (isRepeated) continue;
-    const { harvestYear, season } = findSeason(field, {
-      dayKey: harvest.firstDayKey,
-      operationType: 'harvest',
-    });
-    harvests.push({ ...harvest, harvestYear, seasonKey: season?.id ?? harvestYear });
+    for (const { id, firstDayKey, lastDayKey } of newPeriods) {
+      const { harvestYear, season } = findSeason(field, {
+        dayKey: firstDayKey,
+        operationType: 'harvest',
+      });
+      const selection = { source, metricKey: key, dayKey: lastDayKey, span: 'whole', periodId: id };
+      harvests.push({
+        firstDayKey,
+        lastDayKey,
+        selection,
+        harvestYear,
+        seasonKey: season?.id ?? harvestYear,
+      });
+    }
   }
   return harvests;
 }
