@@ -11,6 +11,7 @@ import { useRecords } from '../../hooks/records/useRecords';
 import { useFormatters } from '../../hooks/useFormatters';
 import EntryContent from '../Records/EntryContent';
 import { getEventIcon, getEventTitle } from '../Records/eventPresentation';
+import PriceDetails from '../Results/PriceDetails';
 import SeasonDetails from '../Seasons/SeasonDetails';
 import QueueItemActions from './QueueItemActions';
 import QueueItemNotice from './QueueItemNotice';
@@ -39,6 +40,7 @@ function RecordContent({ record, timeZone }) {
       {record.note ? <AppText selectable>{record.note}</AppText> : null}
       <EntryContent event={record} />
       <SeasonDetails season={record} />
+      <PriceDetails record={record} />
       <DetailRow
         label={t('records.editor.occurredAt')}
         value={formatDateTime(record.occurredAt ?? record.updatedAt, timeZone)}

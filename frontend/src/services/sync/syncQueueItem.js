@@ -3,6 +3,7 @@ import { waitUntilFieldListed } from '../fields/fieldList';
 import { isSessionActive } from '../firestore/isSessionActive';
 import { createRecordStore } from '../records/createRecordStore';
 import { writeCachedPhoto } from '../records/photoCache';
+import { waitUntilPriceListed } from '../results/priceLists';
 import { getSavedAt } from './queueItems';
 import { writeRecord } from './writeRecord';
 
@@ -22,8 +23,12 @@ function rejectAfterTimeout(promise, timeoutMs) {
   return Promise.race([promise, timeout]).finally(() => clearTimeout(timer));
 }
 
-/** The device's copy of a season is its field list, and of any other record the record store. */
+/** The device's copy of a season is its field list, of a price its price list, else the record store. */
 async function storeRecord(session, collectionName, record) {
+  if (collectionName === 'prices') {
+    await waitUntilPriceListed(session, record);
+    return;
+  }
   if (collectionName !== 'seasons') {
     await session.getService(createRecordStore).applyRecord(collectionName, record);
     return;

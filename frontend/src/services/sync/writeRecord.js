@@ -17,6 +17,9 @@ import { createReplacedItem } from './queueItems';
 // The rules run before the transaction's precondition, so a concurrent write can look like a refusal.
 const CONFLICT_CODES = ['aborted', 'already-exists', 'failed-precondition', 'permission-denied'];
 
+/** Records that are stored inside another document, which only the server writes. */
+const SAVING_CALLABLES = { seasons: 'saveSeason', prices: 'savePrice' };
+
 function createUpdate(stored, record) {
   const [before, after] = [stored, record].map(createRecordDocument);
   const changedKeys = Object.keys({ ...before, ...after }).filter(
@@ -115,7 +118,8 @@ async function sendEdits(session, item, callableName) {
  * `record` and the item's `supersededKeys`.
  */
 export function writeRecord(session, item, photoBase64) {
-  if (item.collectionName === 'seasons') return sendEdits(session, item, 'saveSeason');
+  const callableName = SAVING_CALLABLES[item.collectionName];
+  if (callableName) return sendEdits(session, item, callableName);
   return item.record.createdBy === session.user.uid
     ? writeOwnRecord(session, item, photoBase64)
     : sendEdits(session, item, 'updateRecordAsFieldOwner');
