@@ -52,16 +52,21 @@ service cloud.firestore {
       return data.get(key, null) == null;
     }
 
+    // A request may evaluate 1,000 expressions, and the largest entry comes close. Comparing a value
+    // with a number, or matching it, refuses other types without a check of its own.
     function isOptionalString(data, key, maxLength) {
-      return isAbsent(data, key) || isString(data[key], 0, maxLength);
+      let value = data.get(key, null);
+      return value == null || (value is string && value.size() <= maxLength);
     }
 
     function isOptionalMatch(data, key, pattern) {
-      return isAbsent(data, key) || data[key].matches(pattern);
+      let value = data.get(key, null);
+      return value == null || value.matches(pattern);
     }
 
     function isOptionalAmount(data, key, maxValue) {
-      return isAbsent(data, key) || (data[key] is number && data[key] > 0 && data[key] <= maxValue);
+      let value = data.get(key, null);
+      return value == null || (value > 0 && value <= maxValue);
     }
 
     // Server ids start with "weather_" or "import_", so a UUID can never occupy one.
@@ -71,17 +76,18 @@ service cloud.firestore {
 
     // Last write wins. An equal updatedAt is accepted, which makes a replay idempotent.
     function isLatestVersion() {
-      return !getChangedKeys().hasAny(['fieldId', 'source', 'createdBy', 'createdByName', 'createdAt'])
+      return !getChangedKeys()
+          .hasAny(['fieldId', 'jobId', 'source', 'createdBy', 'createdByName', 'createdAt'])
         && request.resource.data.updatedAt >= resource.data.updatedAt;
     }
 
     // A user's entry has a source in place of createdAt.
-    function isOwnRecord(recordId, record, contentKeys) {
+    function isOwnVersion(recordId, record, contentKeys) {
       return isUser(record.createdBy)
         && (resource == null || isLatestVersion())
         && record.keys().hasOnly(contentKeys.concat([
-          'schemaVersion', 'fieldId', 'createdBy', 'createdByName', 'createdAt', 'updatedAt',
-          'deleted', 'editLog'
+          'schemaVersion', 'createdBy', 'createdByName', 'createdAt', 'updatedAt', 'deleted',
+          'editLog'
         ]))
         && ('source' in record ? !('createdAt' in record) : record.createdAt is timestamp)
         && isUuid(recordId)
@@ -90,9 +96,13 @@ service cloud.firestore {
         && record.deleted is bool
         && isOptionalString(record, 'editLog', 4000)
         && record.updatedAt is timestamp
-        && record.updatedAt <= request.time + duration.value(1, 'd')
+        && record.updatedAt <= request.time + duration.value(1, 'd');
+    }
+
+    function isOwnRecord(recordId, record, contentKeys) {
+      return isOwnVersion(recordId, record, contentKeys.concat(['fieldId']))
         && record.fieldId.matches('^[A-Za-z0-9_-]{1,128}$')
-        && isFieldMember(record.fieldId);
+        && isMember(getField(record.fieldId));
     }
 
     // A transaction reads a record before it creates it.
@@ -227,6 +237,11 @@ service cloud.firestore {
       allow create, update: if isValidPrescription(request.resource.data);
     }
 
+    // Money is its owner's alone, who edits it through the savePrice function.
+    match /priceLists/{listId} {
+      allow read: if isUser(resource.data.ownerId);
+    }
+
     match /markers/{markerId} {
       function isValidMarker(marker) {
         return isOwnRecord(markerId, marker, ['kind', 'geometry', 'name', 'note'])
@@ -253,30 +268,90 @@ service cloud.firestore {
       allow create, update: if isValidSettings(request.resource.data);
     }
 
-    match /events/{eventId} {
-      function isPosition(position) {
-        return position is list && position.size() == 2
-          && position[0] is number && position[0] >= -180 && position[0] <= 180
-          && position[1] is number && position[1] >= -90 && position[1] <= 90;
-      }
+    function isAtMost(value, maxValue) {
+      return value >= 0 && value <= maxValue;
+    }
 
-      function isTreatment(treatment) {
-        return treatment is map
-          && treatment.keys().hasOnly([
-            'product', 'authorisationNumber', 'dose', 'doseUnit', 'areaHa', 'crop', 'eppoCode',
-            'growthStage'
+    function isPosition(position) {
+      return position is list && position.size() == 2
+        && math.abs(position[0]) <= 180 && math.abs(position[1]) <= 90;
+    }
+
+    function isTreatment(treatment) {
+      return treatment is map
+        && treatment.keys().hasOnly([
+          'product', 'authorisationNumber', 'dose', 'doseUnit', 'areaHa', 'crop', 'eppoCode',
+          'growthStage', 'jobType', 'extraProducts', 'target', 'operator', 'waterLPerHa',
+          'seedsPerHa', 'preHarvestDays', 'nitrogenPct', 'phosphatePct', 'potashPct', 'densityKgPerL'
+        ])
+        && isOptionalString(treatment, 'product', 100)
+        && isOptionalString(treatment, 'authorisationNumber', 60)
+        && isOptionalAmount(treatment, 'dose', 100000)
+        && (isAbsent(treatment, 'dose') || !isAbsent(treatment, 'doseUnit'))
+        && isOptionalMatch(treatment, 'doseUnit', '^((l|kg|ml|g|t)/ha|(fl oz|pt|gal|oz|lb)/ac)$')
+        && isOptionalAmount(treatment, 'areaHa', 5000)
+        && isOptionalString(treatment, 'crop', 60)
+        && isOptionalMatch(treatment, 'eppoCode', '^[0-9A-Z]{5,6}$')
+        && isOptionalMatch(treatment, 'growthStage', '^[0-9]{2}$')
+        && treatment.get('jobType', 'spraying').matches('spraying|fertilising|sowing|tillage')
+        && isString(treatment.get('extraProducts', ''), 0, 6000)
+        && treatment.get('target', '').matches('(?s).{0,100}')
+        && treatment.get('operator', '').matches('(?s).{0,100}')
+        && isAtMost(treatment.get('waterLPerHa', 0), 10000)
+        && isAtMost(treatment.get('seedsPerHa', 0), 100000000)
+        && isAtMost(treatment.get('preHarvestDays', 0), 365)
+        && treatment.get('preHarvestDays', 0) is int
+        && isAtMost(treatment.get('nitrogenPct', 0), 100)
+        && isAtMost(treatment.get('phosphatePct', 0), 100)
+        && isAtMost(treatment.get('potashPct', 0), 100)
+        && isAtMost(treatment.get('densityKgPerL', 0), 3);
+    }
+
+    // What an entry and a plan have in common.
+    function isActivity(record) {
+      return record.occurredAt >= timestamp.date(1970, 1, 1)
+        && record.occurredAt <= timestamp.date(2100, 1, 1)
+        && isOptionalString(record, 'text', 2000)
+        && isOptionalMatch(record, 'cellId', '^[0-9]{1,7}_[0-9]{1,7}$')
+        && (isAbsent(record, 'position') || isPosition(record.position))
+        && (isAbsent(record, 'markerId') || isUuid(record.markerId))
+        && (isAbsent(record, 'treatment') || isTreatment(record.treatment));
+    }
+
+    match /plans/{planId} {
+      function isValidPlan(plan) {
+        return isOwnRecord(planId, plan, [
+            'jobId', 'category', 'occurredAt', 'text', 'cellId', 'position', 'markerId',
+            'treatment', 'assigneeId'
           ])
-          && isOptionalString(treatment, 'product', 100)
-          && isOptionalString(treatment, 'authorisationNumber', 60)
-          && isOptionalAmount(treatment, 'dose', 100000)
-          && (isAbsent(treatment, 'dose') || !isAbsent(treatment, 'doseUnit'))
-          && isOptionalMatch(treatment, 'doseUnit', '^((l|kg|ml|g|t)/ha|(fl oz|pt|gal|oz|lb)/ac)$')
-          && isOptionalAmount(treatment, 'areaHa', 5000)
-          && isOptionalString(treatment, 'crop', 60)
-          && isOptionalMatch(treatment, 'eppoCode', '^[0-9A-Z]{5,6}$')
-          && isOptionalMatch(treatment, 'growthStage', '^[0-9]{2}$');
+          && isUuid(plan.jobId)
+          && plan.category in ['treatment', 'other']
+          && isOptionalString(plan, 'assigneeId', 128)
+          && isActivity(plan);
       }
 
+      allow read: if isFieldReader(resource.data.fieldId);
+      allow get: if isUnusedRecordId(planId);
+      allow create, update: if isValidPlan(request.resource.data);
+    }
+
+    match /mixes/{mixId} {
+      function isValidMix(mix) {
+        return isOwnVersion(mixId, mix, ['name', 'treatment'])
+          && isString(mix.name, 1, 100)
+          && isTreatment(mix.treatment);
+      }
+
+      allow read: if isUser(resource.data.createdBy);
+      allow get: if isUnusedRecordId(mixId);
+      allow create, update: if isValidMix(request.resource.data);
+    }
+
+    match /weatherHours/{hourId} {
+      allow read: if isFieldReader(resource.data.fieldId);
+    }
+
+    match /events/{eventId} {
       function isHarvest(harvest) {
         return harvest is map
           && harvest.keys().hasOnly(['massTonnes', 'moisturePct'])
@@ -288,18 +363,13 @@ service cloud.firestore {
       function isValidEntry(event) {
         return isOwnRecord(eventId, event, [
             'source', 'category', 'occurredAt', 'text', 'photoUrl', 'cellId', 'position',
-            'markerId', 'treatment', 'harvest'
+            'markerId', 'treatment', 'harvest', 'jobId'
           ])
           && event.source == 'user'
           && event.category in ['observation', 'treatment', 'harvest', 'other']
-          && event.occurredAt >= timestamp.date(1970, 1, 1)
-          && event.occurredAt <= timestamp.date(2100, 1, 1)
-          && isOptionalString(event, 'text', 2000)
           && (isAbsent(event, 'photoUrl') || event.photoUrl == 'photos/' + eventId)
-          && isOptionalMatch(event, 'cellId', '^[0-9]{1,7}_[0-9]{1,7}$')
-          && (isAbsent(event, 'position') || isPosition(event.position))
-          && (isAbsent(event, 'markerId') || isUuid(event.markerId))
-          && (isAbsent(event, 'treatment') || isTreatment(event.treatment))
+          && (isAbsent(event, 'jobId') || isUuid(event.jobId))
+          && isActivity(event)
           && (isAbsent(event, 'harvest') || isHarvest(event.harvest));
       }
 

@@ -9,6 +9,7 @@ import * as importRoutes from './routes/imports.js';
 import * as layerRoutes from './routes/layers.js';
 import * as memberRoutes from './routes/members.js';
 import * as recordRoutes from './routes/records.js';
+import * as resultRoutes from './routes/results.js';
 import * as seasonRoutes from './routes/seasons.js';
 import * as uploadRoutes from './routes/uploads.js';
 import { createWeatherRoutes } from './routes/weather.js';
@@ -26,6 +27,7 @@ export function createFunctions({ weatherProvider, loadWebsiteBundle }) {
     ...layerRoutes,
     ...memberRoutes,
     ...recordRoutes,
+    ...resultRoutes,
     ...seasonRoutes,
     ...uploadRoutes,
     ...createWeatherRoutes({ weatherProvider }),

@@ -37,6 +37,19 @@ export const buildMarker = createBuilder('markers', {
   name: 'Wet corner',
 });
 
+export const buildPlan = (user, fieldId, overrides) =>
+  createBuilder('plans', { category: 'treatment', occurredAt: Date.UTC(2099, 0) })(user, fieldId, {
+    jobId: randomUUID(),
+    ...overrides,
+  });
+
+export const buildMix = (user, overrides) =>
+  createBuilder('mixes', { name: 'T1', treatment: { product: 'Fungicide' } })(
+    user,
+    undefined,
+    overrides,
+  );
+
 export const RECORD_BUILDERS = {
   prescriptions: createBuilder('prescriptions', {
     seasonId: 'field_2027_1',
@@ -47,6 +60,7 @@ export const RECORD_BUILDERS = {
     zoneDefinition: '{}',
     zoneCells: '{}',
   }),
+  plans: buildPlan,
   zoneMaps: createBuilder('zoneMaps', { name: 'Lime', definition: '{}', cells: '{}' }),
   events: buildEntry,
   markers: buildMarker,
@@ -63,6 +77,35 @@ export async function writeTestRecord(user, collectionName, record) {
 }
 
 const createText = (length) => 'ő'.repeat(length);
+
+const ACTIVITY_LIMIT_CHANGES = {
+  category: 'treatment',
+  text: '🌽'.repeat(MAX_ENTRY_TEXT_LENGTH / 2),
+  cellId: '3_4',
+  position: [-180, 90],
+  markerId: randomUUID(),
+  treatment: {
+    product: createText(TREATMENT_LIMITS.productLength),
+    authorisationNumber: createText(TREATMENT_LIMITS.authorisationNumberLength),
+    crop: createText(TREATMENT_LIMITS.cropLength),
+    dose: TREATMENT_LIMITS.dose,
+    doseUnit: 'fl oz/ac',
+    areaHa: TREATMENT_LIMITS.areaHa,
+    eppoCode: 'TRZAW',
+    growthStage: '09',
+    jobType: 'fertilising',
+    extraProducts: `[${'{"product":"Urea"}'.padEnd(TREATMENT_LIMITS.extraProductsLength - 2)}]`,
+    target: createText(TREATMENT_LIMITS.textLength),
+    operator: createText(TREATMENT_LIMITS.textLength),
+    waterLPerHa: TREATMENT_LIMITS.waterLPerHa,
+    seedsPerHa: TREATMENT_LIMITS.seedsPerHa,
+    preHarvestDays: TREATMENT_LIMITS.preHarvestDays,
+    densityKgPerL: TREATMENT_LIMITS.densityKgPerL,
+    nitrogenPct: 100,
+    phosphatePct: 0,
+    potashPct: 0,
+  },
+};
 
 /** Changes at the limits, which both the rules and `updateRecordAsFieldOwner` must accept. */
 export const LIMIT_CHANGES = {
@@ -85,24 +128,8 @@ export const LIMIT_CHANGES = {
     note: createText(MAX_MARKER_NOTE_LENGTH),
     geometry: `{${POINT_JSON.slice(1).padStart(MAX_MARKER_GEOMETRY_LENGTH - 1)}`,
   },
-  events: {
-    category: 'treatment',
-    text: '🌽'.repeat(MAX_ENTRY_TEXT_LENGTH / 2),
-    cellId: '3_4',
-    position: [-180, 90],
-    markerId: randomUUID(),
-    harvest: { massTonnes: 1_000_000, moisturePct: 95 },
-    treatment: {
-      product: createText(TREATMENT_LIMITS.productLength),
-      authorisationNumber: createText(TREATMENT_LIMITS.authorisationNumberLength),
-      crop: createText(TREATMENT_LIMITS.cropLength),
-      dose: TREATMENT_LIMITS.dose,
-      doseUnit: 'fl oz/ac',
-      areaHa: TREATMENT_LIMITS.areaHa,
-      eppoCode: 'TRZAW',
-      growthStage: '09',
-    },
-  },
+  events: { ...ACTIVITY_LIMIT_CHANGES, harvest: { massTonnes: 1_000_000, moisturePct: 95 } },
+  plans: { ...ACTIVITY_LIMIT_CHANGES, assigneeId: 'a'.repeat(128) },
 };
 
 const INVALID_RECORD_CHANGES = {
@@ -173,5 +200,19 @@ export const INVALID_CHANGES = {
     'a moisture of 100%': { harvest: { massTonnes: 1, moisturePct: 100 } },
     'an unknown harvest key': { harvest: { massTonnes: 1, price: 1 } },
     'a dose without a unit': { treatment: { dose: 1 } },
+    'a malformed jobId': { jobId: 'job' },
+    'an unknown jobType': { treatment: { jobType: 'respraying' } },
+    'extraProducts that are not a string': { treatment: { extraProducts: [{ product: 'Urea' }] } },
+    'a long target': { treatment: { target: createText(TREATMENT_LIMITS.textLength + 1) } },
+    'a fractional preHarvestDays': { treatment: { preHarvestDays: 1.5 } },
+    'a nutrient over 100%': { treatment: { nitrogenPct: 101 } },
+    'a waterLPerHa that is text': { treatment: { waterLPerHa: '200' } },
+  },
+  plans: {
+    ...INVALID_RECORD_CHANGES,
+    'no jobId': { jobId: null },
+    'a planned observation': { category: 'observation' },
+    'a long assigneeId': { assigneeId: 'a'.repeat(129) },
+    'a negative dose': { treatment: { dose: -1, doseUnit: 'l/ha' } },
   },
 };

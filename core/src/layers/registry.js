@@ -2,6 +2,7 @@ import { findMetric } from '../datasets/index.js';
 import { prescriptionProvider } from '../prescriptions/prescriptionProvider.js';
 import { getQuantity } from '../quantities/index.js';
 import { reliefProvider } from '../relief/reliefProvider.js';
+import { marginProvider } from '../results/marginProvider.js';
 import { estimateProvider } from '../soil/estimateProvider.js';
 import { getDisplayConversion } from '../units/index.js';
 import { stabilityProvider } from '../zones/stabilityProvider.js';
@@ -10,6 +11,7 @@ import { PALETTES, createCategoricalScale } from './colorScale.js';
 import { createLayer } from './createLayer.js';
 import { entriesProvider } from './providers/entriesProvider.js';
 import { machineProvider } from './providers/machineProvider.js';
+import { mapProvider } from './providers/mapProvider.js';
 import { sensorProvider } from './providers/readingProviders.js';
 import { weatherProvider } from './providers/weatherProvider.js';
 import { resolveSelection } from './selection.js';
@@ -24,9 +26,11 @@ export const LAYER_PROVIDERS = [
   { id: 'sensor', source: 'sensor', ...sensorProvider },
   { id: 'machine', source: 'machine', ...machineProvider },
   { id: 'entries', source: 'entries', ...entriesProvider },
+  { id: 'maps', source: 'maps', ...mapProvider },
   { id: 'estimate', source: 'maps', ...estimateProvider },
   { id: 'relief', source: 'maps', ...reliefProvider },
   { id: 'stability', source: 'maps', ...stabilityProvider },
+  { id: 'margin', source: 'maps', ...marginProvider },
   { id: 'zones', source: 'maps', ...zonesProvider },
   { id: 'prescriptions', source: 'maps', ...prescriptionProvider },
 ];

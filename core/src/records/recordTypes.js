@@ -1,3 +1,21 @@
+// What an entry and a plan have in common.
+const ACTIVITY_KEYS = [
+  'category',
+  'occurredAt',
+  'text',
+  'cellId',
+  'position',
+  'markerId',
+  'treatment',
+];
+const ACTIVITY_MERGING = {
+  mapKeys: ['treatment'],
+  keyGroups: [
+    ['position', 'cellId', 'markerId'],
+    ['treatment.dose', 'treatment.doseUnit'],
+  ],
+};
+
 /**
  * Every collection, by name. The queue, exports and account erasure all follow this table.
  *
@@ -31,24 +49,20 @@ export const RECORD_TYPES = {
     parent: 'field',
     parentKey: 'fieldId',
     hasAuthor: true,
-    contentKeys: [
-      'category',
-      'occurredAt',
-      'text',
-      'photoUrl',
-      'cellId',
-      'position',
-      'markerId',
-      'treatment',
-      'harvest',
-    ],
-    mapKeys: ['treatment'],
-    keyGroups: [
-      ['position', 'cellId', 'markerId'],
-      ['treatment.dose', 'treatment.doseUnit'],
-    ],
+    contentKeys: [...ACTIVITY_KEYS, 'photoUrl', 'harvest'],
+    ...ACTIVITY_MERGING,
     identity: { source: 'user' },
   },
+  // An entry that is yet to be made, with its planned time in `occurredAt`.
+  plans: {
+    parent: 'field',
+    parentKey: 'fieldId',
+    hasAuthor: true,
+    contentKeys: [...ACTIVITY_KEYS, 'assigneeId'],
+    ...ACTIVITY_MERGING,
+  },
+  mixes: { parent: 'user', parentKey: 'createdBy', contentKeys: ['name', 'treatment'] },
+  weatherHours: { parent: 'field', parentKey: 'fieldId' },
   // Not a collection: these are the `seasonRecords` of a field, erased and exported with it.
   seasons: { contentKeys: ['crop', 'variety', 'sownOn', 'standardMoisturePct', 'bushelWeightLb'] },
   cleaningSettings: {
@@ -93,6 +107,9 @@ export const RECORD_TYPES = {
     ],
     keyGroups: [['rates', 'rateUnit', 'flatRate']],
   },
+  priceLists: { parent: 'user', parentKey: 'ownerId' },
+  // Not a collection: these are the `records` of a price list, erased and exported with it.
+  prices: { contentKeys: ['pricePerTonne', 'costPerHa', 'currency'] },
 };
 
 /** The rows of `RECORD_TYPES` that satisfy `predicate`, each with its `collectionName`. */

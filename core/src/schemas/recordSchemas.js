@@ -9,13 +9,15 @@ import {
 } from '../records/recordLimits.js';
 import { ENTRY_CATEGORIES, getPhotoPath } from '../records/eventTypes.js';
 import { RECORD_TYPES } from '../records/recordTypes.js';
+import { priceRecordSchema } from '../results/prices.js';
 import { seasonRecordSchema } from '../seasons/seasonSchema.js';
-import { treatmentSchema } from './treatmentSchema.js';
+import { mixSchema, treatmentSchema } from './treatmentSchema.js';
 import { zoneMapSchema } from '../zones/zoneMapSchema.js';
 import { prescriptionSchema } from '../prescriptions/prescriptionSchema.js';
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const MAX_OCCURRED_AT_MS = Date.UTC(2100, 0, 1);
+const MAX_UID_LENGTH = 128;
 const MAX_HARVEST_TONNES = 1_000_000;
 const MAX_HARVEST_MOISTURE_PCT = 95;
 
@@ -54,9 +56,16 @@ export const entryDetailsSchema = object({
   harvest: harvestSchema,
 });
 
+const linkSchemas = {
+  cellId: string().matches(/^\d{1,7}_\d{1,7}$/, 'recordInvalid'),
+  position: tuple([number().required().min(-180).max(180), number().required().min(-90).max(90)]),
+  markerId: string().matches(UUID_PATTERN, 'recordInvalid'),
+};
+
 /** By collection, the content of a record with its `id`, times in ms and geometry as a string. */
 export const recordContentSchemas = {
   cleaningSettings: cleaningSettingsSchema,
+  prices: priceRecordSchema,
   seasons: seasonRecordSchema,
   prescriptions: prescriptionSchema,
   zoneMaps: zoneMapSchema,
@@ -75,10 +84,14 @@ export const recordContentSchemas = {
       'recordInvalid',
       (photoUrl, { parent }) => photoUrl === undefined || photoUrl === getPhotoPath(parent.id),
     ),
-    cellId: string().matches(/^\d{1,7}_\d{1,7}$/, 'recordInvalid'),
-    position: tuple([number().required().min(-180).max(180), number().required().min(-90).max(90)]),
-    markerId: string().matches(UUID_PATTERN, 'recordInvalid'),
+    ...linkSchemas,
   }),
+  plans: entryDetailsSchema.shape({
+    ...linkSchemas,
+    category: string().required('recordInvalid').oneOf(['treatment', 'other'], 'recordInvalid'),
+    assigneeId: string().max(MAX_UID_LENGTH, 'recordInvalid'),
+  }),
+  mixes: mixSchema,
 };
 
 /** Every content key that an edit can change, with each map's keys in place of the map. */

@@ -4,7 +4,7 @@ import routes from './routes';
 function createStateFromPath(path) {
   const { screen, ...params } = Object.fromEntries(new URLSearchParams(path.split('?')[1]));
   if (!routes.some(({ name }) => name === screen)) {
-    return screen && { routes: [{ name: 'Tabs', state: { routes: [{ name: screen }] } }] };
+    return screen && { routes: [{ name: 'Tabs', state: { routes: [{ name: screen, params }] } }] };
   }
   const { fieldId } = params;
   const parents =

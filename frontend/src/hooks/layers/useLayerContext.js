@@ -8,6 +8,7 @@ import { useOperationInputs } from '../operations/useOperationInputs';
 import { usePrescriptions } from '../prescriptions/usePrescriptions';
 import { useMetricCatalog } from '../readings/useMetricCatalog';
 import { useLocatedEntries } from '../records/useLocatedEntries';
+import { usePrices } from '../results/usePrices';
 import { usePreferences } from '../usePreferences';
 import { useSession } from '../useSession';
 import { useWeather } from '../weather/useWeather';
@@ -28,6 +29,7 @@ export function useLayerContext(field, sources = LAYER_SOURCES) {
     catalog: useMetricCatalog(field, { isEnabled: sources.length > 0 }),
     weather: useWeather(field, { isEnabled: isNeeded('weather') }),
     entries: useLocatedEntries(field.id, isNeeded('entries')),
+    prices: usePrices(field.role === 'owner' && isNeeded('prices')),
     operations: useOperationInputs(field.id, sources.length > 0),
     prescriptions: usePrescriptions(field, isNeeded('prescriptions')),
     zoneMaps: useZoneMaps(field.id, isNeeded('zoneMaps')),
@@ -35,6 +37,7 @@ export function useLayerContext(field, sources = LAYER_SOURCES) {
   const { catalog } = inputStates.catalog;
   const { days, todayKey } = inputStates.weather;
   const { entries } = inputStates.entries;
+  const { prices } = inputStates.prices;
   const { harvestEntries, cleaningSettings } = inputStates.operations;
   const { prescriptions } = inputStates.prescriptions;
   const { zoneMaps } = inputStates.zoneMaps;
@@ -48,6 +51,7 @@ export function useLayerContext(field, sources = LAYER_SOURCES) {
         catalog,
         weather: { days, todayKey },
         entries,
+        prices,
         harvestEntries,
         cleaningSettings,
         prescriptions,
@@ -64,6 +68,7 @@ export function useLayerContext(field, sources = LAYER_SOURCES) {
       days,
       todayKey,
       entries,
+      prices,
       harvestEntries,
       cleaningSettings,
       prescriptions,

@@ -4,6 +4,7 @@ import { SOURCE_ICONS } from '../Records/eventPresentation';
 import CellEstimateSection from '../Soil/CellEstimateSection';
 import EstimateSummary from '../Soil/EstimateSummary';
 import ReliefLayerSummary from '../Spatial/ReliefLayerSummary';
+import MarginSummary from '../Results/MarginSummary';
 import CellWeatherSection from '../Weather/CellWeatherSection';
 import WeatherLayerSummary from '../Weather/WeatherLayerSummary';
 import CellValueSection from './CellValueSection';
@@ -25,6 +26,7 @@ const PROVIDER_VIEWS = {
   sensor: READINGS_VIEW,
   machine: READINGS_VIEW,
   entries: { CellSection: null },
+  margin: { Summary: MarginSummary },
   estimate: { Summary: EstimateSummary, CellSection: CellEstimateSection },
   relief: { Summary: ReliefLayerSummary },
 };

@@ -5,6 +5,7 @@ import {
   createFileName,
   createMarkersGeoJson,
   createRecordsWorkbook,
+  createResultsWorkbook,
   createSprayDiary,
   describeImportForCopy,
   encodeJson,
@@ -17,6 +18,7 @@ import {
 } from '@barazda/core';
 import { sum } from 'd3-array';
 import { writePrescription, writeYearPrescriptions } from '../prescriptions/writePrescriptions';
+import { writeReport } from '../results/writeReport';
 import { loadChildDocuments, loadEventPhoto, loadFieldRecords } from './loadFieldRecords';
 
 /** A workbook's rows are sorted in memory, so the next field starts another after this many. */
@@ -210,5 +212,8 @@ export const EXPORT_WRITERS = {
   readings: writeReadings,
   prescription: writePrescription,
   yearPrescriptions: writeYearPrescriptions,
+  results: ({ writer, table, localization }) =>
+    writer.addFile('results.xlsx', createResultsWorkbook(table, localization)),
+  report: writeReport,
   everything: writeEverything,
 };

@@ -2,8 +2,7 @@ import { buildGrid, computeBounds, getFieldRole } from '@barazda/core';
 import { collection, query, where } from 'firebase/firestore';
 import { createCache } from '../cache/createCache';
 import { getLiveQuery } from '../firestore/liveSources';
-
-const LISTING_TIMEOUT_MS = 5000;
+import { waitForSourceData } from '../firestore/waitForSourceData';
 
 const gridsByBoundary = new WeakMap();
 
@@ -56,24 +55,9 @@ export function getFieldGrid({ boundary, cellSizeM }) {
   return gridsByBoundary.get(boundary);
 }
 
-/**
- * A callable's response can overtake the snapshot. Resolves to true once the list has the field in
- * a version that `isCurrent`, or to false after a timeout.
- */
+/** Resolves to true once the list has the field in a version that `isCurrent`, or else to false. */
 export function waitUntilFieldListed(session, fieldId, isCurrent = () => true) {
-  const source = getFieldListSource(session);
-  return new Promise((resolve) => {
-    const unsubscribe = source.subscribe(checkList);
-    const timer = setTimeout(() => stopWaiting(false), LISTING_TIMEOUT_MS);
-    function stopWaiting(isListed) {
-      clearTimeout(timer);
-      unsubscribe();
-      resolve(isListed);
-    }
-    function checkList() {
-      const field = source.getState().data?.find(({ id }) => id === fieldId);
-      if (field && isCurrent(field)) stopWaiting(true);
-    }
-    checkList();
-  });
+  return waitForSourceData(getFieldListSource(session), (fields) =>
+    fields.some((field) => field.id === fieldId && isCurrent(field)),
+  );
 }
