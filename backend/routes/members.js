@@ -16,7 +16,9 @@ import { loadTeam } from '../services/members/loadTeam.js';
 const invitationSchema = lazy((data) =>
   object({
     email: emailSchema,
-    role: string().oneOf(INVITATION_ROLES),
+    role: string()
+      .transform((role) => role ?? undefined)
+      .oneOf(INVITATION_ROLES),
     hasAllFields: boolean().strict(),
     ...(!data.hasAllFields && { fieldId: documentIdSchema }),
     otherFieldIds: array(documentIdSchema)

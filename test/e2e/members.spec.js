@@ -48,22 +48,22 @@ test('an invitation to two fields waits for verification, and removal ends acces
   for (const name of ['North', 'South', 'West']) await createTestField(owner, { name });
   await Promise.all([signIn(page, owner), signIn(memberPage, member)]);
 
-  async function inviteEmail(email, buttonName = 'Invite') {
+  async function inviteEmail(email) {
     await page.getByRole('textbox', { name: 'E-mail address' }).fill(email);
-    await getButton(page, buttonName).click();
+    await getButton(page, 'Invite').click();
   }
   await openField(page, 'North');
   await getButton(page, 'Members').click();
   await inviteEmail(owner.email);
   await expect(page.getByRole('alert')).toContainText('That is your own address');
-  await getButton(page, /Also share/).click();
+  await getButton(page, /Chosen fields/).click();
   await page.getByRole('checkbox', { name: /South/ }).click();
-  await getButton(page, 'Done').click();
-  await inviteEmail(member.email, 'Invite to 2 fields');
-  await expect(page.getByText('2 invitations saved')).toBeVisible();
-  await expect(page.getByText('Invited', { exact: true })).toBeVisible();
+  await getButton(page, /^Done/).click();
   await inviteEmail(member.email.toUpperCase());
-  await expect(page.getByText('This address is already invited')).toBeVisible();
+  await expect(page.getByRole('dialog')).toContainText(`Register with ${member.email}`);
+  await getButton(page.getByRole('dialog'), 'Close').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByText('Invited', { exact: true })).toBeVisible();
   await expectAccessible(page);
 
   await getButton(memberPage, 'Resend link').click();

@@ -10,38 +10,48 @@ import { HEADER_OPTIONS } from './navigationOptions';
 const TAB_BAR_HEIGHT = 58;
 const Tab = createBottomTabNavigator();
 
-function createTabOptions(title, icon) {
-  return {
-    title,
-    tabBarAccessibilityLabel: title,
-    tabBarIcon: ({ focused, color }) => (
-      <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
-    ),
-  };
-}
+const TABS = [
+  { name: 'Fields', component: FieldsScreen, titleKey: 'tabs.fields', icon: 'map' },
+  { name: 'Settings', component: SettingsScreen, titleKey: 'tabs.settings', icon: 'settings' },
+];
+
+const SIDE_RAIL_OPTIONS = {
+  tabBarPosition: 'left',
+  tabBarVariant: 'material',
+  tabBarActiveTintColor: COLORS.primaryDark,
+  tabBarActiveBackgroundColor: COLORS.tint,
+};
 
 export default function TabNavigator() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
   return (
     <Tab.Navigator
       screenOptions={{
         ...HEADER_OPTIONS,
         tabBarInactiveTintColor: COLORS.secondary,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontSize: FONT_SIZES.caption, lineHeight: 16, fontWeight: '600' },
+        ...(isWide
+          ? SIDE_RAIL_OPTIONS
+          : { tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom } }),
       }}
     >
-      <Tab.Screen
-        name="Fields"
-        component={FieldsScreen}
-        options={createTabOptions(t('tabs.fields'), 'map')}
-      />
-      <Tab.Screen
-        name="Settings"
-        component={SettingsScreen}
-        options={createTabOptions(t('tabs.settings'), 'settings')}
-      />
+      {TABS.map(({ name, component, titleKey, icon }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: t(titleKey),
+            tabBarAccessibilityLabel: t(titleKey),
+            tabBarIcon: ({ focused, color }) => (
+              <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
+            ),
+          }}
+        />
+      ))}
     </Tab.Navigator>
   );
 }

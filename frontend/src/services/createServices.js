@@ -12,6 +12,7 @@ import { createPreferenceService } from './account/createPreferenceService';
 import { createOfflineServices } from './device/createOfflineServices';
 import { createSensorServices } from './device/createSensorServices';
 import { files } from './device/files';
+import { shareText } from './device/shareText';
 
 const FUNCTIONS_REGION = 'europe-west1';
 
@@ -33,6 +34,7 @@ export function createServices({ firebaseConfig, settings }) {
     preferences,
     account: createAccountService({ auth, firestore, storage, fileStore, preferences }),
     files,
+    shareText,
     openUrl: (url) => openBrowserAsync(url),
     createUuid: () => randomUUID().toLowerCase(),
     ...offlineServices,

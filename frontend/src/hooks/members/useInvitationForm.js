@@ -1,41 +1,46 @@
-import { invitationSchema } from '@barazda/core';
+import { accessSchema, parseEmailList } from '@barazda/core';
 import { useFormik } from 'formik';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { inviteToFields } from '../../services/members/memberships';
-import { useDialog } from '../useDialog';
+import { invitePeople, restrictPerson } from '../../services/members/team';
 import { useDiscardGuard } from '../useDiscardGuard';
 import { useSession } from '../useSession';
+import { useTeamRefresh } from './useTeam';
 
-/** A Formik form that invites `email` to `fieldId` and to the `otherFieldIds`. */
-export function useInvitationForm(fieldId) {
-  const { t } = useTranslation();
+/**
+ * A Formik form that adds `access` for the typed addresses. With a `person` of the team it replaces
+ * that person's access instead. `onSaved` receives the addresses.
+ */
+export function useInvitationForm({ person, access, onSaved }) {
   const session = useSession();
-  const { showToast } = useDialog();
+  const refreshTeam = useTeamRefresh();
   const [progress, setProgress] = useState(0);
   const [failure, setFailure] = useState(null);
 
-  async function submitInvitation(values, { resetForm }) {
+  async function saveAccess(values, { resetForm }) {
+    const emails = parseEmailList(values.emails);
     setFailure(null);
     try {
-      const count = await inviteToFields(session, {
-        email: values.email,
-        fieldIds: [fieldId, ...values.otherFieldIds],
-        onProgress: setProgress,
-      });
+      // Without a role, a member's read-only fields stay read-only.
+      const role = person?.role === 'member' && values.role === 'member' ? undefined : values.role;
+      await invitePeople(session, { ...values, emails, role }, setProgress);
+      if (person && !values.hasAllFields)
+        await restrictPerson(session, person.email, values.fieldIds);
       resetForm();
-      showToast(t('members.invite.done', { count }));
+      if (person) allowLeave();
+      onSaved(emails);
     } catch (error) {
-      setFailure({ error, email: values.email });
+      setFailure({ error, emails: values.emails });
     }
+    refreshTeam();
   }
 
   const formik = useFormik({
-    initialValues: { email: '', otherFieldIds: [] },
-    validationSchema: invitationSchema,
-    onSubmit: submitInvitation,
+    initialValues: { emails: person?.email ?? '', role: person?.role ?? 'member', ...access },
+    validationSchema: accessSchema,
+    onSubmit: saveAccess,
   });
-  useDiscardGuard(formik.values.email !== '');
+  const allowLeave = useDiscardGuard(formik.dirty);
 
-  return { formik, progress, error: failure?.email === formik.values.email ? failure.error : null };
+  const error = failure?.emails === formik.values.emails ? failure.error : null;
+  return { formik, progress, error, allowLeave };
 }

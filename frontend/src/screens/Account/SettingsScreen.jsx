@@ -74,6 +74,12 @@ export default function SettingsScreen({ navigation }) {
       </Card>
       <Card>
         <ListRow
+          icon="people"
+          title={t('team.title')}
+          subtitle={t('team.hint')}
+          onPress={() => navigation.navigate('Team')}
+        />
+        <ListRow
           icon="earth"
           title={t('settings.mapImagery')}
           subtitle={t('settings.mapImageryHint')}

@@ -9,6 +9,7 @@ import KeyboardScreen from '../../components/KeyboardScreen';
 import Logo from '../../components/Logo';
 import { LANGUAGE_OPTIONS } from '../../constants/languages';
 import { COLORS, SPACING } from '../../constants/theme';
+import { useWebsiteUrl } from '../../hooks/account/useWebsiteUrl';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
 import SignInForm from './SignInForm';
@@ -17,10 +18,9 @@ export default function SignInScreen() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { locale } = usePreferences();
-  const { openUrl, settings, preferences, account } = useServices();
+  const { openUrl, preferences, account } = useServices();
   const signOutReason = account.getSignOutReason();
-  const openWebsite = (pageName) =>
-    openUrl(`${settings.websiteUrl.replace(/\/$/, '')}/${pageName}?lang=${locale}`);
+  const getWebsiteUrl = useWebsiteUrl();
   return (
     <KeyboardScreen>
       <View style={[styles.statusBar, { height: insets.top }]} />
@@ -44,14 +44,14 @@ export default function SignInScreen() {
             label={t('signIn.forgotPassword')}
             variant="text"
             isCompact
-            onPress={() => openWebsite('reset')}
+            onPress={() => openUrl(getWebsiteUrl('reset'))}
           />
 
           <Button
             label={t('signIn.register')}
             icon="open-outline"
             variant="secondary"
-            onPress={() => openWebsite('register')}
+            onPress={() => openUrl(getWebsiteUrl('register'))}
           />
           <ChoicePicker
             label={t('settings.language')}

@@ -7,7 +7,7 @@ import DetailPanel from './DetailPanel';
 export default function CellDetailSheet({ panelProps, onWalkTo, ...detailProps }) {
   const { t } = useTranslation();
   const { formatArea } = useFormatters();
-  const { grid, cellIndex, onNavigate } = detailProps;
+  const { field, grid, cellIndex, onNavigate } = detailProps;
   const cell = getCell(grid, cellIndex);
   const [lon, lat] = cell.centroid.map((degrees) => degrees.toFixed(5));
   const title = t('fieldView.cell.title', { cellId: cell.cellId });
@@ -17,7 +17,7 @@ export default function CellDetailSheet({ panelProps, onWalkTo, ...detailProps }
       title={title}
       subtitle={`${formatArea(getCellGround(grid).areasHa[cellIndex])} · ${lat}, ${lon}`}
       buttons={[
-        {
+        field.canEdit && {
           label: t('fieldView.cell.addEntry'),
           icon: 'add',
           onPress: () => onNavigate('EntryEditor', { cellId: cell.cellId }),
@@ -28,7 +28,7 @@ export default function CellDetailSheet({ panelProps, onWalkTo, ...detailProps }
           variant: 'secondary',
           onPress: () => onWalkTo({ name: title, geometry: cell.polygon }),
         },
-      ]}
+      ].filter(Boolean)}
     >
       <CellDetail {...detailProps} onWalkTo={onWalkTo} />
     </DetailPanel>

@@ -6,21 +6,22 @@ import Touchable from '../../components/Touchable';
 import { COLORS, SPACING, TOUCH_TARGET } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
 
+const EDITORS = ['owner', 'member'];
 const ACTIONS = [
-  { routeName: 'EntryEditor', icon: 'add-circle', labelKey: 'addEntry' },
-  { routeName: 'MarkerEditor', icon: 'pin-outline', labelKey: 'addMarker' },
+  { routeName: 'EntryEditor', icon: 'add-circle', labelKey: 'addEntry', roles: EDITORS },
+  { routeName: 'MarkerEditor', icon: 'pin-outline', labelKey: 'addMarker', roles: EDITORS },
   { routeName: 'Calendar', icon: 'calendar-outline', labelKey: 'calendar' },
   { routeName: 'Uploads', icon: 'cloud-upload-outline', labelKey: 'uploads' },
   { routeName: 'Analysis', icon: 'stats-chart-outline', labelKey: 'analysis' },
-  { routeName: 'Members', icon: 'people-outline', labelKey: 'members', isOwnerOnly: true },
+  { routeName: 'Members', icon: 'people-outline', labelKey: 'members', roles: ['owner'] },
 ];
 
-export default function FieldActionBar({ isOwner, onNavigate }) {
+export default function FieldActionBar({ field, onNavigate }) {
   const { t } = useTranslation();
   const paddingBottom = useBottomInset();
   return (
     <View style={[styles.bar, { paddingBottom }]}>
-      {ACTIONS.filter((action) => isOwner || !action.isOwnerOnly).map(
+      {ACTIONS.filter(({ roles }) => !roles || roles.includes(field.role)).map(
         ({ routeName, icon, labelKey }) => (
           <Touchable key={routeName} onPress={() => onNavigate(routeName)} style={styles.action}>
             <Icon name={icon} size={22} />

@@ -101,7 +101,7 @@ function FieldViewScreen({ navigation, field, grid, isOwner }) {
             <LayerControls field={field} layerState={layerState} onNavigate={openScreen} />
             {isWide ? renderDetail() : null}
           </ScrollView>
-          <FieldActionBar isOwner={isOwner} onNavigate={openAction} />
+          <FieldActionBar field={field} onNavigate={openAction} />
         </View>
       </View>
       {!isWide && screenSize.height > 0 ? renderDetail() : null}

@@ -70,7 +70,7 @@ export default function LayerControls({ field, layerState, onNavigate }) {
           tone="neutral"
           message={t(`fieldView.emptyLayer.${source}`)}
           actionLabel={t(`fieldView.emptyLayerAction.${source}`)}
-          onAction={() => onNavigate(...emptyRoute)}
+          onAction={field.canEdit && (() => onNavigate(...emptyRoute))}
         />
       ) : null}
       {status === 'loading' ? (

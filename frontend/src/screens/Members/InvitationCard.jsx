@@ -1,48 +1,47 @@
 import { FormikProvider } from 'formik';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import ErrorBanner from '../../components/ErrorBanner';
 import FormTextField from '../../components/FormTextField';
-import ProgressBar from '../../components/ProgressBar';
+import { useAuth } from '../../hooks/account/useAuth';
 import { useInvitationForm } from '../../hooks/members/useInvitationForm';
-import OtherFieldsPicker from './OtherFieldsPicker';
+import VerificationNotice from '../Fields/VerificationNotice';
+import AccessFields from './AccessFields';
+import InvitationMessageSheet from './InvitationMessageSheet';
 
+/** Proposes `field`, or without it all fields. */
 export default function InvitationCard({ field }) {
   const { t } = useTranslation();
-  const { formik, progress, error } = useInvitationForm(field.id);
-  const { otherFieldIds } = formik.values;
+  const { user } = useAuth();
+  const [invitedEmails, setInvitedEmails] = useState([]);
+  const form = useInvitationForm({
+    access: { hasAllFields: !field, fieldIds: field ? [field.id] : [] },
+    onSaved: setInvitedEmails,
+  });
+  if (!user?.isEmailVerified) return <VerificationNotice />;
   return (
-    <FormikProvider value={formik}>
+    <FormikProvider value={form.formik}>
       <Card title={t('members.invite.title')}>
-        <AppText variant="secondary">{t('members.invite.rights')}</AppText>
         <FormTextField
-          name="email"
-          label={t('members.invite.email')}
+          name="emails"
+          label={t('members.invite.emails')}
           hint={t('members.invite.hint')}
           inputMode="email"
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}
-          enterKeyHint="done"
+          multiline
         />
-        <ErrorBanner error={error} />
-        <OtherFieldsPicker
-          field={field}
-          selectedIds={otherFieldIds}
-          onChange={(fieldIds) => formik.setFieldValue('otherFieldIds', fieldIds)}
-        />
-        {formik.isSubmitting && otherFieldIds.length > 0 ? (
-          <ProgressBar label={t('members.invite.progress')} progress={progress} />
-        ) : null}
+        <AccessFields {...form} />
         <Button
           icon="person-add"
-          label={t('members.invite.submit', { count: otherFieldIds.length + 1 })}
-          isLoading={formik.isSubmitting}
-          onPress={formik.submitForm}
+          label={t('members.invite.submit')}
+          isLoading={form.formik.isSubmitting}
+          onPress={form.formik.submitForm}
         />
       </Card>
+      <InvitationMessageSheet emails={invitedEmails} onClose={() => setInvitedEmails([])} />
     </FormikProvider>
   );
 }

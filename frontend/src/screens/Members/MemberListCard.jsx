@@ -1,19 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import ErrorBanner from '../../components/ErrorBanner';
 import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import LoadingState from '../../components/LoadingState';
-import { COLORS, SPACING } from '../../constants/theme';
+import { COLORS } from '../../constants/theme';
 import { useMemberships } from '../../hooks/members/useMemberships';
-
-const APPEARANCES = {
-  owner: { icon: 'key', tone: 'success' },
-  member: { icon: 'person', tone: 'info' },
-  invited: { icon: 'mail', tone: 'warning' },
-};
+import RoleBadges, { ROLE_APPEARANCES } from './RoleBadges';
 
 export default function MemberListCard({ field }) {
   const { t } = useTranslation();
@@ -21,7 +14,6 @@ export default function MemberListCard({ field }) {
 
   function renderMembership(membership) {
     const { id, role, displayName, invitedEmail: email } = membership;
-    const kind = membership.status === 'invited' ? 'invited' : role;
     const hasName = displayName && displayName !== email;
     const removeButton = (
       <IconButton
@@ -35,16 +27,12 @@ export default function MemberListCard({ field }) {
     return (
       <ListRow
         key={id}
-        {...APPEARANCES[kind]}
+        {...ROLE_APPEARANCES[role]}
         title={hasName ? displayName : email}
         subtitle={hasName ? email : null}
         trailing={role === 'owner' ? null : removeButton}
       >
-        <Badge
-          tone={APPEARANCES[kind].tone}
-          label={t(`members.roles.${kind}`)}
-          style={styles.badge}
-        />
+        <RoleBadges role={role} isInvited={membership.status === 'invited'} />
       </ListRow>
     );
   }
@@ -56,5 +44,3 @@ export default function MemberListCard({ field }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ badge: { alignSelf: 'flex-start', marginTop: SPACING.tiny } });

@@ -1,20 +1,24 @@
 import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import ScrollScreen from '../../components/ScrollScreen';
-import { useAuth } from '../../hooks/account/useAuth';
-import VerificationNotice from '../Fields/VerificationNotice';
 import withField from '../withField';
 import InvitationCard from './InvitationCard';
 import MemberListCard from './MemberListCard';
 
-function MembersScreen({ field, isOwner }) {
+function MembersScreen({ navigation, field, isOwner }) {
   const { t } = useTranslation();
-  const { user } = useAuth();
   if (!isOwner) return <EmptyState icon="lock-closed-outline" title={t('members.ownerOnly')} />;
   return (
     <ScrollScreen>
-      {user?.isEmailVerified ? <InvitationCard field={field} /> : <VerificationNotice />}
       <MemberListCard field={field} />
+      <InvitationCard field={field} />
+      <Button
+        variant="text"
+        icon="people"
+        label={t('team.link')}
+        onPress={() => navigation.navigate('Team')}
+      />
     </ScrollScreen>
   );
 }

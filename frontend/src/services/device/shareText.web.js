@@ -1,0 +1,5 @@
+/** Most desktop browsers have no share sheet. */
+export async function shareText(message) {
+  await navigator.clipboard.writeText(message);
+  return { isCopied: true };
+}
