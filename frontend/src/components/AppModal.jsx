@@ -66,6 +66,7 @@ export default function AppModal({ isOpen, label, onRequestClose, onClosed, chil
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       animationType="fade"
       aria-label={label}
       visible={!isDismissing}

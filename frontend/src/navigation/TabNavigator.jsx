@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/Icon';
 import { COLORS, FONT_SIZES } from '../constants/theme';
-import FieldsScreen from '../screens/Fields/FieldsScreen';
+import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import SettingsScreen from '../screens/Account/SettingsScreen';
+import FieldsScreen from '../screens/Fields/FieldsScreen';
+import ResultsScreen from '../screens/Results/ResultsScreen';
 import { HEADER_OPTIONS } from './navigationOptions';
 
 const TAB_BAR_HEIGHT = 58;
@@ -12,6 +14,7 @@ const Tab = createBottomTabNavigator();
 
 const TABS = [
   { name: 'Fields', component: FieldsScreen, titleKey: 'tabs.fields', icon: 'map' },
+  { name: 'Results', component: ResultsScreen, titleKey: 'tabs.results', icon: 'stats-chart' },
   { name: 'Settings', component: SettingsScreen, titleKey: 'tabs.settings', icon: 'settings' },
 ];
 
