@@ -8,6 +8,7 @@ import SharedFieldRows from '../Members/SharedFieldRows';
 const LINKS = [
   { routeName: 'Rotation', icon: 'leaf-outline', labelKey: 'rotation' },
   { routeName: 'Weather', icon: 'partly-sunny-outline', labelKey: 'weather' },
+  { routeName: 'Sampling', icon: 'flask-outline', labelKey: 'sampling' },
   { routeName: 'Export', icon: 'download-outline', labelKey: 'export' },
   { routeName: 'OfflineMap', icon: 'cloud-download-outline', labelKey: 'offlineMap' },
   { routeName: 'FieldEditor', icon: 'create-outline', labelKey: 'edit', isOwnerOnly: true },
