@@ -1,12 +1,14 @@
 import { listRecordTypes } from '@barazda/core';
 import { onDocumentWritten } from 'firebase-functions/firestore';
+import pMap from 'p-map';
 import { string } from 'yup';
 import { createCallable } from '../middleware/createCallable.js';
 import { createHttpsError } from '../middleware/createHttpsError.js';
 import { documentIdSchema } from '../middleware/documentIdSchema.js';
+import { fieldIdsSchema, loadReadableFields } from '../middleware/loadReadableFields.js';
 import { recordEditSchema } from '../middleware/recordEditSchema.js';
 import { requireFieldRole } from '../middleware/requireFieldRole.js';
-import { refreshLastEventAt } from '../services/records/refreshLastEventAt.js';
+import { refreshFieldDigest, trackDigestEvent } from '../services/records/refreshFieldDigest.js';
 import { findRecordFieldId, updateRecord } from '../services/records/updateRecord.js';
 
 export const updateRecordAsFieldOwner = createCallable(
@@ -29,6 +31,21 @@ export const updateRecordAsFieldOwner = createCallable(
   },
 );
 
-export const updateLastEventAt = onDocumentWritten('events/{eventId}', ({ data }) =>
-  refreshLastEventAt(data.before.data(), data.after.data()),
+export const updateLastEventAt = onDocumentWritten(
+  { document: 'events/{eventId}', retry: true },
+  ({ data }) => trackDigestEvent(data.before.data(), data.after.data()),
+);
+
+export const updatePlannedJobs = onDocumentWritten(
+  { document: 'plans/{planId}', retry: true },
+  ({ data }) => refreshFieldDigest((data.after.data() ?? data.before.data()).fieldId),
+);
+
+/** For what no trigger reports: a field that has no digest yet, or an event whose time has come. */
+export const refreshFieldDigests = createCallable(
+  { schema: fieldIdsSchema, requestQuota: 'layerComputations', timeoutSeconds: 300 },
+  async ({ data, caller }) => {
+    const fields = await loadReadableFields(caller, data.fieldIds);
+    await pMap(fields, (field) => refreshFieldDigest(field.id), { concurrency: 10 });
+  },
 );

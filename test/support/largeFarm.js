@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { createLocalFrame } from '@barazda/core';
+import { DAY_MS, createLocalFrame } from '@barazda/core';
 import { range } from 'd3-array';
 import { TEST_CENTER, createRectangle, getAdminDatabase } from './index.js';
+import { buildEntry, writeTestRecord } from './records.js';
 
 const COLUMN_COUNT = 20;
 
@@ -35,4 +36,17 @@ export async function seedFarmFields(
   });
   await batch.commit();
   return fields;
+}
+
+/** Writes a plan of `jobId` for tomorrow as `user`. `values` replace its content. */
+export function writeTestPlan(user, fieldId, jobId, values) {
+  const { source, text, ...record } = buildEntry(user, fieldId, {
+    jobId,
+    category: 'treatment',
+    createdAt: Date.now(),
+    occurredAt: Date.now() + DAY_MS,
+    treatment: { jobType: 'spraying', product: 'Fungicide A' },
+    ...values,
+  });
+  return writeTestRecord(user, 'plans', record);
 }

@@ -1,1 +1,3 @@
-export {};
+export * from './farmRecords.js';
+export * from './farmWeather.js';
+export * from './fieldDigest.js';

@@ -224,7 +224,9 @@ describe('listFrostNights', () => {
     assert.deepEqual(listNights({ 22: 2, 23: 0, 29: -2, 30: 1 }), [
       {
         level: 'airFrost',
+        dayKey: '2026-05-10',
         firstTimeMs: START_MS + 23 * HOUR_MS,
+        lastTimeMs: START_MS + 30 * HOUR_MS,
         minTempC: -2,
         minTimeMs: START_MS + 29 * HOUR_MS,
         isOpenEnded: false,
