@@ -20,6 +20,9 @@ export function useWeatherFormatters() {
     });
   }
 
+  const formatRelativeTime = (timeMs, timeZone, todayKey) =>
+    `${formatRelativeDay(getDayKey(timeMs, timeZone), todayKey)} ${formatTime(timeMs, timeZone)}`;
+
   return {
     formatTemperature,
     formatTemperatureRange: ({ minTempC, maxTempC }, fractionDigits) =>
@@ -34,7 +37,11 @@ export function useWeatherFormatters() {
     formatWind: (speedMs) => formatQuantity(speedMs, 'm/s', 1),
     formatHumidity: (humidityPct) => formatQuantity(humidityPct, '%', 0),
     formatRelativeDay,
-    formatRelativeTime: (timeMs, timeZone, todayKey) =>
-      `${formatRelativeDay(getDayKey(timeMs, timeZone), todayKey)} ${formatTime(timeMs, timeZone)}`,
+    formatRelativeTime,
+    formatTimeRange({ startMs, endMs }, timeZone, todayKey) {
+      const isWithinDay = getDayKey(startMs, timeZone) === getDayKey(endMs, timeZone);
+      const formatEnd = isWithinDay ? formatTime : formatRelativeTime;
+      return `${formatRelativeTime(startMs, timeZone, todayKey)} – ${formatEnd(endMs, timeZone, todayKey)}`;
+    },
   };
 }

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import IconButton from '../../components/IconButton';
 import SegmentedControl from '../../components/SegmentedControl';
 import { COLORS, SPACING } from '../../constants/theme';
+import { useMonthEvents } from '../../hooks/calendar/useMonthEvents';
 import withField from '../withField';
 import HistoryView from './HistoryView';
 import MonthView from './MonthView';
@@ -12,7 +13,19 @@ import SourceFilter from './SourceFilter';
 
 const VIEW_ICONS = { month: 'calendar-outline', history: 'list-outline' };
 
-function CalendarScreen({ field, navigation }) {
+function FieldMonthView({ field, ...viewProps }) {
+  const month = useMonthEvents(field, viewProps.dayKey.slice(0, 7), viewProps.source);
+  return (
+    <MonthView
+      month={month}
+      timeZone={field.timeZone}
+      lastEventAt={field.lastEventAt}
+      {...viewProps}
+    />
+  );
+}
+
+function CalendarScreen({ field, canEdit, navigation }) {
   const { t } = useTranslation();
   const [view, setView] = useState('month');
   const [source, setSource] = useState();
@@ -21,6 +34,7 @@ function CalendarScreen({ field, navigation }) {
 
   // In the header, because a floating button covers the month's last days on a small phone.
   useLayoutEffect(() => {
+    if (!canEdit) return undefined;
     const params = { fieldId: field.id, ...(isMonthView && { dayKey }) };
     navigation.setOptions({
       headerRight: () => (
@@ -34,7 +48,7 @@ function CalendarScreen({ field, navigation }) {
       ),
     });
     return () => navigation.setOptions({ headerRight: undefined });
-  }, [navigation, field.id, isMonthView, dayKey, t]);
+  }, [navigation, field.id, canEdit, isMonthView, dayKey, t]);
 
   const viewOptions = Object.entries(VIEW_ICONS).map(([value, icon]) => ({
     value,
@@ -54,7 +68,7 @@ function CalendarScreen({ field, navigation }) {
   );
 
   return isMonthView ? (
-    <MonthView
+    <FieldMonthView
       field={field}
       source={source}
       dayKey={dayKey}

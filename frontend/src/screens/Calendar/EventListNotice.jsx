@@ -10,7 +10,7 @@ export default function EventListNotice({ source, status, error, isFromCache, we
     return <Banner tone="warning" icon="cloud-offline" message={t('calendar.storedOnly')} />;
   }
 
-  const { failureReason, isRefreshing, retry } = weatherState;
+  const { failureReason, isRefreshing, retry } = weatherState ?? {};
   if (failureReason === 'weatherNotConfigured') {
     return source === 'weather' ? <Banner message={t('errors.weatherNotConfigured')} /> : null;
   }

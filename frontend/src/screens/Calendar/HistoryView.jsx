@@ -24,13 +24,13 @@ export default function HistoryView({ field, source, controls }) {
     if (state.status === 'loading' || hasNextPage) return <LoadingState />;
     if (state.status === 'error' || events.length > 0) return null;
     if (source === 'weather' && state.weatherState.status === 'loading') return <LoadingState />;
-    const hint = t(`calendar.emptyHints.${source ?? 'user'}`);
+    const hint = field.canEdit && t(`calendar.emptyHints.${source ?? 'user'}`);
     return <EmptyState icon="calendar-outline" title={t('calendar.emptyTitle')} hint={hint} />;
   }
 
   return (
     <EventList
-      field={field}
+      timeZone={field.timeZone}
       eventsByDay={eventsByDay}
       header={
         <>

@@ -1,4 +1,4 @@
-import { EVENT_SOURCES, addDaysToKey, addMonthsToKey } from '@barazda/core';
+import { addDaysToKey, addMonthsToKey } from '@barazda/core';
 import { range } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +7,7 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
 import SectionTitle from '../../components/SectionTitle';
+import { SOURCE_COLORS } from '../../constants/logColors';
 import { COLORS, SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePreferences } from '../../hooks/usePreferences';
@@ -35,7 +36,7 @@ function createMarkedDates(eventsByDay, selectedDayKey, todayKey) {
   return Object.fromEntries(
     dayKeys.map((dayKey) => {
       const events = eventsByDay.get(dayKey) ?? [];
-      const sources = EVENT_SOURCES.filter((source) =>
+      const sources = Object.keys(SOURCE_COLORS).filter((source) =>
         events.some((event) => event.source === source),
       );
       return [

@@ -6,17 +6,26 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import LoadingState from '../../components/LoadingState';
 import { SPACING } from '../../constants/theme';
-import { useMonthEvents } from '../../hooks/calendar/useMonthEvents';
 import EventList from './EventList';
 import EventListNotice from './EventListNotice';
 import MonthCalendar from './MonthCalendar';
 
-export default function MonthView({ field, source, dayKey, onSelectDay, controls }) {
+/** The month of `dayKey` and that day's events. `month` is as `useMonthEvents` returns it. */
+export default function MonthView({
+  month,
+  timeZone,
+  lastEventAt,
+  source,
+  dayKey,
+  onSelectDay,
+  controls,
+  renderRow,
+}) {
   const { t } = useTranslation();
-  const { eventsByDay, ...state } = useMonthEvents(field, dayKey.slice(0, 7), source);
+  const { eventsByDay, ...state } = month;
   const dayEvents = useMemo(() => [[dayKey, eventsByDay.get(dayKey) ?? []]], [dayKey, eventsByDay]);
-  const todayKey = getDayKey(Date.now(), field.timeZone);
-  const lastEventDayKey = field.lastEventAt ? getDayKey(field.lastEventAt, field.timeZone) : dayKey;
+  const todayKey = getDayKey(Date.now(), timeZone);
+  const lastEventDayKey = lastEventAt ? getDayKey(lastEventAt, timeZone) : dayKey;
 
   function renderFooter() {
     const events = eventsByDay.get(dayKey) ?? [];
@@ -24,7 +33,7 @@ export default function MonthView({ field, source, dayKey, onSelectDay, controls
     if (state.status === 'error' || events.some((event) => event.source !== 'weather')) return null;
     if (state.status === 'loading') return <LoadingState />;
 
-    const { status, isRefreshing } = state.weatherState;
+    const { status, isRefreshing } = state.weatherState ?? {};
     const expectsWeather = dayKey <= todayKey && (!source || source === 'weather');
     return (
       <View style={styles.emptyDay}>
@@ -49,7 +58,8 @@ export default function MonthView({ field, source, dayKey, onSelectDay, controls
 
   return (
     <EventList
-      field={field}
+      timeZone={timeZone}
+      renderRow={renderRow}
       eventsByDay={dayEvents}
       header={
         <>

@@ -6,9 +6,9 @@ import SourceDot from './SourceDot';
 const ALL_SOURCES = 'all';
 
 /** Chooses one event source, or undefined for all. Its dots are the calendar's legend. */
-export default function SourceFilter({ value = ALL_SOURCES, onChange }) {
+export default function SourceFilter({ sources = EVENT_SOURCES, value = ALL_SOURCES, onChange }) {
   const { t } = useTranslation();
-  const options = [ALL_SOURCES, ...EVENT_SOURCES].map((source) => ({
+  const options = [ALL_SOURCES, ...sources].map((source) => ({
     value: source,
     label: t(`records.sources.${source}`),
     icon: source === ALL_SOURCES ? null : <SourceDot source={source} size={9} />,

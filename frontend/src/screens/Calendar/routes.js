@@ -1,3 +1,7 @@
 import CalendarScreen from './CalendarScreen';
+import FarmCalendarScreen from './FarmCalendarScreen';
 
-export default [{ name: 'Calendar', component: CalendarScreen, titleKey: 'calendar.title' }];
+export default [
+  { name: 'Calendar', component: CalendarScreen, titleKey: 'calendar.title' },
+  { name: 'FarmCalendar', component: FarmCalendarScreen, titleKey: 'today.calendar' },
+];

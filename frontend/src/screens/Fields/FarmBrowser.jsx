@@ -1,27 +1,30 @@
-import { listYearSeasons } from '@barazda/core';
-import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Button from '../../components/Button';
-import { RADII } from '../../constants/theme';
+import { groupFieldsByCrop, listYearSeasons } from '@barazda/core';
+import { useMemo } from 'react';
 import { useFields } from '../../hooks/fields/useFields';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { assignCropColors } from '../../utils/assignCropColors';
+import CropLegend from '../Seasons/CropLegend';
 import FarmMap from './FarmMap';
 import FieldCard from './FieldCard';
 import FieldList from './FieldList';
 import FieldsToolbar from './FieldsToolbar';
+import ListMapLayout from './ListMapLayout';
 
 /**
- * The matches of `search` as a list and a map: side by side on a wide screen, otherwise one at a
- * time. With `isChecked(field)`, the fields are checkboxes, and one tap on the map presses one.
+ * The matches of `search` as a list and a map, coloured by crop or by `getMapColor(field)`. With
+ * `isChecked(field)`, the fields are checkboxes, and one tap on the map presses one.
  */
-export default function FarmBrowser({ search, header, mapControls, isChecked, onPressField }) {
-  const { t } = useTranslation();
+export default function FarmBrowser({
+  search,
+  header,
+  mapControls,
+  getMapColor,
+  isChecked,
+  onPressField,
+}) {
   const isWideLayout = useIsWideLayout();
   const { fields } = useFields();
-  const [isMapSelected, setIsMapSelected] = useState(false);
-  const { harvestYear, position } = search;
+  const { matches, query, harvestYear, position } = search;
   const cropColors = useMemo(
     () => assignCropColors(fields.map((field) => listYearSeasons(field, harvestYear)[0]?.cropKey)),
     [fields, harvestYear],
@@ -41,9 +44,18 @@ export default function FarmBrowser({ search, header, mapControls, isChecked, on
   );
   const map = (
     <FarmMap
-      search={search}
-      cropColors={cropColors}
-      getColor={getColor}
+      fields={search.fields}
+      matches={matches}
+      query={query}
+      legend={
+        getMapColor ? null : (
+          <CropLegend
+            cropGroups={groupFieldsByCrop(matches, harvestYear)}
+            cropColors={cropColors}
+          />
+        )
+      }
+      getColor={getMapColor ?? getColor}
       controls={isWideLayout ? null : mapControls}
       renderCard={renderCard}
       onPressField={isChecked && onPressField}
@@ -51,34 +63,10 @@ export default function FarmBrowser({ search, header, mapControls, isChecked, on
   );
 
   return (
-    <View style={styles.columns}>
-      <View style={isWideLayout ? styles.sidebar : styles.column}>
-        <FieldsToolbar search={search}>
-          {isWideLayout ? null : (
-            <Button
-              isCompact
-              variant="secondary"
-              icon={isMapSelected ? 'list' : 'map-outline'}
-              label={isMapSelected ? t('fields.map.showList') : t('fields.map.showMap')}
-              onPress={() => setIsMapSelected(!isMapSelected)}
-              style={styles.toggle}
-            />
-          )}
-        </FieldsToolbar>
-        {isMapSelected && !isWideLayout ? (
-          map
-        ) : (
-          <FieldList search={search} header={header} renderCard={renderCard} />
-        )}
-      </View>
-      {isWideLayout ? map : null}
-    </View>
+    <ListMapLayout
+      toolbar={<FieldsToolbar search={search} />}
+      list={<FieldList search={search} header={header} renderCard={renderCard} />}
+      map={map}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  columns: { flex: 1, flexDirection: 'row' },
-  column: { flex: 1 },
-  sidebar: { width: 420 },
-  toggle: { borderRadius: RADII.pill },
-});

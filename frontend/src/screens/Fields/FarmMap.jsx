@@ -1,7 +1,6 @@
 import {
   computeDistanceToPolygonM,
   doBoundsIntersect,
-  groupFieldsByCrop,
   mergeBounds,
   padBounds,
 } from '@barazda/core';
@@ -12,7 +11,6 @@ import { StyleSheet, View } from 'react-native';
 import Banner from '../../components/Banner';
 import { SHADOWS, SPACING, TOUCH_TARGET } from '../../constants/theme';
 import { useServices } from '../../hooks/useServices';
-import CropLegend from '../Seasons/CropLegend';
 import FarmOverlay from './FarmOverlay';
 
 /** Keeps every field clear of the map's buttons. */
@@ -28,10 +26,12 @@ function findPressedField(fields, position, viewport) {
   );
 }
 
-/** The matches of `search`, coloured by crop. Without `onPressField`, a press shows a field's card. */
+/** The `matches` of `query` among `fields`. Without `onPressField`, a press shows a field's card. */
 export default function FarmMap({
-  search,
-  cropColors,
+  fields,
+  matches = fields,
+  query,
+  legend,
   getColor,
   controls,
   renderCard,
@@ -41,8 +41,6 @@ export default function FarmMap({
   const { MapView } = useServices();
   const [selectedId, setSelectedId] = useState(null);
   const mapRef = useRef(null);
-  const { fields, matches, query, harvestYear } = search;
-  const cropGroups = groupFieldsByCrop(matches, harvestYear);
   const selectedField = matches.find((field) => field.id === selectedId);
   useEffect(() => mapRef.current.followInitialBounds(), [query]);
 
@@ -54,7 +52,7 @@ export default function FarmMap({
 
   return (
     <View style={styles.container}>
-      <CropLegend cropGroups={cropGroups} cropColors={cropColors} />
+      {legend}
       <MapView
         ref={mapRef}
         label={t('fields.map.label')}

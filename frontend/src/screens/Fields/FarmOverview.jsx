@@ -1,10 +1,11 @@
-import { listYearSeasons } from '@barazda/core';
+import { isLastEventOutdated, listYearSeasons } from '@barazda/core';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import MapButton from '../../components/map/MapButton';
 import CropSheet from '../../components/seasons/CropSheet';
 import { useFieldSearch } from '../../hooks/fields/useFieldSearch';
 import { useHarvestYear } from '../../hooks/seasons/useHarvestYear';
+import { useDigestRefresh } from '../../hooks/today/useDigestRefresh';
 import { useSession } from '../../hooks/useSession';
 import UnfinishedBatchesCard from '../Batches/UnfinishedBatchesCard';
 import HeaderYearSwitch from '../Seasons/HeaderYearSwitch';
@@ -24,6 +25,10 @@ export default function FarmOverview({ fields, onNavigate }) {
   const openField = useCallback(
     (field) => onNavigate('FieldView', { fieldId: field.id }),
     [onNavigate],
+  );
+  useDigestRefresh(
+    'outdated',
+    fields.filter((field) => isLastEventOutdated(field, Date.now())),
   );
 
   function assignCrop(crop) {

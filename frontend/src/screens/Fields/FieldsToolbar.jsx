@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import IconButton from '../../components/IconButton';
 import OptionList from '../../components/OptionList';
 import SearchField from '../../components/SearchField';
 import Sheet from '../../components/Sheet';
-import { SPACING } from '../../constants/theme';
 import { FIELD_ORDERS } from '../../utils/sortFields';
 
 const ORDER_ICONS = {
@@ -15,8 +14,8 @@ const ORDER_ICONS = {
   nearest: 'navigate',
 };
 
-/** `search` is the result of `useFieldSearch`; `children` follow the sort button. */
-export default function FieldsToolbar({ search, children }) {
+/** `search` is the result of `useFieldSearch`. */
+export default function FieldsToolbar({ search }) {
   const { t } = useTranslation();
   const [isSortOpen, setIsSortOpen] = useState(false);
   const orderOptions = FIELD_ORDERS.map((value) => ({
@@ -30,7 +29,7 @@ export default function FieldsToolbar({ search, children }) {
   };
 
   return (
-    <View style={styles.toolbar}>
+    <>
       <SearchField
         label={t('fields.search')}
         value={search.query}
@@ -43,7 +42,6 @@ export default function FieldsToolbar({ search, children }) {
         label={t('fields.sort.title')}
         onPress={() => setIsSortOpen(true)}
       />
-      {children}
       <Sheet
         isOpen={isSortOpen}
         title={t('fields.sort.title')}
@@ -56,17 +54,8 @@ export default function FieldsToolbar({ search, children }) {
           onChange={selectOrder}
         />
       </Sheet>
-    </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  toolbar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.small,
-    paddingHorizontal: SPACING.page,
-    paddingVertical: SPACING.medium,
-  },
-  search: { flex: 1 },
-});
+const styles = StyleSheet.create({ search: { flex: 1 } });

@@ -1,1 +1,3 @@
-export default [];
+import RainScreen from './RainScreen';
+
+export default [{ name: 'Rain', component: RainScreen, titleKey: 'today.rain.title' }];

@@ -1,4 +1,4 @@
-import { SPRAY_LIMITS, assessSprayHours, getDayKey, mergeSprayPeriods } from '@barazda/core';
+import { SPRAY_LIMITS, assessSprayHours, mergeSprayPeriods } from '@barazda/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +8,6 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import { SPACING } from '../../constants/theme';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useWeatherFormatters } from '../../hooks/weather/useWeatherFormatters';
 import CardHeader from './CardHeader';
 import SprayTimeline from './SprayTimeline';
@@ -24,22 +23,18 @@ const REASON_ICONS = {
   noData: 'help',
 };
 
-function SprayPeriodRow({ period: { startMs, endMs, hourCount, reasons }, timeZone, todayKey }) {
+function SprayPeriodRow({ period, timeZone, todayKey }) {
   const { t } = useTranslation();
-  const { formatTime } = useFormatters();
-  const { formatRelativeTime } = useWeatherFormatters();
+  const { formatTimeRange } = useWeatherFormatters();
+  const { hourCount, reasons } = period;
   const isSuitable = reasons.length === 0;
-  const isWithinDay = getDayKey(startMs, timeZone) === getDayKey(endMs, timeZone);
-  const endText = isWithinDay
-    ? formatTime(endMs, timeZone)
-    : formatRelativeTime(endMs, timeZone, todayKey);
 
   return (
     <ListRow
       role="listitem"
       icon={isSuitable ? 'checkmark' : REASON_ICONS[reasons[0]]}
       tone={isSuitable ? 'success' : 'neutral'}
-      title={`${formatRelativeTime(startMs, timeZone, todayKey)} – ${endText}`}
+      title={formatTimeRange(period, timeZone, todayKey)}
       subtitle={
         isSuitable
           ? t('weather.spray.suitableHours', { count: hourCount })

@@ -2,7 +2,7 @@ import { sum } from 'd3-array';
 import { createMutex } from '../../utils/createMutex';
 import { loadIndex, saveIndex } from './cacheIndex';
 import { createEntryStorage } from './createEntryStorage';
-import { getFieldDirectory, parseFieldId } from './storageKeys';
+import { getFieldDirectory, isFarmCacheKey, parseFieldId } from './storageKeys';
 
 // Android allows AsyncStorage 6 MB and browsers about 5 MB; the remainder is for the queue.
 export const MAX_CACHE_BYTES = 4_000_000;
@@ -89,7 +89,10 @@ export function createCache(session) {
     /** Removes the field's cache entries and files. Its queued records stay. */
     purgeField(fieldId) {
       purgeListeners.forEach((listener) => listener(fieldId));
-      return runOperation(() => removeFieldData(fieldId));
+      return runOperation(async () => {
+        await Promise.all([...index.keys()].filter(isFarmCacheKey).map(removeEntry));
+        await removeFieldData(fieldId);
+      });
     },
     addPurgeListener: (listener) => purgeListeners.add(listener),
     /** Runs an AsyncStorage write that outranks the cache, evicting entries while it fails. */

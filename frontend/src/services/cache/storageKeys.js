@@ -24,6 +24,11 @@ export function parseUserKey(storageKey) {
 /** A cache key that is subject to eviction and is purged with its field. */
 export const getFieldCacheKey = (fieldId, name) => `fields/${fieldId}/${name}`;
 
+/** A cache key for data of all fields. It is never evicted, and is purged with any field. */
+export const getFarmCacheKey = (name) => `farm/${name}`;
+
+export const isFarmCacheKey = (cacheKey) => cacheKey.startsWith(getFarmCacheKey(''));
+
 /** The `fieldId` of a key from `getFieldCacheKey`, otherwise null. */
 export const parseFieldId = (cacheKey) => FIELD_KEY_PATTERN.exec(cacheKey)?.[1] ?? null;
 

@@ -1,5 +1,5 @@
 import { createCache } from '../cache/createCache';
-import { getFieldCacheKey } from '../cache/storageKeys';
+import { getFarmCacheKey, getFieldCacheKey } from '../cache/storageKeys';
 import { getLiveDocument } from '../firestore/liveSources';
 
 export function getWeatherSource(session, fieldId) {
@@ -13,6 +13,18 @@ export function getWeatherSource(session, fieldId) {
 export async function refreshWeather(session, fieldId) {
   const response = await session.callFunction('refreshWeather', { fieldId });
   return { ...response, fetchedAt: Date.parse(response.fetchedAt) };
+}
+
+const FARM_WEATHER_KEY = getFarmCacheKey('weather');
+
+/** Resolves to the last result of `refreshFarmWeather` on this device, or null. */
+export const loadFarmWeather = (session) => session.getService(createCache).read(FARM_WEATHER_KEY);
+
+/** Resolves to the weather of the areas of `fieldIds`, as `areas` by area key. */
+export async function refreshFarmWeather(session, fieldIds) {
+  const response = await session.callFunction('refreshFarmWeather', { fieldIds });
+  await session.getService(createCache).write(FARM_WEATHER_KEY, response);
+  return response;
 }
 
 const getSettingsKey = (fieldId) => `weatherTotals/${fieldId}`;

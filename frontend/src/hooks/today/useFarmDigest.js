@@ -1,0 +1,39 @@
+import { listOpenPlans } from '@barazda/core';
+import { useEffect, useMemo } from 'react';
+import { createDigestQuery } from '../../services/today/farmQueries';
+import { storeDigestPlans } from '../../services/today/storeDigestPlans';
+import { useSession } from '../useSession';
+import { useDigestRefresh } from './useDigestRefresh';
+import { useFarmQuery, useFieldsById, useQueuedFarmRecords } from './useFarmQuery';
+
+/** The `openPlans` and the latest `events` of `fields`, queued ones included. */
+export function useFarmDigest(fields) {
+  const session = useSession();
+  const fieldsById = useFieldsById(fields);
+  const { data: digests, ...state } = useFarmQuery(createDigestQuery, fields, session.user.uid);
+  const storedEvents = useMemo(() => digests?.flatMap((digest) => digest.events), [digests]);
+  const storedPlans = useMemo(() => digests?.flatMap((digest) => digest.plans), [digests]);
+  const events = useQueuedFarmRecords('events', storedEvents, fieldsById);
+  const plans = useQueuedFarmRecords('plans', storedPlans, fieldsById);
+  const openPlans = useMemo(() => listOpenPlans(plans, events), [plans, events]);
+
+  const digestFieldIds = new Set(digests?.map((digest) => digest.fieldId));
+  const missingFields = state.isSynced
+    ? fields.filter((field) => field.lastEventAt && !digestFieldIds.has(field.id))
+    : [];
+  const refresh = useDigestRefresh('missing', missingFields);
+
+  useEffect(() => {
+    if (state.isSynced) return storeDigestPlans(session, digests);
+    return undefined;
+  }, [session, digests, state.isSynced]);
+
+  return {
+    ...state,
+    fieldsById,
+    events,
+    openPlans,
+    isLoading: state.status === 'loading' || refresh.isFetching,
+    ...(missingFields.length > 0 && { error: refresh.error, retry: refresh.refetch }),
+  };
+}

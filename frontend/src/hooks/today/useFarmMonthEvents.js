@@ -1,0 +1,22 @@
+import { compareEvents, getDayKey, groupByJob, matchesEventFilter } from '@barazda/core';
+import { rollup } from 'd3-array';
+import { useMemo } from 'react';
+import { createMonthQuery } from '../../services/today/farmQueries';
+import { useFarmDigest } from './useFarmDigest';
+import { useFarmQuery, useQueuedFarmRecords } from './useFarmQuery';
+
+/** `useMonthEvents` for all `fields`, with one row per job. Open plans have the source 'plan'. */
+export function useFarmMonthEvents(fields, monthKey, source) {
+  const { openPlans, fieldsById } = useFarmDigest(fields);
+  const { data, ...state } = useFarmQuery(createMonthQuery, fields, monthKey);
+  const events = useQueuedFarmRecords('events', data, fieldsById);
+  const eventsByDay = useMemo(() => {
+    const records = [...events, ...openPlans.map((plan) => ({ ...plan, source: 'plan' }))];
+    return rollup(
+      records.filter((record) => matchesEventFilter(record, { source })).sort(compareEvents),
+      (dayRecords) => groupByJob(dayRecords, (record) => record.source),
+      (record) => getDayKey(record.occurredAt, fieldsById.get(record.fieldId).timeZone),
+    );
+  }, [events, openPlans, fieldsById, source]);
+  return { ...state, eventsByDay, fieldsById };
+}

@@ -1,0 +1,58 @@
+import { MAX_QUERY_FIELD_COUNT, RECORDED_EVENT_SOURCES, getMonthRange } from '@barazda/core';
+import { max, min, range } from 'd3-array';
+import { collection, orderBy, query, where } from 'firebase/firestore';
+
+/** Firestore allows 100 filters, counted for each combination of field and source. */
+const FIELDS_PER_EVENT_QUERY = 5;
+
+const listIds = (fields) => fields.map((field) => field.id);
+
+/** Divides `fieldIds` into lists of at most `size`, because the rules look up each field of a query. */
+export const splitFieldIds = (fieldIds, size) =>
+  range(0, fieldIds.length, size).map((start) => fieldIds.slice(start, start + size));
+
+/** The digests of `fields`, for `watchFarmQuery`. */
+export function createDigestQuery(fields, userId) {
+  const createPart = (fieldIds, filter) => ({
+    fieldIds,
+    createQuery: (firestore) => query(collection(firestore, 'fieldDigests'), filter),
+  });
+  const ownIds = listIds(fields.filter((field) => field.ownerId === userId));
+  const sharedIds = listIds(fields.filter((field) => field.ownerId !== userId));
+  return {
+    name: 'digests',
+    storageName: 'digests',
+    parts: [
+      ...(ownIds.length > 0 ? [createPart(ownIds, where('ownerId', '==', userId))] : []),
+      ...splitFieldIds(sharedIds, MAX_QUERY_FIELD_COUNT).map((fieldIds) =>
+        createPart(fieldIds, where('fieldId', 'in', fieldIds)),
+      ),
+    ],
+    parse: ({ fieldId, content }) => ({ fieldId, ...JSON.parse(content) }),
+  };
+}
+
+/** The entries and uploads of `fields` in one month, for `watchFarmQuery`. */
+export function createMonthQuery(fields, monthKey) {
+  const timeZones = [...new Set(fields.map((field) => field.timeZone))];
+  const ranges = timeZones.map((timeZone) => getMonthRange(monthKey, timeZone));
+  const startMs = min(ranges, (monthRange) => monthRange.startMs);
+  const endMs = max(ranges, (monthRange) => monthRange.endMs);
+  return {
+    name: `events/${monthKey}`,
+    storageName: startMs <= Date.now() && Date.now() < endMs ? 'currentMonth' : null,
+    parts: splitFieldIds(listIds(fields), FIELDS_PER_EVENT_QUERY).map((fieldIds) => ({
+      fieldIds,
+      createQuery: (firestore) =>
+        query(
+          collection(firestore, 'events'),
+          where('fieldId', 'in', fieldIds),
+          where('deleted', '==', false),
+          where('source', 'in', RECORDED_EVENT_SOURCES),
+          where('occurredAt', '>=', new Date(startMs)),
+          where('occurredAt', '<', new Date(endMs)),
+          orderBy('occurredAt', 'desc'),
+        ),
+    })),
+  };
+}
