@@ -10,6 +10,7 @@ import { recordEditSchema } from '../middleware/recordEditSchema.js';
 import { requireFieldRole } from '../middleware/requireFieldRole.js';
 import { refreshFieldDigest, trackDigestEvent } from '../services/records/refreshFieldDigest.js';
 import { findRecordFieldId, updateRecord } from '../services/records/updateRecord.js';
+import { trackHarvestEvent } from '../services/results/harvestSummaries.js';
 
 export const updateRecordAsFieldOwner = createCallable(
   {
@@ -33,7 +34,10 @@ export const updateRecordAsFieldOwner = createCallable(
 
 export const updateLastEventAt = onDocumentWritten(
   { document: 'events/{eventId}', retry: true },
-  ({ data }) => trackDigestEvent(data.before.data(), data.after.data()),
+  ({ data }) => {
+    const versions = [data.before.data(), data.after.data()];
+    return Promise.all([trackDigestEvent(...versions), trackHarvestEvent(...versions)]);
+  },
 );
 
 export const updatePlannedJobs = onDocumentWritten(
