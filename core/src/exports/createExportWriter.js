@@ -45,7 +45,9 @@ export function createExportWriter({ writeBytes, yieldControl }) {
   }
 
   const writeEntry = ({ path, content }) =>
-    writeContent(zip.encodeEntry(path, content, FILE_TYPES[getExtension(path)].compressionLevel));
+    writeContent(
+      zip.encodeEntry(path, content, FILE_TYPES[getExtension(path)]?.compressionLevel ?? 1),
+    );
 
   async function addFile(path, content) {
     if (!firstFile) {

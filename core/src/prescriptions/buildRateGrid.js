@@ -14,7 +14,7 @@ import { getSetpoint } from './rates.js';
 const MAX_PIXEL_COUNT = 1_000_000;
 const MIN_PIXEL_SIZE_M = 0.5;
 /** The share of the field that may lie in the pixels that an edge crosses, which get no product. */
-const TARGET_EDGE_SHARE = 0.005;
+const TARGET_EDGE_SHARE = 0.0075;
 /** The mean width, in pixels, of the strip that an edge of any direction clears on one side. */
 const EDGE_STRIP_WIDTH = 2 / Math.PI;
 /** In pixels. An edge that runs along a pixel's side does not cross it. */

@@ -17,7 +17,7 @@ const DEVIATION_SCALE = {
   colors: ['#2C7BB6', '#ABD9E9', '#FFFFBF', '#FDAE61', '#D7191C'],
 };
 
-/** Each whole map or job of a quantity, as `{ id, metric, period, productName, selection }`. */
+/** Each whole map or job of a quantity, as `{ id, name, metric, period, productName, selection }`. */
 function listRateLayers(context, source, quantityId) {
   return listLayerMetrics(context, source)
     .filter(
@@ -32,6 +32,7 @@ function listRateLayers(context, source, quantityId) {
           metric,
           period,
           productName: metric.prescription?.product ?? period.productName ?? '',
+          name: (period.isMap ? period.label : period.productName) || metric.label,
           selection: { source, metricKey: metric.key, ...selection },
         })),
     );
@@ -98,6 +99,7 @@ export function compareApplication(grid, plannedLayer, appliedLayer) {
           operation.areaHa,
         )
       : sumAmount((index) => appliedRates[index]),
+    isEstimate: operation?.isEstimate ?? true,
     comparedAreaHa,
     accurateShare: accurateAreaHa / comparedAreaHa,
     unloggedAreaHa: sumByArea(isUnlogged),

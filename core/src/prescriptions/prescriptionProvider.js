@@ -20,6 +20,7 @@ export const prescriptionProvider = {
       statistics: [{ value: 'mean', label: translate('readings.statistics.mean') }],
       dayKeys: [getDayKey(prescription.createdAt, field.timeZone)],
       periods: [],
+      isUndated: true,
       prescription,
     })),
 
@@ -28,9 +29,10 @@ export const prescriptionProvider = {
 
   loadValues({ grid }, { metric: { label, prescription } }) {
     const { rates, zoneMap } = prescription;
-    const { treatedShares } = measureTreatedGround(grid, prescription);
+    const { treatedShares, zoneAreasHa } = measureTreatedGround(grid, prescription);
     return {
       label,
+      zoneAreasHa,
       values: treatedShares.map(
         (share, cellIndex) => share * rates[zoneMap.zoneIndexes[cellIndex]],
       ),

@@ -6,7 +6,7 @@ import { RATE_UNITS, validateRate } from './rates.js';
 /** firestore.rules repeats these limits. */
 export const PRESCRIPTION_LIMITS = {
   productLength: 100,
-  zoneCount: 8,
+  zoneCount: 9,
   untreatedAreasLength: 200_000,
 };
 

@@ -54,7 +54,7 @@ export function spreadRate({ zones, zoneAreasHa, meanRate, variationPct }) {
 }
 
 /**
- * The product needed on the treated `zoneAreasHa`, and its `difference` from the flat rate on the
+ * The product needed on the treated `zoneAreasHa`, and its `excessAmount` over the flat rate on the
  * same ground. Without a `flatRate`, that is the highest rate: the one that undersupplies no zone.
  */
 export function computePrescriptionTotals({ rates, rateUnit, flatRate }, zoneAreasHa) {
@@ -68,6 +68,6 @@ export function computePrescriptionTotals({ rates, rateUnit, flatRate }, zoneAre
     areaHa,
     meanRate,
     flatRate: comparedRate,
-    difference: computeAmount(meanRate - comparedRate, rateUnit, areaHa),
+    excessAmount: computeAmount(meanRate - comparedRate, rateUnit, areaHa),
   };
 }

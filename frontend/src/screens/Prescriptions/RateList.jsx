@@ -1,0 +1,43 @@
+import { formatZoneLabel } from '@barazda/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../../hooks/useFormatters';
+import ClassRow from '../Analysis/ClassRow';
+import { UNTREATED_COLOR } from './PrescriptionMap';
+
+/** Each zone's treated area, with its rate or with `renderInput(zoneIndex)`. */
+export default function RateList({ zones, ground, rates, rateUnit, renderInput }) {
+  const { t } = useTranslation();
+  const { formatValue } = useFormatters();
+  return (
+    <>
+      {zones.map((zone, zoneIndex) => (
+        <View key={zoneIndex} testID="rate-row" style={styles.row}>
+          <View style={styles.zone}>
+            <ClassRow
+              color={zone.color}
+              label={formatZoneLabel(t, zone, zoneIndex)}
+              areaHa={ground.zoneAreasHa[zoneIndex]}
+              value={renderInput ? null : formatValue(rates?.[zoneIndex], rateUnit, 3)}
+            />
+          </View>
+          {renderInput ? <View style={styles.input}>{renderInput(zoneIndex)}</View> : null}
+        </View>
+      ))}
+      {ground.untreatedAreaHa > 0 ? (
+        <ClassRow
+          color={UNTREATED_COLOR}
+          label={t('prescriptions.untreated')}
+          areaHa={ground.untreatedAreaHa}
+          value={formatValue(0, rateUnit)}
+        />
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  zone: { flex: 3 },
+  input: { flex: 2 },
+});
