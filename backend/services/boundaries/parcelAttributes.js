@@ -14,6 +14,14 @@ const CROP_PATTERNS = [
   /^crop(name|type)?$/,
   /^(noveny|novenynev|plodina|plodinana|kultura|kultur)$/,
 ];
+const BLOCK_PATTERNS = [
+  /^(mepar)?(blokk|block)(az[a-z]*|kod|szam|id|code)$/,
+  /^(mepar(az[a-z]*|kod|id|blokk)?|blokk|blosz|flik|lpis(id)?)$/,
+];
+const PARCEL_PATTERNS = [
+  /^(tabla|parcella|parcel)(az[a-z]*|szam|sors[a-z]*|kod|code|id|no|nr|number)$/,
+];
+const MEPAR_BLOCK_PATTERN = /^[A-Z0-9]{5}-[A-Z0-9]-\d\d$/;
 const AREA_TEXT_PATTERN =
   /^((area|terület):? )?\d[\d .,]*(ha|hekt[aá]r|hectares?|ac|acres?|m2|m²|km²|sq\.? ?\w+)\.?$/iu;
 const DATE_TEXT_PATTERN = /^\d{1,4}[-./]\d\d?[-./]\d{1,4}[ T]\d\d?:/;
@@ -93,4 +101,14 @@ export function describeAttributes(records, areasHa) {
     ) ??
     null;
   return { attributeNames, nameAttribute, cropAttribute };
+}
+
+/** The `blockId` and `parcelId` that a parcel's `attributes` have. */
+export function findParcelIds(attributes) {
+  const findValue = (patterns) => attributes[findAttribute(Object.keys(attributes), patterns)];
+  const blockId =
+    findValue(BLOCK_PATTERNS) ??
+    Object.values(attributes).find((text) => MEPAR_BLOCK_PATTERN.test(text));
+  const parcelId = findValue(PARCEL_PATTERNS);
+  return { ...(blockId && { blockId }), ...(parcelId && { parcelId }) };
 }

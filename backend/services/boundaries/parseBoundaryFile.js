@@ -15,7 +15,7 @@ import { sum } from 'd3-array';
 import { listFileUnits } from '../files/index.js';
 import { createShapeCounter } from './createShapeCounter.js';
 import { extractClosedLines, extractPolygons } from './extractPolygons.js';
-import { describeAttributes, readAttributes } from './parcelAttributes.js';
+import { describeAttributes, findParcelIds, readAttributes } from './parcelAttributes.js';
 import { readBoundaryFeatures } from './readBoundaryFeatures.js';
 
 const MAX_BASE_NAME_LENGTH = 48;
@@ -95,6 +95,7 @@ export async function parseBoundaryFile({
         name: buildParcelName(naming, attributeSummary.nameAttribute),
         ...measureParcel(boundary, Number(attributes.cellSizeM) || undefined),
         ...naming,
+        ...findParcelIds(attributes),
         boundary,
       };
     }),

@@ -7,8 +7,15 @@ const KML_STYLE =
   '<Style id="field"><LineStyle><color>ff4dd9c8</color><width>2</width></LineStyle>' +
   '<PolyStyle><color>4d3d8015</color></PolyStyle></Style>';
 
-function getProperties({ name, crop, areaHa, cellSizeM }) {
-  return { name, crop: crop ?? null, areaHa: Number(areaHa.toFixed(4)), cellSizeM };
+function getProperties({ name, crop, areaHa, cellSizeM, blockId, parcelId }) {
+  return {
+    name,
+    crop: crop ?? null,
+    areaHa: Number(areaHa.toFixed(4)),
+    cellSizeM,
+    ...(blockId && { blockId }),
+    ...(parcelId && { parcelId }),
+  };
 }
 
 export function formatBoundariesAsGeoJson(fields) {

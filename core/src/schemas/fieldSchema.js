@@ -4,6 +4,9 @@ import { emailSchema } from './accountSchemas.js';
 
 export const MAX_FIELD_NAME_LENGTH = 60;
 const MAX_FIELD_CROP_LENGTH = 60;
+export const MAX_PARCEL_ID_LENGTH = 60;
+
+const parcelIdSchema = string().trim().nullable().max(MAX_PARCEL_ID_LENGTH, 'invalidRequest');
 
 export const fieldDetailsSchema = object({
   name: string()
@@ -15,6 +18,9 @@ export const fieldDetailsSchema = object({
     .required('cellSizeInvalid')
     .oneOf(CELL_SIZES_M, 'cellSizeInvalid'),
   crop: string().trim().nullable().max(MAX_FIELD_CROP_LENGTH, 'fieldCropTooLong'),
+  // The land unit of the aid application: in Hungary, the MePAR block and the parcel in it.
+  blockId: parcelIdSchema,
+  parcelId: parcelIdSchema,
 });
 
 /** Firebase Authentication lower-cases addresses, so invitations do too. */

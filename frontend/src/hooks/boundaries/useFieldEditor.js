@@ -30,6 +30,8 @@ export function useFieldEditor({ field, draft, onSaved, onDraftKept }) {
     details: {
       name: field?.name ?? '',
       crop: field?.crop ?? '',
+      blockId: field?.blockId ?? '',
+      parcelId: field?.parcelId ?? '',
       cellSizeM: field?.cellSizeM ?? DEFAULT_CELL_SIZE_M,
     },
   }));

@@ -7,9 +7,16 @@ import { useDialog } from '../useDialog';
 import { useSession } from '../useSession';
 
 function buildRequest(row) {
-  const { name, boundary, cellSizeM, crop, overlappedField: field } = row;
-  if (row.isUpdate) return { fieldId: field.id, baseBoundary: field.boundary, boundary, cellSizeM };
-  return { name, boundary, cellSizeM, crop, idempotencyKey: getParcelKey(row) };
+  const { name, boundary, cellSizeM, crop, blockId, parcelId, overlappedField: field } = row;
+  if (row.missingIds) return row.missingIds;
+  const values = {
+    boundary,
+    cellSizeM,
+    ...(blockId && { blockId }),
+    ...(parcelId && { parcelId }),
+  };
+  if (row.isUpdate) return { ...values, fieldId: field.id, baseBoundary: field.boundary };
+  return { ...values, name, crop, idempotencyKey: getParcelKey(row) };
 }
 
 /** Saves a field per row of `useParcelSelection`. `progress` is null unless that is under way. */

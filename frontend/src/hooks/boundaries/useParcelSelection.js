@@ -3,10 +3,21 @@ import { useMemo, useState } from 'react';
 import { useFields } from '../fields/useFields';
 import { useSession } from '../useSession';
 
+/** The `saveField` request that gives the user's field of the same shape the ids that it lacks. */
+function findMissingIds(parcel, fields, uid) {
+  const keys = ['blockId', 'parcelId'].filter((key) => parcel[key]);
+  const field = keys.length > 0 && findFieldOverlap(parcel.boundary, fields)?.field;
+  const missingKeys = field?.ownerId === uid ? keys.filter((key) => !field[key]) : [];
+  if (missingKeys.length === 0) return null;
+  return { fieldId: field.id, ...Object.fromEntries(missingKeys.map((key) => [key, parcel[key]])) };
+}
+
 /** Per parcel: its status, the `overlappedField` if any, and whether it `canUpdate` that field. */
 function matchParcels(parcels, fields, uid) {
   const updatedFields = new Set();
   return classifyParcels(parcels, fields).map((status, index) => {
+    if (status === 'existing')
+      return { status, canUpdate: false, missingIds: findMissingIds(parcels[index], fields, uid) };
     const overlap = status === 'new' && findFieldOverlap(parcels[index].boundary, fields);
     if (!overlap) return { status, canUpdate: false };
     const { field, isMutual } = overlap;
@@ -20,7 +31,8 @@ function matchParcels(parcels, fields, uid) {
 
 /**
  * The parcels of a boundary `summary` as rows under the user's options. A row with `isUpdate`
- * replaces the boundary of its `overlappedField`; any other becomes a new field.
+ * replaces the boundary of its `overlappedField`, and one with `missingIds` only completes an existing
+ * field; any other becomes a new field.
  */
 export function useParcelSelection(summary) {
   const { fields } = useFields();
@@ -33,7 +45,8 @@ export function useParcelSelection(summary) {
   const rows = useMemo(
     () =>
       parcels.map((parcel, index) => {
-        const { status, overlappedField, isSuccessor = false } = matches[index];
+        const { status, overlappedField, missingIds, isSuccessor = false } = matches[index];
+        const isSelectable = status === 'new' || Boolean(missingIds);
         const { isUpdate = isSuccessor, isSelected = isSuccessor || !overlappedField } =
           choices[index];
         const preferredSizeM =
@@ -42,7 +55,8 @@ export function useParcelSelection(summary) {
           ...parcel,
           ...matches[index],
           index,
-          isSelected: status === 'new' && isSelected,
+          isSelectable,
+          isSelected: isSelectable && isSelected,
           isUpdate: matches[index].canUpdate && isUpdate,
           name: buildParcelName(parcel, options.nameAttribute),
           crop: parcel.attributes[options.cropAttribute] ?? null,

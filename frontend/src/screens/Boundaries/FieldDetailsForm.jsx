@@ -8,6 +8,7 @@ import FormTextField from '../../components/FormTextField';
 import { COLORS, SPACING } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useFormatters } from '../../hooks/useFormatters';
+import ParcelIdFields from './ParcelIdFields';
 
 const SIDE_PANEL_WIDTH = 340;
 
@@ -46,6 +47,7 @@ export default function FieldDetailsForm({ isWide, isSaving, onSubmit }) {
           enterKeyHint="done"
           style={!isWide && styles.crop}
         />
+        <ParcelIdFields isWide={isWide} />
       </View>
       <View style={[groupStyle, !isWide && styles.actionRow]}>
         <ChoicePicker

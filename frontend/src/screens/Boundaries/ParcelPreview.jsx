@@ -29,9 +29,9 @@ export default function ParcelPreview({
   const selection = useParcelSelection(summary);
   const { importRows, progress, error } = useParcelImport({ onSuccess: onDone });
   const { rows, selectedRows, countRows } = selection;
-  const newCount = countRows('new');
+  const selectableCount = rows.filter((row) => row.isSelectable).length;
   const omissions = Object.entries({
-    existing: countRows('existing'),
+    existing: countRows('existing') - rows.filter((row) => row.missingIds).length,
     repeated: countRows('repeated'),
     invalid: countRows('invalid'),
     skipped: summary.skippedCount,
@@ -40,8 +40,8 @@ export default function ParcelPreview({
     .map(([status, count]) => t(`fields.import.omissions.${status}`, { count }));
 
   function getActionLabel() {
-    if (newCount === 0) return t('common.done');
-    const updateCount = selectedRows.filter((row) => row.isUpdate).length;
+    if (selectableCount === 0) return t('common.done');
+    const updateCount = selectedRows.filter((row) => row.isUpdate || row.missingIds).length;
     const createCount = selectedRows.length - updateCount;
     if (updateCount === 0) return t('fields.import.create', { count: createCount });
     if (createCount === 0) return t('fields.import.update', { count: updateCount });
@@ -65,15 +65,15 @@ export default function ParcelPreview({
         onPickFile={onPickFile}
       />
       {omissions.length > 0 && !progress ? <Banner message={omissions.join(' ')} /> : null}
-      {newCount > 0 ? (
+      {selectableCount > 0 ? (
         <CheckboxRow
           title={t('fields.selectAll')}
           subtitle={t('fields.import.selection', {
             selectedCount: selectedRows.length,
-            totalCount: newCount,
+            totalCount: selectableCount,
             area: formatArea(sum(selectedRows, (row) => row.areaHa)),
           })}
-          isChecked={selectedRows.length === newCount}
+          isChecked={selectedRows.length === selectableCount}
           onChange={selection.selectAll}
           style={styles.selectAll}
         />
@@ -102,8 +102,8 @@ export default function ParcelPreview({
         ) : (
           <Button
             label={getActionLabel()}
-            isDisabled={newCount > 0 && selectedRows.length === 0}
-            onPress={() => (newCount > 0 ? importRows(selectedRows) : onDone())}
+            isDisabled={selectableCount > 0 && selectedRows.length === 0}
+            onPress={() => (selectableCount > 0 ? importRows(selectedRows) : onDone())}
           />
         )}
       </ScreenFooter>

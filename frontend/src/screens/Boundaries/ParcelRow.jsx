@@ -50,18 +50,24 @@ export default function ParcelRow({ row, selection }) {
     tone,
     icon: <FieldOutline boundary={row.boundary} size={32} color={TONES[tone].color} />,
     title: row.name,
-    subtitle: [formatArea(row.areaHa), row.crop, cellSize].filter(Boolean).join(' · '),
+    subtitle: [formatArea(row.areaHa), row.crop, row.blockId, row.parcelId, cellSize]
+      .filter(Boolean)
+      .join(' · '),
     style: styles.row,
   };
 
   function renderRow() {
-    if (isNew)
+    if (row.isSelectable)
       return (
         <CheckboxRow
           {...rowProps}
           isChecked={row.isSelected}
           onChange={(isSelected) => selection.selectRow(row, isSelected)}
-        />
+        >
+          {row.missingIds ? (
+            <AppText variant="label">{t('jobs.parcel.completesField')}</AppText>
+          ) : null}
+        </CheckboxRow>
       );
     if (!row.error) {
       return (
