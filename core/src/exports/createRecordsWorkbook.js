@@ -1,4 +1,5 @@
 import { computeAreaHa, computeInteriorPoint } from '../geometry/index.js';
+import { formatProductNames, getEntryTitleKey } from '../jobs/index.js';
 import { CELL_FORMATS, createWorkbook } from './createWorkbook.js';
 import { getPhotoFileName } from './fileNames.js';
 import { createColumnFactories, listRecordRows } from './sheetColumns.js';
@@ -21,10 +22,10 @@ function buildEventSheet(fieldRecords, localization) {
     createTextColumn('field', (row) => row.field.name),
     createColumn('source', (row) => translate(`records.sources.${row.source}`)),
     createColumn('category', (row) =>
-      row.source === 'user' ? translate(`records.categories.${row.category}`) : null,
+      row.source === 'user' ? translate(getEntryTitleKey(row)) : null,
     ),
     createTextColumn('note', (row) => row.text, 50),
-    createTextColumn('product', (row) => row.treatment?.product),
+    createTextColumn('product', (row) => formatProductNames(row.treatment) || null),
     createTextColumn('marker', (row) => row.markerName),
     ...createPositionColumns((row) => row.position),
     createColumn('photo', (row) => row.photoUrl && getPhotoFileName(row, row.field.timeZone)),

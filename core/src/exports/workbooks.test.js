@@ -63,7 +63,9 @@ describe('createSprayDiary', () => {
       [firstRow.time, firstRow.note, firstRow.dose, firstRow.latitude],
       ['2026-03-01T12:00:00', 'Only a note', null, 47.001],
     );
-    assert.deepEqual(otherRows, [
+    const listFilledCells = (row) =>
+      Object.fromEntries(Object.entries(row).filter(([, value]) => value !== null));
+    assert.deepEqual(otherRows.map(listFilledCells), [
       {
         ...treatment,
         time: '2026-06-01T06:00:00',
@@ -75,7 +77,9 @@ describe('createSprayDiary', () => {
         amountUnit: 'l',
         latitude: 47.0015,
         longitude: 20.0005,
-        note: null,
+        useType: 'surfaceUse',
+        operator: 'Owner',
+        missing: 'blockId, parcelId',
         author: 'Owner',
         syncStatus: 'notSynced',
       },

@@ -27,3 +27,9 @@ export function getJobType({ category, treatment }) {
   if (jobType && JOB_TYPES[jobType]?.category === category) return jobType;
   return category === 'treatment' ? 'spraying' : undefined;
 }
+
+/** The translation key that names an entry or a plan: its job type if it states one, else its category. */
+export function getEntryTitleKey(record) {
+  const jobType = record.treatment?.jobType && getJobType(record);
+  return jobType ? `jobs.types.${jobType}` : `records.categories.${record.category}`;
+}

@@ -1,4 +1,4 @@
-import { rollups, sum } from 'd3-array';
+import { groups, sum } from 'd3-array';
 import { parseExtraProducts, productSchema } from '../schemas/treatmentSchema.js';
 import { createUnitConverter } from '../units/convertUnit.js';
 import { NUTRIENT_KEYS } from './jobTypes.js';
@@ -33,31 +33,30 @@ export function listProducts(treatment) {
   return [...(entries.length > 0 ? [Object.fromEntries(entries)] : []), ...(extraProducts || [])];
 }
 
+export const formatProductNames = (treatment) =>
+  listProducts(treatment)
+    .flatMap(({ product }) => product ?? [])
+    .join(' + ');
+
 /** The keys of a treatment that store `products`: the inverse of `listProducts`. */
 export const encodeProducts = ([firstProduct, ...extraProducts]) => ({
   ...firstProduct,
   ...(extraProducts.length > 0 && { extraProducts: JSON.stringify(extraProducts) }),
 });
 
-/** `{ product, unit, total }` for each product of `treatments` that has a dose and an area. */
+/** Each product of `treatments` as it was first used, with its `unit` and known `total`. */
 export function computeProductTotals(treatments) {
   const uses = treatments.flatMap((treatment) =>
     listProducts(treatment).map((product, index) => ({
-      product: product.product,
-      // Products without a name are told apart by their position in the mix.
-      key: product.product ?? index,
+      ...product,
       ...computeProductAmounts({ ...product, areaHa: treatment.areaHa }),
+      index,
     })),
   );
-  return rollups(
-    uses.filter(({ total }) => total > 0),
-    (group) => ({
-      product: group[0].product,
-      unit: group[0].unit,
-      total: sum(group, ({ total }) => total),
-    }),
-    ({ key, unit }) => `${unit} ${key}`,
-  ).map(([, total]) => total);
+  // Products without a name are told apart by their position in the mix.
+  return groups(uses, ({ product, index, unit }) => `${unit} ${product ?? index}`).map(
+    ([, group]) => ({ ...group[0], total: sum(group, ({ total }) => total) }),
+  );
 }
 
 /**

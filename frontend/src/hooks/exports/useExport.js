@@ -14,7 +14,7 @@ import { useSession } from '../useSession';
 export function useExport() {
   const { t } = useTranslation();
   const session = useSession();
-  const { unitSystem } = usePreferences();
+  const { locale, unitSystem } = usePreferences();
   const [progressStore] = useState(() => createStore(0));
   const controllerRef = useRef(null);
   const mutation = useMutation({
@@ -22,7 +22,7 @@ export function useExport() {
       controllerRef.current = new AbortController();
       return runExport(session, {
         ...request,
-        localization: { translate: t, unitSystem },
+        localization: { translate: t, language: locale, unitSystem },
         signal: controllerRef.current.signal,
         onProgress: progressStore.setState,
       });

@@ -1,4 +1,4 @@
-import { groupFieldsByCrop } from '@barazda/core';
+import { findFarmYear, groupFieldsByCrop } from '@barazda/core';
 import { difference, sum, union } from 'd3-array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +15,6 @@ import ScreenFooter from '../../components/ScreenFooter';
 import SelectButton from '../../components/SelectButton';
 import { COLORS, SPACING } from '../../constants/theme';
 import { useFieldSearch } from '../../hooks/fields/useFieldSearch';
-import { useHarvestYear } from '../../hooks/seasons/useHarvestYear';
 import { useFormatters } from '../../hooks/useFormatters';
 import FarmBrowser from './FarmBrowser';
 
@@ -25,7 +24,7 @@ export default function FieldPicker({ label, fields, selectedIds, onChange, erro
   const { formatArea } = useFormatters();
   const insets = useSafeAreaInsets();
   const [isOpen, setIsOpen] = useState(false);
-  const [harvestYear] = useHarvestYear(fields);
+  const [harvestYear] = useState(() => findFarmYear(fields, Date.now()));
   const search = useFieldSearch(fields, harvestYear);
   const closePicker = () => setIsOpen(false);
 

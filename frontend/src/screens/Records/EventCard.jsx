@@ -1,4 +1,4 @@
-import { getCell } from '@barazda/core';
+import { getCell, getEarliestHarvestDayKey } from '@barazda/core';
 import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card';
 import DetailRow from '../../components/DetailRow';
@@ -17,6 +17,7 @@ export default function EventCard({ field, grid, event, cellIndex }) {
   const { formatDate, formatDateTime, formatDay, formatNumber } = useFormatters();
   const { importSummary, weatherSummary } = event;
   const formatOccurredAt = weatherSummary ? formatDate : formatDateTime;
+  const harvestDayKey = getEarliestHarvestDayKey(event, field.timeZone);
 
   function formatDataDays(periods) {
     const dayKeys = new Set([periods[0].firstDayKey, periods[periods.length - 1].lastDayKey]);
@@ -39,15 +40,20 @@ export default function EventCard({ field, grid, event, cellIndex }) {
       />
       <SyncFailurePanel recordId={event.id} />
       {event.source === 'user' ? <EntryContent event={event} /> : null}
+      {harvestDayKey ? (
+        <DetailRow label={t('exports.columns.earliestHarvest')} value={formatDay(harvestDayKey)} />
+      ) : null}
       {weatherSummary ? <WeatherSummaryDetails weatherSummary={weatherSummary} /> : null}
       {importSummary ? (
         <>
           <DetailRow label={t('records.event.file')} value={importSummary.fileName} />
-          <DetailRow label={t('records.event.rowsOk')} value={formatNumber(importSummary.rowsOk)} />
-          <DetailRow
-            label={t('records.event.rowsRejected')}
-            value={formatNumber(importSummary.rowsRejected)}
-          />
+          {(importSummary.source ? [] : ['rowsOk', 'rowsRejected']).map((key) => (
+            <DetailRow
+              key={key}
+              label={t(`records.event.${key}`)}
+              value={formatNumber(importSummary[key])}
+            />
+          ))}
           {importSummary.periods?.length > 0 ? (
             <DetailRow
               label={t('imports.detail.dataDays')}

@@ -17,7 +17,11 @@ import MissingEvent from './MissingEvent';
 /** Field view's parameters for the data or the cell of an event, or null if it has neither. */
 function getGridFocus({ source, importSummary }, grid, cellIndex) {
   if (importSummary)
-    return { source, metricKey: importSummary.metricKey, dayKey: importSummary.dayKey };
+    return {
+      source: importSummary.source ?? source,
+      metricKey: importSummary.metricKey,
+      dayKey: importSummary.dayKey,
+    };
   return cellIndex >= 0 ? { source: 'entries', cellId: getCell(grid, cellIndex).cellId } : null;
 }
 

@@ -1,3 +1,5 @@
+import { formatProductNames, getEntryTitleKey, getJobType } from '@barazda/core';
+
 export const CATEGORY_ICONS = {
   observation: 'eye-outline',
   treatment: 'flask-outline',
@@ -11,11 +13,20 @@ export const SOURCE_ICONS = {
   weather: 'partly-sunny-outline',
 };
 
-export const getEventIcon = ({ source, category }) =>
-  SOURCE_ICONS[source] ?? CATEGORY_ICONS[category];
+export const JOB_ICONS = {
+  spraying: CATEGORY_ICONS.treatment,
+  fertilising: 'color-fill-outline',
+  sowing: 'leaf-outline',
+  tillage: 'reorder-four-outline',
+};
 
-export const getEventTitle = (t, { source, category }) =>
-  t(source === 'user' ? `records.categories.${category}` : `records.eventTitles.${source}`);
+/* These take an event or a plan, which has no `source`. */
+
+export const getEventIcon = (event) =>
+  SOURCE_ICONS[event.source] ?? JOB_ICONS[getJobType(event)] ?? CATEGORY_ICONS[event.category];
+
+export const getEventTitle = (t, { source = 'user', ...event }) =>
+  t(source === 'user' ? getEntryTitleKey(event) : `records.eventTitles.${source}`);
 
 export const joinParts = (parts) => parts.filter(Boolean).join(' · ');
 
@@ -40,11 +51,13 @@ export function getEventSummary(t, { formatNumber, formatQuantity }, event) {
     const { fileName, rowsOk } = importSummary;
     return joinParts([
       fileName,
-      t('records.event.rowCount', { count: rowsOk, rows: formatNumber(rowsOk) }),
+      !importSummary.source &&
+        t('records.event.rowCount', { count: rowsOk, rows: formatNumber(rowsOk) }),
     ]);
   }
   return joinParts([
-    treatment?.product,
+    getJobType(event) === 'sowing' && treatment.crop,
+    formatProductNames(treatment),
     harvest && formatWeighing(t, { formatQuantity }, harvest),
     text,
   ]);

@@ -12,9 +12,10 @@ import { parseRecord } from '../records/parseRecord';
 import { createRecordQueue } from '../sync/createRecordQueue';
 import { selectQueueItems } from '../sync/queueItems';
 
-const createEventConstraints = ({ category, startMs, endMs }) =>
+const createEventConstraints = ({ source, category, startMs, endMs }) =>
   [
     where('deleted', '==', false),
+    source && where('source', '==', source),
     category && where('category', '==', category),
     Number.isFinite(startMs) && where('occurredAt', '>=', new Date(startMs)),
     Number.isFinite(endMs) && where('occurredAt', '<', new Date(endMs)),
@@ -70,7 +71,7 @@ export async function loadFieldRecords(
   await job.task.yieldControl();
   if (records.events) {
     const events = records.events.filter((event) => matchesEventFilter(event, eventFilter));
-    records.events = locateEntries(events.sort(compareEvents), records.markers);
+    records.events = locateEntries(events.sort(compareEvents), records.markers ?? []);
   }
   for (const name of collectionNames)
     records[name] = records[name].filter(({ deleted }) => !deleted);

@@ -1,0 +1,113 @@
+import assert from 'node:assert/strict';
+import { it } from 'node:test';
+
+import { readSheetRecords } from '../../../test/support/readSheetRecords.js';
+import { createSprayDiary } from '../exports/index.js';
+import { encodeProducts, listDiaryFixes, listDiaryRows } from './index.js';
+
+const LOCALIZATION = { translate: (key) => key.split('.').at(-1), unitSystem: 'metric' };
+const YEAR_2026 = { firstDayKey: '2026-01-01', lastDayKey: '2026-12-31' };
+const field = {
+  id: 'field',
+  name: 'Nagy-dűlő',
+  areaHa: 20,
+  timeZone: 'Europe/Budapest',
+  blockId: 'KX7N2-A-18',
+  parcelId: '7',
+  seasonRecords: [{ id: 'field_2026_1', crop: 'Winter wheat' }],
+};
+const createEntry = (time, products, treatment, properties) => ({
+  id: time,
+  category: 'treatment',
+  occurredAt: Date.parse(time),
+  createdByName: 'Member',
+  position: [20, 47],
+  treatment: { areaHa: 20, ...encodeProducts(products), ...treatment },
+  ...properties,
+});
+const pickColumns = (rows, keys) => rows.map((row) => keys.map((key) => row[key]));
+
+it("lists a row per product, with the land unit and the hour's weather", async () => {
+  const products = [
+    { product: 'Fungicide', authorisationNumber: '04.2/1', dose: 1.5, doseUnit: 'l/ha' },
+    { product: 'Herbicide', dose: 20, doseUnit: 'g/ha' },
+  ];
+  const events = [
+    createEntry('2026-05-04T05:40Z', products, { growthStage: '32', preHarvestDays: 35 }),
+  ];
+  const weatherHours = [5, 6].map((hour) => ({ hourMs: Date.UTC(2026, 4, 4, hour), windMs: hour }));
+  const rows = await readSheetRecords(
+    createSprayDiary([{ field, events, weatherHours }], LOCALIZATION),
+  );
+
+  assert.deepEqual(
+    pickColumns(rows, ['product', 'authorisationNumber', 'totalAmount', 'missing']),
+    [
+      ['Fungicide', '04.2/1', 30, null],
+      ['Herbicide', null, 0.4, 'authorisationNumber'],
+    ],
+  );
+  assert.deepEqual(
+    pickColumns(rows, [
+      'blockId',
+      'parcelId',
+      'eppoCode',
+      'operator',
+      'windMs (m/s)',
+      'earliestHarvest',
+    ]),
+    Array(2).fill(['KX7N2-A-18', '7', 'TRZAW', 'Member', 5, '2026-06-08T00:00:00']),
+  );
+});
+
+it("sums a season's nutrients over the whole field, its autumn included", async () => {
+  const fertilise = (time, product, areaHa = 20) =>
+    createEntry(time, [product], { jobType: 'fertilising', areaHa });
+  const liquid = { dose: 200, doseUnit: 'l/ha', nitrogenPct: 30 };
+  const events = [
+    fertilise('2025-10-05T08:00Z', {
+      dose: 300,
+      doseUnit: 'kg/ha',
+      nitrogenPct: 8,
+      phosphatePct: 24,
+      potashPct: 20,
+    }),
+    fertilise('2026-03-05T08:00Z', { dose: 0.2, doseUnit: 't/ha', nitrogenPct: 27 }, 10),
+    fertilise('2026-04-05T08:00Z', { ...liquid, densityKgPerL: 1.3 }),
+    fertilise('2026-05-05T08:00Z', liquid),
+  ];
+  const workbook = [...createSprayDiary([{ field, events }], LOCALIZATION, YEAR_2026)];
+  const nutrientKeys = ['nitrogen (kg/ha)', 'phosphate (kg/ha)', 'potash (kg/ha)'];
+
+  assert.deepEqual(await readSheetRecords(workbook), []);
+  assert.deepEqual(pickColumns(await readSheetRecords(workbook, 2), nutrientKeys), [
+    [54, 0, 0],
+    [78, 0, 0],
+    [null, null, null],
+  ]);
+  assert.deepEqual(
+    pickColumns(await readSheetRecords(workbook, 3), [
+      'harvestYear',
+      ...nutrientKeys,
+      'incompleteCount',
+    ]),
+    [[2026, 24 + 54 / 2 + 78, 72, 60, 1]],
+  );
+  assert.equal(createSprayDiary([{ field, events: [events[0]] }], LOCALIZATION, YEAR_2026), null);
+});
+
+it('asks for each missing value once, where it is entered', () => {
+  const products = ['A', 'B'].map((product) => ({ product, dose: 1, doseUnit: 'l/ha' }));
+  const createJobEntry = (id) =>
+    createEntry('2026-05-04T05:40Z', products, {}, { id, jobId: 'job' });
+  const bareField = { id: 'bare', timeZone: field.timeZone };
+  const rows = listDiaryRows([
+    { field, events: [createJobEntry('first')] },
+    { field: bareField, events: [createJobEntry('second')] },
+  ]);
+  assert.deepEqual(pickColumns(listDiaryFixes(rows), ['scope', 'id', 'missingKeys']), [
+    ['job', 'job', ['authorisationNumber', 'growthStage']],
+    ['entry', 'second', ['crop', 'eppoCode']],
+    ['field', 'bare', ['blockId', 'parcelId']],
+  ]);
+});
