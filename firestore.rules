@@ -209,10 +209,11 @@ service cloud.firestore {
         return rate is number && rate >= 0;
       }
 
-      // Rules have no loops, so the caller pads the list to eight rates.
+      // Rules have no loops, so the caller pads the list to nine rates.
       function areRates(rates) {
         return isRate(rates[0]) && isRate(rates[1]) && isRate(rates[2]) && isRate(rates[3])
-          && isRate(rates[4]) && isRate(rates[5]) && isRate(rates[6]) && isRate(rates[7]);
+          && isRate(rates[4]) && isRate(rates[5]) && isRate(rates[6]) && isRate(rates[7])
+          && isRate(rates[8]);
       }
 
       function isValidPrescription(prescription) {
@@ -223,8 +224,8 @@ service cloud.firestore {
           && prescription.seasonId.matches('^[A-Za-z0-9_-]{1,128}_[0-9]{4}_[12]$')
           && isString(prescription.product, 1, 100)
           && prescription.rateUnit.matches('^((kg|l|t|seeds)/ha|(lb|gal|seeds)/ac)$')
-          && prescription.rates is list && prescription.rates.size() >= 1 && prescription.rates.size() <= 8
-          && areRates(prescription.rates.concat([0, 0, 0, 0, 0, 0, 0]))
+          && prescription.rates is list && prescription.rates.size() >= 1 && prescription.rates.size() <= 9
+          && areRates(prescription.rates.concat([0, 0, 0, 0, 0, 0, 0, 0]))
           && isRate(prescription.get('flatRate', 0))
           && isString(prescription.zoneMapName, 1, 60)
           && isString(prescription.zoneDefinition, 1, 20000)

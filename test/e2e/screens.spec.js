@@ -120,7 +120,7 @@ async function visitActions(page, { t, press, goBack, checkScreen }) {
   await press('tab', 'analysis.tabs.compare');
   await checkScreen('compare', t('analysis.compare.correlation'));
   await press('tab', 'analysis.tabs.zones');
-  await checkScreen('zones', t('analysis.weakest.title'));
+  await checkScreen('zones', t('analysis.spots.titles.weak'));
   await goBack();
   await press('button', 'fieldView.actions.members');
   await checkScreen('members', 'Test member');

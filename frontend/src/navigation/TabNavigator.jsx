@@ -7,6 +7,7 @@ import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import SettingsScreen from '../screens/Account/SettingsScreen';
 import FieldsScreen from '../screens/Fields/FieldsScreen';
 import ResultsScreen from '../screens/Results/ResultsScreen';
+import TodayScreen from '../screens/Today/TodayScreen';
 import { HEADER_OPTIONS } from './navigationOptions';
 
 const TAB_BAR_HEIGHT = 58;
@@ -14,6 +15,7 @@ const Tab = createBottomTabNavigator();
 
 const TABS = [
   { name: 'Fields', component: FieldsScreen, titleKey: 'tabs.fields', icon: 'map' },
+  { name: 'Today', component: TodayScreen, titleKey: 'tabs.today', icon: 'today' },
   { name: 'Results', component: ResultsScreen, titleKey: 'tabs.results', icon: 'stats-chart' },
   { name: 'Settings', component: SettingsScreen, titleKey: 'tabs.settings', icon: 'settings' },
 ];

@@ -9,6 +9,8 @@ const LINKS = [
   { routeName: 'Rotation', icon: 'leaf-outline', labelKey: 'rotation' },
   { routeName: 'Weather', icon: 'partly-sunny-outline', labelKey: 'weather' },
   { routeName: 'Sampling', icon: 'flask-outline', labelKey: 'sampling' },
+  { routeName: 'Zones', icon: 'shapes-outline', labelKey: 'zones' },
+  { routeName: 'Prescriptions', icon: 'color-fill-outline', labelKey: 'prescriptions' },
   { routeName: 'Export', icon: 'download-outline', labelKey: 'export' },
   { routeName: 'OfflineMap', icon: 'cloud-download-outline', labelKey: 'offlineMap' },
   { routeName: 'FieldEditor', icon: 'create-outline', labelKey: 'edit', isOwnerOnly: true },

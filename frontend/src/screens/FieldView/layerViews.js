@@ -1,12 +1,15 @@
 import CellReadingsSection from '../Analysis/CellReadingsSection';
+import MapLayerSummary from '../Analysis/MapLayerSummary';
 import ReadingsLayerSummary from '../Analysis/ReadingsLayerSummary';
+import PrescriptionLayerSummary from '../Prescriptions/PrescriptionLayerSummary';
 import { SOURCE_ICONS } from '../Records/eventPresentation';
+import MarginSummary from '../Results/MarginSummary';
 import CellEstimateSection from '../Soil/CellEstimateSection';
 import EstimateSummary from '../Soil/EstimateSummary';
 import ReliefLayerSummary from '../Spatial/ReliefLayerSummary';
-import MarginSummary from '../Results/MarginSummary';
 import CellWeatherSection from '../Weather/CellWeatherSection';
 import WeatherLayerSummary from '../Weather/WeatherLayerSummary';
+import ZoneLayerSummary from '../Zones/ZoneLayerSummary';
 import CellValueSection from './CellValueSection';
 
 /** One row per item of `LAYER_SOURCES`. `emptyRoute` is where to add data. */
@@ -29,6 +32,10 @@ const PROVIDER_VIEWS = {
   margin: { Summary: MarginSummary },
   estimate: { Summary: EstimateSummary, CellSection: CellEstimateSection },
   relief: { Summary: ReliefLayerSummary },
+  maps: { Summary: MapLayerSummary, CellSection: CellReadingsSection },
+  stability: { Summary: ZoneLayerSummary },
+  zones: { Summary: ZoneLayerSummary },
+  prescriptions: { Summary: PrescriptionLayerSummary },
 };
 
 /** The components for a loaded layer. By default, Cell detail shows the cell's value. */
