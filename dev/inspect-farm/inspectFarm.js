@@ -25,7 +25,13 @@ import {
 const RASTER_FILE_PATTERN = /\.(tiff?|tfw|prj)$|^MTD_.*\.xml$/i;
 
 async function readFields(boundaryFile) {
-  const parcels = (await parseBoundaryFile(boundaryFile)).fields.filter(({ error }) => !error);
+  const { fields } = await parseBoundaryFile(boundaryFile);
+  const parcels = fields.filter(({ error }) => !error);
+  if (parcels.length === 0)
+    throw new DomainError(
+      'noParcels',
+      `--boundaries has no valid field: ${JSON.stringify(fields[0].error)}.`,
+    );
   const addTimeZone = async (parcel) => ({
     ...parcel,
     timeZone: await findTimeZone(computeCentroid(parcel.boundary)),

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { findRoleIndexes } from './parsing/mapping/columnValues.js';
+import { PRESCRIPTION_TABLE_NAME } from './parsing/maps/openPrescriptionFile.js';
 
 /** Sorts keys and drops nulls, which the callable protocol sends in place of undefined. */
 function canonicalizeValue(_key, value) {
@@ -18,6 +19,7 @@ export function computeImportId({ fieldId, kind, mapping }, content) {
 
 /** Identifies an opened file's table in any upload. A dated machine log is known by its rows instead. */
 export function computeFileHash({ unit, mapping }) {
+  if (mapping.tableName === PRESCRIPTION_TABLE_NAME && unit.format === 'isoxml') return null;
   if (['isoxml', 'shapefile'].includes(unit.format) && !mapping.fixedDayKey) return null;
   const sheetName = unit.format === 'workbook' ? mapping.tableName.split('/').at(-1) : '';
   return unit.readHash() + (unit.nearInfraredUnit?.readHash() ?? sheetName);

@@ -1,5 +1,5 @@
 import { posix } from 'node:path';
-import { DomainError, computeCentroid, listSensorDevices } from '@barazda/core';
+import { DomainError, computeCentroid, isMapDataset, listSensorDevices } from '@barazda/core';
 import { createHttpsError } from '../../middleware/createHttpsError.js';
 import { listFileUnits } from '../files/index.js';
 import { loadRequestFile } from '../uploads/index.js';
@@ -42,7 +42,9 @@ function mergeMappings({ columns, ...stored }, changes) {
 function getRereadOptions({ caller, field, editedImport, mapping: changes }) {
   const stored = JSON.parse(editedImport.mapping);
   const isUploader = editedImport.createdBy === caller.uid;
-  if (isUploader && !editedImport.isRouted) return { mapping: mergeMappings(stored, changes) };
+  // A map is cut to the field whenever it is read.
+  const isRouted = editedImport.isRouted && !editedImport.manifest.datasets.some(isMapDataset);
+  if (isUploader && !isRouted) return { mapping: mergeMappings(stored, changes) };
   const uploaderMapping = JSON.parse(editedImport.uploaderMapping ?? editedImport.mapping);
   return {
     mapping: mergeMappings(stored, { ...changes, tableName: stored.tableName }),
@@ -50,7 +52,7 @@ function getRereadOptions({ caller, field, editedImport, mapping: changes }) {
       const table = isUploader
         ? wholeTable
         : await restrictTableToField(wholeTable, uploaderMapping, field.boundary);
-      return editedImport.isRouted ? restrictTableToImport(table, editedImport, field) : table;
+      return isRouted ? restrictTableToImport(table, editedImport, field) : table;
     },
   };
 }

@@ -1,4 +1,11 @@
-import { DomainError, getBoundaryTest, getMarginTest, getPositionKey } from '@barazda/core';
+import {
+  DomainError,
+  computeShapeBounds,
+  getBoundaryTest,
+  getMarginTest,
+  getPositionKey,
+  listShapesOnField,
+} from '@barazda/core';
 import { maxIndex } from 'd3-array';
 import { isEmptyCell } from './parsing/cells/text.js';
 import { createPositionReader } from './parsing/rows/createPositionReader.js';
@@ -39,6 +46,13 @@ async function createPositionTest(mapping, isIncluded) {
  * so no choice of columns reveals the rows of other fields.
  */
 export async function restrictTableToField(table, mapping, boundary) {
+  const shapes = await table.parts[0].readShapes?.(mapping.coordinateSystem);
+  if (shapes) {
+    const rows = new Set(
+      listShapesOnField({ shapes, bounds: computeShapeBounds(shapes) }, boundary),
+    );
+    return replaceParts(table, [filterPart(table.parts[0], (_cells, line) => rows.has(line - 1))]);
+  }
   const isNear = getMarginTest(boundary);
   const isFieldRow = await createPositionTest(
     mapping,

@@ -4,20 +4,22 @@ import { findMetricChunks } from '../datasets/index.js';
 import { WHOLE_FIELD } from '../layers/summaries/locateReadings.js';
 import { sumGaugesByDay } from '../layers/summaries/rainfall.js';
 import { loadLocatedReadings } from '../layers/summaries/summarizeReadings.js';
-import { createDayPeriod } from '../time/index.js';
+import { containsDay, createDayPeriod } from '../time/index.js';
 
 const MAX_HISTORY_DAY_COUNT = 64;
+/** Each map is one read, and one call when it is first opened. */
+const MAX_HISTORY_MAP_COUNT = 16;
 const MAX_HISTORY_READING_COUNT = 300000;
 
 /** A chart needs several days or operations, whose rows must be few enough to download. */
-export function hasCellHistory({ dayKeys, periods, isCategorical, columns }) {
+export function hasCellHistory({ source, dayKeys, periods, isCategorical, columns }) {
   const isOneOperation = periods.length === 1 && periods[0].isOperation;
   const dailyRowCount = sum(columns, ({ dataset }) => dataset.rowCount) / dayKeys.length;
   return (
     dayKeys.length > 1 &&
     !isCategorical &&
     !isOneOperation &&
-    2 * dailyRowCount <= MAX_HISTORY_READING_COUNT
+    (source === 'maps' || 2 * dailyRowCount <= MAX_HISTORY_READING_COUNT)
   );
 }
 
@@ -27,14 +29,15 @@ export function hasCellHistory({ dayKeys, periods, isCategorical, columns }) {
  */
 export function selectHistoryPeriod(metric, dayKey, timeZone) {
   const { dayKeys } = metric;
+  const isMap = metric.source === 'maps';
   const laterDayCount = Math.max(0, dayKeys.length - 1 - bisectLeft(dayKeys, dayKey));
-  for (let dayCount = MAX_HISTORY_DAY_COUNT; ; dayCount /= 2) {
+  for (let dayCount = isMap ? MAX_HISTORY_MAP_COUNT : MAX_HISTORY_DAY_COUNT; ; dayCount /= 2) {
     const blockEnd = dayKeys.length - Math.floor(laterDayCount / dayCount) * dayCount;
     const startIndex = Math.max(0, blockEnd - dayCount);
     const block = dayKeys.slice(startIndex, startIndex + dayCount);
     const period = createDayPeriod(block[0], block.at(-1), timeZone);
     const readingCount = sum(findMetricChunks(metric, period), (chunk) => chunk.readingCount);
-    if (readingCount <= MAX_HISTORY_READING_COUNT || dayCount === 2) return period;
+    if (isMap || readingCount <= MAX_HISTORY_READING_COUNT || dayCount === 2) return period;
   }
 }
 
@@ -75,11 +78,28 @@ function averageSums(sums) {
   return count > 0 ? sum(sums, (entry) => entry?.total) / count : null;
 }
 
+async function loadMapHistories({ loadInput }, { metric, period }) {
+  const loadDay = async (dayKey) => {
+    const { summary } = await loadInput({ source: metric.source, metricKey: metric.key, dayKey });
+    return { dayKey, means: summary.cells.mean, fieldValue: summary.field?.mean ?? null };
+  };
+  const days = await Promise.all(
+    metric.dayKeys.filter((dayKey) => containsDay(period, dayKey)).map(loadDay),
+  );
+  const getCellHistory = (cellIndex) =>
+    days.map(({ means, ...day }) => ({
+      ...day,
+      cellValue: Number.isNaN(means[cellIndex]) ? null : means[cellIndex],
+    }));
+  return { getCellHistory };
+}
+
 /**
  * Resolves to `getCellHistory(cellIndex)`, which lists `[{ dayKey, cellValue, fieldValue }]`:
  * daily means, or daily totals for rainfall, with null where there is no reading.
  */
 export async function loadCellHistories(context, choice) {
+  if (choice.metric.source === 'maps') return loadMapHistories(context, choice);
   const locatedReadings = await loadLocatedReadings(context, choice);
   const sumByDay = choice.metric.quantityId === 'rainfall' ? sumRainfallByDay : sumReadingsByDay;
   const days = sort(sumByDay(locatedReadings, context.field.timeZone), ([dayNumber]) => dayNumber);

@@ -17,8 +17,8 @@ function listUsedParcels(files) {
   const datasets = files.flatMap((file) => file.datasets);
   const parcels = files.flatMap((file) => {
     const referenceIds = new Set(file.datasets.map(({ fieldReference }) => fieldReference?.id));
-    return file.parcels.map(({ name, boundary, cellSizeM, attributes }) => ({
-      ...addMeasures({ name, boundary, cellSizeM, origin: 'boundary' }),
+    return file.parcels.map(({ name, boundary, cellSizeM, blockId, parcelId, attributes }) => ({
+      ...addMeasures({ name, boundary, cellSizeM, blockId, parcelId, origin: 'boundary' }),
       isReferenced: Boolean(attributes?.id) && referenceIds.has(attributes.id),
     }));
   });

@@ -8,7 +8,8 @@ import { checkPositions } from '../preview/checkPositions.js';
  */
 export async function isSingleFieldFile({ upload, fields, files, jobs }) {
   const field = fields.find(({ isPreferred }) => isPreferred);
-  const [{ datasets, pieces, status, result }] = files;
+  const [{ datasets, pieces, status, result, error }] = files;
+  if (error?.reason === 'mapOutsideFields') return false;
   if (!field || files.length > 1 || status === 'boundaries') return false;
   const isOtherField = ({ field: { id, origin }, dataset }) =>
     id
@@ -46,6 +47,9 @@ function describeFile({ path, name, unit, status, error, draft, result, record, 
     rowsRejected: result?.rowsRejected ?? 0,
     rejectedRows: result?.rejectedRows.slice(0, 5) ?? [],
     unmatchedRowCount: status === 'ready' ? file.unmatchedRowCount : 0,
+    mapFieldCount: new Set(
+      pieces.filter(({ dataset }) => isMapDataset(dataset)).map(({ field }) => field),
+    ).size,
     parcelCount: file.parcels.length,
     fieldId: record?.fieldId ?? (otherIds.length === 0 ? fieldId : null) ?? null,
 
@@ -53,13 +57,25 @@ function describeFile({ path, name, unit, status, error, draft, result, record, 
   };
 }
 
+/** The layers that a job's maps add, as the arguments of `getMetricLabel`. */
+const listMapMetrics = (pieces) =>
+  flatGroup(
+    pieces.flatMap(({ columns }) => columns),
+    ({ name }) => name,
+    ({ quantityId }) => quantityId,
+    ({ isPrimary }) => isPrimary,
+  ).map(([name, quantityId, isPrimary]) => ({ name, quantityId, isPrimary }));
+
 const describeJob = ({ field, pieces, ...job }) => ({
   ...job,
   fieldKey: field.key,
-  kind: isMapDataset(pieces[0])
-    ? 'maps'
-    : (pieces[0].earlier?.source ?? pieces[0].kind ?? pieces[0].file.result.kind),
+  kind: pieces[0].earlier?.source ?? pieces[0].kind ?? pieces[0].file.result.kind,
   lines: pieces.flatMap(({ lines }) => lines),
+  ...(pieces.every(isMapDataset) && {
+    kind: 'maps',
+    metricKey: pieces[0].metricKey,
+    metrics: listMapMetrics(pieces),
+  }),
 });
 
 /** The table of a plan from `planBatch`. A field that does not exist yet has no `id`. */

@@ -5,6 +5,7 @@ import { parseBoundaryFile } from '../../boundaries/parseBoundaryFile.js';
 import { findTimeZone } from '../../fields/findTimeZone.js';
 import { listFileUnits } from '../../files/index.js';
 import { createMapResult } from '../parsing/maps/mapResults.js';
+import { PRESCRIPTION_TABLE_NAME } from '../parsing/maps/openPrescriptionFile.js';
 import { openDataFile } from '../parsing/openDataFile.js';
 import { createPositionReader } from '../parsing/rows/createPositionReader.js';
 import { countStoredValues } from '../parsing/rows/extractDatasets.js';
@@ -19,7 +20,6 @@ const UNSTATED_ZONE = 'Etc/UCT';
 const NO_DATA_REASONS = ['noTimeLogs', 'noPointLayer'];
 /** Polygons of a prescription or of coverage are no field boundaries. */
 const ZONE_PATH_PATTERN = /(?<![a-z])(rx|prescriptions?|coverage|zones?)(?![a-z])/i;
-const ZONE_ATTRIBUTE_PATTERN = /(?<![a-z])(t(ar)?ge?t|appl(ie)?d)?(rate|dos[ei]s?|yield)|^rx/i;
 
 /** The zone of the first row that has a position. A new user has no field that would give one. */
 async function findLocalZone({ table, mapping }) {
@@ -50,11 +50,8 @@ function addUsage(usage, { table: { parts }, mapping }) {
 
 async function readParcels({ unit, name, path }) {
   const { fields } = await parseBoundaryFile({ unit, fileName: name });
-  const isZone = ({ attributes }) =>
-    unit.format !== 'isoxml' &&
-    (ZONE_PATH_PATTERN.test(path) ||
-      Object.keys(attributes).some((key) => ZONE_ATTRIBUTE_PATTERN.test(key)));
-  return fields.filter((parcel) => !parcel.error && !isZone(parcel));
+  const hasZones = unit.format !== 'isoxml' && ZONE_PATH_PATTERN.test(path);
+  return hasZones ? [] : fields.filter(({ error }) => !error);
 }
 
 export function requireDomainError(error) {
@@ -117,7 +114,7 @@ export async function readBatchFiles(
     const opened = await openDataFile({
       unit: file.unit,
       fileName: file.name,
-      mapping: answers,
+      mapping: file.tableName ? { ...answers, tableName: file.tableName } : answers,
       timeZone: UNSTATED_ZONE,
       referencePosition,
       defaultDayKey,
@@ -151,6 +148,22 @@ export async function readBatchFiles(
     } catch (error) {
       if (requireDomainError(error).reason !== 'noParcels' && hasNoData) file.error = error;
     }
+  }
+  // Task data with logs has its prescriptions as a file of their own, which can fail by itself.
+  for (const { unit, path, name, getTitle, draft } of [...files]) {
+    const hasLogs = draft && draft.mapping.tableName !== PRESCRIPTION_TABLE_NAME;
+    if (unit.format !== 'isoxml' || !hasLogs) continue;
+    const file = {
+      unit,
+      path: `${path} (Rx)`,
+      name,
+      getTitle,
+      datasets: [],
+      parcels: [],
+      tableName: PRESCRIPTION_TABLE_NAME,
+    };
+    file.error = await readData(file).catch(requireDomainError);
+    if (file.error?.reason !== 'noReadings') files.push(file);
   }
   return files;
 }

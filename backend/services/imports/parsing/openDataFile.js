@@ -5,6 +5,7 @@ import { resolveMapping } from './mapping/resolveMapping.js';
 import { selectTable } from './mapping/selectTable.js';
 import { findMissingStandardColumn, findStandardRoles } from './mapping/standardFormat.js';
 import { createMapResult, cutMapsToField } from './maps/mapResults.js';
+import { PRESCRIPTION_TABLE_NAME, openPrescriptionFile } from './maps/openPrescriptionFile.js';
 import { openRasterFile } from './maps/openRasterFile.js';
 import { extractDatasets } from './rows/extractDatasets.js';
 import { assertUnsplitNumbers } from './table/assertUnsplitNumbers.js';
@@ -59,14 +60,34 @@ async function openTableFile(units, { requested, findSavedMapping, restrictTable
   };
 }
 
-/** A GeoTIFF is read if the mapping names it, or if the upload has no table. */
+/** Resolves to the first GeoTIFF of `units`, or else to their prescriptions, if they have any. */
+async function openMapFile(units, context) {
+  const findUnit = (name) => units.find(({ format }) => format === name);
+  if (findUnit('geotiff')) return openRasterFile({ ...context, unit: findUnit('geotiff') });
+  return findUnit('isoxml') && openPrescriptionFile({ ...context, unit: findUnit('isoxml') });
+}
+
+/** A map is read if the mapping names it, or if the upload has no table. */
 async function openFile(units, context) {
-  const rasterUnits = units.filter(({ format }) => format === 'geotiff');
-  const namedUnit = rasterUnits.find(({ path }) => path === context.requested.tableName);
-  if (namedUnit) return openRasterFile({ ...context, unit: namedUnit });
-  return openTableFile(units, context).catch((error) => {
-    if (rasterUnits.length === 0 || !(error instanceof DomainError)) throw error;
-    return openRasterFile({ ...context, unit: rasterUnits[0] });
+  const getMapNames = ({ path }) => ({ geotiff: path, isoxml: PRESCRIPTION_TABLE_NAME });
+  const { tableName } = context.requested;
+  const namedUnits = units.filter(
+    (unit) => tableName && getMapNames(unit)[unit.format] === tableName,
+  );
+  if (namedUnits.length > 0) {
+    const file = await openMapFile(namedUnits, context);
+    if (!file) throw new DomainError('noReadings', 'The ISOXML task data has no prescription.');
+    return file;
+  }
+  return openTableFile(units, context).catch(async (error) => {
+    const file =
+      error instanceof DomainError &&
+      (await openMapFile(
+        units.filter(({ format }) => format === 'geotiff' || error.reason === 'noTimeLogs'),
+        context,
+      ));
+    if (!file) throw error;
+    return file;
   });
 }
 
@@ -79,11 +100,11 @@ export async function openDataFile({ bytes, unit, mapping, ...context }) {
   const units = unit ? [unit] : listFileUnits({ bytes, fileName: context.fileName });
   const file = await openFile(units, { ...context, requested: mapping ?? {} });
   async function readDatasets(boundary) {
-    const result = file.readWindows
-      ? createMapResult((await file.readWindows([boundary])).filter(Boolean))
+    const result = file.readMaps
+      ? createMapResult(await file.readMaps(boundary))
       : await extractDatasets(file);
     if (boundary) return cutMapsToField(result, boundary);
-    if (result.rowsOk === 0)
+    if (file.readMaps && result.rowsOk === 0)
       throw new DomainError('noReadings', 'Every pixel of the map is missing.');
     return result;
   }

@@ -37,9 +37,8 @@ export default function CellHistoryChart({ context, choice: { metric, selection 
   const entryFilter = useMemo(() => ({ source: 'user', startMs, endMs }), [startMs, endMs]);
   const { events } = useEvents(field.id, entryFilter);
   const { unit, convert } = getDisplayConversion(metric.unit, unitSystem);
-  const title = t(
-    `analysis.history.${metric.quantityId === 'rainfall' ? 'dailyTotals' : 'dailyMeans'}`,
-  );
+  const dailyTitleKey = `analysis.history.${metric.quantityId === 'rainfall' ? 'dailyTotals' : 'dailyMeans'}`;
+  const title = t(metric.source === 'maps' ? 'rasters.history' : dailyTitleKey);
 
   const getDayStartMs = (key) => getDayRange(key, field.timeZone).startMs;
   const createPoints = (valueName) =>

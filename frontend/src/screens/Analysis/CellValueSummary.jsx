@@ -15,7 +15,7 @@ export default function CellValueSummary({ layer, cellIndex, timeZone }) {
   const formatLayerValue = useFormatLayerValue();
   const { metric, period } = layer;
   const { cells, rainfall } = layer.summary;
-  const count = cells.counts[cellIndex];
+  const count = period.isMap ? 0 : cells.counts[cellIndex];
   const totalKey = period.firstDayKey === period.lastDayKey ? 'dayTotal' : 'periodTotal';
   const label =
     rainfall && layer.selection.statistic === 'total'
@@ -38,6 +38,8 @@ export default function CellValueSummary({ layer, cellIndex, timeZone }) {
       t('readings.cell.fieldWide', { number: formatNumber(cells.fieldWideCount) }),
     t('readings.cell.latest', { time: formatDateTime(cells.latestTimes[cellIndex], timeZone) }),
   ];
+  const describeReadings = () =>
+    count > 0 ? listDetails().filter(Boolean).join(' · ') : t('operations.filledCell');
   return (
     <>
       <View>
@@ -45,9 +47,7 @@ export default function CellValueSummary({ layer, cellIndex, timeZone }) {
         <AppText variant="statistic" testID="cell-value">
           {formatLayerValue(layer, cellIndex)}
         </AppText>
-        <AppText variant="caption">
-          {count > 0 ? listDetails().filter(Boolean).join(' · ') : t('operations.filledCell')}
-        </AppText>
+        <AppText variant="caption">{period.isMap ? period.label : describeReadings()}</AppText>
       </View>
       {count > 1 && !metric.isCategorical ? (
         <StatisticRow

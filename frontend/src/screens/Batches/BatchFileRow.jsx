@@ -32,6 +32,7 @@ export default function BatchFileRow({ file, ...rowProps }) {
     }
     if (file.status !== 'ready')
       return t(`batches.file.${file.status}`, { count: file.parcelCount });
+    if (file.mapFieldCount > 0) return t('rasters.coveredFields', { count: file.mapFieldCount });
     return ['rowsOk', 'rowsRejected', 'unmatchedRowCount']
       .filter((key) => file[key] > 0)
       .map((key) => t(`batches.file.${key}`, { count: file[key], number: formatNumber(file[key]) }))

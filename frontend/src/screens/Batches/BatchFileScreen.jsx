@@ -72,7 +72,10 @@ export default function BatchFileScreen({ navigation, route }) {
       kind,
       filePath: file.filePath ?? undefined,
     });
-  const isEditable = Boolean(draft) && ['ready', 'question', 'failed'].includes(status);
+  // Only another coordinate system can move a map onto a field.
+  const isElsewhere = error?.reason === 'mapOutsideFields' && !draft.mapping.coordinateSystem;
+  const isEditable =
+    Boolean(draft) && !isElsewhere && ['ready', 'question', 'failed'].includes(status);
   const footer = (
     <>
       <ErrorBanner error={query.error} onRetry={query.refetch} />
@@ -85,7 +88,7 @@ export default function BatchFileScreen({ navigation, route }) {
   );
   return (
     <ScrollScreen footer={isEditable ? footer : null}>
-      {error && draft ? (
+      {error && isEditable ? (
         <RefusalCard
           fileName={path}
           refusal={error}
@@ -98,7 +101,7 @@ export default function BatchFileScreen({ navigation, route }) {
       {status === 'needsField' ? (
         <FieldChoiceCard suggestedId={file.fieldId} onChoose={previewFile} />
       ) : null}
-      {file.unmatchedRowCount > 0 ? (
+      {file.unmatchedRowCount > 0 && file.mapFieldCount === 0 ? (
         <AppText variant="secondary">{t('batches.file.unmatchedHint')}</AppText>
       ) : null}
       {file.rejectedRows.length > 0 ? (
@@ -114,18 +117,20 @@ export default function BatchFileScreen({ navigation, route }) {
           onEditColumns={editColumns}
         />
       ) : null}
-      {isEditable && !error ? (
+      {isEditable && !error && draft.columns.length > 0 ? (
         <>
           <Button
             variant="secondary"
             icon="options-outline"
-            label={t('mapping.editColumns')}
+            label={t(draft.isRaster ? 'rasters.editBands' : 'mapping.editColumns')}
             onPress={editColumns}
           />
-          <PreviewRowsCard preview={{ ...file, ...draft }} timeZone={file.timeZone} />
+          {draft.isRaster ? null : (
+            <PreviewRowsCard preview={{ ...file, ...draft }} timeZone={file.timeZone} />
+          )}
         </>
       ) : null}
-      {isEditable ? (
+      {isEditable && !draft.isRaster ? (
         <FileSettingsCard
           timeZone={file.timeZone}
           mapping={{ ...draft.mapping, ...choices }}

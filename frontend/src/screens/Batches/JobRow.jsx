@@ -1,4 +1,4 @@
-import { matchCrop } from '@barazda/core';
+import { getMetricLabel, matchCrop } from '@barazda/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
@@ -13,6 +13,7 @@ import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 
 const OUTLINE_SIZE = 36;
 const ICON_SIZE = 24;
+const MAX_LAYER_NAME_COUNT = 4;
 const COLUMN_NAMES = ['field', 'date', 'operation', 'area', 'amount'];
 const STATUS_COLORS = { existing: COLORS.secondary, imported: COLORS.primary };
 
@@ -42,11 +43,22 @@ function useJobTexts(job) {
       area: formatArea(field.areaHa),
     });
   const notes = [status !== 'new' && t(`batches.statuses.${status}`), fieldNote];
+  const type =
+    job.kind === 'maps' && job.operationType !== 'prescription' ? 'map' : job.operationType;
+  const layerNames = (type === 'map' ? job.metrics.slice(0, MAX_LAYER_NAME_COUNT) : []).map(
+    (metric) => getMetricLabel(metric, i18n.language),
+  );
   return {
     note: error ? getErrorMessage(error) : notes.filter(Boolean).join(' · '),
     date: formatPeriod(job),
-    operation: t([`operations.types.${job.operationType}`, `batches.types.${job.operationType}`]),
-    subject: [...new Set([matchCrop(cropName)?.names[i18n.language] ?? cropName, productName])]
+    operation: t([`operations.types.${type}`, `batches.types.${type}`]),
+    subject: [
+      ...new Set([
+        matchCrop(cropName)?.names[i18n.language] ?? cropName,
+        productName,
+        ...layerNames,
+      ]),
+    ]
       .filter(Boolean)
       .join(' · '),
     area: totals?.areaHa > 0 ? formatArea(totals.areaHa) : null,

@@ -136,6 +136,7 @@ export async function openRasterFile({ unit, fileName, findSavedMapping, ...cont
   const [{ width, height }] = raster.levels;
   const center = toPosition([width / 2, height / 2]);
   mapping.timeZone = await findTimeZone(center);
+  const readWindows = createWindowReader(unit, settings, table);
   return {
     unit,
     table,
@@ -144,6 +145,7 @@ export async function openRasterFile({ unit, fileName, findSavedMapping, ...cont
     ambiguities,
     headerHash,
     diagonalM: 4 * computeDistanceM(center, toPosition([width / 4, height / 4])),
-    readWindows: createWindowReader(unit, settings, table),
+    readWindows,
+    readMaps: async (boundary) => (await readWindows([boundary])).filter(Boolean),
   };
 }
