@@ -5,6 +5,7 @@ import {
   createMemoryLayerContext,
   getCell,
   getCellGround,
+  getDefaultSelection,
   listValidCellSizes,
   loadHarvests,
   loadLayer,
@@ -50,8 +51,9 @@ function createField({ name, boundary, areaHa, timeZone, cellSizeM }, preferredS
   };
 }
 
-async function describeLayer(context, { source, key }) {
-  const { metric, unit, values, categories } = await loadLayer(context, { source, metricKey: key });
+async function describeLayer(context, catalogMetric) {
+  const selection = getDefaultSelection(context, catalogMetric);
+  const { metric, unit, values, categories } = await loadLayer(context, selection);
   const convertValue = (value) => (Number.isNaN(value) ? null : (categories?.[value] ?? value));
   return {
     quantity: metric.quantityId ?? null,
@@ -103,6 +105,7 @@ export async function inspectFarm({ files: uploads, boundaryFile, cellSizeM, day
     getMapping: (_path, { format }) =>
       dayKey && format !== 'geotiff' ? { fixedDayKey: dayKey } : null,
     defaultDayKey: dayKey,
+    sampleTargets: boundaryFile && { loadFields: () => givenFields },
     timeZone: homeField?.timeZone ?? 'UTC',
     referencePosition: homeField && computeCentroid(homeField.boundary),
   });

@@ -5,7 +5,12 @@ import { listFileUnits } from '../files/index.js';
 import { loadRequestFile } from '../uploads/index.js';
 import { findSameFileImports } from './importIdentity.js';
 import { openDataFile } from './parsing/openDataFile.js';
-import { restrictTableToField, restrictTableToImport } from './restrictTable.js';
+import {
+  restrictTableToField,
+  restrictTableToImport,
+  restrictTableToSamples,
+} from './restrictTable.js';
+import { createSampleTargets } from './soil/sampleTargets.js';
 import { findCallerMapping, loadFieldImports } from './storage/index.js';
 
 export const canEditRecord = (caller, field, { createdBy }) =>
@@ -46,9 +51,17 @@ function getRereadOptions({ caller, field, editedImport, mapping: changes }) {
   const isRouted = editedImport.isRouted && !editedImport.manifest.datasets.some(isMapDataset);
   if (isUploader && !isRouted) return { mapping: mergeMappings(stored, changes) };
   const uploaderMapping = JSON.parse(editedImport.uploaderMapping ?? editedImport.mapping);
+  const sampleLines = editedImport.manifest.datasets.flatMap((item) => item.sampleLines ?? []);
+  const isJoined = sampleLines.length > 0;
   return {
     mapping: mergeMappings(stored, { ...changes, tableName: stored.tableName }),
+    sampleTargets: {
+      ...createSampleTargets({ caller, field, editedImport }),
+      isRestricted: isJoined,
+    },
     async restrictTable(wholeTable) {
+      if (isJoined)
+        return restrictTableToSamples(wholeTable, uploaderMapping, field.boundary, sampleLines);
       const table = isUploader
         ? wholeTable
         : await restrictTableToField(wholeTable, uploaderMapping, field.boundary);
@@ -96,6 +109,7 @@ export async function readDataFile({ caller, field, request, keepsUnknownUnits }
     timeZone: field.timeZone,
     referencePosition: computeCentroid(field.boundary),
     keepsUnknownUnits,
+    sampleTargets: createSampleTargets({ caller, field, editedImport }),
     ...(editedImport
       ? getRereadOptions({ caller, field, editedImport, mapping })
       : {

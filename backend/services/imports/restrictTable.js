@@ -64,6 +64,17 @@ export async function restrictTableToField(table, mapping, boundary) {
   );
 }
 
+/** A lab table with only its rows at `boundary`, and those of `sampleLines`, which joined by name. */
+export async function restrictTableToSamples(table, mapping, boundary, sampleLines) {
+  const lines = new Set(sampleLines);
+  const isNear = await createPositionTest(mapping, getMarginTest(boundary));
+  const isIncluded = (cells, line) => lines.has(line) || isNear(cells);
+  return replaceParts(
+    table,
+    table.parts.map((part) => filterPart(part, isIncluded)),
+  );
+}
+
 async function loadRowKeys(importId, { blocks }) {
   const keys = { times: new Set(), positions: new Set() };
   for (const { chunkIndex } of blocks) {

@@ -127,7 +127,15 @@ function routeMap(dataset, fields) {
     .filter(({ rowIndexes }) => rowIndexes.length > 0);
 }
 
+/** A lab table's rows were joined to their field, or to none, when the table was read. */
+function routeSamples(dataset, fields) {
+  const { id, name } = dataset.fieldReference ?? {};
+  const fieldIndex = fields.findIndex((field) => (field.id ?? null) === id && field.name === name);
+  return fieldIndex < 0 ? [] : [{ fieldIndex, rowIndexes: listRowIndexes(dataset) }];
+}
+
 function routeDataset(dataset, fields, findFieldIndex) {
+  if (dataset.sampleLines) return routeSamples(dataset, fields);
   if (isMapDataset(dataset)) return routeMap(dataset, fields);
   return (dataset.bounds ? routePoints : routeByName)(dataset, fields, findFieldIndex);
 }

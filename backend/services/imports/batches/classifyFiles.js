@@ -19,7 +19,8 @@ function findHoldStatus({ error, draft, datasets, pieces }) {
     (dataset.isStationary || !dataset.bounds) &&
     !dataset.taskKey &&
     !(dataset.deviceName && dataset.bounds && pieces.some(({ field }) => field.id));
-  if (datasets.some(needsPreview) || pieces.length === 0) return 'needsField';
+  if (!draft.sampleJoin && (datasets.some(needsPreview) || pieces.length === 0))
+    return 'needsField';
   return draft.ambiguities.length > 0 ? 'question' : null;
 }
 

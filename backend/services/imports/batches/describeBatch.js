@@ -45,6 +45,7 @@ function describeFile({ path, name, unit, status, error, draft, result, record, 
     metrics: listMetrics(file.rows ?? []),
     rowsOk: result?.rowsOk ?? 0,
     rowsRejected: result?.rowsRejected ?? 0,
+    censoredValueCount: result?.censoredValueCount ?? 0,
     rejectedRows: result?.rejectedRows.slice(0, 5) ?? [],
     unmatchedRowCount: status === 'ready' ? file.unmatchedRowCount : 0,
     mapFieldCount: new Set(

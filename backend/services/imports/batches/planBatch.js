@@ -3,6 +3,7 @@ import { sort } from 'd3-array';
 import { listFieldsWithRole, requireFieldRole } from '../../../middleware/requireFieldRole.js';
 import { loadRequestFile } from '../../uploads/index.js';
 import { answerBushelQuestion } from '../fileSeasons.js';
+import { addFieldMarkers } from '../soil/sampleTargets.js';
 import { findCallerMapping } from '../storage/index.js';
 import { computeFieldKey, computeKey, hasTrackOutline } from './batchKeys.js';
 import { classifyFiles } from './classifyFiles.js';
@@ -58,10 +59,12 @@ export async function planBatch(caller, { uploadId, fieldId, answers, locale }) 
     loadFields(caller, fieldId),
   ]);
   const [homeField] = knownFields;
+  let fieldsWithMarkers;
   const parsedFiles = await readBatchFiles([upload], {
     getMapping: (filePath) => answers?.find((answer) => answer.filePath === filePath)?.mapping,
     findSavedMapping: async ({ headerHash, isDistinctive }) =>
       isDistinctive ? JSON.parse((await findCallerMapping(caller, headerHash)) ?? null) : null,
+    sampleTargets: { loadFields: () => (fieldsWithMarkers ??= addFieldMarkers(knownFields)) },
     timeZone: homeField?.timeZone ?? 'UTC',
     referencePosition: homeField && computeCentroid(homeField.boundary),
   });

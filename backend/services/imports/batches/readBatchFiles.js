@@ -96,7 +96,7 @@ function listFiles(uploads) {
  */
 export async function readBatchFiles(
   uploads,
-  { getMapping, findSavedMapping, timeZone, referencePosition, defaultDayKey },
+  { getMapping, findSavedMapping, sampleTargets, timeZone, referencePosition, defaultDayKey },
 ) {
   const files = listFiles(uploads);
   const mappingsByHeader = new Map();
@@ -118,6 +118,7 @@ export async function readBatchFiles(
       timeZone: UNSTATED_ZONE,
       referencePosition,
       defaultDayKey,
+      sampleTargets,
       findSavedMapping: findSharedMapping,
     });
     const { mapping, headerHash } = opened;

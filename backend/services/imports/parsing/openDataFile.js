@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { DomainError } from '@barazda/core';
 import { listFileUnits } from '../../files/index.js';
+import { joinLabTable } from '../soil/joinLabTable.js';
 import { resolveMapping } from './mapping/resolveMapping.js';
 import { selectTable } from './mapping/selectTable.js';
 import { findMissingStandardColumn, findStandardRoles } from './mapping/standardFormat.js';
@@ -49,7 +50,7 @@ async function openTableFile(units, { requested, findSavedMapping, restrictTable
     requested.columns || saved ? null : findMissingStandardColumn(table, mapping.columns);
   return {
     unit,
-    table,
+    ...(await joinLabTable(table, mapping, context.sampleTargets)),
     mapping,
     questions,
     ambiguities,

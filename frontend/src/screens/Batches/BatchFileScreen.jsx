@@ -11,6 +11,7 @@ import { COLORS } from '../../constants/theme';
 import { useBatchTable } from '../../hooks/batches/useBatchTable';
 import { useFields } from '../../hooks/fields/useFields';
 import { swapCoordinateRoles } from '../Imports/columnRoles';
+import CensoredValuesNotice from '../Imports/CensoredValuesNotice';
 import ColumnsForm from '../Imports/ColumnsForm';
 import FileSettingsCard from '../Imports/FileSettingsCard';
 import MappingQuestions from '../Imports/MappingQuestions';
@@ -18,6 +19,7 @@ import PreviewPlaceholder from '../Imports/PreviewPlaceholder';
 import PreviewRowsCard from '../Imports/PreviewRowsCard';
 import RefusalCard from '../Imports/RefusalCard';
 import RejectionExamples from '../Imports/RejectionExamples';
+import SampleJoinCard from '../Soil/SampleJoinCard';
 import BatchFileRow from './BatchFileRow';
 
 /** Leads to the field's own preview, which asks about the file's devices. */
@@ -101,7 +103,8 @@ export default function BatchFileScreen({ navigation, route }) {
       {status === 'needsField' ? (
         <FieldChoiceCard suggestedId={file.fieldId} onChoose={previewFile} />
       ) : null}
-      {file.unmatchedRowCount > 0 && file.mapFieldCount === 0 ? (
+      <CensoredValuesNotice count={file.censoredValueCount} />
+      {file.unmatchedRowCount > 0 && file.mapFieldCount === 0 && !draft.sampleJoin ? (
         <AppText variant="secondary">{t('batches.file.unmatchedHint')}</AppText>
       ) : null}
       {file.rejectedRows.length > 0 ? (
@@ -116,6 +119,9 @@ export default function BatchFileScreen({ navigation, route }) {
           onChange={changeMapping}
           onEditColumns={editColumns}
         />
+      ) : null}
+      {draft?.sampleJoin ? (
+        <SampleJoinCard preview={draft} choices={choices} onChange={changeMapping} />
       ) : null}
       {isEditable && !error && draft.columns.length > 0 ? (
         <>

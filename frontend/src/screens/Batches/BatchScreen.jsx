@@ -1,3 +1,4 @@
+import { getEstimateKey } from '@barazda/core';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +13,7 @@ import { useBatchTable } from '../../hooks/batches/useBatchTable';
 import { useJobSelection } from '../../hooks/batches/useJobSelection';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import PreviewPlaceholder from '../Imports/PreviewPlaceholder';
+import SampleJoinNotice from '../Soil/SampleJoinNotice';
 import BatchFileRow, { needsUser } from './BatchFileRow';
 import BatchFooter from './BatchFooter';
 import BatchMap from './BatchMap';
@@ -51,17 +53,19 @@ function BatchTable({ batch, navigation, route }) {
 
   function pressJob(job) {
     const { field, kind: source, metricKey, lastDayKey: dayKey } = job;
+    const isSampling = job.operationType === 'soilSampling' && source !== 'maps';
+    const layer = isSampling
+      ? { source: 'maps', metricKey: getEstimateKey({ source, key: metricKey }) }
+      : { source, metricKey };
     if (job.isPending) selectJobs([job], !job.isSelected);
-    else navigation.navigate('FieldView', { fieldId: field.id, source, metricKey, dayKey });
+    else navigation.navigate('FieldView', { fieldId: field.id, ...layer, dayKey });
   }
+
+  const openFile = ({ path }) => navigation.navigate('BatchFile', { ...route.params, path });
 
   const renderers = {
     file: (file) => (
-      <BatchFileRow
-        file={file}
-        isDisabled={isLocked}
-        onPress={() => navigation.navigate('BatchFile', { ...route.params, path: file.path })}
-      />
+      <BatchFileRow file={file} isDisabled={isLocked} onPress={() => openFile(file)} />
     ),
     job: (job) => <JobRow job={job} isDisabled={isLocked} onPress={() => pressJob(job)} />,
     headings: () => (
@@ -103,6 +107,9 @@ function BatchTable({ batch, navigation, route }) {
           ListHeaderComponent={
             <View style={styles.header}>
               <BatchSummary table={batch.table} jobs={jobs} />
+              {files.map((file) => (
+                <SampleJoinNotice key={file.path} file={file} onOpen={isLocked ? null : openFile} />
+              ))}
               {isWideLayout ? null : map}
             </View>
           }
