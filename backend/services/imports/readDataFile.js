@@ -1,5 +1,5 @@
 import { posix } from 'node:path';
-import { DomainError, computeCentroid, isMapDataset, listSensorDevices } from '@barazda/core';
+import { DomainError, computeCentroid, isMapImport, listSensorDevices } from '@barazda/core';
 import { createHttpsError } from '../../middleware/createHttpsError.js';
 import { listFileUnits } from '../files/index.js';
 import { loadRequestFile } from '../uploads/index.js';
@@ -48,7 +48,7 @@ function getRereadOptions({ caller, field, editedImport, mapping: changes }) {
   const stored = JSON.parse(editedImport.mapping);
   const isUploader = editedImport.createdBy === caller.uid;
   // A map is cut to the field whenever it is read.
-  const isRouted = editedImport.isRouted && !editedImport.manifest.datasets.some(isMapDataset);
+  const isRouted = editedImport.isRouted && !isMapImport(editedImport);
   if (isUploader && !isRouted) return { mapping: mergeMappings(stored, changes) };
   const uploaderMapping = JSON.parse(editedImport.uploaderMapping ?? editedImport.mapping);
   const sampleLines = editedImport.manifest.datasets.flatMap((item) => item.sampleLines ?? []);

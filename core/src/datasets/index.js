@@ -8,7 +8,12 @@ export {
   summarizeValues,
 } from './createDataset.js';
 export { addImportEvents, createImportEvent } from './importEvents.js';
-export { getDefaultDeviceName, listDatasets, listSensorDevices } from './listDatasets.js';
+export {
+  getDefaultDeviceName,
+  isMapImport,
+  listDatasets,
+  listSensorDevices,
+} from './listDatasets.js';
 export { loadDeviceValues, loadMetricReadings, loadRows } from './loadRows.js';
 export {
   buildMetricCatalog,

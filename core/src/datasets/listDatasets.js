@@ -51,6 +51,8 @@ export function listDatasets(imports) {
   );
 }
 
+export const isMapImport = ({ manifest }) => manifest?.datasets.some(isMapDataset) ?? false;
+
 export const isSensorDeviceDataset = ({ source, isStationary }) =>
   source === 'sensor' && isStationary;
 

@@ -1,9 +1,8 @@
-import { DomainError } from '@barazda/core';
+import { DomainError, isMapDataset } from '@barazda/core';
 import { listFieldsWithRole } from '../../../middleware/requireFieldRole.js';
 import { answerBushelQuestion } from '../fileSeasons.js';
 import { hasSameMapping } from '../importIdentity.js';
 import { applyFixedPosition } from '../parsing/parseDataFile.js';
-import { extractDatasets } from '../parsing/rows/extractDatasets.js';
 import { formatExample } from '../parsing/rows/readPartRows.js';
 import { readDataFile } from '../readDataFile.js';
 import { findKnownDevice } from '../sensorDevices.js';
@@ -15,12 +14,15 @@ import { summarizeDataFile } from './summarizeDataFile.js';
 const EXAMPLE_COUNT = 3;
 
 /** What the mapping editor needs, whether or not the mapping yields readings. */
-export function describeMapping({ table, mapping, questions, ambiguities, isMappingSaved }) {
+export function describeMapping(file) {
+  const { table, mapping, questions, ambiguities, isMappingSaved, sampleJoin = null } = file;
   return {
+    sampleJoin,
     mapping,
     ambiguities,
     isMappingSaved,
     questions,
+    isRaster: table.parts.length === 0,
     columns: table.columns.map(({ label, sampleCells }) => ({
       label,
       examples: [...new Set(sampleCells)].slice(0, EXAMPLE_COUNT).map(formatExample),
@@ -36,7 +38,7 @@ export async function createImportPreview({ caller, field, request }) {
   const reading = await readDataFile({ caller, field, request });
   const { content, file, imports, editedImport, sameFileImports } = reading;
   const draft = { fileName: content.fileName, ...describeMapping(file) };
-  const result = await extractDatasets(file).catch((error) => {
+  const result = await file.readDatasets(field.boundary).catch((error) => {
     if (error instanceof DomainError) error.details = { ...error.details, draft };
     throw error;
   });
@@ -44,23 +46,28 @@ export async function createImportPreview({ caller, field, request }) {
   const datasets = result.datasets.map((dataset) =>
     applyFixedPosition(dataset, file.mapping.fixedPosition),
   );
+  // A map has been cut to the field, and masks no other import.
+  const isMap = datasets.every(isMapDataset);
   const [rows, positionCheck] = await Promise.all([
     readPreviewRows(file),
-    checkPositions({
-      datasets,
-      boundary: field.boundary,
-      loadOtherFields: async () =>
-        (await listFieldsWithRole(caller, 'member')).filter(({ id }) => id !== field.id),
-    }),
+    isMap
+      ? null
+      : checkPositions({
+          datasets,
+          boundary: field.boundary,
+          loadOtherFields: async () =>
+            (await listFieldsWithRole(caller, 'member')).filter(({ id }) => id !== field.id),
+        }),
   ]);
   const summary = summarizeDataFile({ ...result, datasets }, content.fileName);
-  const otherImports = imports.filter((record) => !sameFileImports.includes(record));
+  const otherImports = imports.filter((record) => !isMap && !sameFileImports.includes(record));
   return {
     ...summary,
     ...answerBushelQuestion(
       draft,
       datasets.map(({ times }) => ({ field, firstMs: times[0] })),
     ),
+    isMap,
     rows,
     rejectedRows: result.rejectedRows,
     firstInvalidValue: result.firstInvalidValue,

@@ -8,7 +8,6 @@ import FormTextField from '../../components/FormTextField';
 import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
-import { COLUMN_ROLES } from '@barazda/core';
 import { COLORS, SPACING } from '../../constants/theme';
 import { getQuantityOptionValue, listQuantityOptions } from './quantityOptions';
 
@@ -18,6 +17,7 @@ export default function ColumnCard({
   index,
   column,
   fileColumn,
+  roles,
   isExpanded,
   onToggle,
   onFocus,
@@ -81,7 +81,7 @@ export default function ColumnCard({
         <>
           <ChoicePicker
             label={t('mapping.columns.role')}
-            options={COLUMN_ROLES.map((value) => ({
+            options={roles.map((value) => ({
               value,
               label: t(`mapping.roles.${value}`),
               subtitle: t(`mapping.roleHints.${value}`, { defaultValue: '' }),

@@ -1,4 +1,4 @@
-import { mappingSchema } from '@barazda/core';
+import { BAND_ROLES, COLUMN_ROLES, mappingSchema } from '@barazda/core';
 import { FormikProvider, useFormik } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,7 +41,9 @@ export default function ColumnsForm({ preview, onApply }) {
   return (
     <FormikProvider value={form}>
       <ScrollScreen footer={footer}>
-        <AppText variant="secondary">{t('mapping.columns.hint')}</AppText>
+        <AppText variant="secondary">
+          {t(preview.isRaster ? 'rasters.bandsHint' : 'mapping.columns.hint')}
+        </AppText>
         {form.initialValues.columns.filter(({ role }) => role === 'measurement').length > 1 ? (
           <Button
             isCompact
@@ -56,6 +58,7 @@ export default function ColumnsForm({ preview, onApply }) {
             index={index}
             column={column}
             fileColumn={preview.columns[index]}
+            roles={preview.isRaster ? BAND_ROLES : COLUMN_ROLES}
             isExpanded={index === expandedIndex || Boolean(form.errors.columns?.[index])}
             onToggle={() => setExpandedIndex(index === expandedIndex ? null : index)}
             onFocus={() => setExpandedIndex(index)}

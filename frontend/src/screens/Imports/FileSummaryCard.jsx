@@ -7,6 +7,7 @@ import ListRow from '../../components/ListRow';
 import StatisticRow from '../../components/StatisticRow';
 import { COLORS } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import CensoredValuesNotice from './CensoredValuesNotice';
 import RejectionExamples from './RejectionExamples';
 
 export default function FileSummaryCard({ kind, field, preview }) {
@@ -15,6 +16,19 @@ export default function FileSummaryCard({ kind, field, preview }) {
   const { rowsOk, rowsRejected, missingValueCount, invalidValueCount, firstInvalidValue } = preview;
   const formatCount = (key, count) =>
     t(`mapping.summary.${key}`, { count, number: formatNumber(count) });
+
+  if (preview.isMap && rowsRejected + invalidValueCount === 0) {
+    return (
+      <Card>
+        <ListRow
+          icon="layers-outline"
+          title={preview.fileName}
+          subtitle={`${t('rasters.map')} · ${field.name}`}
+        />
+        <AppText variant="secondary">{t('rasters.previewHint')}</AppText>
+      </Card>
+    );
+  }
 
   return (
     <Card>
@@ -55,6 +69,7 @@ export default function FileSummaryCard({ kind, field, preview }) {
           <RejectionExamples rejectedRows={[firstInvalidValue]} color={COLORS.warning} />
         </Banner>
       ) : null}
+      <CensoredValuesNotice count={preview.censoredValueCount} />
       {preview.isMappingSaved ? (
         <AppText variant="secondary">{t('mapping.summary.remembered')}</AppText>
       ) : null}

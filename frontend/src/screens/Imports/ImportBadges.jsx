@@ -1,3 +1,4 @@
+import { isMapImport } from '@barazda/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Badge from '../../components/Badge';
@@ -12,6 +13,7 @@ export default function ImportBadges({ record }) {
   const { status, rowsOk, rowsRejected } = record;
   const formatCount = (key, count) => t(key, { count, number: formatNumber(count) });
   const isDone = status === 'done';
+  if (isMapImport(record) && rowsRejected === 0) return null;
   return (
     <View style={styles.badges}>
       {isDone ? (

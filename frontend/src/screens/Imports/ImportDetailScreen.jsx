@@ -38,9 +38,8 @@ function ImportDetailScreen({ navigation, route, field, isOwner }) {
 
   const isDone = record.status === 'done';
   const noticeKey = isDone ? notice === 'duplicate' && notice : record.status;
-  const metrics = buildMetricCatalog([record], field.timeZone).filter(
-    ({ isCategorical }) => !isCategorical,
-  );
+  const catalog = buildMetricCatalog([record], field.timeZone);
+  const metrics = catalog.filter(({ isCategorical }) => !isCategorical);
   const showOnGrid = ({ source, key, dayKeys }) =>
     navigation.popTo('FieldView', {
       fieldId: field.id,
@@ -56,7 +55,7 @@ function ImportDetailScreen({ navigation, route, field, isOwner }) {
           <Button
             label={t('imports.detail.showOnGrid')}
             icon="grid-outline"
-            onPress={() => showOnGrid(metrics[0])}
+            onPress={() => showOnGrid(metrics[0] ?? catalog[0])}
           />
         ) : null
       }
@@ -73,7 +72,7 @@ function ImportDetailScreen({ navigation, route, field, isOwner }) {
           {isDone ? <ImportBadges record={record} /> : null}
         </ImportSummaryRow>
       </Card>
-      {isDone ? <ImportMetricsCard metrics={metrics} onShow={showOnGrid} /> : null}
+      {metrics.length > 0 ? <ImportMetricsCard metrics={metrics} onShow={showOnGrid} /> : null}
       {isDone && record.rowsRejected > 0 ? <RejectedRowsCard record={record} /> : null}
       <ErrorBanner error={actions.error} />
       {isDone && actions.canEdit && record.uploadId ? (

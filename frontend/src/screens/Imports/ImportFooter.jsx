@@ -7,6 +7,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 
 export default function ImportFooter({
   rowCount,
+  isMap,
   openQuestionCount,
   isRefused,
   isUpdating,
@@ -20,7 +21,10 @@ export default function ImportFooter({
 
   let status = null;
   if (isImporting)
-    status = t('mapping.importing', { count: rowCount, number: formatNumber(rowCount) });
+    status = t(isMap ? 'rasters.importing' : 'mapping.importing', {
+      count: rowCount,
+      number: formatNumber(rowCount),
+    });
   else if (isUpdating) status = t('mapping.updating');
   else if (openQuestionCount > 0) status = t('mapping.openQuestions', { count: openQuestionCount });
 

@@ -18,11 +18,16 @@ function MetricRow({ metric, onShow }) {
   return (
     <ListRow
       title={getMetricLabel(metric, i18n.language)}
-      subtitle={t('readings.countAndMean', {
-        count: valueCount,
-        number: formatNumber(valueCount),
-        mean: formatQuantity(mean, unit),
-      })}
+      // A map's rows reach beyond the field, and can differ in area.
+      subtitle={
+        metric.source === 'maps'
+          ? undefined
+          : t('readings.countAndMean', {
+              count: valueCount,
+              number: formatNumber(valueCount),
+              mean: formatQuantity(mean, unit),
+            })
+      }
       onPress={() => onShow(metric)}
     >
       <AppText variant="caption">

@@ -4,6 +4,7 @@ import ScrollScreen from '../../components/ScrollScreen';
 import { useDeviceChoices } from '../../hooks/imports/useDeviceChoices';
 import { useImportPreview } from '../../hooks/imports/useImportPreview';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import SampleJoinCard from '../Soil/SampleJoinCard';
 import withField from '../withField';
 import DeviceQuestionCard from './DeviceQuestionCard';
 import FileSettingsCard from './FileSettingsCard';
@@ -61,6 +62,7 @@ function PreviewForm({ field, grid, navigation, route, preview, draft }) {
   const footer = (
     <ImportFooter
       rowCount={preview.rowsOk}
+      isMap={preview.isMap}
       openQuestionCount={refusal ? 0 : openQuestionCount}
       isRefused={Boolean(refusal || query.error)}
       isUpdating={query.isFetching}
@@ -109,30 +111,35 @@ function PreviewForm({ field, grid, navigation, route, preview, draft }) {
         onChange={changeMapping}
         onEditColumns={editColumns}
       />
+      {preview.sampleJoin ? (
+        <SampleJoinCard preview={preview} choices={mapping} onChange={changeMapping} />
+      ) : null}
       {refusal ? null : (
         <>
           <MetricsCard preview={preview} onChange={changeMapping} onEditColumns={editColumns} />
           <PositionsCard boundary={field.boundary} positionCheck={preview.positionCheck} />
-          <PreviewRowsCard preview={preview} timeZone={field.timeZone} />
+          {preview.isMap ? null : <PreviewRowsCard preview={preview} timeZone={field.timeZone} />}
         </>
       )}
-      <FileSettingsCard
-        timeZone={field.timeZone}
-        mapping={{ ...preview.mapping, ...mapping }}
-        onChange={changeMapping}
-      >
-        {hasPositionField ? (
-          <ProbePositionField
-            field={field}
-            grid={grid}
-            position={isPositionOpen ? undefined : fixedPosition}
-            onChange={(position) => {
-              setIsPositionOpen(position === undefined);
-              if (position !== undefined) changeMapping({ fixedPosition: position });
-            }}
-          />
-        ) : null}
-      </FileSettingsCard>
+      {preview.isRaster ? null : (
+        <FileSettingsCard
+          timeZone={field.timeZone}
+          mapping={{ ...preview.mapping, ...mapping }}
+          onChange={changeMapping}
+        >
+          {hasPositionField ? (
+            <ProbePositionField
+              field={field}
+              grid={grid}
+              position={isPositionOpen ? undefined : fixedPosition}
+              onChange={(position) => {
+                setIsPositionOpen(position === undefined);
+                if (position !== undefined) changeMapping({ fixedPosition: position });
+              }}
+            />
+          ) : null}
+        </FileSettingsCard>
+      )}
     </ScrollScreen>
   );
 }

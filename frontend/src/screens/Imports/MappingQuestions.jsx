@@ -31,6 +31,10 @@ export default function MappingQuestions({ preview, choices, onChange, onEditCol
         };
       case 'bushelWeightLb':
         return { label: translateOption(`crops.${value}`), subtitle: formatValue(value, 'lb/bu') };
+      case 'reflectanceOffset': {
+        const key = value ? 'original' : 'corrected';
+        return { label: translateOption(key), subtitle: translateOption(`${key}Hint`) };
+      }
       default:
         return { label: value };
     }
@@ -48,19 +52,17 @@ export default function MappingQuestions({ preview, choices, onChange, onEditCol
         index === columnIndex ? { ...column, unit, moistureBasis: null } : column,
       );
     const answerQuestion = (answer) => onChange({ [key]: isAboutUnit ? setUnit(answer) : answer });
+    const textKey =
+      preview.isRaster && reason === 'missingDate' ? 'rasters.date' : `mapping.questions.${reason}`;
     const cardProps = {
-      title: t(`mapping.questions.${reason}.title`, { example }),
-      hint: t(`mapping.questions.${reason}.hint`, { example }),
+      title: t(`${textKey}.title`, { example }),
+      hint: t(`${textKey}.hint`, { example }),
       isAnswered,
     };
-    if (reason === 'headerlessColumns') {
+    if (['headerlessColumns', 'unnamedBands'].includes(reason)) {
       return isAnswered ? null : (
         <QuestionCard key={reason} {...cardProps}>
-          <Button
-            variant="secondary"
-            label={t('mapping.questions.headerlessColumns.action')}
-            onPress={onEditColumns}
-          />
+          <Button variant="secondary" label={t(`${textKey}.action`)} onPress={onEditColumns} />
         </QuestionCard>
       );
     }

@@ -49,6 +49,7 @@ export default function MetricsCard({ preview, onChange, onEditColumns }) {
   const metrics = sort(preview.metrics, getListingRank);
   const visibleMetrics = isExpanded ? metrics : metrics.slice(0, COLLAPSED_METRIC_COUNT);
   const options = editedMetric ? listQuantityOptions({ t, i18n }, editedMetric) : [];
+  const hasColumns = preview.columns.length > 0;
   const sheetTitle = t('mapping.metrics.question', { name: editedMetric?.name });
 
   const describeMetric = ({ unit, readingCount, min, max }) =>
@@ -56,8 +57,11 @@ export default function MetricsCard({ preview, onChange, onEditColumns }) {
       min === max
         ? formatValue(max, unit)
         : t('mapping.metrics.range', { min: formatNumber(min), max: formatValue(max, unit) }),
-      t('readings.readingCount', { count: readingCount, number: formatNumber(readingCount) }),
-    ].join(' · ');
+      !preview.isMap &&
+        t('readings.readingCount', { count: readingCount, number: formatNumber(readingCount) }),
+    ]
+      .filter(Boolean)
+      .join(' · ');
   const getQuantityName = ({ quantityId, moistureBasis }) =>
     moistureBasis
       ? t(`mapping.metrics.yields.${moistureBasis}`)
@@ -79,9 +83,13 @@ export default function MetricsCard({ preview, onChange, onEditColumns }) {
       {visibleMetrics.map((metric) => (
         <ListRow
           key={`${metric.name}\n${metric.unit}`}
-          title={metric.isDerived ? t('operations.derivedYield') : metric.name}
+          title={
+            metric.isDerived && metric.quantityId === 'yield'
+              ? t('operations.derivedYield')
+              : metric.name
+          }
           subtitle={describeMetric(metric)}
-          onPress={metric.isDerived ? undefined : () => setEditedMetric(metric)}
+          onPress={metric.isDerived || !hasColumns ? undefined : () => setEditedMetric(metric)}
         >
           {metric.quantityId ? (
             <Badge label={getQuantityName(metric)} style={styles.badge} />
@@ -104,12 +112,14 @@ export default function MetricsCard({ preview, onChange, onEditColumns }) {
           }
         />
       ))}
-      <Button
-        variant="secondary"
-        icon="options-outline"
-        label={t('mapping.editColumns')}
-        onPress={onEditColumns}
-      />
+      {hasColumns ? (
+        <Button
+          variant="secondary"
+          icon="options-outline"
+          label={t(preview.isRaster ? 'rasters.editBands' : 'mapping.editColumns')}
+          onPress={onEditColumns}
+        />
+      ) : null}
       <Sheet
         isOpen={editedMetric !== null}
         title={sheetTitle}

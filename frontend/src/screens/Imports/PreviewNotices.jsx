@@ -9,7 +9,7 @@ export default function PreviewNotices({ preview, kind, onChangeKind }) {
   return (
     <>
       {replacedImportIds.length > 0 ? <Banner message={t('mapping.replaces')} /> : null}
-      {proposedKind === 'machine' && kind === 'sensor' ? (
+      {proposedKind === 'machine' && kind === 'sensor' && !preview.isMap ? (
         <Banner
           tone="warning"
           message={t('mapping.looksLikeMachine')}
