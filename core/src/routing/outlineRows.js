@@ -3,6 +3,7 @@ import simplify from 'simplify-js';
 import { computeAreaHa, createLocalFrame } from '../geometry/index.js';
 import { clusterRows } from './clusterRows.js';
 import { isMachineJob } from './describePiece.js';
+import { isSwathSelection, maskSwaths } from './maskSwaths.js';
 import { countSharedPixels, createMask, dilateMask, erodeMask, traceMask } from './pixelMask.js';
 
 const TRACK_PIXEL_M = 2.5;
@@ -92,6 +93,12 @@ function outlineTrack(points) {
   return convertToPolygons(mask, points.frame, TRACK_PIXEL_M);
 }
 
+function outlineCluster(selections) {
+  if (!selections.every(isSwathSelection)) return outlineTrack(listPoints(selections));
+  const { mask, frame } = maskSwaths(selections);
+  return convertToPolygons(mask, frame, 1);
+}
+
 /** A nearly convex hull, with a margin of half the distance between samples. */
 function outlineSamples(points) {
   const [widthM, heightM] = [points.eastings, points.northings]
@@ -118,9 +125,7 @@ export function outlineRows(selections) {
     countRows(selections) >= MIN_TRACK_POSITION_COUNT ||
     selections.some(({ dataset }) => isMachineJob(dataset));
   // Each cluster has a pass spacing of its own.
-  const boundaries = isTrack
-    ? clusterRows(selections).flatMap((cluster) => outlineTrack(listPoints(cluster)))
-    : [];
+  const boundaries = isTrack ? clusterRows(selections).flatMap(outlineCluster) : [];
   const isRough = boundaries.length === 0;
   return sort(
     isRough ? outlineSamples(listPoints(selections)) : boundaries,
