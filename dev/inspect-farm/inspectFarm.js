@@ -22,6 +22,7 @@ import {
   addNewFields,
   routeBatchFiles,
 } from '../../backend/services/imports/batches/routeBatchFiles.js';
+import { exportPrescription } from './exportPrescription.js';
 
 const RASTER_FILE_PATTERN = /\.(tiff?|tfw|prj)$|^MTD_.*\.xml$/i;
 
@@ -64,9 +65,8 @@ async function describeLayer(context, catalogMetric) {
   };
 }
 
-async function describeField(field, files) {
-  const context = createMemoryLayerContext({ field, files });
-  const { grid } = context;
+async function describeField(context) {
+  const { field, grid } = context;
   const cells = Array.from(getCellGround(grid).areasHa, (areaHa, cellIndex) => ({
     centroid: getCell(grid, cellIndex).centroid,
     areaHa,
@@ -97,8 +97,8 @@ function packRasterFiles(uploads) {
   ];
 }
 
-/** Imports `files` of `{ bytes, fileName }` in memory, and describes the fields that get data. */
-export async function inspectFarm({ files: uploads, boundaryFile, cellSizeM, dayKey }) {
+/** Imports `files` of `{ bytes, fileName }` in memory. `contexts` has a layer context per field. */
+export async function importFarm({ files: uploads, boundaryFile, cellSizeM, dayKey }) {
   const givenFields = boundaryFile ? await readFields(boundaryFile) : [];
   const [homeField] = givenFields;
   const parsedFiles = await readBatchFiles(packRasterFiles(uploads), {
@@ -120,7 +120,7 @@ export async function inspectFarm({ files: uploads, boundaryFile, cellSizeM, day
     );
   }
   const pieces = await matchPieces(files, () => []);
-  const descriptions = [];
+  const contexts = [];
   for (const field of fields) {
     const imports = groups(
       pieces.filter((piece) => piece.field === field),
@@ -130,7 +130,7 @@ export async function inspectFarm({ files: uploads, boundaryFile, cellSizeM, day
       fileName: file.name,
       datasets: filePieces.map(readPiece),
     }));
-    if (imports.length > 0) descriptions.push(await describeField(field, imports));
+    if (imports.length > 0) contexts.push(createMemoryLayerContext({ field, files: imports }));
   }
   return {
     unmatchedRowCount: sum(files, ({ unmatchedRowCount }) => unmatchedRowCount),
@@ -138,6 +138,15 @@ export async function inspectFarm({ files: uploads, boundaryFile, cellSizeM, day
       .flatMap(({ result, draft }) => (result ? draft.ambiguities : []))
       .map(({ reason }) => ({ reason })),
     refusedFiles: refusedFiles.map(({ path, error }) => ({ path, reason: error.reason })),
-    fields: descriptions,
+    contexts,
   };
+}
+
+/** Describes the fields that get data. With a `prescription` request, `exportBytes` is its file. */
+export async function inspectFarm({ prescription, ...options }) {
+  const { contexts, ...report } = await importFarm(options);
+  const fields = [];
+  for (const context of contexts) fields.push(await describeField(context));
+  if (prescription) report.exportBytes = await exportPrescription(contexts, prescription);
+  return { ...report, fields };
 }
