@@ -106,20 +106,27 @@ export function placeSamplePoints(grid, pointCount, zoneIndexes) {
       return isInside(probe[0], probe[1]) && getZone(probe) === getZone(position);
     }) && computeDistanceM(position, findNearestEdgePosition(boundary, position)) >= clearanceM;
 
-  function choosePoint(part) {
+  const points = new Set();
+  /** A sliver along an edge gets the nearest clear point of its zone. */
+  function choosePoint(part, zone) {
     const [centerX, centerY] = ['x', 'y'].map((axis) => mean(part, (point) => point[axis]));
-    const points = sort(part, ({ x, y }) => Math.hypot(x - centerX, y - centerY));
-    for (const clearanceM of CLEARANCES_M) {
-      const point = points.find((candidate) => isClear(candidate, clearanceM));
-      if (point) return point;
+    const sortByDistance = (ground) =>
+      sort(ground, ({ x, y }) => Math.hypot(x - centerX, y - centerY));
+    for (const ground of [part, zone]) {
+      const unusedPoints = sortByDistance(ground).filter((point) => !points.has(point));
+      for (const clearanceM of CLEARANCES_M) {
+        const point = unusedPoints.find((candidate) => isClear(candidate, clearanceM));
+        if (point) return point;
+      }
     }
-    return points[0];
+    return sortByDistance(part)[0];
   }
 
   const zones = [...group(candidates, ({ position }) => getZone(position)).values()];
-  const points = allocatePoints(zones, pointCount)
-    .flatMap((count, index) => divideGround(zones[index], count, spacingM))
-    .map(choosePoint);
+  allocatePoints(zones, pointCount).forEach((count, index) => {
+    for (const part of divideGround(zones[index], count, spacingM))
+      points.add(choosePoint(part, zones[index]));
+  });
   return sortByWalkingOrder(points).map(({ position }) =>
     position.map((degrees) => Number(degrees.toFixed(7))),
   );

@@ -11,7 +11,7 @@ export function useSamplingPlanActions(field) {
   return {
     savePlan: (markers) => Promise.all(markers.map((marker) => saveMarker(marker))),
     deletePlan: ({ markers }) => Promise.all(markers.map(deleteMarker)),
-    canDeletePlan: ({ markers }) => field.canEdit && markers.every(canModify),
+    canDeletePlan: ({ markers }) => markers.every(canModify),
     shareLabTable: ({ name, markers }) =>
       session.services.files.shareFile({
         name: `${createFileName(field.name, name)}.xlsx`,

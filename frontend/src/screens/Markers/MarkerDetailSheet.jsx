@@ -81,7 +81,7 @@ export default function MarkerDetailSheet({
         </>
       }
       buttons={[
-        {
+        field.canEdit && {
           label: t('fieldView.cell.addEntry'),
           icon: 'add',
           onPress: () => onNavigate('EntryEditor', { markerId }),
@@ -93,7 +93,7 @@ export default function MarkerDetailSheet({
           variant: 'secondary',
           onPress: () => onWalkTo(marker),
         },
-      ]}
+      ].filter(Boolean)}
     >
       <View testID="marker-detail" style={styles.content}>
         <SyncBadge syncStatus={marker.syncStatus} />

@@ -19,7 +19,7 @@ import withField from '../withField';
 import MarkerCard from './MarkerCard';
 import MarkersErrorState from './MarkersErrorState';
 
-function MarkersScreen({ navigation, field }) {
+function MarkersScreen({ navigation, field, canEdit }) {
   const { t } = useTranslation();
   const fieldId = field.id;
   const paddingBottom = FLOATING_BUTTON_CLEARANCE + useBottomInset();
@@ -29,14 +29,13 @@ function MarkersScreen({ navigation, field }) {
   const [query, setQuery] = useState('');
 
   const addMarker = () => navigation.navigate('MarkerEditor', { fieldId });
+  const addProps = canEdit && { actionLabel: t('markers.add'), onAction: addMarker };
   const editMarker = ({ id }) => navigation.navigate('MarkerEditor', { fieldId, markerId: id });
   const walkToMarker = (marker) =>
     navigation.popTo('FieldView', { fieldId, ...createWalkParams(marker) }, { merge: true });
 
   if (status === 'loading') return <LoadingState />;
-  if (status === 'error') {
-    return <MarkersErrorState error={error} actionLabel={t('markers.add')} onAction={addMarker} />;
-  }
+  if (status === 'error') return <MarkersErrorState error={error} {...addProps} />;
   if (markers.length === 0) {
     return (
       <View style={styles.screen}>
@@ -45,8 +44,7 @@ function MarkersScreen({ navigation, field }) {
           icon="location-outline"
           title={t('markers.empty.title')}
           hint={t('markers.empty.hint')}
-          actionLabel={t('markers.add')}
-          onAction={addMarker}
+          {...addProps}
         />
       </View>
     );
@@ -79,7 +77,7 @@ function MarkersScreen({ navigation, field }) {
           contentContainerStyle={{ padding: SPACING.page, paddingBottom }}
         />
       </View>
-      <FloatingAddButton label={t('markers.add')} onPress={addMarker} />
+      {canEdit ? <FloatingAddButton label={t('markers.add')} onPress={addMarker} /> : null}
     </View>
   );
 }
