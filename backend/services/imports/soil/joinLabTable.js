@@ -8,31 +8,41 @@ import { hasClockTimes } from './proposeSampleColumns.js';
 
 const MAX_LISTED_GROUP_COUNT = 300;
 const MAX_LISTED_NAME_COUNT = 6;
+const MAX_CANDIDATE_COUNT = 5;
+const NO_COLUMN = -1;
 const NO_POSITION = [NaN, NaN];
 
 const findLabelIndexes = ({ columns }, quantityId) =>
   [...columns.keys()].filter((index) => columns[index].quantityId === quantityId);
 
-/** Without a known laboratory quantity, only a table without dates can be told from a logger's. */
+const hasNameColumns = (mapping) =>
+  ['sampleId', 'fieldName'].some((quantityId) => findLabelIndexes(mapping, quantityId).length > 0);
+
+/** A wide table of no known quantity can be told from a logger's only if it has no dates. */
 function isLabTable(table, mapping) {
   const { columns, fixedDayKey } = mapping;
   const hasRole = (role) => findRoleIndex(columns, role) >= 0;
-  const isNamed = ['sampleId', 'fieldName'].some((id) => findLabelIndexes(mapping, id).length > 0);
-  if (!isNamed || table.isMachineFormat || hasRole('device')) return false;
+  if (table.isMachineFormat || hasRole('device')) return false;
   const quantityGroups = columns
     .filter(({ role }) => role === 'measurement')
     .map(({ quantityId }) => getQuantity(quantityId)?.group);
   const hasResults =
     quantityGroups.includes('laboratory') ||
-    ((fixedDayKey || hasRole('value')) && !quantityGroups.some(Boolean));
+    (hasNameColumns(mapping) && (fixedDayKey || hasRole('value')) && !quantityGroups.some(Boolean));
   return hasResults && !hasClockTimes(table.columns);
 }
 
-/** Of several columns that could name the samples, takes the one that matches most. */
-function matchRows(rows, mapping, fields, { isRestricted }) {
+const countMatches = (samples) =>
+  sum(samples, ({ field, marker, choiceLine }) => Boolean(field && !choiceLine) + Boolean(marker));
+
+/** Takes the columns that match most. Where no header says which, any unused text column may. */
+function matchRows(rows, { table, mapping, fields, isRestricted }) {
+  const textIndexes = table.columns
+    .filter(({ type, index }) => type === 'text' && mapping.columns[index].role === 'ignore')
+    .map(({ index }) => index);
   const listIndexes = (quantityId) => {
     const indexes = findLabelIndexes(mapping, quantityId);
-    return indexes.length > 0 ? indexes.slice(0, 3) : [-1];
+    return (indexes.length > 0 ? indexes : [NO_COLUMN, ...textIndexes]).slice(0, MAX_CANDIDATE_COUNT);
   };
   const candidates = listIndexes('fieldName').flatMap((fieldIndex) =>
     listIndexes('sampleId').map((nameIndex) => {
@@ -41,15 +51,10 @@ function matchRows(rows, mapping, fields, { isRestricted }) {
         name: getLabel(row.cells[nameIndex]),
         fieldName: isRestricted ? fields[0].name : getLabel(row.cells[fieldIndex]),
       }));
-      return matchSamples(samples, fields, mapping.sampleFields);
+      return matchSamples(samples, isRestricted ? [fields[0]] : fields, mapping.sampleFields);
     }),
   );
-  return greatest(candidates, (samples) =>
-    sum(
-      samples,
-      ({ field, marker, choiceLine }) => Boolean(field && !choiceLine) + Boolean(marker),
-    ),
-  );
+  return greatest(candidates, countMatches);
 }
 
 const createPart = (rows) => ({
@@ -118,8 +123,9 @@ export async function joinLabTable(table, mapping, targets) {
   );
   if (rows.length === 0) return { table };
 
-  const { fieldId, loadFields } = targets;
-  const samples = matchRows(rows, mapping, await loadFields(), targets);
+  const { fieldId, isRestricted, loadFields } = targets;
+  const samples = matchRows(rows, { table, mapping, fields: await loadFields(), isRestricted });
+  if (!hasNameColumns(mapping) && countMatches(samples) === 0) return { table };
   const rejections = samples
     .filter(({ field }) => fieldId && field?.id !== fieldId)
     .map(({ line, field }) => [line, field ? 'sampleOfOtherField' : 'unmatchedSample']);
