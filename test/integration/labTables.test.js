@@ -33,7 +33,7 @@ const createFieldAt = (owner, name, eastM) =>
   });
 
 async function loadDistinctValues(user, field, selection = { source: 'maps' }) {
-  const { values } = await loadTestLayer(user, field, selection);
+  const { values } = (await loadTestLayer(user, field, selection)).layer;
   return [...new Set(Array.from(values, (value) => Number(value.toFixed(3))))];
 }
 
@@ -114,12 +114,12 @@ test('results join to markers and areas, and stay there after those are deleted'
   assert.equal((await importTable(owner, table)).files[0].unmatchedRowCount, 1);
 
   async function assertJoinedLayers() {
-    const { values } = await loadTestLayer(owner, field, { source: 'maps' });
+    const { values } = (await loadTestLayer(owner, field, { source: 'maps' })).layer;
     assert.deepEqual(
       [5.4, 7.2].map((ph) => values.filter((value) => value === ph).length),
       [96, 96],
     );
-    const measured = await loadTestLayer(owner, field, { source: 'sensor' });
+    const { layer: measured } = await loadTestLayer(owner, field, { source: 'sensor' });
     assert.equal(measured.values.filter(Number.isFinite).length, 2);
     assert.equal(measured.values[findCellIndex(field.grid, ...toPosition([110, 10]))], 7.2);
   }

@@ -1,4 +1,4 @@
-import { buildMetricCatalog, createMemoryImports } from '@barazda/core';
+import { buildMetricCatalog, createMemoryImports, isMapImport } from '@barazda/core';
 
 const hasTaskKeys = (datasets) => datasets.every(({ taskKey }) => taskKey);
 
@@ -8,7 +8,8 @@ const hasTaskKeys = (datasets) => datasets.every(({ taskKey }) => taskKey);
  */
 export function findOverlappingImports(imports, datasets, timeZone) {
   const candidates = imports.filter(
-    ({ manifest }) => !(hasTaskKeys(datasets) && hasTaskKeys(manifest.datasets)),
+    ({ manifest }) =>
+      !isMapImport({ manifest }) && !(hasTaskKeys(datasets) && hasTaskKeys(manifest.datasets)),
   );
   if (candidates.length === 0) return [];
   const listMetricDays = (record) =>

@@ -42,7 +42,10 @@ function matchRows(rows, { table, mapping, fields, isRestricted }) {
     .map(({ index }) => index);
   const listIndexes = (quantityId) => {
     const indexes = findLabelIndexes(mapping, quantityId);
-    return (indexes.length > 0 ? indexes : [NO_COLUMN, ...textIndexes]).slice(0, MAX_CANDIDATE_COUNT);
+    return (indexes.length > 0 ? indexes : [NO_COLUMN, ...textIndexes]).slice(
+      0,
+      MAX_CANDIDATE_COUNT,
+    );
   };
   const candidates = listIndexes('fieldName').flatMap((fieldIndex) =>
     listIndexes('sampleId').map((nameIndex) => {
@@ -102,7 +105,10 @@ function describeJoin(samples, fieldId) {
   }));
   return {
     unmatchedCount: sum(samples, ({ field }) => !field),
-    groups: sort(items, ({ choiceLine }) => !choiceLine).slice(0, MAX_LISTED_GROUP_COUNT),
+    groups: sort(items, ({ choiceLine }) => choiceLine ?? Infinity).slice(
+      0,
+      MAX_LISTED_GROUP_COUNT,
+    ),
   };
 }
 

@@ -55,14 +55,19 @@ for (const [name, text] of Object.entries(TABLES)) {
 
 test('a result beyond a limit counts as half the lower limit, or as the upper one', async () => {
   const { datasets, censoredValueCount, invalidValueCount } = await parseTable(ENGLISH_TABLE);
-  assert.deepEqual(datasets.flatMap(({ columns }) => [...columns[1].values]), [1.25, 21, 9, 200, 14]);
+  assert.deepEqual(
+    datasets.flatMap(({ columns }) => [...columns[1].values]),
+    [1.25, 21, 9, 200, 14],
+  );
   assert.deepEqual([censoredValueCount, invalidValueCount], [2, 0]);
 });
 
 test('a saved mapping that ignored the field column pools no fields', async () => {
   const { mapping } = await parseTable(ENGLISH_TABLE);
   const columns = mapping.columns.with(1, { role: 'ignore', name: 'Field', unit: '' });
-  const result = await parseTable(ENGLISH_TABLE, { findSavedMapping: () => ({ ...mapping, columns }) });
+  const result = await parseTable(ENGLISH_TABLE, {
+    findSavedMapping: () => ({ ...mapping, columns }),
+  });
   assert.deepEqual(result.mapping, mapping);
 });
 
