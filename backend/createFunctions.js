@@ -6,6 +6,7 @@ import * as boundaryRoutes from './routes/boundaries.js';
 import * as fieldRoutes from './routes/fields.js';
 import * as importPreviewRoutes from './routes/importPreview.js';
 import * as importRoutes from './routes/imports.js';
+import { createJobRoutes } from './routes/jobs.js';
 import * as layerRoutes from './routes/layers.js';
 import * as memberRoutes from './routes/members.js';
 import * as recordRoutes from './routes/records.js';
@@ -30,6 +31,7 @@ export function createFunctions({ weatherProvider, loadWebsiteBundle }) {
     ...resultRoutes,
     ...seasonRoutes,
     ...uploadRoutes,
+    ...createJobRoutes({ weatherProvider }),
     ...createWeatherRoutes({ weatherProvider }),
     ...createWebsiteRoutes({ loadWebsiteBundle }),
   };

@@ -21,6 +21,7 @@ export const {
   parseBoundaryFile,
   previewBatch,
   previewImport,
+  recordTreatmentWeather,
   refreshFarmWeather,
   refreshFieldDigests,
   refreshHarvestSummaries,

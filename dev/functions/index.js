@@ -20,6 +20,7 @@ export const {
   parseBoundaryFile,
   previewBatch,
   previewImport,
+  recordTreatmentWeather,
   refreshFarmWeather,
   refreshFieldDigests,
   refreshHarvestSummaries,

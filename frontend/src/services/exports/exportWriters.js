@@ -1,4 +1,5 @@
 import {
+  addDaysToKey,
   buildMetricCatalog,
   createCellValuesWorkbook,
   createDayPeriod,
@@ -23,6 +24,8 @@ import { loadChildDocuments, loadEventPhoto, loadFieldRecords } from './loadFiel
 
 /** A workbook's rows are sorted in memory, so the next field starts another after this many. */
 const FULL_WORKBOOK_ROW_COUNT = 50_000;
+/** From stubble to the next year's harvest. The diary totals the nutrients of whole seasons. */
+const MAX_SEASON_DAY_COUNT = 520;
 const LAYER_TIMEOUT_MS = 120_000;
 const READING_COLLECTIONS = ['imports', 'sensorDevices'];
 const EVENT_COLLECTIONS = ['events', 'markers'];
@@ -94,9 +97,9 @@ function createEventWorkbooks({ writer, localization }) {
   return { addField, flushWorkbook };
 }
 
-async function writeDiaryFile({ writer, localization }, fieldRecords) {
-  if (fieldRecords.every(({ events }) => events.length === 0)) return;
-  await writer.addFile('spray-diary.xlsx', createSprayDiary(fieldRecords, localization));
+async function writeDiaryFile({ writer, localization }, fieldRecords, period) {
+  const workbook = createSprayDiary(fieldRecords, localization, period);
+  if (workbook) await writer.addFile('spray-diary.xlsx', workbook);
 }
 
 async function writeGeometryFiles({ writer, fields }, fieldRecords) {
@@ -113,14 +116,18 @@ async function collectFieldRecords(job, options) {
 }
 
 async function writeSprayDiary(job) {
+  const { firstDayKey, lastDayKey } = job;
   const getEventFilter = (field) => ({
     category: 'treatment',
-    ...createDayPeriod(job.firstDayKey, job.lastDayKey, field.timeZone),
+    ...createDayPeriod(
+      addDaysToKey(firstDayKey, -MAX_SEASON_DAY_COUNT),
+      addDaysToKey(lastDayKey, MAX_SEASON_DAY_COUNT),
+      field.timeZone,
+    ),
   });
-  await writeDiaryFile(
-    job,
-    await collectFieldRecords(job, { collectionNames: EVENT_COLLECTIONS, getEventFilter }),
-  );
+  const collectionNames = [...EVENT_COLLECTIONS, 'weatherHours'];
+  const fieldRecords = await collectFieldRecords(job, { collectionNames, getEventFilter });
+  await writeDiaryFile(job, fieldRecords, { firstDayKey, lastDayKey });
 }
 
 async function writeRecords(job) {
@@ -186,10 +193,11 @@ async function writeEverything(job) {
   const workbooks = createEventWorkbooks(job);
   const farmRecords = [];
   await forEachField(job, { collectionNames, loadingShare: 0.2 }, async (records, options) => {
-    const { field, events, markers } = records;
+    const { field, events, markers, weatherHours } = records;
     farmRecords.push({
       field,
       markers,
+      weatherHours,
       events: events.filter(({ category }) => category === 'treatment'),
     });
     await writeFieldCopy(job, records, options);
