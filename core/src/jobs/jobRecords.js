@@ -20,12 +20,15 @@ export function getSharedContent(record) {
   };
 }
 
-/** `content` with the area of `field` and its crop of that day, unless it has its own. */
+/** The field's hectares as the app shows them, which is the area that a job records. */
+export const roundFieldArea = ({ areaHa }) => Number(areaHa.toFixed(2));
+
+/** `content` with the area of `field` and its crop of that day, unless it has its own or a place. */
 export function addFieldValues(field, content) {
   const dayKey = getDayKey(content.occurredAt, field.timeZone);
   const crop = content.treatment?.crop ?? findSeason(field, { dayKey }).season?.crop;
   const fieldValues = {
-    areaHa: Number(field.areaHa.toFixed(2)),
+    areaHa: content.position ? undefined : roundFieldArea(field),
     crop,
     eppoCode: crop && findEppoCode(crop),
   };
@@ -34,17 +37,17 @@ export function addFieldValues(field, content) {
 
 /**
  * The writes that give a job the shared `content` on exactly `fields`, as `{ fieldId, content, base }`
- * with null `content` for a deletion. `records` are the job's, and its form opened on the first. They
+ * with null `content` for a deletion. `records` are the job's, and its form opened on `template`. They
  * receive only the keys that the user changed, so each keeps its own area, time and corrections.
  */
-export function listJobWrites(collectionName, { records, fields, content }) {
-  const template = records[0] && getSharedContent(records[0]);
-  const changes = template && computeRecordChanges(collectionName, template, content);
+export function listJobWrites(collectionName, { template, records, fields, content }) {
+  const changes =
+    template && computeRecordChanges(collectionName, getSharedContent(template), content);
 
   function applyChanges(record) {
     // A dose must not pass to a product that was replaced on one field.
     const needsAllProducts =
-      record.treatment?.product !== template.treatment.product &&
+      record.treatment?.product !== template.treatment?.product &&
       PRODUCT_CHANGE_KEYS.some((key) => key in changes);
     const productChanges = needsAllProducts && pickRecordValues(content, PRODUCT_CHANGE_KEYS);
     return setRecordValues(record, { ...changes, ...productChanges });

@@ -88,6 +88,7 @@ describe('listJobWrites', () => {
   });
   const editDose = (jobRecords) =>
     listJobWrites('events', {
+      template: jobRecords[0],
       records: jobRecords,
       fields,
       content: changeTreatment(getSharedContent(jobRecords[0]), { dose: 2 }),
@@ -125,7 +126,12 @@ describe('listJobWrites', () => {
   });
 
   it('creates the missing records and deletes those of removed fields', () => {
-    const writes = listJobWrites('events', { records: [records[0]], fields: [fields[1]], content });
+    const writes = listJobWrites('events', {
+      template: records[0],
+      records: [records[0]],
+      fields: [fields[1]],
+      content,
+    });
     assert.deepEqual(
       writes.map((write) => [write.fieldId, write.base, write.content?.treatment.areaHa]),
       [

@@ -1,13 +1,11 @@
-import {
-  ENTRY_CATEGORIES,
-  convertWallTimeToUtc,
-  entryDetailsSchema,
-  getDayKey,
-} from '@barazda/core';
-import { yupToFormErrors } from 'formik';
+import { ENTRY_CATEGORIES, convertWallTimeToUtc, getDayKey } from '@barazda/core';
 import { getInitialLink, parseLink } from './entryLinks';
 import { createHarvestFormValues, parseHarvestFormValues } from './harvestFormValues';
-import { createTreatmentFormValues, parseTreatmentFormValues } from './treatmentFormValues';
+import {
+  createTreatmentFormValues,
+  parseTreatmentFormValues,
+  validateFormDetails,
+} from './treatmentFormValues';
 
 // A treatment or a harvest is a fact even without a word; these categories are not.
 const CATEGORIES_REQUIRING_CONTENT = ['observation', 'other'];
@@ -33,43 +31,53 @@ export function createEntryFormValues({ field, grid, base, params, preferences }
   };
 }
 
-function parseDetails({ category, occurredAt, text, treatment, harvest }, base) {
-  const isTreatment = category === 'treatment';
+/** A job's sowing or tillage has a treatment's details too, under another category. */
+export const hasTreatment = ({ category }, base) =>
+  category === 'treatment' || Boolean(base?.jobId);
+
+export const isFutureTime = (timeMs) => timeMs > Date.now();
+
+/** A new treatment that is dated in the future is saved as a plan. */
+export const isPlanned = (values, base) =>
+  !base && hasTreatment(values) && isFutureTime(values.occurredAt);
+
+const parseHarvest = ({ category, harvest }, base) =>
+  category === 'harvest' ? parseHarvestFormValues(harvest, base?.harvest) : undefined;
+
+/** The content for `saveEntry`. Whatever the user left alone has the value that it has in `base`. */
+export function parseEntryFormValues(values, base, place) {
+  const { category, occurredAt, text, photoBase64, assigneeId } = values;
+  const hiddenTreatment = base?.category === 'treatment' ? undefined : base?.treatment;
   return {
     category,
     occurredAt,
     text,
-    treatment: isTreatment ? parseTreatmentFormValues(treatment) : undefined,
-    harvest: category === 'harvest' ? parseHarvestFormValues(harvest, base?.harvest) : undefined,
-  };
-}
-
-/** The content for `saveEntry`. Whatever the user left alone has the value that it has in `base`. */
-export function parseEntryFormValues(values, base, place) {
-  const isTreatmentHidden = values.category !== 'treatment' && base?.category !== 'treatment';
-  return {
-    ...parseDetails(values, base),
-    ...(isTreatmentHidden && { treatment: base?.treatment }),
+    treatment: hasTreatment(values, base)
+      ? parseTreatmentFormValues(values.treatment)
+      : hiddenTreatment,
+    harvest: parseHarvest(values, base),
     ...parseLink(values.link, base, place),
-    photoBase64: values.photoBase64,
+    photoBase64,
+    assigneeId,
   };
-}
-
-function validateDetails(values) {
-  try {
-    entryDetailsSchema.validateSync(parseDetails(values), { abortEarly: false });
-    return {};
-  } catch (error) {
-    return yupToFormErrors(error);
-  }
 }
 
 /** Formik errors, each an error reason. */
 export function validateEntryFormValues(values, base) {
-  const errors = validateDetails(values);
-  const { category, text, link, photoBase64: photo = base?.photoUrl } = values;
-  if (CATEGORIES_REQUIRING_CONTENT.includes(category) && !text.trim() && !photo)
+  const { category, occurredAt, text, link, photoBase64: photo = base?.photoUrl } = values;
+  const treatment = hasTreatment(values, base) ? values.treatment : undefined;
+  const errors = validateFormDetails({
+    category,
+    occurredAt,
+    text,
+    treatment,
+    harvest: parseHarvest(values),
+  });
+  if (CATEGORIES_REQUIRING_CONTENT.includes(category) && !text.trim() && !photo && !treatment)
     errors.text = 'entryEmpty';
+  if (isPlanned(values, base) && photo) errors.occurredAt = 'planHasPhoto';
+  const isRedated = base && (occurredAt !== base.occurredAt || category !== base.category);
+  if (treatment && isRedated && isFutureTime(occurredAt)) errors.occurredAt = 'jobDoneInFuture';
   if (link?.type === 'cell' && !link.position) errors.link = 'entryCellRequired';
   if (link?.type === 'marker' && !link.markerId) errors.link = 'entryMarkerRequired';
   return errors;

@@ -1,102 +1,148 @@
-import { DOSE_UNITS, getDisplayConversion } from '@barazda/core';
-import { normalizeSearchText } from '../../utils/searchText';
+import {
+  JOB_TYPES,
+  encodeProducts,
+  entryDetailsSchema,
+  getDisplayConversion,
+  listProducts,
+  productSchema,
+  treatmentSchema,
+} from '@barazda/core';
+import { yupToFormErrors } from 'formik';
+import { array } from 'yup';
+import {
+  createProductFormValues,
+  getDefaultDoseUnit,
+  parseProductFormValues,
+  pickFilledValues,
+} from './productFormValues';
 
-const AREA_FRACTION_DIGITS = 2;
+const INPUT_FRACTION_DIGITS = 2;
 
-/** Two decimals in the user's area unit, or three significant digits of an area below 1. */
-export function convertAreaToInput(areaHa, unitSystem) {
-  if (typeof areaHa !== 'number') return undefined;
-  const area = getDisplayConversion('ha', unitSystem).convert(areaHa);
-  return Number(area < 1 ? area.toPrecision(3) : area.toFixed(AREA_FRACTION_DIGITS));
+/** The stored unit of each value that is typed in the user's own unit. */
+export const STORED_UNITS = { areaHa: 'ha', waterLPerHa: 'l/ha', seedsPerHa: 'seeds/ha' };
+/** What a saved mix keeps beside its products. */
+const MIX_KEYS = ['waterLPerHa', 'target', 'preHarvestDays'];
+
+const formSchema = entryDetailsSchema.shape({
+  treatment: treatmentSchema.shape({ products: array(productSchema) }),
+});
+
+/** Two decimals in the user's unit, or three significant digits of a value below 1. */
+function convertToInput(value, unit, unitSystem) {
+  if (typeof value !== 'number') return undefined;
+  const input = getDisplayConversion(unit, unitSystem).convert(value);
+  return Number(input < 1 ? input.toPrecision(3) : input.toFixed(INPUT_FRACTION_DIGITS));
 }
+
+export const convertAreaToInput = (areaHa, unitSystem) => convertToInput(areaHa, 'ha', unitSystem);
 
 /** Compares the areas as the form shows them. False if either is undefined. */
 export const exceedsArea = (areaHa, limitHa, unitSystem) =>
   convertAreaToInput(areaHa, unitSystem) > convertAreaToInput(limitHa, unitSystem);
 
-/** The Formik values of a treatment, with `areaHa` in the user's area unit. */
+const mapConvertedKeys = (getValue) =>
+  Object.fromEntries(Object.entries(STORED_UNITS).map(([key, unit]) => [key, getValue(key, unit)]));
+
+const convertStoredValues = (stored, unitSystem) =>
+  mapConvertedKeys((key, unit) =>
+    unitSystem === 'metric' ? stored[key] : convertToInput(stored[key], unit, unitSystem),
+  );
+
+/** The Formik values of a treatment, with the keys of `STORED_UNITS` in the user's units. */
 export function createTreatmentFormValues(treatment, { unitSystem }) {
-  const area =
-    unitSystem === 'metric' ? treatment?.areaHa : convertAreaToInput(treatment?.areaHa, unitSystem);
+  const stored = treatment ?? {};
+  const {
+    jobType,
+    preHarvestDays,
+    crop = '',
+    eppoCode = '',
+    growthStage = '',
+    target = '',
+    operator = '',
+  } = stored;
+  const products = listProducts(stored);
   return {
-    product: treatment?.product ?? '',
-    authorisationNumber: treatment?.authorisationNumber ?? '',
-    dose: treatment?.dose,
-    doseUnit: treatment?.doseUnit ?? DOSE_UNITS[unitSystem][0],
-    areaHa: area,
-    crop: treatment?.crop ?? '',
-    eppoCode: treatment?.eppoCode ?? '',
-    growthStage: treatment?.growthStage ?? '',
+    jobType,
+    products: (products.length > 0 ? products : [{}]).map((product) =>
+      createProductFormValues(product, { jobType, unitSystem }),
+    ),
+    crop,
+    eppoCode,
+    growthStage,
+    target,
+    operator,
+    preHarvestDays,
+    ...convertStoredValues(stored, unitSystem),
     unitSystem,
-    storedArea: { area, areaHa: treatment?.areaHa },
+    storedValues: mapConvertedKeys((key) => stored[key]),
     // Until the user types in them, these follow the entry's link and the field.
     isAreaAutomatic: !treatment,
     isCropAutomatic: !treatment,
-    // The values that came with the product. They go when it is replaced; typed ones stay.
-    productValues: {
-      product: treatment?.product,
-      authorisationNumber: treatment?.authorisationNumber,
-    },
   };
 }
 
-function getTypedValues({ authorisationNumber, dose, productValues }) {
-  const isTyped = (key, value) => !productValues.product || value !== productValues[key];
+/** The value changes for another `jobType`. A product without a dose takes its usual unit. */
+export const changeJobType = ({ products, unitSystem }, jobType) => ({
+  jobType,
+  products: products.map((product) =>
+    product.dose ? product : { ...product, doseUnit: getDefaultDoseUnit({ jobType, unitSystem }) },
+  ),
+});
+
+/** The value changes that fill in a saved mix's `treatment`. */
+export function applyMix(values, treatment) {
+  const mixValues = createTreatmentFormValues(treatment, values);
+  return Object.fromEntries(['products', ...MIX_KEYS].map((key) => [key, mixValues[key]]));
+}
+
+/** The filled inputs of the job type in stored units, with one of `products` per row of the form. */
+function parseInputs(values) {
+  const { jobType = 'spraying', unitSystem, storedValues } = values;
+  const { keys, productKeys } = JOB_TYPES[jobType];
+  const initialInputs = convertStoredValues(storedValues, unitSystem);
+  const converted = mapConvertedKeys((key, unit) => {
+    // An unchanged value stays as it is stored, which a round trip through acres would alter.
+    if (values[key] === initialInputs[key]) return storedValues[key];
+    const { invert } = getDisplayConversion(unit, unitSystem);
+    return values[key] && Number(invert(values[key]).toPrecision(7));
+  });
+  const products = jobType === 'sowing' ? values.products.slice(0, 1) : values.products;
   return {
-    authorisationNumber: isTyped('authorisationNumber', authorisationNumber)
-      ? authorisationNumber
-      : '',
-    dose: isTyped('dose', dose) ? (dose ?? undefined) : undefined,
+    ...pickFilledValues({ ...values, ...converted, eppoCode: values.eppoCode.toUpperCase() }, [
+      'jobType',
+      ...keys,
+    ]),
+    products: products.map((product) => parseProductFormValues(product, productKeys)),
   };
 }
 
-/** The value changes for a typed `product`. Typing the previous product again restores its values. */
-export function changeProduct(values, product) {
-  const { productValues } = values;
-  const isKnownProduct = (name) =>
-    normalizeSearchText(name.trim()) === normalizeSearchText(productValues.product ?? '');
-  if (!productValues.product || isKnownProduct(product) === isKnownProduct(values.product)) {
-    return { product };
-  }
-  if (!isKnownProduct(product)) return { product, ...getTypedValues(values) };
-  return {
-    product,
-    authorisationNumber: values.authorisationNumber || (productValues.authorisationNumber ?? ''),
-    dose: values.dose ?? productValues.dose,
-  };
-}
-
-/** The value changes for a recent product: its number, and its last dose unless one was typed. */
-export function applyProductUse(values, { product, authorisationNumber, dose, doseUnit }) {
-  const typed = getTypedValues(values);
-  const suggestedDose = typed.dose === undefined && { dose, doseUnit: doseUnit ?? values.doseUnit };
-  return {
-    product,
-    authorisationNumber: authorisationNumber ?? typed.authorisationNumber,
-    ...suggestedDose,
-    productValues: { product, authorisationNumber, ...suggestedDose },
-  };
-}
-
-function parseAreaHa({ areaHa: area, storedArea, unitSystem }) {
-  // An unchanged area keeps the stored value, which a round trip through acres would alter.
-  if (area === storedArea.area) return storedArea.areaHa;
-  return area && Number(getDisplayConversion('ha', unitSystem).invert(area).toPrecision(7));
-}
-
-/** The treatment to validate and store, with NaN for an invalid number; undefined if it is empty. */
+/** The treatment to store, with NaN for an invalid number; undefined if it is empty. */
 export function parseTreatmentFormValues(values) {
-  // A draft's JSON holds null in place of NaN.
-  const dose = values.dose ?? undefined;
-  const entries = Object.entries({
-    product: values.product.trim(),
-    authorisationNumber: values.authorisationNumber.trim(),
-    dose,
-    doseUnit: dose === undefined ? undefined : values.doseUnit,
-    areaHa: parseAreaHa(values),
-    crop: values.crop.trim(),
-    eppoCode: values.eppoCode.trim().toUpperCase(),
-    growthStage: values.growthStage.trim(),
-  }).filter(([, value]) => (value ?? '') !== '');
-  return entries.length > 0 ? Object.fromEntries(entries) : undefined;
+  const isFilled = (object) => Object.keys(object).length > 0;
+  const { products, ...details } = parseInputs(values);
+  const treatment = { ...encodeProducts(products.filter(isFilled)), ...details };
+  return isFilled(treatment) ? treatment : undefined;
+}
+
+/** The `treatment` of a mix that is saved from the form's `values`. */
+export function parseMixFormValues(values) {
+  const treatment = parseTreatmentFormValues(values) ?? {};
+  return {
+    ...encodeProducts(listProducts(treatment)),
+    ...pickFilledValues(treatment, MIX_KEYS),
+    jobType: values.jobType ?? 'spraying',
+  };
+}
+
+/** The Formik errors of an entry's or a job's `details`, whose `treatment` is still form values. */
+export function validateFormDetails({ treatment, ...details }) {
+  try {
+    formSchema.validateSync(
+      { ...details, treatment: treatment && parseInputs(treatment) },
+      { abortEarly: false },
+    );
+    return {};
+  } catch (error) {
+    return yupToFormErrors(error);
+  }
 }

@@ -1,9 +1,11 @@
 import { treatmentSchema } from '@barazda/core';
+import { applyProductUse, changeProduct, createProductFormValues } from './productFormValues';
 import {
-  applyProductUse,
-  changeProduct,
+  applyMix,
   createTreatmentFormValues,
+  parseMixFormValues,
   parseTreatmentFormValues,
+  validateFormDetails,
 } from './treatmentFormValues';
 
 const METRIC = { unitSystem: 'metric' };
@@ -19,17 +21,53 @@ const TREATMENT = {
   growthStage: '09',
 };
 
-const parseInput = (input, preferences) =>
-  parseTreatmentFormValues({ ...createTreatmentFormValues(undefined, preferences), ...input });
+const MIX = {
+  ...TREATMENT,
+  jobType: 'spraying',
+  extraProducts: JSON.stringify([{ product: 'Herbicide', dose: 20, doseUnit: 'g/ha' }]),
+  waterLPerHa: 200,
+  preHarvestDays: 0,
+  operator: 'Contractor',
+};
+
+const changeFirstProduct = (values, changes) => ({
+  ...values,
+  products: [{ ...values.products[0], ...changes }],
+});
+
+function parseInput({ product = '', dose, ...input }, preferences) {
+  const values = { ...createTreatmentFormValues(undefined, preferences), ...input };
+  return parseTreatmentFormValues(changeFirstProduct(values, { product, dose }));
+}
 
 test('an empty form stores no treatment', () => {
   expect(parseInput({ product: ' ' }, METRIC)).toBeUndefined();
 });
 
 test.each([METRIC, IMPERIAL])('an unchanged form keeps every value with %j', (preferences) => {
-  expect(parseTreatmentFormValues(createTreatmentFormValues(TREATMENT, preferences))).toEqual(
-    TREATMENT,
-  );
+  for (const treatment of [TREATMENT, MIX]) {
+    expect(parseTreatmentFormValues(createTreatmentFormValues(treatment, preferences))).toEqual(
+      treatment,
+    );
+  }
+});
+
+test("a saved mix fills in its products and water, but not one day's values", () => {
+  const mix = parseMixFormValues(createTreatmentFormValues(MIX, METRIC));
+  const values = createTreatmentFormValues({ jobType: 'spraying' }, METRIC);
+  const { areaHa, crop, eppoCode, growthStage, operator, ...expected } = MIX;
+  expect(parseTreatmentFormValues({ ...values, ...applyMix(values, mix) })).toEqual(expected);
+});
+
+test("an invalid dose is reported at its own product's input", () => {
+  const values = createTreatmentFormValues(undefined, METRIC);
+  const products = [...values.products, createProductFormValues({ dose: 0 }, values)];
+  const errors = validateFormDetails({
+    category: 'treatment',
+    occurredAt: 0,
+    treatment: { ...values, products },
+  });
+  expect(errors).toEqual({ treatment: { products: [undefined, { dose: 'doseInvalid' }] } });
 });
 
 test('acres and lower-case codes are converted', () => {
@@ -65,7 +103,7 @@ describe('products', () => {
   const runSteps = (treatment, ...steps) =>
     parseTreatmentFormValues(
       steps.reduce(
-        (values, step) => ({ ...values, ...step(values) }),
+        (values, step) => changeFirstProduct(values, step(values.products[0])),
         createTreatmentFormValues(treatment, METRIC),
       ),
     );

@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useId, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { getFieldListSource } from '../../services/fields/fieldList';
 import { createEntryDraftStore } from '../../services/records/createEntryDraftStore';
 import { createRecordActions } from '../../services/records/createRecordActions';
 import { createMutex } from '../../utils/createMutex';
+import { useDialog } from '../useDialog';
 import { useSession } from '../useSession';
-import { parseEntryFormValues } from './entryFormValues';
+import { isPlanned, parseEntryFormValues } from './entryFormValues';
 import { getDefaultLink } from './entryLinks';
 
 /** The stored draft of the form that `params` open: undefined while loading, null if there is none. */
@@ -24,6 +26,8 @@ export function useRestoredDraft(params) {
 
 /** Keeps `draft` on the device while `isDirty`, until the user saves or discards the form. */
 export function useStoredDraft(draft, isDirty) {
+  const { t } = useTranslation();
+  const { confirm } = useDialog();
   const draftStore = useSession().getService(createEntryDraftStore);
   const isClosed = useRef(false);
 
@@ -33,13 +37,23 @@ export function useStoredDraft(draft, isDirty) {
     else draftStore.removeDraft(draft.params);
   }, [draftStore, draft, isDirty]);
 
-  return {
-    storeBeforePicking: () => draftStore.writeDraft({ ...draft, isPickingPhoto: true }),
-    closeDraft() {
-      isClosed.current = true;
-      return draftStore.removeDraft(draft.params);
-    },
-  };
+  function closeDraft() {
+    isClosed.current = true;
+    return draftStore.removeDraft(draft.params);
+  }
+
+  async function discardDraft(onDiscarded) {
+    const isConfirmed = await confirm({
+      title: t('discard.title'),
+      message: t('discard.message'),
+      confirmLabel: t('discard.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await closeDraft().then(onDiscarded);
+  }
+
+  const storeDraft = (changes) => draftStore.writeDraft({ ...draft, ...changes });
+  return { storeDraft, closeDraft, discardDraft };
 }
 
 /** A form cannot open without its field, so such a draft moves to Unsynced records, unsent. */
@@ -48,21 +62,22 @@ async function enqueueInaccessibleDrafts(session) {
   if (status !== 'ready' || isFromCache) return;
   const draftStore = session.getService(createEntryDraftStore);
   for (const params of (await draftStore.listClosedDrafts()) ?? []) {
-    if (fields.some(({ id }) => id === params.fieldId)) continue;
+    if (!params.fieldId || fields.some(({ id }) => id === params.fieldId)) continue;
     const { field, base, values, gpsPosition } = await draftStore.readDraft(params);
     const link = values.link ?? getDefaultLink(values.category, gpsPosition);
-    const { saveEntry } = createRecordActions(
+    const { saveEntry, savePlan } = createRecordActions(
       session,
       { id: params.fieldId, ...field },
       { failureReason: 'draftFieldUnavailable' },
     );
-    await saveEntry(parseEntryFormValues({ ...values, link }, base, { markers: [] }), base);
+    const saveContent = isPlanned(values, base) && !values.photoBase64 ? savePlan : saveEntry;
+    await saveContent(parseEntryFormValues({ ...values, link }, base, { markers: [] }), base);
     await draftStore.removeDraft(params);
   }
 }
 
 /**
- * Reopens the entry form that was open when the system ended the app. On web the address does so,
+ * Reopens the form that was open when the system ended the app. On web the address does so,
  * and a second tab must not open the first one's form. Mount it once for the signed-in user.
  */
 export function useEntryDraftRecovery() {
@@ -81,7 +96,7 @@ export function useEntryDraftRecovery() {
   useEffect(() => {
     if (Platform.OS === 'web') return;
     draftStore.takeLatestParams().then((params) => {
-      if (params) navigation.navigate('EntryEditor', params);
+      if (params) navigation.navigate(params.fieldId ? 'EntryEditor' : 'JobEditor', params);
     });
   }, [draftStore, navigation]);
 }

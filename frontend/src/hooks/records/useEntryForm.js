@@ -12,6 +12,7 @@ import { usePreferences } from '../usePreferences';
 import { useSession } from '../useSession';
 import {
   createEntryFormValues,
+  isPlanned,
   parseEntryFormValues,
   validateEntryFormValues,
 } from './entryFormValues';
@@ -30,7 +31,7 @@ export function useEntryForm({ field, grid, base, draft, params, onDraftDiscarde
   const { photos } = useSession().services;
   const preferences = usePreferences();
   const { markers } = useMarkers(field.id);
-  const { saveEntry } = useRecordActions(field);
+  const { saveEntry, savePlan } = useRecordActions(field);
   const place = useMemo(() => ({ field, grid, markers }), [field, grid, markers]);
   const [initialValues] = useState(
     () => draft?.values ?? createEntryFormValues({ field, grid, base, params, preferences }),
@@ -41,7 +42,8 @@ export function useEntryForm({ field, grid, base, draft, params, onDraftDiscarde
     validate: (formValues) => validateEntryFormValues(formValues, base),
     async onSubmit(formValues) {
       const content = parseEntryFormValues({ ...formValues, link }, base, place);
-      if (await confirmArea(content.treatment?.areaHa)) saving.mutate(content);
+      if (await confirmArea(content.treatment?.areaHa))
+        saving.mutate({ content, isPlan: isPlanned(formValues, base) });
     },
   });
   const { values, setFieldValue, setValues } = formik;
@@ -55,14 +57,14 @@ export function useEntryForm({ field, grid, base, draft, params, onDraftDiscarde
   const photoPicker = useMutation({
     async mutationFn(origin) {
       // Android may end the app behind the picker. A browser opens one only during the tap.
-      if (Platform.OS !== 'web') await storeBeforePicking();
+      if (Platform.OS !== 'web') await storeDraft({ isPickingPhoto: true });
       return photos.pickPhoto(origin);
     },
     onSuccess: (photoBase64) => photoBase64 && setFieldValue('photoBase64', photoBase64),
   });
   const isPickingPhoto = photoPicker.isPending;
   const isDirty = formik.dirty || Boolean(draft);
-  const { storeBeforePicking, closeDraft } = useStoredDraft(
+  const { storeDraft, closeDraft, discardDraft } = useStoredDraft(
     useMemo(
       () => ({
         params: { fieldId: field.id, eventId: base?.id },
@@ -79,11 +81,12 @@ export function useEntryForm({ field, grid, base, draft, params, onDraftDiscarde
   const allowLeave = useDiscardGuard(isDirty, closeDraft);
 
   const saving = useMutation({
-    mutationFn: (content) => saveEntry(content, base),
-    async onSuccess() {
+    mutationFn: ({ content, isPlan }) => (isPlan ? savePlan(content) : saveEntry(content, base)),
+    async onSuccess({ jobId }, { isPlan }) {
       await closeDraft();
       allowLeave();
-      navigation.goBack();
+      if (isPlan) navigation.replace('Job', { jobId });
+      else navigation.goBack();
     },
   });
 
@@ -98,16 +101,6 @@ export function useEntryForm({ field, grid, base, draft, params, onDraftDiscarde
     });
   }
 
-  async function discardDraft() {
-    const isConfirmed = await confirm({
-      title: t('discard.title'),
-      message: t('discard.message'),
-      confirmLabel: t('discard.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await closeDraft().then(onDraftDiscarded);
-  }
-
   return {
     formik,
     place,
@@ -118,7 +111,7 @@ export function useEntryForm({ field, grid, base, draft, params, onDraftDiscarde
       [setValues, link, place],
     ),
     photoPicker,
-    discardDraft,
+    discardDraft: () => discardDraft(onDraftDiscarded),
     saveError: saving.error,
     isSaving: formik.isSubmitting || saving.isPending || saving.isSuccess,
   };

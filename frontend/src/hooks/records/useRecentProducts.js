@@ -1,3 +1,4 @@
+import { listProducts } from '@barazda/core';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import {
@@ -20,7 +21,15 @@ export function useRecentProducts(fieldId) {
   const { events, status } = useEvents(fieldId, TREATMENT_FILTER);
   const fieldUses = useMemo(
     () =>
-      selectLatestUses(events.map(({ treatment, occurredAt }) => ({ ...treatment, occurredAt }))),
+      selectLatestUses(
+        events.flatMap(({ treatment, occurredAt }) =>
+          listProducts(treatment).map((product) => ({
+            ...product,
+            jobType: treatment.jobType,
+            occurredAt,
+          })),
+        ),
+      ),
     [events],
   );
   useEffect(() => {

@@ -1,16 +1,16 @@
-import { useFormikContext } from 'formik';
+import { getIn, useFormikContext } from 'formik';
 import { useCallback } from 'react';
 
-/** Returns the Formik values under `treatment`, and a function that changes several without validating. */
-export function useTreatmentValues() {
+/** Returns the Formik values under `path`, and a function that changes several without validating. */
+export function useTreatmentValues(path = 'treatment') {
   const { values, setFieldValue } = useFormikContext();
   // Key by key: `setValues` starts from the last render, and would undo a change made since.
   const changeValues = useCallback(
     (changes) => {
       for (const [key, value] of Object.entries(changes))
-        setFieldValue(`treatment.${key}`, value, false);
+        setFieldValue(`${path}.${key}`, value, false);
     },
-    [setFieldValue],
+    [path, setFieldValue],
   );
-  return [values.treatment, changeValues];
+  return [getIn(values, path), changeValues];
 }

@@ -4,10 +4,11 @@ import AppText from '../../components/AppText';
 import ChoicePicker from '../../components/ChoicePicker';
 import DateTimeField from '../../components/DateTimeField';
 import { SPACING } from '../../constants/theme';
+import DiaryCheck from './DiaryCheck';
 
 const getYearRange = (year) => ({ firstDayKey: `${year}-01-01`, lastDayKey: `${year}-12-31` });
 
-export default function DiaryOptions({ form: { values, changeValues } }) {
+export default function DiaryOptions({ form: { values, changeValues, request } }) {
   const { t } = useTranslation();
   const { firstDayKey, lastDayKey } = values;
   const years = [0, 1, 2].map((offset) => new Date().getFullYear() - offset);
@@ -40,6 +41,7 @@ export default function DiaryOptions({ form: { values, changeValues } }) {
           style={styles.day}
         />
       </View>
+      {request ? <DiaryCheck request={request} /> : null}
       <AppText variant="caption">{t('exports.diary.disclaimer')}</AppText>
     </>
   );

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import DetailRow from '../../components/DetailRow';
 import { useFormatters } from '../../hooks/useFormatters';
-import TreatmentDetails from './TreatmentDetails';
+import TreatmentDetails from '../Jobs/TreatmentDetails';
 import EventPhoto from './EventPhoto';
 import { formatWeighing } from './eventPresentation';
 

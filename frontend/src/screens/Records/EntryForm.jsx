@@ -2,18 +2,21 @@ import { ENTRY_CATEGORIES, MAX_ENTRY_TEXT_LENGTH } from '@barazda/core';
 import { FormikProvider } from 'formik';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner';
-import Button from '../../components/Button';
 import ChoicePicker from '../../components/ChoicePicker';
 import DateTimeField from '../../components/DateTimeField';
-import ErrorBanner from '../../components/ErrorBanner';
 import FormTextField from '../../components/FormTextField';
 import ScrollScreen from '../../components/ScrollScreen';
+import { hasTreatment, isPlanned } from '../../hooks/records/entryFormValues';
 import { useEntryForm } from '../../hooks/records/useEntryForm';
+import JobTypePicker from '../Jobs/JobTypePicker';
+import PlanFields from '../Jobs/PlanFields';
+import TreatmentFields from '../Jobs/TreatmentFields';
 import EntryLinkField from './EntryLinkField';
 import EntryPhotoField from './EntryPhotoField';
 import HarvestFields from './HarvestFields';
+import SaveFooter from './SaveFooter';
 import TreatedAreaField from './TreatedAreaField';
-import TreatmentFields from './TreatmentFields';
+import TreatedCropFields from './TreatedCropFields';
 import { CATEGORY_ICONS } from './eventPresentation';
 
 const LENGTH_HINT_THRESHOLD = 0.9 * MAX_ENTRY_TEXT_LENGTH;
@@ -24,7 +27,8 @@ export default function EntryForm(formOptions) {
   const isOpenedForWeighing = params.category === 'harvest';
   const { formik, place, link, changeLink, photoPicker, ...form } = useEntryForm(formOptions);
   const { values, errors, submitCount, setFieldValue } = formik;
-  const isTreatment = values.category === 'treatment';
+  const isTreatment = hasTreatment(values, base);
+  const isPlan = isPlanned(values, base);
   const getError = (name) =>
     submitCount > 0 && errors[name] ? t(`errors.${errors[name]}`) : undefined;
 
@@ -38,19 +42,12 @@ export default function EntryForm(formOptions) {
     />
   );
   const footer = (
-    <>
-      <ErrorBanner error={form.saveError} />
-      {submitCount > 0 && !formik.isValid ? (
-        <Banner tone="warning" message={t('records.editor.checkFields')} />
-      ) : null}
-      <Button
-        label={t('common.save')}
-        icon="checkmark"
-        isLoading={form.isSaving}
-        isDisabled={photoPicker.isPending}
-        onPress={formik.submitForm}
-      />
-    </>
+    <SaveFooter
+      error={form.saveError}
+      isPlan={isPlan}
+      isLoading={form.isSaving}
+      isDisabled={photoPicker.isPending}
+    />
   );
 
   return (
@@ -63,16 +60,19 @@ export default function EntryForm(formOptions) {
             onAction={form.discardDraft}
           />
         ) : null}
-        <ChoicePicker
-          label={t('records.editor.category')}
-          options={ENTRY_CATEGORIES.map((value) => ({
-            value,
-            icon: CATEGORY_ICONS[value],
-            label: t(`records.categories.${value}`),
-          }))}
-          value={values.category}
-          onChange={(category) => setFieldValue('category', category)}
-        />
+        {base?.jobId ? null : (
+          <ChoicePicker
+            label={t('records.editor.category')}
+            options={ENTRY_CATEGORIES.map((value) => ({
+              value,
+              icon: CATEGORY_ICONS[value],
+              label: t(`records.categories.${value}`),
+            }))}
+            value={values.category}
+            onChange={(category) => setFieldValue('category', category)}
+          />
+        )}
+        {values.category === 'treatment' ? <JobTypePicker category="treatment" /> : null}
         {values.category === 'harvest' ? <HarvestFields autoFocus={isOpenedForWeighing} /> : null}
         <FormTextField
           name="text"
@@ -87,9 +87,10 @@ export default function EntryForm(formOptions) {
           }
         />
         {isTreatment ? (
-          <TreatmentFields field={field}>
+          <TreatmentFields fieldId={field.id}>
             {linkField}
             <TreatedAreaField place={place} link={link} onChangeLink={changeLink} />
+            <TreatedCropFields field={field} />
           </TreatmentFields>
         ) : null}
         <EntryPhotoField
@@ -105,6 +106,7 @@ export default function EntryForm(formOptions) {
           error={getError('occurredAt')}
           onChange={(occurredAt) => setFieldValue('occurredAt', occurredAt)}
         />
+        {isPlan ? <PlanFields fieldIds={[field.id]} /> : null}
         {isTreatment ? null : linkField}
       </ScrollScreen>
     </FormikProvider>

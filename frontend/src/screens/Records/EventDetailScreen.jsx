@@ -76,6 +76,14 @@ function EventDetailScreen({ field, grid, route, navigation }) {
   return (
     <ScrollScreen footer={footer} tabIndex={0}>
       <EventCard field={field} grid={grid} event={event} cellIndex={cellIndex} />
+      {event.jobId ? (
+        <Button
+          variant="secondary"
+          icon="albums-outline"
+          label={t('jobs.showJob')}
+          onPress={() => navigation.navigate('Job', { jobId: event.jobId })}
+        />
+      ) : null}
       {focus ? (
         <Button
           variant="secondary"

@@ -2,19 +2,33 @@ import { defineFormat } from '@barazda/core';
 import { createMutex } from '../../utils/createMutex';
 import { getUserDirectory } from '../cache/storageKeys';
 
-const DRAFT_FORMAT = defineFormat('entry draft');
+/** In version 1 a treatment had one product, and only its area was typed in the user's unit. */
+function convertProductToList(draft) {
+  if (!draft.values) return draft;
+  const { product, authorisationNumber, dose, doseUnit, productValues, storedArea, ...treatment } =
+    draft.values.treatment;
+  const products = [{ product, authorisationNumber, dose, doseUnit, productValues }];
+  const storedValues = { areaHa: storedArea.areaHa };
+  return {
+    ...draft,
+    values: { ...draft.values, treatment: { ...treatment, products, storedValues } },
+  };
+}
+
+const DRAFT_FORMAT = defineFormat('entry draft', [convertProductToList]);
 
 /**
- * The state of open entry forms, for when the app ends before they close. A draft is
+ * The state of open entry and job forms, for when the app ends before they close. An entry's draft is
  * `{ params: { fieldId, eventId? }, field: { name, timeZone }, base?, values, gpsPosition,
- * isPickingPhoto? }`. Every operation is best effort and resolves to null on failure, since the
- * form itself still holds the values.
+ * isPickingPhoto? }`, and a job's `{ params: { jobId?, records? }, base, values }`. Every operation
+ * is best effort and resolves to null on failure, since the form itself still holds the values.
  */
 export function createEntryDraftStore(session) {
   const { fileStore, photos } = session.services;
   const directory = `${getUserDirectory(session)}/drafts/entries`;
   const latestPath = `${directory}/latest.json`;
-  const getPath = ({ fieldId, eventId = 'new' }) => `${directory}/${fieldId}_${eventId}`;
+  const getPath = ({ fieldId, eventId = 'new', jobId = 'new', records = 'job' }) =>
+    fieldId ? `${directory}/${fieldId}_${eventId}` : `${directory}/${records}_${jobId}`;
   const runExclusive = createMutex();
   const serializeCalls = (operation) => (value) =>
     runExclusive(() => operation(value)).catch(() => null);

@@ -5,12 +5,14 @@ import {
   computeSeasonChanges,
   createRecordIdentity,
   createRecordVersion,
+  findSownSeason,
   getMarkerKind,
   getPhotoPath,
   listSeasonRecords,
   recordContentSchemas,
   setRecordValues,
 } from '@barazda/core';
+import isEqual from 'react-fast-compare';
 import { createRecordQueue } from '../sync/createRecordQueue';
 import { createRecordStore } from './createRecordStore';
 
@@ -86,6 +88,24 @@ export function createRecordActions(session, field, { onQueued, failureReason } 
   const deleteRecord = (collectionName, record) =>
     enqueueEdit(collectionName, record, { deleted: true });
 
+  /** Always an edit, since another device may have created `base`. Null `content` deletes it. */
+  async function saveSeason(content, base) {
+    const changes = computeSeasonChanges(base, content);
+    validateRecord(
+      'seasons',
+      createRecordVersion('seasons', base, setRecordValues(base, changes), 0),
+    );
+    return Object.keys(changes).length > 0 ? enqueueEdit('seasons', base, changes) : base;
+  }
+
+  /** An edit that leaves the crop, variety and day alone keeps a season that was corrected since. */
+  async function saveSownSeason(entry, base) {
+    if (field.ownerId !== user.uid) return;
+    const season = findSownSeason(field, entry);
+    const isUnchanged = base && isEqual(season, findSownSeason(field, base));
+    if (season && !isUnchanged) await saveSeason(season.content, season.base);
+  }
+
   return {
     saveRecord,
     deleteRecord,
@@ -95,21 +115,16 @@ export function createRecordActions(session, field, { onQueued, failureReason } 
     deleteMarker: (marker) => deleteRecord('markers', marker),
 
     /** `photoBase64` is a new photo, null to remove the photo, or undefined to keep it. */
-    saveEntry({ photoBase64, ...content }, base) {
+    async saveEntry({ photoBase64, ...content }, base) {
+      // First, because saving again after an interruption would find the entry unchanged.
+      await saveSownSeason(content, base);
       const photoUrl = photoBase64 === null ? null : base?.photoUrl;
       return saveRecord('events', { ...content, photoUrl }, base, photoBase64);
     },
     deleteEntry: (event) => deleteRecord('events', event),
-
-    /** Always an edit, since another device may have created `base`. Null `content` deletes it. */
-    async saveSeason(content, base) {
-      const changes = computeSeasonChanges(base, content);
-      validateRecord(
-        'seasons',
-        createRecordVersion('seasons', base, setRecordValues(base, changes), 0),
-      );
-      return Object.keys(changes).length > 0 ? enqueueEdit('seasons', base, changes) : base;
-    },
+    savePlan: (content, base) =>
+      saveRecord('plans', { jobId: services.createUuid(), ...content }, base),
+    saveSeason,
 
     canModify: ({ source = 'user', createdBy }) =>
       field.canEdit && source === 'user' && (createdBy === user.uid || field.ownerId === user.uid),

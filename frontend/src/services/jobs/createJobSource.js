@@ -1,0 +1,93 @@
+import { MAX_QUERY_FIELD_COUNT, listOpenPlans, mergeQueuedRecords } from '@barazda/core';
+import { collection, query, where } from 'firebase/firestore';
+import { getLiveQuery } from '../firestore/liveSources';
+import { createRecordStore } from '../records/createRecordStore';
+import { parseRecord } from '../records/parseRecord';
+import { createRecordQueue } from '../sync/createRecordQueue';
+import { splitFieldIds } from '../today/farmQueries';
+
+const COLLECTION_NAMES = ['plans', 'events'];
+const LOADING_STATE = {
+  plans: [],
+  openPlans: [],
+  entries: [],
+  isLoading: true,
+  isFromCache: false,
+};
+
+/** The rules refuse a query by `jobId` alone, because they cannot tell its fields. */
+function getJobQuery(session, collectionName, jobId, fieldIds) {
+  const scope = { isCovered: (record) => record.jobId === jobId };
+  return getLiveQuery(session, {
+    cacheKey: `jobs/${jobId}/${collectionName}/${fieldIds}`,
+    isPersisted: false,
+    parse: parseRecord,
+    createQuery: (firestore) =>
+      query(
+        collection(firestore, collectionName),
+        where('fieldId', 'in', fieldIds),
+        where('jobId', '==', jobId),
+      ),
+    onServerData(records) {
+      for (const fieldId of fieldIds) {
+        const fieldRecords = records.filter((record) => record.fieldId === fieldId);
+        session
+          .getService(createRecordStore)
+          .applyQueryResult(collectionName, fieldId, fieldRecords, scope);
+      }
+    },
+  });
+}
+
+/**
+ * The live `{ plans, openPlans, entries }` of a job on `fieldIds`, from the device's records and its
+ * queue. They may be incomplete while `isLoading`, and if `isFromCache`.
+ */
+export function createJobSource(session, jobId, fieldIds) {
+  const queue = session.getService(createRecordQueue);
+  const listCopies = (name) =>
+    fieldIds.map((id) => session.getService(createRecordStore).getSource(name, id));
+  const localSources = [queue, ...COLLECTION_NAMES.flatMap(listCopies)];
+  const queries = COLLECTION_NAMES.flatMap((name) =>
+    splitFieldIds(fieldIds, MAX_QUERY_FIELD_COUNT).map((ids) =>
+      getJobQuery(session, name, jobId, ids),
+    ),
+  );
+  const sources = [...localSources, ...queries];
+  const isLoading = (source) => source.getState().status === 'loading';
+  let latest = { inputs: [] };
+
+  function listRecords(collectionName) {
+    const isOfJob = (record) => record.jobId === jobId && fieldIds.includes(record.fieldId);
+    return mergeQueuedRecords(
+      listCopies(collectionName).flatMap((copy) => copy.getState().data.filter(isOfJob)),
+      queue
+        .getState()
+        .data.filter((item) => item.collectionName === collectionName && isOfJob(item.record)),
+    ).filter(({ deleted }) => !deleted);
+  }
+
+  function getState() {
+    if (localSources.some(isLoading)) return LOADING_STATE;
+    const inputs = sources.map((source) => source.getState());
+    if (inputs.some((input, index) => input !== latest.inputs[index])) {
+      const [plans, entries] = COLLECTION_NAMES.map(listRecords);
+      const state = {
+        plans,
+        entries,
+        openPlans: listOpenPlans(plans, entries),
+        isLoading: queries.some(isLoading),
+        isFromCache: inputs.some((input) => input.isFromCache || input.status === 'error'),
+      };
+      latest = { inputs, state };
+    }
+    return latest.state;
+  }
+
+  function subscribe(listener) {
+    const unsubscribeFunctions = sources.map((source) => source.subscribe(listener));
+    return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  }
+
+  return { getState, subscribe };
+}
