@@ -4,6 +4,7 @@ import pMap from 'p-map';
 import { array, object, string } from 'yup';
 import { createCallable } from '../middleware/createCallable.js';
 import { documentIdSchema } from '../middleware/documentIdSchema.js';
+import { loadReadableFields } from '../middleware/loadReadableFields.js';
 import { recordEditSchema } from '../middleware/recordEditSchema.js';
 import { requireFieldRole } from '../middleware/requireFieldRole.js';
 import { editPrice } from '../services/results/editPrice.js';
@@ -32,9 +33,7 @@ export const refreshHarvestSummaries = createCallable(
     timeoutSeconds: 300,
   },
   async ({ data, caller }) => {
-    const fields = await Promise.all(
-      data.fieldIds.map((fieldId) => requireFieldRole(caller, fieldId, 'viewer')),
-    );
+    const fields = await loadReadableFields(caller, data.fieldIds);
     await pMap(fields, refreshHarvestSummary, {
       concurrency: PARALLEL_FIELD_COUNT,
       stopOnError: false,

@@ -57,8 +57,8 @@ export async function refreshHarvestSummary(field) {
 }
 
 /**
- * Marks the field's summary as stale, and renews it unless that means reducing a harvest's rows,
- * which a trigger has too little memory for.
+ * Marks the field's summary as stale, and renews it unless a logged harvest has changed: a trigger
+ * has too little memory to reduce its rows.
  */
 export async function trackHarvestChange(fieldId) {
   await updateExistingField(fieldId, { harvestRevision: FieldValue.increment(1) });

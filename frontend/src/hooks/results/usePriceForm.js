@@ -10,11 +10,9 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { useFormik } from 'formik';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { array, object } from 'yup';
 import { savePrice } from '../../services/results/priceLists';
-import { reportOutcome } from '../records/useRecordActions';
-import { useDialog } from '../useDialog';
+import { useOutcomeReport } from '../records/useRecordActions';
 import { useDiscardGuard } from '../useDiscardGuard';
 import { usePreferences } from '../usePreferences';
 import { useSession } from '../useSession';
@@ -57,10 +55,9 @@ function createRow(subject, base, unitSystem) {
  * It edits the records as they were when it opened, and saves only what the user changed.
  */
 export function usePriceForm({ prices, harvestYear, subjects, timeZone }) {
-  const { t } = useTranslation();
   const session = useSession();
   const navigation = useNavigation();
-  const { showToast } = useDialog();
+  const reportOutcome = useOutcomeReport();
   const { locale: language, unitSystem } = usePreferences();
   const [{ rows, currencyRecord, currency }] = useState(() => ({
     rows: subjects.map((subject) => {
@@ -81,8 +78,7 @@ export function usePriceForm({ prices, harvestYear, subjects, timeZone }) {
       })),
     ];
     const items = await Promise.all(edits.map((edit) => savePrice(session, { ...edit, timeZone })));
-    const lastItem = items.filter(Boolean).at(-1);
-    if (lastItem) reportOutcome(session, lastItem, (key) => showToast(t(key)));
+    if (items.some(Boolean)) reportOutcome(items.filter(Boolean));
   }
 
   const form = useFormik({
