@@ -5,18 +5,22 @@ import { containsDay } from '../time/index.js';
 export const MAPPED_SOURCES = ['maps', 'machine', 'sensor'];
 
 /**
- * The metrics that can vary over the field, with an estimate in place of its samples. A private one
- * is left out, since members can read the zones made from it.
+ * The metrics that can vary over the field: imported ones, derived ones, then telemetry. An estimate
+ * replaces its samples. A private metric is left out, since members can read zones made from it.
  */
 export function listMappedMetrics(context) {
   const metrics = MAPPED_SOURCES.flatMap((source) => listLayerMetrics(context, source));
   const hasEstimate = ({ id }) =>
     metrics.some(({ isDefault, measuredMetric }) => isDefault && measuredMetric?.id === id);
+  const catalogIds = (context.catalog ?? []).map(({ id }) => id);
+  const getCatalogIndex = (metric) => catalogIds.indexOf((metric.measuredMetric ?? metric).id);
   return sort(
     metrics.filter(
       (metric) => metric.hasPositions !== false && !metric.isPrivate && !hasEstimate(metric),
     ),
     ({ isTelemetry }) => Boolean(isTelemetry),
+    (metric) => getCatalogIndex(metric) < 0,
+    getCatalogIndex,
   );
 }
 

@@ -25,6 +25,9 @@ export function useInputLayers(context, choices) {
 /** Returns `formatInput(choice)`: the metric with its date, which tells two harvests apart. */
 export function useFormatInput() {
   const formatPeriod = useFormatPeriod();
-  return ({ metric, period }) =>
-    metric.isUndated ? metric.label : `${metric.label}, ${formatPeriod(period)}`;
+  return ({ metric, period }) => {
+    if (metric.isUndated) return metric.label;
+    const shownPeriod = period.isOperation ? { ...period, firstDayKey: period.lastDayKey } : period;
+    return `${metric.label}, ${formatPeriod(shownPeriod)}`;
+  };
 }

@@ -99,10 +99,11 @@ export default function CompareTab({ firstLayer, secondLayer, ...sharedProps }) 
     <>
       {isRelative ? <Banner message={t('analysis.compare.relativeYield')} /> : null}
       <Columns>
+        <LinkedGridsCard {...sharedProps} layers={layers}>
+          <AppText variant="caption">{t('analysis.compare.selectHint')}</AppText>
+        </LinkedGridsCard>
         <>
-          <LinkedGridsCard {...sharedProps} layers={layers}>
-            <AppText variant="caption">{t('analysis.compare.selectHint')}</AppText>
-          </LinkedGridsCard>
+          {renderRelationship()}
           {differenceLayer && comparison.cellIndexes.length > 0 ? (
             <LinkedGridsCard
               {...sharedProps}
@@ -124,7 +125,6 @@ export default function CompareTab({ firstLayer, secondLayer, ...sharedProps }) 
             <AppText variant="caption">{t('analysis.compare.unitsDiffer')}</AppText>
           )}
         </>
-        {renderRelationship()}
       </Columns>
     </>
   );

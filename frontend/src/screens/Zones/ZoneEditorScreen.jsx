@@ -17,6 +17,7 @@ import NoCellDataState from '../Analysis/NoCellDataState';
 import withField from '../withField';
 import BrushPicker from './BrushPicker';
 import MissingZoneMap from './MissingZoneMap';
+import ZoneAreaLegend from './ZoneAreaLegend';
 import ZoneList from './ZoneList';
 import ZoneMapLayout from './ZoneMapLayout';
 import ZoneSettings from './ZoneSettings';
@@ -68,6 +69,7 @@ function ZoneEditor({ navigation, route, field, context, catalogState, savedZone
         grid={context.grid}
         zoneMap={zoneMap}
         {...(isPainting && { ...painting.mapProps, controls: undoButton })}
+        header={zoneMap && <ZoneAreaLegend zoneMap={zoneMap} />}
         footer={
           field.canEdit && (
             <>

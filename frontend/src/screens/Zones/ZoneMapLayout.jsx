@@ -9,8 +9,8 @@ import { SPACING } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 
-/** A zone map that stays in view above, or beside, the scrolling `children` and their `footer`. */
-export default function ZoneMapLayout({ zoneMap, footer, children, ...mapProps }) {
+/** A zone map that stays in view above, or beside, `header`, scrolling `children` and `footer`. */
+export default function ZoneMapLayout({ zoneMap, header, footer, children, ...mapProps }) {
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
   const bottomInset = useBottomInset();
@@ -20,6 +20,7 @@ export default function ZoneMapLayout({ zoneMap, footer, children, ...mapProps }
     <KeyboardScreen style={isWide && styles.wideScreen}>
       <GridMap {...mapProps} layer={layer} label={t('zones.map')} />
       <View style={isWide ? styles.sidePanel : styles.bottomPanel}>
+        {header}
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom }]}
