@@ -52,9 +52,7 @@ test('Acceptance check 5: off-site modes', async ({ page }) => {
   await setSensors(page, { position: toPosition([0, -500]) });
   await openNewField(page);
 
-  await expect(
-    page.getByText('AR works within 100 m of the field. You are 350 m away.'),
-  ).toBeVisible();
+  await expect(page.getByText('350 m away. AR works within 100 m.')).toBeVisible();
   await expect(getTab(page, 'AR')).toBeDisabled();
   await expect(page.getByTestId('grid-cells')).toBeVisible();
   await page.mouse.click(...(await getCenter(page.getByTestId('grid-cells'))));
@@ -121,6 +119,7 @@ test('Acceptance check 6: on-site AR', async ({ page }) => {
 
   await test.step('the grid covers the ground from the feet to the far boundary', async () => {
     const viewBox = await view.boundingBox();
+    expect(viewBox).toEqual({ x: 0, y: 0, ...page.viewportSize() });
     const gridBox = await page.getByTestId('ar-cells').boundingBox();
     const farEdge = computeExpectedPixel(viewBox, { rightM: 0, aheadM: 137.5, downDegrees: 10 });
     expect(Math.abs(gridBox.y - viewBox.y - farEdge.y)).toBeLessThan(2);
@@ -137,8 +136,19 @@ test('Acceptance check 6: on-site AR', async ({ page }) => {
   await getButton(page, 'Previous day').click();
   await expect(getButton(page, 'Where you stand: 18%')).toBeVisible();
 
-  await getButton(page, 'Raise the viewpoint').click();
-  await expect(view).toContainText('40 m up');
+  await test.step('beside the field the view rises, and an arrow leads back to it', async () => {
+    await setSensors(page, { position: toPosition([0, -190]) });
+    await expect(getButton(page, 'Ground level')).toBeVisible();
+    await expect
+      .poll(async () => (await page.getByTestId('ar-cells').boundingBox()).height)
+      .toBeGreaterThan(page.viewportSize().height / 4);
+    await setSensors(page, { headingDegrees: 170 });
+    await expect(page.getByTestId('ar-field-arrow')).toHaveAttribute('transform', /rotate\(-\d/);
+    await setSensors(page, { position: toPosition([12.5, 12.5]), headingDegrees: 0 });
+  });
+
+  await getButton(page, 'From above').click();
+  await expect(view).toContainText('20 m up');
   await dragFromCenter(page, view, [80, 0]);
   await expect(view).toContainText(/Heading −\d+°/);
   await getButton(page, 'Recenter').click();
@@ -179,13 +189,16 @@ test('Acceptance check 8: named marker', async ({ page }) => {
   await getButton(page, 'Show cell 1_8').click();
   await expect(page.getByTestId('cell-detail')).toContainText('Wet corner');
 
-  await test.step('walking to it works offline, in AR and in Grid', async () => {
+  await test.step('walking to it works offline, in AR, 3D and Grid', async () => {
     await page.context().setOffline(true);
     await getButton(page, 'Walk to Wet corner').click();
     const guidance = page.getByTestId('walk-guidance');
     await expect(guidance).toContainText('80 m north');
     await expect(page.getByTestId('ar-walk-arrow')).toBeVisible();
 
+    await getTab(page, '3D').click();
+    await expect(page.getByTestId('my-position')).toBeInViewport();
+    await expect(page.getByTestId('walk-target')).toBeInViewport();
     await getTab(page, 'Grid').click();
     await setSensors(page, { position: toPosition([-20, 110]), headingDegrees: 40 });
     await expect(page.getByTestId('my-position')).toBeInViewport();
@@ -259,6 +272,7 @@ test("the browser's own sensors and camera place a marker, and stop when AR is l
   await expect(video).toHaveJSProperty('paused', false);
   const stream = await video.evaluateHandle((element) => element.srcObject);
   expect(await stream.evaluate(({ active }) => active)).toBe(true);
-  await getButton(page, 'Calendar').click();
+  await getButton(page, /^Where you stand/).click();
+  await getButton(page, 'New entry here').click();
   await expect.poll(() => stream.evaluate(({ active }) => active)).toBe(false);
 });

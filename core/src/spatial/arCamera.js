@@ -1,15 +1,29 @@
 import { mat4, vec3, vec4 } from 'gl-matrix';
 import { createLocalFrame } from '../geometry/index.js';
-import { convertToGridRings } from './rings.js';
+import { convertToGridPoint, convertToGridRings, subdivideRing } from './rings.js';
 import { buildClippedPath, createView } from './view.js';
 
-// A camera is { cameraPosition, cameraHeightM, rotation, viewport, focalLengthPx }, above level
-// ground. gl-matrix reads the row-major `rotation` as its transpose: East/North/Up to device axes.
+// A camera is { cameraPosition, cameraHeightM, rotation, viewport, focalLengthPx, terrain? }. Without
+// a terrain the ground is level. gl-matrix reads the row-major `rotation` as its transpose:
+// East/North/Up to device axes.
 
 const MIN_DEPTH_M = 1e-6;
+const MAX_RAY_LENGTH_M = 20_000;
+const RAY_STEP_GROWTH = 1.02;
 
-/** From metres east, north and up of the point beneath the camera, to homogeneous pixels. */
-function createPerspectiveMatrix({ cameraHeightM, rotation, viewport, focalLengthPx }) {
+/** The height of the ground at `position`, above the terrain's base. */
+function getGroundHeightM({ terrain }, position) {
+  if (!terrain) return 0;
+  const { grid } = terrain.tree;
+  return grid.cellSizeM * terrain.getHeight(...convertToGridPoint(grid, position));
+}
+
+const getEyeHeightM = (camera) =>
+  camera.cameraHeightM + getGroundHeightM(camera, camera.cameraPosition);
+
+/** From metres east and north of the camera and above the terrain's base, to homogeneous pixels. */
+function createPerspectiveMatrix(camera) {
+  const { rotation, viewport, focalLengthPx } = camera;
   // prettier-ignore
   const matrix = [
     focalLengthPx, 0, 0, 0,
@@ -24,7 +38,7 @@ function createPerspectiveMatrix({ cameraHeightM, rotation, viewport, focalLengt
     rotation[6], rotation[7], rotation[8], 0,
     0, 0, 0, 1,
   ]);
-  return mat4.translate(matrix, matrix, [0, 0, -cameraHeightM]);
+  return mat4.translate(matrix, matrix, [0, 0, -getEyeHeightM(camera)]);
 }
 
 /** Returns the pixel `{ x, y }` that shows the ground at `point`, or null behind the camera. */
@@ -32,7 +46,7 @@ export function projectGroundPoint({ point, ...camera }) {
   const [eastM, northM] = createLocalFrame(camera.cameraPosition).toLocal(point);
   const [x, y, , depthM] = vec4.transformMat4(
     [],
-    [eastM, northM, 0, 1],
+    [eastM, northM, getGroundHeightM(camera, point), 1],
     createPerspectiveMatrix(camera),
   );
   return depthM > MIN_DEPTH_M ? { x: x / depthM, y: y / depthM } : null;
@@ -40,12 +54,27 @@ export function projectGroundPoint({ point, ...camera }) {
 
 /** Returns the position of the ground shown at a pixel, or null above the horizon. */
 export function unprojectGroundPoint({ x, y }, camera) {
-  const { cameraPosition, cameraHeightM, rotation, viewport, focalLengthPx } = camera;
-  const deviceRay = [x - viewport.width / 2, viewport.height / 2 - y, -focalLengthPx];
+  const { cameraPosition, rotation, viewport, focalLengthPx } = camera;
+  const deviceRay = vec3.normalize(
+    [],
+    [x - viewport.width / 2, viewport.height / 2 - y, -focalLengthPx],
+  );
   const [east, north, up] = [0, 3, 6].map((offset) => vec3.dot(rotation.slice(offset), deviceRay));
-  if (up >= 0) return null;
-  const scale = cameraHeightM / -up;
-  return createLocalFrame(cameraPosition).toPosition([east * scale, north * scale]);
+  const { toPosition } = createLocalFrame(cameraPosition);
+  const getPosition = (lengthM) => toPosition([east * lengthM, north * lengthM]);
+  const eyeHeightM = getEyeHeightM(camera);
+  if (!camera.terrain) return up < 0 ? getPosition(eyeHeightM / -up) : null;
+
+  let previous = { lengthM: 0, clearanceM: camera.cameraHeightM };
+  for (let lengthM = 1; lengthM < MAX_RAY_LENGTH_M; lengthM *= RAY_STEP_GROWTH) {
+    const clearanceM = eyeHeightM + up * lengthM - getGroundHeightM(camera, getPosition(lengthM));
+    if (clearanceM <= 0) {
+      const fraction = clearanceM / (clearanceM - previous.clearanceM);
+      return getPosition(lengthM - fraction * (lengthM - previous.lengthM));
+    }
+    previous = { lengthM, clearanceM };
+  }
+  return null;
 }
 
 export function createArView(grid, camera) {
@@ -57,10 +86,15 @@ export function createArView(grid, camera) {
     -grid.latStep * frame.metersPerDegreeLat,
     grid.cellSizeM,
   ]);
-  return createView(matrix, camera.viewport);
+  return { ...createView(matrix, camera.viewport), terrain: camera.terrain };
 }
 
 /** The visible part of a GeoJSON Polygon on the ground, in path units. */
 export function buildGroundPath(grid, view, polygon) {
-  return buildClippedPath(view, convertToGridRings(grid, polygon));
+  const rings = convertToGridRings(grid, polygon);
+  const { terrain } = view;
+  return buildClippedPath(
+    view,
+    terrain ? rings.map((ring) => terrain.drapeRing(subdivideRing(ring, 2))) : rings,
+  );
 }

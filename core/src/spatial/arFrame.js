@@ -1,14 +1,21 @@
+import { clampValue } from '../clampValue.js';
+import { findCellIndexAt } from '../grid/index.js';
 import { createArView } from './arCamera.js';
+import { createOcclusionTest } from './arTerrain.js';
 import { getBlockRings, visitVisibleBlocks } from './blockTree.js';
-import { convertToGridPoint } from './rings.js';
+import { computeSignedArea, convertToGridPoint } from './rings.js';
 import { formatAreaPath, formatOutlinePath, projectRing } from './view.js';
 
 const MIN_CELL_AREA_PX = 12;
 // Bounds the size of a frame from a raised viewpoint, where many more cells are large enough.
 const MAX_DETAIL_RADIUS_CELLS = 16;
+// Near the ground, cells beyond this radius are under a pixel deep.
+const LOW_DETAIL_RADIUS_CELLS = 10;
 // A cell whose picture is shallower than these gets faint lines, or none.
 const STRONG_LINE_DEPTH_PX = 5;
 const FAINT_LINE_DEPTH_PX = 1.2;
+/** A cell's far side, less the rounding error of a cut. */
+const EDGE_OFFSET = 1 - 1e-6;
 
 /** Horizontal distance to the nearest point of a block, in cells. */
 function computeBlockDistance({ column, row, size }, cameraColumn, cameraRow) {
@@ -17,28 +24,55 @@ function computeBlockDistance({ column, row, size }, cameraColumn, cameraRow) {
   return Math.sqrt(columnGap * columnGap + rowGap * rowGap);
 }
 
+/** `ring` of a cell, with its east and south sides as the outline where another zone begins there. */
+function markZoneEdges(ring, { column, row, cellIndex }, grid, zoneIndexes) {
+  const isOtherZone = (otherIndex) =>
+    otherIndex >= 0 && zoneIndexes[otherIndex] !== zoneIndexes[cellIndex];
+  const east = isOtherZone(findCellIndexAt(grid, row, column + 1))
+    ? column + EDGE_OFFSET
+    : Infinity;
+  const south = isOtherZone(findCellIndexAt(grid, row + 1, column)) ? row + EDGE_OFFSET : Infinity;
+  if (east === Infinity && south === Infinity) return null;
+  return ring.map(([x, y, z], index) => {
+    const start = ring.at(index - 1);
+    return [x, y, z, Math.min(x, start[0]) > east || Math.min(y, start[1]) > south];
+  });
+}
+
 /**
  * Projects the field for one AR frame. Returns, in path units, the boundary and one path per colour
  * class and line strength (0 to 2), and the cells that are large enough to label, nearest first.
+ * With `zoneIndexes`, one per cell, `zoneEdgePath` separates the zones among the nearer cells.
  * Detail depends on distance alone, so nothing changes shape as the user turns.
  */
-export function renderArFrame({ tree, blockClasses, camera }) {
+export function renderArFrame({ tree, blockClasses, camera, zoneIndexes }) {
   const { grid } = tree;
   const view = createArView(grid, camera);
   const [cameraColumn, cameraRow] = convertToGridPoint(grid, camera.cameraPosition);
+  const { terrain } = camera;
+  const eyeHeight =
+    camera.cameraHeightM / grid.cellSizeM + (terrain?.getHeight(cameraColumn, cameraRow) ?? 0);
+  // From far above the relief, ridges hide next to nothing.
+  const isHidden =
+    terrain &&
+    eyeHeight < 2 * terrain.maxHeight + 1 &&
+    createOcclusionTest(terrain, [cameraColumn, cameraRow, eyeHeight]);
 
   // At a distance of d cells, a cell is f/d pixels wide and f·h/d² pixels deep.
   const depthFactor = (camera.focalLengthPx * camera.cameraHeightM) / grid.cellSizeM;
   const strongLineRadius = Math.sqrt(depthFactor / STRONG_LINE_DEPTH_PX);
   const faintLineRadius = Math.sqrt(depthFactor / FAINT_LINE_DEPTH_PX);
+  // A hillside that faces the camera is deeper than level ground.
+  const reliefDepthFactor = camera.focalLengthPx * (terrain?.maxHeight ?? 0);
   const cubedDetailRadius = Math.min(
-    (camera.focalLengthPx * depthFactor) / MIN_CELL_AREA_PX,
-    MAX_DETAIL_RADIUS_CELLS ** 3,
+    (camera.focalLengthPx * (depthFactor + reliefDepthFactor)) / MIN_CELL_AREA_PX,
+    clampValue(faintLineRadius, LOW_DETAIL_RADIUS_CELLS, MAX_DETAIL_RADIUS_CELLS) ** 3,
   );
 
   const fills = new Map();
   const nearCells = [];
   let boundaryPath = '';
+  let zoneEdgePath = '';
 
   function shouldSplit(block) {
     const distance = computeBlockDistance(block, cameraColumn, cameraRow);
@@ -46,12 +80,19 @@ export function renderArFrame({ tree, blockClasses, camera }) {
   }
 
   function visitBlock(block, clipMask) {
+    if (isHidden && isHidden(block)) return;
     let path = '';
-    const rings = getBlockRings(block);
+    const rings = terrain ? terrain.getFace(block).rings : getBlockRings(block);
     for (let index = 0; index < rings.length; index++) {
       const screenRing = projectRing(view, rings[index], clipMask);
+      if (isHidden && index === 0 && computeSignedArea(screenRing) < 0) return;
       path += formatAreaPath(screenRing);
       if (block.rings) boundaryPath += formatOutlinePath(screenRing);
+      const zoneRing =
+        zoneIndexes &&
+        block.cellIndex >= 0 &&
+        markZoneEdges(rings[index], block, grid, zoneIndexes);
+      if (zoneRing) zoneEdgePath += formatOutlinePath(projectRing(view, zoneRing, clipMask));
     }
     if (path === '') return;
 
@@ -68,11 +109,12 @@ export function renderArFrame({ tree, blockClasses, camera }) {
     else fills.set(key, { key, classIndex, lineStrength, path });
   }
 
-  visitVisibleBlocks(tree, view, { shouldSplit, visitBlock });
+  visitVisibleBlocks(tree, view, { shouldSplit, visitBlock, maxHeight: terrain?.maxHeight });
   return {
     view,
     fills: [...fills.values()].sort((first, second) => first.key - second.key),
     boundaryPath,
+    zoneEdgePath,
     nearCells: nearCells
       .sort((first, second) => first.distance - second.distance)
       .map(({ block }) => block),

@@ -8,6 +8,7 @@ import {
   createProjectionField,
   FIELD_FRAME,
   listSamplePixels,
+  mapCells,
   parsePath,
   readUniformValue,
   VIEWPORT,
@@ -141,4 +142,16 @@ test('a vertex on a straight side is not a corner', () => {
   ].map(FIELD_FRAME.toPosition);
   const corners = findBoundaryCorners({ type: 'Polygon', coordinates: [ring] });
   assert.deepEqual(new Set(corners), new Set([ring[0], ring[2], ring[3], ring[4]]));
+});
+
+test('a zone edge lies between the two zones and nowhere else', () => {
+  const camera = createCamera({ cameraHeightM: 40, pitchDegrees: -25 });
+  const zoneIndexes = mapCells(grid, ({ row }) => (row < 5 ? 0 : 1));
+  const { zoneEdgePath } = renderArFrame({ tree, blockClasses, camera, zoneIndexes });
+  const points = parsePath(zoneEdgePath).flat();
+  assert.ok(points.length >= 6);
+  for (const [x, y] of points) {
+    const [, northM] = FIELD_FRAME.toLocal(unprojectGroundPoint({ x, y }, camera));
+    assert.ok(Math.abs(northM - (200 - 5 * 25)) < 0.2, `${northM}`);
+  }
 });

@@ -2,10 +2,12 @@ import {
   computeBearingDegrees,
   computeDistanceM,
   getOpenRings,
+  RADIANS_PER_DEGREE,
   wrapDegrees,
 } from '../geometry/index.js';
 import { findCellIndex, getGridPosition } from '../grid/index.js';
 import { projectGroundPoint, unprojectGroundPoint } from './arCamera.js';
+import { computeHeadingDegrees } from './deviceRotation.js';
 
 const LABEL_GAP_PX = 3;
 const PIN_STEM_PX = 20;
@@ -136,4 +138,16 @@ export function findBoundaryCorners(boundary) {
     .sort((first, second) => second.weight - first.weight)
     .slice(0, MAX_CORNER_COUNT)
     .map(({ position }) => position);
+}
+
+/** Which way to turn or tilt towards `point`, in degrees clockwise from the top of the screen. */
+export function findDirectionToPoint(point, camera) {
+  const { cameraPosition, cameraHeightM, rotation } = camera;
+  const turnDegrees = wrapDegrees(
+    computeBearingDegrees(cameraPosition, point) - computeHeadingDegrees(rotation),
+  );
+  const tilt =
+    Math.atan2(rotation[8], Math.hypot(rotation[2], rotation[5])) -
+    Math.atan2(cameraHeightM, computeDistanceM(cameraPosition, point));
+  return Math.atan2(turnDegrees * RADIANS_PER_DEGREE, tilt) / RADIANS_PER_DEGREE;
 }

@@ -21,6 +21,31 @@ export function computeShade(normalColumn, normalRow, normalUp) {
   return Math.max(-MAX_SHADE, Math.min(MAX_SHADE, Math.round(shade))) | 0;
 }
 
+/** Lays the blocks of `tree` on `getHeight(column, row)`. */
+export function createSurface(tree, getHeight) {
+  const drapeRing = (ring) =>
+    ring.map((vertex) => [vertex[0], vertex[1], getHeight(vertex[0], vertex[1]), vertex[3]]);
+
+  function createFace(block) {
+    const { column, row, size } = block;
+    const half = size / 2;
+    const shade = computeShade(
+      getHeight(column, row + half) - getHeight(column + size, row + half),
+      getHeight(column + half, row) - getHeight(column + half, row + size),
+      size,
+    );
+    return { rings: getBlockRings(block).map(drapeRing), shade };
+  }
+
+  const faces = new Array(tree.blocks.length).fill(null);
+  return {
+    tree,
+    getHeight,
+    drapeRing,
+    getFace: (block) => (faces[block.index] ??= createFace(block)),
+  };
+}
+
 /**
  * The surface that 3D draws. `values` has one number per cell, or is null for flat ground. Elevation
  * in metres gets a round `exaggeration`; any other metric is scaled to a fixed relief.
@@ -43,31 +68,13 @@ export function createTerrain(tree, { values, isElevation }) {
 
   const getHeight = (column, row) =>
     heightField ? maxHeight * heightField.getLevel(column, row) : 0;
-  const drapeRing = (ring) =>
-    ring.map((vertex) => [vertex[0], vertex[1], getHeight(vertex[0], vertex[1]), vertex[3]]);
-
-  function createFace(block) {
-    const { column, row, size } = block;
-    const half = size / 2;
-    const shade = computeShade(
-      getHeight(column, row + half) - getHeight(column + size, row + half),
-      getHeight(column + half, row) - getHeight(column + half, row + size),
-      size,
-    );
-    return { rings: getBlockRings(block).map(drapeRing), shade };
-  }
-
-  const faces = new Array(tree.blocks.length).fill(null);
   return {
-    tree,
+    ...createSurface(tree, getHeight),
     center,
     radius,
     maxHeight,
     baseHeight: -BASE_DEPTH_PER_RADIUS * radius,
     exaggeration,
     valueRange: heightField ? [heightField.minValue, heightField.maxValue] : null,
-    getHeight,
-    drapeRing,
-    getFace: (block) => (faces[block.index] ??= createFace(block)),
   };
 }

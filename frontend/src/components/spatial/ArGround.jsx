@@ -6,14 +6,14 @@ import OutlinedPath from '../field/OutlinedPath';
 import { getFillColor } from './getFillColor';
 
 // The crop stays visible through the colours, and more so where there is nothing to show.
-const DATA_OPACITY = 0.66;
+const DATA_OPACITY = 0.35;
 // From a raised viewpoint the picture no longer matches the cells, so the colours take over.
 const RAISED_DATA_OPACITY = 0.92;
-const NO_DATA_OPACITY = 0.3;
+const NO_DATA_OPACITY = 0.2;
 const LINE_PROPS_BY_STRENGTH = [
   {},
   { stroke: COLORS.card, strokeOpacity: 0.35, strokeWidth: 0.5 * PATH_UNITS_PER_PIXEL },
-  { stroke: COLORS.card, strokeOpacity: 0.75, strokeWidth: 1.1 * PATH_UNITS_PER_PIXEL },
+  { stroke: COLORS.card, strokeOpacity: 0.9, strokeWidth: 1.25 * PATH_UNITS_PER_PIXEL },
 ];
 
 /** Draws the result of `renderArFrame`, in path units. */
@@ -32,6 +32,15 @@ export default function ArGround({ frame, layer, isRaised }) {
           />
         ))}
       </G>
+      {frame.zoneEdgePath ? (
+        <OutlinedPath
+          unitsPerPixel={PATH_UNITS_PER_PIXEL}
+          testID="ar-zone-edges"
+          path={frame.zoneEdgePath}
+          color={COLORS.text}
+          width={1.5}
+        />
+      ) : null}
       <OutlinedPath
         unitsPerPixel={PATH_UNITS_PER_PIXEL}
         testID="ar-boundary"

@@ -15,8 +15,7 @@ function LabelBox({ box: { x, y, width, height }, fill, testID, children }) {
   );
 }
 
-function PinStem({ pin: { anchor, box, isTarget } }) {
-  const color = isTarget ? SPATIAL_COLORS.position : COLORS.marker;
+function PinStem({ pin: { anchor, box, color = COLORS.marker } }) {
   return (
     <>
       <Ellipse cx={anchor.x} cy={anchor.y} rx={12} ry={4.5} fill={color} fillOpacity={0.45} />
@@ -43,17 +42,13 @@ function PinStem({ pin: { anchor, box, isTarget } }) {
   );
 }
 
-function PinLabel({ pin: { box, name, distanceText, isTarget } }) {
+function PinLabel({ pin: { box, name, distanceText, color } }) {
   return (
-    <LabelBox
-      box={box}
-      fill={isTarget ? SPATIAL_COLORS.position : COLORS.card}
-      testID="ar-pin-label"
-    >
-      <Text {...TEXT_PROPS} y={-2} fontSize={13} fill={isTarget ? COLORS.card : COLORS.text}>
+    <LabelBox box={box} fill={color ?? COLORS.card} testID="ar-pin-label">
+      <Text {...TEXT_PROPS} y={-2} fontSize={13} fill={color ? COLORS.card : COLORS.text}>
         {name}
       </Text>
-      <Text {...TEXT_PROPS} y={12} fontSize={12} fill={isTarget ? COLORS.card : COLORS.primary}>
+      <Text {...TEXT_PROPS} y={12} fontSize={12} fill={color ? COLORS.card : COLORS.primary}>
         {distanceText}
       </Text>
     </LabelBox>

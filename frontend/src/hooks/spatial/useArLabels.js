@@ -1,5 +1,8 @@
-import { computeInteriorPoint, computeWalkGuidance } from '@barazda/core';
+import { computeInteriorPoint, computeWalkGuidance, findSpots } from '@barazda/core';
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SPATIAL_COLORS } from '../../constants/spatialColors';
+import { COLORS } from '../../constants/theme';
 import { useFormatters } from '../useFormatters';
 
 // SVG text cannot be measured on a phone, so label widths are estimated, generously.
@@ -20,11 +23,32 @@ function truncateName(name) {
     : name;
 }
 
+const SPOT_COLORS = { weak: COLORS.error, strong: COLORS.primary };
+
+/** The layer's most distinct low and high area, as `{ id, name, geometry, color }`. */
+function useSpotFlags(grid, layer) {
+  const { t } = useTranslation();
+  const { formatValue } = useFormatters();
+  return useMemo(
+    () =>
+      (layer ? ['low', 'high'] : [])
+        .flatMap((direction) => findSpots(layer, grid, { direction, count: 1 }))
+        .map(({ kind, mean, position }) => ({
+          id: kind,
+          name: t(`spatial.ar.spots.${kind}`, { value: formatValue(mean, layer.unit) }),
+          geometry: { type: 'Point', coordinates: position },
+          color: SPOT_COLORS[kind] ?? COLORS.label,
+        })),
+    [grid, layer, t, formatValue],
+  );
+}
+
 /**
- * The markers and the walk target as pins for `layoutArLabels`: the target first, then by distance
- * from `fix`, which is shown only while `isFixCurrent`.
+ * The pins for `layoutArLabels`: the walk target, the markers by distance and the layer's flags.
+ * The distance is from `fix`, and is shown only while `isFixCurrent`.
  */
-export function useArPins({ markers, walkTarget, fix, isFixCurrent }) {
+export function useArPins({ grid, layer, markers, walkTarget, fix, isFixCurrent }) {
+  const flags = useSpotFlags(grid, layer);
   const { formatDistance } = useFormatters();
   return useMemo(() => {
     function createPin({ id, name: fullName, geometry }) {
@@ -39,10 +63,14 @@ export function useArPins({ markers, walkTarget, fix, isFixCurrent }) {
       .filter(({ id }) => id !== walkTarget?.id)
       .map(createPin)
       .sort((first, second) => first.distanceM - second.distanceM);
+    // While guiding, flags would compete with the target.
     return walkTarget
-      ? [{ ...createPin(walkTarget), id: 'walkTarget', isTarget: true }, ...pins]
-      : pins;
-  }, [markers, walkTarget, fix, isFixCurrent, formatDistance]);
+      ? [{ ...createPin(walkTarget), id: 'walkTarget', color: SPATIAL_COLORS.position }, ...pins]
+      : [
+          ...pins,
+          ...flags.map((flag) => ({ ...createPin(flag), markerId: null, color: flag.color })),
+        ];
+  }, [flags, markers, walkTarget, fix, isFixCurrent, formatDistance]);
 }
 
 /** Returns `getValueLabel(cellIndex)`. It caches, since number formatting is slow on Hermes. */

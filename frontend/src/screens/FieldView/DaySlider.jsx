@@ -20,7 +20,8 @@ function listSteps({ metric: { dayKeys, periods }, selection }, span) {
   return { steps, stepIndex };
 }
 
-export default function DaySlider({ layerState }) {
+/** `renderTrack(dayText)` replaces the date and the slider between the two buttons. */
+export default function DaySlider({ layerState, renderTrack }) {
   const { t } = useTranslation();
   const { formatDay, formatShortDay } = useFormatters();
   const { choice, requestedChoice, requestedSpan, updateSelection } = layerState;
@@ -43,10 +44,14 @@ export default function DaySlider({ layerState }) {
         onPress={() => selectStep(stepIndex - 1)}
       />
       <View style={styles.track}>
-        <AppText testID="selected-day" variant="label" numberOfLines={1} style={styles.day}>
-          {dayText}
-        </AppText>
-        {lastIndex > 0 ? (
+        {renderTrack ? (
+          renderTrack(dayText)
+        ) : (
+          <AppText testID="selected-day" variant="label" numberOfLines={1} style={styles.day}>
+            {dayText}
+          </AppText>
+        )}
+        {lastIndex > 0 && !renderTrack ? (
           <Slider
             aria-label={t('fieldView.day')}
             aria-valuemin={0}
@@ -71,7 +76,7 @@ export default function DaySlider({ layerState }) {
         isDisabled={stepIndex === lastIndex}
         onPress={() => selectStep(stepIndex + 1)}
       />
-      {wholePeriod && hasSeveralDays(wholePeriod) ? (
+      {wholePeriod && hasSeveralDays(wholePeriod) && !renderTrack ? (
         <Chip
           role="checkbox"
           label={wholePeriod.label}

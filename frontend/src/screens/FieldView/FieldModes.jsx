@@ -1,61 +1,84 @@
-import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Banner from '../../components/Banner';
+import GridMap from '../../components/field/GridMap';
 import SegmentedControl from '../../components/SegmentedControl';
 import { SPACING } from '../../constants/theme';
-import { useOnSiteStatus } from '../../hooks/spatial/useOnSiteStatus';
 import ArView from '../Spatial/ArView';
+import CurrentPosition from '../Spatial/CurrentPosition';
 import OnSiteNotice from '../Spatial/OnSiteNotice';
 import TerrainView from '../Spatial/TerrainView';
 import WalkGuidanceCard from '../Spatial/WalkGuidanceCard';
-import GridView from './GridView';
+import ArToolbar from './ArToolbar';
 
 const MODE_ICONS = { ar: 'scan-outline', grid: 'grid-outline', terrain: 'cube-outline' };
 
 /** The mode segments and the view that they select. */
-export default function FieldModes({ onStopWalk, ...viewProps }) {
+export default function FieldModes({
+  modeState,
+  layerState,
+  onNavigate,
+  onStopWalk,
+  ...viewProps
+}) {
   const { t } = useTranslation();
-  const [mode, setMode] = useState('grid');
-  const [isCameraDenied, setIsCameraDenied] = useState(false);
-  const onSiteStatus = useOnSiteStatus(viewProps.field, { isArActive: mode === 'ar' });
-  if (mode === 'ar' && !onSiteStatus.isOnSite) setMode('grid');
-
-  const handleCameraDenied = useCallback(() => {
-    setIsCameraDenied(true);
-    setMode('grid');
-  }, []);
-
-  function selectMode(selectedMode) {
-    setIsCameraDenied(false);
-    setMode(selectedMode);
-  }
-
+  const { mode, selectMode, onSiteStatus, isCameraDenied, handleCameraDenied } = modeState;
+  const { walkTarget, ...mapProps } = viewProps;
   const modeOptions = Object.entries(MODE_ICONS).map(([value, icon]) => ({
     value,
-    icon,
+    icon: mode === 'ar' ? null : icon,
     label: t(`fieldView.modes.${value}`),
     isDisabled: value === 'ar' && !onSiteStatus.isOnSite,
   }));
+  const modeControl = (
+    <SegmentedControl
+      label={t('fieldView.mode')}
+      options={modeOptions}
+      value={mode}
+      onChange={selectMode}
+    />
+  );
+  const guidance = walkTarget ? (
+    <WalkGuidanceCard walkTarget={walkTarget} onStop={onStopWalk} />
+  ) : null;
+
+  if (mode === 'ar') {
+    const toolbar = (
+      <ArToolbar
+        field={viewProps.field}
+        modeControl={modeControl}
+        layerState={layerState}
+        onNavigate={onNavigate}
+      />
+    );
+    return (
+      <ArView
+        {...viewProps}
+        toolbar={toolbar}
+        guidance={guidance}
+        onCameraDenied={handleCameraDenied}
+      />
+    );
+  }
   return (
     <View style={styles.container}>
       <View style={styles.toolbar}>
-        <SegmentedControl
-          label={t('fieldView.mode')}
-          options={modeOptions}
-          value={mode}
-          onChange={selectMode}
-        />
+        {modeControl}
         <OnSiteNotice status={onSiteStatus} />
         {isCameraDenied ? <Banner tone="warning" message={t('fieldView.cameraDenied')} /> : null}
-        {viewProps.walkTarget ? (
-          <WalkGuidanceCard walkTarget={viewProps.walkTarget} onStop={onStopWalk} />
-        ) : null}
+        {guidance}
       </View>
       <View style={styles.view}>
-        {mode === 'ar' ? <ArView {...viewProps} onCameraDenied={handleCameraDenied} /> : null}
-        {mode === 'grid' ? <GridView {...viewProps} /> : null}
-        {mode === 'terrain' ? <TerrainView {...viewProps} /> : null}
+        {mode === 'terrain' ? (
+          <TerrainView {...viewProps} />
+        ) : (
+          <GridMap
+            {...mapProps}
+            renderOverlay={(viewport) => (
+              <CurrentPosition viewport={viewport} walkTarget={walkTarget} />
+            )}
+          />
+        )}
       </View>
     </View>
   );

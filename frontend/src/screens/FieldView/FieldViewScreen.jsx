@@ -1,7 +1,8 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useLayoutEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { COLORS } from '../../constants/theme';
 import { useFieldLayer } from '../../hooks/fieldView/useFieldLayer';
+import { useFieldMode } from '../../hooks/fieldView/useFieldMode';
 import { useCellParam } from '../../hooks/layers/useCellParam';
 import { useRecentEventsPrefetch } from '../../hooks/calendar/useEventHistory';
 import { useMarkers } from '../../hooks/markers/useMarkers';
@@ -18,7 +19,9 @@ import FieldModes from './FieldModes';
 import LayerControls from './LayerControls';
 
 function FieldViewScreen({ navigation, field, grid, isOwner }) {
-  const isWide = useIsWideLayout();
+  const modeState = useFieldMode(field);
+  const isFullScreen = modeState.mode === 'ar';
+  const isWide = useIsWideLayout() && !isFullScreen;
   const [screenSize, onLayout] = useLayoutSize();
   const [cellIndex, selectCell] = useCellParam(grid);
   const layerState = useFieldLayer(field);
@@ -26,6 +29,11 @@ function FieldViewScreen({ navigation, field, grid, isOwner }) {
   const [selectedMarkerIds, setSelectedMarkerIds] = useState([]);
   const walkTarget = useWalkTarget(markers);
   useRecentEventsPrefetch(field.id);
+  useLayoutEffect(() => {
+    if (!isFullScreen) return undefined;
+    navigation.setOptions({ headerShown: false });
+    return () => navigation.setOptions({ headerShown: true });
+  }, [navigation, isFullScreen]);
 
   const openScreen = useCallback(
     (name, params) => navigation.navigate(name, { fieldId: field.id, ...params }),
@@ -82,12 +90,15 @@ function FieldViewScreen({ navigation, field, grid, isOwner }) {
         isOwner={isOwner}
         onNavigate={openScreen}
       />
-      <SyncBanner />
+      {isFullScreen ? null : <SyncBanner />}
       <View style={[styles.screen, isWide && styles.wideBody]}>
         <FieldModes
           field={field}
           grid={grid}
           layer={layerState.layer}
+          layerState={layerState}
+          modeState={modeState}
+          onNavigate={openScreen}
           markers={markers}
           selectedCellIndex={cellIndex}
           selectedMarkerIds={selectedMarkerIds}
@@ -96,13 +107,15 @@ function FieldViewScreen({ navigation, field, grid, isOwner }) {
           walkTarget={walkTarget}
           onStopWalk={() => setWalkTarget(undefined)}
         />
-        <View style={[styles.panel, isWide ? styles.sidePanel : styles.bottomPanel]}>
-          <ScrollView alwaysBounceVertical={false}>
-            <LayerControls field={field} layerState={layerState} onNavigate={openScreen} />
-            {isWide ? renderDetail() : null}
-          </ScrollView>
-          <FieldActionBar field={field} onNavigate={openAction} />
-        </View>
+        {isFullScreen ? null : (
+          <View style={[styles.panel, isWide ? styles.sidePanel : styles.bottomPanel]}>
+            <ScrollView alwaysBounceVertical={false}>
+              <LayerControls field={field} layerState={layerState} onNavigate={openScreen} />
+              {isWide ? renderDetail() : null}
+            </ScrollView>
+            <FieldActionBar field={field} onNavigate={openAction} />
+          </View>
+        )}
       </View>
       {!isWide && screenSize.height > 0 ? renderDetail() : null}
     </View>

@@ -1,25 +1,22 @@
-import { findFieldCellIndex } from '@barazda/core';
+import { computeHeadingDegrees, findFieldCellIndex } from '@barazda/core';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
+import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import { getFillColor } from '../../components/spatial/getFillColor';
+import OverviewMap from '../../components/spatial/OverviewMap';
 import Touchable from '../../components/Touchable';
 import { SPATIAL_COLORS } from '../../constants/spatialColors';
 import { COLORS, RADII, SPACING, TOUCH_TARGET } from '../../constants/theme';
 import { useFormatLayerValue } from '../../hooks/layers/useFormatLayerValue';
 import { useLocation } from '../../hooks/location/useLocation';
 import { usePose } from '../../hooks/spatial/usePoseTracker';
+import { useViewpoint } from '../../hooks/spatial/useViewpoint';
 import { useDialog } from '../../hooks/useDialog';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { AR_INSET, getOverviewSize } from './arLayout';
-
-/** A round height from which the far side of the field is several degrees below the horizon. */
-function chooseRaisedHeightM({ rowCount, columnCount, cellSizeM }) {
-  const diagonalM = Math.hypot(rowCount, columnCount) * cellSizeM;
-  return Math.min(200, 10 * Math.ceil(diagonalM / 150));
-}
+import { AR_INSET, OVERVIEW_SIZE } from './arLayout';
 
 function UnderfootCell({ grid, layer, tracker, onSelectCell }) {
   const { t } = useTranslation();
@@ -52,12 +49,37 @@ function UnderfootCell({ grid, layer, tracker, onSelectCell }) {
   );
 }
 
-/** The row beside the overview map: the cell underfoot, the raised viewpoint and recenter. */
-export default function ArControls({ grid, layer, onSelectCell, tracker, viewport }) {
+function PositionOverview({ field, tracker, ...mapProps }) {
+  const { fix, rotation } = usePose(tracker);
+  return (
+    <OverviewMap
+      {...mapProps}
+      boundary={field.boundary}
+      position={fix.position}
+      headingDegrees={computeHeadingDegrees(rotation)}
+      size={OVERVIEW_SIZE}
+    />
+  );
+}
+
+/** The bottom of the AR view: the overview map, the cell underfoot, the viewpoint and recenter. */
+export default function ArControls({
+  field,
+  grid,
+  layer,
+  onSelectCell,
+  tracker,
+  viewport,
+  focalLengthPx,
+}) {
   const { t } = useTranslation();
   const { showToast } = useDialog();
   const getErrorMessage = useErrorMessage();
-  const isRaised = usePose(tracker, (pose) => pose.raisedHeightM !== null);
+  const { isRaised, toggleViewpoint } = useViewpoint(
+    tracker,
+    field.boundary,
+    viewport.height / 2 / focalLengthPx,
+  );
   const recenter = useMutation({
     mutationFn: tracker.recenter,
     onSuccess: () => showToast(t('spatial.ar.recentered')),
@@ -65,36 +87,42 @@ export default function ArControls({ grid, layer, onSelectCell, tracker, viewpor
   });
 
   return (
-    <View style={[styles.row, { left: getOverviewSize(viewport) + 2 * AR_INSET }]}>
-      <UnderfootCell grid={grid} layer={layer} tracker={tracker} onSelectCell={onSelectCell} />
-      <IconButton
-        variant="floating"
-        icon={isRaised ? 'walk' : 'balloon-outline'}
-        label={t(isRaised ? 'spatial.ar.lowerViewpoint' : 'spatial.ar.raiseViewpoint')}
-        onPress={() => tracker.setRaisedHeight(isRaised ? null : chooseRaisedHeightM(grid))}
-        style={[styles.firstButton, isRaised && styles.activeButton]}
+    <View style={styles.row}>
+      <PositionOverview
+        field={field}
+        grid={grid}
+        layer={layer}
+        tracker={tracker}
+        halfViewTangent={viewport.width / 2 / focalLengthPx}
+        label={t('spatial.ar.overview')}
       />
-      <IconButton
-        variant="floating"
-        icon="locate"
-        label={t('spatial.ar.recenter')}
-        isDisabled={recenter.isPending}
-        onPress={() => recenter.mutate()}
-      />
+      <View style={[styles.row, styles.wrapping]}>
+        <UnderfootCell grid={grid} layer={layer} tracker={tracker} onSelectCell={onSelectCell} />
+        <View style={[styles.row, styles.buttons]}>
+          <Button
+            isCompact
+            variant="lime"
+            icon={isRaised ? 'walk' : 'arrow-up'}
+            label={t(isRaised ? 'spatial.ar.lowerViewpoint' : 'spatial.ar.raiseViewpoint')}
+            onPress={toggleViewpoint}
+          />
+          <IconButton
+            variant="floating"
+            icon="locate"
+            label={t('spatial.ar.recenter')}
+            isDisabled={recenter.isPending}
+            onPress={() => recenter.mutate()}
+          />
+        </View>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    position: 'absolute',
-    right: AR_INSET,
-    bottom: AR_INSET,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: AR_INSET,
-    pointerEvents: 'box-none',
-  },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: AR_INSET, pointerEvents: 'box-none' },
+  wrapping: { flex: 1, flexWrap: 'wrap' },
+  buttons: { marginLeft: 'auto' },
   underfoot: {
     flexShrink: 1,
     minHeight: TOUCH_TARGET,
@@ -107,6 +135,4 @@ const styles = StyleSheet.create({
   },
   underfootText: { flexShrink: 1 },
   swatch: { width: 18, height: 18, borderRadius: 5, borderWidth: 1.5, borderColor: COLORS.card },
-  firstButton: { marginLeft: 'auto' },
-  activeButton: { backgroundColor: COLORS.lime },
 });

@@ -2,8 +2,8 @@ import {
   buildGroundPath,
   computeHeadingDegrees,
   computeWalkGuidance,
+  createArTerrain,
   createPolygon,
-  estimateFocalLengthPx,
   findBoundaryCorners,
   findFieldCellIndex,
   findLabelAt,
@@ -15,7 +15,7 @@ import {
 } from '@barazda/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { G } from 'react-native-svg';
 import OutlinedPath from '../../components/field/OutlinedPath';
@@ -24,19 +24,20 @@ import ArLabels from '../../components/spatial/ArLabels';
 import CornerFlag from '../../components/spatial/CornerFlag';
 import DestinationRing from '../../components/spatial/DestinationRing';
 import DirectionArrow from '../../components/spatial/DirectionArrow';
-import OverviewMap from '../../components/spatial/OverviewMap';
 import PathUnitGroup from '../../components/spatial/PathUnitGroup';
 import SurfaceShapes from '../../components/spatial/SurfaceShapes';
 import { SPATIAL_COLORS } from '../../constants/spatialColors';
 import { COLORS } from '../../constants/theme';
+import { useElevation } from '../../hooks/layers/useElevation';
 import { useLocation } from '../../hooks/location/useLocation';
 import { useArGesture } from '../../hooks/spatial/useArGesture';
 import { useArPins, useValueLabels } from '../../hooks/spatial/useArLabels';
 import { useFieldBlocks } from '../../hooks/spatial/useFieldBlocks';
 import { usePose } from '../../hooks/spatial/usePoseTracker';
-import { AR_INSET, getControlBoxes, getOverviewSize, getWalkArrowBox } from './arLayout';
+import { getControlBoxes, getWalkArrowBox } from './arLayout';
+import FieldPointer from './FieldPointer';
 
-/** Everything that moves with the sensors: the only part of the AR view drawn for every frame. */
+/** Everything that moves with the sensors: it is drawn for every frame. */
 export default function ArOverlay({
   field,
   grid,
@@ -48,41 +49,41 @@ export default function ArOverlay({
   walkTarget,
   tracker,
   viewport,
+  focalLengthPx,
+  freeArea,
 }) {
   const { t } = useTranslation();
-  const screen = useWindowDimensions();
   const { position, rotation, heightM, raisedHeightM, fix } = usePose(tracker);
   const { tree, blockClasses } = useFieldBlocks({ field, grid, layer });
+  const { heightsM } = useElevation(field);
+  const terrain = useMemo(() => createArTerrain(tree, heightsM), [tree, heightsM]);
   const corners = useMemo(() => findBoundaryCorners(field.boundary), [field.boundary]);
   const isFixCurrent = useLocation().fix !== null;
-  const pins = useArPins({ markers, walkTarget, fix, isFixCurrent });
+  const pins = useArPins({ grid, layer, markers, walkTarget, fix, isFixCurrent });
   const getValueLabel = useValueLabels(layer);
-  const labels = useMemo(
-    () => ({ scene: t('spatial.ar.scene'), overview: t('spatial.ar.overview') }),
-    [t],
-  );
 
-  const focalLengthPx = estimateFocalLengthPx(viewport, screen.width > screen.height);
   const camera = {
     cameraPosition: position,
     cameraHeightM: heightM,
     rotation,
     viewport,
     focalLengthPx,
+    terrain,
   };
-  const frame = renderArFrame({ tree, blockClasses, camera });
+  const zoneIndexes = layer?.scaleType === 'categorical' ? layer.classIndexes : null;
+  const frame = renderArFrame({ tree, blockClasses, camera, zoneIndexes });
   const headingDegrees = computeHeadingDegrees(rotation);
   const guidance = walkTarget && isFixCurrent ? computeWalkGuidance(fix, walkTarget) : null;
   const destination = guidance && !guidance.hasArrived ? guidance.destination : null;
   const destinationPixel = destination && projectGroundPoint({ point: destination, ...camera });
-  const arrowBox = destination && getWalkArrowBox(viewport);
+  const arrowBox = destination && getWalkArrowBox(freeArea);
   const { pinLabels, valueLabels } = layoutArLabels({
     grid,
     camera,
     pins,
     nearCells: frame.nearCells,
     getValueLabel,
-    reservedBoxes: getControlBoxes(viewport).concat(arrowBox ?? []),
+    reservedBoxes: getControlBoxes(viewport, freeArea).concat(arrowBox ?? []),
   });
 
   // Near the horizon a label covers several cells, and a tap on it means the labelled one.
@@ -104,7 +105,7 @@ export default function ArOverlay({
           collapsable={false}
           accessible
           role="img"
-          aria-label={labels.scene}
+          aria-label={t('spatial.ar.scene')}
           style={StyleSheet.absoluteFill}
         >
           <Svg {...viewport} style={styles.drawing}>
@@ -150,23 +151,13 @@ export default function ArOverlay({
           </Svg>
         </View>
       </GestureDetector>
-      <View style={styles.overview}>
-        <OverviewMap
-          boundary={field.boundary}
-          grid={grid}
-          layer={layer}
-          position={fix.position}
-          headingDegrees={headingDegrees}
-          halfViewTangent={viewport.width / 2 / focalLengthPx}
-          size={getOverviewSize(viewport)}
-          label={labels.overview}
-        />
-      </View>
+      {frame.fills.length === 0 && !destination && (
+        <FieldPointer boundary={field.boundary} camera={camera} />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   drawing: { pointerEvents: 'none' },
-  overview: { position: 'absolute', left: AR_INSET, bottom: AR_INSET },
 });

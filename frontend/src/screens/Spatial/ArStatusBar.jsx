@@ -6,7 +6,6 @@ import OverlayPill from '../../components/spatial/OverlayPill';
 import { useLocation } from '../../hooks/location/useLocation';
 import { useCompassState, usePose } from '../../hooks/spatial/usePoseTracker';
 import { useFormatters } from '../../hooks/useFormatters';
-import { AR_INSET } from './arLayout';
 
 const HINT_DURATION_MS = 7000;
 
@@ -69,10 +68,6 @@ export default function ArStatusBar({ tracker, hasCameraFailed }) {
 
 const styles = StyleSheet.create({
   bar: {
-    position: 'absolute',
-    top: AR_INSET,
-    left: AR_INSET,
-    right: AR_INSET,
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: 6,

@@ -19,6 +19,7 @@ import TerrainGround from '../../components/spatial/TerrainGround';
 import TerrainSurface from '../../components/spatial/TerrainSurface';
 import { useOrbit } from '../../hooks/spatial/useOrbit';
 import { useOrbitGesture } from '../../hooks/spatial/useOrbitGesture';
+import CurrentPosition from './CurrentPosition';
 import TerrainControls from './TerrainControls';
 
 /** The part of the 3D view that is redrawn as the camera moves. */
@@ -30,6 +31,7 @@ export default function TerrainScene({
   selectedMarkerIds,
   onSelectCell,
   onSelectMarkers,
+  walkTarget,
   terrain,
   blockClasses,
   tiles,
@@ -43,10 +45,12 @@ export default function TerrainScene({
     () => renderTerrainFrame({ terrain, blockClasses, view, isGestureActive }),
     [terrain, blockClasses, view, isGestureActive],
   );
-  const pins = layoutPins(markers, {
+  const mapViewport = {
     ...viewport,
     project: (position) => projectTerrainPosition(terrain, view, position),
-  });
+    metersPerPixel: terrain.tree.grid.cellSizeM / Math.sqrt(view.cellAreaPx),
+  };
+  const pins = layoutPins(markers, mapViewport);
 
   function handleTap(pixel) {
     const pin = findPinAt(pins, pixel);
@@ -80,6 +84,7 @@ export default function TerrainScene({
               />
             </PathUnitGroup>
             <MarkerPins pins={pins} selectedMarkerIds={selectedMarkerIds} />
+            <CurrentPosition viewport={mapViewport} walkTarget={walkTarget} />
           </Svg>
         </View>
       </GestureDetector>

@@ -1,28 +1,24 @@
-import { SPACING, TOUCH_TARGET } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
+
+// `freeArea` is the layout { x, y, width, height } of the picture between the rows of controls.
 
 export const AR_INSET = SPACING.small;
+export const OVERVIEW_SIZE = 96;
 
-const STATUS_BAR_HEIGHT = 26;
-
-export function getOverviewSize({ height }) {
-  return Math.round(Math.min(150, Math.max(72, height * 0.24)));
-}
-
-function createBox(left, top, { width, height }) {
-  return { x: left + width / 2, y: top + height / 2, width, height };
-}
-
-export function getWalkArrowBox({ width, height }) {
-  return { x: width / 2, y: height - AR_INSET - TOUCH_TARGET - 34, width: 76, height: 52 };
+export function getWalkArrowBox({ x, y, width, height }) {
+  return { x: x + width / 2, y: y + height - 26, width: 76, height: 52 };
 }
 
 /** The parts of the viewport that the controls cover, which labels avoid. */
-export function getControlBoxes(viewport) {
-  const size = getOverviewSize(viewport);
-  const bottom = viewport.height - AR_INSET;
+export function getControlBoxes({ width, height }, freeArea) {
+  const createBox = (top, bottom) => ({
+    x: width / 2,
+    y: (top + bottom) / 2,
+    width,
+    height: bottom - top,
+  });
   return [
-    createBox(0, AR_INSET, { width: viewport.width, height: STATUS_BAR_HEIGHT }),
-    createBox(AR_INSET, bottom - size, { width: size, height: size }),
-    createBox(0, bottom - TOUCH_TARGET, { width: viewport.width, height: TOUCH_TARGET }),
+    createBox(0, freeArea.y - AR_INSET),
+    createBox(freeArea.y + freeArea.height + AR_INSET, height),
   ];
 }

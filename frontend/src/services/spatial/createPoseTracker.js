@@ -1,9 +1,8 @@
-import { createPoseFilter } from '@barazda/core';
+import { EYE_HEIGHT_M, createPoseFilter } from '@barazda/core';
 import { createStore } from '../../utils/createStore';
 import { createLocationTracker } from '../location/createLocationTracker';
 
-const EYE_HEIGHT_M = 1.6;
-const HEIGHT_TRANSITION_MS = 700;
+const HEIGHT_TRANSITION_MS = 1200;
 const FIRST_SAMPLE_TIMEOUT_MS = 3000;
 // Android reports a poor compass until its first accuracy event, so a brief report means nothing.
 const POOR_COMPASS_DELAY_MS = 2000;

@@ -1,0 +1,2 @@
+/** A browser has no portrait lock to lift. */
+export const screenRotation = { allowRotation: () => undefined };
