@@ -1,4 +1,3 @@
-import { clampValue } from '../clampValue.js';
 import { findCellIndexAt } from '../grid/index.js';
 import { createArView } from './arCamera.js';
 import { createOcclusionTest } from './arTerrain.js';
@@ -9,8 +8,8 @@ import { formatAreaPath, formatOutlinePath, projectRing } from './view.js';
 const MIN_CELL_AREA_PX = 12;
 // Bounds the size of a frame from a raised viewpoint, where many more cells are large enough.
 const MAX_DETAIL_RADIUS_CELLS = 16;
-// Near the ground, cells beyond this radius are under a pixel deep.
-const LOW_DETAIL_RADIUS_CELLS = 10;
+const PORTRAIT_WIDTH_PER_FOCAL_LENGTH = 0.75;
+const MAX_UNMERGED_CELL_COUNT = 1000;
 // A cell whose picture is shallower than these gets faint lines, or none.
 const STRONG_LINE_DEPTH_PX = 5;
 const FAINT_LINE_DEPTH_PX = 1.2;
@@ -64,9 +63,15 @@ export function renderArFrame({ tree, blockClasses, camera, zoneIndexes }) {
   const faintLineRadius = Math.sqrt(depthFactor / FAINT_LINE_DEPTH_PX);
   // A hillside that faces the camera is deeper than level ground.
   const reliefDepthFactor = camera.focalLengthPx * (terrain?.maxHeight ?? 0);
+  // A wider picture holds more cells at each distance.
+  const detailRadius =
+    MAX_DETAIL_RADIUS_CELLS *
+    Math.sqrt(
+      Math.min(1, (PORTRAIT_WIDTH_PER_FOCAL_LENGTH * camera.focalLengthPx) / camera.viewport.width),
+    );
   const cubedDetailRadius = Math.min(
     (camera.focalLengthPx * (depthFactor + reliefDepthFactor)) / MIN_CELL_AREA_PX,
-    clampValue(faintLineRadius, LOW_DETAIL_RADIUS_CELLS, MAX_DETAIL_RADIUS_CELLS) ** 3,
+    grid.cellCount <= MAX_UNMERGED_CELL_COUNT && !isHidden ? Infinity : detailRadius ** 3,
   );
 
   const fills = new Map();

@@ -64,7 +64,7 @@ export function createArTerrain(tree, heightsM) {
 }
 
 /** Returns `isHidden(block)`: whether a ridge stands between the eye and the block's centre. */
-export function createOcclusionTest({ getHeight }, [eyeColumn, eyeRow, eyeHeight]) {
+export function createOcclusionTest({ getHeight, getFace }, [eyeColumn, eyeRow, eyeHeight]) {
   // Per sector and distance step, the steepest line of sight to any ground up to there.
   const horizons = [];
 
@@ -82,7 +82,8 @@ export function createOcclusionTest({ getHeight }, [eyeColumn, eyeRow, eyeHeight
     return tangents[step];
   }
 
-  return function isHidden({ column, row, size }) {
+  return function isHidden(block) {
+    const { column, row, size } = block;
     const columnOffset = column + size / 2 - eyeColumn;
     const rowOffset = row + size / 2 - eyeRow;
     const distance = Math.sqrt(columnOffset * columnOffset + rowOffset * rowOffset);
@@ -91,7 +92,7 @@ export function createOcclusionTest({ getHeight }, [eyeColumn, eyeRow, eyeHeight
       SECTOR_COUNT * (Math.atan2(rowOffset, columnOffset) / (2 * Math.PI) + 0.5),
     );
     const step = Math.floor(Math.log(2 * (distance - size)) / Math.log(DISTANCE_GROWTH));
-    const tangent = (getHeight(column + size / 2, row + size / 2) - eyeHeight) / distance;
+    const tangent = (getFace(block).centerHeight - eyeHeight) / distance;
     return tangent + OCCLUSION_MARGIN < getHorizon(sector, step);
   };
 }

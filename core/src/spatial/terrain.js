@@ -34,7 +34,11 @@ export function createSurface(tree, getHeight) {
       getHeight(column + half, row) - getHeight(column + half, row + size),
       size,
     );
-    return { rings: getBlockRings(block).map(drapeRing), shade };
+    return {
+      rings: getBlockRings(block).map(drapeRing),
+      shade,
+      centerHeight: getHeight(column + half, row + half),
+    };
   }
 
   const faces = new Array(tree.blocks.length).fill(null);

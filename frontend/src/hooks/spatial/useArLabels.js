@@ -25,16 +25,16 @@ function truncateName(name) {
 
 const SPOT_COLORS = { weak: COLORS.error, strong: COLORS.primary };
 
-/** The layer's most distinct low and high area, as `{ id, name, geometry, color }`. */
+/** The layer's most distinct low and high areas, as `{ id, name, geometry, color }`. */
 function useSpotFlags(grid, layer) {
   const { t } = useTranslation();
   const { formatValue } = useFormatters();
   return useMemo(
     () =>
       (layer ? ['low', 'high'] : [])
-        .flatMap((direction) => findSpots(layer, grid, { direction, count: 1 }))
-        .map(({ kind, mean, position }) => ({
-          id: kind,
+        .flatMap((direction) => findSpots(layer, grid, { direction, count: 2 }))
+        .map(({ letter, kind, mean, position }) => ({
+          id: `${kind}${letter}`,
           name: t(`spatial.ar.spots.${kind}`, { value: formatValue(mean, layer.unit) }),
           geometry: { type: 'Point', coordinates: position },
           color: SPOT_COLORS[kind] ?? COLORS.label,

@@ -12,6 +12,7 @@ import { useLocation } from '../../hooks/location/useLocation';
 import { useHeading } from '../../hooks/spatial/useHeading';
 import { useIsScreenActive } from '../../hooks/spatial/useIsScreenActive';
 import { useFormatters } from '../../hooks/useFormatters';
+import NextPointButton from '../Soil/NextPointButton';
 import LocationPermissionButton from './LocationPermissionButton';
 
 const COMPASS_POINTS = [
@@ -87,6 +88,7 @@ export default function WalkGuidanceCard({ walkTarget, onStop, style }) {
         </AppText>
       </View>
       <LocationPermissionButton permission={permission} onRequest={requestPermission} />
+      <NextPointButton walkTarget={walkTarget} />
       <IconButton icon="close" label={t('spatial.walk.stop')} onPress={() => onStop()} />
     </View>
   );
