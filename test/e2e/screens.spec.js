@@ -61,7 +61,6 @@ async function visitLayers(page, { t, press, goBack, checkScreen }) {
     if (hasPicker) await picker.click();
     await press(hasPicker ? 'radio' : 'tab', `fieldView.sources.${source}`);
   }
-  await selectLayer('machine');
   await checkScreen('ar', t('operations.rate_harvest'));
   await press('tab', 'fieldView.modes.terrain');
   await checkScreen('terrain', '×');
@@ -121,6 +120,11 @@ async function visitActions(page, { t, press, goBack, checkScreen }) {
   await checkScreen('compare', t('analysis.compare.correlation'));
   await press('tab', 'analysis.tabs.zones');
   await checkScreen('zones', t('analysis.spots.titles.weak'));
+  await press('button', 'zones.create');
+  await checkScreen('zone-editor', t('zones.label', { number: 1 }));
+  await press('button', 'zones.editor.save');
+  await checkScreen('zone-map', t('zones.createPrescription'));
+  await goBack();
   await goBack();
   await press('button', 'fieldView.actions.members');
   await checkScreen('members', 'Test member');
