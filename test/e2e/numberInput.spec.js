@@ -1,5 +1,5 @@
 import { createTestField, createTestUser, importTestCsv } from '../support/index.js';
-import { downloadFile, expect, signIn, test } from './support/index.js';
+import { downloadFile, expect, getButton, getInput, signIn, test } from './support/index.js';
 import { createTranslator } from './support/translations.js';
 
 const CSV = [
@@ -21,14 +21,20 @@ for (const [locale, expectedRate, expectedHint] of [
     const { fieldId } = await createTestField(owner);
     await importTestCsv(owner, fieldId, CSV);
     await signIn(page, owner);
-    await page.goto(`/?screen=Analysis&tab=zones&fieldId=${fieldId}`);
+    await page.goto(`/?screen=ZoneEditor&fieldId=${fieldId}`);
+    await getButton(page, t('zones.editor.save')).click();
+    await getButton(page, t('zones.createPrescription')).click();
+    await getInput(page, t('prescriptions.editor.product')).fill('MAP');
 
     const rateInputs = page.getByPlaceholder('kg/ha');
     await expect(rateInputs.first()).toBeVisible();
     for (const input of await rateInputs.all()) await input.fill('100');
     await rateInputs.first().fill('32,375');
     await expect(page.getByText(expectedHint)).toBeVisible();
-    const file = await downloadFile(page, t('analysis.prescription.export.geojson'));
+    await getButton(page, t('prescriptions.editor.save')).click();
+    await getButton(page, /^Termin[aá]l:/).click();
+    await page.getByRole('radio', { name: 'GeoJSON' }).click();
+    const file = await downloadFile(page, t('exports.action'));
     const firstZone = JSON.parse(file).features.find(({ properties }) => properties.ZONE === 1);
     expect(firstZone.properties.RATE).toBe(expectedRate);
   });

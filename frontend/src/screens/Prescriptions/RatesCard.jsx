@@ -4,7 +4,7 @@ import Card from '../../components/Card';
 import ChoicePicker from '../../components/ChoicePicker';
 import NumberField from '../../components/NumberField';
 import SegmentedControl from '../../components/SegmentedControl';
-import { getRateName } from '../../hooks/prescriptions/usePrescriptionForm';
+import { getRateName } from '../../hooks/prescriptions/prescriptionFormValues';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePreferences } from '../../hooks/usePreferences';
 import RateList from './RateList';
