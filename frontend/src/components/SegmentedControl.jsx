@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: 6,
+    paddingHorizontal: 2,
     borderRadius: RADII.pill,
   },
   selected: { backgroundColor: COLORS.primary },
