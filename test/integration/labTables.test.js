@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createLocalFrame, findCellIndex } from '@barazda/core';
+import { createLocalFrame, findCellIndex, loadLayer } from '@barazda/core';
 import { createFieldWithGrid, listDocuments, uploadTestFile } from '../support/imports.js';
 import {
   TEST_CENTER,
@@ -9,7 +9,7 @@ import {
   createTestUser,
   importTestCsv,
 } from '../support/index.js';
-import { loadTestLayer } from '../support/readings.js';
+import { createTestLayerContext } from '../support/readings.js';
 import { buildMarker, writeTestRecord } from '../support/records.js';
 
 const { toPosition } = createLocalFrame(TEST_CENTER);
@@ -32,8 +32,11 @@ const createFieldAt = (owner, name, eastM) =>
     boundary: createRectangle({ center: toPosition([eastM, 0]), widthM: 400, heightM: 300 }),
   });
 
+const loadFieldLayer = async (user, field, selection) =>
+  loadLayer(await createTestLayerContext(user, field), selection);
+
 async function loadDistinctValues(user, field, selection = { source: 'maps' }) {
-  const { values } = (await loadTestLayer(user, field, selection)).layer;
+  const { values } = await loadFieldLayer(user, field, selection);
   return [...new Set(Array.from(values, (value) => Number(value.toFixed(3))))];
 }
 
@@ -114,12 +117,12 @@ test('results join to markers and areas, and stay there after those are deleted'
   assert.equal((await importTable(owner, table)).files[0].unmatchedRowCount, 1);
 
   async function assertJoinedLayers() {
-    const { values } = (await loadTestLayer(owner, field, { source: 'maps' })).layer;
+    const { values } = await loadFieldLayer(owner, field, { source: 'maps' });
     assert.deepEqual(
       [5.4, 7.2].map((ph) => values.filter((value) => value === ph).length),
       [96, 96],
     );
-    const { layer: measured } = await loadTestLayer(owner, field, { source: 'sensor' });
+    const measured = await loadFieldLayer(owner, field, { source: 'sensor' });
     assert.equal(measured.values.filter(Number.isFinite).length, 2);
     assert.equal(measured.values[findCellIndex(field.grid, ...toPosition([110, 10]))], 7.2);
   }

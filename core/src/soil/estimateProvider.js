@@ -5,6 +5,7 @@ import { getQuantity } from '../quantities/index.js';
 import { createDayPeriod } from '../time/index.js';
 import { estimateCells } from './estimateCells.js';
 import { listDepths, loadSamples } from './loadSamples.js';
+import { getPlanName } from './samplingPlans.js';
 
 /** The statistic of the shallowest samples. Each deeper one is named by its depth. */
 const TOPSOIL = 'estimate';
@@ -106,7 +107,11 @@ export const estimateProvider = {
     return {
       label: metric.label,
       values,
-      overlay: { points: points.map((point, id) => ({ ...point, id })), unit: metric.unit },
+      overlay: {
+        points: points.map((point, id) => ({ ...point, id })),
+        unit: metric.unit,
+        markerNames: samples.map(({ name }) => name).filter(getPlanName),
+      },
       estimate: { ...estimate, samples, depth },
     };
   },

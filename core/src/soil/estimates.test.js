@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { extent, mean, range } from 'd3-array';
+import { cross, extent, mean, range } from 'd3-array';
 import { randomLcg } from 'd3-random';
 import { createRectangleGrid, mapCells } from '../../../test/support/rectangleGrid.js';
 import { createDataset } from '../datasets/index.js';
@@ -70,17 +70,18 @@ const POINTS = [
 ].map(([x, y, value]) => ({ x, y, value }));
 
 test('estimates and leave-one-out residuals equal those of R’s gstat', () => {
-  const grid = createRectangleGrid(3, 2, 50);
+  const predictValues = (model) =>
+    cross([25, 75], [25, 75, 125], (y, x) => model.predictValue(x, y));
   // krige() and krige.cv() with vgm(0.4, "Sph", 100, 0.05), and idw() with power 2.
   const kriging = createKrigingModel(POINTS, { nugget: 0.05, partialSill: 0.4, rangeM: 100 });
   assert.deepEqual(
-    roundValues(kriging.predictCells(grid)),
+    roundValues(predictValues(kriging)),
     [5.4837, 6.0432, 6.381, 5.9994, 6.4779, 6.8554],
   );
   assert.deepEqual(roundValues(kriging.residuals), [-1.0361, -0.1347, -0.0993, 0.9274, 0.3619]);
   const inverseDistance = createInverseDistanceModel(POINTS);
   assert.deepEqual(
-    roundValues(inverseDistance.predictCells(grid)),
+    roundValues(predictValues(inverseDistance)),
     [5.4005, 6.0967, 6.3627, 5.9628, 6.4208, 6.9729],
   );
   assert.deepEqual(
@@ -144,6 +145,17 @@ test('thousands of noisy points are averaged, and the stated error includes thei
   assert.ok(points.length <= 300);
   assert.ok(computeTrueError(values) < 0.1);
   assert.ok(Math.abs(typicalError - Math.sqrt(1 / 12)) < 0.04, `typicalError ${typicalError}`);
+});
+
+test('a fine grid, predicted at a part of its cells, stays close to the truth in each', () => {
+  const grid = createRectangleGrid(160, 100, 5);
+  const samples = cross(range(0, 801, 40), range(0, 501, 50)).map((point) => ({
+    position: toPosition(point),
+    value: computeTruePh(point),
+  }));
+  const { values } = interpolateSamples(grid, samples);
+  const expected = mapCells(grid, ({ centroid }) => computeTruePh(toLocal(centroid)));
+  assert.ok(values.every((value, index) => Math.abs(value - expected[index]) < 0.03));
 });
 
 test('a sampling area takes its own samples’ mean, and unsampled ground stays empty', async () => {

@@ -13,6 +13,10 @@ const MAX_POINT_COUNT = 300;
 const MIN_SQUARE_SIZE_M = 3;
 /** A pattern is drawn only if its error is at most this share of the field mean's. */
 const MAX_RELATIVE_ERROR = 0.95;
+/** In points times positions. */
+const PREDICTION_BUDGET = 250_000;
+/** In cells. At the limits, points are about 8 cells apart. */
+const MAX_STRIDE = 3;
 
 /** Averages `samples` in the smallest squares that leave at most MAX_POINT_COUNT points. */
 function mergeSamples({ origin, lonStep, latStep, cellSizeM }, samples) {
@@ -42,7 +46,7 @@ function createMeanModel(points) {
   return {
     method: 'mean',
     residuals: points.map(({ value }) => ((value - fieldMean) * length) / (length - 1)),
-    predictCells: ({ cellCount }) => new Float64Array(cellCount).fill(fieldMean),
+    predictValue: () => fieldMean,
   };
 }
 
@@ -62,6 +66,38 @@ function chooseModel(points) {
 }
 
 /**
+ * `predictValue(x, y)` at each centroid, in metres east and south of the grid's origin. Beyond the
+ * budget, it is called for every second or third row and column, and the rest is bilinear.
+ */
+function predictCells({ runs, cellCount, columnCount, cellSizeM }, pointCount, predictValue) {
+  const excess = (cellCount * pointCount) / PREDICTION_BUDGET;
+  const stride = clampValue(Math.round(Math.sqrt(excess)), 1, MAX_STRIDE);
+  const nodes = new Map();
+  function getNode(row, column) {
+    const key = row * (columnCount + stride) + column;
+    let value = nodes.get(key);
+    if (value === undefined) {
+      value = predictValue((column + 0.5) * cellSizeM, (row + 0.5) * cellSizeM);
+      nodes.set(key, value);
+    }
+    return value;
+  }
+  function interpolateAt(index, getValue) {
+    const offset = index % stride;
+    const start = getValue(index - offset);
+    return offset ? start + ((getValue(index - offset + stride) - start) * offset) / stride : start;
+  }
+
+  const values = new Float64Array(cellCount);
+  for (const { row, startColumn, length, firstCellIndex } of runs) {
+    const getColumnValue = (column) => interpolateAt(row, (nodeRow) => getNode(nodeRow, column));
+    for (let offset = 0; offset < length; offset++)
+      values[firstCellIndex + offset] = interpolateAt(startColumn + offset, getColumnValue);
+  }
+  return values;
+}
+
+/**
  * Estimates each cell from one or more `samples` of `{ position, value }`, by the `method` with the
  * least leave-one-out error: 'kriging', 'inverseDistance' or 'mean'. `typicalError` is that RMSE
  * for a single sample, or NaN for one point. No value lies outside the samples' range.
@@ -75,7 +111,9 @@ export function interpolateSamples(grid, samples) {
     method: model.method,
     variogram: model.variogram,
     typicalError: Math.sqrt(computeRmse(model) ** 2 + mergedVariance),
-    values: model.predictCells(grid).map((value) => clampValue(value, low, high)),
+    values: predictCells(grid, points.length, (x, y) =>
+      clampValue(model.predictValue(x, y), low, high),
+    ),
     points: points.map(({ x, y, value }) => ({
       position: getGridPosition(grid, y / grid.cellSizeM, x / grid.cellSizeM),
       value,

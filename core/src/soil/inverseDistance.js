@@ -18,20 +18,9 @@ export function createInverseDistanceModel(points) {
     return weightedSum / weightSum;
   }
 
-  function predictCells({ runs, cellCount, cellSizeM }) {
-    const estimates = new Float64Array(cellCount);
-    for (const { row, startColumn, length, firstCellIndex } of runs) {
-      for (let offset = 0; offset < length; offset++) {
-        const x = (startColumn + offset + 0.5) * cellSizeM;
-        estimates[firstCellIndex + offset] = predictValue(x, (row + 0.5) * cellSizeM);
-      }
-    }
-    return estimates;
-  }
-
   return {
     method: 'inverseDistance',
     residuals: points.map((point) => point.value - predictValue(point.x, point.y, point)),
-    predictCells,
+    predictValue,
   };
 }

@@ -34,7 +34,7 @@ function addMultiple(target, source, factor) {
 }
 
 /**
- * Ordinary kriging of `points` of `{ x, y, value }`, in metres east and south of a grid's origin.
+ * Ordinary kriging of `points` of `{ x, y, value }` in metres.
  * In this dual form an estimate is the mean plus one weighted correlation per point, so the system
  * is solved once. The same inverse gives every leave-one-out residual (Dubrule's formula).
  */
@@ -54,34 +54,24 @@ export function createKrigingModel(points, variogram) {
   const precisions = meanWeights.map((weight) => -(weight ** 2) / meanWeightSum);
   for (const row of inverseFactor) row.forEach((value, index) => (precisions[index] += value ** 2));
 
-  /** Visits only the cells within each point's range, with `computeCorrelation` inlined. */
-  function predictCells({ runs, cellCount, cellSizeM }) {
-    const estimates = new Float64Array(cellCount).fill(mean);
-    const { sqrt } = Math;
-    const rangeInCells = variogram.rangeM / cellSizeM;
-    const scale = rangeInCells ** -2;
-    points.forEach(({ x, y }, index) => {
-      const weight = weights[index];
-      for (const { row, startColumn, length, firstCellIndex } of runs) {
-        const squaredRowLag = (row + 0.5 - y / cellSizeM) ** 2 * scale;
-        if (squaredRowLag >= 1) continue;
-        const center = firstCellIndex + x / cellSizeM - 0.5 - startColumn;
-        const radius = rangeInCells * sqrt(1 - squaredRowLag);
-        const startIndex = Math.max(firstCellIndex, Math.ceil(center - radius));
-        const endIndex = Math.min(firstCellIndex + length, Math.ceil(center + radius));
-        for (let cellIndex = startIndex; cellIndex < endIndex; cellIndex++) {
-          const offset = cellIndex - center;
-          const squaredLag = offset * offset * scale + squaredRowLag;
-          estimates[cellIndex] += weight * (1 - sqrt(squaredLag) * (1.5 - 0.5 * squaredLag));
-        }
-      }
-    });
-    return estimates;
+  /** `computeCorrelation` is inlined, because a call costs an interpreter more than its body. */
+  function predictValue(x, y) {
+    const scale = variogram.rangeM ** -2;
+    let estimate = mean;
+    for (let index = 0, { length } = points; index < length; index++) {
+      const point = points[index];
+      const deltaX = point.x - x;
+      const deltaY = point.y - y;
+      const squaredLag = (deltaX * deltaX + deltaY * deltaY) * scale;
+      if (squaredLag < 1)
+        estimate += weights[index] * (1 - Math.sqrt(squaredLag) * (1.5 - 0.5 * squaredLag));
+    }
+    return estimate;
   }
 
   return {
     method: 'kriging',
     residuals: weights.map((weight, index) => weight / precisions[index]),
-    predictCells,
+    predictValue,
   };
 }

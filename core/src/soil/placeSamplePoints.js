@@ -1,4 +1,4 @@
-import { extent, group, least, maxIndex, mean, range, sort } from 'd3-array';
+import { extent, group, least, maxIndex, mean, minIndex, range, sort } from 'd3-array';
 import {
   RADIANS_PER_DEGREE,
   computeAreaHa,
@@ -15,6 +15,11 @@ import {
 import { sortByWalkingOrder } from './sortByWalkingOrder.js';
 
 const CANDIDATE_COUNT = 4000;
+/** Ground that fills this share of its rectangle keeps straight rows of points. */
+const MIN_RECTANGLE_SHARE = 0.85;
+const MAX_STEP_COUNT = 8;
+/** In steps times points. The preview follows each typed digit, on a phone without a JIT. */
+const RELAXATION_BUDGET = 160;
 /** A headland's soil is not the field's. Narrow ground takes the first clearance that fits. */
 const CLEARANCES_M = [20, 10, 5];
 
@@ -52,8 +57,24 @@ function createAlignedFrame(fineGrid) {
   };
 }
 
-/** Divides `points` into `partCount` near-square parts of equal area: into strips, then each strip. */
-function divideGround(points, partCount, spacingM) {
+const computeCenter = (points) => ['x', 'y'].map((axis) => mean(points, (point) => point[axis]));
+
+/** Lloyd's algorithm, which makes the parts of an irregular shape compact. */
+function relaxParts(parts, stepCount) {
+  if (stepCount < 1) return parts;
+  const centers = parts.map(computeCenter);
+  const newParts = parts.map(() => []);
+  for (const point of parts.flat()) {
+    const { x, y } = point;
+    newParts[minIndex(centers, (center) => (center[0] - x) ** 2 + (center[1] - y) ** 2)].push(
+      point,
+    );
+  }
+  return newParts.every(({ length }) => length > 0) ? relaxParts(newParts, stepCount - 1) : parts;
+}
+
+/** Divides `points` into `partCount` compact parts: into equal strips, and then each strip. */
+function divideGround(points, partCount, { spacingM, stepCount }) {
   const getLengthM = (axis) => computeSpan(points, (point) => point[axis]) + spacingM;
   const [shortAxis, longAxis] = sort(['x', 'y'], getLengthM);
   const partSideM = spacingM * Math.sqrt(points.length / partCount);
@@ -61,7 +82,7 @@ function divideGround(points, partCount, spacingM) {
   const sliceShare = (items, start, end, total) =>
     items.slice((items.length * start) / total, (items.length * end) / total);
   const sortedPoints = sort(points, (point) => point[longAxis]);
-  return range(stripCount).flatMap((stripIndex) => {
+  const parts = range(stripCount).flatMap((stripIndex) => {
     const [start, end] = [stripIndex, stripIndex + 1].map((index) =>
       Math.round((index * partCount) / stripCount),
     );
@@ -71,6 +92,8 @@ function divideGround(points, partCount, spacingM) {
     );
     return range(end - start).map((index) => sliceShare(strip, index, index + 1, end - start));
   });
+  const filledShare = (points.length * spacingM ** 2) / (getLengthM('x') * getLengthM('y'));
+  return filledShare >= MIN_RECTANGLE_SHARE ? parts : relaxParts(parts, stepCount);
 }
 
 /** Each zone gets one point, and the others go to whichever zone has the most ground per point. */
@@ -82,7 +105,7 @@ function allocatePoints(zones, pointCount) {
 }
 
 /**
- * `pointCount` positions in walking order, each in the middle of an equal share of the field and
+ * `pointCount` positions in walking order, each in the middle of its share of the field and
  * clear of its edges and holes. With `zoneIndexes`, one for each cell of `grid`, the points are
  * shared among the zones by area, at least one each, and keep clear of the zones' edges too.
  */
@@ -109,7 +132,7 @@ export function placeSamplePoints(grid, pointCount, zoneIndexes) {
   const points = new Set();
   /** A sliver along an edge gets the nearest clear point of its zone. */
   function choosePoint(part, zone) {
-    const [centerX, centerY] = ['x', 'y'].map((axis) => mean(part, (point) => point[axis]));
+    const [centerX, centerY] = computeCenter(part);
     const sortByDistance = (ground) =>
       sort(ground, ({ x, y }) => Math.hypot(x - centerX, y - centerY));
     for (const ground of [part, zone]) {
@@ -123,8 +146,9 @@ export function placeSamplePoints(grid, pointCount, zoneIndexes) {
   }
 
   const zones = [...group(candidates, ({ position }) => getZone(position)).values()];
+  const stepCount = Math.min(MAX_STEP_COUNT, RELAXATION_BUDGET / pointCount);
   allocatePoints(zones, pointCount).forEach((count, index) => {
-    for (const part of divideGround(zones[index], count, spacingM))
+    for (const part of divideGround(zones[index], count, { spacingM, stepCount }))
       points.add(choosePoint(part, zones[index]));
   });
   return sortByWalkingOrder(points).map(({ position }) =>

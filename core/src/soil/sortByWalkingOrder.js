@@ -1,4 +1,4 @@
-import { minIndex } from 'd3-array';
+import { minIndex, sum } from 'd3-array';
 
 const MIN_SAVING_M = 0.01;
 
@@ -34,5 +34,7 @@ export function sortByWalkingOrder(points) {
     route.push(...remaining.splice(nearestIndex, 1));
   }
   while (reverseStretches(route));
-  return route;
+  // The more remote end is nearer to the field's edge, where the walk starts.
+  const computeRemoteness = (end) => sum(route, (point) => computeLegM(end, point));
+  return computeRemoteness(route[0]) < computeRemoteness(route.at(-1)) ? route.reverse() : route;
 }

@@ -14,21 +14,22 @@ const MAX_NAME_LENGTH = 18;
 const shortenName = (name) =>
   name.length > MAX_NAME_LENGTH ? `${name.slice(0, MAX_NAME_LENGTH - 1)}…` : name;
 
-/** Drops a label that would overlap an earlier one; zooming in brings it back. */
+/**
+ * Drops a label or a sample that would overlap an earlier one; zooming in brings it back. The
+ * labelled points come last, so that no other covers their text.
+ */
 function layoutPoints(points, viewport) {
-  const placedPoints = [];
+  const [plainPoints, labelledPoints] = [[], []];
   for (const point of points) {
     const [x, y] = viewport.project(point.position);
     const { size, labelWidth } = point.name ? NAMED_SYMBOL : PLAIN_SYMBOL;
-    const isCrowded = placedPoints.some(
-      (other) =>
-        other.hasLabel &&
-        Math.abs(other.x - x) < labelWidth &&
-        Math.abs(other.y - y) < 2 * LINE_HEIGHT_PX,
-    );
-    placedPoints.push({ ...point, x, y, size, hasLabel: !isCrowded });
+    const isNear = (others, width, height) =>
+      others.some((other) => Math.abs(other.x - x) < width && Math.abs(other.y - y) < height);
+    const hasLabel = !isNear(labelledPoints, labelWidth, 2 * LINE_HEIGHT_PX);
+    if (hasLabel || point.name || !isNear(plainPoints, 2 * size, 2 * size))
+      (hasLabel ? labelledPoints : plainPoints).push({ ...point, x, y, size, hasLabel });
   }
-  return placedPoints;
+  return [...plainPoints, ...labelledPoints];
 }
 
 /** A layer's `overlay`: `points` of `{ id, name?, position, value }`, with values in its `unit`. */

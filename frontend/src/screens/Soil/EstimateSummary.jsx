@@ -25,7 +25,7 @@ export function EstimateBasis({ layerState: { layer, layerInputs } }) {
   const sentences = [
     t(`soil.estimate.basis.${count > 0 ? basis : 'none'}`, { count, number: formatNumber(count) }),
     error > 0 && basis !== 'tooFewPoints' && t('soil.estimate.error', { error: errorText }),
-    depth && t('soil.estimate.depth', { depth }),
+    metric.statistics.length > 1 && depth && t('soil.estimate.depth', { depth }),
   ];
   return (
     <AppText variant="caption" color={basis === 'noPattern' ? COLORS.warning : undefined}>
@@ -38,7 +38,8 @@ export default function EstimateSummary({ layerState }) {
   const { t } = useTranslation();
   const { formatValue } = useFormatters();
   const { layer, layerInputs } = layerState;
-  const { mean } = measureCells(layerInputs.context.grid, layer.values);
+  // Without the residue of the sum, a uniform map's mean rounds as its legend does.
+  const mean = Number(measureCells(layerInputs.context.grid, layer.values).mean.toPrecision(10));
   return (
     <View testID="estimate-summary">
       <AppText variant="label" color={COLORS.text}>

@@ -68,7 +68,7 @@ export default function SampleJoinCard({ preview, choices, onChange }) {
           >
             <AppText variant="caption">
               {group.sampleNames.length > 0
-                ? formatSampleNames(group)
+                ? t('soil.join.sampleNames', { names: formatSampleNames(group) })
                 : t('soil.join.firstLine', { line: group.line })}
             </AppText>
           </ListRow>

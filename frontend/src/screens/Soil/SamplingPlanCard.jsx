@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -46,7 +47,11 @@ export default function SamplingPlanCard({ field, grid, plan, onWalkTo }) {
           ) : null
         }
       >
-        {syncStatus ? <SyncBadge syncStatus={syncStatus} /> : null}
+        {syncStatus ? (
+          <View style={styles.badge}>
+            <SyncBadge syncStatus={syncStatus} />
+          </View>
+        ) : null}
       </ListRow>
       <SamplingMap
         field={field}
@@ -76,3 +81,5 @@ export default function SamplingPlanCard({ field, grid, plan, onWalkTo }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ badge: { alignSelf: 'flex-start' } });
