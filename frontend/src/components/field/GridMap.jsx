@@ -36,7 +36,9 @@ export default function GridMap({
   const hasSelection =
     selectedCellIndex !== null && selectedCellIndex >= 0 && selectedCellIndex < grid.cellCount;
 
-  const listPins = (viewport) => layoutPins(markers, viewport, MAP_OVERSCAN_PX);
+  // A layer's points replace the markers that they were sampled at.
+  const pinMarkers = markers.filter(({ name }) => !layer?.overlay?.markerNames?.includes(name));
+  const listPins = (viewport) => layoutPins(pinMarkers, viewport, MAP_OVERSCAN_PX);
 
   const handlePress = (position, { viewport, ...pixel }) => {
     const pin = onSelectMarkers && findPinAt(listPins(viewport), pixel);
