@@ -2,7 +2,7 @@ import { extent, sum } from 'd3-array';
 import { getCellGround, measureCells } from '../grid/index.js';
 
 /** The indexes of the cells in each class of the layer's legend. */
-export function groupCellsByClass({ scale, classIndexes }) {
+function groupCellsByClass({ scale, classIndexes }) {
   const cellIndexesByClass = scale.colors.map(() => []);
   classIndexes.forEach((classIndex, cellIndex) => cellIndexesByClass[classIndex]?.push(cellIndex));
   return cellIndexesByClass;
