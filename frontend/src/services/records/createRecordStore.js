@@ -9,6 +9,10 @@ import { addFetchedFilter, startFilterAfter } from './fetchedFilters';
 const MAX_STORED_EVENT_COUNT = 2000;
 // A snapshot from before a write can arrive after the write's acknowledgement.
 const MAX_SNAPSHOT_LAG_MS = 10_000;
+// A digest follows a write by one trigger, which may have to start an instance.
+const MAX_DIGEST_LAG_MS = 30_000;
+
+export const isRecentWrite = ({ timeMs }) => Date.now() - timeMs < MAX_DIGEST_LAG_MS;
 
 function mergeServerRecords(records, serverRecords, isCovered) {
   const previousById = new Map(records.map((record) => [record.id, record]));
@@ -96,6 +100,7 @@ function createRecordSet(cache, collectionName, fieldId) {
 export function createRecordStore(session) {
   const cache = session.getService(createCache);
   const recordSets = new Map();
+  const recentWrites = createStore([]);
 
   function getRecordSet(collectionName, fieldId) {
     const key = getRecordsCacheKey(fieldId, collectionName);
@@ -118,7 +123,12 @@ export function createRecordStore(session) {
      */
     applyQueryResult: (collectionName, fieldId, records, scope) =>
       getRecordSet(collectionName, fieldId).applyRecords(records, scope),
-    applyRecord: (collectionName, record) =>
-      getRecordSet(collectionName, record.fieldId).applyRecords([record]),
+    applyRecord(collectionName, record) {
+      const write = { collectionName, record, timeMs: Date.now() };
+      recentWrites.setState([...recentWrites.getState().filter(isRecentWrite), write]);
+      return getRecordSet(collectionName, record.fieldId).applyRecords([record]);
+    },
+    /** A store of the latest `applyRecord` calls in all fields, oldest first. */
+    recentWrites,
   };
 }
