@@ -9,6 +9,7 @@ const FILE_TYPES = {
   geojson: { mimeType: 'application/geo+json', compressionLevel: 1 },
   json: { mimeType: 'application/json', compressionLevel: 1 },
   jpg: { mimeType: 'image/jpeg', compressionLevel: 0 },
+  pdf: { mimeType: 'application/pdf', compressionLevel: 0 },
   xlsx: {
     mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
     compressionLevel: 0,
