@@ -9,6 +9,7 @@ import SyncBadge from '../../components/sync/SyncBadge';
 import { useFields } from '../../hooks/fields/useFields';
 import { useRecords } from '../../hooks/records/useRecords';
 import { useFormatters } from '../../hooks/useFormatters';
+import PrescriptionDetails from '../Prescriptions/PrescriptionDetails';
 import EntryContent from '../Records/EntryContent';
 import { getEventIcon, getEventTitle } from '../Records/eventPresentation';
 import PriceDetails from '../Results/PriceDetails';
@@ -41,6 +42,7 @@ function RecordContent({ record, timeZone }) {
       <EntryContent event={record} />
       <SeasonDetails season={record} />
       <PriceDetails record={record} />
+      <PrescriptionDetails record={record} />
       <DetailRow
         label={t('records.editor.occurredAt')}
         value={formatDateTime(record.occurredAt ?? record.updatedAt, timeZone)}
