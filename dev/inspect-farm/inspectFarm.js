@@ -11,6 +11,7 @@ import {
   loadLayer,
   measureCells,
   readPiece,
+  resolveLayer,
 } from '@barazda/core';
 import { groups, sum } from 'd3-array';
 import { parseBoundaryFile } from '../../backend/services/boundaries/parseBoundaryFile.js';
@@ -52,8 +53,18 @@ function createField({ name, boundary, areaHa, timeZone, cellSizeM }, preferredS
   };
 }
 
-async function describeLayer(context, catalogMetric) {
-  const selection = getDefaultSelection(context, catalogMetric);
+/** A metric's default layer, and then its other prescriptions, which are columns of their own. */
+function listSelections(context, catalogMetric) {
+  const { selection, metric } = resolveLayer(context, getDefaultSelection(context, catalogMetric));
+  const prescriptions = metric.periods
+    .filter(
+      ({ id, operationType }) => operationType === 'prescription' && id !== selection.periodId,
+    )
+    .map(({ id, lastDayKey }) => ({ ...selection, dayKey: lastDayKey, periodId: id }));
+  return [selection, ...prescriptions.reverse()];
+}
+
+async function describeLayer(context, selection) {
   const { metric, unit, values, categories } = await loadLayer(context, selection);
   const convertValue = (value) => (Number.isNaN(value) ? null : (categories?.[value] ?? value));
   return {
@@ -72,7 +83,8 @@ async function describeField(context) {
     areaHa,
   }));
   const layers = [];
-  for (const metric of context.catalog) layers.push(await describeLayer(context, metric));
+  for (const selection of context.catalog.flatMap((metric) => listSelections(context, metric)))
+    layers.push(await describeLayer(context, selection));
   const harvests = (await loadHarvests(context)).map((harvest) => ({
     wetMassTonnes: harvest.wetAmount,
     massTonnes: harvest.amount,

@@ -1,15 +1,19 @@
-import { inflateSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { inflate } from 'node:zlib';
 import { BYTES_PER_MEGABYTE } from '@barazda/core';
 import { decodeLzw } from './decodeLzw.js';
 
 const [NO_COMPRESSION, NO_PREDICTOR, FLOAT_PREDICTOR] = [1, 1, 3];
 const SEPARATE_PLANES = 2;
-const MAX_BLOCK_BYTES = 250 * BYTES_PER_MEGABYTE;
+/** A window can straddle two rows of blocks while the next is read ahead. */
+const RESIDENT_ROW_COUNT = 3;
+const MAX_RESIDENT_BYTES = 300 * BYTES_PER_MEGABYTE;
 /** Neighbouring fields share the strips of an image without tiles. */
-const MAX_CACHED_BYTES = 64 * BYTES_PER_MEGABYTE;
+const MIN_CACHED_BYTES = 64 * BYTES_PER_MEGABYTE;
 
+/** Runs on Node's thread pool, beside the reading of earlier blocks. */
 const inflateBlock = (bytes, byteCount) =>
-  inflateSync(bytes, { maxOutputLength: byteCount, chunkSize: byteCount + 64 });
+  promisify(inflate)(bytes, { maxOutputLength: byteCount, chunkSize: byteCount + 64 });
 
 /** By TIFF's compression code. geotiff decodes the others. */
 const DECOMPRESSORS = { 5: decodeLzw, 8: inflateBlock, 32946: inflateBlock };
@@ -32,14 +36,17 @@ async function createDecoder(image, byteCount) {
   const predictorDecoder = await getDecoder(NO_COMPRESSION, parameters);
   // geotiff would undo a predictor before it swaps the bytes of a big-endian file.
   const needsSwap = !image.littleEndian && parameters.predictor !== FLOAT_PREDICTOR;
-  return {
-    async decode(buffer) {
-      const data = codec
-        ? await codec.decodeBlock(buffer)
-        : new Uint8Array(decompress(new Uint8Array(buffer), byteCount)).buffer;
-      if (needsSwap) Buffer.from(data)[`swap${image.getBitsPerSample()}`]?.();
-      return predictorDecoder.decode(data);
-    },
+  async function decompressBlock(buffer) {
+    const bytes = await decompress(new Uint8Array(buffer), byteCount);
+    // A short block, or one in Node's shared pool, has other bytes beside it.
+    return (
+      bytes.length === byteCount && byteCount > Buffer.poolSize ? bytes : new Uint8Array(bytes)
+    ).buffer;
+  }
+  return async (buffer) => {
+    const data = await (codec ? codec.decodeBlock(buffer) : decompressBlock(buffer));
+    if (needsSwap) Buffer.from(data)[`swap${image.getBitsPerSample()}`]?.();
+    return predictorDecoder.decode(data);
   };
 }
 
@@ -52,23 +59,39 @@ export function createBlockReader(image) {
   const stride = isPlanar ? 1 : image.getSamplesPerPixel();
   const rowLength = image.getTileWidth() * stride;
   const byteCount = rowLength * image.getTileHeight() * image.getSampleByteSize(0);
-  if (!(byteCount > 0 && byteCount <= MAX_BLOCK_BYTES))
-    throw new Error(`a tile or strip has ${byteCount} bytes`);
-  const samplesByKey = new Map();
-  let decoder;
+  const residentCount =
+    Math.ceil(image.getWidth() / image.getTileWidth()) *
+    Math.min(RESIDENT_ROW_COUNT, Math.ceil(image.getHeight() / image.getTileHeight())) *
+    Math.min(2, image.getSamplesPerPixel() / stride);
+  if (!(byteCount > 0 && residentCount * byteCount <= MAX_RESIDENT_BYTES))
+    throw new Error(
+      `${residentCount} tiles or strips of ${byteCount} bytes do not fit into memory`,
+    );
+  const maxCachedCount = Math.max(residentCount, MIN_CACHED_BYTES / byteCount);
+  const promisesByKey = new Map();
+  let decoderPromise;
+
+  async function decodeBlock(blockColumn, blockRow, bandIndex) {
+    const decodeBuffer = await (decoderPromise ??= createDecoder(image, byteCount));
+    let isStored = false;
+    const decode = (buffer) => (isStored = true) && decodeBuffer(buffer);
+    const { data } = await image.getTileOrStrip(blockColumn, blockRow, bandIndex, { decode });
+    const samples = image.getArrayForSample(bandIndex, data);
+    // geotiff fills a block that a sparse file leaves out with 0 if its no-data value is NaN.
+    if (!isStored) samples.fill(image.getGDALNoData() ?? NaN);
+    if (samples.length < rowLength * image.getBlockHeight(blockRow))
+      throw new Error(`the block at column ${blockColumn}, row ${blockRow} is truncated`);
+    return samples;
+  }
 
   return async function readBlock(blockColumn, blockRow, bandIndex) {
     const key = `${blockColumn} ${blockRow} ${isPlanar ? bandIndex : 0}`;
-    if (!samplesByKey.has(key)) {
-      decoder ??= await createDecoder(image, byteCount);
-      const { data } = await image.getTileOrStrip(blockColumn, blockRow, bandIndex, decoder);
-      const samples = image.getArrayForSample(bandIndex, data);
-      if (samples.length < rowLength * image.getBlockHeight(blockRow))
-        throw new Error(`the block at column ${blockColumn}, row ${blockRow} is truncated`);
-      if (samplesByKey.size * byteCount > MAX_CACHED_BYTES)
-        samplesByKey.delete(samplesByKey.keys().next().value);
-      samplesByKey.set(key, samples);
-    }
-    return { samples: samplesByKey.get(key), offset: isPlanar ? 0 : bandIndex, stride };
+    const promise = promisesByKey.get(key) ?? decodeBlock(blockColumn, blockRow, bandIndex);
+    // The map is ordered from the least to the most recently used.
+    promisesByKey.delete(key);
+    promisesByKey.set(key, promise);
+    if (promisesByKey.size > maxCachedCount)
+      promisesByKey.delete(promisesByKey.keys().next().value);
+    return { samples: await promise, offset: isPlanar ? 0 : bandIndex, stride };
   };
 }

@@ -1,12 +1,21 @@
+import { cross, range } from 'd3-array';
 import { createBlockReader } from './createBlockReader.js';
 
 const MASK_BAND = { index: 0, scale: 1, offset: 0, noData: 0, minimum: 0 };
 /** Larger values are fill values, such as the largest Float32. */
 const MAX_VALUE = 1e30;
 
-function copyRow(samples, sampleIndex, stride, target, { scale, offset, noData, minimum }) {
-  for (let index = 0; index < target.length; index++) {
-    const value = samples[sampleIndex + index * stride];
+function copyRow(
+  samples,
+  sampleIndex,
+  stride,
+  target,
+  startIndex,
+  endIndex,
+  { scale, offset, noData, minimum },
+) {
+  for (let index = startIndex; index < endIndex; index++) {
+    const value = samples[sampleIndex + (index - startIndex) * stride];
     const isValid = value !== noData && value > minimum && value < MAX_VALUE;
     target[index] = isValid ? value * scale + offset : NaN;
   }
@@ -15,24 +24,26 @@ function copyRow(samples, sampleIndex, stride, target, { scale, offset, noData, 
 function createBandReader(image) {
   const readBlock = createBlockReader(image);
   const [blockWidth, blockHeight] = [image.getTileWidth(), image.getTileHeight()];
+  const listStarts = (start, end, step) => range(start - (start % step), end, step);
   return async ([left, top, right, bottom], band) => {
-    const values = new Float64Array((right - left) * (bottom - top));
-    for (let y = top - (top % blockHeight); y < bottom; y += blockHeight) {
-      for (let x = left - (left % blockWidth); x < right; x += blockWidth) {
-        const { samples, offset, stride } = await readBlock(
-          x / blockWidth,
-          y / blockHeight,
-          band.index,
-        );
-        const startColumn = Math.max(x, left);
-        const length = Math.min(x + blockWidth, right) - startColumn;
-        for (let row = Math.max(y, top); row < Math.min(y + blockHeight, bottom); row++) {
-          const sampleIndex = offset + stride * ((row - y) * blockWidth + startColumn - x);
-          const index = (row - top) * (right - left) + startColumn - left;
-          copyRow(samples, sampleIndex, stride, values.subarray(index, index + length), band);
-        }
+    const readBlockAt = (y, x) => readBlock(x / blockWidth, y / blockHeight, band.index);
+    const values = new Float32Array((right - left) * (bottom - top));
+    async function copyBlock(y, x) {
+      const { samples, offset, stride } = await readBlockAt(y, x);
+      const startColumn = Math.max(x, left);
+      const length = Math.min(x + blockWidth, right) - startColumn;
+      for (let row = Math.max(y, top); row < Math.min(y + blockHeight, bottom); row++) {
+        const sampleIndex = offset + stride * ((row - y) * blockWidth + startColumn - x);
+        const index = (row - top) * (right - left) + startColumn - left;
+        copyRow(samples, sampleIndex, stride, values, index, index + length, band);
       }
     }
+    const [ys, xs] = [listStarts(top, bottom, blockHeight), listStarts(left, right, blockWidth)];
+    const copies = cross(ys, xs, copyBlock);
+    // Windows are read from the top down. A failure is reported if its block is needed.
+    const nextY = ys.at(-1) + blockHeight;
+    if (nextY < image.getHeight()) Promise.allSettled(cross([nextY], xs, readBlockAt));
+    await Promise.all(copies);
     return values;
   };
 }

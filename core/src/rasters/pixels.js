@@ -27,8 +27,8 @@ export function createPixelFrame([originLon, originLat], pixelSteps) {
   };
 }
 
-/** The corners of a pixel around its centre, as a counterclockwise flat ring. */
-export function listPixelCorners(pixelSteps) {
+/** Returns `getShape(row)` for a raster dataset: the pixel as one counterclockwise ring. */
+export function createPixelShaper({ pixelSteps, longitudes, latitudes }) {
   const half = Math.sign(computeDeterminant(pixelSteps)) / 2;
   const corners = [
     [-0.5, -half],
@@ -36,5 +36,8 @@ export function listPixelCorners(pixelSteps) {
     [0.5, half],
     [-0.5, half],
   ];
-  return corners.flatMap(createPixelFrame([0, 0], pixelSteps).toPosition);
+  const offsets = corners.flatMap(createPixelFrame([0, 0], pixelSteps).toPosition);
+  return (row) => [
+    offsets.map((offset, index) => offset + (index % 2 ? latitudes : longitudes)[row]),
+  ];
 }

@@ -1,7 +1,7 @@
 import { loadRows } from '../../datasets/index.js';
-import { createGroundVisitor } from '../../datasets/mapGround.js';
 import { loadShapes } from '../../datasets/metricSlices.js';
 import { measureCells } from '../../grid/index.js';
+import { createGroundVisitor } from './createGroundVisitor.js';
 import { findMajorityCategories } from './majorityCategories.js';
 
 /** In cells. Less is the rounding of an edge that a map shares with a cell. */

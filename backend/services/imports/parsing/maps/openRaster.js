@@ -1,11 +1,11 @@
 import { posix } from 'node:path';
 import { DomainError } from '@barazda/core';
-import { cross, range } from 'd3-array';
+import { cross, range, sort } from 'd3-array';
 import { openGeoTiff, readPixelTransform, readSystemDeclaration } from '../../../rasters/index.js';
 
 /** Descriptions that programs give to any band. */
 const PLACEHOLDER_PATTERN = /^(band|layer|lyr|gr[ae]y)[ _.]?\d*$/i;
-const SAMPLE = { patchesPerSide: 5, patchSize: 32 };
+const PATCH_SIZE = 32;
 
 async function openFile({ entry, findSibling }) {
   const readSibling = (...extensions) =>
@@ -54,22 +54,16 @@ export async function openRaster(unit) {
   };
 }
 
-/** The values other than 0 in patches spread over a band of `raster`. */
+/** Up to about 1,000 values other than 0 of a band, from patches nearest to the image's centre. */
 export async function sampleBand({ levels }, band) {
   const { width, height } = levels.at(-1);
-  const listStarts = (length) =>
-    range(SAMPLE.patchesPerSide).map((index) =>
-      Math.floor((index * length) / SAMPLE.patchesPerSide),
-    );
+  const offsets = range(-0.4, 0.5, 0.1);
   const values = [];
-  for (const [y, x] of cross(listStarts(height), listStarts(width))) {
-    const window = [
-      x,
-      y,
-      Math.min(width, x + SAMPLE.patchSize),
-      Math.min(height, y + SAMPLE.patchSize),
-    ];
+  for (const [xOffset, yOffset] of sort(cross(offsets, offsets), (pair) => Math.hypot(...pair))) {
+    const [x, y] = [(0.5 + xOffset) * width, (0.5 + yOffset) * height].map(Math.floor);
+    const window = [x, y, Math.min(width, x + PATCH_SIZE), Math.min(height, y + PATCH_SIZE)];
     values.push(...(await band.readValues(levels.length - 1, window)).filter(Boolean));
+    if (2 * values.length > PATCH_SIZE ** 2) break;
   }
   return values;
 }

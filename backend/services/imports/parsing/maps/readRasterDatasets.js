@@ -7,61 +7,13 @@ import {
   padBounds,
 } from '@barazda/core';
 import { sort, sum } from 'd3-array';
+import { MARGIN_M, readGroupMeans } from './readGroupMeans.js';
 
-/** A boundary can grow by this much before its edge cells have no data. */
-const MARGIN_M = 30;
 /** Finer pixels are averaged in square groups, to about this size and these counts. */
 const MIN_PIXEL_SIZE_M = 1;
 const PIXEL_COUNTS = { window: 160_000, file: 800_000 };
 /** With more columns than this, a file keeps fewer pixels. */
 const FULL_COLUMN_COUNT = 4;
-const PIXELS_PER_READ = 250_000;
-/** Float32 holds no more, and further digits would only lengthen the chunks. */
-const DIGIT_COUNT = 7;
-
-/** Adds each value of a strip `width` wide to its group of `factor` × `factor` in `sums`. */
-function addToGroups(values, { width, factor, isCategorical }, sums, counts) {
-  const groupsPerRow = Math.ceil(width / factor);
-  for (let row = 0; row * width < values.length; row++) {
-    const rowEnd = (row + 1) * width;
-    let group = Math.floor(row / factor) * groupsPerRow;
-    for (let index = row * width; index < rowEnd; group++) {
-      let total = sums[group];
-      let count = counts[group];
-      for (const end = Math.min(index + factor, rowEnd); index < end; index++) {
-        // Classes cannot be averaged, so a group takes its first.
-        if (Number.isNaN(values[index]) || (isCategorical && count > 0)) continue;
-        total += values[index];
-        count++;
-      }
-      sums[group] = total;
-      counts[group] = count;
-    }
-  }
-}
-
-async function readGroupMeans(
-  { readValues, isCategorical },
-  { levelIndex, window, factor, width, height },
-) {
-  const [left, top, right, bottom] = window;
-  const sums = new Float64Array(width * height);
-  const counts = new Int32Array(width * height);
-  const stripHeight = Math.ceil(PIXELS_PER_READ / (right - left) / factor);
-  const layout = { width: right - left, factor, isCategorical };
-  for (let row = 0; row < height; row += stripHeight) {
-    const stripTop = top + row * factor;
-    const strip = [left, stripTop, right, Math.min(bottom, stripTop + stripHeight * factor)];
-    const values = await readValues(levelIndex, strip);
-    addToGroups(values, layout, sums.subarray(row * width), counts.subarray(row * width));
-  }
-  return sums.map((total, index) => total / counts[index]);
-}
-
-function roundValue(value) {
-  const scale = 10 ** Math.max(0, DIGIT_COUNT - Math.ceil(Math.log10(Math.abs(value))));
-  return Number.isFinite(scale) ? Math.round(value * scale) / scale : value;
-}
 
 function convertToCategories(values) {
   const codes = sort(new Set(values.filter(Number.isFinite)));
@@ -113,7 +65,7 @@ export async function readRasterDatasets({ raster, columns, boundaries, ...prope
     (sum(windows.filter(Boolean), countPixels) * Math.max(1, columns.length / FULL_COLUMN_COUNT)) /
     PIXEL_COUNTS.file;
 
-  async function readWindow(window) {
+  async function readWindow(window, boundary) {
     const [x, y] = window;
     const pixelSizeM =
       computeDistanceM(georeference.toPosition([x, y]), georeference.toPosition([x + 1, y + 1])) /
@@ -129,7 +81,7 @@ export async function readRasterDatasets({ raster, columns, boundaries, ...prope
     const filledColumns = [];
     for (const { readValues, ...column } of columns) {
       const isCategorical = Boolean(column.categories);
-      const values = (await readGroupMeans({ readValues, isCategorical }, plan)).map(roundValue);
+      const values = await readGroupMeans({ ...plan, boundary, readValues, isCategorical });
       filledColumns.push({ ...column, values, ...(isCategorical && convertToCategories(values)) });
     }
     return createRasterDataset({
@@ -145,7 +97,7 @@ export async function readRasterDatasets({ raster, columns, boundaries, ...prope
   const datasets = windows.map(() => null);
   // From the top down, so that each strip of the image is decoded about once.
   for (const index of sort(windows.keys(), (key) => windows[key]?.[1])) {
-    if (windows[index]) datasets[index] = await readWindow(windows[index]);
+    if (windows[index]) datasets[index] = await readWindow(windows[index], boundaries[index]);
   }
   return datasets;
 }
