@@ -164,7 +164,7 @@ export async function readBatchFiles(
       tableName: PRESCRIPTION_TABLE_NAME,
     };
     file.error = await readData(file).catch(requireDomainError);
-    if (file.error?.reason !== 'noReadings') files.push(file);
+    if (file.error?.reason !== 'noTimeLogs') files.push(file);
   }
   return files;
 }

@@ -61,34 +61,20 @@ async function openTableFile(units, { requested, findSavedMapping, restrictTable
   };
 }
 
-/** Resolves to the first GeoTIFF of `units`, or else to their prescriptions, if they have any. */
-async function openMapFile(units, context) {
-  const findUnit = (name) => units.find(({ format }) => format === name);
-  if (findUnit('geotiff')) return openRasterFile({ ...context, unit: findUnit('geotiff') });
-  return findUnit('isoxml') && openPrescriptionFile({ ...context, unit: findUnit('isoxml') });
-}
-
 /** A map is read if the mapping names it, or if the upload has no table. */
 async function openFile(units, context) {
-  const getMapNames = ({ path }) => ({ geotiff: path, isoxml: PRESCRIPTION_TABLE_NAME });
   const { tableName } = context.requested;
-  const namedUnits = units.filter(
-    (unit) => tableName && getMapNames(unit)[unit.format] === tableName,
-  );
-  if (namedUnits.length > 0) {
-    const file = await openMapFile(namedUnits, context);
-    if (!file) throw new DomainError('noReadings', 'The ISOXML task data has no prescription.');
-    return file;
-  }
-  return openTableFile(units, context).catch(async (error) => {
-    const file =
-      error instanceof DomainError &&
-      (await openMapFile(
-        units.filter(({ format }) => format === 'geotiff' || error.reason === 'noTimeLogs'),
-        context,
-      ));
-    if (!file) throw error;
-    return file;
+  const rasterUnits = units.filter(({ format }) => format === 'geotiff');
+  const taskUnit = units.find(({ format }) => format === 'isoxml');
+  const namedUnit = rasterUnits.find(({ path }) => path === tableName);
+  if (namedUnit) return openRasterFile({ ...context, unit: namedUnit });
+  if (taskUnit && tableName === PRESCRIPTION_TABLE_NAME)
+    return openPrescriptionFile({ ...context, unit: taskUnit });
+  return openTableFile(units, context).catch((error) => {
+    if (error instanceof DomainError && rasterUnits.length > 0)
+      return openRasterFile({ ...context, unit: rasterUnits[0] });
+    if (error.reason === 'noTimeLogs') return openPrescriptionFile({ ...context, unit: taskUnit });
+    throw error;
   });
 }
 
