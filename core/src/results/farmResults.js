@@ -4,10 +4,23 @@ import { getHarvestSummary, isHarvestSummaryCurrent, isWeighing } from './harves
 import { addMargin } from './prices.js';
 import { listSeasonResults } from './seasonResults.js';
 
+const cachedResultsByField = new WeakMap();
+
 /** A summary keeps no edit times, so every queued edit applies. */
-function applyQueuedEntries({ logs, weighings }, queueItems = []) {
+function applyQueuedEntries({ logs, weighings }, queueItems) {
   const entries = weighings.map((weighing) => ({ ...weighing, category: 'harvest', updatedAt: 0 }));
   return { logs, weighings: mergeQueuedRecords(entries, queueItems).filter(isWeighing) };
+}
+
+/** Cached, so that a price or a change to one field does not recompute the others. */
+function listFieldResults(field, harvestYear, localization, queueItems) {
+  const listResults = (summary) => listSeasonResults({ field, localization }, summary, harvestYear);
+  if (queueItems) return listResults(applyQueuedEntries(getHarvestSummary(field), queueItems));
+  const key = `${harvestYear} ${localization.language}`;
+  if (cachedResultsByField.get(field)?.key !== key) {
+    cachedResultsByField.set(field, { key, results: listResults(getHarvestSummary(field)) });
+  }
+  return cachedResultsByField.get(field).results;
 }
 
 /** The totals of `results`. The margin covers those that have one, and is missing if none has. */
@@ -37,8 +50,8 @@ function sumResults(results) {
 export function computeFarmResults(fields, { harvestYear, prices, queueItems = [], localization }) {
   const itemsByFieldId = group(queueItems, ({ record }) => record.fieldId);
   const results = fields.flatMap((field) => {
-    const summary = applyQueuedEntries(getHarvestSummary(field), itemsByFieldId.get(field.id));
-    return listSeasonResults({ field, localization }, summary, harvestYear).map((result) => ({
+    const fieldItems = itemsByFieldId.get(field.id);
+    return listFieldResults(field, harvestYear, localization, fieldItems).map((result) => ({
       ...(field.role === 'owner' ? addMargin(result, prices) : result),
       isOutdated: !isHarvestSummaryCurrent(field),
     }));

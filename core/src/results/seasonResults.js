@@ -52,7 +52,12 @@ function createResult(field, operations, logs) {
  * harvest cards, made by the same functions; a logged one has the `selection` of its layer.
  */
 export function listSeasonResults({ field, localization }, { logs, weighings }, harvestYear) {
-  const periods = assignWeighings(logs, weighings, field).filter((period) =>
+  // No weighing outside these months can join a harvest of the year.
+  const [startMs, endMs] = [Date.UTC(harvestYear - 1, 9), Date.UTC(harvestYear + 1, 5)];
+  const yearWeighings = weighings.filter(
+    ({ occurredAt }) => occurredAt >= startMs && occurredAt < endMs,
+  );
+  const periods = assignWeighings(logs, yearWeighings, field).filter((period) =>
     canBelongToYear(period, harvestYear),
   );
   const operations = sort(periods, ({ lastDayKey }) => lastDayKey).flatMap((period) => {

@@ -36,6 +36,13 @@ function createSchedule(season) {
   };
 }
 
+const schedulesBySeason = new WeakMap();
+
+function getSchedule(season) {
+  if (!schedulesBySeason.has(season)) schedulesBySeason.set(season, createSchedule(season));
+  return schedulesBySeason.get(season);
+}
+
 const getMiddleMs = ([startMs, endMs]) => (startMs + endMs) / 2;
 
 /** The day key in the middle of the usual sowing time of `{ harvestYear, sequence, crop }`. */
@@ -90,7 +97,7 @@ function findGrowingSeason(schedules, { dayKey, cropName }) {
  * @returns {{ harvestYear: number, season: ?object }} `season` is null if it has not been entered
  */
 export function findSeason(field, activity) {
-  const schedules = listSeasons(field).map(createSchedule);
+  const schedules = listSeasons(field).map(getSchedule);
   const isJob = ['sowing', 'harvest'].includes(activity.operationType);
   return (isJob ? findJobSeason : findGrowingSeason)(schedules, activity);
 }
@@ -103,7 +110,7 @@ export function findCurrentSeason(field, timeMs) {
   const seasons = listSeasons(field);
   if (seasons.length === 0) return null;
   const dayKey = getDayKey(timeMs, field.timeZone);
-  const { season } = findGrowingSeason(seasons.map(createSchedule), { dayKey });
+  const { season } = findGrowingSeason(seasons.map(getSchedule), { dayKey });
   const year = Number(dayKey.slice(0, 4));
   return season ?? seasons.filter(({ harvestYear }) => harvestYear === year).pop() ?? null;
 }

@@ -73,6 +73,21 @@ export function computeSeasonChanges(base, content) {
   return { ...(base.deleted && NO_SEASON_DETAILS), ...values, deleted: false };
 }
 
+function createSeason({ editLog, ...record }) {
+  const listedCrop = matchCrop(record.crop);
+  return {
+    standardMoisturePct: listedCrop?.standardMoisturePct,
+    bushelWeightLb: listedCrop?.bushelWeightLb,
+    eppoCode: findEppoCode(record.crop),
+    cropKey: getCropKey(record.crop),
+    ...record,
+    ...parseSeasonId(record.id),
+  };
+}
+
+// Matching crop names is most of the cost of finding a season, which farm screens do for every field.
+const seasonsByRecord = new WeakMap();
+
 /**
  * The seasons of a field's document (with its `id`), oldest first: `{ id, harvestYear, sequence,
  * crop, cropKey, eppoCode?, variety?, sownOn?, standardMoisturePct?, bushelWeightLb? }`. The last
@@ -80,15 +95,8 @@ export function computeSeasonChanges(base, content) {
  */
 export function listSeasons(field) {
   const records = listSeasonRecords(field).filter(isSeasonActive);
-  return sort(records, ({ id }) => id).map(({ editLog, ...record }) => {
-    const listedCrop = matchCrop(record.crop);
-    return {
-      standardMoisturePct: listedCrop?.standardMoisturePct,
-      bushelWeightLb: listedCrop?.bushelWeightLb,
-      eppoCode: findEppoCode(record.crop),
-      cropKey: getCropKey(record.crop),
-      ...record,
-      ...parseSeasonId(record.id),
-    };
+  return sort(records, ({ id }) => id).map((record) => {
+    if (!seasonsByRecord.has(record)) seasonsByRecord.set(record, createSeason(record));
+    return seasonsByRecord.get(record);
   });
 }
