@@ -11,6 +11,8 @@ const COLORS = {
 };
 const PAGE_MARGIN = 36;
 const FONT_SIZE = 8.5;
+/** pdfmake drops the lines that end below `maxHeight`. This fits one line of any text, and not two. */
+const ONE_LINE_HEIGHT = 15;
 /** Of Roboto at `FONT_SIZE`, with a reserve for capitals. */
 const MEAN_CHARACTER_WIDTH = 4.3;
 
@@ -33,10 +35,10 @@ function createLine(text, width, options) {
   const maxLength = Math.floor(width / MEAN_CHARACTER_WIDTH);
   const line = text.replace(/\s+/g, ' ');
   const shortLine = line.length > maxLength ? `${line.slice(0, maxLength - 1)}…` : line;
-  return { text: shortLine, maxHeight: 1, ...options };
+  return { text: shortLine, maxHeight: ONE_LINE_HEIGHT, ...options };
 }
 
-const createHeading = (text) => ({ text, style: 'heading', maxHeight: 1 });
+const createHeading = (text) => ({ text, style: 'heading', maxHeight: ONE_LINE_HEIGHT });
 
 /** A row's last cell spans the remaining columns. */
 function createTable({ title, rows }, columns) {
@@ -68,7 +70,7 @@ function createTable({ title, rows }, columns) {
 function createPage({ subtitle, map, rotation, sections, jobs }, field, noDataLabel) {
   return [
     { text: field.name.replace(/\s+/g, ' '), fontSize: 16, bold: true, color: COLORS.title },
-    { text: subtitle, fontSize: 10, color: COLORS.label, maxHeight: 1 },
+    { text: subtitle, fontSize: 10, color: COLORS.label, maxHeight: ONE_LINE_HEIGHT },
     {
       columnGap: 18,
       columns: [

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { inflateSync } from 'node:zlib';
 import { MAX_FIELD_NAME_LENGTH, PALETTES, REPORT_LIMITS, reportSchema } from '@barazda/core';
 import { createRectangle } from '../../../test/support/passRows.js';
 import { createReportPdf } from './createReportPdf.js';
@@ -31,4 +32,10 @@ test('a field takes one page, with every table full of the longest texts', async
   });
   const pdf = atob(await createReportPdf(report, [field, field]));
   assert.equal(pdf.match(/\/Type \/Page\n/g).length, 2);
+
+  const streams = Array.from(pdf.matchAll(/\nstream\n(.*?)\nendstream/gs), ([, content]) =>
+    inflateSync(Buffer.from(content, 'latin1')),
+  );
+  const textBaselines = new Set(streams.join().match(/\S+(?= Tm\n)/g));
+  assert.ok(textBaselines.size > REPORT_LIMITS.jobRowCount + REPORT_LIMITS.sectionRowCount);
 });

@@ -6,7 +6,7 @@ export const REPORT_LIMITS = {
   textLength: 200,
   rotationRowCount: 5,
   sectionRowCount: 31,
-  jobRowCount: 24,
+  jobRowCount: 26,
 };
 
 /** In a map's `classes`, which has one character per cell: its class index, or this. */

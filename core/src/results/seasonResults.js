@@ -52,14 +52,13 @@ function createResult(field, operations, logs) {
  * harvest cards, made by the same functions; a logged one has the `selection` of its layer.
  */
 export function listSeasonResults({ field, localization }, { logs, weighings }, harvestYear) {
-  // No weighing outside these months can join a harvest of the year.
+  // No weighing outside these months can join a harvest of the year, and no older log can claim one.
   const [startMs, endMs] = [Date.UTC(harvestYear - 1, 9), Date.UTC(harvestYear + 1, 5)];
-  const yearWeighings = weighings.filter(
-    ({ occurredAt }) => occurredAt >= startMs && occurredAt < endMs,
-  );
-  const periods = assignWeighings(logs, yearWeighings, field).filter((period) =>
-    canBelongToYear(period, harvestYear),
-  );
+  const periods = assignWeighings(
+    logs.filter(({ lastDayKey }) => lastDayKey >= `${harvestYear - 1}-08-01`),
+    weighings.filter(({ occurredAt }) => occurredAt >= startMs && occurredAt < endMs),
+    field,
+  ).filter((period) => canBelongToYear(period, harvestYear));
   const operations = sort(periods, ({ lastDayKey }) => lastDayKey).flatMap((period) => {
     const { entries, measured } = period;
     if (!measured && entries.length === 0) return [];
