@@ -21,6 +21,7 @@ const HEADINGS_BY_TRUNCATED_NAME = new Map(
     Yld_Vol_We: { name: 'Yld Vol(Wet)' },
     Yld_Mass_D: { name: 'Yld Mass(Dry)' },
     Yld_Mass_W: { name: 'Yld Mass(Wet)' },
+    AppliedRat: { name: 'AppliedRate' },
     Moisture__: { name: 'Moisture', unit: '%' },
     Distance_f: { name: 'Distance', unit: 'ft' },
     Distance_m: { name: 'Distance', unit: 'm' },

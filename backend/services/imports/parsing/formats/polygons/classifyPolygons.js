@@ -8,7 +8,8 @@ const PRESCRIPTION_PATH_PATTERN =
 const MAP_PATH_PATTERN = /\b(zones?|zonak|soils?|ssurgo|talaj\w*|boden\w*|coverage)\d*\b/;
 const BOUNDARY_PATH_PATTERN = /boundar|hatar|grenz/;
 
-const MIN_SWATH_COUNT = 20;
+/** Fewer are trial plots. */
+const MIN_SWATH_COUNT = 50;
 /** A 36 m boom that is logged every 25 m. */
 const MAX_SWATH_AREA_HA = 0.1;
 /** A register's parcels adjoin too, but have more attributes than this. */

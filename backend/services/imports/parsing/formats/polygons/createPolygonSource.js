@@ -12,6 +12,9 @@ const LAYER_KINDS = ['rate', 'quantity', 'zone', 'soil', 'level', 'crop', 'produ
 /** More different texts, in nearly as many rows, are ids and not classes. */
 const MAX_UNIQUE_CLASS_COUNT = 50;
 
+const findConstant = (attributes, kind) =>
+  attributes.find((attribute) => attribute.kind === kind && attribute.distinctCells.length === 1);
+
 function sampleRows({ rowCount, sampledRowCount = rowCount, readSample }) {
   const step = Math.max(SAMPLE_BLOCK_ROW_COUNT, Math.ceil(sampledRowCount / SAMPLE_BLOCK_COUNT));
   return readSample(
@@ -28,17 +31,24 @@ function createSwathSource({ parts: [part], ...source }, attributes, areasHa) {
       (cells, line) => visitRow(addArea(cells, line - 1), line),
       columnIndexes?.filter((index) => index !== areaIndex),
     );
-  const isIgnored = ({ kind, quantityId }) =>
-    ['geometry', 'display'].includes(kind) || quantityId === 'area';
+  const unit = findConstant(attributes, 'unit')?.cells[0];
+  const rate =
+    attributes.find(({ quantityId }) => ['yield', 'appliedRate'].includes(quantityId)) ??
+    attributes.find(({ kind }) => kind === 'rate');
+  const headings = attributes.map((attribute) => {
+    const { heading, kind, quantityId } = attribute;
+    if (attribute === rate)
+      return {
+        ...heading,
+        quantityId: quantityId ?? 'appliedRate',
+        ...(unit && !rate.unit && { unit }),
+      };
+    const isIgnored = ['geometry', 'display', 'unit'].includes(kind) || quantityId === 'area';
+    return isIgnored ? { role: 'ignore', ...heading } : heading;
+  });
   return {
     ...source,
-    headings: [
-      ...attributes.map((attribute) => ({
-        ...(isIgnored(attribute) && { role: 'ignore' }),
-        ...attribute.heading,
-      })),
-      AREA_HEADING,
-    ],
+    headings: [...headings, AREA_HEADING],
     readSample: (ranges) =>
       source
         .readSample(ranges)
@@ -85,10 +95,10 @@ function createZoneSource({ parts: [part], ...source }, attributes, readShapes, 
   }
   const roles = selectLayerAttributes(attributes, isPrescription);
   if (roles.size === 0) return null;
-  const findConstant = (kind) =>
-    attributes.find((attribute) => attribute.kind === kind && attribute.distinctCells.length === 1);
-  const [unit, productName] = ['unit', 'product'].map((kind) => findConstant(kind)?.cells[0]);
-  const date = findConstant('time');
+  const [unit, productName] = ['unit', 'product'].map(
+    (kind) => findConstant(attributes, kind)?.cells[0],
+  );
+  const date = findConstant(attributes, 'time');
   if (date?.type === 'date' && date.cells.length === attributes[0].cells.length)
     roles.set(date, 'timestamp');
   const valueKinds = attributes.some(({ kind }) => kind === 'rate') ? ['rate'] : ['other', 'level'];

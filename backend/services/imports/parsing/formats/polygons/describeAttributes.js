@@ -17,7 +17,8 @@ const KIND_PATTERNS = {
   soil: /^(clay|sand|silt|agyag|homok|iszap|textur|soil|talaj|boden|ackerzahl|mu ?(sym|name)|drain|cec\b)/,
   level: /^(value|ertek|wert|dn|grid ?code)$/,
   name: /^(name|nev|megnevezes|nazev|bezeichnung|title|label)$/,
-  identifier: /key$|^(gid|guid|globalid|cat|id\b.*|fid\b.*|objectid.*|year|ev|season|spatialver)$/,
+  identifier:
+    /key$|^(gid|guid|globalid|cat|id\b.*|fid\b.*|objectid.*|year|ev|season|section|spatialver)$/,
 };
 const APPLIED_PATTERN = /appl(ie)?d|\b(apd|act(ual)?|ist)\b|kijuttatott|istmenge/;
 const RATE_QUANTITY_IDS = ['appliedRate', 'targetRate'];
