@@ -4,8 +4,9 @@ import { clipRing, computeSignedArea, convertToGridRings } from '../spatial/ring
 
 // Lengths in this file are in cells.
 
-/** Less is rounding error, as where a shape only shares an edge with a cell. */
 const MIN_AREA = 1e-10;
+/** Of a cell or a smaller shape. Less is rounding, where the shape only shares an edge with it. */
+const MIN_OVERLAP_SHARE = 5e-5;
 
 const clipRings = (rings, plane) =>
   rings.map((ring) => clipRing(ring, plane)).filter((ring) => ring.length > 2);
@@ -123,6 +124,7 @@ export function createOverlapVisitor(grid) {
       }
       return ring;
     });
+    const minArea = MIN_OVERLAP_SHARE * Math.min(1, Math.abs(sumAreas(rings)));
     const isOnGrid = left >= 0 && top >= 0 && right <= columnCount && bottom <= rowCount;
     visitBox(
       isOnGrid ? rings : gridPlanes.reduce(clipRings, rings),
@@ -132,7 +134,7 @@ export function createOverlapVisitor(grid) {
         Math.min(columnCount, right),
         Math.min(rowCount, bottom),
       ],
-      visit,
+      (cellIndex, area) => area > minArea && visit(cellIndex, area),
     );
   };
 }

@@ -5,8 +5,8 @@ import { clipRing } from '../spatial/rings.js';
 // A shape is the rings of all parts of a polygon. A ring is a flat, open list of longitudes and
 // latitudes: counter-clockwise around ground, and clockwise around a hole.
 
-/** Seven decimals resolve 1 cm. */
-const COORDINATE_SCALE = 1e7;
+/** A tenth of a millimetre, so that a zone that follows the cells' edges stays on them. */
+const COORDINATE_SCALE = 1e9;
 
 /** A ring's signed `area` and its centroid. */
 function measureRing(ring) {
