@@ -139,9 +139,10 @@ export function computeSlopes({ grid, linesByAxis, heightsM }) {
     }
     return risesM;
   });
-  return heightsM.map((heightM, cell) =>
-    Number.isNaN(heightM)
-      ? NaN
-      : (100 * Math.hypot(eastRisesM[cell], southRisesM[cell])) / grid.cellSizeM,
-  );
+  // A strip that is one cell wide has a slope along its length only.
+  return heightsM.map((heightM, cell) => {
+    const risesM = [eastRisesM[cell], southRisesM[cell]].filter(Number.isFinite);
+    const isKnown = !Number.isNaN(heightM) && risesM.length > 0;
+    return isKnown ? (100 * Math.hypot(...risesM)) / grid.cellSizeM : NaN;
+  });
 }

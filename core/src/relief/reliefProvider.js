@@ -1,7 +1,7 @@
 import { max, sum } from 'd3-array';
 import { getCellGround, measureCells } from '../grid/index.js';
 import { PALETTES, createFixedScale } from '../layers/colorScale.js';
-import { createUnitConverter } from '../units/index.js';
+import { createUnitConverter, isKnownUnit } from '../units/index.js';
 import { computeHollowDepths } from './computeHollowDepths.js';
 import { computeSlopes, createSurface } from './createSurface.js';
 import { findElevation } from './findElevation.js';
@@ -19,10 +19,13 @@ const RELIEF_METRICS = {
 };
 
 /** The cells' heights in metres from an elevation layer; a log's are levelled across its days. */
-export function getLayerHeights({ summary, values, unit }) {
-  return summary.levelledHeightsM
-    ? Float64Array.from(summary.levelledHeightsM, (heightM) => heightM ?? NaN)
-    : values.map(createUnitConverter(unit || 'm', 'm'));
+export function getLayerHeights(layer) {
+  const { levelledHeightsM } = layer.summary;
+  // A second elevation column of one file keeps that file's unit.
+  const [heights, unit] = levelledHeightsM
+    ? [Float64Array.from(levelledHeightsM, (height) => height ?? NaN), layer.metric.unit]
+    : [layer.values, layer.unit];
+  return isKnownUnit(unit) ? heights.map(createUnitConverter(unit, 'm')) : heights;
 }
 
 /** Slope and hollows, derived from the field's best elevation. */
