@@ -1,4 +1,5 @@
 import { least, sum } from 'd3-array';
+import { clampValue } from '../clampValue.js';
 import { getCellGround } from '../grid/index.js';
 import { createLayer, listLayerMetrics, listPeriodChoices } from '../layers/index.js';
 import { removeAccents } from '../removeAccents.js';
@@ -74,10 +75,13 @@ export function suggestApplication(field, plan, applications) {
  * the tolerance of the area that has both rates. `unloggedAreaHa` has a planned rate and no log.
  */
 export function compareApplication(grid, plannedLayer, appliedLayer) {
-  const { unit, values: plannedRates } = plannedLayer;
+  const { unit, values: plannedRates, treatedShares } = plannedLayer;
   const { operation } = appliedLayer;
   const appliedRates = appliedLayer.values.map(createUnitConverter(appliedLayer.unit, unit));
-  const deviationsPct = plannedRates.map((plannedRate, cellIndex) => {
+  const deviationsPct = plannedRates.map((meanRate, cellIndex) => {
+    // In a partly untreated cell, a log may or may not count the ground where the machine was off.
+    const zoneRate = meanRate / (treatedShares?.[cellIndex] || 1);
+    const plannedRate = clampValue(appliedRates[cellIndex], meanRate, zoneRate);
     const difference = appliedRates[cellIndex] - plannedRate;
     // Single precision keeps 110 against 100 within 10%.
     return difference && Math.min(MAX_DEVIATION_PCT, Math.fround((100 * difference) / plannedRate));

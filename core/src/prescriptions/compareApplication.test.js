@@ -56,6 +56,19 @@ test("the applied total is the machine's own where it has one", () => {
   assert.deepEqual([appliedAmount, isEstimate], [1.08, false]);
 });
 
+test("the zone's rate is right for the treated part of a partly untreated cell", () => {
+  const layer = {
+    ...createRateLayer('kg/ha', Array(6).fill(100)),
+    treatedShares: Array(6).fill(0.5),
+  };
+  const { deviationLayer } = compareApplication(
+    grid,
+    layer,
+    createRateLayer('kg/ha', [80, 100, 150, 200, 240, NaN]),
+  );
+  assert.deepEqual([...deviationLayer.values], [-20, 0, 0, 0, 20, NaN]);
+});
+
 test('the suggested log is of the same season, and of the same product if any is', () => {
   const createJob = (dayKey, productName) => ({
     productName,

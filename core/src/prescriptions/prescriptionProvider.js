@@ -33,6 +33,7 @@ export const prescriptionProvider = {
     return {
       label,
       zoneAreasHa,
+      treatedShares,
       values: treatedShares.map(
         (share, cellIndex) => share * rates[zoneMap.zoneIndexes[cellIndex]],
       ),
