@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { formatLayerTitle } from '../../utils/formatLayerTitle';
 import AppText from '../AppText';
 
 /** Characters of break labels that fit under the bar on a 360-point screen. */
@@ -64,7 +65,7 @@ export default function Legend({ layer }) {
     <View testID="legend" style={styles.legend}>
       <View style={styles.row}>
         <AppText variant="caption" color={COLORS.label} numberOfLines={2} style={styles.title}>
-          {layer.unit ? `${layer.label} (${formatUnit(layer.unit)})` : layer.label}
+          {formatLayerTitle(layer, formatUnit)}
         </AppText>
         <View style={styles.swatch} />
         <AppText variant="caption">{t('common.noData')}</AppText>

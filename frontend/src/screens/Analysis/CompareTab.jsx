@@ -13,9 +13,9 @@ import Card from '../../components/Card';
 import DetailRow from '../../components/DetailRow';
 import StatisticRow from '../../components/StatisticRow';
 import { useFormatters } from '../../hooks/useFormatters';
+import { formatLayerTitle } from '../../utils/formatLayerTitle';
 import CategoryCard from './CategoryCard';
 import Columns from './Columns';
-import { formatLayerTitle } from './formatLayerTitle';
 import LinkedGridsCard from './LinkedGridsCard';
 import ScatterChart from './ScatterChart';
 
@@ -25,7 +25,7 @@ const addSymbol = (layer, symbol) => ({ ...layer, symbol, label: `${symbol}: ${l
 
 function CorrelationCard({ layers, comparison, selectedCellIndex, onSelectCell }) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
+  const { formatNumber, formatUnit } = useFormatters();
   const { cellIndexes, correlation, outcome } = comparison;
   if (correlation === null) return <Banner message={t(`analysis.compare.outcomes.${outcome}`)} />;
   const sentence = t(`analysis.compare.outcomes.${outcome}`, {
@@ -44,8 +44,8 @@ function CorrelationCard({ layers, comparison, selectedCellIndex, onSelectCell }
       />
       <ScatterChart
         label={t('analysis.compare.scatter')}
-        xTitle={formatLayerTitle(layers[1])}
-        yTitle={formatLayerTitle(layers[0])}
+        xTitle={formatLayerTitle(layers[1], formatUnit)}
+        yTitle={formatLayerTitle(layers[0], formatUnit)}
         xValues={layers[1].values}
         yValues={layers[0].values}
         cellIndexes={cellIndexes}

@@ -6,7 +6,7 @@ import ChartFrame from '../../components/charts/ChartFrame';
 import { COLORS } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePreferences } from '../../hooks/usePreferences';
-import { formatLayerTitle } from './formatLayerTitle';
+import { formatLayerTitle } from '../../utils/formatLayerTitle';
 
 const BAR_GAP_PX = 3;
 /** Characters of tick labels that fit on a 360-point screen. */
@@ -15,7 +15,7 @@ const MAX_LABEL_CHARACTER_COUNT = 26;
 /** The area in each class of the layer's legend, in the colours of the map. */
 export default function HistogramChart({ layer, classAreasHa }) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
+  const { formatNumber, formatUnit } = useFormatters();
   const { unit: areaUnit, convert } = getDisplayConversion('ha', usePreferences().unitSystem);
   const { breaks, colors } = layer.scale;
   const areas = classAreasHa.map((areaHa) => convert(areaHa));
@@ -27,7 +27,7 @@ export default function HistogramChart({ layer, classAreasHa }) {
       xDomain={[0, colors.length]}
       xTicks={range(1, colors.length, tickStep)}
       formatXTick={(tick) => breakLabels[tick - 1]}
-      xTitle={formatLayerTitle(layer)}
+      xTitle={formatLayerTitle(layer, formatUnit)}
       yDomain={[0, max(areas)]}
       yTitle={areaUnit}
     >

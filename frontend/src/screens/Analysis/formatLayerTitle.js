@@ -1,3 +1,0 @@
-export function formatLayerTitle({ label, unit }) {
-  return unit ? `${label} (${unit})` : label;
-}
