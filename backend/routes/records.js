@@ -8,6 +8,7 @@ import { documentIdSchema } from '../middleware/documentIdSchema.js';
 import { fieldIdsSchema, loadReadableFields } from '../middleware/loadReadableFields.js';
 import { recordEditSchema } from '../middleware/recordEditSchema.js';
 import { requireFieldRole } from '../middleware/requireFieldRole.js';
+import { runAccountTransaction } from '../middleware/runAccountTransaction.js';
 import { refreshFieldDigest, trackDigestEvent } from '../services/records/refreshFieldDigest.js';
 import { findRecordFieldId, updateRecord } from '../services/records/updateRecord.js';
 import { trackHarvestEvent } from '../services/results/harvestSummaries.js';
@@ -47,8 +48,11 @@ export const updatePlannedJobs = onDocumentWritten(
 
 /** For what no trigger reports: a field that has no digest yet, or an event whose time has come. */
 export const refreshFieldDigests = createCallable(
-  { schema: fieldIdsSchema, requestQuota: 'layerComputations', timeoutSeconds: 300 },
+  { schema: fieldIdsSchema, timeoutSeconds: 300 },
   async ({ data, caller }) => {
+    await runAccountTransaction(caller, (transaction, chargeQuota) =>
+      chargeQuota({ layerComputations: data.fieldIds.length }),
+    );
     const fields = await loadReadableFields(caller, data.fieldIds);
     await pMap(fields, (field) => refreshFieldDigest(field.id), { concurrency: 10 });
   },

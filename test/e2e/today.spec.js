@@ -56,7 +56,7 @@ test('Today answers for 300 shared fields with one read each, and again offline'
     await expect(getRows('Next spray window').first()).toBeVisible();
     await expect(getRows('Recent rain').first()).toContainText(/mm.*24 hours.*mm.*7 days/);
     await expect(getRows('Planned jobs')).toContainText([
-      /Field 1, Field 2 and 1 more.*Yours/,
+      /Field 1, Field 2 and 1 more.*You/,
       /Overdue/,
     ]);
     await expect(getRows('Pre-harvest intervals')).toContainText([/Field 2.*Insecticide B/]);

@@ -4,7 +4,7 @@ import { createDigestQuery } from '../../services/today/farmQueries';
 import { storeDigestPlans } from '../../services/today/storeDigestPlans';
 import { useSession } from '../useSession';
 import { useDigestRefresh } from './useDigestRefresh';
-import { useFarmQuery, useFieldsById, useQueuedFarmRecords } from './useFarmQuery';
+import { useFarmQuery, useFieldsById, useFarmRecords } from './useFarmQuery';
 
 /** The `openPlans` and the latest `events` of `fields`, queued ones included. */
 export function useFarmDigest(fields) {
@@ -13,8 +13,8 @@ export function useFarmDigest(fields) {
   const { data: digests, ...state } = useFarmQuery(createDigestQuery, fields, session.user.uid);
   const storedEvents = useMemo(() => digests?.flatMap((digest) => digest.events), [digests]);
   const storedPlans = useMemo(() => digests?.flatMap((digest) => digest.plans), [digests]);
-  const events = useQueuedFarmRecords('events', storedEvents, fieldsById);
-  const plans = useQueuedFarmRecords('plans', storedPlans, fieldsById);
+  const events = useFarmRecords('events', storedEvents, fieldsById);
+  const plans = useFarmRecords('plans', storedPlans, fieldsById);
   const openPlans = useMemo(() => listOpenPlans(plans, events), [plans, events]);
 
   const digestFieldIds = new Set(digests?.map((digest) => digest.fieldId));

@@ -3,13 +3,13 @@ import { rollup } from 'd3-array';
 import { useMemo } from 'react';
 import { createMonthQuery } from '../../services/today/farmQueries';
 import { useFarmDigest } from './useFarmDigest';
-import { useFarmQuery, useQueuedFarmRecords } from './useFarmQuery';
+import { useFarmQuery, useFarmRecords } from './useFarmQuery';
 
 /** `useMonthEvents` for all `fields`, with one row per job. Open plans have the source 'plan'. */
 export function useFarmMonthEvents(fields, monthKey, source) {
   const { openPlans, fieldsById } = useFarmDigest(fields);
   const { data, ...state } = useFarmQuery(createMonthQuery, fields, monthKey);
-  const events = useQueuedFarmRecords('events', data, fieldsById);
+  const events = useFarmRecords('events', data, fieldsById);
   const eventsByDay = useMemo(() => {
     const records = [...events, ...openPlans.map((plan) => ({ ...plan, source: 'plan' }))];
     return rollup(

@@ -2,9 +2,11 @@ import { mergeQueuedRecords } from '@barazda/core';
 import { index } from 'd3-array';
 import { useEffect, useMemo, useState } from 'react';
 import { LOADING_STATE } from '../../services/firestore/createLiveSource';
+import { createRecordStore, isRecentWrite } from '../../services/records/createRecordStore';
 import { watchFarmQuery } from '../../services/today/watchFarmQuery';
 import { useRecordQueue } from '../sync/useRecordQueue';
-import { useSession } from '../useSession';
+import { useLiveValue } from '../useLiveValue';
+import { useSession, useSessionService } from '../useSession';
 
 export const useFieldsById = (fields) =>
   useMemo(() => index(fields, (field) => field.id), [fields]);
@@ -22,13 +24,21 @@ export function useFarmQuery(createFarmQuery, fields, argument) {
   return state;
 }
 
-/** The undeleted `records` (which must be memoised) of `fieldsById`, with the queue merged in. */
-export function useQueuedFarmRecords(collectionName, records, fieldsById) {
+/**
+ * The undeleted `records` (which must be memoised) of `fieldsById`, with the user's writes merged
+ * in: the queued ones, and those that a digest may not hold yet.
+ */
+export function useFarmRecords(collectionName, records, fieldsById) {
   const { items } = useRecordQueue();
+  const writes = useLiveValue(useSessionService(createRecordStore).recentWrites);
   return useMemo(() => {
-    const collectionItems = items.filter((item) => item.collectionName === collectionName);
-    return mergeQueuedRecords(records ?? [], collectionItems).filter(
-      (record) => !record.deleted && fieldsById.has(record.fieldId),
-    );
-  }, [collectionName, records, fieldsById, items]);
+    const isInCollection = (item) => item.collectionName === collectionName;
+    const recordsById = new Map(records?.map((record) => [record.id, record]));
+    for (const { record } of writes.filter(isInCollection).filter(isRecentWrite)) {
+      const isSuperseded = recordsById.get(record.id)?.updatedAt >= record.updatedAt;
+      if (!isSuperseded) recordsById.set(record.id, record);
+    }
+    const merged = mergeQueuedRecords([...recordsById.values()], items.filter(isInCollection));
+    return merged.filter((record) => !record.deleted && fieldsById.has(record.fieldId));
+  }, [collectionName, records, fieldsById, items, writes]);
 }

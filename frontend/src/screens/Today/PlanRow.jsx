@@ -6,24 +6,25 @@ import Badge from '../../components/Badge';
 import ListRow from '../../components/ListRow';
 import SyncBadge from '../../components/sync/SyncBadge';
 import { SPACING } from '../../constants/theme';
+import { useAssigneeName } from '../../hooks/jobs/useAssignees';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useSession } from '../../hooks/useSession';
 import { useWeatherFormatters } from '../../hooks/weather/useWeatherFormatters';
 import { getEventIcon, getEventSummary, getEventTitle } from '../Records/eventPresentation';
-import { useFormatters } from '../../hooks/useFormatters';
 
 export default function PlanRow({ plan, timeZone, nowMs, ...rowProps }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { formatRelativeTime } = useWeatherFormatters();
   const isMine = plan.assigneeId === useSession().user.uid;
-  const entry = { ...plan, source: 'user' };
-  const summary = getEventSummary(t, formatters, entry);
+  const getAssigneeName = useAssigneeName();
+  const summary = getEventSummary(t, formatters, plan);
 
   return (
     <ListRow
-      icon={getEventIcon(entry)}
+      icon={getEventIcon(plan)}
       tone="neutral"
-      title={getEventTitle(t, entry)}
+      title={getEventTitle(t, { ...plan, source: 'user' })}
       {...rowProps}
     >
       {summary ? <AppText numberOfLines={2}>{summary}</AppText> : null}
@@ -33,7 +34,13 @@ export default function PlanRow({ plan, timeZone, nowMs, ...rowProps }) {
             time: formatRelativeTime(plan.occurredAt, timeZone, getDayKey(nowMs, timeZone)),
           })}
         </AppText>
-        {isMine ? <Badge tone="info" label={t('today.plans.mine')} /> : null}
+        {plan.assigneeId ? (
+          <Badge
+            tone={isMine ? 'info' : 'neutral'}
+            icon="person"
+            label={getAssigneeName(plan.assigneeId)}
+          />
+        ) : null}
         {plan.occurredAt < nowMs ? <Badge tone="error" label={t('today.plans.overdue')} /> : null}
         <SyncBadge syncStatus={plan.syncStatus} />
       </View>

@@ -1,7 +1,7 @@
 import {
+  formatProductNames,
   listColleagueEvents,
   listPlannedJobs,
-  listProducts,
   listRunningIntervals,
 } from '@barazda/core';
 import { useNavigation } from '@react-navigation/native';
@@ -13,7 +13,6 @@ import LoadingState from '../../components/LoadingState';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSession } from '../../hooks/useSession';
 import EventRow from '../Records/EventRow';
-import { joinParts } from '../Records/eventPresentation';
 import PlanRow from './PlanRow';
 import RowsCard from './RowsCard';
 import { getFarmRowProps } from './farmRows';
@@ -46,7 +45,7 @@ export default function RecordCards({ digest, nowMs }) {
         onPress={onPress}
       >
         <AppText variant="caption" numberOfLines={2}>
-          {joinParts(listProducts(row.treatment).map(({ product }) => product))}
+          {formatProductNames(row.treatment)}
         </AppText>
       </ListRow>
     );
