@@ -22,6 +22,7 @@ export * from './removeAccents.js';
 export * from './results/index.js';
 export * from './routing/index.js';
 export * from './schemas/index.js';
+export * from './scouting/index.js';
 export * from './seasons/index.js';
 export * from './soil/index.js';
 export * from './spatial/index.js';

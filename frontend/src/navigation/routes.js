@@ -14,6 +14,7 @@ import operationsRoutes from '../screens/Operations/routes';
 import prescriptionsRoutes from '../screens/Prescriptions/routes';
 import recordsRoutes from '../screens/Records/routes';
 import resultsRoutes from '../screens/Results/routes';
+import scoutingRoutes from '../screens/Scouting/routes';
 import seasonsRoutes from '../screens/Seasons/routes';
 import soilRoutes from '../screens/Soil/routes';
 import syncRoutes from '../screens/Sync/routes';
@@ -39,6 +40,7 @@ export default [
   ...prescriptionsRoutes,
   ...recordsRoutes,
   ...resultsRoutes,
+  ...scoutingRoutes,
   ...seasonsRoutes,
   ...soilRoutes,
   ...syncRoutes,
