@@ -65,10 +65,13 @@ export function listFarmFrostNights(areas, nowMs) {
   );
 }
 
-/** `{ field, rain }` for every field, the wettest over `period` ('day' or 'week') first. */
-export function listFieldRain(areas, period) {
+/** `{ field, rain }` for each of `fields`, the wettest over `period` ('day' or 'week') first. */
+export function listFieldRain({ fields, areas }, period) {
+  const rainByField = new Map(
+    areas.flatMap((area) => area.fields.map((field) => [field, area.weather?.rain])),
+  );
   return sort(
-    areas.flatMap(({ fields, weather }) => fields.map((field) => ({ field, rain: weather?.rain }))),
+    fields.map((field) => ({ field, rain: rainByField.get(field) })),
     ({ rain }) => -(rain?.[period].precipMm ?? -1),
   );
 }

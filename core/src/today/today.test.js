@@ -124,7 +124,9 @@ describe('farm weather', () => {
       createArea('wet', () => ({ precipMm: 0.5 })),
     ];
     assert.deepEqual(
-      listFieldRain(areas, 'week').map(({ rain }) => rain),
+      listFieldRain({ fields: areas.flatMap((area) => area.fields), areas }, 'week').map(
+        ({ rain }) => rain,
+      ),
       [
         { day: { precipMm: 12, isComplete: true }, week: { precipMm: 84, isComplete: true } },
         { day: { precipMm: 2.4, isComplete: true }, week: { precipMm: 16.7, isComplete: false } },

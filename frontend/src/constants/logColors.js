@@ -6,5 +6,5 @@ export const SOURCE_COLORS = {
   sensor: { color: '#A21CAF', backgroundColor: '#FAE8FF' },
   machine: { color: '#D97706', backgroundColor: TONES.warning.backgroundColor },
   weather: { color: '#0284C7', backgroundColor: '#E0F2FE' },
-  plan: TONES.neutral,
+  plan: TONES.info,
 };

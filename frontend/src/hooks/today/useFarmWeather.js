@@ -32,10 +32,8 @@ export function useFarmWeather(fields) {
     queryFn: () => loadFarmWeather(session),
     staleTime: Infinity,
   });
-  const fieldGroups = useMemo(
-    () => groups(sortFields(fields, { locale }), getWeatherAreaKey),
-    [fields, locale],
-  );
+  const fieldsByName = useMemo(() => sortFields(fields, { locale }), [fields, locale]);
+  const fieldGroups = useMemo(() => groups(fieldsByName, getWeatherAreaKey), [fieldsByName]);
   const areas = useMemo(
     () => fieldGroups.map(([key, group]) => ({ fields: group, weather: stored.data?.areas[key] })),
     [fieldGroups, stored.data],
@@ -65,6 +63,7 @@ export function useFarmWeather(fields) {
   }
 
   return {
+    fields: fieldsByName,
     areas,
     nowMs,
     attribution: stored.data,

@@ -62,7 +62,7 @@ export default function FarmOverview({ fields, onNavigate }) {
       <FarmSummaryCard
         fields={search.matches}
         actions={actions.filter(Boolean)}
-        onUpload={() => onNavigate('FarmUploads')}
+        onUpload={fields.some((field) => field.canEdit) ? () => onNavigate('FarmUploads') : null}
       />
       <UnfinishedBatchesCard />
       <WalkDraftsCard onNavigate={onNavigate} />

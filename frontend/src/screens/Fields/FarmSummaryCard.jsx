@@ -23,13 +23,15 @@ export default function FarmSummaryCard({ fields, actions, onUpload }) {
             {t('fields.totalCount', { count: fields.length })}
           </AppText>
         </View>
-        <Button
-          isCompact
-          variant="lime"
-          icon="cloud-upload-outline"
-          label={t('batches.action')}
-          onPress={onUpload}
-        />
+        {onUpload ? (
+          <Button
+            isCompact
+            variant="lime"
+            icon="cloud-upload-outline"
+            label={t('batches.action')}
+            onPress={onUpload}
+          />
+        ) : null}
       </View>
       <View style={styles.actions}>
         {actions.map(({ icon, label, onPress }) => (

@@ -10,7 +10,6 @@ import Icon from '../../components/Icon';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 import { useFieldOwner } from '../../hooks/members/useFieldOwner';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useSession } from '../../hooks/useSession';
 
 function SharedByText({ field }) {
   const { t } = useTranslation();
@@ -35,7 +34,7 @@ function describeCrops(t, field, harvestYear) {
 function FieldCard({ field, harvestYear, cropColor, position, isChecked, onPress, style }) {
   const { t } = useTranslation();
   const { formatArea, formatDate, formatDistance } = useFormatters();
-  const isOwner = field.ownerId === useSession().user.uid;
+  const isOwner = field.role === 'owner';
   const isCheckbox = isChecked !== undefined;
   const details = [formatArea(field.areaHa), describeCrops(t, field, harvestYear)].filter(Boolean);
   if (position) {
@@ -83,10 +82,7 @@ function FieldCard({ field, harvestYear, cropColor, position, isChecked, onPress
           <AppText variant="title" numberOfLines={2} style={styles.name}>
             {field.name}
           </AppText>
-          <Badge
-            label={isOwner ? t('members.roles.owner') : t('members.roles.member')}
-            tone={isOwner ? 'success' : 'info'}
-          />
+          <Badge label={t(`members.roles.${field.role}`)} tone={isOwner ? 'success' : 'info'} />
         </View>
         <AppText variant="label">{details.join(' · ')}</AppText>
         <AppText variant="caption">

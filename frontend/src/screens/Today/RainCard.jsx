@@ -14,13 +14,13 @@ function selectRows(rows) {
   return [rows[0], rows[Math.floor(rows.length / 2)], rows.at(-1)];
 }
 
-export default function RainCard({ farmWeather: { areas, attribution } }) {
+export default function RainCard({ farmWeather }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const title = t('today.rain.title');
   return (
     <Card role="group" aria-label={title} title={title}>
-      {selectRows(listFieldRain(areas, 'week')).map((row) => (
+      {selectRows(listFieldRain(farmWeather, 'week')).map((row) => (
         <RainRow key={row.field.id} {...row} />
       ))}
       <Button
@@ -30,7 +30,7 @@ export default function RainCard({ farmWeather: { areas, attribution } }) {
         label={t('today.rain.showAll')}
         onPress={() => navigation.navigate('Rain', {})}
       />
-      <WeatherAttribution weather={attribution} />
+      <WeatherAttribution weather={farmWeather.attribution} />
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import { listFieldRain } from '@barazda/core';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
@@ -27,8 +27,8 @@ function RainScreen({ fields }) {
   const { t } = useTranslation();
   const [period, setPeriod] = useState('week');
   const farmWeather = useFarmWeather(fields);
-  const { areas, fetchedAt, attribution } = farmWeather;
-  const rows = useMemo(() => listFieldRain(areas, period), [areas, period]);
+  const { fetchedAt, attribution } = farmWeather;
+  const rows = listFieldRain(farmWeather, period);
   const paddingBottom = SPACING.page + useBottomInset();
 
   const header = (

@@ -51,11 +51,17 @@ export function watchFarmQuery(session, { name, storageName, parts, parse }, onS
     timer ??= setTimeout(publishState, PUBLISH_INTERVAL_MS);
   }
 
+  function startListeners() {
+    unsubscribeFunctions = sources.map((source) => source.subscribe(schedulePublication));
+    publishState();
+  }
+
   Promise.resolve(cacheKey && cache.read(cacheKey)).then((storedCopy) => {
     if (isStopped) return;
     if (storedCopy?.name === name) copy = storedCopy;
     publishState();
-    unsubscribeFunctions = sources.map((source) => source.subscribe(schedulePublication));
+    // Starting dozens of listeners would delay drawing the stored copy.
+    timer = setTimeout(startListeners, copy ? PUBLISH_INTERVAL_MS : 0);
   });
 
   return () => {
