@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
 import { it } from 'node:test';
 
 import { readSheetRecords } from '../../../test/support/readSheetRecords.js';
 import { createSprayDiary } from '../exports/index.js';
+import { mergeQueuedRecords } from '../records/index.js';
 import { encodeProducts, listDiaryFixes, listDiaryRows } from './index.js';
 
 const LOCALIZATION = { translate: (key) => key.split('.').at(-1), unitSystem: 'metric' };
@@ -110,4 +112,29 @@ it('asks for each missing value once, where it is entered', () => {
     ['entry', 'second', ['crop', 'eppoCode']],
     ['field', 'bare', ['blockId', 'parcelId']],
   ]);
+});
+
+it('exports a treatment as released versions stored it, and with their queued edit', async () => {
+  async function readFixture(name) {
+    const json = await readFile(new URL(`../../../test/fixtures/stored/${name}`, import.meta.url));
+    return JSON.parse(json, (key, value) =>
+      value?.$timestamp ? Date.parse(value.$timestamp) : value,
+    );
+  }
+  const { firestore } = await readFixture('version1.json');
+  const items = Object.values((await readFixture('queueVersion2.json')).storage);
+  const { id } = items[0];
+  const stored = { ...firestore[`events/${id}`], id, position: [20, 47] };
+
+  for (const [queueItems, dose, total] of [
+    [[], 0.8, 0.6],
+    [items, 1.2, 0.9],
+  ]) {
+    const events = mergeQueuedRecords([stored], queueItems);
+    const rows = await readSheetRecords(createSprayDiary([{ field, events }], LOCALIZATION));
+    assert.deepEqual(
+      pickColumns(rows, ['time', 'product', 'dose', 'doseUnit', 'treatedAreaHa', 'totalAmount']),
+      [['2026-05-12T09:00:00', 'Test fungicide', dose, 'l/ha', 0.75, total]],
+    );
+  }
 });

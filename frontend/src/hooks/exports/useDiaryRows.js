@@ -7,6 +7,8 @@ import { loadFieldRecords } from '../../services/exports/loadFieldRecords';
 import { useSession } from '../useSession';
 
 async function loadDiaryRows(session, { fields, firstDayKey, lastDayKey }, signal) {
+  // After a reload the screen is shown before the session has been restored.
+  await session.services.auth.authStateReady();
   const task = createExportTask(session, signal);
   const job = { session, task, reader: createExportReader(session, task) };
   const loadRecords = (field) =>
