@@ -179,3 +179,10 @@ export const DEMO_FIELDS = [
     boundary: createFarmPolygon('850,-35 1240,-35 1150,-170 990,-270 850,-300'),
   },
 ];
+
+/** Tomorrow's job for the member, on every shared field. */
+export const DEMO_PLAN = {
+  daysAgo: -1,
+  category: 'treatment',
+  treatment: { ...HERBICIDE, jobType: 'spraying', waterLPerHa: 200, preHarvestDays: 35 },
+};

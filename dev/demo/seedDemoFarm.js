@@ -13,7 +13,7 @@ import {
 import { doc, setDoc } from 'firebase/firestore';
 import { closeClients, createUserClient } from '../stack/userClients.js';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from './accounts.js';
-import { DEMO_FIELDS } from './demoFields.js';
+import { DEMO_FIELDS, DEMO_PLAN } from './demoFields.js';
 import { getDemoTimeMs } from './demoTime.js';
 import { convertToPosition } from './landscape.js';
 import { seedRotation } from './seedRotation.js';
@@ -21,7 +21,12 @@ import { seedRotation } from './seedRotation.js';
 async function saveRecord(user, collectionName, fieldId, content) {
   const nowMs = Date.now();
   const identity = createRecordIdentity(collectionName, { id: randomUUID(), fieldId, user, nowMs });
-  const record = createRecordVersion(collectionName, identity, content, nowMs);
+  const record = createRecordVersion(
+    collectionName,
+    { ...identity, jobId: content.jobId },
+    content,
+    nowMs,
+  );
   await setDoc(doc(user.firestore, collectionName, record.id), createRecordDocument(record));
   return record;
 }
@@ -75,6 +80,7 @@ export async function seedField(
     const content = createEntryContent(field, markersByName.get(markerName), entry);
     await saveRecord(users[author], 'events', fieldId, content);
   }
+  return fieldId;
 }
 
 /** Creates the demo accounts and their farm through the real functions and security rules. */
@@ -87,6 +93,14 @@ export async function seedDemoFarm() {
       isEmailVerified: true,
     });
   }
-  for (const field of DEMO_FIELDS) await seedField(users, field);
+  const plan = { jobId: randomUUID(), assigneeId: users.member.uid };
+  for (const field of DEMO_FIELDS) {
+    const fieldId = await seedField(users, field);
+    if (!field.isShared) continue;
+    await saveRecord(users.owner, 'plans', fieldId, {
+      ...createEntryContent(field, null, DEMO_PLAN),
+      ...plan,
+    });
+  }
   await closeClients();
 }
