@@ -100,16 +100,16 @@ it("sums a season's nutrients over the whole field, its autumn included", async 
 
 it('asks for each missing value once, where it is entered', () => {
   const products = ['A', 'B'].map((product) => ({ product, dose: 1, doseUnit: 'l/ha' }));
-  const createJobEntry = (id) =>
-    createEntry('2026-05-04T05:40Z', products, {}, { id, jobId: 'job' });
+  const createJobEntry = (id, treatment) =>
+    createEntry('2026-05-04T05:40Z', products, treatment, { id, jobId: 'job' });
   const bareField = { id: 'bare', timeZone: field.timeZone };
   const rows = listDiaryRows([
-    { field, events: [createJobEntry('first')] },
+    { field, events: [createJobEntry('first', { growthStage: '32' })] },
     { field: bareField, events: [createJobEntry('second')] },
   ]);
   assert.deepEqual(pickColumns(listDiaryFixes(rows), ['scope', 'id', 'missingKeys']), [
-    ['job', 'job', ['authorisationNumber', 'growthStage']],
-    ['entry', 'second', ['crop', 'eppoCode']],
+    ['job', 'job', ['authorisationNumber']],
+    ['entry', 'second', ['crop', 'eppoCode', 'growthStage']],
     ['field', 'bare', ['blockId', 'parcelId']],
   ]);
 });

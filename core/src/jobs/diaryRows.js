@@ -1,4 +1,4 @@
-import { groups, index, sort, sum, union } from 'd3-array';
+import { groups, index, intersection, rollup, sort, sum, union } from 'd3-array';
 import { findSeason } from '../seasons/index.js';
 import { HOUR_MS, getDayKey } from '../time/index.js';
 import { NUTRIENT_KEYS, getJobType } from './jobTypes.js';
@@ -14,7 +14,7 @@ const REQUIRED_KEYS = {
   spraying: ['product', 'authorisationNumber', 'dose', 'areaHa', 'crop', 'eppoCode', 'growthStage'],
   fertilising: ['product', 'dose', 'areaHa', 'nutrients'],
 };
-/** Where each value is entered, unless a job's fields share it. */
+/** Where each value is entered. Any other is entered in the job, if all of its entries lack it. */
 const KEY_SCOPES = {
   blockId: 'field',
   parcelId: 'field',
@@ -93,9 +93,15 @@ export function listDiaryRows(fieldRecords) {
  * that lacks values, with its first row.
  */
 export function listDiaryFixes(rows) {
+  const listEntryKeys = ([, entryRows]) => entryRows.flatMap(({ missingKeys }) => missingKeys);
+  const commonKeysByJob = rollup(
+    rows.filter(({ jobId }) => jobId),
+    (jobRows) => intersection(...groups(jobRows, ({ id }) => id).map(listEntryKeys)),
+    ({ jobId }) => jobId,
+  );
   const gaps = rows.flatMap((row) =>
     row.missingKeys.map((key) => {
-      const scope = KEY_SCOPES[key] ?? (row.jobId ? 'job' : 'entry');
+      const scope = KEY_SCOPES[key] ?? (commonKeysByJob.get(row.jobId)?.has(key) ? 'job' : 'entry');
       return { id: { field: row.field.id, job: row.jobId, entry: row.id }[scope], scope, row, key };
     }),
   );

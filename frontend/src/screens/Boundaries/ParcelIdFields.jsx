@@ -28,7 +28,7 @@ export default function ParcelIdFields({ isWide }) {
   return (
     <>
       <IconButton
-        icon="id-card-outline"
+        icon="pricetag-outline"
         variant="tinted"
         label={t('jobs.parcel.title')}
         onPress={() => setIsOpen(true)}

@@ -27,7 +27,7 @@ function FixRow({ fix: { scope, row, missingKeys } }) {
     route,
   } = {
     field: {
-      icon: 'id-card-outline',
+      icon: 'pricetag-outline',
       title: field.name,
       route: ['FieldEditor', { fieldId: field.id, focus: 'parcelIds' }],
     },
