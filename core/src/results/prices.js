@@ -1,5 +1,5 @@
 import { greatest } from 'd3-array';
-import { number, object, string } from 'yup';
+import { array, number, object, string } from 'yup';
 import { isHarvestYear } from '../seasons/seasonRecords.js';
 import { getDisplayConversion } from '../units/index.js';
 
@@ -41,6 +41,8 @@ export const priceRecordSchema = object({
   currency: string().oneOf(Object.keys(CURRENCY_SYMBOLS), 'recordInvalid'),
 });
 
+export const priceFormSchema = object({ amounts: array(priceRecordSchema) });
+
 export const getPriceId = ({ harvestYear, fieldId = '', cropKey }) =>
   cropKey === undefined ? String(harvestYear) : `${harvestYear}:${fieldId}:${cropKey}`;
 
@@ -78,7 +80,7 @@ export function getMoneyUnits(prices, harvestYear, localization) {
  * The `{ pricePerTonne, costPerHa }` of a crop on a field, each the field's own or else the farm's.
  * Null unless both are known, since revenue alone would pass for a margin.
  */
-export function findPrice(prices, { harvestYear, fieldId, cropKey }) {
+function findPrice(prices, { harvestYear, fieldId, cropKey }) {
   const override = prices.get(getPriceId({ harvestYear, fieldId, cropKey }));
   const cropPrice = prices.get(getPriceId({ harvestYear, cropKey }));
   const pricePerTonne = override?.pricePerTonne ?? cropPrice?.pricePerTonne;

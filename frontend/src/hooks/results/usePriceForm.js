@@ -5,12 +5,11 @@ import {
   getPriceId,
   getPriceRecord,
   matchCrop,
-  priceRecordSchema,
+  priceFormSchema,
 } from '@barazda/core';
 import { useNavigation } from '@react-navigation/native';
 import { useFormik } from 'formik';
 import { useState } from 'react';
-import { array, object } from 'yup';
 import { savePrice } from '../../services/results/priceLists';
 import { useOutcomeReport } from '../records/useRecordActions';
 import { useDiscardGuard } from '../useDiscardGuard';
@@ -18,8 +17,6 @@ import { usePreferences } from '../usePreferences';
 import { useSession } from '../useSession';
 
 export const AMOUNT_KEYS = ['pricePerTonne', 'costPerHa'];
-
-const formSchema = object({ amounts: array(priceRecordSchema) });
 
 const mapAmounts = (getValue) => Object.fromEntries(AMOUNT_KEYS.map((key) => [key, getValue(key)]));
 
@@ -83,7 +80,7 @@ export function usePriceForm({ prices, harvestYear, subjects, timeZone }) {
 
   const form = useFormik({
     initialValues: { currency, amounts: rows.map(({ initialAmounts }) => initialAmounts) },
-    validationSchema: formSchema,
+    validationSchema: priceFormSchema,
     async onSubmit(values, { setStatus }) {
       try {
         await saveValues(values);

@@ -54,6 +54,11 @@ function ResultLinks({ result, moneyUnits, onNavigate }) {
         />
       )}
       <ListRow
+        icon="document-text-outline"
+        title={t('results.report.title')}
+        onPress={() => openScreen('Report', { year: String(result.harvestYear) })}
+      />
+      <ListRow
         icon="map-outline"
         title={t('results.openField')}
         onPress={() => openScreen('FieldView', operations.at(-1).selection)}

@@ -1,6 +1,6 @@
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import ScreenList from '../../components/ScreenList';
@@ -10,13 +10,20 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { formatResult } from '../../utils/formatResult';
 import { createOrder, getMarginColor, listResultColumns, reverseOrder } from './resultColumns';
 
-function HeaderCell({ column: { key, flex, isText }, order, onOrderChange }) {
+/** A narrower window leaves the total margin to a row's sheet. */
+const MIN_FULL_TABLE_WIDTH = 1100;
+
+function HeaderCell({ column: { key, flex, minWidth, isText }, order, onOrderChange }) {
   const { t } = useTranslation();
   const isSorted = order.key === key;
   const direction = order.isDescending ? 'descending' : 'ascending';
   const label = t(`results.columns.${key}`);
   return (
-    <View role="columnheader" aria-sort={isSorted ? direction : undefined} style={{ flex }}>
+    <View
+      role="columnheader"
+      aria-sort={isSorted ? direction : undefined}
+      style={{ flex, minWidth }}
+    >
       <Touchable
         aria-label={label}
         onPress={() => onOrderChange(isSorted ? reverseOrder(order) : createOrder(key))}
@@ -50,8 +57,8 @@ const TableRow = memo(function TableRow({ row, columns, moneyUnits, onSelect }) 
       style={[styles.row, isTotal && styles.totalRow]}
       {...(!isTotal && { onPress: () => onSelect(row.id) })}
     >
-      {columns.map(({ key, flex, isText, isMoney }) => (
-        <View key={key} role="cell" style={{ flex }}>
+      {columns.map(({ key, flex, minWidth, isText, isMoney }) => (
+        <View key={key} role="cell" style={{ flex, minWidth }}>
           <AppText
             variant={isTotal ? 'strong' : 'body'}
             color={isMoney ? getMarginColor(row) : undefined}
@@ -74,7 +81,11 @@ const TableRow = memo(function TableRow({ row, columns, moneyUnits, onSelect }) 
 export default function ResultTable({ table, order, onOrderChange, onSelect, children }) {
   const { t } = useTranslation();
   const { results, cropTotals, moneyUnits, hasOwnFields } = table;
-  const columns = useMemo(() => listResultColumns({ hasOwnFields }), [hasOwnFields]);
+  const isFull = useWindowDimensions().width >= MIN_FULL_TABLE_WIDTH;
+  const columns = useMemo(
+    () => listResultColumns({ hasOwnFields }).filter(({ key }) => isFull || key !== 'margin'),
+    [hasOwnFields, isFull],
+  );
   const rows = useMemo(() => [...cropTotals, ...results], [cropTotals, results]);
   return (
     <View style={styles.page}>
@@ -117,6 +128,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: SPACING.small,
+    paddingVertical: SPACING.tiny,
     borderBottomWidth: 1,
     borderBottomColor: COLORS.inputBorder,
   },

@@ -2,14 +2,14 @@ import { COLORS } from '../../constants/theme';
 
 const COLUMNS = [
   { key: 'fieldName', flex: 5, isText: true },
-  { key: 'cropName', flex: 5, isText: true },
+  { key: 'cropName', flex: 5.5, isText: true },
   { key: 'variety', flex: 3.5, isText: true },
-  { key: 'areaHa', flex: 3 },
-  { key: 'massTonnes', flex: 3.2 },
-  { key: 'yieldTonnesPerHa', flex: 3.2 },
-  { key: 'relativeYieldPct', flex: 3 },
-  { key: 'marginPerHa', flex: 4.2, isMoney: true },
-  { key: 'margin', flex: 4.4, isMoney: true },
+  { key: 'areaHa', flex: 3, minWidth: 84 },
+  { key: 'massTonnes', flex: 3, minWidth: 88 },
+  { key: 'yieldTonnesPerHa', flex: 3, minWidth: 92 },
+  { key: 'relativeYieldPct', flex: 3, minWidth: 84 },
+  { key: 'marginPerHa', flex: 4, minWidth: 120, isMoney: true },
+  { key: 'margin', flex: 4, minWidth: 128, isMoney: true },
 ];
 
 export const listResultColumns = ({ hasOwnFields }) =>
