@@ -17,6 +17,8 @@ function ColorBar({ layer }) {
       ? breaks.map((value) => formatNumber(value, 8))
       : [formatNumber(layer.values.find(Number.isFinite))];
   const labelStep = Math.ceil(labels.join('').length / MAX_LABEL_CHARACTER_COUNT);
+  // Zero keeps its label, since a diverging scale turns there.
+  const anchorIndex = Math.max(0, breaks.indexOf(0));
   return (
     <>
       <View style={styles.bar}>
@@ -26,7 +28,7 @@ function ColorBar({ layer }) {
       </View>
       <View style={styles.labels}>
         {labels.map((label, index) =>
-          index % labelStep === 0 ? (
+          (index - anchorIndex) % labelStep === 0 ? (
             <AppText
               key={index}
               variant="caption"

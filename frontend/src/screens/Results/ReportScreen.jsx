@@ -52,6 +52,7 @@ function ReportForm({ fields, fieldId }) {
       <FieldPicker
         label={t('results.report.fields')}
         fields={fields}
+        year={harvestYear}
         selectedIds={selectedIds}
         onChange={setSelectedIds}
       />
