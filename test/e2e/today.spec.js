@@ -82,6 +82,7 @@ test('Today answers for 300 shared fields with one read each, and again offline'
   await expect(page.getByTestId('legend')).toContainText('Rain in the last 7 days (mm)');
 
   await restartOffline(page);
+  await expect(page.getByText('Offline — showing saved data')).toBeVisible();
   await page.getByRole('tab', { name: 'Today' }).click();
   await expectAnswers();
   await getRows('Pre-harvest intervals').click();

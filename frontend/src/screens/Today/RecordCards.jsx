@@ -26,10 +26,13 @@ export default function RecordCards({ digest, nowMs }) {
   const { openPlans, events, fieldsById } = digest;
   const getRowProps = (row, isPlan) => ({
     ...getFarmRowProps(t, row, fieldsById),
-    onPress: () =>
-      isPlan || row.fieldIds.length > 1
-        ? navigation.navigate('Job', { jobId: row.jobId })
-        : navigation.navigate('FieldView', { fieldId: row.fieldId }),
+    onPress() {
+      const { id: eventId, fieldId, jobId, category } = row;
+      if (isPlan || row.fieldIds.length > 1) navigation.navigate('Job', { jobId });
+      // Its photo, or the scouting round that it sums up, is not on the field's map.
+      else if (category === 'observation') navigation.navigate('EventDetail', { fieldId, eventId });
+      else navigation.navigate('FieldView', { fieldId });
+    },
   });
 
   function renderInterval(row) {
