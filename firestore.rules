@@ -198,6 +198,18 @@ service cloud.firestore {
       allow create, update: if isValidZoneMap(request.resource.data);
     }
 
+    match /scoutingRounds/{roundId} {
+      function isValidRound(round) {
+        return isOwnRecord(roundId, round, ['name', 'itinerary'])
+          && isString(round.name, 1, 120)
+          && isString(round.itinerary, 1, 10000);
+      }
+
+      allow read: if isFieldReader(resource.data.fieldId);
+      allow get: if isUnusedRecordId(roundId);
+      allow create, update: if isValidRound(request.resource.data);
+    }
+
     // The owner lists all of theirs without a look-up per field.
     match /fieldDigests/{fieldId} {
       allow read: if isUser(resource.data.ownerId);

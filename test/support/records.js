@@ -3,9 +3,11 @@ import {
   CLEANING_RULES,
   MAX_CLOCK_SKEW_MS,
   MAX_ENTRY_TEXT_LENGTH,
+  MAX_ITINERARY_LENGTH,
   MAX_MARKER_GEOMETRY_LENGTH,
   MAX_MARKER_NAME_LENGTH,
   MAX_MARKER_NOTE_LENGTH,
+  MAX_ROUND_NAME_LENGTH,
   TREATMENT_LIMITS,
   MAX_ZONE_CELLS_LENGTH,
   MAX_ZONE_DEFINITION_LENGTH,
@@ -61,6 +63,7 @@ export const RECORD_BUILDERS = {
     zoneCells: '{}',
   }),
   plans: buildPlan,
+  scoutingRounds: createBuilder('scoutingRounds', { name: 'Yield', itinerary: '{}' }),
   zoneMaps: createBuilder('zoneMaps', { name: 'Lime', definition: '{}', cells: '{}' }),
   events: buildEntry,
   markers: buildMarker,
@@ -117,6 +120,10 @@ export const LIMIT_CHANGES = {
     zoneCells: '0'.repeat(MAX_ZONE_CELLS_LENGTH),
     untreatedAreas: '0'.repeat(PRESCRIPTION_LIMITS.untreatedAreasLength),
   },
+  scoutingRounds: {
+    name: createText(MAX_ROUND_NAME_LENGTH),
+    itinerary: 'a'.repeat(MAX_ITINERARY_LENGTH),
+  },
   zoneMaps: {
     name: createText(MAX_ZONE_MAP_NAME_LENGTH),
     definition: 'a'.repeat(MAX_ZONE_DEFINITION_LENGTH),
@@ -156,6 +163,13 @@ export const INVALID_CHANGES = {
     'long untreatedAreas': {
       untreatedAreas: '0'.repeat(PRESCRIPTION_LIMITS.untreatedAreasLength + 1),
     },
+  },
+  scoutingRounds: {
+    ...INVALID_RECORD_CHANGES,
+    'an empty name': { name: '' },
+    'a long name': { name: createText(MAX_ROUND_NAME_LENGTH + 1) },
+    'a long itinerary': { itinerary: 'a'.repeat(MAX_ITINERARY_LENGTH + 1) },
+    'an itinerary as a list': { itinerary: [0, 1] },
   },
   zoneMaps: {
     ...INVALID_RECORD_CHANGES,

@@ -86,6 +86,12 @@ export const RECORD_TYPES = {
     contentKeys: ['name', 'definition', 'cells'],
     keyGroups: [['cells', 'definition']],
   },
+  scoutingRounds: {
+    parent: 'field',
+    parentKey: 'fieldId',
+    hasAuthor: true,
+    contentKeys: ['name', 'itinerary'],
+  },
   fieldDigests: { parent: 'field' },
   weatherAreas: { parent: 'user', parentKey: 'ownerId' },
   // Leases and the count of provider calls, without personal data.

@@ -10,6 +10,7 @@ import {
 import { ENTRY_CATEGORIES, getPhotoPath } from '../records/eventTypes.js';
 import { RECORD_TYPES } from '../records/recordTypes.js';
 import { priceRecordSchema } from '../results/prices.js';
+import { scoutingRoundSchema } from '../scouting/roundSchema.js';
 import { seasonRecordSchema } from '../seasons/seasonSchema.js';
 import { mixSchema, treatmentSchema } from './treatmentSchema.js';
 import { zoneMapSchema } from '../zones/zoneMapSchema.js';
@@ -68,6 +69,7 @@ export const recordContentSchemas = {
   prices: priceRecordSchema,
   seasons: seasonRecordSchema,
   prescriptions: prescriptionSchema,
+  scoutingRounds: scoutingRoundSchema,
   zoneMaps: zoneMapSchema,
   markers: markerDetailsSchema.shape({
     geometry: string()
