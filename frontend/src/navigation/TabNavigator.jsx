@@ -24,6 +24,7 @@ const SIDE_RAIL_OPTIONS = {
   tabBarPosition: 'left',
   tabBarVariant: 'material',
   tabBarActiveTintColor: COLORS.primaryDark,
+  tabBarInactiveTintColor: COLORS.label,
   tabBarActiveBackgroundColor: COLORS.tint,
 };
 
