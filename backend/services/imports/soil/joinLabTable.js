@@ -4,7 +4,7 @@ import { isEmptyCell } from '../parsing/cells/text.js';
 import { findRoleIndex } from '../parsing/mapping/columnValues.js';
 import { getLabel } from '../parsing/rows/createLabelReader.js';
 import { joinParts } from '../parsing/table/createTable.js';
-import { hasClockTimes } from './proposeSampleColumns.js';
+import { isProbeLog } from './proposeSampleColumns.js';
 
 const MAX_LISTED_GROUP_COUNT = 300;
 const MAX_LISTED_NAME_COUNT = 6;
@@ -29,7 +29,8 @@ function isLabTable(table, mapping) {
   const hasResults =
     quantityGroups.includes('laboratory') ||
     (hasNameColumns(mapping) && (fixedDayKey || hasRole('value')) && !quantityGroups.some(Boolean));
-  return hasResults && !hasClockTimes(table.columns);
+  const labels = table.columns.map((column) => [column, columns[column.index].quantityId]);
+  return hasResults && !isProbeLog(table.columns, labels);
 }
 
 const countMatches = (samples) =>

@@ -5,13 +5,22 @@ import { hasMeaning } from '../parsing/table/columnNames.js';
 const SAMPLE_QUANTITY_IDS = ['sampleId', 'fieldName', 'sampleDepth'];
 const LOGGER_QUANTITY_IDS = ['soilTemperature', 'airTemperature', 'rainfall', 'battery'];
 
-/** A pH probe logs the time of day, and a laboratory reports dates. */
-export const hasClockTimes = (columns) =>
-  columns.some(
-    ({ type, sampleCells }) =>
-      ['date', 'time'].includes(type) &&
-      new Set(sampleCells.map((cell) => splitDateTime(String(cell)).timeOfDayMs || 0)).size > 1,
-  );
+const hasClockTimes = ({ type, sampleCells }) =>
+  ['date', 'time'].includes(type) &&
+  new Set(sampleCells.map((cell) => splitDateTime(String(cell)).timeOfDayMs || 0)).size > 1;
+
+/**
+ * A pH probe logs the time of day, on one field and without a name for each row. `labels` are
+ * `[column, quantityId]` pairs.
+ */
+export function isProbeLog(columns, labels) {
+  function namesSamples([{ type, sampleCells }, quantityId]) {
+    const nameCount = new Set(sampleCells).size;
+    if (quantityId === 'fieldName') return nameCount > 1;
+    return quantityId === 'sampleId' && type === 'text' && nameCount === sampleCells.length;
+  }
+  return columns.some(hasClockTimes) && !labels.some(namesSamples);
+}
 
 /**
  * Maps those of a lab table's `columns` that give a sample's id, field or depth to that quantity.
@@ -26,16 +35,15 @@ export function proposeSampleColumns(columns) {
   const metrics = matchQuantities([...columns, ...longMetrics]);
   const result = metrics.find(({ quantityId }) => getQuantity(quantityId)?.group === 'laboratory');
   const isLogger = metrics.some(({ quantityId }) => LOGGER_QUANTITY_IDS.includes(quantityId));
-  if (!result || isLogger || hasClockTimes(columns)) return new Map();
-  const labels = matchQuantities([
+  if (!result || isLogger) return new Map();
+  const matches = matchQuantities([
     ...columns.map(({ name }) => ({ name, unit: '', categories: [] })),
     result,
   ]);
-  return new Map(
-    columns
-      .map((column, index) => [column, labels[index].quantityId])
-      .filter(([, quantityId]) => SAMPLE_QUANTITY_IDS.includes(quantityId))
-      // "Field (ha)" is an area.
-      .filter(([{ unit }, quantityId]) => !unit || quantityId === 'sampleDepth'),
-  );
+  const labels = columns
+    .map((column, index) => [column, matches[index].quantityId])
+    .filter(([, quantityId]) => SAMPLE_QUANTITY_IDS.includes(quantityId))
+    // "Field (ha)" is an area.
+    .filter(([{ unit }, quantityId]) => !unit || quantityId === 'sampleDepth');
+  return new Map(isProbeLog(columns, labels) ? [] : labels);
 }
