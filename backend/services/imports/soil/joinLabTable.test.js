@@ -32,6 +32,7 @@ const ENGLISH_TABLE = `Sample ID,Field,Date sampled,pH,P (mg/kg)
 
 const TABLES = {
   'English headers and dates': ENGLISH_TABLE,
+  'times of day': ENGLISH_TABLE.replaceAll('-22,', '-22 09:15,').replaceAll('-23,', '-23 14:40,'),
   'a field column under an unknown header': ENGLISH_TABLE.replace('Sample ID,Field', 'No,Block'),
   'title rows, a unit row, merged cells and a summary': `VIZSGÁLATI JEGYZŐKÖNYV;;;;
 Beérkezés:;2026.09.15.;;;
