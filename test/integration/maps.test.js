@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createLocalFrame, decodeSummary } from '@barazda/core';
 import { strFromU8, unzipSync } from 'fflate';
+import { listFieldsWithRole } from '../../backend/middleware/requireFieldRole.js';
 import { TEST_CENTER, createRectangle } from '../support/fields.js';
 import { createBandFile } from '../support/geoTiffFiles.js';
 import { listDocuments, uploadTestFile } from '../support/imports.js';
@@ -68,7 +69,7 @@ test('scenes reach every field that they cover, follow its edits, and can be und
   await runTestExport(
     owner,
     { write: (bytes) => parts.push(Buffer.from(bytes)) },
-    { fields: await listDocuments('fields', owner.uid, 'ownerId') },
+    { fields: await listFieldsWithRole(owner, 'owner') },
   );
   const exportedFiles = Object.entries(unzipSync(Buffer.concat(parts)));
   const tables = exportedFiles.filter(([path]) => path.endsWith('maps-readings-1.csv'));

@@ -17,8 +17,10 @@ export const canEditRecord = (caller, field, { createdBy }) =>
   [createdBy, field.ownerId].includes(caller.uid);
 
 /** Every ISOXML export calls its file TASKDATA.XML, so that one has the name of its upload. */
-export const getUnitName = ({ path, format }, uploadName) =>
-  path && format !== 'isoxml' ? posix.basename(path) : uploadName;
+export const getUnitName = ({ path, format, nearInfraredUnit }, uploadName) =>
+  path && format !== 'isoxml'
+    ? posix.basename(path) + (nearInfraredUnit ? ' + NIR' : '')
+    : uploadName;
 
 function requireEditedImport({ caller, field, imports, importId }) {
   const record = imports.find(({ id }) => id === importId);

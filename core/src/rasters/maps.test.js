@@ -10,6 +10,7 @@ import {
   createMemoryLayerContext,
   createRasterDataset,
   decodeChunk,
+  describePiece,
   loadCellHistories,
   loadLayer,
   parseImportRecord,
@@ -103,6 +104,12 @@ test('the valid pixels of a map become a field only for a farm that has none', (
   const listAreas = (fields) =>
     proposeFields(files, fields, String).map(({ areaHa }) => areaHa.toFixed(1));
   assert.deepEqual([listAreas([]), listAreas([FIELD])], [['4.5'], ['1.0']]);
+});
+
+test("a yield map's pixels are not totalled like a machine's rows", () => {
+  const columns = [{ name: 'Yield', unit: 't/ha', values: [6, 8] }];
+  const { totals, taskKey } = describePiece(createStrip([6, 8], { columns }), FIELD, 100);
+  assert.deepEqual([totals, taskKey], [null, null]);
 });
 
 test('a stored raster and stored polygons open', async () => {

@@ -89,7 +89,7 @@ export function describePiece(dataset, field, maxPointCount) {
       operationType === 'harvest'
         ? null
         : (dataset.productName ?? findMainCategory(dataset, 'product')),
-    totals: computeDatasetTotals(dataset, field.boundary),
+    totals: isMapDataset(dataset) ? null : computeDatasetTotals(dataset, field.boundary),
     lines: traceLines(dataset, maxPointCount),
   };
 }

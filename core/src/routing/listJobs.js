@@ -1,4 +1,5 @@
 import { extent, flatGroup, sum } from 'd3-array';
+import { isMapDataset } from '../datasets/index.js';
 import { listOperations } from '../operations/listOperations.js';
 
 function sumTotals(pieces) {
@@ -15,15 +16,17 @@ function sumTotals(pieces) {
 
 /**
  * Groups results of `describePiece`, each with its `field`, into the rows of a batch's table: one
- * for each operation and product on a field, however many files and machines it took.
+ * for each operation and product on a field, however many files and machines it took, and one
+ * for a day's maps.
  */
 export function listJobs(allPieces) {
   const pieceGroups = flatGroup(
     allPieces,
     ({ field }) => field,
     ({ productName }) => productName,
+    (piece) => isMapDataset(piece) && piece.dayKeys[0],
   );
-  return pieceGroups.flatMap(([field, productName, fieldPieces]) => {
+  return pieceGroups.flatMap(([field, productName, , fieldPieces]) => {
     // A piece that spans two operations is listed with the first.
     const unlistedPieces = new Set(fieldPieces);
     return listOperations(fieldPieces.map((piece, id) => ({ ...piece, id })))

@@ -72,7 +72,7 @@ const describeJob = ({ field, pieces, ...job }) => ({
   fieldKey: field.key,
   kind: pieces[0].earlier?.source ?? pieces[0].kind ?? pieces[0].file.result.kind,
   lines: pieces.flatMap(({ lines }) => lines),
-  ...(pieces.every(isMapDataset) && {
+  ...(isMapDataset(pieces[0]) && {
     kind: 'maps',
     metricKey: pieces[0].metricKey,
     metrics: listMapMetrics(pieces),

@@ -1,4 +1,4 @@
-import { BUSHEL_UNIT, computeCentroid, listJobs } from '@barazda/core';
+import { BUSHEL_UNIT, computeCentroid, isMapDataset, listJobs } from '@barazda/core';
 import { sort } from 'd3-array';
 import { listFieldsWithRole, requireFieldRole } from '../../../middleware/requireFieldRole.js';
 import { loadRequestFile } from '../../uploads/index.js';
@@ -41,7 +41,7 @@ function applySeasonBushelWeight(file) {
 
 function getJobStatus(pieces, uploadId) {
   const statuses = new Set(pieces.map(({ status }) => status));
-  if (statuses.size > 1) return 'continued';
+  if (statuses.size > 1) return isMapDataset(pieces[0]) ? 'new' : 'continued';
   const [status] = statuses;
   const isOwn =
     status === 'existing' && pieces.some(({ earlier }) => earlier.uploadId === uploadId);
@@ -76,7 +76,13 @@ export async function planBatch(caller, { uploadId, fieldId, answers, locale }) 
   const { files, pieces } = await classifyFiles(routedFiles, knownFields);
   const jobs = listJobs(pieces).map((job) => ({
     ...job,
-    key: computeKey([job.field.key, job.operationType, job.firstDayKey, job.productName]),
+    key: computeKey([
+      job.field.key,
+      job.operationType,
+      job.firstDayKey,
+      job.productName,
+      ...(isMapDataset(job.pieces[0]) ? ['map'] : []),
+    ]),
     status: getJobStatus(job.pieces, uploadId),
   }));
   return { upload, fields, files, jobs };

@@ -1,4 +1,4 @@
-import { DomainError, isMapDataset } from '@barazda/core';
+import { DomainError } from '@barazda/core';
 import { listFieldsWithRole } from '../../../middleware/requireFieldRole.js';
 import { answerBushelQuestion } from '../fileSeasons.js';
 import { hasSameMapping } from '../importIdentity.js';
@@ -22,6 +22,7 @@ export function describeMapping(file) {
     ambiguities,
     isMappingSaved,
     questions,
+    isMap: table.parts.every(({ readShapes }) => readShapes),
     isRaster: table.parts.length === 0,
     columns: table.columns.map(({ label, sampleCells }) => ({
       label,
@@ -47,7 +48,7 @@ export async function createImportPreview({ caller, field, request }) {
     applyFixedPosition(dataset, file.mapping.fixedPosition),
   );
   // A map has been cut to the field, and masks no other import.
-  const isMap = datasets.every(isMapDataset);
+  const { isMap } = draft;
   const [rows, positionCheck] = await Promise.all([
     readPreviewRows(file),
     isMap
@@ -67,7 +68,6 @@ export async function createImportPreview({ caller, field, request }) {
       draft,
       datasets.map(({ times }) => ({ field, firstMs: times[0] })),
     ),
-    isMap,
     rows,
     rejectedRows: result.rejectedRows,
     firstInvalidValue: result.firstInvalidValue,

@@ -1,4 +1,4 @@
-import { getDefaultDeviceName, summarizeValues } from '@barazda/core';
+import { getDefaultDeviceName, isMapDataset, summarizeValues } from '@barazda/core';
 import { group, max, min, sum } from 'd3-array';
 
 const CATEGORY_EXAMPLE_COUNT = 3;
@@ -58,8 +58,9 @@ function mergeBounds(datasets) {
 /** The first and last time at which any metric has a value. */
 function computeTimeRange(datasets) {
   let [firstMs, lastMs] = [Infinity, -Infinity];
-  for (const { times, columns } of datasets) {
-    const metricColumns = columns.filter(({ categories }) => !categories);
+  for (const dataset of datasets) {
+    const { times, columns } = dataset;
+    const metricColumns = columns.filter(({ categories }) => !categories || isMapDataset(dataset));
     for (let index = 0; index < times.length; index++) {
       if (metricColumns.every(({ values }) => Number.isNaN(values[index]))) continue;
       firstMs = Math.min(firstMs, times[index]);

@@ -53,7 +53,7 @@ export default function MappingQuestions({ preview, choices, onChange, onEditCol
       );
     const answerQuestion = (answer) => onChange({ [key]: isAboutUnit ? setUnit(answer) : answer });
     const textKey =
-      preview.isRaster && reason === 'missingDate' ? 'rasters.date' : `mapping.questions.${reason}`;
+      preview.isMap && reason === 'missingDate' ? 'rasters.date' : `mapping.questions.${reason}`;
     const cardProps = {
       title: t(`${textKey}.title`, { example }),
       hint: t(`${textKey}.hint`, { example }),

@@ -11,6 +11,7 @@ import {
 import { median } from 'd3-array';
 import pMap from 'p-map';
 import { findTimeZone } from '../../../fields/findTimeZone.js';
+import { findSpectralBand } from '../../../files/index.js';
 import { resolveSystem } from '../../../geodata/index.js';
 import { createGeoreference } from '../../../rasters/index.js';
 import { assertMetricCount } from '../limits.js';
@@ -26,26 +27,29 @@ const OPERATION_TYPES = {
   targetRate: 'prescription',
   appliedRate: 'application',
 };
-/** An index that is stored as whole numbers above 255 has been multiplied by 10,000. */
-const INTEGER_INDEX = { quantityIds: ['ndvi', 'ndre'], minMedian: 256, scale: 10_000 };
+const INDEX_QUANTITY_IDS = ['ndvi', 'ndre'];
+
+/** An index in the thousands was multiplied by 10,000. One stored in a byte has no known scale. */
+function getIndexDivisor({ quantityId }, typicalValue) {
+  if (!INDEX_QUANTITY_IDS.includes(quantityId) || !(Math.abs(typicalValue) > 1)) return 1;
+  return Math.abs(typicalValue) > 255 ? 10_000 : null;
+}
 
 /** The columns of `readRasterDatasets` that `mapping` makes of the bands of an opened raster. */
 function listColumns({ bands }, { mapping, reflectanceOffset }, table) {
   const columns = findRoleIndexes(mapping.columns, 'measurement', 'category').map((index) => {
     const { role, unit = '', ...column } = mapping.columns[index];
     const { readValues } = bands[index];
-    const isScaled =
-      INTEGER_INDEX.quantityIds.includes(column.quantityId) &&
-      table.columns[index].sampleCells[0] >= INTEGER_INDEX.minMedian;
+    const divisor = getIndexDivisor(column, table.columns[index].sampleCells[0]);
     return {
       ...column,
       unit,
       ...(unit === BUSHEL_UNIT && { bushelWeightLb: mapping.bushelWeightLb }),
       ...(role === 'category' && { categories: [] }),
-      readValues: isScaled
-        ? async (...window) =>
-            (await readValues(...window)).map((value) => value / INTEGER_INDEX.scale)
-        : readValues,
+      readValues:
+        divisor > 1
+          ? async (...window) => (await readValues(...window)).map((value) => value / divisor)
+          : readValues,
     };
   });
   const [red, nearInfrared] = ['red', 'nearInfrared'].map(
@@ -105,11 +109,17 @@ function createWindowReader(unit, settings, table) {
  */
 export async function openRasterFile({ unit, fileName, findSavedMapping, ...context }) {
   const raster = await openRaster(unit);
-  if (raster.isColorImage)
-    throw new DomainError('colorImage', 'The GeoTIFF is a colour picture without values.');
   const path = unit.path ?? fileName;
-  const proposal = proposeBands(raster, posix.parse(path).name);
+  const hasNearInfrared = raster.bands.some(
+    ({ description }) => findSpectralBand(description)?.role === 'nearInfrared',
+  );
+  if (raster.isColorImage && !hasNearInfrared)
+    throw new DomainError('colorImage', 'The GeoTIFF is a colour picture without values.');
   const samples = await pMap(raster.bands, (band) => sampleBand(raster, band), { concurrency: 1 });
+  const proposal = proposeBands(raster, posix.parse(path).name);
+  proposal.columns = proposal.columns.map((column, index) =>
+    getIndexDivisor(column, median(samples[index])) ? column : { ...column, quantityId: null },
+  );
   const table = {
     name: unit.path,
     parts: [],

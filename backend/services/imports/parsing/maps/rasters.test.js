@@ -79,6 +79,7 @@ test('the name and metadata propose the quantity, unit and date', async () => {
       { DESCRIPTION: 'NDRE', ACQUISITION_DATE: '2025-06-01' },
       'ndre 0.3 2025-06-01',
     ],
+    ['ndvi_8bit_20260512.tif', 180, {}, 'ndvi|unit: 180 2026-05-12'],
     ['odm_dtm_20260301.tif', 92, {}, 'elevation 92 2026-03-01'],
     ['hozam_kg_ha_2025.tif', 7400, {}, 'yield 7.4 2025-07-01 missingDate'],
     ['beet_yield_2025-10-20.tif', 64, {}, 'yield 64 2025-10-20 unknownUnit'],
