@@ -18,13 +18,14 @@ import { useFieldSearch } from '../../hooks/fields/useFieldSearch';
 import { useFormatters } from '../../hooks/useFormatters';
 import FarmBrowser from './FarmBrowser';
 
-/** A multiple choice among `fields`: by their current crop, from a list, or on the map. */
-export default function FieldPicker({ label, fields, selectedIds, onChange, error }) {
+/** A multiple choice among `fields`: by their crop now or in `year`, from a list, or on the map. */
+export default function FieldPicker({ label, fields, selectedIds, onChange, error, year }) {
   const { t } = useTranslation();
   const { formatArea } = useFormatters();
   const insets = useSafeAreaInsets();
   const [isOpen, setIsOpen] = useState(false);
-  const [harvestYear] = useState(() => findFarmYear(fields, Date.now()));
+  const [farmYear] = useState(() => findFarmYear(fields, Date.now()));
+  const harvestYear = year ?? farmYear;
   const search = useFieldSearch(fields, harvestYear);
   const closePicker = () => setIsOpen(false);
 
