@@ -12,7 +12,7 @@ import {
   getBoundaryTest,
   getGridPosition,
 } from '../grid/index.js';
-import { sortByWalkingOrder } from './sortByWalkingOrder.js';
+import { sortByWalkingOrder } from '../location/sortByWalkingOrder.js';
 
 const CANDIDATE_COUNT = 4000;
 /** Ground that fills this share of its rectangle keeps straight rows of points. */

@@ -53,11 +53,10 @@ export function listSamplingPlans(markers) {
   return sort(plans, (plan) => -max(plan.markers, ({ createdAt }) => createdAt));
 }
 
-/** The one of `markers` that follows `marker` in its plan, or undefined. */
-export function findNextPlanMarker(markers, marker) {
-  return listSamplingPlans(markers)
-    .find(({ name }) => name === getPlanName(marker.name))
-    ?.markers.find(({ name }) => name > marker.name);
+/** The `markers` that follow `marker` in its plan, in walking order. */
+export function listLaterPlanMarkers(markers, marker) {
+  const plan = listSamplingPlans(markers).find(({ name }) => name === getPlanName(marker.name));
+  return plan?.markers.filter(({ name }) => name > marker.name) ?? [];
 }
 
 /**

@@ -14,7 +14,7 @@ import { buildGrid, findCellIndex } from '../grid/index.js';
 import {
   createLabTable,
   createPlanMarkers,
-  findNextPlanMarker,
+  listLaterPlanMarkers,
   listSamplingPlans,
   placeSamplePoints,
 } from './index.js';
@@ -105,8 +105,8 @@ test('plans get names that differ by field and round, and are found among other 
     ['KUTD2-27B', 'KUTD2-27'],
   );
   assert.deepEqual(
-    markers.slice(0, 3).map((marker) => findNextPlanMarker(markers, marker)),
-    [undefined, first[1], undefined],
+    markers.slice(0, 3).map((marker) => listLaterPlanMarkers(markers, marker)),
+    [[], [first[1]], []],
   );
 
   const translate = (key) => key.split('.').at(-1);

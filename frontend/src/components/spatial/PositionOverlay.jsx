@@ -2,6 +2,7 @@ import { computeWalkGuidance } from '@barazda/core';
 import { Circle, G, Line } from 'react-native-svg';
 import { SPATIAL_COLORS } from '../../constants/spatialColors';
 import { COLORS } from '../../constants/theme';
+import RouteOverlay from '../field/RouteOverlay';
 import DestinationRing from './DestinationRing';
 
 // Bounds the dash count when the user is far outside the viewport.
@@ -19,7 +20,7 @@ function RouteLine({ from: [x1, y1], to: [x2, y2] }) {
   );
 }
 
-/** Map overlay: the user's position with its accuracy circle, and the line to `walkTarget`. */
+/** Map overlay: the user's position with its accuracy circle, and the route through `walkTarget`. */
 export default function PositionOverlay({ viewport, fix, walkTarget }) {
   const user = fix && viewport.project(fix.position);
   const guidance = fix && walkTarget && computeWalkGuidance(fix, walkTarget);
@@ -27,6 +28,9 @@ export default function PositionOverlay({ viewport, fix, walkTarget }) {
 
   return (
     <G>
+      {walkTarget?.laterStops.length > 0 && (
+        <RouteOverlay viewport={viewport} stops={[walkTarget, ...walkTarget.laterStops]} />
+      )}
       {user && target && <RouteLine from={target} to={user} />}
       {target && <DestinationRing x={target[0]} y={target[1]} />}
       {user && (

@@ -2,7 +2,7 @@ import {
   computeInteriorPoint,
   decodeGeometry,
   encodeGeometry,
-  findNextPlanMarker,
+  listLaterPlanMarkers,
 } from '@barazda/core';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
@@ -18,8 +18,9 @@ export function createWalkParams({ id, name, geometry } = {}) {
 }
 
 /**
- * The route's `{ id?, name, geometry, position, nextMarker? }`, or null. A marker is looked up by
- * its id, so guidance follows its edits and ends with its deletion.
+ * The route's `{ id?, name, geometry, position }` with the `laterStops` that follow it, in the same
+ * shape, and the props of the guidance card's `action` and `buttons`; or null. A marker is looked up
+ * by its id, so guidance follows its edits and ends with its deletion.
  */
 export function useWalkTarget(markers) {
   const { t } = useTranslation();
@@ -27,7 +28,6 @@ export function useWalkTarget(markers) {
   const navigation = useNavigation();
   const { fieldId, walkMarkerId, walkName = '', walkGeometry } = useRoute().params;
   const marker = markers.find(({ id }) => id === walkMarkerId);
-  const nextMarker = marker && findNextPlanMarker(markers, marker);
 
   // Only a tombstone proves deletion: a snapshot can briefly lack a marker that has just synced.
   const { records } = useRecords({ collectionName: 'markers', fieldId, includesDeleted: true });
@@ -40,8 +40,19 @@ export function useWalkTarget(markers) {
 
   return useMemo(() => {
     const target = marker ?? { name: walkName, geometry: decodeGeometry(walkGeometry) };
-    return (
-      target.geometry && { ...target, nextMarker, position: computeInteriorPoint(target.geometry) }
-    );
-  }, [marker, nextMarker, walkName, walkGeometry]);
+    if (!target.geometry) return null;
+    const addPosition = (stop) => ({ ...stop, position: computeInteriorPoint(stop.geometry) });
+    const walkTo = (stop) => navigation.setParams(createWalkParams(stop));
+    const laterStops = marker ? listLaterPlanMarkers(markers, marker).map(addPosition) : [];
+    return {
+      ...addPosition(target),
+      laterStops,
+      action: { icon: 'close', label: t('spatial.walk.stop'), onPress: () => walkTo() },
+      buttons: laterStops.slice(0, 1).map((stop) => ({
+        icon: 'play-skip-forward',
+        label: t('soil.plans.next', { name: stop.name }),
+        onPress: () => walkTo(stop),
+      })),
+    };
+  }, [marker, markers, walkName, walkGeometry, navigation, t]);
 }

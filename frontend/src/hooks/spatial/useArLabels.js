@@ -44,7 +44,7 @@ function useSpotFlags(grid, layer) {
 }
 
 /**
- * The pins for `layoutArLabels`: the walk target, the markers by distance and the layer's flags.
+ * The pins for `layoutArLabels`: the walk's stops, the markers by distance and the layer's flags.
  * The distance is from `fix`, and is shown only while `isFixCurrent`.
  */
 export function useArPins({ grid, layer, markers, walkTarget, fix, isFixCurrent }) {
@@ -65,7 +65,13 @@ export function useArPins({ grid, layer, markers, walkTarget, fix, isFixCurrent 
       .sort((first, second) => first.distanceM - second.distanceM);
     // While guiding, flags would compete with the target.
     return walkTarget
-      ? [{ ...createPin(walkTarget), id: 'walkTarget', color: SPATIAL_COLORS.position }, ...pins]
+      ? [
+          { ...createPin(walkTarget), id: 'walkTarget', color: SPATIAL_COLORS.position },
+          ...walkTarget.laterStops
+            .filter(({ id }) => !id)
+            .map((stop) => ({ ...createPin(stop), id: stop.name, color: COLORS.header })),
+          ...pins,
+        ]
       : [
           ...pins,
           ...flags.map((flag) => ({ ...createPin(flag), markerId: null, color: flag.color })),

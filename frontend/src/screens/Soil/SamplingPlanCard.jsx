@@ -13,7 +13,7 @@ import { COLORS } from '../../constants/theme';
 import { useConfirmedDeletion } from '../../hooks/fields/useConfirmedDeletion';
 import { useSamplingPlanActions } from '../../hooks/soil/useSamplingPlanActions';
 import { useFormatters } from '../../hooks/useFormatters';
-import SamplingMap from './SamplingMap';
+import RouteMap from '../Spatial/RouteMap';
 
 export default function SamplingPlanCard({ field, grid, plan, onWalkTo }) {
   const { t } = useTranslation();
@@ -53,7 +53,8 @@ export default function SamplingPlanCard({ field, grid, plan, onWalkTo }) {
           </View>
         ) : null}
       </ListRow>
-      <SamplingMap
+      <RouteMap
+        label={t('soil.plans.map')}
         field={field}
         grid={grid}
         positions={markers.map(({ geometry }) => geometry.coordinates)}

@@ -28,8 +28,8 @@ import { useMarkers } from '../../hooks/markers/useMarkers';
 import { useSamplingPlanActions } from '../../hooks/soil/useSamplingPlanActions';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useZoneMaps } from '../../hooks/zones/useZoneMaps';
+import RouteMap from '../Spatial/RouteMap';
 import withField from '../withField';
-import SamplingMap from './SamplingMap';
 
 const LAYOUTS = ['grid', 'byZone'];
 
@@ -127,7 +127,13 @@ function SamplingPlanEditorScreen({ navigation, field, grid, canEdit }) {
               })}
             </AppText>
           ) : null}
-          <SamplingMap field={field} grid={grid} layer={zoneLayer} positions={positions} />
+          <RouteMap
+            label={t('soil.plans.map')}
+            field={field}
+            grid={grid}
+            layer={zoneLayer}
+            positions={positions}
+          />
         </Card>
       </ScrollScreen>
     </FormikProvider>

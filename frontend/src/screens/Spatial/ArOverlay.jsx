@@ -13,6 +13,7 @@ import {
   renderArFrame,
   unprojectGroundPoint,
 } from '@barazda/core';
+import { pairs } from 'd3-array';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -36,6 +37,9 @@ import { useFieldBlocks } from '../../hooks/spatial/useFieldBlocks';
 import { usePose } from '../../hooks/spatial/usePoseTracker';
 import { getControlBoxes, getWalkArrowBox } from './arLayout';
 import FieldPointer from './FieldPointer';
+
+/** A sampling plan has up to 200 points, and each leg is laid on the terrain in every frame. */
+const MAX_ROUTE_LEG_COUNT = 10;
 
 /** Everything that moves with the sensors: it is drawn for every frame. */
 export default function ArOverlay({
@@ -86,6 +90,16 @@ export default function ArOverlay({
     reservedBoxes: getControlBoxes(viewport, freeArea).concat(arrowBox ?? []),
   });
 
+  const routePositions = (walkTarget ? [walkTarget, ...walkTarget.laterStops] : [])
+    .slice(0, MAX_ROUTE_LEG_COUNT + 1)
+    .map((stop) => stop.position);
+
+  // Each leg is a ring without area, so that clipping adds no edge between two legs.
+  const buildLinePath = (positions) =>
+    pairs(positions, (from, to) =>
+      buildGroundPath(grid, frame.view, createPolygon([[from, to, to]])),
+    ).join('');
+
   // Near the horizon a label covers several cells, and a tap on it means the labelled one.
   function handleTap(pixel) {
     const pin = findLabelAt(pinLabels, pixel);
@@ -117,14 +131,17 @@ export default function ArOverlay({
                 selectedCellIndex={selectedCellIndex}
                 buildPath={(polygon) => buildGroundPath(grid, frame.view, polygon)}
               />
+              <OutlinedPath
+                testID="ar-route"
+                unitsPerPixel={PATH_UNITS_PER_PIXEL}
+                path={buildLinePath(routePositions)}
+                color={COLORS.header}
+                width={1.25}
+              />
               {destination && (
                 <OutlinedPath
                   unitsPerPixel={PATH_UNITS_PER_PIXEL}
-                  path={buildGroundPath(
-                    grid,
-                    frame.view,
-                    createPolygon([[position, destination, destination]]),
-                  )}
+                  path={buildLinePath([position, destination])}
                   color={SPATIAL_COLORS.position}
                 />
               )}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import AppText from '../../components/AppText';
+import Button from '../../components/Button';
 import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
 import DirectionArrow from '../../components/spatial/DirectionArrow';
@@ -12,7 +13,6 @@ import { useLocation } from '../../hooks/location/useLocation';
 import { useHeading } from '../../hooks/spatial/useHeading';
 import { useIsScreenActive } from '../../hooks/spatial/useIsScreenActive';
 import { useFormatters } from '../../hooks/useFormatters';
-import NextPointButton from '../Soil/NextPointButton';
 import LocationPermissionButton from './LocationPermissionButton';
 
 const COMPASS_POINTS = [
@@ -40,7 +40,7 @@ function GuidanceArrow({ bearingDegrees, isActive }) {
   );
 }
 
-export default function WalkGuidanceCard({ walkTarget, onStop, style }) {
+export default function WalkGuidanceCard({ walkTarget }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const isActive = useIsScreenActive();
@@ -65,42 +65,60 @@ export default function WalkGuidanceCard({ walkTarget, onStop, style }) {
   }
 
   return (
-    <View testID="walk-guidance" style={[styles.card, { backgroundColor }, style]}>
-      <View style={[styles.indicator, { backgroundColor: color }]}>
-        {isWalking ? (
-          <GuidanceArrow bearingDegrees={guidance.bearingDegrees} isActive={isActive} />
-        ) : (
-          <Icon name={guidance?.hasArrived ? 'checkmark' : 'walk'} size={22} color={COLORS.card} />
-        )}
+    <View testID="walk-guidance" style={[styles.card, { backgroundColor }]}>
+      <View style={styles.progress}>
+        <View style={[styles.indicator, { backgroundColor: color }]}>
+          {isWalking ? (
+            <GuidanceArrow bearingDegrees={guidance.bearingDegrees} isActive={isActive} />
+          ) : (
+            <Icon
+              name={guidance?.hasArrived ? 'checkmark' : 'walk'}
+              size={22}
+              color={COLORS.card}
+            />
+          )}
+        </View>
+        <View style={styles.text}>
+          <AppText
+            variant={guidance ? 'title' : 'label'}
+            color={color}
+            aria-live={isWalking ? 'off' : 'polite'}
+          >
+            {describeProgress()}
+          </AppText>
+          <AppText variant="caption" color={COLORS.label} numberOfLines={1}>
+            {guidance
+              ? `${walkTarget.name} · GPS ±${formatDistance(Math.ceil(fix.accuracyM))}`
+              : walkTarget.name}
+          </AppText>
+        </View>
+        <LocationPermissionButton permission={permission} onRequest={requestPermission} />
+        <IconButton {...walkTarget.action} />
       </View>
-      <View style={styles.text}>
-        <AppText
-          variant={guidance ? 'title' : 'label'}
-          color={color}
-          aria-live={isWalking ? 'off' : 'polite'}
-        >
-          {describeProgress()}
-        </AppText>
-        <AppText variant="caption" color={COLORS.label} numberOfLines={1}>
-          {guidance
-            ? `${walkTarget.name} · GPS ±${formatDistance(Math.ceil(fix.accuracyM))}`
-            : walkTarget.name}
-        </AppText>
-      </View>
-      <LocationPermissionButton permission={permission} onRequest={requestPermission} />
-      <NextPointButton walkTarget={walkTarget} />
-      <IconButton icon="close" label={t('spatial.walk.stop')} onPress={() => onStop()} />
+      {walkTarget.buttons.length > 0 ? (
+        <View style={styles.buttons}>
+          {walkTarget.buttons.map(({ variant = 'text', ...button }) => (
+            <Button
+              key={button.label}
+              isCompact
+              variant={variant}
+              style={[styles.button, variant === 'text' && styles.plainButton]}
+              {...button}
+            />
+          ))}
+        </View>
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
+  card: { borderRadius: RADII.card },
+  progress: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: 6,
     paddingVertical: SPACING.tiny,
-    borderRadius: RADII.card,
   },
   indicator: {
     width: 40,
@@ -110,4 +128,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.button,
   },
   text: { flex: 1, marginLeft: 10 },
+  buttons: { flexDirection: 'row', gap: SPACING.tiny, padding: SPACING.tiny, paddingTop: 0 },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.small },
+  plainButton: { backgroundColor: COLORS.card },
 });
