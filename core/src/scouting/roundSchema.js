@@ -1,4 +1,5 @@
 import { array, boolean, number, object, string, tuple } from 'yup';
+import { SELECTION_KEYS } from '../layers/selection.js';
 
 export const MAX_ROUND_NAME_LENGTH = 120;
 export const MAX_ITINERARY_LENGTH = 10_000;
@@ -23,7 +24,7 @@ const stopSchema = object({
 
 /** The rules cannot look inside the JSON string `itinerary`, so its readers validate it. */
 export const itinerarySchema = object({
-  selection: object().required(),
+  selection: object(Object.fromEntries(SELECTION_KEYS.map((key) => [key, string()]))).required(),
   unit: string().defined(),
   bushelWeightLb: number().nullable(),
   fieldMean: number(),

@@ -13,7 +13,7 @@ const [LOW, AVERAGE, HIGH, UNSTABLE] = STABILITY_CLASSES.keys();
 
 export const MIN_STABILITY_SEASON_COUNT = 2;
 /** Percentage points around 100 within which a multi-year relative yield is average. */
-const AVERAGE_MARGIN_PCT = 5;
+export const AVERAGE_MARGIN_PCT = 5;
 /** The standard deviation between seasons, in percentage points, above which ground is unstable. */
 const MAX_STABLE_DEVIATION_PCT = 15;
 
@@ -106,13 +106,14 @@ function classifyYields(yields) {
 }
 
 /**
- * From `harvests` of `{ seasonKey, dayKey, unit, values }`: each cell's mean relative yield in
- * percent, and its index in `STABILITY_CLASSES`, which needs two seasons in that cell.
+ * From `harvests` of `{ seasonKey, dayKey, unit, values }`: each cell's relative yield in percent,
+ * by season and as their mean, and its index in `STABILITY_CLASSES`, which needs two seasons there.
  */
 export function computeStability(grid, harvests) {
   const seasonYields = listSeasonYields(grid, harvests);
   return {
     seasonCount: seasonYields.length,
+    seasonYields,
     relativeYields: reduceCells(seasonYields, mean),
     classIndexes: reduceCells(seasonYields, classifyYields),
   };

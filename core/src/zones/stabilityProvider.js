@@ -71,11 +71,11 @@ export const stabilityProvider = {
         return { seasonKey, dayKey: lastDayKey, values, unit, isOutdated };
       }),
     );
-    const { seasonCount, relativeYields, classIndexes } = computeStability(grid, harvests);
+    const { relativeYields, classIndexes, ...seasons } = computeStability(grid, harvests);
     const years = new Set(extent(metric.harvests, ({ harvestYear }) => harvestYear));
     const details = {
       label: `${metric.label}, ${[...years].join('–')}`,
-      seasonCount,
+      ...seasons,
       isOutdated: harvests.some(({ isOutdated }) => isOutdated),
     };
     if (metric.key === RELATIVE_YIELD_KEY) {
