@@ -7,6 +7,7 @@ import LoadingState from '../../components/LoadingState';
 import SyncBadge from '../../components/sync/SyncBadge';
 import { SPACING } from '../../constants/theme';
 import CellEntriesSection from '../Records/CellEntriesSection';
+import CellExplanation from '../Scouting/CellExplanation';
 import { getLayerView } from './layerViews';
 
 export default function CellDetail({ markers, onWalkTo, ...sectionProps }) {
@@ -18,6 +19,7 @@ export default function CellDetail({ markers, onWalkTo, ...sectionProps }) {
   );
   return (
     <View testID="cell-detail" style={styles.detail}>
+      <CellExplanation {...sectionProps} />
       {cellMarkers.map(({ id, name, note, syncStatus }) => (
         <ListRow
           key={id}

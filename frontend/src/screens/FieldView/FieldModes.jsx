@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Banner from '../../components/Banner';
+import Button from '../../components/Button';
 import GridMap from '../../components/field/GridMap';
 import SegmentedControl from '../../components/SegmentedControl';
-import { SPACING } from '../../constants/theme';
+import { COLORS, RADII, SHADOWS, SPACING } from '../../constants/theme';
 import ArView from '../Spatial/ArView';
 import CurrentPosition from '../Spatial/CurrentPosition';
 import OnSiteNotice from '../Spatial/OnSiteNotice';
@@ -14,13 +15,7 @@ import ArToolbar from './ArToolbar';
 const MODE_ICONS = { ar: 'scan-outline', grid: 'grid-outline', terrain: 'cube-outline' };
 
 /** The mode segments and the view that they select. */
-export default function FieldModes({
-  modeState,
-  layerState,
-  onNavigate,
-  onStopWalk,
-  ...viewProps
-}) {
+export default function FieldModes({ modeState, layerState, onNavigate, ...viewProps }) {
   const { t } = useTranslation();
   const { mode, selectMode, onSiteStatus, isCameraDenied, handleCameraDenied } = modeState;
   const { walkTarget, ...mapProps } = viewProps;
@@ -38,9 +33,7 @@ export default function FieldModes({
       onChange={selectMode}
     />
   );
-  const guidance = walkTarget ? (
-    <WalkGuidanceCard walkTarget={walkTarget} onStop={onStopWalk} />
-  ) : null;
+  const guidance = walkTarget ? <WalkGuidanceCard walkTarget={walkTarget} /> : null;
 
   if (mode === 'ar') {
     const toolbar = (
@@ -77,7 +70,18 @@ export default function FieldModes({
             renderOverlay={(viewport) => (
               <CurrentPosition viewport={viewport} walkTarget={walkTarget} />
             )}
-          />
+          >
+            {!walkTarget && mapProps.layer ? (
+              <Button
+                isCompact
+                variant="text"
+                icon="footsteps-outline"
+                label={t('scouting.open')}
+                onPress={() => onNavigate('Scouting')}
+                style={styles.scouting}
+              />
+            ) : null}
+          </GridMap>
         )}
       </View>
     </View>
@@ -95,4 +99,12 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   view: { flex: 1, overflow: 'hidden' },
+  scouting: {
+    position: 'absolute',
+    top: SPACING.small,
+    left: SPACING.small,
+    borderRadius: RADII.pill,
+    backgroundColor: COLORS.card,
+    ...SHADOWS.floating,
+  },
 });

@@ -7,6 +7,7 @@ import { useCellParam } from '../../hooks/layers/useCellParam';
 import { useRecentEventsPrefetch } from '../../hooks/calendar/useEventHistory';
 import { useMarkers } from '../../hooks/markers/useMarkers';
 import { createWalkParams, useWalkTarget } from '../../hooks/markers/useWalkTarget';
+import { useRoundTarget } from '../../hooks/scouting/useRoundTarget';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import MarkerDetailSheet from '../Markers/MarkerDetailSheet';
@@ -18,6 +19,9 @@ import FieldHeader from './FieldHeader';
 import FieldModes from './FieldModes';
 import LayerControls from './LayerControls';
 
+/** The screens that open on the layer that Field view shows. */
+const LAYER_ROUTE_NAMES = ['Analysis', 'Scouting'];
+
 function FieldViewScreen({ navigation, field, grid, isOwner }) {
   const modeState = useFieldMode(field);
   const isFullScreen = modeState.mode === 'ar';
@@ -27,7 +31,8 @@ function FieldViewScreen({ navigation, field, grid, isOwner }) {
   const layerState = useFieldLayer(field);
   const { markers } = useMarkers(field.id);
   const [selectedMarkerIds, setSelectedMarkerIds] = useState([]);
-  const walkTarget = useWalkTarget(markers);
+  const roundTarget = useRoundTarget(field);
+  const walkTarget = useWalkTarget(markers) ?? roundTarget;
   useRecentEventsPrefetch(field.id);
   useLayoutEffect(() => {
     if (!isFullScreen) return undefined;
@@ -35,9 +40,11 @@ function FieldViewScreen({ navigation, field, grid, isOwner }) {
     return () => navigation.setOptions({ headerShown: true });
   }, [navigation, isFullScreen]);
 
+  const selection = layerState.requestedChoice?.selection;
   const openScreen = useCallback(
-    (name, params) => navigation.navigate(name, { fieldId: field.id, ...params }),
-    [navigation, field.id],
+    (name, params = LAYER_ROUTE_NAMES.includes(name) ? selection : {}) =>
+      navigation.navigate(name, { fieldId: field.id, ...params }),
+    [navigation, field.id, selection],
   );
   const showDetail = useCallback(
     (selectedCellIndex = null, markerIds = []) => {
@@ -47,10 +54,6 @@ function FieldViewScreen({ navigation, field, grid, isOwner }) {
     [selectCell],
   );
   const closeDetail = useCallback(() => showDetail(), [showDetail]);
-
-  function openAction(name) {
-    openScreen(name, name === 'Analysis' ? layerState.requestedChoice?.selection : {});
-  }
 
   function setWalkTarget(target) {
     closeDetail();
@@ -105,7 +108,6 @@ function FieldViewScreen({ navigation, field, grid, isOwner }) {
           onSelectCell={showDetail}
           onSelectMarkers={(markerIds) => showDetail(null, markerIds)}
           walkTarget={walkTarget}
-          onStopWalk={() => setWalkTarget(undefined)}
         />
         {isFullScreen ? null : (
           <View style={[styles.panel, isWide ? styles.sidePanel : styles.bottomPanel]}>
@@ -113,7 +115,7 @@ function FieldViewScreen({ navigation, field, grid, isOwner }) {
               <LayerControls field={field} layerState={layerState} onNavigate={openScreen} />
               {isWide ? renderDetail() : null}
             </ScrollView>
-            <FieldActionBar field={field} onNavigate={openAction} />
+            <FieldActionBar field={field} onNavigate={openScreen} />
           </View>
         )}
       </View>
