@@ -91,6 +91,9 @@ export const treatmentSchema = productSchema
   })
   .default(undefined);
 
+/** A treatment as its form holds it, with every product in `products`. */
+export const treatmentFormSchema = treatmentSchema.shape({ products: array(productSchema) });
+
 /** A saved mix: a named treatment without the values of one day or field. */
 export const mixSchema = object({
   name: textSchema.trim().required('mixNameRequired'),

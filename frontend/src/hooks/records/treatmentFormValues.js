@@ -4,11 +4,9 @@ import {
   entryDetailsSchema,
   getDisplayConversion,
   listProducts,
-  productSchema,
-  treatmentSchema,
+  treatmentFormSchema,
 } from '@barazda/core';
 import { yupToFormErrors } from 'formik';
-import { array } from 'yup';
 import {
   createProductFormValues,
   getDefaultDoseUnit,
@@ -23,9 +21,7 @@ export const STORED_UNITS = { areaHa: 'ha', waterLPerHa: 'l/ha', seedsPerHa: 'se
 /** What a saved mix keeps beside its products. */
 const MIX_KEYS = ['waterLPerHa', 'target', 'preHarvestDays'];
 
-const formSchema = entryDetailsSchema.shape({
-  treatment: treatmentSchema.shape({ products: array(productSchema) }),
-});
+const formSchema = entryDetailsSchema.shape({ treatment: treatmentFormSchema });
 
 /** Two decimals in the user's unit, or three significant digits of a value below 1. */
 function convertToInput(value, unit, unitSystem) {
