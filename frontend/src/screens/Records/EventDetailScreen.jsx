@@ -10,6 +10,7 @@ import { SPACING } from '../../constants/theme';
 import { useCalendarEvent } from '../../hooks/calendar/useCalendarEvents';
 import { useRecordActions } from '../../hooks/records/useRecordActions';
 import { useDialog } from '../../hooks/useDialog';
+import EventRound from '../Scouting/EventRound';
 import withField from '../withField';
 import EventCard from './EventCard';
 import MissingEvent from './MissingEvent';
@@ -76,6 +77,7 @@ function EventDetailScreen({ field, grid, route, navigation }) {
   return (
     <ScrollScreen footer={footer} tabIndex={0}>
       <EventCard field={field} grid={grid} event={event} cellIndex={cellIndex} />
+      {event.source === 'user' ? <EventRound field={field} grid={grid} event={event} /> : null}
       {event.jobId ? (
         <Button
           variant="secondary"
