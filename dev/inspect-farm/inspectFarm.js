@@ -110,7 +110,7 @@ function packRasterFiles(uploads) {
 }
 
 /** Imports `files` of `{ bytes, fileName }` in memory. `contexts` has a layer context per field. */
-export async function importFarm({ files: uploads, boundaryFile, cellSizeM, dayKey }) {
+async function importFarm({ files: uploads, boundaryFile, cellSizeM, dayKey }) {
   const givenFields = boundaryFile ? await readFields(boundaryFile) : [];
   const [homeField] = givenFields;
   const parsedFiles = await readBatchFiles(packRasterFiles(uploads), {

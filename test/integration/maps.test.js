@@ -68,7 +68,7 @@ test('scenes reach every field that they cover, follow its edits, and can be und
   const parts = [];
   await runTestExport(
     owner,
-    { write: (bytes) => parts.push(Buffer.from(bytes)) },
+    { append: (bytes) => parts.push(Buffer.from(bytes)) },
     { fields: await listFieldsWithRole(owner, 'owner') },
   );
   const exportedFiles = Object.entries(unzipSync(Buffer.concat(parts)));

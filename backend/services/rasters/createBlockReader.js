@@ -1,19 +1,17 @@
-import { promisify } from 'node:util';
-import { inflate } from 'node:zlib';
+import { inflateSync } from 'node:zlib';
 import { BYTES_PER_MEGABYTE } from '@barazda/core';
 import { decodeLzw } from './decodeLzw.js';
 
 const [NO_COMPRESSION, NO_PREDICTOR, FLOAT_PREDICTOR] = [1, 1, 3];
 const SEPARATE_PLANES = 2;
-/** A window can straddle two rows of blocks while the next is read ahead. */
-const RESIDENT_ROW_COUNT = 3;
+/** A window can straddle two rows of blocks. */
+const RESIDENT_ROW_COUNT = 2;
 const MAX_RESIDENT_BYTES = 300 * BYTES_PER_MEGABYTE;
 /** Neighbouring fields share the strips of an image without tiles. */
 const MIN_CACHED_BYTES = 64 * BYTES_PER_MEGABYTE;
 
-/** Runs on Node's thread pool, beside the reading of earlier blocks. */
 const inflateBlock = (bytes, byteCount) =>
-  promisify(inflate)(bytes, { maxOutputLength: byteCount, chunkSize: byteCount + 64 });
+  inflateSync(bytes, { maxOutputLength: byteCount, chunkSize: byteCount + 64 });
 
 /** By TIFF's compression code. geotiff decodes the others. */
 const DECOMPRESSORS = { 5: decodeLzw, 8: inflateBlock, 32946: inflateBlock };
@@ -36,15 +34,15 @@ async function createDecoder(image, byteCount) {
   const predictorDecoder = await getDecoder(NO_COMPRESSION, parameters);
   // geotiff would undo a predictor before it swaps the bytes of a big-endian file.
   const needsSwap = !image.littleEndian && parameters.predictor !== FLOAT_PREDICTOR;
-  async function decompressBlock(buffer) {
-    const bytes = await decompress(new Uint8Array(buffer), byteCount);
+  function decompressBlock(buffer) {
+    const bytes = decompress(new Uint8Array(buffer), byteCount);
     // A short block, or one in Node's shared pool, has other bytes beside it.
     return (
       bytes.length === byteCount && byteCount > Buffer.poolSize ? bytes : new Uint8Array(bytes)
     ).buffer;
   }
   return async (buffer) => {
-    const data = await (codec ? codec.decodeBlock(buffer) : decompressBlock(buffer));
+    const data = codec ? await codec.decodeBlock(buffer) : decompressBlock(buffer);
     if (needsSwap) Buffer.from(data)[`swap${image.getBitsPerSample()}`]?.();
     return predictorDecoder.decode(data);
   };

@@ -26,10 +26,13 @@ function createBandReader(image) {
   const [blockWidth, blockHeight] = [image.getTileWidth(), image.getTileHeight()];
   const listStarts = (start, end, step) => range(start - (start % step), end, step);
   return async ([left, top, right, bottom], band) => {
-    const readBlockAt = (y, x) => readBlock(x / blockWidth, y / blockHeight, band.index);
     const values = new Float32Array((right - left) * (bottom - top));
     async function copyBlock(y, x) {
-      const { samples, offset, stride } = await readBlockAt(y, x);
+      const { samples, offset, stride } = await readBlock(
+        x / blockWidth,
+        y / blockHeight,
+        band.index,
+      );
       const startColumn = Math.max(x, left);
       const length = Math.min(x + blockWidth, right) - startColumn;
       for (let row = Math.max(y, top); row < Math.min(y + blockHeight, bottom); row++) {
@@ -39,11 +42,7 @@ function createBandReader(image) {
       }
     }
     const [ys, xs] = [listStarts(top, bottom, blockHeight), listStarts(left, right, blockWidth)];
-    const copies = cross(ys, xs, copyBlock);
-    // Windows are read from the top down. A failure is reported if its block is needed.
-    const nextY = ys.at(-1) + blockHeight;
-    if (nextY < image.getHeight()) Promise.allSettled(cross([nextY], xs, readBlockAt));
-    await Promise.all(copies);
+    for (const [y, x] of cross(ys, xs)) await copyBlock(y, x);
     return values;
   };
 }
