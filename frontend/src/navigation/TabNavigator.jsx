@@ -1,13 +1,16 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/Icon';
 import { COLORS, FONT_SIZES } from '../constants/theme';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
+import { useSession } from '../hooks/useSession';
 import SettingsScreen from '../screens/Account/SettingsScreen';
 import FieldsScreen from '../screens/Fields/FieldsScreen';
 import ResultsScreen from '../screens/Results/ResultsScreen';
 import TodayScreen from '../screens/Today/TodayScreen';
+import { startResultsPrefetch } from '../services/results/startResultsPrefetch';
 import { HEADER_OPTIONS } from './navigationOptions';
 
 const TAB_BAR_HEIGHT = 58;
@@ -30,6 +33,8 @@ const SIDE_RAIL_OPTIONS = {
 
 export default function TabNavigator() {
   const { t } = useTranslation();
+  const session = useSession();
+  useEffect(() => startResultsPrefetch(session), [session]);
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   return (
