@@ -2,7 +2,7 @@ import { COLORS } from '../../constants/theme';
 
 const COLUMNS = [
   { key: 'fieldName', flex: 5, isText: true },
-  { key: 'cropName', flex: 5.5, isText: true },
+  { key: 'cropName', flex: 5.5, minWidth: 118, isText: true },
   { key: 'variety', flex: 3.5, isText: true },
   { key: 'areaHa', flex: 3, minWidth: 84 },
   { key: 'massTonnes', flex: 3, minWidth: 88 },
