@@ -8,6 +8,7 @@ import SharedFieldRows from '../Members/SharedFieldRows';
 const LINKS = [
   { routeName: 'Rotation', icon: 'leaf-outline', labelKey: 'rotation' },
   { routeName: 'Weather', icon: 'partly-sunny-outline', labelKey: 'weather' },
+  { routeName: 'Scouting', icon: 'footsteps-outline', labelKey: 'scouting' },
   { routeName: 'Sampling', icon: 'flask-outline', labelKey: 'sampling' },
   { routeName: 'Zones', icon: 'shapes-outline', labelKey: 'zones' },
   { routeName: 'Prescriptions', icon: 'color-fill-outline', labelKey: 'prescriptions' },
