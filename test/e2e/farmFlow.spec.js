@@ -6,11 +6,13 @@ import {
   getAdminDatabase,
 } from '../support/index.js';
 import { readSheetRecords } from '../support/readSheetRecords.js';
+import { buildEntry, writeTestRecord } from '../support/records.js';
 import {
   downloadFile,
   expect,
   getButton,
   getInput,
+  goBack,
   pressButton,
   signIn,
   test,
@@ -50,15 +52,12 @@ function createFarm(owner) {
 }
 
 test(
-  'from a planned tank mix to the spray diary',
+  'from the team and a planned tank mix to the spray diary and the results',
   { tag: '@farm-flow' },
   async ({ page, secondPage: memberPage }) => {
     const owner = await createTestUser();
     const member = await createTestUser({ displayName: 'Test member' });
     const [north, south] = await createFarm(owner);
-    for (const { fieldId } of [north, south])
-      await owner.call('inviteMember', { fieldId, email: member.email });
-    await member.call('acceptInvites');
     await Promise.all([signIn(page, owner), signIn(memberPage, member)]);
     const countDocuments = async (collectionName) => {
       const query = getAdminDatabase()
@@ -66,6 +65,16 @@ test(
         .where('fieldId', 'in', [north.fieldId, south.fieldId]);
       return (await query.get()).size;
     };
+
+    await test.step('the owner shares the whole farm', async () => {
+      await page.getByRole('tab', { name: 'Settings' }).click();
+      await pressButton(page, /^Team/);
+      await getInput(page, 'E-mail addresses').fill(member.email);
+      await pressButton(page, 'Invite');
+      await pressButton(page, 'Close');
+      await expect(getButton(page, /^Test member/)).toContainText('All fields, future ones too');
+      await goBack(page);
+    });
 
     await test.step('the owner plans it for a member', async () => {
       await openToday(page);
@@ -136,6 +145,21 @@ test(
         'Wind (m/s)': expect.any(Number),
       });
       expect(rows[5]['Date and time'].slice(0, 10) <= getFieldDayKey(Date.now())).toBe(true);
+    });
+
+    await test.step('the member sees the results without money, until removed', async () => {
+      const weighing = { category: 'harvest', harvest: { massTonnes: 84 } };
+      await writeTestRecord(member, 'events', buildEntry(member, north.fieldId, weighing));
+      await memberPage.goto('/?screen=Results');
+      const rows = memberPage.getByTestId('field-result');
+      await expect(rows.filter({ hasText: '84 t' })).toContainText('7 t/ha');
+      await expect(getButton(memberPage, 'Prices')).toHaveCount(0);
+
+      await page.goto('/?screen=Team');
+      await pressButton(page, /^Test member/);
+      await pressButton(page, 'Remove from all fields');
+      await pressButton(page, 'Remove');
+      await expect(rows).toHaveCount(0);
     });
   },
 );

@@ -9,16 +9,18 @@ import HeaderTitle from './HeaderTitle';
 /**
  * Gives `Screen` the `field`, `grid`, `isOwner` and `canEdit` of the route's `fieldId`, once they
  * exist, and names the field in its header.
- * `isKeptAfterAccessLoss` keeps a form and its text on screen if the field is deleted meanwhile.
+ * A screen that `isEditor` does not open for a viewer, and once open it keeps its form and text
+ * even if the user loses access.
  */
-export default function withField(Screen, { isKeptAfterAccessLoss = false } = {}) {
+export default function withField(Screen, { isEditor = false } = {}) {
   return function FieldScreen(props) {
     const { navigation, route } = props;
     const { t } = useTranslation();
     const getErrorMessage = useErrorMessage();
     const { field, grid, isOwner, status, error } = useField(route.params.fieldId);
     const [fieldProps, setFieldProps] = useState(null);
-    const isReady = status === 'ready';
+    const isReadOnly = isEditor && status === 'ready' && !field.canEdit;
+    const isReady = status === 'ready' && !isReadOnly;
     if (isReady && (fieldProps?.field !== field || fieldProps.grid !== grid)) {
       setFieldProps({ field, grid, isOwner, canEdit: field.canEdit });
     }
@@ -32,16 +34,17 @@ export default function withField(Screen, { isKeptAfterAccessLoss = false } = {}
       });
     }, [navigation, subtitle]);
 
-    if (fieldProps && (isReady || isKeptAfterAccessLoss)) {
+    if (fieldProps && (isReady || isEditor)) {
       return <Screen {...props} {...fieldProps} />;
     }
     if (isReady || status === 'loading') return <LoadingState />;
+    const keyPrefix = isReadOnly ? 'members.readOnly' : 'fieldView.unavailable';
     return (
       <EmptyState
         icon="lock-closed-outline"
         tone="warning"
-        title={t('fieldView.unavailable.title')}
-        hint={status === 'missing' ? t('fieldView.unavailable.hint') : getErrorMessage(error)}
+        title={t(`${keyPrefix}.title`)}
+        hint={status === 'error' ? getErrorMessage(error) : t(`${keyPrefix}.hint`)}
         actionLabel={t('fieldView.unavailable.action')}
         onAction={navigation.popToTop}
       />

@@ -15,4 +15,4 @@ function ImportColumnsScreen({ navigation, route }) {
   );
 }
 
-export default withField(ImportColumnsScreen);
+export default withField(ImportColumnsScreen, { isEditor: true });

@@ -83,4 +83,4 @@ function SensorDeviceScreen({ navigation, route, field, grid, isOwner }) {
   );
 }
 
-export default withField(SensorDeviceScreen);
+export default withField(SensorDeviceScreen, { isEditor: true });

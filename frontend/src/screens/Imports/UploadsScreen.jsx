@@ -29,7 +29,7 @@ function HistoryPlaceholder({ status, error }) {
   );
 }
 
-function UploadsScreen({ navigation, route, field, grid }) {
+function UploadsScreen({ navigation, route, field, grid, canEdit }) {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
   const { fieldId, kind } = route.params;
@@ -58,13 +58,15 @@ function UploadsScreen({ navigation, route, field, grid }) {
       contentContainerStyle={{ paddingBottom: bottomInset + SPACING.tiny }}
       ListHeaderComponent={
         <View style={[styles.item, styles.header]}>
-          <NewUploadCard
-            field={field}
-            grid={grid}
-            kind={kind ?? 'sensor'}
-            onChangeKind={(selectedKind) => navigation.setParams({ kind: selectedKind })}
-            onUploaded={(uploadId) => navigation.navigate('Batch', { fieldId, kind, uploadId })}
-          />
+          {canEdit ? (
+            <NewUploadCard
+              field={field}
+              grid={grid}
+              kind={kind ?? 'sensor'}
+              onChangeKind={(selectedKind) => navigation.setParams({ kind: selectedKind })}
+              onUploaded={(uploadId) => navigation.navigate('Batch', { fieldId, kind, uploadId })}
+            />
+          ) : null}
           {devices.length > 0 ? (
             <Card>
               <ListRow

@@ -46,4 +46,4 @@ function MarkerEditorScreen({ navigation, route, field, grid }) {
   );
 }
 
-export default withField(MarkerEditorScreen, { isKeptAfterAccessLoss: true });
+export default withField(MarkerEditorScreen, { isEditor: true });

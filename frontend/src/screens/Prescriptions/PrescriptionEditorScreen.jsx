@@ -94,7 +94,7 @@ function PrescriptionEditor({ navigation, field, grid, zoneMap, prescription }) 
 }
 
 /** The route has the `zoneMapId` of a new prescription, or the `prescriptionId` to edit. */
-function PrescriptionEditorScreen({ route, canEdit, ...editorProps }) {
+function PrescriptionEditorScreen({ route, ...editorProps }) {
   const { field } = editorProps;
   const { zoneMapId, prescriptionId } = route.params;
   const { zoneMaps, ...zoneMapState } = useZoneMaps(field.id, !prescriptionId);
@@ -108,10 +108,10 @@ function PrescriptionEditorScreen({ route, canEdit, ...editorProps }) {
   if (zoneMap && !opened) setOpened({ zoneMap, prescription });
 
   if (!opened) return <MissingState {...(prescriptionId ? prescriptionState : zoneMapState)} />;
-  if (!canEdit || (opened.prescription && !canModify(opened.prescription))) {
+  if (opened.prescription && !canModify(opened.prescription)) {
     return <MissingState status="error" error={{ reason: 'forbidden' }} />;
   }
   return <PrescriptionEditor {...editorProps} {...opened} />;
 }
 
-export default withField(PrescriptionEditorScreen, { isKeptAfterAccessLoss: true });
+export default withField(PrescriptionEditorScreen, { isEditor: true });

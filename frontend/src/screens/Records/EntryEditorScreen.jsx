@@ -36,4 +36,4 @@ function EntryEditorScreen({ field, grid, route: { params }, navigation }) {
   );
 }
 
-export default withField(EntryEditorScreen, { isKeptAfterAccessLoss: true });
+export default withField(EntryEditorScreen, { isEditor: true });

@@ -126,4 +126,4 @@ function SeasonScreen({ navigation, route, field, isOwner }) {
   );
 }
 
-export default withField(SeasonScreen, { isKeptAfterAccessLoss: true });
+export default withField(SeasonScreen, { isEditor: true });

@@ -33,7 +33,7 @@ import withField from '../withField';
 
 const LAYOUTS = ['grid', 'byZone'];
 
-function SamplingPlanEditorScreen({ navigation, field, grid, canEdit }) {
+function SamplingPlanEditorScreen({ navigation, field, grid }) {
   const { t } = useTranslation();
   const { formatArea, formatDistance } = useFormatters();
   const fieldId = field.id;
@@ -84,7 +84,7 @@ function SamplingPlanEditorScreen({ navigation, field, grid, canEdit }) {
   );
   return (
     <FormikProvider value={formik}>
-      <ScrollScreen footer={canEdit ? footer : null}>
+      <ScrollScreen footer={footer}>
         <SegmentedControl
           label={t('soil.editor.layout')}
           options={LAYOUTS.map((value) => ({ value, label: t(`soil.editor.${value}`) }))}
@@ -140,4 +140,4 @@ function SamplingPlanEditorScreen({ navigation, field, grid, canEdit }) {
   );
 }
 
-export default withField(SamplingPlanEditorScreen);
+export default withField(SamplingPlanEditorScreen, { isEditor: true });

@@ -71,17 +71,15 @@ function ZoneEditor({ navigation, route, field, context, catalogState, savedZone
         {...(isPainting && { ...painting.mapProps, controls: undoButton })}
         header={zoneMap && <ZoneAreaLegend zoneMap={zoneMap} />}
         footer={
-          field.canEdit && (
-            <>
-              <ErrorBanner error={saving.error} />
-              <Button
-                label={t('zones.editor.save')}
-                isDisabled={!editor.isComplete}
-                isLoading={saving.isPending || saving.isSuccess}
-                onPress={editor.saveZoneMap}
-              />
-            </>
-          )
+          <>
+            <ErrorBanner error={saving.error} />
+            <Button
+              label={t('zones.editor.save')}
+              isDisabled={!editor.isComplete}
+              isLoading={saving.isPending || saving.isSuccess}
+              onPress={editor.saveZoneMap}
+            />
+          </>
         }
       >
         {savedZoneMap ? null : (
@@ -141,4 +139,4 @@ function ZoneEditorScreen(props) {
   );
 }
 
-export default withField(ZoneEditorScreen, { isKeptAfterAccessLoss: true });
+export default withField(ZoneEditorScreen, { isEditor: true });
