@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import Badge from '../../components/Badge';
 import ListRow from '../../components/ListRow';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -14,7 +15,11 @@ export default function RoundRow({ round, timeZone, ...rowProps }) {
       subtitle={joinParts([round.createdByName, round.name])}
       {...rowProps}
     >
-      {round.finishedAt ? null : <Badge tone="info" label={t('scouting.round.unfinished')} />}
+      {round.finishedAt ? null : (
+        <Badge tone="info" label={t('scouting.round.unfinished')} style={styles.badge} />
+      )}
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({ badge: { alignSelf: 'flex-start' } });

@@ -18,6 +18,14 @@ export default function StopList({ field, grid, round, renderDetails }) {
   const { formatArea, formatQuantity, formatTime } = useFormatters();
   const profileState = useLayerProfiles(field);
 
+  function describeStop({ areaHa, mean, category }) {
+    const area = areaHa && formatArea(areaHa);
+    const value = formatQuantity(mean, round.unit, undefined, round.bushelWeightLb);
+    return area && !category
+      ? t('analysis.spots.details', { area, mean: value })
+      : joinParts([area, category ?? value]);
+  }
+
   function renderOutcome({ leftAt, isSkipped }) {
     if (!leftAt) return null;
     const label = isSkipped
@@ -27,7 +35,7 @@ export default function StopList({ field, grid, round, renderDetails }) {
   }
 
   return round.stops.map((stop, index) => {
-    const { kind, position, areaHa, mean, category } = stop;
+    const { kind, position } = stop;
     const title = t(`scouting.stops.${kind}`);
     const tone = STOP_TONES[kind] ?? 'neutral';
     return (
@@ -40,10 +48,7 @@ export default function StopList({ field, grid, round, renderDetails }) {
           }
           tone={tone}
           title={title}
-          subtitle={joinParts([
-            category ?? formatQuantity(mean, round.unit, undefined, round.bushelWeightLb),
-            areaHa && formatArea(areaHa),
-          ])}
+          subtitle={describeStop(stop)}
           trailing={renderOutcome(stop)}
         />
         <Explanation profileState={profileState} cellIndex={findNearestCellIndex(grid, position)} />

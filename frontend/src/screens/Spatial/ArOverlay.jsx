@@ -136,7 +136,7 @@ export default function ArOverlay({
                 unitsPerPixel={PATH_UNITS_PER_PIXEL}
                 path={buildLinePath(routePositions)}
                 color={COLORS.header}
-                width={1.25}
+                width={2.5}
               />
               {destination && (
                 <OutlinedPath
