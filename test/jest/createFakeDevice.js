@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { createSession } from '../../frontend/src/services/createSession';
 import { createStore } from '../../frontend/src/utils/createStore';
 
@@ -46,6 +47,13 @@ export function createFakeDevice() {
         .map(([name, ...descendants]) => [name, { name, isDirectory: descendants.length > 0 }]);
       return [...new Map(entries).values()];
     },
+    measureEntries: (directory) =>
+      fileStore.listDirectory(directory).map(({ name }) => ({
+        name,
+        byteCount: sum(files, ([path, content]) =>
+          `${path}/`.startsWith(`${directory}/${name}/`) ? content.length : 0,
+        ),
+      })),
     removeDirectory: (directory) =>
       files.forEach((content, path) => path.startsWith(`${directory}/`) && files.delete(path)),
   };

@@ -1,7 +1,13 @@
 import { USERS_DIRECTORY, getUserDirectory, parseUserKey } from './storageKeys';
 
 /** What exists only on this device. Signing out removes everything else. */
-const RETAINED_NAMES = ['queue', 'drafts', 'settings', 'boundary-track.json', 'imagery.json'];
+export const RETAINED_NAMES = [
+  'queue',
+  'drafts',
+  'settings',
+  'boundary-track.json',
+  'imagery.json',
+];
 
 async function removeUserData({ services: { storage, fileStore }, user }, retainedNames) {
   const keys = (await storage.getAllKeys()).filter((key) => {

@@ -1,118 +1,125 @@
-import { sum } from 'd3-array';
+import { defineFormat } from '@barazda/core';
 import { createMutex } from '../../utils/createMutex';
-import { loadIndex, saveIndex } from './cacheIndex';
-import { createEntryStorage } from './createEntryStorage';
-import { getFieldDirectory, isFarmCacheKey, parseFieldId } from './storageKeys';
+import { createSizeBudget } from './createSizeBudget';
+import { moveEntriesToFiles } from './moveEntriesToFiles';
+import {
+  getCachePrefix,
+  getEntryPath,
+  getFarmDirectory,
+  getFieldDirectory,
+  getFieldsDirectory,
+  getUserDirectory,
+  parseFieldId,
+} from './storageKeys';
 
-// Android allows AsyncStorage 6 MB and browsers about 5 MB; the remainder is for the queue.
-export const MAX_CACHE_BYTES = 4_000_000;
+const CACHE_FORMAT = defineFormat('cache entry');
 
 /**
- * The signed-in user's LRU cache of JSON values. Only field keys (`getFieldCacheKey`) are evicted,
- * so the field list always survives. A cache failure is a miss: only the `retry…` methods reject.
+ * Everything on the device that the server can restore, as files within one size budget. A cache
+ * failure is a miss: reads and writes never reject.
  */
 export function createCache(session) {
-  const entries = createEntryStorage(session);
+  const { fileStore, storage } = session.services;
+  const budget = createSizeBudget(session, removeField);
   const runExclusive = createMutex();
   const purgeListeners = new Set();
-  let index = null;
+  const removalListeners = new Set();
+  let migration = null;
+  let failedWriteCount = 0;
   let isDisposed = false;
 
   function runOperation(operation, fallback) {
     return runExclusive(async () => {
       if (isDisposed) return fallback;
-      index ??= await loadIndex(session);
+      migration ??= moveEntriesToFiles(session).catch(() => {});
+      await migration;
       return operation();
     }).catch(() => fallback);
   }
 
-  function markRecentlyUsed(key, byteCount) {
-    index.delete(key);
-    index.set(key, byteCount);
+  const reportRemoval = (fieldId) =>
+    Promise.all(Array.from(removalListeners, (listener) => listener(fieldId)));
+
+  async function removeField(fieldId) {
+    await reportRemoval(fieldId);
+    await fileStore.removeDirectory(getFieldDirectory(session, fieldId));
   }
 
-  async function removeEntry(key) {
-    await entries.remove(key);
-    index.delete(key);
-  }
-
-  async function evictEntry(retainedKey) {
-    const evictedKey = [...index.keys()].find((key) => key !== retainedKey && parseFieldId(key));
-    if (evictedKey) await removeEntry(evictedKey);
-    return Boolean(evictedKey);
+  async function removeAllFields() {
+    const directory = getFieldsDirectory(session);
+    for (const { name } of await fileStore.listDirectory(directory)) await reportRemoval(name);
+    await fileStore.removeDirectory(directory);
   }
 
   async function readEntry(key) {
+    const json =
+      (await fileStore.readText(getEntryPath(session, key))) ??
+      (await storage.getItem(getCachePrefix(session) + key));
+    return json && (CACHE_FORMAT.migrateValue(JSON.parse(json)).value ?? null);
+  }
+
+  function writeFile(path, content) {
+    const fieldId = parseFieldId(path.slice(`${getUserDirectory(session)}/`.length));
+    const writeContent = typeof content === 'string' ? fileStore.writeText : fileStore.writeBytes;
+    async function writeWithinBudget() {
+      const hasRoom = await budget.reserveBytes(content.length, fieldId);
+      if (hasRoom) await writeContent(path, content);
+      return hasRoom;
+    }
+    return runOperation(async () => {
+      const isStored = await writeWithinBudget().catch(() => false);
+      if (!isStored) failedWriteCount += 1;
+      return isStored;
+    }, false);
+  }
+
+  /** Runs a write that outranks the cache, evicting one field after each failure. */
+  async function retryWithEviction(write) {
     try {
-      const value = await entries.read(key);
-      if (index.has(key)) markRecentlyUsed(key, index.get(key));
-      return value;
-    } catch {
-      await removeEntry(key);
-      return null;
+      return await write();
+    } catch (error) {
+      if (!(await runOperation(() => budget.evictFields(1), false))) throw error;
+      return retryWithEviction(write);
     }
-  }
-
-  async function writeEntry(key, value) {
-    const { byteCount, commit } = entries.prepareWrite(key, value);
-    while (sum(index.values()) - (index.get(key) ?? 0) + byteCount > MAX_CACHE_BYTES) {
-      if (!(await evictEntry(key))) return false;
-    }
-    await retryWhile(commit, () => evictEntry(key));
-    markRecentlyUsed(key, byteCount);
-    // The index is rebuilt from the stored keys if this write fails.
-    await saveIndex(session, index).catch(() => {});
-    return true;
-  }
-
-  async function removeFieldData(fieldId) {
-    const keys = [...index.keys()].filter((key) => parseFieldId(key) === fieldId);
-    await Promise.all(keys.map(removeEntry));
-    await session.services.fileStore.removeDirectory(getFieldDirectory(session, fieldId));
-  }
-
-  async function evictField() {
-    const fieldIdsByRecency = new Set(
-      [...index.keys()].reverse().map(parseFieldId).filter(Boolean),
-    );
-    const fieldId = [...fieldIdsByRecency].pop();
-    if (fieldId) await removeFieldData(fieldId);
-    return Boolean(fieldId);
   }
 
   return {
-    /** Resolves to the value, or null if it is missing or corrupt. */
+    /** Resolves to the JSON value, or null if it is missing or corrupt. */
     read: (key) => runOperation(() => readEntry(key), null),
-    /** Resolves to whether the value was stored. */
-    write: (key, value) => runOperation(() => writeEntry(key, value), false),
-    remove: (key) => runOperation(() => removeEntry(key)),
-    /** Removes the field's cache entries and files. Its queued records stay. */
+    /** Resolves to whether the JSON value was stored. */
+    write: (key, value) =>
+      writeFile(getEntryPath(session, key), JSON.stringify(CACHE_FORMAT.addVersion({ value }))),
+    /** The same for text or bytes at a `fileStore` path under `getFieldDirectory`. */
+    writeFile,
+    remove: (key) => runOperation(() => fileStore.remove(getEntryPath(session, key))),
+    /** Resolves to the session's number of failed writes, once earlier ones have finished. */
+    countFailedWrites: () => runExclusive(() => failedWriteCount),
+    /** Removes a field that the user can no longer read. Its queued records stay. */
     purgeField(fieldId) {
       purgeListeners.forEach((listener) => listener(fieldId));
       return runOperation(async () => {
-        await Promise.all([...index.keys()].filter(isFarmCacheKey).map(removeEntry));
-        await removeFieldData(fieldId);
+        await removeField(fieldId);
+        await fileStore.removeDirectory(getFarmDirectory(session));
       });
     },
+    /** The field list and the farm's entries stay, so that the app still starts offline. */
+    clearFields: () => runOperation(removeAllFields),
     addPurgeListener: (listener) => purgeListeners.add(listener),
-    /** Runs an AsyncStorage write that outranks the cache, evicting entries while it fails. */
-    retryWithEviction: (write) => retryWhile(write, () => runOperation(evictEntry, false)),
-    /** The same for a file write, which only evicting a field with its files makes room for. */
-    retryWithFieldEviction: (write) => retryWhile(write, () => runOperation(evictField, false)),
+    /**
+     * `listener(fieldId)` is awaited before a field's files are purged, evicted or cleared, so it
+     * must not wait for the cache.
+     */
+    addRemovalListener: (listener) => removalListeners.add(listener),
+    measureUsage: budget.measureUsage,
+    hasRoom: budget.hasRoom,
+    setLimit: budget.setLimit,
+    enforceLimit: () =>
+      budget.measureUsage().then(() => runOperation(() => budget.reserveBytes(0))),
+    retryWithEviction,
     /** Resolves when earlier operations have finished. Later ones do nothing. */
     dispose: () =>
       runExclusive(() => {
         isDisposed = true;
       }),
   };
-}
-
-async function retryWhile(operation, prepareRetry) {
-  for (;;) {
-    try {
-      return await operation();
-    } catch (error) {
-      if (!(await prepareRetry())) throw error;
-    }
-  }
 }

@@ -27,11 +27,15 @@ export const getFieldCacheKey = (fieldId, name) => `fields/${fieldId}/${name}`;
 /** A cache key for data of all fields. It is never evicted, and is purged with any field. */
 export const getFarmCacheKey = (name) => `farm/${name}`;
 
-export const isFarmCacheKey = (cacheKey) => cacheKey.startsWith(getFarmCacheKey(''));
+export const getFarmDirectory = (session) => `${getUserDirectory(session)}/farm`;
+
+export const getEntryPath = (session, cacheKey) =>
+  `${getUserDirectory(session)}/${cacheKey}.cache.json`;
 
 /** The `fieldId` of a key from `getFieldCacheKey`, otherwise null. */
 export const parseFieldId = (cacheKey) => FIELD_KEY_PATTERN.exec(cacheKey)?.[1] ?? null;
 
+export const getFieldsDirectory = (session) => `${getUserDirectory(session)}/fields`;
+
 /** The `fileStore` directory that is purged with the field. It has no trailing slash. */
-export const getFieldDirectory = (session, fieldId) =>
-  `${getUserDirectory(session)}/fields/${fieldId}`;
+export const getFieldDirectory = (session, fieldId) => `${getFieldsDirectory(session)}/${fieldId}`;

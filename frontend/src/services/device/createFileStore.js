@@ -1,4 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
+
+const MAX_BLOCKING_MS = 8;
 
 // The document directory, because the system may empty the cache directory at any time.
 const getFile = (path) => new File(Paths.document, path);
@@ -34,6 +37,24 @@ async function listDirectory(path) {
   }));
 }
 
+/** A size is read synchronously, so a directory is measured child by child, with pauses. */
+async function measureEntries(path) {
+  const entries = [];
+  let pauseAtMs = Date.now() + MAX_BLOCKING_MS;
+  for (const entry of listEntries(new Directory(Paths.document, path))) {
+    let byteCount = 0;
+    for (const part of entry instanceof Directory ? listEntries(entry) : [entry]) {
+      if (Date.now() > pauseAtMs) {
+        await yieldToEventLoop();
+        pauseAtMs = Date.now() + MAX_BLOCKING_MS;
+      }
+      if (part.exists) byteCount += part.size ?? 0;
+    }
+    entries.push({ name: entry.name, byteCount });
+  }
+  return entries;
+}
+
 /** Exports, picked files and photos, each in a directory. The cache's top-level files are assets. */
 async function removeTemporaryFiles() {
   const directories = listEntries(Paths.cache).filter((entry) => entry instanceof Directory);
@@ -51,6 +72,7 @@ export function createFileStore() {
     remove: (path) => deleteIfExists(getFile(path)),
     removeDirectory: (path) => deleteIfExists(new Directory(Paths.document, path)),
     listDirectory,
+    measureEntries,
     removeTemporaryFiles,
   };
 }

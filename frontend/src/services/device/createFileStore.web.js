@@ -1,4 +1,8 @@
+import { rollups, sum } from 'd3-array';
+
 const CACHE_NAME = 'barazda-files';
+/** On the stored request, so that listing the keys gives every size without opening a file. */
+const SIZE_HEADER = 'x-byte-count';
 
 const openCache = () => window.caches.open(CACHE_NAME);
 
@@ -12,6 +16,35 @@ async function readFile(path, readContent) {
   return response ? readContent(response) : null;
 }
 
+/** Every file under `path`, as its `request` and the `name` of the child of `path` that holds it. */
+async function listFiles(path) {
+  const prefix = `${getUrl(path)}/`;
+  const requests = (await (await openCache()).keys()).filter(({ url }) => url.startsWith(prefix));
+  return requests.map((request) => {
+    const [segment, ...descendants] = request.url.slice(prefix.length).split('/');
+    return { request, name: decodeURIComponent(segment), isDirectory: descendants.length > 0 };
+  });
+}
+
+async function listDirectory(path) {
+  const files = await listFiles(path);
+  return [...new Map(files.map(({ name, isDirectory }) => [name, { name, isDirectory }])).values()];
+}
+
+/** A file that version 1.0 or 1.1 wrote has no size header. */
+async function measureFile({ request, name }) {
+  const readSize = async () => (await (await (await openCache()).match(request))?.blob())?.size;
+  return { name, byteCount: Number(request.headers.get(SIZE_HEADER) ?? (await readSize())) };
+}
+
+async function measureEntries(path) {
+  return rollups(
+    await Promise.all((await listFiles(path)).map(measureFile)),
+    (files) => sum(files, ({ byteCount }) => byteCount),
+    ({ name }) => name,
+  ).map(([name, byteCount]) => ({ name, byteCount }));
+}
+
 /** Persistent files by relative path, in the Cache API. Reading a missing file resolves to null. */
 export function createFileStore() {
   const objectUrls = new Map();
@@ -22,7 +55,9 @@ export function createFileStore() {
   }
 
   async function writeFile(path, content) {
-    await (await openCache()).put(getUrl(path), new Response(content));
+    const blob = new Blob([content]);
+    const request = new Request(getUrl(path), { headers: { [SIZE_HEADER]: blob.size } });
+    await (await openCache()).put(request, new Response(blob));
     revokeObjectUrl(getUrl(path));
   }
 
@@ -39,21 +74,8 @@ export function createFileStore() {
     return objectUrls.get(url) ?? null;
   }
 
-  async function listUrls(path) {
-    const urls = (await (await openCache()).keys()).map((request) => request.url);
-    return urls.filter((url) => url.startsWith(`${getUrl(path)}/`));
-  }
-
   async function removeDirectory(path) {
-    await Promise.all((await listUrls(path)).map(removeUrl));
-  }
-
-  async function listDirectory(path) {
-    const entries = (await listUrls(path)).map((url) => {
-      const [segment, ...descendants] = url.slice(getUrl(path).length + 1).split('/');
-      return [segment, { name: decodeURIComponent(segment), isDirectory: descendants.length > 0 }];
-    });
-    return [...new Map(entries).values()];
+    await Promise.all((await listFiles(path)).map(({ request }) => removeUrl(request.url)));
   }
 
   return {
@@ -66,6 +88,7 @@ export function createFileStore() {
     remove: (path) => removeUrl(getUrl(path)),
     removeDirectory,
     listDirectory,
+    measureEntries,
     // Exports and picked files are the browser's downloads and blobs, not copies of the app's.
     removeTemporaryFiles: async () => {},
   };

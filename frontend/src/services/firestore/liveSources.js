@@ -6,8 +6,8 @@ import { createLiveSource } from './createLiveSource';
 
 function createSourceRegistry(session) {
   const sources = new Map();
-  // A listener stores only changes, so it would not refill the purged copy of a restored field.
-  session.getService(createCache).addPurgeListener((fieldId) => {
+  // A listener stores only changes, so it would not refill a copy that was removed.
+  session.getService(createCache).addRemovalListener((fieldId) => {
     for (const [cacheKey, source] of sources) {
       if (parseFieldId(cacheKey) === fieldId) source.expireConnection();
     }

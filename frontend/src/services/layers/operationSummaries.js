@@ -1,6 +1,6 @@
 import { computeReadingSummary, decodeSummary, hashGrid, hashValue } from '@barazda/core';
+import { createCache } from '../cache/createCache';
 import { getFieldDirectory } from '../cache/storageKeys';
-import { isSessionActive } from '../firestore/isSessionActive';
 import { loadDocument } from '../firestore/loadFromServer';
 
 /** The path leaves out the data's version, so that newer values replace the older file. */
@@ -45,8 +45,7 @@ export async function loadOperationSummary(session, context, choice) {
   if (version !== choice.version) return computeReadingSummary(context, choice);
   const content = JSON.stringify({ version, gridHash: hashGrid(grid), payload });
   // With full storage the layer is still shown; it is only unavailable offline.
-  if (isSessionActive(session))
-    await session.services.fileStore.writeText(path, content).catch(() => {});
+  await session.getService(createCache).writeFile(path, content);
   return decodeSummary(payload);
 }
 

@@ -2,9 +2,9 @@ import { decodeChunk, getReadingChunkId } from '@barazda/core';
 import { sum } from 'd3-array';
 import { doc, getDocFromServer } from 'firebase/firestore';
 import { LRUCache } from 'lru-cache';
+import { createCache } from '../cache/createCache';
 import { getFieldDirectory } from '../cache/storageKeys';
 import { convertFirestoreError } from '../firestore/convertFirestoreError';
-import { isSessionActive } from '../firestore/isSessionActive';
 
 const MAX_DECODED_BYTES = 48_000_000;
 
@@ -12,6 +12,9 @@ const MAX_DECODED_BYTES = 48_000_000;
 export function createChunkStore(session) {
   const { fileStore, firestore } = session.services;
   const decodedChunks = new LRUCache({ maxSize: MAX_DECODED_BYTES });
+  const cache = session.getService(createCache);
+  // A chunk in memory would not be stored again.
+  cache.addRemovalListener(() => decodedChunks.clear());
 
   const getImportDirectory = (fieldId, importId) =>
     `${getFieldDirectory(session, fieldId)}/readings/${importId}`;
@@ -33,7 +36,7 @@ export function createChunkStore(session) {
     });
     const payload = snapshot.get('payload');
     // With full storage the readings are still shown; they are only unavailable offline.
-    if (isSessionActive(session)) fileStore.writeText(path, payload).catch(() => {});
+    cache.writeFile(path, payload);
     return decodeChunk(payload);
   }
 

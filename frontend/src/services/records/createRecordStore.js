@@ -58,6 +58,8 @@ function createRecordSet(cache, collectionName, fieldId) {
   const publishCopy = ({ records, fetchedFilters }) =>
     store.setState({ data: records, fetchedFilters, status: 'ready' });
 
+  // False while the file lacks what is in memory, so that an unchanged result is written again.
+  let isStored = true;
   const restoration = cache.read(cacheKey).then((stored) => {
     if (!isRestored()) publishCopy(parseStoredCopy(stored));
   });
@@ -82,14 +84,17 @@ function createRecordSet(cache, collectionName, fieldId) {
         ? addFetchedFilter(fetchedFilters, fetchedFilter)
         : fetchedFilters,
     };
-    if (copy.records === data && copy.fetchedFilters === fetchedFilters) return;
+    if (isStored && copy.records === data && copy.fetchedFilters === fetchedFilters) return;
     const isEventSet = collectionName === 'events';
     if (isEventSet) copy.records.sort(compareEvents);
     publishCopy(copy);
-    await cache.write(cacheKey, isEventSet ? truncateEvents(copy) : copy);
+    isStored = await cache.write(cacheKey, isEventSet ? truncateEvents(copy) : copy);
   }
 
-  return { ...store, fieldId, applyRecords, clearRecords: () => publishCopy(EMPTY_COPY) };
+  cache.addPurgeListener((purgedId) => purgedId === fieldId && publishCopy(EMPTY_COPY));
+  cache.addRemovalListener((removedId) => (isStored &&= removedId !== fieldId));
+
+  return { ...store, applyRecords };
 }
 
 /**
@@ -107,12 +112,6 @@ export function createRecordStore(session) {
     if (!recordSets.has(key)) recordSets.set(key, createRecordSet(cache, collectionName, fieldId));
     return recordSets.get(key);
   }
-
-  cache.addPurgeListener((fieldId) => {
-    for (const recordSet of recordSets.values()) {
-      if (recordSet.fieldId === fieldId) recordSet.clearRecords();
-    }
-  });
 
   return {
     /** A live source of the known records, tombstones included. */

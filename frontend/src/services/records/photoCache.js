@@ -1,3 +1,4 @@
+import { createCache } from '../cache/createCache';
 import { getFieldDirectory } from '../cache/storageKeys';
 
 const getCachePath = (session, event) =>
@@ -14,5 +15,5 @@ export function readCachedPhoto(session, event) {
 /** Best effort: the server has the photo. */
 export function writeCachedPhoto(session, event, contentBase64) {
   const json = JSON.stringify({ updatedAt: event.updatedAt, contentBase64 });
-  return session.services.fileStore.writeText(getCachePath(session, event), json).catch(() => {});
+  return session.getService(createCache).writeFile(getCachePath(session, event), json);
 }

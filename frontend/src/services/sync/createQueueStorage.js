@@ -45,7 +45,7 @@ export function createQueueStorage(session) {
     async writePhoto(item, photoBase64) {
       const photoPath = `${getUserDirectory(session)}/queue/${item.id}_${getSavedAt(item)}`;
       await cache
-        .retryWithFieldEviction(() => fileStore.writeText(photoPath, photoBase64))
+        .retryWithEviction(() => fileStore.writeText(photoPath, photoBase64))
         .catch(throwStorageFull);
       return photoPath;
     },
