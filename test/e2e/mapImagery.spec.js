@@ -1,6 +1,6 @@
 import { PNG } from 'pngjs';
 import { TEST_CENTER, createTestField, createTestUser } from '../support/index.js';
-import { expect, expectAccessible, openField, pressButton, signIn, test } from './support/index.js';
+import { expect, expectAccessible, pressButton, signIn, test } from './support/index.js';
 import { dragOnMap, getMap, readMetersPerPixel, searchPlace, tapMap } from './support/map.js';
 import { setSensors } from './support/sensors.js';
 import { LANDMARK_COLOR, startTileServer } from './support/tileServer.js';
@@ -108,26 +108,20 @@ test('shows saved tiles offline after a restart and a new key, until removed', a
 }) => {
   const user = await createTestUser();
   await createTestField(user, { name: 'Far field' });
-  async function openOfflineMap() {
-    await openField(page, 'Far field');
-    await pressButton(page, 'Field menu');
-    await pressButton(page, 'Save map for offline use');
-  }
-
   await signIn(page, user);
-  await openOfflineMap();
-  await pressButton(page, 'Set imagery source');
+  await pressButton(page, 'Offline use');
+  await pressButton(page, /^Include map imagery/);
   await saveImagerySource(page);
-  await pressButton(page, 'Save for offline use');
-  await expect(page.getByText('Available offline')).toBeVisible();
-  await expectAccessible(page);
-
-  tileServer.status = 503;
-  await pressButton(page, 'Save again');
-  await expect(page.getByText(/could not be downloaded/)).toBeVisible();
-  tileServer.status = 203;
-  await pressButton(page, 'Save again');
-  await expect(page.getByText(/no images that cover this field/)).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Include map imagery' }).click();
+  for (const [status, expectedText] of [
+    [503, /could not be downloaded/],
+    [203, /no images that cover this field/],
+    [200, 'Your field works without signal'],
+  ]) {
+    tileServer.status = status;
+    await pressButton(page, 'Save for offline');
+    await expect(page.getByText(expectedText)).toBeVisible();
+  }
 
   await page.goto('/');
   await page.getByRole('tab', { name: 'Settings' }).click();
@@ -141,10 +135,13 @@ test('shows saved tiles offline after a restart and a new key, until removed', a
   await expectLandmarkAt(page, getMap(page));
 
   await pressButton(page, /^Back$/);
-  await openOfflineMap();
-  await expect(page.getByText('Available offline')).toBeVisible();
-  await pressButton(page, 'Remove from this device');
-  await pressButton(page, /^Remove$/);
+  await pressButton(page, 'Offline use');
+  await expect(page.getByText('Your field works without signal')).toBeVisible();
+  await pressButton(page, 'Clear saved data');
+  await pressButton(page, 'Clear');
   await expect(page.getByText('Not saved yet')).toBeVisible();
+  await pressButton(page, /^Back$/);
+  await pressButton(page, 'Add field');
+  await searchPlace(page, LANDMARK_TEXT);
   await expect(page.getByText('No imagery saved here').filter({ visible: true })).toBeVisible();
 });

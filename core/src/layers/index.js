@@ -3,6 +3,7 @@ export * from './createLayer.js';
 export * from './createMemoryLayerContext.js';
 export * from './gridPaths.js';
 export * from './harvests.js';
+export * from './planOfflineLayers.js';
 export { WEATHER_METRICS } from './providers/weatherProvider.js';
 export * from './registry.js';
 export { SELECTION_KEYS, listPeriodChoices } from './selection.js';

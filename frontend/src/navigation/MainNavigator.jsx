@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import IconButton from '../components/IconButton';
 import { useEntryDraftRecovery } from '../hooks/records/useEntryDraft';
+import { useOfflineUpdates } from '../hooks/storage/useOfflineUpdates';
 import { useQueueReplay } from '../hooks/sync/useQueueReplay';
 import { useProfileSync } from '../hooks/account/useProfileSync';
 import { HEADER_OPTIONS } from './navigationOptions';
@@ -15,6 +16,7 @@ export default function MainNavigator() {
   const { t } = useTranslation();
   useProfileSync();
   useQueueReplay();
+  useOfflineUpdates();
   useEntryDraftRecovery();
   return (
     <Stack.Navigator

@@ -17,6 +17,7 @@ import resultsRoutes from '../screens/Results/routes';
 import scoutingRoutes from '../screens/Scouting/routes';
 import seasonsRoutes from '../screens/Seasons/routes';
 import soilRoutes from '../screens/Soil/routes';
+import storageRoutes from '../screens/Storage/routes';
 import syncRoutes from '../screens/Sync/routes';
 import todayRoutes from '../screens/Today/routes';
 import weatherRoutes from '../screens/Weather/routes';
@@ -43,6 +44,7 @@ export default [
   ...scoutingRoutes,
   ...seasonsRoutes,
   ...soilRoutes,
+  ...storageRoutes,
   ...syncRoutes,
   ...todayRoutes,
   ...weatherRoutes,

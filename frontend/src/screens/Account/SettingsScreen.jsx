@@ -6,6 +6,7 @@ import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import ScrollScreen from '../../components/ScrollScreen';
 import { LANGUAGE_OPTIONS } from '../../constants/languages';
+import { useStorageUsage } from '../../hooks/storage/useStorageUsage';
 import { useRecordQueue } from '../../hooks/sync/useRecordQueue';
 import { useAuth } from '../../hooks/account/useAuth';
 import { useProfileActions } from '../../hooks/account/useProfileActions';
@@ -20,6 +21,7 @@ export default function SettingsScreen({ navigation }) {
   const { confirm } = useDialog();
   const { locale, unitSystem } = usePreferences();
   const { saveChoices } = useProfileActions();
+  const storageUsage = useStorageUsage();
   const unsyncedCount = useRecordQueue().items.length;
   const unsyncedText = t('settings.unsyncedCount', { count: unsyncedCount });
 
@@ -84,6 +86,12 @@ export default function SettingsScreen({ navigation }) {
           title={t('settings.mapImagery')}
           subtitle={t('settings.mapImageryHint')}
           onPress={() => navigation.navigate('MapSettings')}
+        />
+        <ListRow
+          icon="cloud-download-outline"
+          title={t('storage.title')}
+          subtitle={storageUsage.text}
+          onPress={() => navigation.navigate('Storage')}
         />
         <ListRow
           icon="sync"

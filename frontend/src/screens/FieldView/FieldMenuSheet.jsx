@@ -13,7 +13,6 @@ const LINKS = [
   { routeName: 'Zones', icon: 'shapes-outline', labelKey: 'zones' },
   { routeName: 'Prescriptions', icon: 'color-fill-outline', labelKey: 'prescriptions' },
   { routeName: 'Export', icon: 'download-outline', labelKey: 'export' },
-  { routeName: 'OfflineMap', icon: 'cloud-download-outline', labelKey: 'offlineMap' },
   { routeName: 'FieldEditor', icon: 'create-outline', labelKey: 'edit', isOwnerOnly: true },
 ];
 

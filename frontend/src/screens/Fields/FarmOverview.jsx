@@ -9,6 +9,7 @@ import { useDigestRefresh } from '../../hooks/today/useDigestRefresh';
 import { useSession } from '../../hooks/useSession';
 import UnfinishedBatchesCard from '../Batches/UnfinishedBatchesCard';
 import HeaderYearSwitch from '../Seasons/HeaderYearSwitch';
+import CurrentFieldCard from './CurrentFieldCard';
 import FarmBrowser from './FarmBrowser';
 import FarmExportSheet from './FarmExportSheet';
 import FarmSummaryCard from './FarmSummaryCard';
@@ -55,9 +56,15 @@ export default function FarmOverview({ fields, onNavigate }) {
       label: t('fields.actions.export'),
       onPress: () => setOpenSheetName('export'),
     },
+    {
+      icon: 'cloud-download-outline',
+      label: t('storage.action'),
+      onPress: () => onNavigate('Storage'),
+    },
   ];
   const header = (
     <>
+      {fields.length > 1 ? <CurrentFieldCard fields={fields} onOpen={openField} /> : null}
       <VerificationNotice />
       <FarmSummaryCard
         fields={search.matches}

@@ -1,7 +1,10 @@
+import { DomainError } from '@barazda/core';
 import { createStore } from '../../utils/createStore';
 
 // Going back and forth between screens reuses the listener instead of reading everything again.
 export const KEEP_ALIVE_MS = 30_000;
+
+const LOAD_TIMEOUT_MS = 30_000;
 
 export const LOADING_STATE = {
   data: undefined,
@@ -9,6 +12,25 @@ export const LOADING_STATE = {
   isFromCache: false,
   error: null,
 };
+
+function loadServerData(connect) {
+  const store = createStore(LOADING_STATE);
+  const disconnect = connect(store);
+  let timer;
+  return new Promise((resolve, reject) => {
+    timer = setTimeout(
+      () => reject(new DomainError('offline', `No server snapshot within ${LOAD_TIMEOUT_MS} ms`)),
+      LOAD_TIMEOUT_MS,
+    );
+    store.subscribe(({ data, isFromCache, error }) => {
+      if (error) reject(error);
+      else if (!isFromCache) resolve(data);
+    });
+  }).finally(() => {
+    clearTimeout(timer);
+    disconnect();
+  });
+}
 
 /**
  * A reference-counted store. `connect(store)` runs for the first subscriber and returns a function
@@ -57,6 +79,8 @@ export function createLiveSource(connect) {
   return {
     getState: store.getState,
     subscribe,
+    /** Resolves to the server's data, on a connection of its own that also renews the stored copy. */
+    loadServerData: () => loadServerData(connect),
     /** Ends the connection with its last subscriber, so that the next one reads everything again. */
     expireConnection() {
       isExpired = true;

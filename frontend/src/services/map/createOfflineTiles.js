@@ -37,6 +37,7 @@ const isDecodableImage = (uri) =>
  */
 export function createOfflineTiles(session) {
   const { fileStore, network } = session.services;
+  const cache = session.getService(createCache);
   const fieldIndex = createFileBackedStore(session, 'offline-maps.json', []);
   const store = createStore(null);
   const runExclusive = createMutex();
@@ -75,15 +76,18 @@ export function createOfflineTiles(session) {
   }
 
   // Two slots alternate, so the previous download stays usable until the new one is complete.
-  async function saveArea({ fieldId, fieldBounds, plan, urlTemplate, onProgress, signal }) {
+  async function saveArea({ fieldId, fieldBounds, plan, urlTemplate, signal }) {
     const previousArea = store.getState().find((area) => area.fieldId === fieldId);
     const area = { ...plan, fieldId, urlTemplate, slot: previousArea?.slot === 0 ? 1 : 0 };
     const getAreas = () => [...getOtherAreas(fieldId), area];
+    async function writeTile(tile, bytes) {
+      if (await cache.writeFile(getTilePath(area, tile), bytes)) return;
+      throw new Error(`tile ${getTileKey(tile)} was not stored`);
+    }
     try {
       await fileStore.removeDirectory(getSlotDirectory(area));
-      const writeTile = (tile, bytes) => fileStore.writeBytes(getTilePath(area, tile), bytes);
       const tiles = listAreaTiles(plan);
-      const result = await downloadTiles({ tiles, urlTemplate, writeTile, onProgress, signal });
+      const result = await downloadTiles({ tiles, urlTemplate, writeTile, signal });
       if (!(await canShowField(area, fieldBounds))) {
         throw new DomainError(
           'tilesMissing',
@@ -99,7 +103,7 @@ export function createOfflineTiles(session) {
         throw new DomainError('offline', 'Saving tiles needs a connection');
       }
       if (error instanceof DomainError) throw error;
-      throw new DomainError('mapStorageFailed', `Writing tiles failed: ${error.message}`);
+      throw new DomainError('deviceFull', `Writing tiles failed: ${error.message}`);
     }
     store.setState(getAreas());
     if (previousArea) await fileStore.removeDirectory(getSlotDirectory(previousArea));
@@ -110,19 +114,15 @@ export function createOfflineTiles(session) {
     if (otherAreas.length < store.getState().length) store.setState(otherAreas);
   }
 
-  session.getService(createCache).addPurgeListener((id) => runExclusive(() => forgetArea(id)));
+  cache.addRemovalListener((fieldId) => {
+    // Not awaited: a running `saveArea` waits for the cache.
+    runExclusive(() => forgetArea(fieldId));
+  });
 
   return {
     getAreas: store.getState,
     subscribe: store.subscribe,
-    canShowField,
     saveArea: (request) => runExclusive(() => saveArea(request)),
-
-    removeArea: (fieldId) =>
-      runExclusive(async () => {
-        await fileStore.removeDirectory(getDirectory(fieldId));
-        forgetArea(fieldId);
-      }),
 
     /** Resolves to the URI of a saved tile, or null. */
     async findTileUri(urlTemplate, tile) {

@@ -49,12 +49,10 @@ export async function downloadTiles({
   tiles,
   urlTemplate,
   writeTile,
-  onProgress,
   signal,
   maxByteCount = MAX_OFFLINE_AREA_BYTES,
 }) {
   const result = { tileCount: 0, byteCount: 0, isTruncated: false };
-  let finishedCount = 0;
   let failure = null;
 
   async function downloadTile(tile) {
@@ -67,8 +65,6 @@ export async function downloadTiles({
       result.byteCount += bytes.length;
       await writeTile(tile, bytes);
     }
-    finishedCount += 1;
-    onProgress({ fraction: finishedCount / tiles.length, byteCount: result.byteCount });
   }
 
   const recordFailure = (error) => {
@@ -77,7 +73,7 @@ export async function downloadTiles({
   await pMap(tiles, (tile) => downloadTile(tile).catch(recordFailure), {
     concurrency: CONCURRENT_REQUEST_COUNT,
   });
-  if (signal.aborted) throw new DomainError('tileDownloadCancelled', 'The download was aborted');
+  if (signal.aborted) throw new DomainError('cancelled', 'The download was aborted');
   if (failure) throw failure;
   return result;
 }

@@ -1,4 +1,4 @@
-import { RECORD_TYPES } from '@barazda/core';
+import { RECORDED_EVENT_SOURCES, RECORD_TYPES } from '@barazda/core';
 import {
   collection,
   documentId,
@@ -16,9 +16,12 @@ export const createCollectionQuery = (firestore, collectionName, parentId) =>
     where(RECORD_TYPES[collectionName].parentKey, '==', parentId),
   );
 
-/** The query for a filter of `matchesEventFilter`, with an optional `pageSize`. */
+/**
+ * The query for a filter of `matchesEventFilter`, with an optional `pageSize`. `isRecorded` leaves
+ * out the weather's days, which a calendar also derives from the field's weather.
+ */
 export function createEventQuery(firestore, fieldId, filter) {
-  const { source, category, startMs, endMs, isLocated, after, pageSize } = filter;
+  const { source, category, startMs, endMs, isLocated, isRecorded, after, pageSize } = filter;
   const createQuery = (constraints) =>
     query(
       createCollectionQuery(firestore, 'events', fieldId),
@@ -30,6 +33,7 @@ export function createEventQuery(firestore, fieldId, filter) {
 
   return createQuery([
     source && where('source', '==', source),
+    isRecorded && where('source', 'in', RECORDED_EVENT_SOURCES),
     category && where('category', '==', category),
     Number.isFinite(startMs) && where('occurredAt', '>=', new Date(startMs)),
     Number.isFinite(endMs) && where('occurredAt', '<', new Date(endMs)),

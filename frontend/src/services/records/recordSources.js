@@ -17,7 +17,9 @@ const createOptions = (fieldId, name) => ({
 function storeEvents(session, fieldId, filter, events) {
   const pageEnd = events.length === filter.pageSize ? events[events.length - 1] : null;
   const isCovered = (event) =>
-    matchesEventFilter(event, filter) && (!pageEnd || compareEvents(event, pageEnd) <= 0);
+    matchesEventFilter(event, filter) &&
+    !(filter.isRecorded && event.source === 'weather') &&
+    (!pageEnd || compareEvents(event, pageEnd) <= 0);
   const pageFilter = pageEnd ? startFilterAfter(filter, pageEnd.occurredAt) : filter;
   const fetchedFilter = filter.after ? null : pageFilter;
   return session
@@ -25,18 +27,31 @@ function storeEvents(session, fieldId, filter, events) {
     .applyQueryResult('events', fieldId, events, { isCovered, fetchedFilter });
 }
 
+function storeCollection(session, collectionName, fieldId, records) {
+  const scope = { isCovered: () => true, fetchedFilter: {} };
+  return session
+    .getService(createRecordStore)
+    .applyQueryResult(collectionName, fieldId, records, scope);
+}
+
+const createWholeQuery = ({ services, user }, collectionName, fieldId) =>
+  createCollectionQuery(services.firestore, collectionName, fieldId ?? user.uid);
+
 /** For a collection that is small enough to be held whole: a field's, or else the user's. */
 export function getCollectionSource(session, collectionName, fieldId) {
-  const scope = { isCovered: () => true, fetchedFilter: {} };
   return getLiveQuery(session, {
     ...createOptions(fieldId, collectionName),
-    createQuery: (firestore) =>
-      createCollectionQuery(firestore, collectionName, fieldId ?? session.user.uid),
-    onServerData: (records) =>
-      session
-        .getService(createRecordStore)
-        .applyQueryResult(collectionName, fieldId, records, scope),
+    createQuery: () => createWholeQuery(session, collectionName, fieldId),
+    onServerData: (records) => storeCollection(session, collectionName, fieldId, records),
   });
+}
+
+/** Reads the records of `getCollectionSource` into the record store once, and resolves to them. */
+export async function loadCollection(session, collectionName, fieldId) {
+  const query = createWholeQuery(session, collectionName, fieldId);
+  const records = (await loadDocuments(session, query)).map(parseRecord);
+  await storeCollection(session, collectionName, fieldId, records);
+  return records;
 }
 
 export function getEventsSource(session, fieldId, filter) {

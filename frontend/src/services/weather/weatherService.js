@@ -1,10 +1,13 @@
+import { DomainError } from '@barazda/core';
 import { createCache } from '../cache/createCache';
 import { getFarmCacheKey, getFieldCacheKey } from '../cache/storageKeys';
 import { getLiveDocument } from '../firestore/liveSources';
 
+const getWeatherKey = (fieldId) => getFieldCacheKey(fieldId, 'weather');
+
 export function getWeatherSource(session, fieldId) {
   return getLiveDocument(session, {
-    cacheKey: getFieldCacheKey(fieldId, 'weather'),
+    cacheKey: getWeatherKey(fieldId),
     path: `weatherCache/${fieldId}`,
   });
 }
@@ -13,6 +16,15 @@ export function getWeatherSource(session, fieldId) {
 export async function refreshWeather(session, fieldId) {
   const response = await session.callFunction('refreshWeather', { fieldId });
   return { ...response, fetchedAt: Date.parse(response.fetchedAt) };
+}
+
+/** Renews the field's weather and makes it the stored copy of `getWeatherSource`, without a read. */
+export async function storeCurrentWeather(session, fieldId) {
+  const { isStale, failureReason, ...weather } = await refreshWeather(session, fieldId);
+  await session
+    .getService(createCache)
+    .write(getWeatherKey(fieldId), [{ ...weather, id: fieldId }]);
+  if (isStale) throw new DomainError(failureReason, `The weather of field ${fieldId} is old`);
 }
 
 const FARM_WEATHER_KEY = getFarmCacheKey('weather');
