@@ -9,9 +9,7 @@ const FORMATS_BY_SIGNATURE = {
   '4d4d002b': 'geotiff',
   '0000000c': 'jpeg2000',
   '89504e47': 'noGeoreference',
-  ffd8ffdb: 'noGeoreference',
-  ffd8ffe0: 'noGeoreference',
-  ffd8ffe1: 'noGeoreference',
+  ffd8ff: 'noGeoreference',
   '0000270a': 'unzippedShapefile',
 };
 const TEXT_FORMAT_PATTERNS = {
@@ -54,7 +52,9 @@ export function isBinary(bytes) {
 
 /** The format of a file that starts with the bytes `head`, since vendors use extensions freely. */
 export function detectFormat(head) {
-  const format = FORMATS_BY_SIGNATURE[head.toString('hex', 0, 4)];
+  const format =
+    FORMATS_BY_SIGNATURE[head.toString('hex', 0, 4)] ??
+    FORMATS_BY_SIGNATURE[head.toString('hex', 0, 3)];
   if (format) return format;
   if (isBinary(head)) return 'other';
   const text = head

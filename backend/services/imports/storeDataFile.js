@@ -36,6 +36,9 @@ function describeImport({ caller, field, request, content, file, editedImport },
   };
 }
 
+const addTiles = async ({ renderTiles, ...dataset }, { boundary }) =>
+  renderTiles ? { ...dataset, tiles: await renderTiles(boundary) } : dataset;
+
 /**
  * Stores the `result` of `extractDatasets` as one import of one field. `context` is `{ caller, field,
  * request }` with the result of `readDataFile`. Its `routing`, `{ key, supersededImportIds }`, says
@@ -96,7 +99,7 @@ export async function storeDataFile(context, result) {
     caller,
     importId,
     properties,
-    datasets,
+    datasets: await Promise.all(datasets.map((dataset) => addTiles(dataset, field))),
     timeZone: field.timeZone,
     replacedImportIds: listOlderIds(true),
     addWrites(transaction, currentField) {

@@ -3,18 +3,43 @@ import { BYTES_PER_MEGABYTE } from '@barazda/core';
 import { decodeLzw } from './decodeLzw.js';
 
 const [NO_COMPRESSION, NO_PREDICTOR, FLOAT_PREDICTOR] = [1, 1, 3];
+const [JPEG_COMPRESSION, WEBP_COMPRESSION, Y_CB_CR] = [7, 50001, 6];
 const SEPARATE_PLANES = 2;
 /** A window can straddle two rows of blocks. */
 const RESIDENT_ROW_COUNT = 2;
 const MAX_RESIDENT_BYTES = 300 * BYTES_PER_MEGABYTE;
 /** Neighbouring fields share the strips of an image without tiles. */
 const MIN_CACHED_BYTES = 64 * BYTES_PER_MEGABYTE;
+/** So do the map tiles in one row of an orthophoto. */
+const MIN_CACHED_ROW_COUNT = 1024;
 
 const inflateBlock = (bytes, byteCount) =>
   inflateSync(bytes, { maxOutputLength: byteCount, chunkSize: byteCount + 64 });
 
 /** By TIFF's compression code. geotiff decodes the others. */
 const DECOMPRESSORS = { 5: decodeLzw, 8: inflateBlock, 32946: inflateBlock };
+
+/** Decodes a block that is an image file of its own to RGB, or to RGBA for 4 channels. */
+async function decodeImage(bytes, { tileWidth, tileHeight, bitsPerSample }) {
+  const { default: sharp } = await import('sharp');
+  const image = sharp(bytes, { limitInputPixels: tileWidth * tileHeight });
+  return (bitsPerSample.length === 4 ? image.ensureAlpha() : image).raw().toBuffer();
+}
+
+/** geotiff's JPEG decoder is slow and leaves YCbCr unconverted, and its WebP one needs a browser. */
+function findDecompressor(directory, parameters) {
+  const compression = directory.getValue('Compression');
+  if (compression === WEBP_COMPRESSION) return (bytes) => decodeImage(bytes, parameters);
+  if (
+    compression !== JPEG_COMPRESSION ||
+    directory.getValue('PhotometricInterpretation') !== Y_CB_CR
+  )
+    return DECOMPRESSORS[compression];
+  // The shared tables lose their end marker, and the block its start marker.
+  const tables = parameters.JPEGTables && Uint8Array.from(parameters.JPEGTables).subarray(0, -2);
+  return (bytes) =>
+    decodeImage(tables ? Buffer.concat([tables, bytes.subarray(2)]) : bytes, parameters);
+}
 
 async function createDecoder(image, byteCount) {
   const { getDecoder } = await import('geotiff');
@@ -29,20 +54,20 @@ async function createDecoder(image, byteCount) {
     JPEGTables: await directory.loadValue('JPEGTables'),
     LercParameters: await directory.loadValue('LercParameters'),
   };
-  const decompress = DECOMPRESSORS[compression];
+  const decompress = findDecompressor(directory, parameters);
   const codec = decompress ? null : await getDecoder(compression, parameters);
   const predictorDecoder = await getDecoder(NO_COMPRESSION, parameters);
   // geotiff would undo a predictor before it swaps the bytes of a big-endian file.
   const needsSwap = !image.littleEndian && parameters.predictor !== FLOAT_PREDICTOR;
-  function decompressBlock(buffer) {
-    const bytes = decompress(new Uint8Array(buffer), byteCount);
+  async function decompressBlock(buffer) {
+    const bytes = await decompress(new Uint8Array(buffer), byteCount);
     // A short block, or one in Node's shared pool, has other bytes beside it.
     return (
       bytes.length === byteCount && byteCount > Buffer.poolSize ? bytes : new Uint8Array(bytes)
     ).buffer;
   }
   return async (buffer) => {
-    const data = codec ? await codec.decodeBlock(buffer) : decompressBlock(buffer);
+    const data = await (codec ? codec.decodeBlock(buffer) : decompressBlock(buffer));
     if (needsSwap) Buffer.from(data)[`swap${image.getBitsPerSample()}`]?.();
     return predictorDecoder.decode(data);
   };
@@ -65,7 +90,11 @@ export function createBlockReader(image) {
     throw new Error(
       `${residentCount} tiles or strips of ${byteCount} bytes do not fit into memory`,
     );
-  const maxCachedCount = Math.max(residentCount, MIN_CACHED_BYTES / byteCount);
+  const stripCount = Math.min(
+    MIN_CACHED_ROW_COUNT / image.getTileHeight() + RESIDENT_ROW_COUNT,
+    MAX_RESIDENT_BYTES / byteCount,
+  );
+  const maxCachedCount = Math.max(residentCount, stripCount, MIN_CACHED_BYTES / byteCount);
   const promisesByKey = new Map();
   let decoderPromise;
 

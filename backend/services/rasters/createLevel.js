@@ -50,7 +50,7 @@ function createBandReader(image) {
 /**
  * The full image or one of its overviews, as `{ width, height, readWindow(window, band) }`. A
  * window is `[left, top, right, bottom]` in pixels. Its values are scaled, and NaN where the band
- * has no data or the alpha band or `maskImage` is 0.
+ * has no data or, unless it has `ignoresMask`, the alpha band or `maskImage` is 0.
  */
 export function createLevel({ image, maskImage, alphaIndex }) {
   const readBand = createBandReader(image);
@@ -61,7 +61,7 @@ export function createLevel({ image, maskImage, alphaIndex }) {
     height: image.getHeight(),
     async readWindow(window, band) {
       const values = await readBand(window, band);
-      const mask = readMask ? await readMask(window, maskBand) : [];
+      const mask = readMask && !band.ignoresMask ? await readMask(window, maskBand) : [];
       for (let index = 0; index < mask.length; index++) if (!mask[index]) values[index] = NaN;
       return values;
     },

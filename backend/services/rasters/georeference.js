@@ -92,5 +92,5 @@ export function createGeoreference({ toPoint, system, size }) {
     return left < right && top < bottom ? [left, top, right, bottom] : null;
   }
 
-  return { toPosition, placeWindow, findWindow };
+  return { toPosition, toPixel, placeWindow, findWindow };
 }

@@ -119,15 +119,20 @@ export function openGeoTiff(bytes) {
     const bandIndexes = range(bandCount).filter((index) => index !== alphaIndex);
     const photometric = getTag(image, 'PhotometricInterpretation');
     const directory = image.getFileDirectory();
+    // Before the bands, because geotiff reports a tag as missing while it is being loaded.
+    const metadata = (await image.getGDALMetadata()) ?? {};
+    const bands = await Promise.all(bandIndexes.map((index) => describeBand(image, index)));
+    const colorNames = bands.map((band) => band.description || band.metadata.COLORINTERP);
     return {
       levels,
-      bands: await Promise.all(bandIndexes.map((index) => describeBand(image, index))),
+      bands,
       isColorImage:
-        bandIndexes.length === 3 && [PHOTOMETRIC.rgb, PHOTOMETRIC.yCbCr].includes(photometric),
+        colorNames.join().toLowerCase() === 'red,green,blue' ||
+        (bands.length === 3 && [PHOTOMETRIC.rgb, PHOTOMETRIC.yCbCr].includes(photometric)),
       hasPalette: photometric === PHOTOMETRIC.palette,
       geoKeys: image.getGeoKeys() ?? {},
       tags: { ...directory.toObject(), DateTime: await directory.loadValue('DateTime') },
-      metadata: (await image.getGDALMetadata()) ?? {},
+      metadata,
     };
   });
 }

@@ -25,6 +25,9 @@ export function createImportEvent(record, timeZone) {
   const { id: importId, fieldId, kind, fileName, rowsOk, rowsRejected, completedAt } = record;
   const metrics = buildMetricCatalog([record], timeZone);
   const metric = metrics.find(({ isCategorical }) => !isCategorical) ?? metrics[0];
+  const importDayKeys = listImportDayKeys(record, timeZone);
+  // An orthophoto has no metric.
+  const { source = 'maps', key = '', dayKeys = importDayKeys } = metric ?? {};
   return DOCUMENT_FORMAT.addVersion({
     fieldId,
     source: kind,
@@ -34,10 +37,10 @@ export function createImportEvent(record, timeZone) {
       fileName,
       rowsOk,
       rowsRejected,
-      ...(metric.source !== kind && { source: metric.source }),
-      metricKey: metric.key,
-      dayKey: metric.dayKeys.at(-1),
-      periods: joinDayKeys(listImportDayKeys(record, timeZone)),
+      ...(source !== kind && { source }),
+      metricKey: key,
+      dayKey: dayKeys.at(-1),
+      periods: joinDayKeys(importDayKeys),
     },
     createdBy: record.createdBy,
     createdByName: record.createdByName,

@@ -5,6 +5,7 @@ import {
   findQuantityUnit,
   getQuantity,
 } from '../quantities/index.js';
+import { isOrthophoto } from '../rasters/orthophotos.js';
 import { getUnitDimension, normalizeUnit } from '../units/normalizeUnit.js';
 import {
   convertDayNumbersToKeys,
@@ -105,6 +106,7 @@ function compareMetrics(first, second) {
 export function buildMetricCatalog(imports, timeZone, sensorDeviceRecords = []) {
   const devicesById = index(listSensorDevices(imports, sensorDeviceRecords), ({ id }) => id);
   const entries = listDatasets(imports).flatMap((stored) => {
+    if (isOrthophoto(stored)) return [];
     const device = isSensorDeviceDataset(stored) ? devicesById.get(stored.deviceId) : null;
     const dataset = {
       ...stored,

@@ -1,5 +1,7 @@
 import { range } from 'd3-array';
+import { getTileKey } from '../map/tiles.js';
 import { encodeShapes } from '../polygons/index.js';
+import { listTileRuns } from '../rasters/orthophotos.js';
 import { computeDayRuns } from '../readings/dayNumbers.js';
 import { HOUR_MS } from '../time/index.js';
 import { selectValues, summarizeValues } from './createDataset.js';
@@ -74,8 +76,15 @@ function packShapes(shapes, block, chunks) {
   });
 }
 
+/** Appends a chunk for each tile of an orthophoto, under the tile's key, and returns their runs. */
+function packTiles(tiles, block, chunks) {
+  for (const { bytes, ...tile } of tiles)
+    chunks.push({ ...block, chunkIndex: getTileKey(tile), rowCount: 0, bytes });
+  return listTileRuns(tiles);
+}
+
 function packDataset(dataset, timeZone, chunks) {
-  const { times, longitudes, latitudes, columns, shapes, ...properties } = dataset;
+  const { times, longitudes, latitudes, columns, shapes, tiles, ...properties } = dataset;
   const readSlice = createSliceReader(times);
   const sortedTimes = readSlice(times, 0, times.length);
 
@@ -108,13 +117,14 @@ function packDataset(dataset, timeZone, chunks) {
     columns: columns.map((column) => describeColumn(column, times, timeZone)),
     blocks,
     ...(shapes && { shapeChunkIndexes: packShapes(shapes, blocks[0], chunks) }),
+    ...(tiles && { tileRuns: packTiles(tiles, blocks[0], chunks) }),
   };
 }
 
 /**
  * Lays datasets out as chunks and a manifest, from which the app lists metrics and days without
  * reading a chunk. A chunk's `readParts()` is the argument of `encodeChunk`, so a writer needs
- * only one payload in memory at a time.
+ * only one payload in memory at a time. An image's chunk has its `bytes` instead.
  */
 export function packDatasets(datasets, timeZone) {
   const chunks = [];

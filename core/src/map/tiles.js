@@ -2,7 +2,7 @@ import { projectToWorld, unprojectFromWorld } from './mercator.js';
 
 // A tile is `{ z, x, y }` in the XYZ scheme, where row 0 is the northernmost.
 
-function getTileRange([west, south, east, north], z) {
+export function getTileRange([west, south, east, north], z) {
   const tileCount = 2 ** z;
   const getIndex = (value) => Math.max(0, Math.min(tileCount - 1, Math.floor(value * tileCount)));
   const [minX, minY] = projectToWorld([west, north]).map(getIndex);

@@ -1,6 +1,7 @@
 import {
   DOCUMENT_FORMAT,
   DomainError,
+  isOrthophoto,
   listSensorDevices,
   readPiece,
   splitFieldRequests,
@@ -150,7 +151,8 @@ export async function storeBatch(caller, request) {
       jobsByField,
       (entry) => failure ?? storeField(entry).catch((error) => (failure = error)),
       {
-        concurrency: CONCURRENT_FIELD_COUNT,
+        // Rendering an orthophoto's tiles takes much of the function's memory.
+        concurrency: jobs.some(isOrthophoto) ? 1 : CONCURRENT_FIELD_COUNT,
       },
     );
     if (failure) throw failure;

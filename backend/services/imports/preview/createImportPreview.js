@@ -24,6 +24,7 @@ export function describeMapping(file) {
     questions,
     isMap: table.parts.every(({ readShapes }) => readShapes),
     isRaster: table.parts.length === 0,
+    isOrthophoto: Boolean(file.isOrthophoto),
     columns: table.columns.map(({ label, sampleCells }) => ({
       label,
       examples: [...new Set(sampleCells)].slice(0, EXAMPLE_COUNT).map(formatExample),

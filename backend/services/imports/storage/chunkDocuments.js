@@ -20,8 +20,8 @@ export async function writeChunks({ importId, fieldId, kind }, chunks) {
       const batch = getDatabase().batch();
       const startBytes = totalBytes;
       while (pendingChunks.length > 0 && totalBytes - startBytes < FULL_COMMIT_BYTES) {
-        const { chunkIndex, rowCount, firstMs, lastMs, readParts } = pendingChunks.shift();
-        const payload = encodeChunk(readParts());
+        const { chunkIndex, rowCount, firstMs, lastMs, readParts, bytes } = pendingChunks.shift();
+        const payload = bytes ?? encodeChunk(readParts());
         totalBytes += payload.length;
         const [at, lastAt] = [firstMs, lastMs].map((timeMs) => Timestamp.fromMillis(timeMs));
         batch.set(

@@ -44,9 +44,10 @@ function runImportTransaction({ caller, importId, properties }, applyUpdate) {
  * Returns false if the import is already complete. A `parsing` claim is taken over without waiting
  * for its lease: both requests write identical chunks, and only the first to finish completes it.
  */
-function claimImport(job) {
+function claimImport(job, chunks) {
   const valueCount = sum(job.datasets, ({ rowCount, columns }) => rowCount * (columns.length + 3));
-  const storedBytes = valueCount * ESTIMATED_VALUE_BYTES;
+  const storedBytes =
+    valueCount * ESTIMATED_VALUE_BYTES + sum(chunks, ({ bytes }) => bytes?.length);
   return runImportTransaction(job, ({ transaction, chargeQuota, reference, record, now }) => {
     if (isImported(record)) return false;
     if (record?.deleted) assertLeaseExpired(job.importId, record);
@@ -129,7 +130,7 @@ export async function storeImport(job) {
       `The manifest has ${manifestBytes} bytes; the limit is ${MAX_MANIFEST_BYTES}.`,
     );
   }
-  if (!(await claimImport(job))) return { isDuplicate: true };
+  if (!(await claimImport(job, chunks))) return { isDuplicate: true };
   let replacedImports;
   try {
     const storedBytes = await writeChunks({ importId, ...properties }, chunks);

@@ -18,6 +18,7 @@ import { assertMetricCount } from '../limits.js';
 import { findRoleIndex, findRoleIndexes } from '../mapping/columnValues.js';
 import { openRaster, sampleBand } from './openRaster.js';
 import { proposeBands } from './proposeBands.js';
+import { readOrthophotoDatasets } from './readOrthophotoDatasets.js';
 import { readRasterDatasets } from './readRasterDatasets.js';
 import { computeNdvi } from './reflectance.js';
 import { resolveRasterMapping } from './resolveRasterMapping.js';
@@ -28,6 +29,8 @@ const OPERATION_TYPES = {
   appliedRate: 'application',
 };
 const INDEX_QUANTITY_IDS = ['ndvi', 'ndre'];
+/** The result of `describeBands` for a picture, whose bands are no measurements. */
+const ORTHOPHOTO_BANDS = { proposal: { columns: Array(3).fill({ role: 'ignore' }) }, columns: [] };
 
 /** An index in the thousands was multiplied by 10,000. One stored in a byte has no known scale. */
 function getIndexDivisor({ quantityId }, typicalValue) {
@@ -86,20 +89,38 @@ async function placeRaster(raster, { coordinateSystem }) {
   return createGeoreference({ toPoint: raster.toPoint, system, size: [width, height] });
 }
 
+async function describeBands(raster, path) {
+  const samples = await pMap(raster.bands, (band) => sampleBand(raster, band), { concurrency: 1 });
+  const proposal = proposeBands(raster, posix.parse(path).name);
+  proposal.columns = proposal.columns.map((column, index) =>
+    getIndexDivisor(column, median(samples[index])) ? column : { ...column, quantityId: null },
+  );
+  return {
+    samples,
+    proposal,
+    columns: raster.bands.map(({ description }, index) => ({
+      index,
+      label: description || proposal.columns[index].name,
+      unit: proposal.columns[index].unit,
+      sampleCells: samples[index].length > 0 ? [Number(median(samples[index]).toPrecision(4))] : [],
+    })),
+  };
+}
+
 /** Opens the file anew for each call, since an upload's files do not fit into memory together. */
-function createWindowReader(unit, settings, table) {
+function createWindowReader({ unit, settings, table, isOrthophoto }) {
   return async (boundaries) => {
     const raster = await openRaster(unit);
     const { mapping } = settings;
-    const columns = listColumns(raster, settings, table);
     const { startMs, endMs } = getDayRange(mapping.fixedDayKey, mapping.timeZone);
-    return readRasterDatasets({
+    const request = {
       raster: { ...raster, georeference: await placeRaster(raster, mapping) },
-      columns,
       boundaries,
       timeMs: (startMs + endMs) / 2,
-      operationType: getOperationType(columns),
-    });
+    };
+    if (isOrthophoto) return readOrthophotoDatasets({ ...request, unit });
+    const columns = listColumns(raster, settings, table);
+    return readRasterDatasets({ ...request, columns, operationType: getOperationType(columns) });
   };
 }
 
@@ -113,23 +134,11 @@ export async function openRasterFile({ unit, fileName, findSavedMapping, ...cont
   const hasNearInfrared = raster.bands.some(
     ({ description }) => findSpectralBand(description)?.role === 'nearInfrared',
   );
-  if (raster.isColorImage && !hasNearInfrared)
-    throw new DomainError('colorImage', 'The GeoTIFF is a colour picture without values.');
-  const samples = await pMap(raster.bands, (band) => sampleBand(raster, band), { concurrency: 1 });
-  const proposal = proposeBands(raster, posix.parse(path).name);
-  proposal.columns = proposal.columns.map((column, index) =>
-    getIndexDivisor(column, median(samples[index])) ? column : { ...column, quantityId: null },
-  );
-  const table = {
-    name: unit.path,
-    parts: [],
-    columns: raster.bands.map(({ description }, index) => ({
-      index,
-      label: description || proposal.columns[index].name,
-      unit: proposal.columns[index].unit,
-      sampleCells: samples[index].length > 0 ? [Number(median(samples[index]).toPrecision(4))] : [],
-    })),
-  };
+  const isOrthophoto = raster.isColorImage && !hasNearInfrared;
+  const { samples, proposal, columns } = isOrthophoto
+    ? ORTHOPHOTO_BANDS
+    : await describeBands(raster, path);
+  const table = { name: unit.path, parts: [], columns };
   const headerHash = hashValue(proposal.columns);
   const settings = await resolveRasterMapping({
     ...context,
@@ -146,7 +155,7 @@ export async function openRasterFile({ unit, fileName, findSavedMapping, ...cont
   const [{ width, height }] = raster.levels;
   const center = toPosition([width / 2, height / 2]);
   mapping.timeZone = await findTimeZone(center);
-  const readWindows = createWindowReader(unit, settings, table);
+  const readWindows = createWindowReader({ unit, settings, table, isOrthophoto });
   return {
     unit,
     table,
@@ -154,6 +163,7 @@ export async function openRasterFile({ unit, fileName, findSavedMapping, ...cont
     questions,
     ambiguities,
     headerHash,
+    isOrthophoto,
     diagonalM: 4 * computeDistanceM(center, toPosition([width / 4, height / 4])),
     readWindows,
     readMaps: async (boundary) => (await readWindows([boundary])).filter(Boolean),

@@ -141,7 +141,6 @@ test('a band of classes gives each cell its largest class', async () => {
 
 test('an unusable image is refused with its reason', async () => {
   const whole = createBandFile((eastM) => eastM);
-  const colorBands = Array(3).fill({ getValue: () => 1 });
   for (const [reason, bytes] of [
     ['noGeoreference', createBandFile(1, { tags: { 33550: Float64Array.of(0, 0, 0) } })],
     ['noGeoreference', Buffer.from('89504e470d0a1a0a', 'hex')],
@@ -152,7 +151,6 @@ test('an unusable image is refused with its reason', async () => {
     ['invalidRaster', createBandFile(1, { tags: { 322: Uint32Array.of(3_000_000) } })],
     ['invalidRaster', whole.subarray(0, whole.length / 2)],
     ['invalidRaster', Buffer.from(whole).fill(7, 20, 200)],
-    ['colorImage', createGeoTiff({ bands: colorBands, tags: { 262: Uint16Array.of(2) } })],
     ['unequalBands', zipFiles({ 'red.tif': whole, 'nir.tif': createBandFile(1, { pixelM: 20 }) })],
   ]) {
     await assert.rejects(importRaster(bytes), { reason });

@@ -55,7 +55,13 @@ const countPixels = ([left, top, right, bottom]) => (right - left) * (bottom - t
  * Resolves to one dataset for each, or to null where the image is elsewhere. Each of `columns` has
  * `readValues(levelIndex, window)`.
  */
-export async function readRasterDatasets({ raster, columns, boundaries, ...properties }) {
+export async function readRasterDatasets({
+  raster,
+  columns,
+  boundaries,
+  maxPixelCount = PIXEL_COUNTS.window,
+  ...properties
+}) {
   const { georeference, levels } = raster;
   const wholeWindow = [0, 0, levels[0].width, levels[0].height];
   const windows = boundaries.map((boundary) =>
@@ -70,7 +76,7 @@ export async function readRasterDatasets({ raster, columns, boundaries, ...prope
     const pixelSizeM =
       computeDistanceM(georeference.toPosition([x, y]), georeference.toPosition([x + 1, y + 1])) /
       Math.SQRT2;
-    const share = Math.max(fileShare, countPixels(window) / PIXEL_COUNTS.window);
+    const share = Math.max(fileShare, countPixels(window) / maxPixelCount);
     const plan = planReading(
       raster,
       window,
