@@ -14,12 +14,14 @@ export default function CellDetail({ markers, onWalkTo, ...sectionProps }) {
   const { t } = useTranslation();
   const { grid, cellIndex, layerState } = sectionProps;
   const { CellSection } = getLayerView(layerState.layer);
+  const isLoading = layerState.status === 'loading';
   const cellMarkers = markers.filter(({ geometry }) =>
     doesGeometryTouchCell(grid, cellIndex, geometry),
   );
   return (
     <View testID="cell-detail" style={styles.detail}>
-      <CellExplanation {...sectionProps} />
+      {/* Its layers must not compete with the one that the user asked for. */}
+      {isLoading ? null : <CellExplanation {...sectionProps} />}
       {cellMarkers.map(({ id, name, note, syncStatus }) => (
         <ListRow
           key={id}
@@ -40,7 +42,7 @@ export default function CellDetail({ markers, onWalkTo, ...sectionProps }) {
           }
         />
       ))}
-      {layerState.status === 'loading' ? <LoadingState /> : null}
+      {isLoading ? <LoadingState /> : null}
       {CellSection ? <CellSection {...sectionProps} /> : null}
       <CellEntriesSection {...sectionProps} />
     </View>

@@ -84,6 +84,7 @@ function FieldViewScreen({ navigation, field, grid, isOwner }) {
     ) : null;
   }
 
+  const bottomPanelStyle = walkTarget?.buttons.length ? styles.routePanel : styles.bottomPanel;
   return (
     <View style={styles.screen} onLayout={onLayout}>
       <FieldHeader
@@ -110,7 +111,7 @@ function FieldViewScreen({ navigation, field, grid, isOwner }) {
           walkTarget={walkTarget}
         />
         {isFullScreen ? null : (
-          <View style={[styles.panel, isWide ? styles.sidePanel : styles.bottomPanel]}>
+          <View style={[styles.panel, isWide ? styles.sidePanel : bottomPanelStyle]}>
             <ScrollView alwaysBounceVertical={false}>
               <LayerControls field={field} layerState={layerState} onNavigate={openScreen} />
               {isWide ? renderDetail() : null}
@@ -131,5 +132,7 @@ const styles = StyleSheet.create({
   wideBody: { flexDirection: 'row' },
   panel: { borderColor: COLORS.inputBorder, backgroundColor: COLORS.card },
   bottomPanel: { maxHeight: '55%' },
+  // Returns to the map the height that the guidance's buttons take.
+  routePanel: { maxHeight: '33%' },
   sidePanel: { width: 400, borderLeftWidth: 1 },
 });
