@@ -2,7 +2,8 @@ import { constants, inflateRawSync } from 'node:zlib';
 import { BYTES_PER_MEGABYTE, DomainError, MAX_UNPACKED_BYTES } from '@barazda/core';
 import AdmZip from 'adm-zip';
 import { sum } from 'd3-array';
-import { Inflate, zipSync } from 'fflate';
+import { zipSync } from 'fflate';
+import { InflateRaw } from 'minizlib';
 
 const DIRECTORY_OR_METADATA_PATTERN =
   /\/$|(^|\/)(\._|\.DS_Store$|(__MACOSX|System Volume Information|\$RECYCLE\.BIN|\.Trash[^/]*)\/)/i;
@@ -12,8 +13,9 @@ const MAX_ENTRY_COUNT = 30_000;
 const MAX_RESIDENT_BYTES = 250 * BYTES_PER_MEGABYTE;
 /** Unpacked entries are kept up to this total, and a larger entry is read in blocks. */
 const MAX_CACHED_BYTES = 64 * BYTES_PER_MEGABYTE;
-/** Deflate expands at most a thousandfold, which bounds a block. */
+/** Deflate expands at most a thousandfold, which bounds the output of one step. */
 const COMPRESSED_BLOCK_BYTES = 32 * 1024;
+const INFLATED_BLOCK_BYTES = 256 * 1024;
 const HEAD_BYTES = 4096;
 
 function runArchiveStep(readData) {
@@ -40,16 +42,23 @@ const convertToBuffer = (array) => Buffer.from(array.buffer, array.byteOffset, a
 function* inflateBlocks(compressed, size) {
   const blocks = [];
   let byteCount = 0;
-  const stream = new Inflate((block) => {
+  const stream = new InflateRaw({ chunkSize: INFLATED_BLOCK_BYTES });
+  stream.on('data', (block) => {
     if ((byteCount += block.length) > size) throw new Error('an entry exceeds its declared size');
-    if (block.length > 0) blocks.push(convertToBuffer(block));
+    blocks.push(block);
   });
-  for (let offset = 0; offset < compressed.length; offset += COMPRESSED_BLOCK_BYTES) {
-    const endOffset = offset + COMPRESSED_BLOCK_BYTES;
-    runArchiveStep(() =>
-      stream.push(compressed.subarray(offset, endOffset), endOffset >= compressed.length),
-    );
-    yield* blocks.splice(0);
+  stream.on('error', (error) => {
+    throw error;
+  });
+  try {
+    for (let offset = 0; offset < compressed.length; offset += COMPRESSED_BLOCK_BYTES) {
+      const input = compressed.subarray(offset, offset + COMPRESSED_BLOCK_BYTES);
+      const isLast = offset + input.length === compressed.length;
+      runArchiveStep(() => (isLast ? stream.end(input) : stream.write(input)));
+      yield* blocks.splice(0);
+    }
+  } finally {
+    stream.close();
   }
 }
 

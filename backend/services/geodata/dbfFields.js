@@ -2,6 +2,7 @@ import { decodeText } from '../files/index.js';
 
 const [SPACE, COMMA, MINUS, POINT, ZERO] = [...' ,-.0'].map((character) => character.charCodeAt(0));
 const POWERS_OF_TEN = Float64Array.from({ length: 23 }, (_, exponent) => Number(`1e${exponent}`));
+const WORD_BYTES = 4;
 
 export const isNumericField = ({ type }) => type === 'N' || type === 'F';
 
@@ -38,35 +39,35 @@ function readNumber(bytes, startOffset, endOffset) {
   return parseFloat(bytes.toString('latin1', startOffset, endOffset).replace(',', '.'));
 }
 
-/** Consecutive records mostly repeat their text, which is then decoded once. */
-function createTextReader(length, encoding) {
-  const lastBytes = Buffer.alloc(length);
-  let lastText = '';
-  return (bytes, startOffset) => {
-    let difference = 0;
-    let allBits = 0;
-    let textLength = 0;
-    for (let index = 0; index < length; index++) {
-      const byte = bytes[startOffset + index];
-      difference |= byte ^ lastBytes[index];
-      allBits |= byte;
-      lastBytes[index] = byte;
-      if (byte > SPACE) textLength = index + 1;
-    }
-    if (difference === 0) return lastText;
-    const text =
-      allBits < 0x80
-        ? lastBytes.toString('latin1', 0, textLength)
-        : decodeText(lastBytes.subarray(0, textLength), encoding);
-    return (lastText = text.trimStart());
-  };
+export function readText(bytes, startOffset, endOffset, encoding) {
+  let textEndOffset = endOffset;
+  while (textEndOffset > startOffset && bytes[textEndOffset - 1] <= SPACE) textEndOffset--;
+  let allBits = 0;
+  for (let offset = startOffset; offset < textEndOffset; offset++) allBits |= bytes[offset];
+  const text =
+    allBits < 0x80
+      ? bytes.toString('latin1', startOffset, textEndOffset)
+      : decodeText(bytes.subarray(startOffset, textEndOffset), encoding);
+  return text.trimStart();
 }
 
-/** Returns `readValue(bytes, startOffset, endOffset)` for a field's number, or else its text. */
-export function createFieldReader(field, encoding) {
-  if (isNumericField(field)) return readNumber;
-  const readText = createTextReader(field.length, encoding);
-  if (field.type !== 'D') return readText;
-  return (bytes, startOffset) =>
-    /^([12]\d{3})(\d\d)(\d\d)$/.exec(readText(bytes, startOffset))?.slice(1).join('-') ?? '';
+/** The number, or else the text, of `field` in the record that starts at `offset` of `bytes`. */
+export function readFieldValue(field, bytes, offset, encoding) {
+  const startOffset = offset + field.recordOffset;
+  if (isNumericField(field)) return readNumber(bytes, startOffset, startOffset + field.length);
+  const text = readText(bytes, startOffset, startOffset + field.length, encoding);
+  if (field.type !== 'D') return text;
+  return /^([12]\d{3})(\d\d)(\d\d)$/.exec(text)?.slice(1).join('-') ?? '';
+}
+
+/** Whether `field` has the same bytes in the records at `offset` and `otherOffset` of `view`. */
+export function isFieldEqual({ recordOffset, length }, view, offset, otherOffset) {
+  if (length < WORD_BYTES) return false;
+  for (let index = recordOffset + length - WORD_BYTES; index > recordOffset; index -= WORD_BYTES) {
+    if (view.getInt32(offset + index, true) !== view.getInt32(otherOffset + index, true))
+      return false;
+  }
+  return (
+    view.getInt32(offset + recordOffset, true) === view.getInt32(otherOffset + recordOffset, true)
+  );
 }

@@ -1,6 +1,6 @@
 import iconv from 'iconv-lite';
 import { detectEncoding } from '../files/index.js';
-import { createFieldReader } from './dbfFields.js';
+import { isFieldEqual, readFieldValue, readText } from './dbfFields.js';
 
 const LANGUAGE_DRIVER_OFFSET = 29;
 const DESCRIPTOR_BYTES = 32;
@@ -45,6 +45,33 @@ function readFieldDescriptors(head, headerLength) {
   return fields;
 }
 
+/** Yields the entry's records in blocks, none of which divides a record. */
+function* readRecordBlocks(entry, { headerLength, recordLength, recordCount }) {
+  const endOffset = headerLength + recordCount * recordLength;
+  let blockOffset = 0;
+  let remainder = Buffer.alloc(0);
+  for (const block of entry.readBlocks()) {
+    let bytes = block.subarray(Math.max(0, headerLength - blockOffset), endOffset - blockOffset);
+    const missingByteCount = recordLength - remainder.length;
+    remainder = Buffer.concat([remainder, bytes.subarray(0, missingByteCount)]);
+    if (remainder.length === recordLength) {
+      yield remainder;
+      bytes = bytes.subarray(missingByteCount);
+      remainder = bytes.subarray(bytes.length - (bytes.length % recordLength));
+      yield bytes.subarray(0, bytes.length - remainder.length);
+    }
+    if ((blockOffset += block.length) >= endOffset) return;
+  }
+}
+
+/** The records of a machine's sections repeat most values, which are then decoded once. */
+function readChangedValues({ fields, values, encoding }, bytes, view, offset, previousOffset) {
+  for (let index = 0; index < fields.length; index++) {
+    if (previousOffset < 0 || !isFieldEqual(fields[index], view, offset, previousOffset))
+      values[index] = readFieldValue(fields[index], bytes, offset, encoding);
+  }
+}
+
 /**
  * Opens the .dbf archive entry without reading its records. `forEachRecord(cells, fieldIndexes,
  * visitRecord, isSelected?)` streams the selected, undeleted records: it writes the chosen fields
@@ -73,31 +100,30 @@ export function openDbfTable(entry, { cpgText, encoding: chosenEncoding }) {
         sample.subarray(0, recordCount * recordLength),
       ]),
     );
-  const fields = descriptors.map(({ nameBytes, ...field }) => ({
-    ...field,
-    name: createFieldReader({ type: 'C', length: nameBytes.length }, encoding)(nameBytes, 0),
-    readValue: createFieldReader(field, encoding),
+  const fields = descriptors.map(({ nameBytes, type, recordOffset, length }) => ({
+    name: readText(nameBytes, 0, nameBytes.length, encoding),
+    type,
+    recordOffset,
+    length,
   }));
 
   function forEachRecord(cells, fieldIndexes, visitRecord, isSelected) {
     const firstCellIndex = cells.length - fields.length;
+    // `visitRecord` may overwrite `cells`, so the previous record's values are kept apart.
+    const values = fieldIndexes.map(() => null);
+    const selection = { fields: fieldIndexes.map((index) => fields[index]), values, encoding };
     let recordIndex = 0;
-    let offset = headerLength;
-    let remainder = Buffer.alloc(0);
-    for (const block of entry.readBlocks()) {
-      const bytes = remainder.length > 0 ? Buffer.concat([remainder, block]) : block;
-      for (; offset + recordLength <= bytes.length; offset += recordLength, recordIndex++) {
-        if (recordIndex === recordCount) return;
+    for (const bytes of readRecordBlocks(entry, { headerLength, recordLength, recordCount })) {
+      const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+      let previousOffset = -1;
+      for (let offset = 0; offset < bytes.length; offset += recordLength, recordIndex++) {
         if (bytes[offset] === DELETED_RECORD_FLAG || isSelected?.(recordIndex) === false) continue;
-        for (const fieldIndex of fieldIndexes) {
-          const { readValue, recordOffset, length } = fields[fieldIndex];
-          const startOffset = offset + recordOffset;
-          cells[firstCellIndex + fieldIndex] = readValue(bytes, startOffset, startOffset + length);
-        }
+        readChangedValues(selection, bytes, view, offset, previousOffset);
+        previousOffset = offset;
+        for (let index = 0; index < values.length; index++)
+          cells[firstCellIndex + fieldIndexes[index]] = values[index];
         if (visitRecord(recordIndex) === false) return;
       }
-      remainder = bytes.subarray(offset);
-      offset = Math.max(0, offset - bytes.length);
     }
   }
 

@@ -102,10 +102,11 @@ export async function readShapefileRows(unit, chosenEncoding) {
 
   function readSample(ranges) {
     const rows = [];
-    const isSelected = (rowIndex) =>
-      ranges.some(([start, end]) => rowIndex >= start && rowIndex < end);
+    const rowFlags = new Uint8Array(ranges.at(-1)[1]);
+    for (const [start, end] of ranges) rowFlags.fill(1, start, end);
+    const isSelected = (rowIndex) => rowFlags[rowIndex] === 1;
     const addRow = (cells, line) =>
-      rows.push({ rowIndex: line - 1, cells: [...cells] }) && line < ranges.at(-1)[1];
+      rows.push({ rowIndex: line - 1, cells: [...cells] }) && line < rowFlags.length;
     forEachRow(addRow, undefined, isSelected);
     return rows;
   }
