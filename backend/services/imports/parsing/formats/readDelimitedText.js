@@ -42,7 +42,7 @@ function sampleLines(text) {
   return lines.filter((line) => /\S/.test(line) && !line.startsWith('#'));
 }
 
-/** Returns a row source that parses lines on demand, so that no more than a block is in memory. */
+/** Returns a row source that parses lines on demand, so that their cells are not kept in memory. */
 export function readDelimitedText({ path: name, entry }, chosenEncoding) {
   assertUploadSize(entry.size);
   const { bytes } = entry;
@@ -67,15 +67,22 @@ export function readDelimitedText({ path: name, entry }, chosenEncoding) {
   const lineOffsets = text === decodedText ? decodedLineOffsets : findLineOffsets(text);
   const rowCount = lineOffsets.length - 1;
 
-  function readRows(startIndex, endIndex) {
+  function visitRows(startIndex, endIndex, visitRow) {
     const block = text.slice(
       lineOffsets[startIndex],
       lineOffsets[Math.min(endIndex, rowCount)] - 1,
     );
-    // The "fast" mode uses String.split, which is slower than Papa Parse's own scanner.
-    return Papa.parse(block, { delimiter: separator, newline: '\n', fastMode: false }).data;
+    let rowIndex = startIndex;
+    Papa.parse(block, {
+      delimiter: separator,
+      newline: '\n',
+      // The "fast" mode uses String.split, which is slower than Papa Parse's own scanner.
+      fastMode: false,
+      // Rows that the parser collects outlive minor garbage collections, which triples its time.
+      step: ({ data }) => visitRow(data, rowIndex++),
+    });
   }
 
   const rejectionsByLine = new Map([...unclosedQuoteLines].map((line) => [line, 'unclosedQuote']));
-  return { name, encoding, delimiter, rejectionsByLine, rowCount, readRows };
+  return { name, encoding, delimiter, rejectionsByLine, rowCount, visitRows };
 }

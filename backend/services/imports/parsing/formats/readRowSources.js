@@ -18,7 +18,8 @@ const READERS = {
  * Reads one of `listFileUnits` as row sources: a sheet, layer or file with its `name`, `rowCount`
  * and text `encoding`.
  *
- * - A free-form table has `readRows(startIndex, endIndex)`, whose row 0 is line 1.
+ * - A free-form table has `visitRows(startIndex, endIndex, visitRow)`, which passes each row's
+ *   cells and index. Row 0 is line 1.
  * - A machine format declares its `headings`, and has `readSample(ranges)` and `parts`, one per
  *   task. A part's `forEachRow(visitRow, columnIndexes)` decodes into one reused array of cells.
  *   A zone map's part also has `readShapes(coordinateSystem)`, which gives one shape per line.

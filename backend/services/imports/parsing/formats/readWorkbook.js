@@ -86,7 +86,9 @@ export async function readWorkbook({ path, byteCount, entries }) {
     name: path === null ? sheet : `${path}/${sheet}`,
     rowCount: data.length,
     columnUnits: listColumnUnits(data.slice(0, UNIT_SAMPLE_ROW_COUNT)),
-    readRows: (startIndex, endIndex) =>
-      data.slice(startIndex, endIndex).map((cells) => cells.map(convertCell)),
+    visitRows: (startIndex, endIndex, visitRow) =>
+      data
+        .slice(startIndex, endIndex)
+        .forEach((cells, offset) => visitRow(cells.map(convertCell), startIndex + offset)),
   }));
 }

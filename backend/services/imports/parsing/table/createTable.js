@@ -15,7 +15,7 @@ const SAMPLE_BLOCK_ROW_COUNT = 10;
 const READ_BLOCK_ROW_COUNT = 500;
 
 /** Returns the first rows and blocks spread over the rest, as `{ rowIndex, cells, types }`. */
-function sampleRows({ rowCount, sampledRowCount = rowCount, readRows, readSample }) {
+function sampleRows({ rowCount, sampledRowCount = rowCount, visitRows, readSample }) {
   const step = Math.max(
     SAMPLE_BLOCK_ROW_COUNT,
     Math.ceil((sampledRowCount - HEAD_ROW_COUNT) / SAMPLE_BLOCK_COUNT),
@@ -24,11 +24,11 @@ function sampleRows({ rowCount, sampledRowCount = rowCount, readRows, readSample
   for (let startIndex = HEAD_ROW_COUNT; startIndex < sampledRowCount; startIndex += step) {
     ranges.push([startIndex, startIndex + SAMPLE_BLOCK_ROW_COUNT]);
   }
-  const readRange = ([startIndex, endIndex]) =>
-    readRows(startIndex, endIndex).map((cells, offset) => ({
-      rowIndex: startIndex + offset,
-      cells,
-    }));
+  function readRange([startIndex, endIndex]) {
+    const rows = [];
+    visitRows(startIndex, endIndex, (cells, rowIndex) => rows.push({ rowIndex, cells }));
+    return rows;
+  }
   return (readSample?.(ranges) ?? ranges.flatMap(readRange)).map((row) => {
     const cells = row.cells.slice(0, row.cells.findLastIndex((cell) => !isEmptyCell(cell)) + 1);
     assertColumnCount(cells.length);
@@ -95,15 +95,14 @@ export function joinParts(parts) {
   return { parts, forEachRow };
 }
 
-function createTablePart({ rowCount, readRows }, startIndex) {
+function createTablePart({ rowCount, visitRows }, startIndex) {
   function forEachRow(visitRow) {
-    for (let index = startIndex; index < rowCount; index += READ_BLOCK_ROW_COUNT) {
-      const rows = readRows(index, index + READ_BLOCK_ROW_COUNT);
-      for (let offset = 0; offset < rows.length; offset++) {
-        if (isEmptyRow(rows[offset])) continue;
-        if (visitRow(rows[offset], index + offset + 1) === false) return;
-      }
-    }
+    let isStopped = false;
+    const visitUntilStopped = (cells, rowIndex) => {
+      isStopped ||= !isEmptyRow(cells) && visitRow(cells, rowIndex + 1) === false;
+    };
+    for (let index = startIndex; index < rowCount && !isStopped; index += READ_BLOCK_ROW_COUNT)
+      visitRows(index, index + READ_BLOCK_ROW_COUNT, visitUntilStopped);
   }
   return { rowCount: rowCount - startIndex, forEachRow };
 }
