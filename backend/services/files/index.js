@@ -2,7 +2,7 @@ export { assertUnpackedSize, packArchive } from './archive.js';
 export { assertTableSize } from './assertTableSize.js';
 export { decodeText, detectEncoding } from './decodeText.js';
 export { isBinary } from './detectFormat.js';
-export { listFileUnits } from './listFileUnits.js';
+export { getUnitName, listFileUnits } from './listFileUnits.js';
 export { listChildren, readTaskData } from './readTaskData.js';
 export { findSpectralBand } from './spectralBands.js';
 export { decodeXml, scanXml } from './xml.js';

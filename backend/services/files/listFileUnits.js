@@ -36,11 +36,20 @@ function createUnit(path, format, entry, findSibling = () => undefined) {
 
 const refuseUnit = (unit, error) => ({ ...unit, format: 'unreadable', error });
 
+/** GDAL's doc.kml only links to the layers beside it. */
+function isLinkDocument(entry) {
+  const head = entry.readHead();
+  return (
+    head.length === entry.size && head.includes('<NetworkLink>') && !head.includes('Placemark')
+  );
+}
+
 function detectMemberFormat(entry) {
   if (TASK_DATA_PATTERN.test(entry.path)) return 'isoxml';
   if (/\.shp$/i.test(entry.path)) return 'shapefile';
   if (!CANDIDATE_PATTERN.test(entry.path) || NOTES_PATTERN.test(entry.path)) return null;
   const format = detectFormat(entry.readHead());
+  if (format === 'kml' && isLinkDocument(entry)) return null;
   // Displays keep their settings in files with these extensions; any other one is a damaged file.
   const isSettingsFile = /\.(txt|dat|json)$/i.test(entry.path);
   if (format === 'blank' || (format === 'other' && isSettingsFile)) return null;
@@ -117,3 +126,9 @@ export function listFileUnits({ bytes, fileName = '' }) {
   const [unit = createUnit(null, 'text', entry)] = listProprietaryUnits([entry], '', context);
   return [{ ...unit, path: null }];
 }
+
+/** Every ISOXML export calls its file TASKDATA.XML, so that one has the name of its upload. */
+export const getUnitName = ({ path, format, nearInfraredUnit }, uploadName) =>
+  path && format !== 'isoxml'
+    ? posix.basename(path) + (nearInfraredUnit ? ' + NIR' : '')
+    : uploadName;

@@ -1,7 +1,6 @@
-import { posix } from 'node:path';
 import { DomainError, computeCentroid, isMapImport, listSensorDevices } from '@barazda/core';
 import { createHttpsError } from '../../middleware/createHttpsError.js';
-import { listFileUnits } from '../files/index.js';
+import { getUnitName, listFileUnits } from '../files/index.js';
 import { loadRequestFile } from '../uploads/index.js';
 import { findSameFileImports } from './importIdentity.js';
 import { openDataFile } from './parsing/openDataFile.js';
@@ -15,12 +14,6 @@ import { findCallerMapping, loadFieldImports } from './storage/index.js';
 
 export const canEditRecord = (caller, field, { createdBy }) =>
   [createdBy, field.ownerId].includes(caller.uid);
-
-/** Every ISOXML export calls its file TASKDATA.XML, so that one has the name of its upload. */
-export const getUnitName = ({ path, format, nearInfraredUnit }, uploadName) =>
-  path && format !== 'isoxml'
-    ? posix.basename(path) + (nearInfraredUnit ? ' + NIR' : '')
-    : uploadName;
 
 function requireEditedImport({ caller, field, imports, importId }) {
   const record = imports.find(({ id }) => id === importId);

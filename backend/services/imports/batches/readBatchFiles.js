@@ -3,15 +3,14 @@ import { DomainError, MAX_IMPORT_READINGS, MAX_MACHINE_ROWS } from '@barazda/cor
 import { sort, sum } from 'd3-array';
 import { parseBoundaryFile } from '../../boundaries/parseBoundaryFile.js';
 import { findTimeZone } from '../../fields/findTimeZone.js';
-import { listFileUnits } from '../../files/index.js';
+import { getUnitName, listFileUnits } from '../../files/index.js';
 import { createMapResult } from '../parsing/maps/mapResults.js';
 import { PRESCRIPTION_TABLE_NAME } from '../parsing/maps/openPrescriptionFile.js';
 import { openDataFile } from '../parsing/openDataFile.js';
 import { createPositionReader } from '../parsing/rows/createPositionReader.js';
 import { countStoredValues } from '../parsing/rows/extractDatasets.js';
-import { describeMapping } from '../preview/createImportPreview.js';
+import { describeMapping } from '../preview/describeMapping.js';
 import { readPreviewRows } from '../preview/readPreviewRows.js';
-import { getUnitName } from '../readDataFile.js';
 
 const MAX_FILE_COUNT = 2000;
 const MAX_OUTLINED_RASTER_M = 15_000;

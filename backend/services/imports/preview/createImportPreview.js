@@ -3,34 +3,13 @@ import { listFieldsWithRole } from '../../../middleware/requireFieldRole.js';
 import { answerBushelQuestion } from '../fileSeasons.js';
 import { hasSameMapping } from '../importIdentity.js';
 import { applyFixedPosition } from '../parsing/parseDataFile.js';
-import { formatExample } from '../parsing/rows/readPartRows.js';
 import { readDataFile } from '../readDataFile.js';
 import { findKnownDevice } from '../sensorDevices.js';
 import { checkPositions } from './checkPositions.js';
+import { describeMapping } from './describeMapping.js';
 import { findOverlappingImports } from './findOverlappingImports.js';
 import { readPreviewRows } from './readPreviewRows.js';
 import { summarizeDataFile } from './summarizeDataFile.js';
-
-const EXAMPLE_COUNT = 3;
-
-/** What the mapping editor needs, whether or not the mapping yields readings. */
-export function describeMapping(file) {
-  const { table, mapping, questions, ambiguities, isMappingSaved, sampleJoin = null } = file;
-  return {
-    sampleJoin,
-    mapping,
-    ambiguities,
-    isMappingSaved,
-    questions,
-    isMap: table.parts.every(({ readShapes }) => readShapes),
-    isRaster: table.parts.length === 0,
-    isOrthophoto: Boolean(file.isOrthophoto),
-    columns: table.columns.map(({ label, sampleCells }) => ({
-      label,
-      examples: [...new Set(sampleCells)].slice(0, EXAMPLE_COUNT).map(formatExample),
-    })),
-  };
-}
 
 /**
  * Parses a file as `importCsv` would and describes the result. A refusal that another mapping
