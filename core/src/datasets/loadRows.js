@@ -1,5 +1,7 @@
 import { group, max, sum } from 'd3-array';
+import { createFlags, listFlaggedIndexes } from '../operations/arrays.js';
 import { createColumnConverter } from '../quantities/index.js';
+import { selectValues } from './createDataset.js';
 import { canMaskDataset, computeMaskFlags } from './masks.js';
 import { ALL_TIME, loadSlices, overlapsPeriod } from './metricSlices.js';
 
@@ -39,14 +41,17 @@ function createCategoryConverter({ categories }, target) {
   return (value) => targetIndexes[value] ?? NaN;
 }
 
-/** Copies the values that `maskFlags` leaves to `target` at `offset`, and returns the next offset. */
-function copyValues(values, maskFlags, target, offset, convertValue) {
-  let targetIndex = offset;
-  for (let index = 0; index < values.length; index++) {
-    if (maskFlags[index]) continue;
-    target[targetIndex++] = convertValue ? convertValue(values[index]) : values[index];
+/** The indexes of the slice's rows that are not masked, or null if none is. */
+function listKeptIndexes(maskFlags, requiredValues) {
+  for (let index = 0; requiredValues && index < maskFlags.length; index++) {
+    if (Number.isNaN(requiredValues[index])) maskFlags[index] = 1;
   }
-  return targetIndex;
+  if (!maskFlags.includes(1)) return null;
+  return listFlaggedIndexes(createFlags(maskFlags.length, (index) => !maskFlags[index]));
+}
+
+function convertValues(values, convertValue) {
+  for (let index = 0; index < values.length; index++) values[index] = convertValue(values[index]);
 }
 
 function appendSource(rows, source, { metrics, isValueRequired, deviceIndex }) {
@@ -61,17 +66,18 @@ function appendSource(rows, source, { metrics, isValueRequired, deviceIndex }) {
   const startIndex = rows.rowCount;
   for (const slice of slices) {
     const maskFlags = computeMaskFlags(dataset, slice, newerSources);
-    for (let index = 0; isValueRequired && index < maskFlags.length; index++) {
-      if (Number.isNaN(slice.columns[0][index])) maskFlags[index] = 1;
-    }
+    const keptIndexes = listKeptIndexes(maskFlags, isValueRequired && slice.columns[0]);
     const offset = rows.rowCount;
-    rows.rowCount = copyValues(slice.times, maskFlags, rows.times, offset);
-    copyValues(slice.longitudes, maskFlags, rows.longitudes, offset);
-    copyValues(slice.latitudes, maskFlags, rows.latitudes, offset);
+    const copyValues = (values, target) =>
+      target.set(keptIndexes ? selectValues(values, keptIndexes) : values, offset);
+    rows.rowCount += (keptIndexes ?? maskFlags).length;
+    for (const name of ['times', 'longitudes', 'latitudes']) copyValues(slice[name], rows[name]);
     slice.columns.forEach((values, index) => {
       const target = rows.columns[index].values;
-      if (values) copyValues(values, maskFlags, target, offset, converters[index]);
+      if (values) copyValues(values, target);
       else target.fill(NaN, offset, rows.rowCount);
+      if (converters[index])
+        convertValues(target.subarray(offset, rows.rowCount), converters[index]);
     });
   }
   rows.datasetIndexes.fill(rows.datasets.push(dataset) - 1, startIndex, rows.rowCount);

@@ -1,5 +1,6 @@
 import { range } from 'd3-array';
 import { getTileKey } from '../map/tiles.js';
+import { isAscending } from '../operations/arrays.js';
 import { encodeShapes } from '../polygons/index.js';
 import { listTileRuns } from '../rasters/orthophotos.js';
 import { computeDayRuns } from '../readings/dayNumbers.js';
@@ -24,7 +25,7 @@ export function getColumnChunkIndex({ chunkIndex, rowCount }, columnIndex) {
 
 /** Returns `readSlice(values, startIndex, endIndex)`, which reads a column in order of time. */
 function createSliceReader(times) {
-  if (times.every((timeMs, index) => index === 0 || timeMs >= times[index - 1])) {
+  if (isAscending(times)) {
     return (values, startIndex, endIndex) => values.subarray(startIndex, endIndex);
   }
   const indexes = range(times.length).sort((a, b) => times[a] - times[b] || a - b);

@@ -1,4 +1,3 @@
-import { range } from 'd3-array';
 import { clampValue } from '../clampValue.js';
 import { estimatePositiveMedian } from './arrays.js';
 import { FLAGS } from './cleaning/reasons.js';
@@ -10,27 +9,67 @@ const TYPICAL_SPEED_M_PER_S = 1.6;
 /** A reading further than this from its file's median is the sensor's fault. */
 const MAX_MOISTURE_DEVIATION_PCT = 8;
 
-/** Returns `getFactor(row)`, which brings wet grain to `referencePct`: water is not yield. */
-function createMoistureCorrection({ moistures, columns }, referencePct) {
+/** Each row's factor that brings wet grain to `referencePct`: water is not yield. */
+function computeMoistureFactors({ rates, moistures, columns }, referencePct) {
+  const factors = new Float64Array(rates.length).fill(1);
   const usualPct =
     moistures && columns.rate.moistureBasis === 'wet' ? estimatePositiveMedian(moistures) : NaN;
-  if (!(usualPct < MAX_GRAIN_MOISTURE_PCT && referencePct)) return () => 1;
-  const [low, high] = [
-    usualPct - MAX_MOISTURE_DEVIATION_PCT,
-    usualPct + MAX_MOISTURE_DEVIATION_PCT,
-  ];
-  return (row) => (100 - clampValue(moistures[row] || usualPct, low, high)) / (100 - referencePct);
+  if (!(usualPct < MAX_GRAIN_MOISTURE_PCT && referencePct)) return factors;
+  const low = usualPct - MAX_MOISTURE_DEVIATION_PCT;
+  const high = usualPct + MAX_MOISTURE_DEVIATION_PCT;
+  for (let row = 0; row < factors.length; row++)
+    factors[row] = (100 - clampValue(moistures[row] || usualPct, low, high)) / (100 - referencePct);
+  return factors;
 }
 
-/** Returns `getIndex(row)`: the index in `names`, which it extends, of the row's label. */
-function createLabelIndexer(column, names, defaultName) {
-  const indexes = [];
+/** Each point's label in `column`, as an index in `names`, which it extends. */
+function indexLabels({ points, pointIndexes }, column, names, defaultName) {
   const addName = (name = defaultName) =>
     names.includes(name) ? names.indexOf(name) : names.push(name) - 1;
-  return (row) => {
-    const slot = column ? (column.values[row] + 1) | 0 : 0;
-    return (indexes[slot] ??= addName(column?.categories[slot - 1]));
+  const labels = new Uint16Array(points.xs.length);
+  if (!column) return labels.fill(addName());
+  const { values, categories } = column;
+  const indexes = [];
+  for (let row = 0; row < values.length; row++) {
+    const slot = (values[row] + 1) | 0;
+    labels[pointIndexes[row]] = indexes[slot] ??= addName(categories[slot - 1]);
+  }
+  return labels;
+}
+
+/** Adds up, or averages by width, the rows of each point. */
+function mergeRows(measures, insideFlags, moistureFactors) {
+  const { pointIndexes, workFlags, rates, amounts, widths, distances, durations } = measures;
+  const { isDerived } = measures.columns.rate;
+  const count = measures.points.xs.length;
+  const weights = new Float32Array(count);
+  const merged = {
+    rates: new Float32Array(count),
+    flows: new Float32Array(count),
+    widths: new Float32Array(count),
+    distances: new Float32Array(count),
+    durations: new Float32Array(count),
+    flags: new Uint8Array(count).fill(FLAGS.outside | FLAGS.notWorking),
   };
+  for (let row = 0; row < pointIndexes.length; row++) {
+    const point = pointIndexes[row];
+    const weight = widths[row] || 1e-6;
+    const rate = Math.max(0, rates[row]) * moistureFactors[row];
+    // A derived yield is 0 at a standstill, when its flow goes on.
+    merged.flows[point] += isDerived
+      ? amounts[row] * moistureFactors[row] * SQUARE_METERS_PER_HECTARE
+      : rate * distances[row] * widths[row];
+    weights[point] += weight;
+    merged.rates[point] += ((rate - merged.rates[point]) * weight) / weights[point];
+    merged.distances[point] +=
+      ((distances[row] - merged.distances[point]) * weight) / weights[point];
+    merged.durations[point] = durations[row];
+    if (insideFlags[row]) merged.flags[point] &= ~FLAGS.outside;
+    if (!workFlags[row]) continue;
+    merged.flags[point] &= ~FLAGS.notWorking;
+    merged.widths[point] += widths[row];
+  }
+  return merged;
 }
 
 /**
@@ -42,37 +81,11 @@ export function buildTrack(
   { importId, measures, insideFlags },
   { machineNames, varietyNames, moisturePct },
 ) {
-  const { points, pointIndexes, columns, workFlags } = measures;
+  const { points, columns } = measures;
   const count = points.xs.length;
-  const getMoistureFactor = createMoistureCorrection(measures, moisturePct);
-  const getMachine = createLabelIndexer(columns.machine, machineNames, importId);
-  const getVariety = createLabelIndexer(columns.variety, varietyNames, '');
-  const [rates, weights, flows, speeds, widths, distances, durations] = range(7).map(
-    () => new Float32Array(count),
-  );
-  const [machines, varieties] = range(2).map(() => new Uint16Array(count));
-  const flags = new Uint8Array(count).fill(FLAGS.outside | FLAGS.notWorking);
-
-  for (let row = 0; row < pointIndexes.length; row++) {
-    const point = pointIndexes[row];
-    const weight = measures.widths[row] || 1e-6;
-    const rate = Math.max(0, measures.rates[row]) * getMoistureFactor(row);
-    // A derived yield is 0 at a standstill, when its flow goes on.
-    flows[point] += columns.rate.isDerived
-      ? measures.amounts[row] * getMoistureFactor(row) * SQUARE_METERS_PER_HECTARE
-      : rate * measures.distances[row] * measures.widths[row];
-    weights[point] += weight;
-    rates[point] += ((rate - rates[point]) * weight) / weights[point];
-    distances[point] += ((measures.distances[row] - distances[point]) * weight) / weights[point];
-    durations[point] = measures.durations[row];
-    machines[point] = getMachine(row);
-    varieties[point] = getVariety(row);
-    if (insideFlags[row]) flags[point] &= ~FLAGS.outside;
-    if (!workFlags[row]) continue;
-    flags[point] &= ~FLAGS.notWorking;
-    widths[point] += measures.widths[row];
-  }
-
+  const merged = mergeRows(measures, insideFlags, computeMoistureFactors(measures, moisturePct));
+  const { flows, distances, durations } = merged;
+  const speeds = new Float32Array(count);
   const usualDuration =
     estimatePositiveMedian(durations) ||
     estimatePositiveMedian(distances) / TYPICAL_SPEED_M_PER_S ||
@@ -84,15 +97,10 @@ export function buildTrack(
   }
   return {
     ...points,
-    rates,
-    flows,
+    ...merged,
     speeds,
-    durations,
-    distances,
-    widths,
-    machines,
-    varieties,
-    flags,
+    machines: indexLabels(measures, columns.machine, machineNames, importId),
+    varieties: indexLabels(measures, columns.variety, varietyNames, ''),
     workStateFlags: new Uint8Array(count).fill(measures.hasWorkState),
     loggedSpeedFlags: new Uint8Array(count).fill(
       measures.hasSpeed || Boolean(columns.rate.isDerived),

@@ -1,9 +1,9 @@
-import { maxIndex, merge, sum } from 'd3-array';
+import { groups, maxIndex, merge, sum } from 'd3-array';
 import { getBoundaryTest } from '../grid/index.js';
 import { getMarginTest } from '../grid/marginTest.js';
-import { createFlags, sumValues } from './arrays.js';
+import { createFlags, listRuns, sumValues } from './arrays.js';
 import { measureRows } from './measureRows.js';
-import { getColumnUnit, listRateColumns } from './operationColumns.js';
+import { LABEL_QUANTITY_IDS, getColumnUnit, listRateColumns } from './operationColumns.js';
 
 /** A task with this much of its flow at one field belongs to that field alone. */
 const WHOLE_TASK_SHARE = 0.98;
@@ -62,39 +62,45 @@ export function divideTotals(dataset, pieces) {
   return [{ ...mainPiece, rowIndexes }];
 }
 
-function sumByLabels({ columns, amounts, areasHa, moistures }, countedFlags) {
-  const labelEntries = ['machine', 'variety', 'crop', 'product']
-    .filter((role) => columns[role])
-    .map((role) => ({ role, ...columns[role] }));
-  const sumsByKey = new Map();
-  for (let row = 0; row < countedFlags.length; row++) {
-    if (!countedFlags[row]) continue;
-    let key = 0;
-    for (const { values, categories } of labelEntries)
-      key = key * (categories.length + 1) + (values[row] + 1 || 0);
-    if (!sumsByKey.has(key)) {
-      const labels = labelEntries.map(({ role, values, categories }) => [
-        role,
-        categories[values[row]],
-      ]);
-      sumsByKey.set(key, {
-        labels: Object.fromEntries(labels),
-        amount: 0,
-        areaHa: 0,
-        water: 0,
-        testedAmount: 0,
-      });
-    }
-    const sums = sumsByKey.get(key);
+/** A number for each row that identifies its combination of labels. */
+function computeLabelKeys(labelColumns, rowCount) {
+  const keys = new Float64Array(rowCount);
+  for (const { values, categories } of labelColumns) {
+    const base = categories.length + 1;
+    for (let row = 0; row < rowCount; row++) keys[row] = keys[row] * base + (values[row] + 1 || 0);
+  }
+  return keys;
+}
+
+function addRows(sums, { amounts, areasHa, moistures }, [startRow, endRow]) {
+  for (let row = startRow; row < endRow; row++) {
     sums.amount += amounts[row];
     sums.areaHa += areasHa[row];
     // A moisture sensor without a sample logs 0.
-    if (moistures?.[row] > 0 && moistures[row] < 100) {
+    if (moistures && moistures[row] > 0 && moistures[row] < 100) {
       sums.water += amounts[row] * moistures[row];
       sums.testedAmount += amounts[row];
     }
   }
-  return [...sumsByKey.values()];
+}
+
+function sumByLabels(measures, countedFlags) {
+  const { columns } = measures;
+  const roles = LABEL_QUANTITY_IDS.filter((role) => columns[role]);
+  const keys = computeLabelKeys(
+    roles.map((role) => columns[role]),
+    countedFlags.length,
+  );
+  const runs = listRuns(keys, (row) => countedFlags[row]);
+  return groups(runs, ([row]) => keys[row]).map(([, labelRuns]) => {
+    const [[row]] = labelRuns;
+    const labels = Object.fromEntries(
+      roles.map((role) => [role, columns[role].categories[columns[role].values[row]]]),
+    );
+    const sums = { labels, amount: 0, areaHa: 0, water: 0, testedAmount: 0 };
+    for (const run of labelRuns) addRows(sums, measures, run);
+    return sums;
+  });
 }
 
 /**

@@ -14,13 +14,21 @@ const NEIGHBOR_OFFSETS = [-1, 0, 1].flatMap((row) => [-1, 0, 1].map((column) => 
 /** Spreads each row's swath over the cells under it. Areas are in m². */
 function sumSwaths(grid, frame, { xs, ys, directions, widths, distances, values, workedFlags }) {
   const [workedAreas, keptAreas, totals] = range(3).map(() => new Float64Array(grid.cellCount));
+  const {
+    origin: [originLon, originLat],
+    metersPerDegreeLon,
+    metersPerDegreeLat,
+  } = frame;
   const countSamples = (lengthM, perCell) =>
     clampValue(Math.ceil((perCell * lengthM) / grid.cellSizeM), 1, MAX_SAMPLES_PER_SIDE);
-  for (let row = 0; row < xs.length; row++) {
+  for (let row = 0, direction = 0, cosine = 1, sine = 0; row < xs.length; row++) {
     const isKept = !Number.isNaN(values[row]);
     if (!isKept && !workedFlags[row]) continue;
-    const cosine = Math.cos(directions[row]);
-    const sine = Math.sin(directions[row]);
+    if (directions[row] !== direction) {
+      direction = directions[row];
+      cosine = Math.cos(direction);
+      sine = Math.sin(direction);
+    }
     const acrossCount = countSamples(widths[row], 5);
     const alongCount = countSamples(distances[row], 2);
     // The minimum keeps the value of a row that did not move.
@@ -28,10 +36,8 @@ function sumSwaths(grid, frame, { xs, ys, directions, widths, distances, values,
     for (let sample = 0; sample < acrossCount * alongCount; sample++) {
       const acrossM = (((sample % acrossCount) + 0.5) / acrossCount - 0.5) * widths[row];
       const alongM = ((Math.floor(sample / acrossCount) + 0.5) / alongCount - 0.5) * distances[row];
-      const lon =
-        frame.origin[0] + (xs[row] + alongM * cosine - acrossM * sine) / frame.metersPerDegreeLon;
-      const lat =
-        frame.origin[1] + (ys[row] + alongM * sine + acrossM * cosine) / frame.metersPerDegreeLat;
+      const lon = originLon + (xs[row] + alongM * cosine - acrossM * sine) / metersPerDegreeLon;
+      const lat = originLat + (ys[row] + alongM * sine + acrossM * cosine) / metersPerDegreeLat;
       let cell = findCellIndex(grid, lon, lat);
       if (cell < 0) cell = findFieldCellIndex(grid, lon, lat);
       if (cell < 0) continue;

@@ -80,14 +80,20 @@ function flagGrainRows({ times }, rates, workFlags, order) {
   return flags;
 }
 
-/** The product of `columns` and `factor` in each row, with 0 for a missing or negative one. */
-function multiplyColumns(factor, ...columns) {
-  const products = new Float32Array(columns[0].length).fill(factor);
-  for (const values of columns) {
-    for (let row = 0; row < values.length; row++)
-      products[row] *= values[row] > 0 ? values[row] : 0;
-  }
+function multiplyInPlace(products, values) {
+  for (let row = 0; row < values.length; row++) products[row] *= values[row] > 0 ? values[row] : 0;
   return products;
+}
+
+/** The product of `columns` and `factor` in each row, with 0 for a missing or negative one. */
+const multiplyColumns = (factor, ...columns) =>
+  columns.reduce(multiplyInPlace, new Float32Array(columns[0].length).fill(factor));
+
+/** `widths`, with `defaultM` for a missing or negative one. */
+function fillWidths(count, widths, defaultM) {
+  const filled = new Float32Array(count).fill(defaultM);
+  for (let row = 0; widths && row < count; row++) if (widths[row] >= 0) filled[row] = widths[row];
+  return filled;
 }
 
 /**
@@ -101,7 +107,7 @@ export function measureRows(dataset, rateColumn, frame = createLocalFrame(datase
   const count = dataset.times.length;
   const isHarvest = operationType === 'harvest';
   const columns = findOperationColumns(dataset, rateColumn);
-  const trace = traceRows(dataset, columns.machine?.values, frame);
+  const trace = traceRows(dataset, columns.machine, frame);
   const series = readSeries(dataset, columns, trace.order);
   const { rate: rates, workState, area } = series;
   const loggedWidths = computeSectionWidths(series.width, trace);
@@ -142,10 +148,11 @@ export function measureRows(dataset, rateColumn, frame = createLocalFrame(datase
         computeMeanWidth(totals?.area * (totalsShare?.area ?? 1)),
         sensorMasses[0] && sumValues(sensorMasses[0]) / sumValues(amountsPerMeter),
       ].find((widthM) => widthM > 0 && widthM <= 2 * SQUARE_SIZES_M[operationType]);
-  const widths = new Float32Array(count).fill(
+  const widths = fillWidths(
+    count,
+    width,
     knownWidthM ?? estimatePassSpacing(trace, areaFlags, lengthM, SQUARE_SIZES_M[operationType]),
   );
-  for (let row = 0; width && row < count; row++) if (width[row] >= 0) widths[row] = width[row];
 
   const rateAmounts = multiplyColumns(1, amountsPerMeter, widths);
   const rateTotal = sumValues(rateAmounts);

@@ -13,7 +13,7 @@ const RATE_QUANTITY_IDS = {
   application: ['appliedRate', 'targetRate'],
 };
 const MACHINE_QUANTITY_IDS = ['width', 'distance', 'duration', 'speed', 'area', 'workState'];
-const LABEL_QUANTITY_IDS = ['machine', 'variety', 'crop', 'product'];
+export const LABEL_QUANTITY_IDS = ['machine', 'variety', 'crop', 'product'];
 const HARVEST_QUANTITY_IDS = ['massFlow', 'mass', 'grainMoisture', 'dryMatter'];
 const IDLE_STATE_PATTERN =
   /^(0|off|up|no?|f(alse)?|raised|idle|inactive|disabled|not .*|ki|nem|fe[nl]n?t?|hamis|aus|nein|oben|falsch)$/;

@@ -1,7 +1,7 @@
 import { max, range, sum } from 'd3-array';
 import { createLocalFrame } from '../geometry/index.js';
 import { getCellGround, measureCells } from '../grid/index.js';
-import { concatenateColumns } from './arrays.js';
+import { concatenateColumns, createFlags, listFlaggedIndexes } from './arrays.js';
 import { buildTrack } from './buildTrack.js';
 import { cleanHarvest } from './cleaning/cleanHarvest.js';
 import { FLAGS, OFF_CROP_FLAGS, REMOVAL_REASONS } from './cleaning/reasons.js';
@@ -49,10 +49,11 @@ function joinLogs(logs, labels) {
   const tables = logs.map((log) => {
     const track = buildTrack(log, labels);
     const { xs, ys, widths, distances, rates, workFlags, pointIndexes } = log.measures;
-    const addOffset = (index) => index + offset;
-    const flags = workFlags.map(
-      (isWorking, row) =>
-        (isWorking ? 0 : FLAGS.notWorking) | (log.insideFlags[row] ? 0 : FLAGS.outside),
+    const addOffset = (indexes) => (offset ? indexes.map((index) => index + offset) : indexes);
+    const { insideFlags } = log;
+    const flags = createFlags(
+      workFlags.length,
+      (row) => (workFlags[row] ? 0 : FLAGS.notWorking) | (insideFlags[row] ? 0 : FLAGS.outside),
     );
     const rows = {
       xs,
@@ -61,9 +62,9 @@ function joinLogs(logs, labels) {
       distances,
       rates,
       flags,
-      pointIndexes: pointIndexes.map(addOffset),
+      pointIndexes: addOffset(pointIndexes),
     };
-    const table = { rows, track: { ...track, segments: track.segments.map(addOffset) } };
+    const table = { rows, track: { ...track, segments: addOffset(track.segments) } };
     offset += track.xs.length;
     return table;
   });
@@ -73,18 +74,34 @@ function joinLogs(logs, labels) {
   };
 }
 
+/** Gives each row its point's direction, flags and, if there are any, cleaned `pointValues`. */
+function applyTrack({ pointIndexes, flags, rates }, track, pointValues, disabledFlags) {
+  const { flags: pointFlags, directions: pointDirections } = track;
+  const [directions, values] = range(2).map(() => new Float32Array(flags.length).fill(NaN));
+  const [removalFlags, workedFlags] = range(2).map(() => new Uint8Array(flags.length));
+  for (let row = 0; row < flags.length; row++) {
+    const point = pointIndexes[row];
+    const rowFlags = flags[row] | pointFlags[point];
+    removalFlags[row] = rowFlags & ~disabledFlags;
+    workedFlags[row] = rowFlags & OFF_CROP_FLAGS ? 0 : 1;
+    directions[row] = pointDirections[point];
+    if (!removalFlags[row]) values[row] = pointValues ? pointValues[point] : rates[row];
+  }
+  return { directions, values, removalFlags, workedFlags };
+}
+
 /** By reason: its `count` of rows, and a sample of them as `steps` east and north in whole metres. */
 function listRemovals({ xs, ys }, removalFlags) {
   const removals = REMOVAL_REASONS.map((reason) => ({ reason, count: 0, steps: [], x: 0, y: 0 }));
-  const stride = Math.ceil(removalFlags.filter(Boolean).length / MAX_LISTED_POINT_COUNT);
-  removalFlags.forEach((flags, row) => {
-    if (!flags) return;
-    const removal = removals[Math.log2(flags & -flags)];
-    if (removal.count++ % stride > 0 || removal.reason === 'outside') return;
+  const removedRows = listFlaggedIndexes(removalFlags);
+  const stride = Math.ceil(removedRows.length / MAX_LISTED_POINT_COUNT);
+  for (const row of removedRows) {
+    const removal = removals[Math.log2(removalFlags[row] & -removalFlags[row])];
+    if (removal.count++ % stride > 0 || removal.reason === 'outside') continue;
     const [x, y] = [Math.round(xs[row]), Math.round(ys[row])];
     removal.steps.push(x - removal.x, y - removal.y);
     Object.assign(removal, { x, y });
-  });
+  }
   return removals.map(({ reason, count, steps }) => ({ reason, count, steps }));
 }
 
@@ -140,24 +157,11 @@ export function summarizeOperation({ grid, datasets, disabledRules = [] }) {
     const unnamedLog = logs.find(({ importId }) => importId === name);
     return { name: unnamedLog?.fileName ?? name, isNamed: !unnamedLog };
   });
-  const cleaning = isHarvest && cleanHarvest(track, machines, disabledRules);
+  const cleaning = isHarvest ? cleanHarvest(track, machines, disabledRules) : null;
 
-  const { pointIndexes } = rows;
-  const flags = rows.flags.map((rowFlags, row) => rowFlags | track.flags[pointIndexes[row]]);
   const disabledFlags = sum(new Set(disabledRules), (rule) => FLAGS[rule]);
-  const removalFlags = flags.map((rowFlags) => rowFlags & ~disabledFlags);
-  const [directions, rowValues] = range(2).map(() => new Float32Array(flags.length).fill(NaN));
-  for (let row = 0; row < flags.length; row++) {
-    directions[row] = track.directions[pointIndexes[row]];
-    if (!removalFlags[row])
-      rowValues[row] = cleaning ? cleaning.values[pointIndexes[row]] : rows.rates[row];
-  }
-  const values = mapSwaths(grid, frame, {
-    ...rows,
-    directions,
-    values: rowValues,
-    workedFlags: flags.map((rowFlags) => !(rowFlags & OFF_CROP_FLAGS)),
-  });
+  const { removalFlags, ...swaths } = applyTrack(rows, track, cleaning?.values, disabledFlags);
+  const values = mapSwaths(grid, frame, { ...rows, ...swaths });
 
   const map = measureCells(grid, values);
   const loggedShare = sum(parts, (part) => part.loggedAmount) / sum(parts, (part) => part.amount);
@@ -169,7 +173,7 @@ export function summarizeOperation({ grid, datasets, disabledRules = [] }) {
       ? scaleEstimates(logs, map)
       : parts,
     coveredAreaHa: loggedShare < MIN_LOGGED_SHARE ? fieldAreaHa : map.areaHa,
-    rowCount: flags.length,
+    rowCount: removalFlags.length,
     hasVersion1Data: datasets.some(({ isVersion1 }) => isVersion1),
     repeatedFileNames: [...new Set(repeatedLogs.map(({ fileName }) => fileName))],
     removals: listRemovals(rows, removalFlags),

@@ -1,5 +1,12 @@
 import { range } from 'd3-array';
-import { estimateMedian, estimatePositiveMedian, listRuns } from './arrays.js';
+import {
+  estimateMedian,
+  estimatePositiveMedian,
+  isAscending,
+  listIndexes,
+  listRuns,
+  sortByKeys,
+} from './arrays.js';
 
 /** A longer step is a pause, during which the last flow did not go on. */
 const MIN_PAUSE_MS = 10_000;
@@ -19,15 +26,26 @@ export function measureStep({ xs, ys }, from, to) {
   return Math.sqrt((xs[to] - xs[from]) ** 2 + (ys[to] - ys[from]) ** 2);
 }
 
-/** A stable counting sort of the rows in `order` by their non-negative integer `keys`. */
-function sortByKeys(order, keys) {
-  const offsets = new Int32Array(keys.reduce((largest, key) => Math.max(largest, key), 0) + 2);
-  for (let row = 0; row < keys.length; row++) offsets[keys[row] + 1]++;
-  for (let key = 1; key < offsets.length; key++) offsets[key] += offsets[key - 1];
-  const sorted = new Int32Array(order.length);
-  for (let index = 0; index < order.length; index++)
-    sorted[offsets[keys[order[index]]]++] = order[index];
-  return sorted;
+/** The metres from `origin` of longitudes or latitudes. */
+function convertToMeters(degrees, origin, metersPerDegree) {
+  const meters = new Float32Array(degrees.length);
+  for (let row = 0; row < degrees.length; row++)
+    meters[row] = (degrees[row] - origin) * metersPerDegree;
+  return meters;
+}
+
+function sortByTime(times) {
+  const order = listIndexes(times.length);
+  return isAscending(times)
+    ? order
+    : order.sort((first, second) => times[first] - times[second] || first - second);
+}
+
+function listTimeSteps(times, order) {
+  const steps = new Float32Array(order.length);
+  for (let index = 1; index < order.length; index++)
+    steps[index] = times[order[index]] - times[order[index - 1]];
+  return steps;
 }
 
 /** Gives each row the segment whose last row is nearest, if the machine can have come from there. */
@@ -58,7 +76,7 @@ function assignSegments(rows, order, pauseMs, hasExactTimes) {
     for (; slot > 0; slot--) lastRows[slot] = lastRows[slot - 1];
     lastRows[0] = row;
   }
-  return segments;
+  return { segments, segmentCount };
 }
 
 /** Rows of one instant that lie across the implement are followed by a jump back to its other end. */
@@ -84,7 +102,12 @@ function mergeSections(rows, order, rowSegments, hasSections) {
   let point = -1;
   for (let index = 0, rowCount = 0; index < order.length; index++) {
     const row = order[index];
-    if (!hasSections || rowSegments[row] !== segments[point] || rows.times[row] !== times[point]) {
+    const isSamePoint =
+      hasSections &&
+      index > 0 &&
+      rowSegments[row] === segments[point] &&
+      rows.times[row] === times[point];
+    if (!isSamePoint) {
       point++;
       rowCount = 0;
       times[point] = rows.times[row];
@@ -147,29 +170,29 @@ function measureMotion(points, durations) {
  * `points`: `xs`, `ys`, `times`, `segments`, `durations` (s; NaN without a clock), `distances` (m)
  * and `directions` (radians from east).
  */
-export function traceRows({ times, longitudes, latitudes }, machineValues, frame) {
-  const count = times.length;
-  const [xs, ys, steps] = range(3).map(() => new Float32Array(count));
-  const rows = { times, xs, ys, machines: new Int32Array(count) };
-  const timeOrder = new Int32Array(count);
-  let isSorted = true;
-  for (let row = 0; row < count; row++) {
-    xs[row] = (longitudes[row] - frame.origin[0]) * frame.metersPerDegreeLon;
-    ys[row] = (latitudes[row] - frame.origin[1]) * frame.metersPerDegreeLat;
-    if (machineValues) rows.machines[row] = machineValues[row] + 1;
-    timeOrder[row] = row;
-    if (row > 0 && times[row] < times[row - 1]) isSorted = false;
-  }
-  if (!isSorted) timeOrder.sort((first, second) => times[first] - times[second] || first - second);
+export function traceRows({ times, longitudes, latitudes }, machineColumn, frame) {
+  const xs = convertToMeters(longitudes, frame.origin[0], frame.metersPerDegreeLon);
+  const ys = convertToMeters(latitudes, frame.origin[1], frame.metersPerDegreeLat);
+  const machines = new Int32Array(times.length);
+  for (let row = 0; machineColumn && row < times.length; row++)
+    machines[row] = machineColumn.values[row] + 1;
+  const rows = { times, xs, ys, machines };
 
-  const machineOrder = sortByKeys(timeOrder, rows.machines);
-  for (let index = 1; index < count; index++)
-    steps[index] = times[machineOrder[index]] - times[machineOrder[index - 1]];
-  const clockStepMs = estimatePositiveMedian(steps);
+  const machineOrder = sortByKeys(
+    sortByTime(times),
+    machines,
+    machineColumn?.categories.length ?? 0,
+  );
+  const clockStepMs = estimatePositiveMedian(listTimeSteps(times, machineOrder));
   const hasClock = clockStepMs <= MAX_CLOCK_STEP_MS;
   const pauseMs = Math.max(MIN_PAUSE_MS, hasClock ? PAUSE_STEP_FACTOR * clockStepMs : 0);
-  const segments = assignSegments(rows, machineOrder, pauseMs, clockStepMs <= MIN_PAUSE_MS);
-  const order = sortByKeys(machineOrder, segments);
+  const { segments, segmentCount } = assignSegments(
+    rows,
+    machineOrder,
+    pauseMs,
+    clockStepMs <= MIN_PAUSE_MS,
+  );
+  const order = sortByKeys(machineOrder, segments, segmentCount - 1);
 
   const hasSections = hasClock && hasSectionRows(rows, order);
   const { pointIndexes, points } = mergeSections(rows, order, segments, hasSections);

@@ -1,5 +1,14 @@
-import { group, mean, median, pairs, sort, sum } from 'd3-array';
+import { group, median, pairs, sort, sum } from 'd3-array';
+import { selectValues } from '../datasets/createDataset.js';
 import { createLocalFrame } from '../geometry/index.js';
+import {
+  computeMedian,
+  createFlags,
+  listFlaggedIndexes,
+  listRuns,
+  sortByKeys,
+  sumValues,
+} from '../operations/arrays.js';
 import { HOUR_MS } from '../time/index.js';
 
 /** After a longer pause a receiver sees other satellites, and its heights can shift by metres. */
@@ -68,10 +77,15 @@ function measureSteps(block) {
 }
 
 /** How much higher each session reads than those it meets, joined along the longest seams first. */
-function estimateOffsets(points) {
+function estimateOffsets({ longitudes, latitudes, values }, rows, sessions, origin) {
+  const offsetsM = new Float64Array(sessions.at(-1) + 1);
+  if (offsetsM.length === 1) return offsetsM;
+  const frame = createLocalFrame(origin);
+  const xs = longitudes.map((lon) => (lon - origin[0]) * frame.metersPerDegreeLon);
+  const ys = latitudes.map((lat) => (lat - origin[1]) * frame.metersPerDegreeLat);
+  const points = { rows, sessions, xs, ys, heightsM: values };
   const steps = [0, 0.5].flatMap((shift) => sumBlocks(points, shift).flatMap(measureSteps));
   const seams = group(steps, ({ first, second }) => `${first} ${second}`).values();
-  const offsetsM = new Float64Array(points.sessions.at(-1) + 1);
   const components = Array.from(offsetsM.keys());
   for (const seam of sort(seams, ({ length }) => -length)) {
     const [{ first, second }] = seam;
@@ -87,34 +101,40 @@ function estimateOffsets(points) {
   return offsetsM;
 }
 
+/** The mean of the `heightsM` that are within `toleranceM` of their median, to the millimetre. */
+function averageHeights(heightsM, toleranceM) {
+  const medianM = computeMedian(heightsM.slice());
+  const flags = createFlags(
+    heightsM.length,
+    (index) => Math.abs(heightsM[index] - medianM) <= toleranceM,
+  );
+  const count = sumValues(flags);
+  return Math.round(1000 * (count > 0 ? sumValues(heightsM, flags) / count : medianM)) / 1000;
+}
+
 /**
  * Each cell's height from located elevation `readings` in metres, or null. Bad fixes and the
  * offsets between days and files are removed; the mean of the rows stays as it was.
  */
 export function levelElevations(readings, grid) {
-  const { values, cellIndexes, longitudes, latitudes } = readings;
+  const { values, cellIndexes } = readings;
   const cellHeightsM = Array(grid.cellCount).fill(null);
   // A receiver without a height logs 0.
-  const rows = Int32Array.from(values.keys()).filter(
-    (row) => cellIndexes[row] >= 0 && values[row] !== 0,
+  const rows = listFlaggedIndexes(
+    createFlags(values.length, (row) => cellIndexes[row] >= 0 && values[row] !== 0),
   );
   if (rows.length === 0) return cellHeightsM;
-  const frame = createLocalFrame(grid.origin);
   const sessions = assignSessions(readings);
-  const offsetsM = estimateOffsets({
-    rows,
-    sessions,
-    xs: longitudes.map((lon) => (lon - grid.origin[0]) * frame.metersPerDegreeLon),
-    ys: latitudes.map((lat) => (lat - grid.origin[1]) * frame.metersPerDegreeLat),
-    heightsM: values,
-  });
-  const meanOffsetM = mean(rows, (row) => offsetsM[sessions[row]]);
+  const offsetsM = selectValues(estimateOffsets(readings, rows, sessions, grid.origin), sessions);
+  const meanOffsetM = sumValues(selectValues(offsetsM, rows)) / rows.length;
+  const sortedRows = sortByKeys(rows, cellIndexes, grid.cellCount - 1);
+  const heightsM = selectValues(values, sortedRows);
+  for (let index = 0; index < heightsM.length; index++)
+    heightsM[index] = heightsM[index] - offsetsM[sortedRows[index]] + meanOffsetM;
   const toleranceM = MAX_DEVIATION_M + MAX_GRADIENT * grid.cellSizeM;
-  for (const [cellIndex, cellRows] of group(rows, (row) => cellIndexes[row])) {
-    const heightsM = cellRows.map((row) => values[row] - offsetsM[sessions[row]] + meanOffsetM);
-    const medianM = median(heightsM);
-    const meanM = mean(heightsM.filter((heightM) => Math.abs(heightM - medianM) <= toleranceM));
-    cellHeightsM[cellIndex] = Math.round(1000 * (meanM ?? medianM)) / 1000;
+  for (const [start, end] of listRuns(selectValues(cellIndexes, sortedRows))) {
+    const cellIndex = cellIndexes[sortedRows[start]];
+    cellHeightsM[cellIndex] = averageHeights(heightsM.subarray(start, end), toleranceM);
   }
   return cellHeightsM;
 }

@@ -1,4 +1,4 @@
-import { extent, maxIndex, median, pairs, range } from 'd3-array';
+import { maxIndex, median, pairs, range } from 'd3-array';
 import simplify from 'simplify-js';
 import { isMapDataset, summarizeValues } from '../datasets/index.js';
 import { getMetricKey } from '../datasets/metricCatalog.js';
@@ -63,7 +63,7 @@ function traceLines(dataset, maxPointCount) {
 /** What the table of a batch and `matchEarlierData` need of a `dataset` on `field`, without its rows. */
 export function describePiece(dataset, field, maxPointCount) {
   const { name, geometryType, operationType, taskKey, rowCount, times, columns } = dataset;
-  const [firstMs, lastMs] = extent(times).map(Math.round);
+  const { minimum: firstMs, maximum: lastMs } = summarizeValues(times);
   const dayRuns = computeValueDayRuns(times, times, field.timeZone);
   const firstRow = findFirstRow(dataset);
   // A table has no tasks, so its rows on one field stand for one.
@@ -74,8 +74,8 @@ export function describePiece(dataset, field, maxPointCount) {
     operationType,
     taskKey: taskKey ?? (isTableJob ? [firstRow.timeMs, ...firstRow.position].join() : null),
     rowCount,
-    firstMs,
-    lastMs,
+    firstMs: Math.round(firstMs),
+    lastMs: Math.round(lastMs),
     firstRow,
     columns: columns.map(({ values, ...column }) =>
       column.quantityId === 'yield' || isMapDataset(dataset)

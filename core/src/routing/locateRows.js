@@ -1,7 +1,7 @@
 import { cross, range, sort } from 'd3-array';
 import { computeAreaHa, computeBounds } from '../geometry/index.js';
 import { getBoundaryTest } from '../grid/index.js';
-import { createFlags } from '../operations/arrays.js';
+import { createFlags, listIndexes } from '../operations/arrays.js';
 import { findOperationColumns, listRateColumns } from '../operations/operationColumns.js';
 import { readSeries } from '../operations/readSeries.js';
 
@@ -27,13 +27,15 @@ export function createFieldIndex(fields) {
       entriesByTile.set(key, [...(entriesByTile.get(key) ?? []), entry]);
     }
   }
-  return (lon, lat) =>
-    entriesByTile
-      .get(getTileKey(getTileIndex(lon), getTileIndex(lat)))
-      ?.find((entry) => entry.isInside(lon, lat))?.fieldIndex ?? NO_FIELD;
+  return (lon, lat) => {
+    const entries = entriesByTile.get(getTileKey(getTileIndex(lon), getTileIndex(lat)));
+    for (let index = 0; entries && index < entries.length; index++)
+      if (entries[index].isInside(lon, lat)) return entries[index].fieldIndex;
+    return NO_FIELD;
+  };
 }
 
-export const listRowIndexes = ({ rowCount }) => new Int32Array(rowCount).map((_, index) => index);
+export const listRowIndexes = ({ rowCount }) => listIndexes(rowCount);
 
 const flagsByDataset = new WeakMap();
 
@@ -45,7 +47,10 @@ function computeWorkFlags(dataset) {
     values?.some((value) => value > 0) ? values : null,
   );
   const engagedFlags = createFlags(dataset.rowCount, (row) => states?.[row] !== 0);
-  const workFlags = engagedFlags.map((isEngaged, row) => isEngaged && (!rates || rates[row] > 0));
+  const workFlags = createFlags(
+    dataset.rowCount,
+    (row) => engagedFlags[row] && (!rates || rates[row] > 0),
+  );
   return { engagedFlags, workFlags: workFlags.includes(1) ? workFlags : engagedFlags };
 }
 

@@ -9,10 +9,16 @@ import { WHOLE_FIELD } from './locateReadings.js';
  */
 export function findMajorityCategories({ values, cellIndexes, weights, categories }, grid) {
   const countsByCell = new Map();
-  for (let index = 0; index < values.length; index++) {
-    if (!countsByCell.has(cellIndexes[index])) countsByCell.set(cellIndexes[index], new Map());
-    const counts = countsByCell.get(cellIndexes[index]);
-    counts.set(values[index], (counts.get(values[index]) ?? 0) + (weights?.[index] ?? 1));
+  for (let index = 0; index < values.length;) {
+    const cellIndex = cellIndexes[index];
+    const value = values[index];
+    if (!countsByCell.has(cellIndex)) countsByCell.set(cellIndex, new Map());
+    const counts = countsByCell.get(cellIndex);
+    let count = counts.get(value) ?? 0;
+    // Consecutive readings mostly share their cell and category.
+    do count += weights ? weights[index] : 1;
+    while (++index < values.length && cellIndexes[index] === cellIndex && values[index] === value);
+    counts.set(value, count);
   }
   const { areasHa } = getCellGround(grid);
   const winners = areasHa.map((_, cellIndex) => {

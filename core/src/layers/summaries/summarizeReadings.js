@@ -1,5 +1,7 @@
+import { selectValues } from '../../datasets/createDataset.js';
 import { loadDeviceValues, loadMetricReadings } from '../../datasets/index.js';
 import { measureCells } from '../../grid/index.js';
+import { listFlaggedIndexes } from '../../operations/arrays.js';
 import { parseDisabledRules, summarizeOperation } from '../../operations/index.js';
 import { loadOperationDatasets } from '../../operations/loadOperationDatasets.js';
 import { levelElevations } from '../../relief/levelElevations.js';
@@ -17,8 +19,11 @@ const SAMPLED_QUANTITY_IDS = ['grainMoisture', 'dryMatter', 'protein'];
 const isPlainDataset = (dataset) => dataset.isStandardFormat || dataset.isVersion1;
 
 function removeZeroReadings(readings) {
+  const { values } = readings;
+  if (!values.includes(0)) return readings;
+  const indexes = listFlaggedIndexes(values);
   const selectRows = (column) =>
-    ArrayBuffer.isView(column) ? column.filter((_, index) => readings.values[index] !== 0) : column;
+    ArrayBuffer.isView(column) ? selectValues(column, indexes) : column;
   return Object.fromEntries(
     Object.entries(readings).map(([name, column]) => [name, selectRows(column)]),
   );
