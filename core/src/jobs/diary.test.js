@@ -98,6 +98,22 @@ it("sums a season's nutrients over the whole field, its autumn included", async 
   assert.equal(createSprayDiary([{ field, events: [events[0]] }], LOCALIZATION, YEAR_2026), null);
 });
 
+it('counts a job once on a field that two people marked done', async () => {
+  const product = { dose: 200, doseUnit: 'kg/ha', nitrogenPct: 27 };
+  const createJobEntry = (time, jobId, createdByName) =>
+    createEntry(time, [product], { jobType: 'fertilising' }, { jobId, createdByName });
+  const events = [
+    createJobEntry('2026-03-05T18:00Z', 'job', 'Owner'),
+    createJobEntry('2026-03-05T08:00Z', 'job', 'Member'),
+    createJobEntry('2026-04-01T08:00Z', undefined, 'Owner'),
+    createJobEntry('2026-04-02T08:00Z', undefined, 'Owner'),
+  ];
+  const workbook = [...createSprayDiary([{ field, events }], LOCALIZATION)];
+  const rows = await readSheetRecords(workbook, 2);
+  assert.deepEqual(pickColumns(rows, ['operator']).flat(), ['Member', 'Owner', 'Owner']);
+  assert.equal((await readSheetRecords(workbook, 3))[0]['nitrogen (kg/ha)'], 3 * 54);
+});
+
 it('asks for each missing value once, where it is entered', () => {
   const products = ['A', 'B'].map((product) => ({ product, dose: 1, doseUnit: 'l/ha' }));
   const createJobEntry = (id, treatment) =>

@@ -2,6 +2,7 @@ import { groups, index, intersection, rollup, sort, sum, union } from 'd3-array'
 import { findSeason } from '../seasons/index.js';
 import { HOUR_MS, getDayKey } from '../time/index.js';
 import { NUTRIENT_KEYS, getJobType } from './jobTypes.js';
+import { removeDuplicateEntries } from './plans.js';
 import {
   PRODUCT_KEYS,
   computeNutrientRates,
@@ -79,7 +80,7 @@ function listEntryRows(field, entry, weather) {
 export function listDiaryRows(fieldRecords) {
   const rows = fieldRecords.flatMap(({ field, events, weatherHours = [] }) => {
     const hoursByTime = index(weatherHours, ({ hourMs }) => hourMs);
-    return events
+    return removeDuplicateEntries(events)
       .filter(({ category }) => category === 'treatment')
       .flatMap((entry) =>
         listEntryRows(field, entry, hoursByTime.get(getTreatmentHourMs(entry.occurredAt))),

@@ -1,7 +1,7 @@
 import { groups, greatest, sort } from 'd3-array';
 import { DomainError } from '../DomainError.js';
 import { measureCells } from '../grid/index.js';
-import { getJobType } from '../jobs/index.js';
+import { getJobType, removeDuplicateEntries } from '../jobs/index.js';
 import { listHarvestPeriods } from '../layers/harvestPeriods.js';
 import { listLayerMetrics, loadLayer } from '../layers/registry.js';
 import { getQuantity } from '../quantities/index.js';
@@ -33,11 +33,12 @@ function listJobs(context, entries, harvestYear) {
     .flatMap((metric) => metric.periods)
     .filter(({ isCleaned, operationType }) => isCleaned && operationType !== 'harvest');
   const jobs = [
-    ...entries
+    ...removeDuplicateEntries(entries)
       .filter((entry) => getJobType(entry) && entry.occurredAt <= Date.now())
       .map((entry) => ({
         dayKey: getDayKey(entry.occurredAt, field.timeZone),
         operationType: getJobType(entry),
+        cropName: entry.treatment?.crop,
         entry,
       })),
     ...listFirstByKey(periods, ({ id }) => id).map((period) => ({

@@ -1,8 +1,9 @@
-import { findSownSeason } from '@barazda/core';
+import { findSownSeason, removeDuplicateEntries } from '@barazda/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
+import Badge from '../../components/Badge';
 import Banner from '../../components/Banner';
 import Card from '../../components/Card';
 import CheckboxRow from '../../components/CheckboxRow';
@@ -81,7 +82,8 @@ export function DoneFieldsCard({ job: { entries, fieldsById } }) {
   const navigation = useNavigation();
   const { formatDateTime } = useFormatters();
   const seasonSaving = useJobWrites();
-  const seasonWrites = entries.flatMap(({ fieldId, ...entry }) => {
+  const countedEntries = removeDuplicateEntries(entries);
+  const seasonWrites = countedEntries.flatMap(({ fieldId, ...entry }) => {
     const field = fieldsById.get(fieldId);
     const season = field.role === 'owner' && findSownSeason(field, entry);
     return season && !season.base.sownOn ? { ...season, fieldId, collectionName: 'seasons' } : [];
@@ -107,6 +109,9 @@ export function DoneFieldsCard({ job: { entries, fieldsById } }) {
           ])}
           onPress={() => navigation.navigate('EventDetail', { fieldId, eventId })}
         >
+          {countedEntries.some(({ id }) => id === eventId) ? null : (
+            <Badge tone="warning" label={t('jobs.status.duplicate')} style={styles.badge} />
+          )}
           <SyncBadge syncStatus={syncStatus} style={styles.badge} />
         </ListRow>
       ))}

@@ -1,4 +1,4 @@
-import { getSharedContent } from '@barazda/core';
+import { getSharedContent, removeDuplicateEntries } from '@barazda/core';
 import { sum } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
@@ -34,7 +34,7 @@ export default function JobSummaryCard({ job: { openPlans, entries, fieldsById }
   const { t } = useTranslation();
   const { formatArea } = useFormatters();
   const isPlanned = openPlans.length > 0;
-  const records = isPlanned ? openPlans : entries;
+  const records = isPlanned ? openPlans : removeDuplicateEntries(entries);
   const [record] = records;
   const content = getSharedContent(record);
   const treatments = records.map(({ treatment }) => treatment ?? {});
