@@ -14,7 +14,14 @@ import { matchesSearch } from '../../utils/searchText';
 const MAX_SUGGESTION_COUNT = 5;
 
 /** One product of the form. A chip of the recent `productUses` also fills in its label and dose. */
-export default function ProductFields({ index, jobType, productUses, autoFocus, onRemove }) {
+export default function ProductFields({
+  index,
+  jobType,
+  productUses,
+  autoFocus,
+  getInputProps,
+  onRemove,
+}) {
   const { t } = useTranslation();
   const path = `treatment.products.${index}`;
   const [{ unitSystem }] = useTreatmentValues();
@@ -35,7 +42,7 @@ export default function ProductFields({ index, jobType, productUses, autoFocus, 
       style={[styles.product, index > 0 && styles.divided]}
     >
       <FormTextField
-        name={`${path}.product`}
+        {...getInputProps(`${path}.product`)}
         label={onRemove ? t('treatment.numberedProduct', { number }) : singleLabel}
         autoCorrect={false}
         autoFocus={autoFocus}
@@ -65,14 +72,14 @@ export default function ProductFields({ index, jobType, productUses, autoFocus, 
       ) : null}
       {jobType === 'spraying' ? (
         <FormTextField
-          name={`${path}.authorisationNumber`}
+          {...getInputProps(`${path}.authorisationNumber`)}
           label={t('treatment.authorisationNumber')}
           autoCorrect={false}
         />
       ) : null}
       <View style={styles.row}>
         <NumberField
-          name={`${path}.dose`}
+          {...getInputProps(`${path}.dose`)}
           label={t(isSeed ? 'treatment.seedMass' : 'treatment.dose')}
           unit={values.doseUnit}
           style={styles.column}
@@ -91,7 +98,7 @@ export default function ProductFields({ index, jobType, productUses, autoFocus, 
           {NUTRIENT_KEYS.map((key) => (
             <NumberField
               key={key}
-              name={`${path}.${key}`}
+              {...getInputProps(`${path}.${key}`)}
               label={t(`exports.columns.${key}`)}
               style={styles.column}
             />
@@ -100,7 +107,7 @@ export default function ProductFields({ index, jobType, productUses, autoFocus, 
       ) : null}
       {jobType === 'fertilising' && isLiquid ? (
         <NumberField
-          name={`${path}.densityKgPerL`}
+          {...getInputProps(`${path}.densityKgPerL`)}
           label={t('exports.columns.densityKgPerL')}
           hint={t('treatment.densityHint')}
         />

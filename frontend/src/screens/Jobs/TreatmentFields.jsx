@@ -1,4 +1,4 @@
-import { JOB_TYPES, TREATMENT_LIMITS, getDisplayConversion } from '@barazda/core';
+import { JOB_TYPES, NUTRIENT_KEYS, TREATMENT_LIMITS, getDisplayConversion } from '@barazda/core';
 import { useFormikContext } from 'formik';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import FormTextField from '../../components/FormTextField';
 import NumberField from '../../components/NumberField';
 import { createProductFormValues } from '../../hooks/records/productFormValues';
 import { STORED_UNITS, parseTreatmentFormValues } from '../../hooks/records/treatmentFormValues';
+import { useInputSequence } from '../../hooks/records/useInputSequence';
 import { useRecentProducts } from '../../hooks/records/useRecentProducts';
 import { useTreatmentValues } from '../../hooks/records/useTreatmentValues';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -15,21 +16,44 @@ import ProductFields from './ProductFields';
 import ProductTotals from './ProductTotals';
 import { MixChips, SaveMixButton } from './SavedMixes';
 
-function RateField({ name }) {
+const PRODUCT_INPUT_KEYS = [
+  'product',
+  'authorisationNumber',
+  'dose',
+  ...NUTRIENT_KEYS,
+  'densityKgPerL',
+];
+const DETAIL_INPUT_KEYS = [
+  'seedsPerHa',
+  'waterLPerHa',
+  'target',
+  'preHarvestDays',
+  'growthStage',
+  'operator',
+];
+
+/** The names of the inputs of every job type, from top to bottom. */
+const listInputNames = ({ products }) =>
+  [
+    ...products.flatMap((_, index) => PRODUCT_INPUT_KEYS.map((key) => `products.${index}.${key}`)),
+    ...DETAIL_INPUT_KEYS,
+  ].map((key) => `treatment.${key}`);
+
+function RateField({ name, getInputProps }) {
   const { t } = useTranslation();
   const { formatUnit } = useFormatters();
   const [{ unitSystem }] = useTreatmentValues();
   const unit = formatUnit(getDisplayConversion(STORED_UNITS[name], unitSystem).unit);
   return (
     <NumberField
-      name={`treatment.${name}`}
+      {...getInputProps(`treatment.${name}`)}
       label={`${t(`treatment.${name}`)} (${unit})`}
       unit={unit}
     />
   );
 }
 
-function ProductList({ fieldId, jobType }) {
+function ProductList({ fieldId, jobType, getInputProps }) {
   const { t } = useTranslation();
   const [values, changeValues] = useTreatmentValues();
   const [addedIndex, setAddedIndex] = useState(null);
@@ -56,6 +80,7 @@ function ProductList({ fieldId, jobType }) {
           index={index}
           jobType={jobType}
           productUses={productUses}
+          getInputProps={getInputProps}
           autoFocus={index === addedIndex}
           onRemove={products.length > 1 ? () => removeProduct(index) : null}
         />
@@ -83,6 +108,7 @@ export default function TreatmentFields({ fieldId, areaHa, children }) {
   const [values] = useTreatmentValues();
   const { jobType = 'spraying' } = values;
   const { category, keys } = JOB_TYPES[jobType];
+  const getInputProps = useInputSequence(listInputNames(values));
   const principalStage = /^(\d)\d$/.exec(values.growthStage)?.[1];
 
   useEffect(() => {
@@ -91,23 +117,30 @@ export default function TreatmentFields({ fieldId, areaHa, children }) {
 
   return (
     <Card title={t(`jobs.types.${jobType}`)}>
-      {category === 'treatment' ? <ProductList fieldId={fieldId} jobType={jobType} /> : null}
+      {category === 'treatment' ? (
+        <ProductList fieldId={fieldId} jobType={jobType} getInputProps={getInputProps} />
+      ) : null}
       {jobType === 'sowing' ? (
         <>
-          <ProductFields index={0} jobType={jobType} productUses={[]} />
-          <RateField name="seedsPerHa" />
+          <ProductFields
+            index={0}
+            jobType={jobType}
+            productUses={[]}
+            getInputProps={getInputProps}
+          />
+          <RateField name="seedsPerHa" getInputProps={getInputProps} />
         </>
       ) : null}
       {jobType === 'spraying' ? (
         <>
-          <RateField name="waterLPerHa" />
+          <RateField name="waterLPerHa" getInputProps={getInputProps} />
           <FormTextField
-            name="treatment.target"
+            {...getInputProps('treatment.target')}
             label={t('treatment.target')}
             placeholder={t('treatment.targetPlaceholder')}
           />
           <NumberField
-            name="treatment.preHarvestDays"
+            {...getInputProps('treatment.preHarvestDays')}
             label={t('treatment.preHarvestDays')}
             hint={t('treatment.preHarvestHint')}
             inputMode="numeric"
@@ -118,7 +151,7 @@ export default function TreatmentFields({ fieldId, areaHa, children }) {
       {children}
       {keys.includes('growthStage') ? (
         <FormTextField
-          name="treatment.growthStage"
+          {...getInputProps('treatment.growthStage')}
           label={t('treatment.growthStage')}
           hint={t(
             principalStage
@@ -129,7 +162,7 @@ export default function TreatmentFields({ fieldId, areaHa, children }) {
         />
       ) : null}
       <FormTextField
-        name="treatment.operator"
+        {...getInputProps('treatment.operator')}
         label={t('treatment.operator')}
         hint={t('treatment.operatorHint')}
         autoCapitalize="words"
