@@ -15,7 +15,7 @@ async function seedDigests(owner, fields) {
       buildEntry(owner, fieldId, { occurredAt: Date.now() - dayCount * DAY_MS }),
     );
     const content = JSON.stringify(
-      buildFieldDigest({ latestEvents, treatments: [], openPlans: [] }),
+      buildFieldDigest({ latestEvents, treatments: [], plans: [], jobEntries: [] }),
     );
     batch.set(getAdminDatabase().doc(`fieldDigests/${fieldId}`), {
       fieldId,

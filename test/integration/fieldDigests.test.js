@@ -87,6 +87,7 @@ test('neither a plan nor a future entry is the last event, and an entry closes i
     }),
   );
   await waitForDigestIds(fieldId, 'plans', []);
+  assert.deepEqual((await readDigest(fieldId)).closedPlanIds, [plan.id]);
   await waitForLastEventAt(fieldId, entry.occurredAt);
 
   await writeEntry({ ...entry, deleted: true });

@@ -5,7 +5,6 @@ import {
   EVENT_CLOCK_TOLERANCE_MS,
   RECORDED_EVENT_SOURCES,
   buildFieldDigest,
-  listOpenPlans,
 } from '@barazda/core';
 import { collections } from '../../models/collections.js';
 import { getDatabase } from '../../models/database.js';
@@ -18,14 +17,14 @@ const MAX_INTERVAL_MS = 366 * DAY_MS;
 
 const loadRecords = async (query) => (await query.get()).docs.map(convertRecordSnapshot);
 
-async function loadOpenPlans(fieldId) {
+async function loadJobRecords(fieldId) {
   const plans = await loadRecords(collections.plans().where('fieldId', '==', fieldId));
   const jobIds = plans.filter((plan) => !plan.deleted).map((plan) => plan.jobId);
   const events = collections.events().where('fieldId', '==', fieldId);
   const entries = await Promise.all(
     splitIntoBatches(jobIds).map((batch) => loadRecords(events.where('jobId', 'in', batch))),
   );
-  return listOpenPlans(plans, entries.flat());
+  return { plans, jobEntries: entries.flat() };
 }
 
 /** The field's `fieldDigests` document, and the `eventTimes` that the field itself holds. */
@@ -38,7 +37,7 @@ async function computeDigest({ id: fieldId, ownerId, timeZone }) {
     .where('deleted', '==', false)
     .orderBy('occurredAt', 'desc');
   const recordedEvents = events.where('source', 'in', RECORDED_EVENT_SOURCES);
-  const [latestEvents, futureEvents, treatments, openPlans] = await Promise.all([
+  const [latestEvents, futureEvents, treatments, jobRecords] = await Promise.all([
     loadRecords(recordedEvents.where('occurredAt', '<=', endTime).limit(LATEST_EVENT_COUNT)),
     loadRecords(recordedEvents.where('occurredAt', '>', endTime).select('occurredAt')),
     loadRecords(
@@ -47,9 +46,9 @@ async function computeDigest({ id: fieldId, ownerId, timeZone }) {
         .where('occurredAt', '>', new Date(nowMs - MAX_INTERVAL_MS))
         .where('occurredAt', '<=', endTime),
     ),
-    loadOpenPlans(fieldId),
+    loadJobRecords(fieldId),
   ]);
-  const content = buildFieldDigest({ latestEvents, treatments, openPlans, timeZone, nowMs });
+  const content = buildFieldDigest({ latestEvents, treatments, ...jobRecords, timeZone, nowMs });
   return {
     digest: DOCUMENT_FORMAT.addVersion({
       fieldId,

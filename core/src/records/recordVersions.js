@@ -1,3 +1,4 @@
+import { greatest, groups } from 'd3-array';
 import { DOCUMENT_FORMAT } from '../schemas/formats.js';
 import { MAX_AUTHOR_NAME_LENGTH } from './recordLimits.js';
 import { RECORD_TYPES } from './recordTypes.js';
@@ -21,6 +22,12 @@ function pickPresentValues(object, keys) {
 export function getNextUpdatedAt(nowMs, previousUpdatedAt = -Infinity) {
   return Math.max(nowMs, previousUpdatedAt + 1);
 }
+
+/** The latest version of each of `records`. Of versions with one `updatedAt`, the first is kept. */
+export const selectLatestVersions = (records) =>
+  groups(records, ({ id }) => id).map(([, versions]) =>
+    greatest(versions, ({ updatedAt }) => updatedAt),
+  );
 
 /** The immutable keys of a new record. */
 export function createRecordIdentity(collectionName, { id, fieldId, user, nowMs }) {

@@ -1,6 +1,6 @@
 import { groups, sort } from 'd3-array';
 
-import { getEarliestHarvestDayKey } from '../jobs/index.js';
+import { getEarliestHarvestDayKey, listOpenPlans } from '../jobs/index.js';
 import { EVENT_SOURCES } from '../records/index.js';
 import { getDayKey } from '../time/index.js';
 
@@ -12,6 +12,7 @@ export const EVENT_CLOCK_TOLERANCE_MS = 5 * 60_000;
 
 const MAX_EVENT_COUNT_PER_AUTHOR = 3;
 const MAX_PLAN_COUNT = 100;
+const MAX_CLOSED_PLAN_COUNT = 10;
 const MAX_TEXT_LENGTH = 200;
 const EVENT_KEYS = [
   'id',
@@ -42,8 +43,14 @@ function shortenEvent({ text, importSummary, ...event }) {
 export const isIntervalRunning = (entry, timeZone, nowMs) =>
   (getEarliestHarvestDayKey(entry, timeZone) ?? '') > getDayKey(nowMs, timeZone);
 
-/** What Today shows of one field, as `{ events, plans }`. `latestEvents` are newest first. */
-export function buildFieldDigest({ latestEvents, treatments, openPlans, timeZone, nowMs }) {
+/**
+ * What Today shows of one field: its `events` and open `plans`, with the latest `closedPlanIds`.
+ * `latestEvents` are newest first, and `jobEntries` are the entries of the jobs of `plans`.
+ */
+export function buildFieldDigest({ latestEvents, treatments, plans, jobEntries, timeZone, nowMs }) {
+  const sortedPlans = sort(plans, (plan) => plan.occurredAt);
+  const openPlans = listOpenPlans(sortedPlans, jobEntries);
+  const closedPlans = sortedPlans.filter((plan) => !openPlans.includes(plan));
   const events = [
     ...groups(latestEvents, (event) => event.createdBy).flatMap(([, authorEvents]) =>
       authorEvents.slice(0, MAX_EVENT_COUNT_PER_AUTHOR),
@@ -52,7 +59,8 @@ export function buildFieldDigest({ latestEvents, treatments, openPlans, timeZone
   ];
   return {
     events: [...new Map(events.map((event) => [event.id, shortenEvent(event)])).values()],
-    plans: sort(openPlans, (plan) => plan.occurredAt).slice(0, MAX_PLAN_COUNT),
+    plans: openPlans.slice(0, MAX_PLAN_COUNT),
+    closedPlanIds: closedPlans.slice(-MAX_CLOSED_PLAN_COUNT).map((plan) => plan.id),
   };
 }
 

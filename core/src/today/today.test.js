@@ -181,7 +181,12 @@ describe('farm records', () => {
     const latestEvents = range(10).map((index) =>
       createRecord(undefined, 'a', -index, { createdBy: index < 9 ? 'me' : 'colleague' }),
     );
-    const { events } = buildFieldDigest({ latestEvents, treatments: [], openPlans: [] });
+    const { events } = buildFieldDigest({
+      latestEvents,
+      treatments: [],
+      plans: [],
+      jobEntries: [],
+    });
     assert.equal(events.length, 4);
     assert.deepEqual(
       listColleagueEvents(events, 'me', NOW_MS).map((row) => row.id),

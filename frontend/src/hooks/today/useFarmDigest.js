@@ -1,16 +1,15 @@
 import { listOpenPlans } from '@barazda/core';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { createDigestQuery } from '../../services/today/farmQueries';
-import { storeDigestPlans } from '../../services/today/storeDigestPlans';
 import { useSession } from '../useSession';
 import { useDigestRefresh } from './useDigestRefresh';
 import { useFarmQuery, useFieldsById, useFarmRecords } from './useFarmQuery';
 
 /** The `openPlans` and the latest `events` of `fields`, queued ones included. */
 export function useFarmDigest(fields) {
-  const session = useSession();
+  const { user } = useSession();
   const fieldsById = useFieldsById(fields);
-  const { data: digests, ...state } = useFarmQuery(createDigestQuery, fields, session.user.uid);
+  const { data: digests, ...state } = useFarmQuery(createDigestQuery, fields, user.uid);
   const storedEvents = useMemo(() => digests?.flatMap((digest) => digest.events), [digests]);
   const storedPlans = useMemo(() => digests?.flatMap((digest) => digest.plans), [digests]);
   const events = useFarmRecords('events', storedEvents, fieldsById);
@@ -22,11 +21,6 @@ export function useFarmDigest(fields) {
     ? fields.filter((field) => field.lastEventAt && !digestFieldIds.has(field.id))
     : [];
   const refresh = useDigestRefresh('missing', missingFields);
-
-  useEffect(() => {
-    if (state.isSynced) return storeDigestPlans(session, digests);
-    return undefined;
-  }, [session, digests, state.isSynced]);
 
   return {
     ...state,

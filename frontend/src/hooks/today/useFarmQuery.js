@@ -1,4 +1,4 @@
-import { mergeQueuedRecords } from '@barazda/core';
+import { mergeQueuedRecords, selectLatestVersions } from '@barazda/core';
 import { index } from 'd3-array';
 import { useEffect, useMemo, useState } from 'react';
 import { LOADING_STATE } from '../../services/firestore/createLiveSource';
@@ -33,12 +33,14 @@ export function useFarmRecords(collectionName, records, fieldsById) {
   const writes = useLiveValue(useSessionService(createRecordStore).recentWrites);
   return useMemo(() => {
     const isInCollection = (item) => item.collectionName === collectionName;
-    const recordsById = new Map(records?.map((record) => [record.id, record]));
-    for (const { record } of writes.filter(isInCollection).filter(isRecentWrite)) {
-      const isSuperseded = recordsById.get(record.id)?.updatedAt >= record.updatedAt;
-      if (!isSuperseded) recordsById.set(record.id, record);
-    }
-    const merged = mergeQueuedRecords([...recordsById.values()], items.filter(isInCollection));
+    const writtenRecords = writes
+      .filter(isInCollection)
+      .filter(isRecentWrite)
+      .map(({ record }) => record);
+    const merged = mergeQueuedRecords(
+      selectLatestVersions([...(records ?? []), ...writtenRecords]),
+      items.filter(isInCollection),
+    );
     return merged.filter((record) => !record.deleted && fieldsById.has(record.fieldId));
   }, [collectionName, records, fieldsById, items, writes]);
 }

@@ -1,10 +1,17 @@
-import { MAX_QUERY_FIELD_COUNT, listOpenPlans, mergeQueuedRecords } from '@barazda/core';
+import {
+  MAX_QUERY_FIELD_COUNT,
+  listOpenPlans,
+  mergeQueuedRecords,
+  selectLatestVersions,
+} from '@barazda/core';
+import { sort } from 'd3-array';
 import { collection, query, where } from 'firebase/firestore';
+import { createStore } from '../../utils/createStore';
 import { getLiveQuery } from '../firestore/liveSources';
 import { createRecordStore } from '../records/createRecordStore';
 import { parseRecord } from '../records/parseRecord';
 import { createRecordQueue } from '../sync/createRecordQueue';
-import { splitFieldIds } from '../today/farmQueries';
+import { readStoredDigests, splitFieldIds } from '../today/farmQueries';
 
 const COLLECTION_NAMES = ['plans', 'events'];
 const LOADING_STATE = {
@@ -39,6 +46,21 @@ function getJobQuery(session, collectionName, jobId, fieldIds) {
   });
 }
 
+/** What Today last showed of the job, so that it can be marked done offline without being opened before. */
+function createDigestStore(session, jobId) {
+  const store = createStore({ status: 'loading' });
+  readStoredDigests(session).then((digests) =>
+    store.setState({
+      status: 'ready',
+      plans: digests
+        .flatMap(({ plans }) => plans.filter((plan) => plan.jobId === jobId))
+        .map(parseRecord),
+      closedPlanIds: new Set(digests.flatMap(({ closedPlanIds }) => closedPlanIds)),
+    }),
+  );
+  return store;
+}
+
 /**
  * The live `{ plans, openPlans, entries }` of a job on `fieldIds`, from the device's records and its
  * queue. They may be incomplete while `isLoading`, and if `isFromCache`.
@@ -47,7 +69,8 @@ export function createJobSource(session, jobId, fieldIds) {
   const queue = session.getService(createRecordQueue);
   const listCopies = (name) =>
     fieldIds.map((id) => session.getService(createRecordStore).getSource(name, id));
-  const localSources = [queue, ...COLLECTION_NAMES.flatMap(listCopies)];
+  const digestStore = createDigestStore(session, jobId);
+  const localSources = [queue, digestStore, ...COLLECTION_NAMES.flatMap(listCopies)];
   const queries = COLLECTION_NAMES.flatMap((name) =>
     splitFieldIds(fieldIds, MAX_QUERY_FIELD_COUNT).map((ids) =>
       getJobQuery(session, name, jobId, ids),
@@ -57,27 +80,39 @@ export function createJobSource(session, jobId, fieldIds) {
   const isLoading = (source) => source.getState().status === 'loading';
   let latest = { inputs: [] };
 
-  function listRecords(collectionName) {
+  function listRecords(collectionName, digestRecords = []) {
     const isOfJob = (record) => record.jobId === jobId && fieldIds.includes(record.fieldId);
-    return mergeQueuedRecords(
-      listCopies(collectionName).flatMap((copy) => copy.getState().data.filter(isOfJob)),
+    const storedRecords = listCopies(collectionName).flatMap((copy) =>
+      copy.getState().data.filter(isOfJob),
+    );
+    const records = mergeQueuedRecords(
+      selectLatestVersions([...storedRecords, ...digestRecords.filter(isOfJob)]),
       queue
         .getState()
         .data.filter((item) => item.collectionName === collectionName && isOfJob(item.record)),
-    ).filter(({ deleted }) => !deleted);
+    );
+    return sort(
+      records.filter(({ deleted }) => !deleted),
+      ({ fieldId }) => fieldIds.indexOf(fieldId),
+    );
   }
 
   function getState() {
     if (localSources.some(isLoading)) return LOADING_STATE;
     const inputs = sources.map((source) => source.getState());
     if (inputs.some((input, index) => input !== latest.inputs[index])) {
-      const [plans, entries] = COLLECTION_NAMES.map(listRecords);
+      const digest = digestStore.getState();
+      const plans = listRecords('plans', digest.plans);
+      const entries = listRecords('events');
+      const isFromCache = inputs.some((input) => input.isFromCache || input.status === 'error');
+      // The device may lack the entry or the deletion that closed a plan.
+      const isClosed = ({ id }) => isFromCache && digest.closedPlanIds.has(id);
       const state = {
         plans,
         entries,
-        openPlans: listOpenPlans(plans, entries),
+        openPlans: listOpenPlans(plans, entries).filter((plan) => !isClosed(plan)),
         isLoading: queries.some(isLoading),
-        isFromCache: inputs.some((input) => input.isFromCache || input.status === 'error'),
+        isFromCache,
       };
       latest = { inputs, state };
     }

@@ -1,6 +1,8 @@
 import { MAX_QUERY_FIELD_COUNT, RECORDED_EVENT_SOURCES, getMonthRange } from '@barazda/core';
 import { max, min, range } from 'd3-array';
 import { collection, orderBy, query, where } from 'firebase/firestore';
+import { createCache } from '../cache/createCache';
+import { getFarmCacheKey } from '../cache/storageKeys';
 
 /** Firestore allows 100 filters, counted for each combination of field and source. */
 const FIELDS_PER_EVENT_QUERY = 5;
@@ -10,6 +12,14 @@ const listIds = (fields) => fields.map((field) => field.id);
 /** Divides `fieldIds` into lists of at most `size`, because the rules look up each field of a query. */
 export const splitFieldIds = (fieldIds, size) =>
   range(0, fieldIds.length, size).map((start) => fieldIds.slice(start, start + size));
+
+const DIGEST_STORAGE_NAME = 'digests';
+
+/** Resolves to the digests as the device last stored them. */
+export async function readStoredDigests(session) {
+  const copy = await session.getService(createCache).read(getFarmCacheKey(DIGEST_STORAGE_NAME));
+  return copy?.data ?? [];
+}
 
 /** The digests of `fields`, for `watchFarmQuery`. */
 export function createDigestQuery(fields, userId) {
@@ -21,7 +31,7 @@ export function createDigestQuery(fields, userId) {
   const sharedIds = listIds(fields.filter((field) => field.ownerId !== userId));
   return {
     name: 'digests',
-    storageName: 'digests',
+    storageName: DIGEST_STORAGE_NAME,
     parts: [
       ...(ownIds.length > 0 ? [createPart(ownIds, where('ownerId', '==', userId))] : []),
       ...splitFieldIds(sharedIds, MAX_QUERY_FIELD_COUNT).map((fieldIds) =>
