@@ -12,21 +12,24 @@ export function useOwnFields() {
   return useMemo(() => fields.filter(({ role }) => role === 'owner'), [fields]);
 }
 
+/** The people that `listTeam` last returned on this device, if it has. */
+export function useStoredTeam() {
+  const session = useSession();
+  return useQuery({ queryKey: ['team', 'stored'], queryFn: () => readStoredTeam(session) }).data;
+}
+
 /** The `people` of `listTeam`; until it answers, or if it fails, those that it last returned. */
 export function useTeam() {
   const session = useSession();
   // An accepted invitation or a departure changes a field, and so loads the team again.
   const memberCounts = useOwnFields().map(({ memberIds }) => memberIds.length);
-  const storedQuery = useQuery({
-    queryKey: ['team', 'stored'],
-    queryFn: () => readStoredTeam(session),
-  });
+  const storedPeople = useStoredTeam();
   const { data, error, refetch } = useQuery({
     queryKey: ['team', memberCounts.join()],
     queryFn: () => fetchTeam(session),
     placeholderData: keepPreviousData,
   });
-  const people = data ?? storedQuery.data;
+  const people = data ?? storedPeople;
   return { people: people ?? NO_PEOPLE, isLoading: !people && !error, error, retry: refetch };
 }
 

@@ -14,17 +14,14 @@ import TreatmentDetails from './TreatmentDetails';
 function PlanRows({ plan, timeZone }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const getAssigneeName = useAssigneeName();
+  const assigneeName = useAssigneeName(plan);
   return (
     <>
       <DetailRow
         label={t('jobs.plan.plannedFor')}
         value={formatDateTime(plan.occurredAt, timeZone)}
       />
-      <DetailRow
-        label={t('jobs.plan.assignee')}
-        value={plan.assigneeId ? getAssigneeName(plan.assigneeId) : t('jobs.plan.anyone')}
-      />
+      <DetailRow label={t('jobs.plan.assignee')} value={assigneeName} />
     </>
   );
 }

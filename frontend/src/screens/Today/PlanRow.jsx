@@ -17,7 +17,7 @@ export default function PlanRow({ plan, timeZone, nowMs, ...rowProps }) {
   const formatters = useFormatters();
   const { formatRelativeTime } = useWeatherFormatters();
   const isMine = plan.assigneeId === useSession().user.uid;
-  const getAssigneeName = useAssigneeName();
+  const assigneeName = useAssigneeName(plan);
   const summary = getEventSummary(t, formatters, plan);
 
   return (
@@ -35,11 +35,7 @@ export default function PlanRow({ plan, timeZone, nowMs, ...rowProps }) {
           })}
         </AppText>
         {plan.assigneeId ? (
-          <Badge
-            tone={isMine ? 'info' : 'neutral'}
-            icon="person"
-            label={getAssigneeName(plan.assigneeId)}
-          />
+          <Badge tone={isMine ? 'info' : 'neutral'} icon="person" label={assigneeName} />
         ) : null}
         {plan.occurredAt < nowMs ? <Badge tone="error" label={t('today.plans.overdue')} /> : null}
         <SyncBadge syncStatus={plan.syncStatus} />

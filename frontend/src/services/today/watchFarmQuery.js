@@ -3,8 +3,10 @@ import { getFarmCacheKey } from '../cache/storageKeys';
 import { LOADING_STATE } from '../firestore/createLiveSource';
 import { getLiveQuery } from '../firestore/liveSources';
 
+/** Starting dozens of listeners would delay drawing the stored copy. */
+const LISTENER_DELAY_MS = 200;
 /** A job on many fields changes their documents one by one. */
-const PUBLISH_INTERVAL_MS = 50;
+const UPDATE_INTERVAL_MS = 300;
 
 /**
  * Calls `onState` with the documents of all `parts` ({ fieldIds, createQuery }) as one live state,
@@ -25,6 +27,7 @@ export function watchFarmQuery(session, { name, storageName, parts, parse }, onS
   let copy = null;
   let unsubscribeFunctions = [];
   let timer = null;
+  let hasSynced = false;
   let isStopped = false;
 
   function publishState() {
@@ -42,26 +45,36 @@ export function watchFarmQuery(session, { name, storageName, parts, parse }, onS
     });
     const isFromCache = Boolean(error) || states.some((state) => state.isFromCache);
     const isSynced = !isFromCache && !isLoading;
+    hasSynced ||= isSynced;
     if (isSynced) copy = { name, data, syncedAt: Date.now() };
     if (isSynced && cacheKey) cache.write(cacheKey, copy);
-    onState({ data, status: 'ready', error: null, isFromCache, isSynced, syncedAt: copy.syncedAt });
+    onState({
+      data,
+      status: 'ready',
+      error: null,
+      isFromCache,
+      isSynced,
+      syncedAt: copy?.syncedAt,
+    });
   }
 
   function schedulePublication() {
-    timer ??= setTimeout(publishState, PUBLISH_INTERVAL_MS);
+    // A part's result is published with the last one's, so that the screen renders once.
+    if (sources.some((source) => source.getState().status === 'loading')) return;
+    timer ??= setTimeout(publishState, hasSynced ? UPDATE_INTERVAL_MS : 0);
   }
 
   function startListeners() {
+    timer = null;
     unsubscribeFunctions = sources.map((source) => source.subscribe(schedulePublication));
-    publishState();
+    schedulePublication();
   }
 
   Promise.resolve(cacheKey && cache.read(cacheKey)).then((storedCopy) => {
     if (isStopped) return;
     if (storedCopy?.name === name) copy = storedCopy;
     publishState();
-    // Starting dozens of listeners would delay drawing the stored copy.
-    timer = setTimeout(startListeners, copy ? PUBLISH_INTERVAL_MS : 0);
+    timer = setTimeout(startListeners, copy ? LISTENER_DELAY_MS : 0);
   });
 
   return () => {
