@@ -138,12 +138,12 @@ describe('prices', () => {
   const savePrice = (user, recordId, changes) => user.call('savePrice', { recordId, changes });
   const listPriceLists = ({ uid }) => listDocuments('priceLists', uid, 'ownerId');
 
-  async function exportText(user) {
+  async function exportText(user, queueItems) {
     const pieces = [];
     await runTestExport(
       user,
       { append: (bytes) => pieces.push(bytes) },
-      { fields: [await readField()] },
+      { fields: [await readField()], queueItems },
     );
     return Object.values(unzipSync(Buffer.concat(pieces)))
       .map((bytes) => strFromU8(bytes))
@@ -195,8 +195,25 @@ describe('prices', () => {
     }
   });
 
+  it('and mixes are in the full export while still queued', async () => {
+    const createItem = (collectionName, id, changes) => ({
+      schemaVersion: 2,
+      id,
+      collectionName,
+      status: 'pending',
+      record: { id, updatedAt: 0, deleted: false },
+      edits: [{ editedAt: Date.now(), changes }],
+    });
+    const text = await exportText(owner, [
+      createItem('prices', '2025::HELAN', { pricePerTonne: 98765.43 }),
+      createItem('mixes', 'mix', { name: 'Queued mix' }),
+    ]);
+    assert.ok(text.includes('98765.43'));
+    assert.ok(text.includes('Queued mix'));
+  });
+
   it('are in the full export of the owner only, and are erased with the account', async () => {
-    const texts = await Promise.all([owner, member, viewer].map(exportText));
+    const texts = await Promise.all([owner, member, viewer].map((user) => exportText(user)));
     assert.deepEqual(
       texts.map((text) => text.includes(PRICE)),
       [true, false, false],

@@ -34,11 +34,15 @@ async function importAppServices() {
 
 const { createSession, runExport } = await importAppServices();
 
-/** Runs the app's export as the signed-in `client`, on a device that has no offline cache. */
-export function runTestExport(client, outputFile, request) {
+/** Runs the app's export as the signed-in `client`, on a device that holds only `queueItems`. */
+export function runTestExport(client, outputFile, { queueItems = [], ...request }) {
+  const pairs = queueItems.map((item) => [
+    `barazda/queue/${client.uid}/${item.id}`,
+    JSON.stringify(item),
+  ]);
   const services = {
     ...client,
-    storage: { getAllKeys: async () => [], multiGet: async () => [] },
+    storage: { getAllKeys: async () => pairs.map(([key]) => key), multiGet: async () => pairs },
     network: { isOnline: () => true },
     files: { createOutputFile: () => ({ share() {}, dispose() {}, ...outputFile }) },
   };

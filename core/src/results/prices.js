@@ -1,5 +1,6 @@
 import { greatest } from 'd3-array';
 import { array, number, object, string } from 'yup';
+import { mergeQueuedRecords } from '../records/recordEdits.js';
 import { isHarvestYear } from '../seasons/seasonRecords.js';
 import { getDisplayConversion } from '../units/index.js';
 
@@ -52,6 +53,15 @@ export function parsePriceId(priceId) {
   const harvestYear = Number(year);
   return isHarvestYear(harvestYear) ? { harvestYear, fieldId } : null;
 }
+
+/** The records of `priceLists` with the pending prices of `queueItems`. A refused one is left out. */
+export const mergeQueuedPrices = (priceLists, queueItems) =>
+  mergeQueuedRecords(
+    priceLists.flatMap(({ records }) => records),
+    queueItems.filter(
+      ({ collectionName, status }) => collectionName === 'prices' && status === 'pending',
+    ),
+  );
 
 export const indexPrices = (records) => new Map(records.map((record) => [record.id, record]));
 

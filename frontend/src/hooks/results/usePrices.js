@@ -1,12 +1,9 @@
-import { indexPrices, mergeQueuedRecords } from '@barazda/core';
+import { indexPrices, mergeQueuedPrices } from '@barazda/core';
 import { useMemo } from 'react';
 import { getPriceListSource } from '../../services/results/priceLists';
 import { useRecordQueue } from '../sync/useRecordQueue';
 import { useLiveValue } from '../useLiveValue';
 import { useSession } from '../useSession';
-
-const isPendingPrice = ({ collectionName, status }) =>
-  collectionName === 'prices' && status === 'pending';
 
 /**
  * The user's own `prices`, queued ones included; undefined while loading or unless `isEnabled`.
@@ -17,10 +14,9 @@ export function usePrices(isEnabled = true) {
   const { data, status, error } = useLiveValue(isEnabled ? getPriceListSource(session) : null);
   const queue = useRecordQueue();
   const isLoaded = status !== 'loading' && queue.status === 'ready';
-  const prices = useMemo(() => {
-    if (!isLoaded) return undefined;
-    const records = data?.flatMap((priceList) => priceList.records) ?? [];
-    return indexPrices(mergeQueuedRecords(records, queue.items.filter(isPendingPrice)));
-  }, [isLoaded, data, queue.items]);
+  const prices = useMemo(
+    () => (isLoaded ? indexPrices(mergeQueuedPrices(data ?? [], queue.items)) : undefined),
+    [isLoaded, data, queue.items],
+  );
   return { prices, status: isEnabled && !isLoaded ? 'loading' : 'ready', error };
 }

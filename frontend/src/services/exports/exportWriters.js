@@ -20,7 +20,7 @@ import {
 import { sum } from 'd3-array';
 import { writePrescription, writeYearPrescriptions } from '../prescriptions/writePrescriptions';
 import { writeReport } from '../results/writeReport';
-import { loadChildDocuments, loadEventPhoto, loadFieldRecords } from './loadFieldRecords';
+import { loadAccountRecords, loadEventPhoto, loadFieldRecords } from './loadFieldRecords';
 
 /** A workbook's rows are sorted in memory, so the next field starts another after this many. */
 const FULL_WORKBOOK_ROW_COUNT = 50_000;
@@ -183,11 +183,7 @@ async function writeFieldCopy(job, records, { directory, onProgress }) {
 }
 
 async function writeEverything(job) {
-  const account = {};
-  for (const { collectionName } of listCopiedRecordTypes('user')) {
-    account[collectionName] = await loadChildDocuments(job, collectionName, job.session.user.uid);
-  }
-  await job.writer.addFile('account.json', encodeJson(account));
+  await job.writer.addFile('account.json', encodeJson(await loadAccountRecords(job)));
 
   const collectionNames = listCopiedRecordTypes('field').map((type) => type.collectionName);
   const workbooks = createEventWorkbooks(job);

@@ -2,8 +2,10 @@ import {
   RECORD_TYPES,
   compareEvents,
   getPhotoPath,
+  listCopiedRecordTypes,
   locateEntries,
   matchesEventFilter,
+  mergeQueuedPrices,
   mergeQueuedRecords,
   parseImportRecord,
 } from '@barazda/core';
@@ -23,7 +25,7 @@ const createEventConstraints = ({ source, category, startMs, endMs }) =>
   ].filter(Boolean);
 
 /** The documents of a collection that belong to the field or user `parentId`. */
-export async function loadChildDocuments(
+async function loadChildDocuments(
   { reader },
   collectionName,
   parentId,
@@ -39,20 +41,43 @@ export async function loadChildDocuments(
   );
 }
 
+/** Read before the server's records, so that one which syncs meanwhile is in at least one of them. */
+async function loadQueueItems(session) {
+  const queue = session.getService(createRecordQueue);
+  if (queue.getState().status !== 'ready') await queue.reloadItems();
+  return queue.getState().data;
+}
+
+/** Without `field`, the collection is the user's own. */
 async function loadCollection(job, collectionName, field, options) {
   const { session } = job;
   // The rules show the members' addresses to the owner alone.
   if (collectionName === 'memberships' && field.ownerId !== session.user.uid) return [];
-  // The queue is read first, so a record that syncs during the query is in at least one of them.
-  const queue = session.getService(createRecordQueue);
-  if (queue.getState().status !== 'ready') await queue.reloadItems();
-  const items = selectQueueItems(queue.getState().data, collectionName, field.id);
-  const documents = await loadChildDocuments(job, collectionName, field.id, options);
+  const items = selectQueueItems(await loadQueueItems(session), collectionName, field?.id);
+  const documents = await loadChildDocuments(
+    job,
+    collectionName,
+    field?.id ?? session.user.uid,
+    options,
+  );
   if (collectionName === 'imports')
     return documents.map(parseImportRecord).filter(({ manifest }) => manifest);
   return RECORD_TYPES[collectionName].contentKeys
     ? mergeQueuedRecords(documents.map(parseRecord), items)
     : documents;
+}
+
+/** The user's own records by collection, with unsynced changes. Price lists are joined as `prices`. */
+export async function loadAccountRecords(job) {
+  const queueItems = await loadQueueItems(job.session);
+  const records = {};
+  for (const { collectionName } of listCopiedRecordTypes('user')) {
+    records[collectionName] = (await loadCollection(job, collectionName)).filter(
+      ({ deleted }) => !deleted,
+    );
+  }
+  const { priceLists, ...otherRecords } = records;
+  return { ...otherRecords, prices: mergeQueuedPrices(priceLists, queueItems) };
 }
 
 /**
