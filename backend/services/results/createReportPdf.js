@@ -21,39 +21,45 @@ const SECTION_COLUMNS = [{ width: 104 }, { width: 112, alignment: 'right' }];
 const JOB_COLUMNS = [
   { width: 70 },
   { width: 80 },
-  { width: 247 },
-  { width: 65, alignment: 'right' },
-  { width: 45, alignment: 'right' },
+  { width: 311, isMultiline: true },
+  { width: 50, alignment: 'right' },
 ];
 
 pdfmake.setFonts(fonts);
 pdfmake.setUrlAccessPolicy(() => false);
 pdfmake.setLocalAccessPolicy((path) => Object.values(fonts.Roboto).includes(path));
 
-/** A text of one line, so that the row limits keep each field on one page. */
+/** A text of one line, so that the row limits keep a table beside the map. */
 function createLine(text, width, options) {
   const maxLength = Math.floor(width / MEAN_CHARACTER_WIDTH);
-  const line = text.replace(/\s+/g, ' ');
-  const shortLine = line.length > maxLength ? `${line.slice(0, maxLength - 1)}…` : line;
-  return { text: shortLine, maxHeight: ONE_LINE_HEIGHT, ...options };
+  const line = text.length > maxLength ? `${text.slice(0, maxLength - 1)}…` : text;
+  return { text: line, maxHeight: ONE_LINE_HEIGHT, ...options };
 }
+
+const formatName = ({ name }) => name.replace(/\s+/g, ' ');
 
 const createHeading = (text) => ({ text, style: 'heading', maxHeight: ONE_LINE_HEIGHT });
 
 /** A row's last cell spans the remaining columns. */
 function createTable({ title, rows }, columns) {
   const createRow = (texts) =>
-    columns.map(({ width, alignment }, index) => {
+    columns.map(({ width, alignment, isMultiline }, index) => {
       if (index >= texts.length) return '';
       const spanned = index === texts.length - 1 ? columns.slice(index) : [{ width }];
       const spannedWidth = spanned.reduce((total, column) => total + column.width, 0);
       const color = index === 0 ? COLORS.label : COLORS.text;
-      return createLine(texts[index], spannedWidth, { alignment, color, colSpan: spanned.length });
+      const options = { alignment, color, colSpan: spanned.length };
+      const text = texts[index].replace(/[^\S\u00A0]+/g, ' ');
+      return isMultiline ? { text, ...options } : createLine(text, spannedWidth, options);
     });
   return [
     createHeading(title),
     {
-      table: { widths: columns.map(({ width }) => width), body: rows.map(createRow) },
+      table: {
+        widths: columns.map(({ width }) => width),
+        body: rows.map(createRow),
+        dontBreakRows: true,
+      },
       layout: {
         hLineWidth: () => 0.4,
         hLineColor: () => COLORS.line,
@@ -69,7 +75,7 @@ function createTable({ title, rows }, columns) {
 
 function createPage({ subtitle, map, rotation, sections, jobs }, field, noDataLabel) {
   return [
-    { text: field.name.replace(/\s+/g, ' '), fontSize: 16, bold: true, color: COLORS.title },
+    { text: formatName(field), fontSize: 16, bold: true, color: COLORS.title },
     { text: subtitle, fontSize: 10, color: COLORS.label, maxHeight: ONE_LINE_HEIGHT },
     {
       columnGap: 18,
@@ -99,14 +105,17 @@ export function createReportPdf({ title, footer, noDataLabel, pages }, fields) {
     styles: {
       heading: { fontSize: 10.5, bold: true, color: COLORS.heading, margin: [0, 8, 0, 3] },
     },
-    footer: (pageNumber, pageCount) => ({
-      columns: [{ text: footer }, { text: `${pageNumber} / ${pageCount}`, alignment: 'right' }],
-      color: COLORS.label,
-      margin: [PAGE_MARGIN, 4],
-    }),
     content: pages.map((page, index) => ({
-      stack: createPage(page, fields[index], noDataLabel),
-      pageBreak: index > 0 ? 'before' : undefined,
+      section: createPage(page, fields[index], noDataLabel),
+      // It names the field, whose jobs may continue on another page.
+      footer: (pageNumber, pageCount) => ({
+        columns: [
+          { text: `${footer} · ${formatName(fields[index])}` },
+          { text: `${pageNumber} / ${pageCount}`, alignment: 'right', width: 'auto' },
+        ],
+        color: COLORS.label,
+        margin: [PAGE_MARGIN, 4],
+      }),
     })),
   });
   return document.getBase64();

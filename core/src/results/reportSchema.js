@@ -1,12 +1,13 @@
 import { array, object, string } from 'yup';
 
-/** The row counts are those that fit an A4 page. A section's title takes two rows. */
+/** The rotation and sections fit beside the map, where a title takes two rows. Jobs flow on. */
 export const REPORT_LIMITS = {
   pageCount: 300,
   textLength: 200,
   rotationRowCount: 5,
   sectionRowCount: 31,
-  jobRowCount: 26,
+  jobRowCount: 400,
+  jobTextLength: 2000,
 };
 
 /** In a map's `classes`, which has one character per cell: its class index, or this. */
@@ -16,10 +17,10 @@ const MAX_CLASS_COUNT = 10;
 
 const textSchema = string().defined().max(REPORT_LIMITS.textLength);
 
-const createTableSchema = (maxColumnCount, maxRowCount) =>
+const createTableSchema = (maxColumnCount, maxRowCount, cellSchema = textSchema) =>
   object({
     title: textSchema,
-    rows: array(array(textSchema).required().min(1).max(maxColumnCount))
+    rows: array(array(cellSchema).required().min(1).max(maxColumnCount))
       .required()
       .min(1)
       .max(maxRowCount),
@@ -47,7 +48,11 @@ const pageSchema = object({
   }).default(undefined),
   rotation: createTableSchema(2, REPORT_LIMITS.rotationRowCount),
   sections: array(createTableSchema(2, REPORT_LIMITS.sectionRowCount)).required().max(10),
-  jobs: createTableSchema(5, REPORT_LIMITS.jobRowCount),
+  jobs: createTableSchema(
+    4,
+    REPORT_LIMITS.jobRowCount,
+    textSchema.max(REPORT_LIMITS.jobTextLength),
+  ),
 });
 
 /** A report's finished texts, in the user's language and units. It holds no layout and no address. */

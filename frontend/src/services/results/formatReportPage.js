@@ -23,10 +23,7 @@ function createTable({ translate }, title, rows, maxRowCount) {
       : rows;
   return {
     title: limitLength(title),
-    rows:
-      rows.length > 0
-        ? fittedRows.map((row) => row.map(limitLength))
-        : [[translate('results.report.none')]],
+    rows: rows.length > 0 ? fittedRows : [[translate('results.report.none')]],
   };
 }
 
@@ -70,7 +67,7 @@ function listHarvestRows(settings, result) {
       translate('operations.types.harvest'),
       [...dayKeys].map(formatters.formatShortDay).join(' – '),
     ],
-    [translate('results.columns.variety'), result.variety],
+    [translate('results.columns.variety'), limitLength(result.variety)],
     ...['massTonnes', 'yieldTonnesPerHa', 'areaHa'].map((key) => [
       translate(`results.columns.${key}`),
       texts[key],
@@ -119,25 +116,24 @@ function formatSections(settings, { results, soilLayers }) {
   });
 }
 
-/** A row per product. */
-function listJobRows({ translate, formatters }, { dayKey, operationType, entry, period }) {
+function formatJobRow({ translate, formatters }, { dayKey, operationType, entry, period }) {
   const { formatArea, formatDay, formatValue } = formatters;
   if (period) {
     const description = joinTexts([period.productName, translate('results.report.machineLog')]);
-    return [[formatDay(dayKey), translate(`operations.types.${operationType}`), description]];
+    return [formatDay(dayKey), translate(`operations.types.${operationType}`), description];
   }
-  const { treatment, text } = entry;
-  const [firstProduct = {}, ...otherProducts] = listProducts(treatment);
-  const formatDose = ({ dose, doseUnit }) => dose && formatValue(dose, doseUnit, 4);
+  const { treatment, text = '' } = entry;
+  const formatProduct = ({ product, dose, doseUnit }) =>
+    [product, dose && formatValue(dose, doseUnit, 4)].filter(Boolean).join(' ');
+  const description = [
+    operationType === 'sowing' && treatment.crop,
+    ...listProducts(treatment).map(formatProduct),
+  ];
   return [
-    [
-      formatDay(dayKey),
-      translate(`jobs.types.${operationType}`),
-      firstProduct.product ?? text,
-      formatDose(firstProduct),
-      treatment?.areaHa && formatArea(treatment.areaHa),
-    ],
-    ...otherProducts.map((product) => ['', '', product.product, formatDose(product), '']),
+    formatDay(dayKey),
+    translate(`jobs.types.${operationType}`),
+    description.filter(Boolean).join(' · ') || text,
+    treatment?.areaHa ? formatArea(treatment.areaHa) : '',
   ];
 }
 
@@ -153,7 +149,7 @@ export function formatReportPage(settings, field, report) {
     .map((season) => [String(season.harvestYear), joinTexts([season.crop, season.variety])])
     .slice(-REPORT_LIMITS.rotationRowCount)
     .reverse();
-  const jobRows = report.jobs.flatMap((job) => listJobRows(settings, job));
+  const jobRows = report.jobs.map((job) => formatJobRow(settings, job));
   return {
     fieldId: field.id,
     subtitle: joinTexts([
