@@ -4,7 +4,6 @@ import {
   getDisplayConversion,
   getPriceId,
   getPriceRecord,
-  matchCrop,
   priceFormSchema,
 } from '@barazda/core';
 import { useNavigation } from '@react-navigation/native';
@@ -23,11 +22,7 @@ const mapAmounts = (getValue) => Object.fromEntries(AMOUNT_KEYS.map((key) => [ke
 /** An amount per unit converts the opposite way to its unit. */
 function createRow(subject, base, unitSystem) {
   const conversions = {
-    pricePerTonne: getDisplayConversion(
-      't',
-      unitSystem,
-      matchCrop(subject.cropName)?.bushelWeightLb,
-    ),
+    pricePerTonne: getDisplayConversion('t', unitSystem, subject.bushelWeightLb),
     costPerHa: getDisplayConversion('ha', unitSystem),
   };
   const initialAmounts = mapAmounts(

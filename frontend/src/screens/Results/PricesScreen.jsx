@@ -1,6 +1,5 @@
 import { CURRENCY_SYMBOLS } from '@barazda/core';
 import { FormikProvider } from 'formik';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
@@ -14,6 +13,7 @@ import LoadingState from '../../components/LoadingState';
 import NumberField from '../../components/NumberField';
 import ScrollScreen from '../../components/ScrollScreen';
 import { SPACING } from '../../constants/theme';
+import { useOwnFields } from '../../hooks/members/useTeam';
 import { useFarmResults } from '../../hooks/results/useFarmResults';
 import { AMOUNT_KEYS, usePriceForm } from '../../hooks/results/usePriceForm';
 import { usePrices } from '../../hooks/results/usePrices';
@@ -86,9 +86,9 @@ function PriceForm({ isIncomplete, ...formInputs }) {
   );
 }
 
-function FarmPrices({ navigation, params, fields }) {
+function FarmPrices({ navigation, params }) {
   const { t } = useTranslation();
-  const ownFields = useMemo(() => fields.filter(({ role }) => role === 'owner'), [fields]);
+  const ownFields = useOwnFields();
   const [harvestYear] = useResultsYear(ownFields);
   const { prices, error } = usePrices();
   const { results } = useFarmResults(ownFields, harvestYear, prices);
@@ -122,9 +122,7 @@ function FarmPrices({ navigation, params, fields }) {
 
 export default function PricesScreen({ navigation, route }) {
   return (
-    <FarmLoader>
-      {(fields) => <FarmPrices navigation={navigation} params={route.params} fields={fields} />}
-    </FarmLoader>
+    <FarmLoader>{() => <FarmPrices navigation={navigation} params={route.params} />}</FarmLoader>
   );
 }
 

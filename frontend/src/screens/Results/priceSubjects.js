@@ -11,29 +11,35 @@ const listDistinct = (items, getKey) =>
   sort(groups(items, getKey), ([, group]) => -group.length).map(([, [first]]) => first);
 
 /**
- * What the Prices screen asks about: each crop as `{ cropKey, cropName }`, then the overrides, which
- * also have a `field`. With `fieldId` that is one field's `crop`. A harvest without a crop can only
- * have a price of its own.
+ * What the Prices screen asks about: each crop as `{ cropKey, cropName, bushelWeightLb }`, then the
+ * overrides, which also have a `field`. With `fieldId` that is one field's `crop`. A harvest without
+ * a crop can only have a price of its own.
  */
 export function listPriceSubjects(
   { fields, harvestYear, results, prices },
   { fieldId, crop } = {},
 ) {
   const chosenField = fields.find(({ id }) => id === fieldId);
-  function listCropNames(field) {
-    const cropNames = [
-      ...listYearSeasons(field, harvestYear).map((season) => season.crop),
-      ...results.filter((result) => result.fieldId === field.id).map(({ cropName }) => cropName),
+  function listCrops(field) {
+    const crops = [
+      ...results.filter((result) => result.fieldId === field.id),
+      ...listYearSeasons(field, harvestYear).map((season) => ({
+        ...season,
+        cropName: season.crop,
+      })),
     ];
-    return chosenField && (crop || cropNames.length === 0) ? [crop] : cropNames;
+    if (!chosenField || (!crop && crops.length > 0)) return crops;
+    const cropKey = getCropKey(crop ?? '');
+    return [crops.find((item) => item.cropKey === cropKey) ?? { cropKey, cropName: crop }];
   }
-  const fieldCrops = (chosenField ? [chosenField] : fields).flatMap((field) =>
-    listCropNames(field).map((cropName) => ({ field, cropName })),
+  const subjects = (chosenField ? [chosenField] : fields).flatMap((field) =>
+    listCrops(field).map(({ cropKey, cropName, bushelWeightLb }) => ({
+      field,
+      cropKey,
+      cropName,
+      bushelWeightLb,
+    })),
   );
-  const subjects = fieldCrops.map((item) => ({
-    ...item,
-    cropKey: getCropKey(item.cropName ?? ''),
-  }));
   const getOverrideId = ({ field, cropKey }) =>
     getPriceId({ harvestYear, fieldId: field.id, cropKey });
 
