@@ -1,10 +1,12 @@
 import { group, groups, index, max, mode, sort, sum } from 'd3-array';
-import { mergeQueuedRecords } from '../records/index.js';
+import { applyQueueItem, mergeQueuedRecords } from '../records/index.js';
 import { getHarvestSummary, isHarvestSummaryCurrent, isWeighing } from './harvestSummary.js';
 import { addMargin } from './prices.js';
 import { listSeasonResults } from './seasonResults.js';
 
 const cachedResultsByField = new WeakMap();
+
+const affectsWeighing = (item) => [item.record, applyQueueItem(item).record].some(isWeighing);
 
 /** A summary keeps no edit times, so every queued edit applies. */
 function applyQueuedEntries({ logs, weighings }, queueItems) {
@@ -48,7 +50,7 @@ function sumResults(results) {
  * @param {object[]} inputs.queueItems The device's unsynced entries, of any field.
  */
 export function computeFarmResults(fields, { harvestYear, prices, queueItems = [], localization }) {
-  const itemsByFieldId = group(queueItems, ({ record }) => record.fieldId);
+  const itemsByFieldId = group(queueItems.filter(affectsWeighing), ({ record }) => record.fieldId);
   const results = fields.flatMap((field) => {
     const fieldItems = itemsByFieldId.get(field.id);
     return listFieldResults(field, harvestYear, localization, fieldItems).map((result) => ({

@@ -8,9 +8,14 @@ import { assessSprayHours, mergeSprayPeriods } from './sprayWindows.js';
 /** 3.5 km, which keeps an area's diagonal within the 5 km of `isWeatherForPosition`. */
 const AREA_HEIGHT_DEGREES = 0.0313;
 
+// Today asks for every field's area whenever one field changes.
+const centroidsByBoundary = new WeakMap();
+
 /** Fields share their weather if they have one owner and time zone, and centroids in one square. */
 export function getWeatherAreaKey({ ownerId, timeZone, boundary }) {
-  const [longitude, latitude] = computeCentroid(boundary);
+  if (!centroidsByBoundary.has(boundary))
+    centroidsByBoundary.set(boundary, computeCentroid(boundary));
+  const [longitude, latitude] = centroidsByBoundary.get(boundary);
   const row = Math.round(latitude / AREA_HEIGHT_DEGREES);
   const widthDegrees = AREA_HEIGHT_DEGREES / Math.cos((row * AREA_HEIGHT_DEGREES * Math.PI) / 180);
   return [ownerId, timeZone, row, Math.round(longitude / widthDegrees)].join(' ');
