@@ -1,9 +1,9 @@
-import { DOCUMENT_FORMAT, listRecordTypes } from '@barazda/core';
+import { DOCUMENT_FORMAT, listRecordTypes, splitIntoBatches } from '@barazda/core';
 import { getAuth } from 'firebase-admin/auth';
 import { FieldValue } from 'firebase-admin/firestore';
 import { collections } from '../../models/collections.js';
 import { getAdminApp } from '../../models/database.js';
-import { listOwnedFields, splitIntoBatches } from '../../models/ownedFields.js';
+import { listOwnedFields } from '../../models/ownedFields.js';
 import { deleteDocuments, deleteMatches, updateMatches } from './bulkWrites.js';
 
 export const ERASURE_TIMEOUT_SECONDS = 540;

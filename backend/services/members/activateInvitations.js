@@ -1,8 +1,7 @@
-import { MAX_INVITATION_FIELD_COUNT } from '@barazda/core';
+import { MAX_INVITATION_FIELD_COUNT, splitIntoBatches } from '@barazda/core';
 import { runAccountTransaction } from '../../middleware/runAccountTransaction.js';
 import { collections } from '../../models/collections.js';
 import { buildMembership, writeFieldRole } from '../../models/membership.js';
-import { splitIntoBatches } from '../../models/ownedFields.js';
 
 async function activateBatch(transaction, caller, references) {
   // The owner can cancel an invitation after the query, so each one is read again under a lock.

@@ -1,4 +1,4 @@
-import { DomainError, MAX_INVITATION_FIELD_COUNT } from '@barazda/core';
+import { DomainError, MAX_INVITATION_FIELD_COUNT, splitIntoBatches } from '@barazda/core';
 import { requireFieldRole } from '../../middleware/requireFieldRole.js';
 import { runAccountTransaction } from '../../middleware/runAccountTransaction.js';
 import { collections } from '../../models/collections.js';
@@ -7,7 +7,7 @@ import {
   getTeamGrantReference,
   writeFieldRole,
 } from '../../models/membership.js';
-import { listOwnedFields, splitIntoBatches } from '../../models/ownedFields.js';
+import { listOwnedFields } from '../../models/ownedFields.js';
 
 /** The member's records stay on the field. */
 function revokeMembership(transaction, membership) {

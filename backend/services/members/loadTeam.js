@@ -1,6 +1,7 @@
+import { splitIntoBatches } from '@barazda/core';
 import { group, union } from 'd3-array';
 import { collections } from '../../models/collections.js';
-import { listOwnedFields, splitIntoBatches } from '../../models/ownedFields.js';
+import { listOwnedFields } from '../../models/ownedFields.js';
 import { queryTeamGrants } from './teamGrants.js';
 
 /**

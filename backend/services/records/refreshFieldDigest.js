@@ -5,10 +5,10 @@ import {
   EVENT_CLOCK_TOLERANCE_MS,
   RECORDED_EVENT_SOURCES,
   buildFieldDigest,
+  splitIntoBatches,
 } from '@barazda/core';
 import { collections } from '../../models/collections.js';
 import { getDatabase } from '../../models/database.js';
-import { splitIntoBatches } from '../../models/ownedFields.js';
 import { convertRecordSnapshot } from '../../models/record.js';
 
 const LATEST_EVENT_COUNT = 12;

@@ -10,3 +10,4 @@ export * from './recordLimits.js';
 export * from './recordTypes.js';
 export * from './recordVersions.js';
 export * from './replacedValues.js';
+export * from './splitIntoBatches.js';

@@ -3,6 +3,7 @@ import {
   listOpenPlans,
   mergeQueuedRecords,
   selectLatestVersions,
+  splitIntoBatches,
 } from '@barazda/core';
 import { sort } from 'd3-array';
 import { collection, query, where } from 'firebase/firestore';
@@ -11,7 +12,7 @@ import { getLiveQuery } from '../firestore/liveSources';
 import { createRecordStore } from '../records/createRecordStore';
 import { parseRecord } from '../records/parseRecord';
 import { createRecordQueue } from '../sync/createRecordQueue';
-import { readStoredDigests, splitFieldIds } from '../today/farmQueries';
+import { readStoredDigests } from '../today/farmQueries';
 
 const COLLECTION_NAMES = ['plans', 'events'];
 const LOADING_STATE = {
@@ -72,7 +73,7 @@ export function createJobSource(session, jobId, fieldIds) {
   const digestStore = createDigestStore(session, jobId);
   const localSources = [queue, digestStore, ...COLLECTION_NAMES.flatMap(listCopies)];
   const queries = COLLECTION_NAMES.flatMap((name) =>
-    splitFieldIds(fieldIds, MAX_QUERY_FIELD_COUNT).map((ids) =>
+    splitIntoBatches(fieldIds, MAX_QUERY_FIELD_COUNT).map((ids) =>
       getJobQuery(session, name, jobId, ids),
     ),
   );

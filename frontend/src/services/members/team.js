@@ -1,5 +1,5 @@
-import { MAX_INVITATION_FIELD_COUNT } from '@barazda/core';
-import { cross, range } from 'd3-array';
+import { MAX_INVITATION_FIELD_COUNT, splitIntoBatches } from '@barazda/core';
+import { cross } from 'd3-array';
 import { createCache } from '../cache/createCache';
 
 const CACHE_KEY = 'team';
@@ -16,10 +16,9 @@ export async function fetchTeam(session) {
 
 function listRequestScopes({ hasAllFields, fieldIds }) {
   if (hasAllFields) return [{ hasAllFields }];
-  return range(0, fieldIds.length, MAX_INVITATION_FIELD_COUNT).map((start) => {
-    const [fieldId, ...otherFieldIds] = fieldIds.slice(start, start + MAX_INVITATION_FIELD_COUNT);
-    return { fieldId, otherFieldIds };
-  });
+  return splitIntoBatches(fieldIds, MAX_INVITATION_FIELD_COUNT).map(
+    ([fieldId, ...otherFieldIds]) => ({ fieldId, otherFieldIds }),
+  );
 }
 
 /** Gives each of `emails` the `role` on `fieldIds` or on all fields. A repeat changes nothing. */

@@ -1,5 +1,10 @@
-import { MAX_QUERY_FIELD_COUNT, RECORDED_EVENT_SOURCES, getMonthRange } from '@barazda/core';
-import { max, min, range } from 'd3-array';
+import {
+  MAX_QUERY_FIELD_COUNT,
+  RECORDED_EVENT_SOURCES,
+  getMonthRange,
+  splitIntoBatches,
+} from '@barazda/core';
+import { max, min } from 'd3-array';
 import { collection, orderBy, query, where } from 'firebase/firestore';
 import { createCache } from '../cache/createCache';
 import { getFarmCacheKey } from '../cache/storageKeys';
@@ -8,10 +13,6 @@ import { getFarmCacheKey } from '../cache/storageKeys';
 const FIELDS_PER_EVENT_QUERY = 5;
 
 const listIds = (fields) => fields.map((field) => field.id);
-
-/** Divides `fieldIds` into lists of at most `size`, because the rules look up each field of a query. */
-export const splitFieldIds = (fieldIds, size) =>
-  range(0, fieldIds.length, size).map((start) => fieldIds.slice(start, start + size));
 
 const DIGEST_STORAGE_NAME = 'digests';
 
@@ -34,7 +35,7 @@ export function createDigestQuery(fields, userId) {
     storageName: DIGEST_STORAGE_NAME,
     parts: [
       ...(ownIds.length > 0 ? [createPart(ownIds, where('ownerId', '==', userId))] : []),
-      ...splitFieldIds(sharedIds, MAX_QUERY_FIELD_COUNT).map((fieldIds) =>
+      ...splitIntoBatches(sharedIds, MAX_QUERY_FIELD_COUNT).map((fieldIds) =>
         createPart(fieldIds, where('fieldId', 'in', fieldIds)),
       ),
     ],
@@ -51,7 +52,7 @@ export function createMonthQuery(fields, monthKey) {
   return {
     name: `events/${monthKey}`,
     storageName: startMs <= Date.now() && Date.now() < endMs ? 'currentMonth' : null,
-    parts: splitFieldIds(listIds(fields), FIELDS_PER_EVENT_QUERY).map((fieldIds) => ({
+    parts: splitIntoBatches(listIds(fields), FIELDS_PER_EVENT_QUERY).map((fieldIds) => ({
       fieldIds,
       createQuery: (firestore) =>
         query(
