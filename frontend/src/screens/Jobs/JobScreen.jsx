@@ -68,7 +68,7 @@ function Job({ jobId }) {
       <Button
         icon="checkmark"
         label={t('jobs.plan.markDone', { count: checkedCount })}
-        isLoading={job.isLoading || completion.isSaving}
+        isLoading={completion.isSaving}
         isDisabled={checkedCount === 0 || completion.isInFuture}
         onPress={completion.markDone}
       />

@@ -106,8 +106,9 @@ export function createJobSource(session, jobId, fieldIds) {
       const plans = listRecords('plans', digest.plans);
       const entries = listRecords('events');
       const isFromCache = inputs.some((input) => input.isFromCache || input.status === 'error');
+      const isConfirmed = !isFromCache && !queries.some(isLoading);
       // The device may lack the entry or the deletion that closed a plan.
-      const isClosed = ({ id }) => isFromCache && digest.closedPlanIds.has(id);
+      const isClosed = ({ id }) => !isConfirmed && digest.closedPlanIds.has(id);
       const state = {
         plans,
         entries,
