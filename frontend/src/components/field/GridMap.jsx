@@ -9,7 +9,10 @@ import {
 import { useMemo } from 'react';
 import { MAP_OVERSCAN_PX } from '../../constants/map';
 import { COLORS } from '../../constants/theme';
+import { useLayerOpacity } from '../../hooks/map/useLayerOpacity';
+import { useOrthophoto } from '../../hooks/map/useOrthophoto';
 import { useServices } from '../../hooks/useServices';
+import OpacityControl from '../map/OpacityControl';
 import GridCells from './GridCells';
 import LayerOverlay from './LayerOverlay';
 import MarkerPins from './MarkerPins';
@@ -32,6 +35,8 @@ export default function GridMap({
   ...mapProps
 }) {
   const { MapView } = useServices();
+  const orthophoto = useOrthophoto(field.id);
+  const [opacity] = useLayerOpacity();
   const bounds = useMemo(() => computeBounds(field.boundary), [field.boundary]);
   const hasSelection =
     selectedCellIndex !== null && selectedCellIndex >= 0 && selectedCellIndex < grid.cellCount;
@@ -49,7 +54,12 @@ export default function GridMap({
 
   const renderField = (viewport) => (
     <>
-      <GridCells grid={grid} layer={layer} viewport={viewport} />
+      <GridCells
+        grid={grid}
+        layer={layer}
+        viewport={viewport}
+        overlayOpacity={orthophoto && opacity}
+      />
       <OutlinedPath
         path={buildGeometryPath(field.boundary, viewport.project)}
         color={COLORS.card}
@@ -81,6 +91,8 @@ export default function GridMap({
   return (
     <MapView
       initialBounds={bounds}
+      orthophoto={orthophoto}
+      controls={orthophoto && <OpacityControl />}
       onPress={handlePress}
       renderOverlay={renderField}
       {...mapProps}

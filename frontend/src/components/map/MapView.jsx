@@ -29,12 +29,16 @@ const OverlayLayer = memo(function OverlayLayer({ viewport, renderOverlay }) {
   return <MapCanvas viewport={viewport}>{renderOverlay(viewport)}</MapCanvas>;
 });
 
-/** A north-up Web Mercator map. It follows `initialBounds` until the user or `ref` moves it. */
+/**
+ * A north-up Web Mercator map. It follows `initialBounds` until the user or `ref` moves it. An
+ * `orthophoto` from `useOrthophoto` lies on its imagery.
+ */
 export default function MapView({
   ref,
   initialBounds,
   fitPadding,
   defaultTileSource,
+  orthophoto,
   onPress,
   findDragTarget,
   renderOverlay,
@@ -48,7 +52,7 @@ export default function MapView({
   const [controller] = useState(() => createCameraController(fitPadding));
   const [dragStore] = useState(() => createStore(null));
   const viewport = useSyncExternalStore(controller.subscribe, controller.getDrawnViewport);
-  const { attribution, notice, ...baseMap } = useBaseMap(viewport, defaultTileSource);
+  const { attribution, notice, ...baseMap } = useBaseMap(viewport, defaultTileSource, orthophoto);
   const gesture = useMapGesture(controller, {
     onPress,
     findDragTarget,
@@ -126,6 +130,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: SPACING.small,
     right: SPACING.small,
+    alignItems: 'flex-end',
     gap: 6,
     pointerEvents: 'box-none',
   },

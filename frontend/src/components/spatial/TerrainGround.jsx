@@ -19,13 +19,28 @@ const createSquare = (radius) => ({
   height: 2 * radius,
 });
 
-const GroundPicture = memo(function GroundPicture({ terrain, boundary, tiles }) {
+const GroundPicture = memo(function GroundPicture({ terrain, boundary, tiles, orthophotoTiles }) {
   const gradientId = `ground${useId().replace(/\W/g, '')}`;
   const project = (position) =>
     convertToGridPoint(terrain.tree.grid, position).map(
       (value, axis) => ((value - terrain.center[axis]) * FIELD_RADIUS) / terrain.radius,
     );
   const outlinePath = buildGeometryPath(boundary, project);
+  const renderTile = ({ key, uri, bounds: [west, south, east, north] }) => {
+    const [left, top] = project([west, north]);
+    const [right, bottom] = project([east, south]);
+    return (
+      <Image
+        key={key}
+        href={{ uri }}
+        x={left}
+        y={top}
+        width={right - left + TILE_OVERLAP}
+        height={bottom - top + TILE_OVERLAP}
+        preserveAspectRatio="none"
+      />
+    );
+  };
 
   return (
     <>
@@ -42,21 +57,7 @@ const GroundPicture = memo(function GroundPicture({ terrain, boundary, tiles }) 
         </RadialGradient>
       </Defs>
       <Rect {...createSquare(GROUND_RADIUS)} fill={SPATIAL_COLORS.ground} />
-      {tiles.map(({ key, uri, bounds: [west, south, east, north] }) => {
-        const [left, top] = project([west, north]);
-        const [right, bottom] = project([east, south]);
-        return (
-          <Image
-            key={key}
-            href={{ uri }}
-            x={left}
-            y={top}
-            width={right - left + TILE_OVERLAP}
-            height={bottom - top + TILE_OVERLAP}
-            preserveAspectRatio="none"
-          />
-        );
-      })}
+      {tiles.map(renderTile)}
       <Rect {...createSquare(COVER_RADIUS)} fill={`url(#${gradientId})`} />
       {SHADOW_WIDTHS.map((width) => (
         <Path
@@ -69,12 +70,13 @@ const GroundPicture = memo(function GroundPicture({ terrain, boundary, tiles }) 
           strokeLinejoin="round"
         />
       ))}
+      {orthophotoTiles.map(renderTile)}
     </>
   );
 });
 
 /** The map around the model, fading into the backdrop. A gesture changes only its transform. */
-export default function TerrainGround({ terrain, view: { matrix }, boundary, tiles }) {
+export default function TerrainGround({ terrain, view: { matrix }, ...pictureProps }) {
   const scale = terrain.radius / FIELD_RADIUS;
   const [column, row] = terrain.center;
   const transform = [
@@ -89,7 +91,7 @@ export default function TerrainGround({ terrain, view: { matrix }, boundary, til
   ];
   return (
     <G transform={`matrix(${transform.join(' ')})`}>
-      <GroundPicture terrain={terrain} boundary={boundary} tiles={tiles} />
+      <GroundPicture terrain={terrain} {...pictureProps} />
     </G>
   );
 }

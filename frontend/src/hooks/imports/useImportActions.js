@@ -4,7 +4,7 @@ import { shareOriginalFile } from '../../services/imports/uploads';
 import { useDialog } from '../useDialog';
 import { useSession } from '../useSession';
 
-export function useImportActions({ record, isOwner, onDeleted }) {
+export function useImportActions({ field, record, isOwner, onDeleted }) {
   const { t } = useTranslation();
   const { confirm, showToast } = useDialog();
   const session = useSession();
@@ -26,7 +26,7 @@ export function useImportActions({ record, isOwner, onDeleted }) {
   }
 
   return {
-    canEdit: record?.status !== 'parsing' && (isOwner || isUploader),
+    canEdit: field.canEdit && record?.status !== 'parsing' && (isOwner || isUploader),
     canDownload: isUploader && Boolean(record.uploadId),
     downloadOriginal: () => download.mutate(),
     isDownloading: download.isPending,

@@ -1,10 +1,13 @@
-import { getGridPosition } from '@barazda/core';
+import { computeBounds, getGridPosition, padBounds } from '@barazda/core';
 import { useMemo } from 'react';
 import { GROUND_RADIUS_FACTOR } from '../../constants/spatial';
-import { useMapTiles } from '../map/useMapTiles';
+import { useBoundsImages, useMapTiles } from '../map/useMapTiles';
 
-/** The map tiles of the ground around the 3D model: `{ tiles, attribution }`. */
-export function useGroundTiles({ tree: { grid }, center: [column, row], radius }) {
+/** An orthophoto is stored this far beyond its field. */
+const ORTHOPHOTO_MARGIN_M = 30;
+
+/** The map tiles of the ground around the 3D model: `{ tiles, orthophotoTiles, attribution }`. */
+export function useGroundTiles({ tree: { grid }, center: [column, row], radius }, orthophoto) {
   const bounds = useMemo(() => {
     const extent = GROUND_RADIUS_FACTOR * radius;
     return [
@@ -12,5 +15,9 @@ export function useGroundTiles({ tree: { grid }, center: [column, row], radius }
       ...getGridPosition(grid, row - extent, column + extent),
     ];
   }, [grid, column, row, radius]);
-  return useMapTiles(bounds);
+  const orthophotoTiles = useBoundsImages(
+    orthophoto?.loader,
+    padBounds(computeBounds(grid.boundary), ORTHOPHOTO_MARGIN_M),
+  );
+  return { ...useMapTiles(bounds), orthophotoTiles };
 }

@@ -14,6 +14,7 @@ import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 const OUTLINE_SIZE = 36;
 const ICON_SIZE = 24;
 const MAX_LAYER_NAME_COUNT = 4;
+const NAMED_MAP_TYPES = ['prescription', 'orthophoto'];
 const COLUMN_NAMES = ['field', 'date', 'operation', 'area', 'amount'];
 const STATUS_COLORS = { existing: COLORS.secondary, imported: COLORS.primary };
 
@@ -44,7 +45,7 @@ function useJobTexts(job) {
     });
   const notes = [status !== 'new' && t(`batches.statuses.${status}`), fieldNote];
   const type =
-    job.kind === 'maps' && job.operationType !== 'prescription' ? 'map' : job.operationType;
+    job.kind === 'maps' && !NAMED_MAP_TYPES.includes(job.operationType) ? 'map' : job.operationType;
   const layerNames = (type === 'map' ? job.metrics.slice(0, MAX_LAYER_NAME_COUNT) : []).map(
     (metric) => getMetricLabel(metric, i18n.language),
   );

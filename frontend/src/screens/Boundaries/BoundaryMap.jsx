@@ -19,6 +19,7 @@ import { SPACING, TOUCH_TARGET } from '../../constants/theme';
 import { useFields } from '../../hooks/fields/useFields';
 import { useLocation } from '../../hooks/location/useLocation';
 import { useEditorStartBounds } from '../../hooks/boundaries/useEditorStartBounds';
+import { useOrthophoto } from '../../hooks/map/useOrthophoto';
 import { useServices } from '../../hooks/useServices';
 import GapOverlay from './GapOverlay';
 import OtherFieldsOverlay from './OtherFieldsOverlay';
@@ -64,6 +65,7 @@ export default function BoundaryMap({ field, editor, hasTrack, onWalk, children 
   const { params } = useRoute();
   const { t } = useTranslation();
   const { MapView } = useServices();
+  const orthophoto = useOrthophoto(field?.id);
   const mapRef = useRef(null);
   const { fields } = useFields();
   const otherFields = useMemo(
@@ -125,6 +127,7 @@ export default function BoundaryMap({ field, editor, hasTrack, onWalk, children 
       ref={mapRef}
       label={t('fieldEditor.mapLabel')}
       initialBounds={startBounds}
+      orthophoto={orthophoto}
       onPress={handlePress}
       findDragTarget={drawing.mapProps.findDragTarget}
       renderOverlay={renderOverlay}

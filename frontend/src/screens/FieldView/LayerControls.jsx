@@ -1,4 +1,4 @@
-import { listHarvests } from '@barazda/core';
+import { getDayKey, listHarvests } from '@barazda/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View, useWindowDimensions } from 'react-native';
@@ -7,6 +7,8 @@ import Banner from '../../components/Banner';
 import ErrorBanner from '../../components/ErrorBanner';
 import Legend from '../../components/field/Legend';
 import { COLORS, SPACING } from '../../constants/theme';
+import { useOrthophoto } from '../../hooks/map/useOrthophoto';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import OperationCard from '../Operations/OperationCard';
 import DaySlider from './DaySlider';
@@ -31,6 +33,12 @@ export default function LayerControls({ field, layerState, onNavigate }) {
     choice?.selection.statistic === 'cleaned' && choice.metric.periods.length === 1;
   // A harvest without a monitor's log has no layer that could show it.
   const weighedHarvest = listHarvests(layerState.layerInputs.context).at(-1)?.operation;
+  const { formatDay } = useFormatters();
+  const orthophoto = useOrthophoto(field.id);
+  const getEmptyMessage = () =>
+    source === 'maps' && orthophoto
+      ? t('orthophotos.onlyMap', { date: formatDay(getDayKey(orthophoto.timeMs, field.timeZone)) })
+      : t(`fieldView.emptyLayer.${source}`);
   return (
     <View style={styles.controls}>
       {weighedHarvest && (!layerState.requestedSource || source === 'machine') ? (
@@ -68,7 +76,7 @@ export default function LayerControls({ field, layerState, onNavigate }) {
       {status === 'empty' && emptyRoute ? (
         <Banner
           tone="neutral"
-          message={t(`fieldView.emptyLayer.${source}`)}
+          message={getEmptyMessage()}
           actionLabel={t(`fieldView.emptyLayerAction.${source}`)}
           onAction={field.canEdit && (() => onNavigate(...emptyRoute))}
         />

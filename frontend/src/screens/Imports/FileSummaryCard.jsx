@@ -18,14 +18,17 @@ export default function FileSummaryCard({ kind, field, preview }) {
     t(`mapping.summary.${key}`, { count, number: formatNumber(count) });
 
   if (preview.isMap && rowsRejected + invalidValueCount === 0) {
+    const [typeKey, hintKey] = preview.isOrthophoto
+      ? ['batches.types.orthophoto', 'orthophotos.previewHint']
+      : ['rasters.map', 'rasters.previewHint'];
     return (
       <Card>
         <ListRow
           icon="layers-outline"
           title={preview.fileName}
-          subtitle={`${t('rasters.map')} · ${field.name}`}
+          subtitle={`${t(typeKey)} · ${field.name}`}
         />
-        <AppText variant="secondary">{t('rasters.previewHint')}</AppText>
+        <AppText variant="secondary">{t(hintKey)}</AppText>
       </Card>
     );
   }

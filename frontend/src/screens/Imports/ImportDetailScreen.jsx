@@ -16,12 +16,15 @@ import ImportMetricsCard from './ImportMetricsCard';
 import ImportSummaryRow from './ImportSummaryRow';
 import RejectedRowsCard from './RejectedRowsCard';
 
+/** An orthophoto has no metric, and lies under any layer. */
+const ORTHOPHOTO_FOCUS = { source: 'maps', dayKeys: [] };
+
 function ImportDetailScreen({ navigation, route, field, isOwner }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const { importId, notice } = route.params;
   const { record, isLoading, error } = useImport(field.id, importId);
-  const actions = useImportActions({ record, isOwner, onDeleted: navigation.goBack });
+  const actions = useImportActions({ field, record, isOwner, onDeleted: navigation.goBack });
 
   if (!record) {
     if (isLoading || actions.isDeleting) return <LoadingState />;
@@ -55,7 +58,7 @@ function ImportDetailScreen({ navigation, route, field, isOwner }) {
           <Button
             label={t('imports.detail.showOnGrid')}
             icon="grid-outline"
-            onPress={() => showOnGrid(metrics[0] ?? catalog[0])}
+            onPress={() => showOnGrid(metrics[0] ?? catalog[0] ?? ORTHOPHOTO_FOCUS)}
           />
         ) : null
       }

@@ -114,7 +114,7 @@ function PreviewForm({ field, grid, navigation, route, preview, draft }) {
       {preview.sampleJoin ? (
         <SampleJoinCard preview={preview} choices={mapping} onChange={changeMapping} />
       ) : null}
-      {refusal ? null : (
+      {refusal || preview.isOrthophoto ? null : (
         <>
           <MetricsCard preview={preview} onChange={changeMapping} onEditColumns={editColumns} />
           <PositionsCard boundary={field.boundary} positionCheck={preview.positionCheck} />
@@ -154,4 +154,4 @@ function ImportPreviewScreen(props) {
   return <PreviewForm {...props} preview={preview} draft={draft} />;
 }
 
-export default withField(ImportPreviewScreen);
+export default withField(ImportPreviewScreen, { isEditor: true });

@@ -1,4 +1,4 @@
-import { isMapImport } from '@barazda/core';
+import { isMapImport, isOrthophoto } from '@barazda/core';
 import { useTranslation } from 'react-i18next';
 import ListRow from '../../components/ListRow';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -9,8 +9,11 @@ export default function ImportSummaryRow({ record, timeZone, ...rowProps }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const isMap = isMapImport(record);
+  const mapKey = record.manifest?.datasets.some(isOrthophoto)
+    ? 'batches.types.orthophoto'
+    : 'rasters.map';
   const details = [
-    t(isMap ? 'rasters.map' : `readings.kinds.${record.kind}`),
+    t(isMap ? mapKey : `readings.kinds.${record.kind}`),
     formatDateTime(record.createdAt, timeZone),
     record.createdByName,
   ];

@@ -10,6 +10,7 @@ import { getConfirmedColumns } from './columnRoles';
 export default function MappingQuestions({ preview, choices, onChange, onEditColumns }) {
   const { t } = useTranslation();
   const { formatDay, formatNumber, formatValue } = useFormatters();
+  const mapDateKey = preview.isOrthophoto ? 'orthophotos.date' : 'rasters.date';
 
   function describeCandidate(reason, { value, result }) {
     const translateOption = (key, values) => t(`mapping.questions.${reason}.${key}`, values);
@@ -53,7 +54,7 @@ export default function MappingQuestions({ preview, choices, onChange, onEditCol
       );
     const answerQuestion = (answer) => onChange({ [key]: isAboutUnit ? setUnit(answer) : answer });
     const textKey =
-      preview.isMap && reason === 'missingDate' ? 'rasters.date' : `mapping.questions.${reason}`;
+      preview.isMap && reason === 'missingDate' ? mapDateKey : `mapping.questions.${reason}`;
     const cardProps = {
       title: t(`${textKey}.title`, { example }),
       hint: t(`${textKey}.hint`, { example }),

@@ -28,7 +28,7 @@ const ZoomButtons = memo(function ZoomButtons({ onZoom }) {
   );
 });
 
-export default function TerrainControls({ controller, headingDegrees }) {
+export default function TerrainControls({ controller, headingDegrees, children }) {
   const { t } = useTranslation();
   return (
     <View style={styles.column}>
@@ -45,11 +45,19 @@ export default function TerrainControls({ controller, headingDegrees }) {
           </G>
         </Svg>
       </Touchable>
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { position: 'absolute', top: SPACING.small, right: SPACING.small, gap: SPACING.small },
+  column: {
+    position: 'absolute',
+    top: SPACING.small,
+    right: SPACING.small,
+    alignItems: 'flex-end',
+    gap: SPACING.small,
+    pointerEvents: 'box-none',
+  },
   compass: { borderRadius: RADII.pill, backgroundColor: COLORS.card, ...SHADOWS.floating },
 });

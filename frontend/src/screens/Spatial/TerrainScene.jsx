@@ -13,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 import MarkerPins from '../../components/field/MarkerPins';
+import OpacityControl from '../../components/map/OpacityControl';
 import PathUnitGroup from '../../components/spatial/PathUnitGroup';
 import SurfaceShapes from '../../components/spatial/SurfaceShapes';
 import TerrainGround from '../../components/spatial/TerrainGround';
@@ -35,6 +36,8 @@ export default function TerrainScene({
   terrain,
   blockClasses,
   tiles,
+  orthophotoTiles,
+  overlayOpacity,
   viewport,
 }) {
   const { t } = useTranslation();
@@ -73,9 +76,20 @@ export default function TerrainScene({
           style={StyleSheet.absoluteFill}
         >
           <Svg {...viewport} style={styles.drawing}>
-            <TerrainGround terrain={terrain} view={view} boundary={field.boundary} tiles={tiles} />
+            <TerrainGround
+              terrain={terrain}
+              view={view}
+              boundary={field.boundary}
+              tiles={tiles}
+              orthophotoTiles={orthophotoTiles}
+            />
             <PathUnitGroup>
-              <TerrainSurface frame={frame} view={view} layer={layer} />
+              <TerrainSurface
+                frame={frame}
+                view={view}
+                layer={layer}
+                overlayOpacity={overlayOpacity}
+              />
               <SurfaceShapes
                 grid={terrain.tree.grid}
                 markers={markers}
@@ -88,7 +102,9 @@ export default function TerrainScene({
           </Svg>
         </View>
       </GestureDetector>
-      <TerrainControls controller={controller} headingDegrees={orbit.headingDegrees} />
+      <TerrainControls controller={controller} headingDegrees={orbit.headingDegrees}>
+        {overlayOpacity === null ? null : <OpacityControl />}
+      </TerrainControls>
     </>
   );
 }

@@ -6,6 +6,8 @@ import Chip from '../../components/Chip';
 import { SPATIAL_COLORS } from '../../constants/spatialColors';
 import { SHADOWS, SPACING } from '../../constants/theme';
 import { useElevation } from '../../hooks/layers/useElevation';
+import { useLayerOpacity } from '../../hooks/map/useLayerOpacity';
+import { useOrthophoto } from '../../hooks/map/useOrthophoto';
 import { useFieldBlocks } from '../../hooks/spatial/useFieldBlocks';
 import { useGroundTiles } from '../../hooks/spatial/useGroundTiles';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
@@ -19,6 +21,8 @@ export default function TerrainView({ field, grid, layer, ...sceneProps }) {
   const [prefersValueHeight, setPrefersValueHeight] = useState(false);
   const { heightsM, status: elevationStatus } = useElevation(field);
   const { tree, blockClasses } = useFieldBlocks({ field, grid, layer });
+  const orthophoto = useOrthophoto(field.id);
+  const [opacity] = useLayerOpacity();
 
   const doValuesVary = useMemo(() => {
     const firstValue = layer?.values.find(Number.isFinite);
@@ -26,11 +30,15 @@ export default function TerrainView({ field, grid, layer, ...sceneProps }) {
   }, [layer]);
   const isElevation = !(prefersValueHeight && doValuesVary);
   const values = isElevation ? heightsM : layer.values;
+  // A base would lift the cells off their places in the orthophoto.
   const terrain = useMemo(
-    () => createTerrain(tree, { values, isElevation }),
-    [tree, values, isElevation],
+    () => ({
+      ...createTerrain(tree, { values, isElevation }),
+      ...(orthophoto && { baseHeight: 0 }),
+    }),
+    [tree, values, isElevation, orthophoto],
   );
-  const { tiles, attribution } = useGroundTiles(terrain);
+  const { tiles, orthophotoTiles, attribution } = useGroundTiles(terrain, orthophoto);
 
   return (
     <View testID="terrain-view" onLayout={onLayout} style={styles.container}>
@@ -42,6 +50,8 @@ export default function TerrainView({ field, grid, layer, ...sceneProps }) {
           terrain={terrain}
           blockClasses={blockClasses}
           tiles={tiles}
+          orthophotoTiles={orthophotoTiles}
+          overlayOpacity={orthophoto && opacity}
           viewport={viewport}
         />
       )}

@@ -19,6 +19,10 @@ export function createChunkStore(session) {
   const getImportDirectory = (fieldId, importId) =>
     `${getFieldDirectory(session, fieldId)}/readings/${importId}`;
 
+  // A deleted file that is imported again has the same id, so `completedAt` versions the copy.
+  const getChunkPath = (fieldId, { importId, completedAt, chunkIndex }, extension) =>
+    `${getImportDirectory(fieldId, importId)}/${completedAt}_${chunkIndex}.${extension}`;
+
   /** Returns null for a missing or corrupt file, which is then downloaded again. */
   async function readChunkFile(path) {
     try {
@@ -29,21 +33,23 @@ export function createChunkStore(session) {
     }
   }
 
-  async function downloadChunk({ importId, chunkIndex }, path) {
+  async function fetchPayload({ importId, chunkIndex }) {
     const chunkId = getReadingChunkId(importId, chunkIndex);
     const snapshot = await getDocFromServer(doc(firestore, 'readings', chunkId)).catch((error) => {
       throw convertFirestoreError(error);
     });
-    const payload = snapshot.get('payload');
+    return snapshot.get('payload');
+  }
+
+  async function downloadChunk(chunk, path) {
+    const payload = await fetchPayload(chunk);
     // With full storage the readings are still shown; they are only unavailable offline.
     cache.writeFile(path, payload);
     return decodeChunk(payload);
   }
 
   function loadChunk(fieldId, chunk) {
-    const { importId, completedAt, chunkIndex } = chunk;
-    // A deleted file that is imported again has the same id, so `completedAt` versions the copy.
-    const path = `${getImportDirectory(fieldId, importId)}/${completedAt}_${chunkIndex}.json`;
+    const path = getChunkPath(fieldId, chunk, 'json');
     if (!decodedChunks.has(path)) {
       const promise = readChunkFile(path).then((parts) => parts ?? downloadChunk(chunk, path));
       decodedChunks.set(path, promise, { size: 1 });
@@ -58,8 +64,21 @@ export function createChunkStore(session) {
     return decodedChunks.get(path);
   }
 
+  /** The URI of a chunk that is a tile of an orthophoto. */
+  async function loadImageUri(fieldId, chunk) {
+    const path = getChunkPath(fieldId, chunk, 'webp');
+    const findSavedUri = () => fileStore.getUri(path).catch(() => null);
+    const savedUri = await findSavedUri();
+    if (savedUri) return savedUri;
+    const payload = await fetchPayload(chunk);
+    await cache.writeFile(path, payload.toUint8Array());
+    // eslint-disable-next-line es-x/no-uint8array-prototype-tobase64 -- a method of Firestore's Bytes
+    return (await findSavedUri()) ?? `data:image/webp;base64,${payload.toBase64()}`;
+  }
+
   return {
     loadChunk,
+    loadImageUri,
     removeImportFiles: (fieldId, importId) =>
       fileStore.removeDirectory(getImportDirectory(fieldId, importId)).catch(() => {}),
     dispose: () => decodedChunks.clear(),
