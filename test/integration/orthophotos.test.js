@@ -53,3 +53,22 @@ test("an orthophoto's tiles go to the fields that it covers, for their readers, 
   await owner.call('undoBatch', { uploadId });
   assert.deepEqual(await listDocuments('readings', fieldId), []);
 });
+
+test('reading an orthophoto again covers an enlarged field, and deleting it leaves no tile', async () => {
+  const owner = await createTestUser();
+  const { fieldId, name } = await createTestField(owner);
+  const request = { fieldId, kind: 'sensor' };
+  const uploadId = await uploadTestFile(owner, createOrthophoto({ pixelM: 1 }), 'a_2026-06-02.tif');
+  const first = await owner.call('importCsv', { ...request, uploadId });
+  const firstChunks = await listDocuments('readings', fieldId);
+
+  const boundary = createRectangle({ widthM: 900, heightM: 900 });
+  await owner.call('saveField', { fieldId, name, boundary, cellSizeM: 25 });
+  const { importId } = await owner.call('importCsv', { ...request, importId: first.importId });
+  const chunks = await listDocuments('readings', fieldId);
+  assert.ok(chunks.length > firstChunks.length);
+  assert.ok(chunks.every((chunk) => chunk.importId === importId));
+
+  await owner.call('deleteImport', { importId });
+  assert.deepEqual(await listDocuments('readings', fieldId), []);
+});
