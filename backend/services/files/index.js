@@ -4,5 +4,5 @@ export { decodeText, detectEncoding } from './decodeText.js';
 export { isBinary } from './detectFormat.js';
 export { getUnitName, listFileUnits } from './listFileUnits.js';
 export { listChildren, readTaskData } from './readTaskData.js';
-export { findSpectralBand } from './spectralBands.js';
+export { findBandRole } from './spectralBands.js';
 export { decodeXml, scanXml } from './xml.js';

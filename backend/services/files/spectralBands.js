@@ -3,44 +3,67 @@ import { greatest } from 'd3-array';
 
 const createBandPattern = (names) => new RegExp(`(?<![a-z\\d])(${names})(?![a-z\\d])`, 'gi');
 
-/** Sentinel-2's band numbers, and words. Landsat numbers its bands otherwise. */
+/** Band numbers: Landsat's by satellite, and otherwise Sentinel-2's. */
 const BAND_PATTERNS = [
   {
-    pathPattern: /L[CO]0[89]_/,
-    red: createBandPattern('B4'),
-    nearInfrared: createBandPattern('B5'),
+    sensorPattern: /L[ET]0[457]_|landsat[ _-]?[457]/i,
+    red: createBandPattern('(B|band)0?3'),
+    nearInfrared: createBandPattern('(B|band)0?4'),
   },
   {
-    pathPattern: /L[ET]0[457]_/,
-    red: createBandPattern('B3'),
-    nearInfrared: createBandPattern('B4'),
+    sensorPattern: /L[CO]0[89]_|landsat|HLS\.L30|SR_B\d/i,
+    red: createBandPattern('(B|band)0?4'),
+    nearInfrared: createBandPattern('(B|band)0?5'),
   },
   {
-    pathPattern: /./,
-    red: createBandPattern('B0?4|(?<!infra[ _-])red(?![ _-]?edge)'),
-    nearInfrared: createBandPattern('B0?8|nir|near[ _-]?(ir|infra[ _-]?red)'),
+    sensorPattern: /^/,
+    red: createBandPattern('B0?4'),
+    nearInfrared: createBandPattern('B0?8|B8A'),
   },
 ];
+const COLOR_PATTERNS = {
+  red: createBandPattern('(?<!infra[ _-])red(?![ _-]?edge)'),
+  nearInfrared: createBandPattern('nir(08)?|near[ _-]?(ir|infra[ _-]?red)'),
+};
+const ANY_BAND_PATTERN = createBandPattern(
+  `(B|band)\\d\\d?A?|blue|green|red([ _-]?edge)?|${COLOR_PATTERNS.nearInfrared.source}`,
+);
+/** The cloud and quality masks of Planet, Landsat and Sentinel-2. */
+const QUALITY_PATH_PATTERN = /[_./](udm2?|QA|SCL|Fmask|MSK)[_.][^/]*$/;
 const PRODUCT_METADATA_PATTERN = /(^|\/)MTD_MSIL\w+\.xml$/i;
 
-/** `{ role, sceneName }` if a path or a band's name says 'red' or 'nearInfrared'. */
-export function findSpectralBand(text) {
-  const patterns = BAND_PATTERNS.find(({ pathPattern }) => pathPattern.test(text));
-  const role =
-    patterns && ['nearInfrared', 'red'].find((name) => posix.basename(text).match(patterns[name]));
-  return (
-    role && { role, sceneName: text.replace(patterns.nearInfrared, '').replace(patterns.red, '') }
+const separateWords = (text) => text.replace(/([a-z]{2})([A-Z])/g, '$1_$2');
+
+/** The path without its band's name. Another such word, as in "B12_red.tif", can name a field. */
+function getSceneName({ path }) {
+  const words = separateWords(path);
+  const otherBandName =
+    !findBandRole(path) && posix.basename(words).match(ANY_BAND_PATTERN)?.at(-1);
+  return words.replace(ANY_BAND_PATTERN, (name) =>
+    name === otherBandName || findBandRole(name, path) ? '' : name,
   );
+}
+
+/** 'red' or 'nearInfrared', if a path or the name of a band in the file `fileTitle` says so. */
+export function findBandRole(text, fileTitle = '') {
+  const numberPatterns = BAND_PATTERNS.find(({ sensorPattern }) =>
+    sensorPattern.test(`${fileTitle} ${text}`),
+  );
+  const name = separateWords(posix.basename(text));
+  return [COLOR_PATTERNS, numberPatterns]
+    .flatMap((patterns) => ['nearInfrared', 'red'].filter((role) => name.match(patterns[role])))
+    .at(0);
 }
 
 /**
  * Makes one unit of the GeoTIFFs whose paths differ only in naming the red and the near-infrared
- * band. A GeoTIFF also gets the `productEntry` among `entries` that describes its Sentinel-2 scene.
+ * band, and leaves out that scene's other bands and any quality mask beside an image. A GeoTIFF also
+ * gets the `productEntry` among `entries` that describes its Sentinel-2 scene.
  */
 export function joinBandUnits(units, entries) {
   const bands = units
     .filter(({ format, nearInfraredUnit }) => format === 'geotiff' && !nearInfraredUnit)
-    .map((unit) => ({ unit, ...findSpectralBand(unit.path) }));
+    .map((unit) => ({ unit, role: findBandRole(unit.path), sceneName: getSceneName(unit) }));
   const pairs = new Map(
     bands
       .filter(({ role }) => role === 'red')
@@ -58,9 +81,17 @@ export function joinBandUnits(units, entries) {
       ),
       ({ path }) => path.length,
     );
-  const joinedUnits = new Set(pairs.values());
+  const joinedSceneNames = new Set(
+    bands.filter(({ unit }) => pairs.get(unit)).map(({ sceneName }) => sceneName),
+  );
+  const isMask = ({ unit }) => QUALITY_PATH_PATTERN.test(unit.path);
+  const isOmitted = (band) =>
+    isMask(band)
+      ? !bands.every(isMask)
+      : band.role !== 'red' && joinedSceneNames.has(band.sceneName);
+  const omittedUnits = new Set(bands.filter(isOmitted).map(({ unit }) => unit));
   return units
-    .filter((unit) => !joinedUnits.has(unit))
+    .filter((unit) => !omittedUnits.has(unit))
     .map((unit) =>
       unit.format === 'geotiff'
         ? { productEntry: findProduct(unit), nearInfraredUnit: pairs.get(unit), ...unit }

@@ -17,6 +17,9 @@ export function getDayRange(dayKey, timeZone) {
   };
 }
 
+/** The time of something that has only a date. It stays on its day if the time zone changes. */
+export const getNoonMs = (dayKey, timeZone) => getDayRange(dayKey, timeZone).startMs + DAY_MS / 2;
+
 export function addDaysToKey(dayKey, dayCount) {
   return formatDayKey(parseDayKey(dayKey) + dayCount * DAY_MS);
 }

@@ -114,7 +114,7 @@ export const TERM_ALIASES = {
   m: ['meter', 'meters', 'metre', 'metres', 'méter'],
   km: ['kilometer', 'kilometers', 'kilometre', 'kilometres', 'kilométer'],
   in: ['inch', 'inches'],
-  ft: ['foot', 'feet'],
+  ft: ['foot', 'feet', 'ussurveyfoot', 'ftus'],
   mi: ['mile', 'miles'],
   ha: ['hectare', 'hectares', 'hektár'],
   ac: ['acre', 'acres'],

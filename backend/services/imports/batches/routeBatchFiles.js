@@ -31,7 +31,7 @@ async function routeRaster(file, fields, rowCount) {
   }
   const windows = await file.readWindows(fields.map(({ boundary }) => boundary));
   const pieces = windows
-    .flatMap((window, index) => (window ? routeDatasets([window], [fields[index]]) : []))
+    .flatMap((dayDatasets, index) => routeDatasets(dayDatasets, [fields[index]]))
     .map((piece) => ({
       ...piece,
       dataset: readPiece(piece),

@@ -2,6 +2,7 @@ import { posix } from 'node:path';
 import { DomainError } from '@barazda/core';
 import { cross, range, sort } from 'd3-array';
 import { openGeoTiff, readPixelTransform, readSystemDeclaration } from '../../../rasters/index.js';
+import { addBandDays } from './rasterDates.js';
 
 /** Descriptions that programs give to any band. */
 const PLACEHOLDER_PATTERN = /^(band|layer|lyr|gr[ae]y)[ _.]?\d*$/i;
@@ -19,7 +20,7 @@ async function openFile({ entry, findSibling }) {
     ...tiff,
     toPoint: readPixelTransform(tiff, readSibling('tfw', 'tifw', 'wld')),
     declaration: (await readSystemDeclaration(tiff.geoKeys)) ?? readSibling('prj'),
-    bands: tiff.bands.map((band) => ({
+    bands: addBandDays(tiff.bands).map((band) => ({
       ...band,
       description: PLACEHOLDER_PATTERN.test(band.description) ? '' : band.description,
       readValues: (levelIndex, window) => tiff.levels[levelIndex].readWindow(window, band),

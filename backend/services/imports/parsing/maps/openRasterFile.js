@@ -4,24 +4,25 @@ import {
   DomainError,
   computeDistanceM,
   describeColumns,
-  getDayRange,
+  getNoonMs,
   getQuantity,
   hashValue,
 } from '@barazda/core';
 import { median } from 'd3-array';
 import pMap from 'p-map';
 import { findTimeZone } from '../../../fields/findTimeZone.js';
-import { findSpectralBand } from '../../../files/index.js';
+import { findBandRole } from '../../../files/index.js';
 import { resolveSystem } from '../../../geodata/index.js';
 import { createGeoreference } from '../../../rasters/index.js';
 import { assertMetricCount } from '../limits.js';
-import { findRoleIndex, findRoleIndexes } from '../mapping/columnValues.js';
+import { findRoleIndexes } from '../mapping/columnValues.js';
 import { openRaster, sampleBand } from './openRaster.js';
 import { proposeBands } from './proposeBands.js';
 import { readOrthophotoDatasets } from './readOrthophotoDatasets.js';
 import { readRasterDatasets } from './readRasterDatasets.js';
 import { computeNdvi } from './reflectance.js';
 import { resolveRasterMapping } from './resolveRasterMapping.js';
+import { splitDays } from './splitDays.js';
 
 const OPERATION_TYPES = {
   yield: 'harvest',
@@ -42,11 +43,12 @@ function getIndexDivisor({ quantityId }, typicalValue) {
 function listColumns({ bands }, { mapping, reflectanceOffset }, table) {
   const columns = findRoleIndexes(mapping.columns, 'measurement', 'category').map((index) => {
     const { role, unit = '', ...column } = mapping.columns[index];
-    const { readValues } = bands[index];
+    const { readValues, dayKey } = bands[index];
     const divisor = getIndexDivisor(column, table.columns[index].sampleCells[0]);
     return {
       ...column,
       unit,
+      dayKey,
       ...(unit === BUSHEL_UNIT && { bushelWeightLb: mapping.bushelWeightLb }),
       ...(role === 'category' && { categories: [] }),
       readValues:
@@ -55,17 +57,25 @@ function listColumns({ bands }, { mapping, reflectanceOffset }, table) {
           : readValues,
     };
   });
-  const [red, nearInfrared] = ['red', 'nearInfrared'].map(
-    (role) => bands[findRoleIndex(mapping.columns, role)],
-  );
-  if (red && nearInfrared) {
+  const listBands = (role) => findRoleIndexes(mapping.columns, role).map((index) => bands[index]);
+  for (const red of listBands('red')) {
+    const { dayKey } = red;
+    const nearInfrared = listBands('nearInfrared').find((band) => band.dayKey === dayKey);
+    if (!nearInfrared) continue;
     const readValues = async (...window) =>
       computeNdvi(
         await red.readValues(...window),
         await nearInfrared.readValues(...window),
         reflectanceOffset,
       );
-    columns.unshift({ name: 'NDVI', unit: '', quantityId: 'ndvi', isDerived: true, readValues });
+    columns.unshift({
+      name: 'NDVI',
+      unit: '',
+      quantityId: 'ndvi',
+      isDerived: true,
+      dayKey,
+      readValues,
+    });
   }
   if (columns.length === 0)
     throw new DomainError(
@@ -112,11 +122,10 @@ function createWindowReader({ unit, settings, table, isOrthophoto }) {
   return async (boundaries) => {
     const raster = await openRaster(unit);
     const { mapping } = settings;
-    const { startMs, endMs } = getDayRange(mapping.fixedDayKey, mapping.timeZone);
     const request = {
       raster: { ...raster, georeference: await placeRaster(raster, mapping) },
       boundaries,
-      timeMs: (startMs + endMs) / 2,
+      timeMs: getNoonMs(mapping.fixedDayKey, mapping.timeZone),
     };
     if (isOrthophoto) return readOrthophotoDatasets({ ...request, unit });
     const columns = listColumns(raster, settings, table);
@@ -125,14 +134,14 @@ function createWindowReader({ unit, settings, table, isOrthophoto }) {
 }
 
 /**
- * `openDataFile` for a 'geotiff' unit. `readWindows(boundaries)` is `readRasterDatasets`, and
- * `diagonalM` the size of the image.
+ * `openDataFile` for a 'geotiff' unit. `readWindows(boundaries)` resolves to a list of datasets for
+ * each boundary, one per day. `diagonalM` is the size of the image.
  */
 export async function openRasterFile({ unit, fileName, findSavedMapping, ...context }) {
   const raster = await openRaster(unit);
   const path = unit.path ?? fileName;
   const hasNearInfrared = raster.bands.some(
-    ({ description }) => findSpectralBand(description)?.role === 'nearInfrared',
+    ({ description }) => findBandRole(description) === 'nearInfrared',
   );
   const isOrthophoto = raster.isColorImage && !hasNearInfrared;
   const { samples, proposal, columns } = isOrthophoto
@@ -155,7 +164,11 @@ export async function openRasterFile({ unit, fileName, findSavedMapping, ...cont
   const [{ width, height }] = raster.levels;
   const center = toPosition([width / 2, height / 2]);
   mapping.timeZone = await findTimeZone(center);
-  const readWindows = createWindowReader({ unit, settings, table, isOrthophoto });
+  const readAllDays = createWindowReader({ unit, settings, table, isOrthophoto });
+  const readWindows = async (boundaries) =>
+    (await readAllDays(boundaries)).map((dataset) =>
+      dataset ? splitDays(dataset, mapping.timeZone) : [],
+    );
   return {
     unit,
     table,
@@ -166,6 +179,6 @@ export async function openRasterFile({ unit, fileName, findSavedMapping, ...cont
     isOrthophoto,
     diagonalM: 4 * computeDistanceM(center, toPosition([width / 4, height / 4])),
     readWindows,
-    readMaps: async (boundary) => (await readWindows([boundary])).filter(Boolean),
+    readMaps: async (boundary) => (await readWindows([boundary]))[0],
   };
 }

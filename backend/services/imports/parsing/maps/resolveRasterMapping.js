@@ -56,12 +56,15 @@ export async function resolveRasterMapping({ raster, table, samples, proposal, .
 
   const { statedDayKey, likelyDayKey } = findRasterDates(raster, path);
   const dayKeys = listCandidates([statedDayKey ?? likelyDayKey ?? getDayKey(Date.now(), timeZone)]);
-  mapping.fixedDayKey = askQuestion(
-    'missingDate',
-    'fixedDayKey',
-    { candidates: dayKeys },
-    statedDayKey ?? defaultDayKey,
-  );
+  // The bands of a stack have their own days.
+  mapping.fixedDayKey =
+    raster.bands[0].dayKey ??
+    askQuestion(
+      'missingDate',
+      'fixedDayKey',
+      { candidates: dayKeys },
+      statedDayKey ?? defaultDayKey,
+    );
 
   const point = raster.toPoint([0, 0]);
   if (!raster.declaration && !isGeographicPosition(point)) {

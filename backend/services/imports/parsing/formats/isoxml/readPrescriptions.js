@@ -1,9 +1,8 @@
 import {
-  HOUR_MS,
   createDataset,
   createRasterDataset,
   createShape,
-  getDayRange,
+  getNoonMs,
   getQuantity,
   measureShape,
   subtractPolygons,
@@ -114,7 +113,7 @@ function readTaskPrescriptions(task, elementsById, unit, { timeZone, dayKey }) {
   const startDayKey = min(listChildren(task, 'TIM'), ({ A: start }) =>
     Date.parse(start) > 0 ? /^\d{4}-\d\d-\d\d/.exec(start)?.[0] : undefined,
   );
-  const timeMs = getDayRange(startDayKey ?? dayKey, timeZone).startMs + 12 * HOUR_MS;
+  const timeMs = getNoonMs(startDayKey ?? dayKey, timeZone);
   const partfield = elementsById.get(task.E);
 
   return layers
