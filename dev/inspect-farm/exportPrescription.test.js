@@ -48,8 +48,11 @@ async function assertImportedRates(bytes, fileName, expectedRates, expectedUnit)
     cellSizeM: 25,
     dayKey: '2027-03-01',
   });
-  const { unit, values } = fields[0].layers.find(({ quantity }) => quantity === 'targetRate');
-  assert.deepEqual([unit, ambiguities], [expectedUnit, []]);
+  const [{ quantity, unit, values }, ...otherLayers] = fields[0].layers;
+  assert.deepEqual(
+    [quantity, unit, otherLayers, ambiguities],
+    ['targetRate', expectedUnit, [], []],
+  );
   getCellGround(grid).squareFlags.forEach((isSquare, cellIndex) => {
     const expected = expectedRates[zoneIndexes[cellIndex]];
     // Edge cells have slanted borders, which an ISOBUS grid can only approximate.

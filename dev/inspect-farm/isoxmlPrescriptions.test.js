@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createLocalFrame } from '@barazda/core';
 import { TEST_CENTER } from '../../test/support/fields.js';
-import { zipFiles } from '../../test/support/stickFiles.js';
+import { createJob, formatJobCsv, zipFiles } from '../../test/support/stickFiles.js';
 import { inspectFarm } from './inspectFarm.js';
 
 const frame = createLocalFrame(TEST_CENTER);
@@ -24,11 +24,11 @@ const formatGrid = (attributes) =>
   `<GRD A="${TEST_CENTER[1]}" B="${TEST_CENTER[0]}" C="${50 / frame.metersPerDegreeLat}" D="${50 / frame.metersPerDegreeLon}" E="3" F="2" G="GRD00001" ${attributes}/>`;
 
 /** By unit, the values of the north-west, north-east, south-west and south-east cell. */
-async function inspectTask(content, gridBytes = []) {
+async function inspectTask(content, gridBytes = [], fieldBox = [-0.01, -0.01, 110, 100.01]) {
   const bytes = zipFiles({
     'TASKDATA/TASKDATA.XML': `<ISO11783_TaskData VersionMajor="4">
       <PDT A="PDT1" B="Urea"/><PDT A="PDT2" B="Maize"/><VPN A="VPN1" B="0" C="5" E="kg/ha"/>
-      <PFD A="PFD1" C="North">${formatPolygon(1, [-0.01, -0.01, 110, 100.01])}</PFD>
+      <PFD A="PFD1" C="North">${formatPolygon(1, fieldBox)}</PFD>
       <TSK A="TSK1" B="Spring" E="PFD1" G="1" H="1" J="9">${content}</TSK></ISO11783_TaskData>`,
     'TASKDATA/GRD00001.BIN': gridBytes,
   });
@@ -75,6 +75,16 @@ test('a type 1 grid takes the rates of its zones, and none from the out-of-field
   });
 });
 
+test('a large cell of rate 0 that lies mostly on the field is a rate', async () => {
+  const zones = formatZone(1, 10_000) + formatZone(2, 0);
+  assert.deepEqual(
+    await inspectTask(zones + formatGrid('I="1"'), [2, 1, 2, 2, 1, 2], [5, 0, 104, 99]),
+    {
+      'kg/ha': [10, 100, 10, 100],
+    },
+  );
+});
+
 test('treatment zones with polygons leave the rest of the field to the default zone', async () => {
   const zones = formatZone(1, 10_000) + formatZone(2, 30_000, formatPolygon(2, [-5, 25, 50, 105]));
   assert.deepEqual(await inspectTask(zones), { 'kg/ha': [300, 100, 200, 100] });
@@ -84,4 +94,21 @@ test('a truncated grid is refused', async () => {
   await assert.rejects(inspectTask(formatZone(2, 0) + formatGrid('I="2" J="2"'), [1, 0, 0, 0]), {
     reason: 'invalidIsoxml',
   });
+});
+
+test('a field that is outlined from a track holds the whole of its prescription', async () => {
+  const bytes = zipFiles({
+    'TASKDATA.XML': `<ISO11783_TaskData VersionMajor="4"><TSK A="TSK1" G="1">
+      ${formatZone(2, 10_000, formatPolygon(2, [-20, -20, 230, 220]))}</TSK></ISO11783_TaskData>`,
+  });
+  const { fields } = await inspectFarm({
+    files: [
+      { fileName: 'plan.zip', bytes },
+      { fileName: 'log.csv', bytes: Buffer.from(formatJobCsv([createJob('North')])) },
+    ],
+  });
+  assert.deepEqual(
+    fields.map(({ areaHa }) => areaHa.toFixed(1)),
+    ['6.0'],
+  );
 });

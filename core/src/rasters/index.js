@@ -1,3 +1,3 @@
 export { createRasterDataset } from './createRasterDataset.js';
 export { isOrthophoto, isTileInRuns, selectLatestOrthophotos } from './orthophotos.js';
-export { createPixelFrame } from './pixels.js';
+export { createPixelFrame, isCoarsePixel } from './pixels.js';

@@ -1,3 +1,5 @@
+import { computeDegreeLengths } from '../geometry/index.js';
+
 // A raster dataset has one row per pixel, at the pixel's centre. Its `pixelSteps` are the
 // `[lon, lat]` offsets to the next column and to the next row, so a pixel is a parallelogram.
 
@@ -10,6 +12,17 @@ const computeDeterminant = ([[columnLon, columnLat], [rowLon, rowLat]]) =>
 
 /** In square degrees. */
 export const computePixelArea = (pixelSteps) => Math.abs(computeDeterminant(pixelSteps));
+
+const MAX_FINE_PIXEL_M2 = 15 ** 2;
+
+export function computePixelAreaM2(pixelSteps, latitude) {
+  const { metersPerDegreeLon, metersPerDegreeLat } = computeDegreeLengths(latitude);
+  return computePixelArea(pixelSteps) * metersPerDegreeLon * metersPerDegreeLat;
+}
+
+/** Whether a pixel that a field's boundary crosses can hold a substantial part of the field. */
+export const isCoarsePixel = (pixelSteps, latitude) =>
+  computePixelAreaM2(pixelSteps, latitude) > MAX_FINE_PIXEL_M2;
 
 /** Converts between positions and fractional `[column, row]`, which is `[0, 0]` at `origin`. */
 export function createPixelFrame([originLon, originLat], pixelSteps) {

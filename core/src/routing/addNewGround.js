@@ -60,7 +60,12 @@ function selectOutsideRows(selections, fields, isDistant) {
   });
 }
 
-export function createValidOutline({ boundary: rawBoundary, isRough }) {
+/** To the centimetre of an imported boundary, so that an export that is imported has the same grid. */
+const roundRing = (ring) =>
+  ring.map((position) => position.map((degrees) => Number(degrees.toFixed(7))));
+
+export function createValidOutline({ boundary: { coordinates }, isRough }) {
+  const rawBoundary = { type: 'Polygon', coordinates: coordinates.map(roundRing) };
   const outline = addMeasures({ boundary: repairParcelBoundary(rawBoundary) });
   const { boundary, areaHa } = outline;
   if (areaHa > MAX_AREA_HA) return [];

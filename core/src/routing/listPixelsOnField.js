@@ -2,12 +2,18 @@ import { computeAreaHa, computeBounds, createLocalFrame } from '../geometry/inde
 import { buildGrid, getBoundaryTest, getMarginTest } from '../grid/index.js';
 import { doBoundsIntersect } from '../map/mapViewport.js';
 import { createOverlapVisitor } from '../polygons/index.js';
-import { computePixelArea, createPixelShaper } from '../rasters/pixels.js';
+import {
+  computePixelArea,
+  computePixelAreaM2,
+  createPixelShaper,
+  isCoarsePixel,
+} from '../rasters/pixels.js';
 
 /** A raster only grazes a field unless it covers this share of it, or lies on it by this share. */
 const MIN_SHARES = { field: 0.05, raster: 0.5 };
-const WHOLE_PIXEL_SHARE = 0.9999;
-/** Pixels up to this size are placed by their centres, and share one margin test. */
+/** A prescription's 0 is a rate if more of its pixel than this lies on the field. */
+const MIN_ZERO_SHARES = { fine: 0.9999, coarse: 0.5 };
+/** The pixels in a square of this size share one margin test. */
 const SQUARE_SIZE_M = 15;
 
 /** Whether `row` may be one of the zeros with which a prescription fills the box around its field. */
@@ -51,8 +57,9 @@ export function listPixelsOnField(dataset, boundary) {
   const fieldBounds = computeBounds(boundary);
   if (!bounds || !doBoundsIntersect(bounds, fieldBounds)) return [];
   const frame = createLocalFrame(fieldBounds);
-  const pixelM2 =
-    computePixelArea(pixelSteps) * frame.metersPerDegreeLon * frame.metersPerDegreeLat;
+  const pixelM2 = computePixelAreaM2(pixelSteps, bounds[1]);
+  const isCoarse = isCoarsePixel(pixelSteps, bounds[1]);
+  const minZeroShare = MIN_ZERO_SHARES[isCoarse ? 'coarse' : 'fine'];
   const isInside = getBoundaryTest(boundary);
   const isNear = createNearTest(boundary, frame);
   const getShare = createShareMeter(dataset, boundary);
@@ -63,10 +70,10 @@ export function listPixelsOnField(dataset, boundary) {
   for (let row = 0; row < rowCount; row++) {
     const isCenterInside = isInside(longitudes[row], latitudes[row]);
     if (isPadding(dataset, row)) {
-      if (isCenterInside && getShare(row) > WHOLE_PIXEL_SHARE) rowIndexes.push(row);
+      if (isCenterInside && getShare(row) > minZeroShare) rowIndexes.push(row);
       continue;
     }
-    const share = pixelM2 > SQUARE_SIZE_M ** 2 ? getShare(row) : Number(isCenterInside);
+    const share = isCoarse ? getShare(row) : Number(isCenterInside);
     coveredM2 += share * pixelM2;
     rasterM2 += pixelM2;
     if (share > 0 || isNear(longitudes[row], latitudes[row])) rowIndexes.push(row);

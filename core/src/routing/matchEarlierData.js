@@ -38,12 +38,15 @@ const hasAllRows = (earlier, { lastMs, rowCount }, isUndated) =>
     ? earlier.rowCount >= MIN_SAME_ROW_SHARE * rowCount
     : earlier.lastMs > lastMs;
 
-/** A map is never continued. A prescription gets a new date when its task comes back as worked. */
+/**
+ * A map is never continued. A prescription gets a new date when its task comes back as worked, and
+ * a stick can hold it in the directories of several terminals.
+ */
 function matchEarlierMap(piece, earlierDatasets) {
   const getIdentity = ({ name, operationType, firstRow, rowCount, columns }) =>
     JSON.stringify([
       operationType === 'prescription' && name
-        ? [name, new Date(firstRow.timeMs).getUTCFullYear()]
+        ? [name.split('/').pop(), new Date(firstRow.timeMs).getUTCFullYear()]
         : firstRow.timeMs,
       firstRow.position,
       rowCount,

@@ -5,6 +5,7 @@ import { doBoundsIntersect } from '../map/mapViewport.js';
 import { removeAccents } from '../removeAccents.js';
 import { MAX_FIELD_NAME_LENGTH } from '../schemas/fieldSchema.js';
 import { addMeasures, addNewGround, createValidOutline } from './addNewGround.js';
+import { addPlannedGround } from './addPlannedGround.js';
 import { getWorkFlags, listRowIndexes } from './locateRows.js';
 import { outlineMap } from './outlineMap.js';
 import { routeDatasets } from './routeDatasets.js';
@@ -118,9 +119,13 @@ export function proposeFields(files, fields, formatName) {
   const unnamedSelections = selectionGroups.flat().filter(({ key }) => key === null);
   const singles = unnamedSelections.length > 1 ? unnamedSelections.map((item) => [item]) : [];
 
-  const workedFields = [...selectionGroups, ...singles].reduce(
+  const trackedFields = [...selectionGroups, ...singles].reduce(
     (currentFields, selections) => addNewGround(selections, currentFields),
     knownFields,
+  );
+  const workedFields = addPlannedGround(
+    files.flatMap(({ datasets }) => datasets),
+    trackedFields,
   );
   const allFields = fields.length > 0 ? workedFields : addMapOutlines(files, workedFields);
   const outlines = allFields.splice(knownFields.length);

@@ -1,4 +1,4 @@
-import { DomainError, clipShape, createShape, rasterizeShapes } from '@barazda/core';
+import { DomainError, clipShape, createShape, isCoarsePixel, rasterizeShapes } from '@barazda/core';
 import { assertReadingCount } from '../../limits.js';
 import { scaleValue } from './channels.js';
 
@@ -57,11 +57,14 @@ function readValueLayers(bytes, cellCount, layers) {
   }));
 }
 
-/** A grid is a box, and its writer fills the cells beyond and on the field's edge with a filler. */
-function clearFiller({ key, values }, cornerCounts, { zones, outOfFieldCode }) {
+/**
+ * A grid is a box, and its writer fills the cells beyond and on the field's edge with a filler.
+ * Routing judges the zeros of a grid that `isCoarse`, by how much of each lies on the field.
+ */
+function clearFiller({ key, values }, cornerCounts, { zones, outOfFieldCode }, isCoarse) {
   const filler = zones.find(({ code }) => code === outOfFieldCode)?.ratesByLayer.get(key);
   cornerCounts.forEach((count, cell) => {
-    const isFiller = values[cell] === 0 || values[cell] === filler;
+    const isFiller = values[cell] === 0 ? !isCoarse : values[cell] === filler;
     if (count === 0 || (count < CORNER_COUNT && isFiller)) values[cell] = NaN;
   });
 }
@@ -101,12 +104,13 @@ export function readGrid(element, entry, plan) {
     { ...layout, steps: [lonStep, latStep] },
     plan.fieldPolygons,
   );
-  if (cornerCounts.some(Boolean))
-    for (const layer of gridLayers) clearFiller(layer, cornerCounts, plan);
   // Row 0 is the southernmost.
   const pixelSteps = [
     [lonStep, 0],
     [0, latStep],
   ];
+  if (cornerCounts.some(Boolean))
+    for (const layer of gridLayers)
+      clearFiller(layer, cornerCounts, plan, isCoarsePixel(pixelSteps, south));
   return { geometry: { ...layout, pixelSteps }, layers: gridLayers };
 }
