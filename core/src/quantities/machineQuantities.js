@@ -239,7 +239,7 @@ export const MACHINE_QUANTITIES = {
       names: { en: 'Sampling depth', hu: 'Mintavételi mélység' },
       headers: /^(sampl(e|ing) depth|mintaveteli? melysege?)$/,
       contextHeaders:
-        /^((soil|upper|top|start) )?(depth|melyseg|(talaj)?reteg|szint|tiefe)( (from|top|range))?( (cm|in|inch(es)?))?$/,
+        /^((soil|upper|top|start|b|begin(ning)?) )?(depth|melyseg|(talaj)?reteg|szint|tiefe)( (from|top|range))?( (cm|in|inch(es)?))?$/,
       contextIds: LABORATORY_IDS,
     },
   },

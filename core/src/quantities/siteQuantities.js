@@ -41,7 +41,7 @@ export const SITE_QUANTITIES = {
     ph: {
       names: { en: 'pH', hu: 'pH' },
       units: [''],
-      headers: /^(soil |talaj |boden )?p ?h\b|kemhatas/,
+      headers: /^(1 \d )?(soil |water |talaj |boden )?p ?h\b|kemhatas/,
     },
     organicMatter: {
       names: { en: 'Organic matter', hu: 'Humusz' },

@@ -4,6 +4,7 @@ import { listOperations } from '../operations/listOperations.js';
 import { getQuantity } from '../quantities/index.js';
 import { createDayPeriod } from '../time/index.js';
 import { estimateCells } from './estimateCells.js';
+import { MAX_POINT_COUNT } from './interpolateSamples.js';
 import { listDepths, loadSamples } from './loadSamples.js';
 import { getPlanName } from './samplingPlans.js';
 
@@ -11,6 +12,8 @@ import { getPlanName } from './samplingPlans.js';
 const TOPSOIL = 'estimate';
 /** Readings at several positions on more days are those of fixed probes. */
 const MAX_SURVEY_DAY_COUNT = 31;
+/** A sampled point has a row for each depth. */
+const MAX_ROWS_PER_POINT = 3;
 
 /** The key under Maps of the estimate for a catalogue metric. */
 export const getEstimateKey = ({ source, key }) => `estimate:${source}:${key}`;
@@ -19,14 +22,16 @@ export const getEstimateKey = ({ source, key }) => `estimate:${source}:${key}`;
 function isSampleDataset(dataset, grid) {
   const { operationType, columns } = dataset;
   if (dataset.geometryType !== 'points' || dataset.isStationary || dataset.taskKey) return false;
+  // A scanner's readings in a cell say more about it than an estimate from merged points.
+  if (operationType === 'soilSampling')
+    return dataset.rowCount <= MAX_ROWS_PER_POINT * Math.max(grid.cellCount, MAX_POINT_COUNT);
   if (operationType === 'logger')
     return columns.some(({ quantityId }) => getQuantity(quantityId)?.group === 'laboratory');
   return (
-    operationType === 'soilSampling' ||
-    (operationType === 'survey' &&
-      !dataset.isStandardFormat &&
-      dataset.rowCount < grid.cellCount &&
-      dataset.dayKeys.length <= MAX_SURVEY_DAY_COUNT)
+    operationType === 'survey' &&
+    !dataset.isStandardFormat &&
+    dataset.rowCount < grid.cellCount &&
+    dataset.dayKeys.length <= MAX_SURVEY_DAY_COUNT
   );
 }
 

@@ -219,3 +219,18 @@ test('a sparse survey of an unknown column is estimated; a dense one or plain re
   assert.equal(countMaps(40, { name: 'soil_moisture', isStandardFormat: true }), 0);
   assert.equal(countMaps(40, { isStandardFormat: true, isVersion1: true }), 1);
 });
+
+test('cores of different lengths at different points are all topsoil, and a subsoil sample is not', async () => {
+  const samples = generateSamples(3).map(({ position }, depthIndex) => ({
+    position,
+    depthIndex,
+    value: 5 + depthIndex,
+  }));
+  for (const [depths, expected] of [
+    [['20', '25', '30'], 6],
+    [['0-20', '0-30', '30-60'], 5.5],
+  ]) {
+    const { values } = await loadLayer(createContext(samples, { depths }), { source: 'maps' });
+    assert.deepEqual(listDistinctValues(values), [expected]);
+  }
+});

@@ -8,7 +8,7 @@ import { createKrigingModel } from './kriging.js';
 /** Cross-validation cannot tell a pattern from chance with fewer points. */
 export const MIN_PATTERN_POINT_COUNT = 6;
 /** The system's cost is cubic in the point count, and a phone solves it without a JIT. */
-const MAX_POINT_COUNT = 300;
+export const MAX_POINT_COUNT = 300;
 /** Samples in a square of this size are repeats of one point. */
 const MIN_SQUARE_SIZE_M = 3;
 /** A pattern is drawn only if its error is at most this share of the field mean's. */

@@ -1,4 +1,4 @@
-import { range, sort } from 'd3-array';
+import { group, range, sort } from 'd3-array';
 import { loadRows } from '../datasets/index.js';
 import { computeDistanceM, computeInteriorPoint } from '../geometry/index.js';
 import { getBoundaryTest, getMarginTest } from '../grid/index.js';
@@ -21,6 +21,23 @@ export const listDepths = (labels) =>
     (depth) => Number(depth.split('–')[1] ?? 0),
   );
 
+/** Where a depth begins. A single number is the length of a core. */
+const getTop = (depth) => (/^[\d.]+$/.test(depth) ? '0' : depth.split('–')[0]);
+
+/** The shallowest depth; or, if no point has two, all depths that begin where it does. */
+function listTopDepths(allSamples) {
+  const samples = allSamples.filter(({ depth }) => depth);
+  const depths = listDepths(samples.map(({ depth }) => depth));
+  const profiles = group(
+    samples,
+    ({ position }) => String(position),
+    ({ depth }) => depth,
+  );
+  return [...profiles.values()].some(({ size }) => size > 1)
+    ? depths.slice(0, 1)
+    : depths.filter((depth) => getTop(depth) === getTop(depths[0]));
+}
+
 function findSampleArea({ sampleMarkers = [] }, position) {
   return sampleMarkers.find(
     ({ geometry }) =>
@@ -31,7 +48,7 @@ function findSampleArea({ sampleMarkers = [] }, position) {
 
 /**
  * The field's `samples` of a catalogue `metric` in a sampling `round`, as `{ value, name?,
- * position?, area? }`, and their `depth`: the requested one, or else the shallowest.
+ * position?, area? }`, and their `depth`: the requested one, or else that of the topsoil.
  */
 export async function loadSamples({ catalog, grid, loadChunk }, { metric, round, depth }) {
   const findLabelMetric = (quantityId) =>
@@ -63,12 +80,14 @@ export async function loadSamples({ catalog, grid, loadChunk }, { metric, round,
         area: position && findSampleArea(rows.datasets[rows.datasetIndexes[row]], position),
       };
     })
+    // A shapefile stores a missing number as 0, which no soil's pH is.
+    .filter(({ value }) => value > 0 || metric.quantityId !== 'ph')
     .filter(({ position, area }) => !position || area || isOnField(position));
-  const [topDepth] = listDepths(samples.map((sample) => sample.depth).filter(Boolean));
+  const topDepths = listTopDepths(samples);
   // A sample of no stated depth is topsoil.
-  const selectedDepths = depth ? [depth] : [topDepth, ''];
+  const selectedDepths = depth ? [depth] : [...topDepths, ''];
   return {
-    depth: depth ?? topDepth,
+    depth: depth ?? (topDepths.length === 1 ? topDepths[0] : undefined),
     samples: samples.filter((sample) => selectedDepths.includes(sample.depth)),
   };
 }

@@ -4,6 +4,8 @@ import { hasMeaning } from '../parsing/table/columnNames.js';
 
 const SAMPLE_QUANTITY_IDS = ['sampleId', 'fieldName', 'sampleDepth'];
 const LOGGER_QUANTITY_IDS = ['soilTemperature', 'airTemperature', 'rainfall', 'battery'];
+/** More depths are readings, such as those of a soil scanner's coulter. */
+const MAX_DEPTH_COUNT = 12;
 
 const hasClockTimes = ({ type, sampleCells }) =>
   ['date', 'time'].includes(type) &&
@@ -44,6 +46,10 @@ export function proposeSampleColumns(columns) {
     .map((column, index) => [column, matches[index].quantityId])
     .filter(([, quantityId]) => SAMPLE_QUANTITY_IDS.includes(quantityId))
     // "Field (ha)" is an area.
-    .filter(([{ unit }, quantityId]) => !unit || quantityId === 'sampleDepth');
+    .filter(([{ unit, type, sampleCells }, quantityId]) =>
+      quantityId === 'sampleDepth'
+        ? type !== 'number' || new Set(sampleCells).size <= MAX_DEPTH_COUNT
+        : !unit,
+    );
   return new Map(isProbeLog(columns, labels) ? [] : labels);
 }

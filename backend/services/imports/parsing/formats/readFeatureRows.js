@@ -6,6 +6,7 @@ import {
   openGeoJson,
   placePoints,
 } from '../../../geodata/index.js';
+import { getCellType } from '../cells/cellTypes.js';
 import { assertColumnCount } from '../limits.js';
 import { createPolygonSource } from './polygons/createPolygonSource.js';
 import { POSITION_HEADINGS, createNoValuesError } from './readShapefileRows.js';
@@ -17,6 +18,10 @@ function convertProperty(value) {
   if (typeof value === 'boolean') return Number(value);
   return typeof value === 'string' || typeof value === 'number' ? value : null;
 }
+
+/** A KML point without a numeric attribute only marks a place. */
+const isPin = ({ properties: { name, description, ...attributes } }) =>
+  !Object.values(attributes).some((value) => getCellType(convertProperty(value)) === 'number');
 
 function readShape({ type, coordinates }) {
   const parts = (type === 'Polygon' ? [coordinates] : coordinates)
@@ -81,8 +86,8 @@ async function readFeatureRows(unit, { featureCount, readFeature, declaration })
     const isPolygon = POLYGON_TYPES.includes(geometry?.type);
     shapeList.addShape(isPolygon ? readShape(geometry) : []);
     if (isPolygon) polygons.addFeature(index, feature.properties);
-    // A KML file's points are pins.
-    if (unit.format === 'kml' || (geometry && !POINT_TYPES.includes(geometry.type))) continue;
+    if (geometry && !POINT_TYPES.includes(geometry.type)) continue;
+    if (unit.format === 'kml' && isPin(feature)) continue;
     points.addFeature(index, feature.properties);
     const point = getFirstPoint(geometry?.coordinates);
     if (!point.every(Number.isFinite)) continue;
@@ -93,6 +98,7 @@ async function readFeatureRows(unit, { featureCount, readFeature, declaration })
     const shapes = await shapeList.placeShapes(declaration);
     const source = createPolygonSource(unit, polygons.createSource(shapes.positions), shapes);
     if (source) return source;
+    if (unit.format === 'kml') throw createNoValuesError();
   }
   if (pointCount === 0) throw createNoValuesError();
   return points.createSource(await placePoints(coordinates, declaration));

@@ -14,7 +14,7 @@ const NAME_PATTERNS = {
   x: /^((point|utm|eov|gps|pos|coord) ?)?(x|easting|east)( ?(coord\w*|koord\w*|eov|utm|m))?$/,
   y: /^((point|utm|eov|gps|pos|coord) ?)?(y|northing|north)( ?(coord\w*|koord\w*|eov|utm|m))?$/,
   metricName:
-    /^(metric|parameter|variable|measurement|measure|quantity|element|metrika|meres|mutato|jellemzo|valtozo|(mert )?mennyiseg)( (name|type|neve|tipusa))?$/,
+    /^(metric|parameter|variable|measurement|measure|quantity|element|analyte|determinand|nutrient|vizsgalt parameter|metrika|meres|mutato|jellemzo|valtozo|(mert )?mennyiseg)( (name|type|neve|tipusa))?$/,
   sensorName: /^(sensor|channel|type|name|szenzor|erzekelo|tipus|megnevezes)( (name|type|neve))?$/,
   device:
     /^(probe|sensor|device|logger|station|node|gauge|szonda|szenzor|erzekelo|eszkoz|(mero)?allomas|sonde|gerat|messstelle) ?(id|name|no|nr|number|serial|neve?|szama?|azonosito(ja)?)?$|^(serial( (no|number))?|dev ?eui|sorozatszam)$/,
