@@ -22,7 +22,7 @@ function formatHarvestCsv(field, year, meanYield) {
   return ['timestamp,metric,value,unit,lon,lat', ...rows].join('\n');
 }
 
-test('zones are divided at a threshold, painted, saved offline and seen by a viewer', async ({
+test('zones are divided at a threshold, painted, restored, saved offline and seen by a viewer', async ({
   page,
   context,
   secondPage,
@@ -55,6 +55,10 @@ test('zones are divided at a threshold, painted, saved offline and seen by a vie
   await expectAccessible(page);
   await goBack(page);
   await getButton(page, 'Keep editing').click();
+  page.once('dialog', (dialog) => dialog.accept());
+  await page.reload();
+  await expect(page.getByText(/zones you had painted/)).toBeVisible();
+  await expect(getWeakZone(page)).toContainText(/3\.75\sha.*7\.8\st\/ha/);
 
   await context.setOffline(true);
   await getButton(page, 'Save zones').click();

@@ -1,4 +1,4 @@
-import { paintZoneCells, resampleZoneCells } from '@barazda/core';
+import { paintZoneCells, parseZoneMap, resampleZoneCells } from '@barazda/core';
 import { useMemo, useState } from 'react';
 
 export const PAN_TOOL = 'pan';
@@ -8,11 +8,15 @@ const BRUSH_RADIUS_PX = 9;
 /**
  * Paints the zone `tool` over `baseZoneMap`, which has its `grid`, through the MapView props in
  * `mapProps`. From the first stroke on, a change of `baseZoneMap` no longer shows in `zoneMap`.
+ * A `draftRecord` counts as the first stroke.
  */
-export function usePainting(grid, baseZoneMap) {
+export function usePainting(grid, baseZoneMap, draftRecord) {
   const [selectedTool, setTool] = useState(0);
+  const [isDragging, setIsDragging] = useState(false);
   // The zone map after each stroke.
-  const [history, setHistory] = useState([]);
+  const [history, setHistory] = useState(() =>
+    [draftRecord && parseZoneMap(draftRecord, grid)].filter(Boolean),
+  );
   const latest = history.at(-1) ?? baseZoneMap;
   const zoneMap = useMemo(
     () =>
@@ -47,7 +51,13 @@ export function usePainting(grid, baseZoneMap) {
     findDragTarget({ x, y, viewport }) {
       const position = viewport.unproject([x, y]);
       const continueStroke = startStroke(position, viewport);
-      return { position, onMove: continueStroke, onDrop: continueStroke };
+      setIsDragging(true);
+      return {
+        position,
+        onMove: continueStroke,
+        onDrop: continueStroke,
+        onEnd: () => setIsDragging(false),
+      };
     },
   };
   return {
@@ -55,6 +65,7 @@ export function usePainting(grid, baseZoneMap) {
     tool,
     setTool,
     mapProps: tool === PAN_TOOL ? {} : brushProps,
+    isDragging,
     isPainted: history.length > 0,
     undoStroke: () => setHistory(history.slice(0, -1)),
     discardStrokes: () => setHistory([]),

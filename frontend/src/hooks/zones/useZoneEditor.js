@@ -11,7 +11,7 @@ import {
 } from '@barazda/core';
 import { useMutation } from '@tanstack/react-query';
 import { useFormik } from 'formik';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecordActions } from '../records/useRecordActions';
 import { useDiscardGuard } from '../useDiscardGuard';
@@ -39,13 +39,16 @@ function createInitialValues(field, savedZoneMap, { method, thresholds = '', ...
 }
 
 /** The state of a new zone map, which follows its settings, or of `savedZoneMap`. */
-export function useZoneEditor({ context, savedZoneMap, params, onSaved }) {
+export function useZoneEditor({ context, savedZoneMap, params, getDraft, setDraft, onSaved }) {
   const { t } = useTranslation();
   const { formatValue } = useFormatters();
   const formatInput = useFormatInput();
   const { field, grid } = context;
   const { saveRecord } = useRecordActions(field);
-  const formik = useFormik({ initialValues: createInitialValues(field, savedZoneMap, params) });
+  const [draft] = useState(getDraft);
+  const formik = useFormik({
+    initialValues: draft?.values ?? createInitialValues(field, savedZoneMap, params),
+  });
   const { name, selections, settings } = formik.values;
 
   const choices = savedZoneMap
@@ -57,7 +60,7 @@ export function useZoneEditor({ context, savedZoneMap, params, onSaved }) {
     if (savedZoneMap || layers.length === 0) return savedZoneMap;
     return createZones(grid, layers, settings, { translate: t, formatValue });
   }, [savedZoneMap, grid, layers, settings, t, formatValue]);
-  const painting = usePainting(grid, baseZoneMap);
+  const painting = usePainting(grid, baseZoneMap, draft?.record);
   const method = resolveZoneMethod(layers.length > 0 ? layers : choices, settings.method);
   const hasThresholds =
     settings.thresholds.some(Number.isFinite) && !settings.thresholds.includes(NaN);
@@ -66,15 +69,31 @@ export function useZoneEditor({ context, savedZoneMap, params, onSaved }) {
     choices.length === 1 ? choices.map(formatInput) : choices.map(({ metric }) => metric.label);
   const defaultName =
     savedZoneMap?.name ?? [...new Set(labels)].join(' + ').slice(0, MAX_ZONE_MAP_NAME_LENGTH);
-  const allowLeave = useDiscardGuard(formik.dirty || painting.isPainted);
+
+  const paintedZoneMap = painting.isPainted ? painting.zoneMap : undefined;
+  const isClosed = useRef(false);
+  useEffect(() => {
+    if (isClosed.current || painting.isDragging) return;
+    const record = paintedZoneMap && serializeZoneMap({ ...paintedZoneMap, inputs: [] });
+    setDraft(record && { values: formik.values, record });
+  }, [formik.values, paintedZoneMap, painting.isDragging, setDraft]);
+
+  function closeDraft() {
+    isClosed.current = true;
+    setDraft();
+  }
+
+  const allowLeave = useDiscardGuard(formik.dirty || painting.isPainted, closeDraft);
   const saving = useMutation({
     mutationFn() {
       const content = serializeZoneMap({
-        inputs: choices.map((choice) => ({
-          selection: choice.selection,
-          label: formatInput(choice),
-        })),
         ...painting.zoneMap,
+        inputs:
+          savedZoneMap?.inputs ??
+          choices.map((choice) => ({
+            selection: choice.selection,
+            label: formatInput(choice),
+          })),
       });
       // A new name alone must not replace the cells that another user has painted meanwhile.
       const isUnchanged = savedZoneMap && !painting.isPainted;
@@ -87,6 +106,7 @@ export function useZoneEditor({ context, savedZoneMap, params, onSaved }) {
   });
 
   function leaveEditor(record) {
+    closeDraft();
     allowLeave();
     onSaved(record);
   }
@@ -106,6 +126,7 @@ export function useZoneEditor({ context, savedZoneMap, params, onSaved }) {
     painting,
     defaultName,
     saving,
+    isRestored: Boolean(draft) && painting.isPainted,
     isComplete: Boolean(painting.zoneMap) && (method !== 'thresholds' || hasThresholds),
     setSelections,
     saveZoneMap: () => saving.mutate(undefined, { onSuccess: leaveEditor }),

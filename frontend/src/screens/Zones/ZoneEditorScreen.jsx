@@ -12,6 +12,7 @@ import MapButton from '../../components/map/MapButton';
 import ScrollScreen from '../../components/ScrollScreen';
 import SegmentedControl from '../../components/SegmentedControl';
 import { useLayerContext } from '../../hooks/layers/useLayerContext';
+import { useZoneDraft } from '../../hooks/zones/useZoneDraft';
 import { useZoneEditor } from '../../hooks/zones/useZoneEditor';
 import NoCellDataState from '../Analysis/NoCellDataState';
 import withField from '../withField';
@@ -24,11 +25,12 @@ import ZoneSettings from './ZoneSettings';
 
 const TABS = ['settings', 'paint'];
 
-function ZoneEditor({ navigation, route, field, context, catalogState, savedZoneMap }) {
+function ZoneEditor({ navigation, route, field, context, catalogState, savedZoneMap, zoneDraft }) {
   const { t } = useTranslation();
   const fieldId = field.id;
   const [tab, setTab] = useState(savedZoneMap ? 'paint' : 'settings');
   const editor = useZoneEditor({
+    ...zoneDraft,
     context,
     savedZoneMap,
     params: route.params,
@@ -90,6 +92,7 @@ function ZoneEditor({ navigation, route, field, context, catalogState, savedZone
             onChange={setTab}
           />
         )}
+        {editor.isRestored ? <Banner message={t('zones.editor.draftRestored')} /> : null}
         <ErrorBanner error={inputs.error} onRetry={inputs.retry} />
         {inputs.layers.some(({ isOutdated }) => isOutdated) ? (
           <Banner tone="warning" icon="cloud-offline" message={t('layers.outdated')} />
@@ -118,6 +121,7 @@ function ZoneEditorScreen(props) {
   const { t } = useTranslation();
   const { zoneMapId } = route.params;
   const { context, inputStates } = useLayerContext(field, MAPPED_SOURCES);
+  const zoneDraft = useZoneDraft(field.id, zoneMapId);
   // The version that the editor opened on: another user's edit must not replace the painting.
   const [savedZoneMap, setSavedZoneMap] = useState(null);
   const listedZoneMap = context.zoneMaps.find(({ id }) => id === zoneMapId);
@@ -129,12 +133,14 @@ function ZoneEditorScreen(props) {
 
   if (zoneMapId && !savedZoneMap)
     return <MissingZoneMap fieldId={field.id} {...inputStates.zoneMaps} />;
+  if (!zoneDraft.isLoaded) return <LoadingState />;
   return (
     <ZoneEditor
       {...props}
       context={context}
       catalogState={inputStates.catalog}
       savedZoneMap={savedZoneMap}
+      zoneDraft={zoneDraft}
     />
   );
 }
