@@ -25,7 +25,8 @@ import {
 } from '../../backend/services/imports/batches/routeBatchFiles.js';
 import { exportPrescription } from './exportPrescription.js';
 
-const RASTER_FILE_PATTERN = /\.(tiff?|tfw|prj)$|^MTD_.*\.xml$/i;
+const COMPANION_FILE_PATTERN =
+  /\.(tiff?|tfw|shp|shx|dbf|prj|cpg)$|^MTD_.*\.xml$|-Deere-Metadata\.json$/i;
 
 async function readFields(boundaryFile) {
   const { fields } = await parseBoundaryFile(boundaryFile);
@@ -98,13 +99,13 @@ async function describeField(context) {
   return { name, areaHa, boundary, cells, harvests, layers };
 }
 
-/** GeoTIFFs go into one archive with their sidecars, as they do in the app. */
-function packRasterFiles(uploads) {
-  const rasterFiles = uploads.filter(({ fileName }) => RASTER_FILE_PATTERN.test(fileName));
-  if (rasterFiles.length < 2) return uploads;
-  const bytes = packArchive(rasterFiles.map((file) => ({ path: file.fileName, ...file })));
+/** GeoTIFFs and shapefiles go into one archive with their sidecars, as they do in the app. */
+function packCompanionFiles(uploads) {
+  const companionFiles = uploads.filter(({ fileName }) => COMPANION_FILE_PATTERN.test(fileName));
+  if (companionFiles.length < 2) return uploads;
+  const bytes = packArchive(companionFiles.map((file) => ({ path: file.fileName, ...file })));
   return [
-    ...uploads.filter((file) => !rasterFiles.includes(file)),
+    ...uploads.filter((file) => !companionFiles.includes(file)),
     { bytes, fileName: 'maps.zip' },
   ];
 }
@@ -113,7 +114,7 @@ function packRasterFiles(uploads) {
 async function importFarm({ files: uploads, boundaryFile, cellSizeM, dayKey }) {
   const givenFields = boundaryFile ? await readFields(boundaryFile) : [];
   const [homeField] = givenFields;
-  const parsedFiles = await readBatchFiles(packRasterFiles(uploads), {
+  const parsedFiles = await readBatchFiles(packCompanionFiles(uploads), {
     getMapping: (_path, { format }) =>
       dayKey && format !== 'geotiff' ? { fixedDayKey: dayKey } : null,
     defaultDayKey: dayKey,

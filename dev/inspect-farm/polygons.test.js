@@ -200,3 +200,67 @@ test('parcels with incidental attributes stay boundaries', async () => {
     await assert.rejects(inspectFarm({ files: [createFile(features)] }), /only boundaries/);
   }
 });
+
+const createStrips = (propertyLists, gapM = 0) =>
+  propertyLists.map((properties, index, { length }) =>
+    createFeature(properties, [
+      (100 * index) / length,
+      0,
+      (100 * (index + 1)) / length - gapM,
+      100,
+    ]),
+  );
+
+test('classes, zones and lab results are a map under any attribute names', async () => {
+  for (const [features, expected] of [
+    [createStrips([{ name: 'Sandy loam' }, { name: 'Clay' }]), { name: ['Sandy loam', 'Clay'] }],
+    [createStrips([...'AABB'].map((type) => ({ type }))), { type: ['A', 'B'] }],
+    [createStrips([{ MZ: 'low' }, { MZ: 'high' }]), { MZ: ['low', 'high'] }],
+    [
+      createStrips([1, 2].map((N) => ({ name: `Zone ${N}`, N }))),
+      { N: [1, 2], name: ['Zone 1', 'Zone 2'] },
+    ],
+    [
+      createStrips(
+        [
+          { name: 'A', OM: 2 },
+          { name: 'B', OM: 3 },
+        ],
+        5,
+      ),
+      { OM: [2, 3] },
+    ],
+    [createStrips([{ pH: 6.2 }]), { pH: [6.2, 6.2] }],
+  ]) {
+    const { layers } = await inspectField(createFile(features));
+    const northernValues = layers.map(({ columnHeader, values }) => [
+      columnHeader,
+      values.slice(0, 2),
+    ]);
+    assert.deepEqual(Object.fromEntries(northernValues), expected);
+  }
+});
+
+test('a seed count is a prescription in seeds, even if its field is named like a boundary', async () => {
+  const file = createFile(createStrips([{ seed_rate: 70_000 }, { seed_rate: 80_000 }]));
+  const [{ quantity, unit, mean }] = (
+    await inspectField({ ...file, fileName: 'HatarDulo.geojson' })
+  ).layers;
+  assert.deepEqual([quantity, unit, mean.toPrecision(4)], ['targetRate', 'seeds/ha', '7.500e+4']);
+});
+
+test('a boundary with a missing coordinate is refused for that', async () => {
+  for (const position of [
+    ['NA', 'NA'],
+    [null, null],
+  ]) {
+    const feature = createFeature({}, [0, 0, 100, 100]);
+    feature.geometry.coordinates[0][2] = position;
+    await assert.rejects(
+      inspectField(createFile(SOIL_FEATURES), { boundaryFile: createFile([feature]) }),
+      {
+        reason: 'nonNumericCoordinates',
+      },
+    );
+  }
+});

@@ -21,7 +21,15 @@ export async function placeFeatures(
       failure = error;
     }
   }
-  const point = getFirstPoint(features.find(({ geometry }) => geometry)?.geometry.coordinates);
+  const geometries = features.map(({ geometry }) => geometry).filter(Boolean);
+  const numericGeometries = geometries.filter(({ coordinates }) =>
+    coordinates.flat(3).every(Number.isFinite),
+  );
+  if (2 * numericGeometries.length < geometries.length) {
+    const message = `${geometries.length - numericGeometries.length} of ${geometries.length} shapes have a coordinate that is not a number.`;
+    throw new DomainError('nonNumericCoordinates', message);
+  }
+  const point = getFirstPoint(numericGeometries[0]?.coordinates);
   const candidates = await listCandidateSystems(point, referencePosition);
   const codes = candidates.map(({ value }) => value).join(', ') || 'none';
   throw new DomainError(

@@ -12,8 +12,13 @@ import { findRoleIndex, getSampleNumbers } from './columnValues.js';
 const BUSHEL_WEIGHTS_LB = [60, 56, 50, 48, 32, 28];
 /** A unit that brings the values within this factor of the typical one is plausible. */
 const PLAUSIBLE_FACTOR = 4;
+const SEED_RATE_PATTERN = /seed|sow|plant|popul|saat|vet[eéoő]|mag|t[oő]sz/i;
+/** In kilograms per hectare, of potatoes. A higher rate of seed is a count. */
+const MAX_SEED_MASS = 5000;
 
-function orderUnits({ unitChoices, unit: targetUnit, typicalValue }, value) {
+function orderUnits({ unitChoices, unit: targetUnit, typicalValue }, name, value) {
+  if (!typicalValue && SEED_RATE_PATTERN.test(name) && value > MAX_SEED_MASS)
+    return sort(unitChoices, (unit) => !unit.startsWith('seeds/'));
   const countFactors = (unit) => {
     const convertValue = createColumnConverter(
       { unit, bushelWeightLb: BUSHEL_WEIGHTS_LB[0] },
@@ -44,7 +49,10 @@ export function listUnitQuestions(table, columns) {
       key: 'columns',
       columnIndex,
       example: name,
-      candidates: orderUnits(quantity, value).map((choice) => ({ value: choice, result: value })),
+      candidates: orderUnits(quantity, name, value).map((choice) => ({
+        value: choice,
+        result: value,
+      })),
       isAnswered: unit !== '',
     };
   });

@@ -1,3 +1,4 @@
+import { getQuantity } from '@barazda/core';
 import { median, rollup } from 'd3-array';
 import { getSearchKey } from '../../cells/text.js';
 import { isAppliedName } from './describeAttributes.js';
@@ -15,7 +16,11 @@ const MAX_SWATH_AREA_HA = 0.1;
 /** A register's parcels adjoin too, but have more attributes than this. */
 const MAX_UNKNOWN_ATTRIBUTE_COUNT = 3;
 
-const isPrescriptionPath = (path) => PRESCRIPTION_PATH_PATTERN.test(getSearchKey(path));
+const isLabResult = ({ type, quantityId }) =>
+  type === 'number' && getQuantity(quantityId)?.group === 'laboratory';
+
+const hasRepeatedClasses = ({ cells, distinctCells: { length } }) =>
+  length > 1 && length < cells.length;
 
 /** Zones share their edges, and fields have a margin or a road between them. */
 function doShapesAdjoin(shapes) {
@@ -62,10 +67,14 @@ export function classifyPolygons({ path, attributes, areasHa, shapes, operationT
   const otherNumberCount = listKinds('other', 'level').filter(
     ({ type }) => type === 'number',
   ).length;
-  if (BOUNDARY_PATH_PATTERN.test(getSearchKey(path.split('/').at(-1)))) return 'parcels';
-  if (isPrescriptionPath(path) && (hasKind('rate') || otherNumberCount > 0)) return 'prescription';
+  const isPrescriptionPath = PRESCRIPTION_PATH_PATTERN.test(pathWords);
+  if (isPrescriptionPath && hasKind('rate')) return 'prescription';
   if (hasKind('rate') && !(hasParcelNames && shapes.length > 1))
     return isApplied ? 'zones' : 'prescription';
+  // A rate comes first, because a prescription is named after its field, such as "Határ-dűlő".
+  if (BOUNDARY_PATH_PATTERN.test(getSearchKey(path.split('/').at(-1)))) return 'parcels';
+  if (isPrescriptionPath && otherNumberCount > 0) return 'prescription';
+  if (attributes.some(isLabResult)) return 'zones';
   if (hasParcelNames) return 'parcels';
   if (MAP_PATH_PATTERN.test(pathWords) || hasSwathSizes) return 'zones';
 
@@ -73,7 +82,7 @@ export function classifyPolygons({ path, attributes, areasHa, shapes, operationT
   const isMap = hasKind('quantity', 'zone', 'soil', 'level')
     ? !isNamed || doShapesAdjoin(shapes)
     : !isNamed &&
-      otherNumberCount > 0 &&
+      (otherNumberCount > 0 || listKinds('other').some(hasRepeatedClasses)) &&
       listKinds('other').length <= MAX_UNKNOWN_ATTRIBUTE_COUNT &&
       doShapesAdjoin(shapes);
   return isMap && shapes.length > 1 ? 'zones' : 'parcels';

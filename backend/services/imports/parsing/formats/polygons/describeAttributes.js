@@ -8,7 +8,7 @@ import { splitHeading } from '../../table/headingUnits.js';
 /** What an attribute's name says about it, matched in this order against `getSearchKey(name)`. */
 const KIND_PATTERNS = {
   geometry:
-    /^(shape|st|geom|poly|calc|gis) ?(area|len|st|perim|acre)|^(area|terulet|flae?che|acres|hectares|ha|size|perimeter|kerulet|length)\b|^(areaha|cell size m)$/,
+    /^(shape|st|geom|poly|calc|gis) ?(area|len|st|perim|acre)|^(area|terulet|flae?che|acres|hectares|ha|size|perimeter|kerulet|length)\b|^(areaha|cell size m|zone area)$/,
   display:
     /^(tessellate|extrude|visibility|draw order|altitude mo(de)?|icon|snippet|descriptio?n?|(fill )?colou?r|fill|stroke|opacity)\b/,
   rate: /\b(t(ar)?ge?t|rx|appl(ied)?)? ?(rate|dos[ei]s?|dozis|norma)\d*\b|^rx\b|menge\b/,
@@ -20,6 +20,9 @@ const KIND_PATTERNS = {
   identifier:
     /key$|^(gid|guid|globalid|cat|id\b.*|fid\b.*|objectid.*|year|ev|season|section|spatialver)$/,
 };
+/** Matches the values of a class attribute, whatever its name. */
+const CLASS_VALUE_PATTERN =
+  /loam|clay|sand|silt|peat|valyog|agyag|homok|talaj|lehm|^(zone|zona|class)\b|^(very )?(low|medium|average|high|gyenge|kozepes|jo|alacsony|magas)$/;
 const APPLIED_PATTERN = /appl(ie)?d|\b(apd|act(ual)?|ist)\b|kijuttatott|istmenge/;
 const RATE_QUANTITY_IDS = ['appliedRate', 'targetRate'];
 
@@ -32,6 +35,9 @@ function findKind({ name, type, quantityId, distinctCells }) {
   if (RATE_QUANTITY_IDS.includes(quantityId)) return 'rate';
   const key = getSearchKey(name);
   const kind = Object.keys(KIND_PATTERNS).find((item) => KIND_PATTERNS[item].test(key));
+  const isClassValue = (cell) => CLASS_VALUE_PATTERN.test(getSearchKey(String(cell)));
+  if ((!kind || kind === 'name') && distinctCells.length > 1 && distinctCells.every(isClassValue))
+    return 'zone';
   if (kind && (kind !== 'rate' || type === 'number')) return kind;
   if (['crop', 'product'].includes(quantityId)) return quantityId;
   if (quantityId) return getQuantity(quantityId).isTelemetry ? 'telemetry' : 'quantity';
