@@ -264,3 +264,15 @@ test('a boundary with a missing coordinate is refused for that', async () => {
     );
   }
 });
+
+test("a KMZ's document that only links to its layer is not a refused file", async () => {
+  const bytes = zipFiles({
+    'doc.kml': '<kml><NetworkLink><Link><href>layers/soil.kml</href></Link></NetworkLink></kml>',
+    'layers/soil.kml': WRITERS.kml(SOIL_FEATURES),
+  });
+  const { refusedFiles, fields } = await inspectFarm({
+    files: [{ fileName: 'soil.kmz', bytes }],
+    boundaryFile,
+  });
+  assert.deepEqual([refusedFiles, fields[0].layers.length], [[], 2]);
+});

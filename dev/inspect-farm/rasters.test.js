@@ -4,6 +4,7 @@ import { createMemoryLayerContext, loadLayer } from '@barazda/core';
 import { openDataFile } from '../../backend/services/imports/parsing/openDataFile.js';
 import { createRectangle } from '../../test/support/fields.js';
 import { createBandFile, createGeoTiff } from '../../test/support/geoTiffFiles.js';
+import { zipFiles } from '../../test/support/stickFiles.js';
 import { inspectFarm } from './inspectFarm.js';
 
 const FIELD = {
@@ -49,6 +50,12 @@ test("each provider's scene gives NDVI, and no layer of its other bands or masks
     ]);
     assert.deepEqual(await describeLayers(Object.fromEntries(files)), ['ndvi 0.80'], template);
   }
+});
+
+test('bands that are zipped one by one still form a pair', async () => {
+  const zipBand = (name, value) => zipFiles({ [`${name}.tif`]: createBandFile(value) });
+  const bytes = zipFiles({ 'red.zip': zipBand('red', 0.05), 'nir.zip': zipBand('nir', 0.45) });
+  assert.deepEqual(await describeLayers({ 'scene.zip': bytes }), ['ndvi 0.80']);
 });
 
 test("Landsat's band names and wavelengths identify red and near-infrared", async () => {

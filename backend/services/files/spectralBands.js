@@ -29,7 +29,8 @@ const ANY_BAND_PATTERN = createBandPattern(
   `(B|band)\\d\\d?A?|blue|green|red([ _-]?edge)?|${COLOR_PATTERNS.nearInfrared.source}`,
 );
 /** The cloud and quality masks of Planet, Landsat and Sentinel-2. */
-const QUALITY_PATH_PATTERN = /[_./](udm2?|QA|SCL|Fmask|MSK)[_.][^/]*$/;
+const QUALITY_PATH_PATTERN =
+  /[_./](udm2?|QA_(PIXEL|RADSAT|AEROSOL)|SCL_\d0m|Fmask|MSK_[A-Z]{6})[_.][^/]*$/;
 const PRODUCT_METADATA_PATTERN = /(^|\/)MTD_MSIL\w+\.xml$/i;
 
 const separateWords = (text) => text.replace(/([a-z]{2})([A-Z])/g, '$1_$2');
@@ -94,7 +95,11 @@ export function joinBandUnits(units, entries) {
     .filter((unit) => !omittedUnits.has(unit))
     .map((unit) =>
       unit.format === 'geotiff'
-        ? { productEntry: findProduct(unit), nearInfraredUnit: pairs.get(unit), ...unit }
+        ? {
+            ...unit,
+            productEntry: unit.productEntry ?? findProduct(unit),
+            nearInfraredUnit: unit.nearInfraredUnit ?? pairs.get(unit),
+          }
         : unit,
     );
 }
