@@ -18,7 +18,7 @@ function ReadingStatisticsCard({ layer }) {
   const { formatNumber, formatSummaryValue } = useFormatters();
   const { field, cells, rainfall, usesCellGround } = layer.summary;
   // A cleaned map leaves out the extreme readings, and uses those outside the cells' squares.
-  const isRaw = !layer.operation;
+  const isRaw = !layer.operation && !layer.period.isMap;
   const formatReading = (value) => formatSummaryValue(layer, value);
   return (
     <Card title={t(rainfall ? 'readings.rainfall.periodTotal' : 'readings.fieldMean')}>
@@ -34,10 +34,12 @@ function ReadingStatisticsCard({ layer }) {
           value={`${formatReading(field.minimum)} – ${formatReading(field.maximum)}`}
         />
       ) : null}
-      <DetailRow
-        label={t('analysis.statistics.readingCount')}
-        value={formatNumber(field.readingCount)}
-      />
+      {layer.period.isMap ? null : (
+        <DetailRow
+          label={t('analysis.statistics.readingCount')}
+          value={formatNumber(field.readingCount)}
+        />
+      )}
       {isRaw && cells.outsideCount > 0 ? (
         <DetailRow
           label={t(`analysis.statistics.${usesCellGround ? 'outsideFieldCount' : 'outsideCount'}`)}
