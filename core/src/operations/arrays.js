@@ -31,7 +31,8 @@ export function estimatePositiveMedian(values) {
 }
 
 // Code that runs for every row uses plain loops. The callbacks of typed arrays and of d3 allocate
-// each number that they pass, which triples the time.
+// each number that they pass, which triples the time. The objects that such loops read do not start
+// with a spread: V8 gives each of those a new hidden class, and then compiles the loop again.
 
 /** The sum of `values`, or of those whose `flags` are set. NaN is skipped. */
 export function sumValues(values, flags) {

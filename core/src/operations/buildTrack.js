@@ -96,9 +96,9 @@ export function buildTrack(
     speeds[point] = distances[point] / durations[point];
   }
   return {
+    speeds,
     ...points,
     ...merged,
-    speeds,
     machines: indexLabels(measures, columns.machine, machineNames, importId),
     varieties: indexLabels(measures, columns.variety, varietyNames, ''),
     workStateFlags: new Uint8Array(count).fill(measures.hasWorkState),

@@ -162,8 +162,8 @@ export function measureRows(dataset, rateColumn, frame = createLocalFrame(datase
       Math.abs(Math.log(sumValues(values) / rateTotal)) < Math.log(MAX_SUM_RATIO),
   );
   return {
-    ...trace,
     columns,
+    ...trace,
     rates,
     moistures: series.grainMoisture ?? series.dryMatter?.map((share) => share && 100 - share),
     hasWorkState: Boolean(workState),

@@ -64,9 +64,9 @@ function joinLogs(logs, labels) {
       flags,
       pointIndexes: addOffset(pointIndexes),
     };
-    const table = { rows, track: { ...track, segments: addOffset(track.segments) } };
+    track.segments = addOffset(track.segments);
     offset += track.xs.length;
-    return table;
+    return { rows, track };
   });
   return {
     track: concatenateColumns(tables.map(({ track }) => track)),
@@ -91,7 +91,7 @@ function applyTrack({ pointIndexes, flags, rates }, track, pointValues, disabled
 }
 
 /** By reason: its `count` of rows, and a sample of them as `steps` east and north in whole metres. */
-function listRemovals({ xs, ys }, removalFlags) {
+function listRemovals({ xs, ys, removalFlags }) {
   const removals = REMOVAL_REASONS.map((reason) => ({ reason, count: 0, steps: [], x: 0, y: 0 }));
   const removedRows = listFlaggedIndexes(removalFlags);
   const stride = Math.ceil(removedRows.length / MAX_LISTED_POINT_COUNT);
@@ -160,8 +160,8 @@ export function summarizeOperation({ grid, datasets, disabledRules = [] }) {
   const cleaning = isHarvest ? cleanHarvest(track, machines, disabledRules) : null;
 
   const disabledFlags = sum(new Set(disabledRules), (rule) => FLAGS[rule]);
-  const { removalFlags, ...swaths } = applyTrack(rows, track, cleaning?.values, disabledFlags);
-  const values = mapSwaths(grid, frame, { ...rows, ...swaths });
+  Object.assign(rows, applyTrack(rows, track, cleaning?.values, disabledFlags));
+  const values = mapSwaths(grid, frame, rows);
 
   const map = measureCells(grid, values);
   const loggedShare = sum(parts, (part) => part.loggedAmount) / sum(parts, (part) => part.amount);
@@ -173,10 +173,10 @@ export function summarizeOperation({ grid, datasets, disabledRules = [] }) {
       ? scaleEstimates(logs, map)
       : parts,
     coveredAreaHa: loggedShare < MIN_LOGGED_SHARE ? fieldAreaHa : map.areaHa,
-    rowCount: removalFlags.length,
+    rowCount: rows.xs.length,
     hasVersion1Data: datasets.some(({ isVersion1 }) => isVersion1),
     repeatedFileNames: [...new Set(repeatedLogs.map(({ fileName }) => fileName))],
-    removals: listRemovals(rows, removalFlags),
+    removals: listRemovals(rows),
     corrections: (cleaning ? machines : []).map(({ name }, index) => ({
       machine: name,
       delayS: cleaning.delaysS[index],

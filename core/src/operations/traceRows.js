@@ -204,6 +204,6 @@ export function traceRows({ times, longitudes, latitudes }, machineColumn, frame
     ys,
     order,
     pointIndexes,
-    points: { ...points, durations, ...measureMotion(points, durations) },
+    points: { durations, ...points, ...measureMotion(points, durations) },
   };
 }

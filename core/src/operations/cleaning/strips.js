@@ -109,8 +109,7 @@ export function linkStrips(strips, radiusM) {
       if (Math.abs(acrossM) > radiusM) return;
       addNeighbor(sides[acrossM > 0 ? 0 : 1], { strip: other, alongM, acrossM: Math.abs(acrossM) });
     });
-    strip.sides = sides
-      .filter((side) => side.length > 0)
-      .map((side) => side.sort((first, second) => first.acrossM - second.acrossM));
+    for (const side of sides) side.sort((first, second) => first.acrossM - second.acrossM);
+    strip.sides = sides.filter((side) => side.length > 0);
   }
 }

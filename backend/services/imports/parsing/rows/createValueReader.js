@@ -43,12 +43,19 @@ function createMetricLookup({ columns, metrics = [] }, sharedColumns) {
       : valueColumn.name;
   }
 
+  let result;
   return (cells) => {
     const nameCell = getNameCell(cells);
     const unitCell = unitIndex < 0 ? valueColumn.unit : cells[unitIndex];
-    let result = resultsByName.get(nameCell);
+    if (result?.nameCell !== nameCell) result = resultsByName.get(nameCell);
     if (!result || result.unitCell !== unitCell) {
-      result = { unitCell, columns: null, rejection: null, ...findColumns(nameCell, unitCell) };
+      result = {
+        nameCell,
+        unitCell,
+        columns: null,
+        rejection: null,
+        ...findColumns(nameCell, unitCell),
+      };
       resultsByName.set(nameCell, result);
     }
     return result;
