@@ -83,11 +83,9 @@ test(
       await page.getByLabel('Date', { exact: true }).fill(getFieldDayKey(Date.now() + 2 * DAY_MS));
       await page.getByRole('radio', { name: 'Test member' }).click();
       for (const [index, { name, authorisationNumber, dose }] of PRODUCTS.entries()) {
-        if (index > 0) await pressButton(page, 'Add product');
-        const group = getProductGroup(page, index + 1);
-        await getInput(group, /^Product/).fill(name);
-        await getInput(group, 'Authorisation number').fill(authorisationNumber);
-        await getInput(group, 'Dose').fill(dose);
+        await (index > 0 ? getButton(page, 'Add product') : getInput(page, 'Product')).click();
+        await expect(getInput(getProductGroup(page, index + 1), /^Product/)).toBeFocused();
+        await page.keyboard.type([name, authorisationNumber, dose].join('\n'));
       }
       await getInput(page, 'Pre-harvest interval (days)').fill('35');
       await getInput(page, 'BBCH stage').fill('32');
