@@ -148,6 +148,8 @@ test(
     await test.step('the member sees the results without money, until removed', async () => {
       const weighing = { category: 'harvest', harvest: { massTonnes: 84 } };
       await writeTestRecord(member, 'events', buildEntry(member, north.fieldId, weighing));
+      await memberPage.goto(`/?screen=FieldEditor&fieldId=${north.fieldId}`);
+      await expect(memberPage.getByText('Only the field’s owner can edit it')).toBeVisible();
       await memberPage.goto('/?screen=Results');
       const rows = memberPage.getByTestId('field-result');
       await expect(rows.filter({ hasText: '84 t' })).toContainText('7 t/ha');

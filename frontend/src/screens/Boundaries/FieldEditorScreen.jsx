@@ -3,12 +3,13 @@ import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import DrawingToolbar from '../../components/drawing/DrawingToolbar';
+import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import KeyboardScreen from '../../components/KeyboardScreen';
 import LoadingState from '../../components/LoadingState';
-import { useFieldActions } from '../../hooks/fields/useFieldActions';
 import { useFieldEditor } from '../../hooks/boundaries/useFieldEditor';
 import { useWalkDrafts } from '../../hooks/boundaries/useWalkDrafts';
+import { useFieldActions } from '../../hooks/fields/useFieldActions';
 import { useDialog } from '../../hooks/useDialog';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
@@ -106,7 +107,11 @@ function FieldEditor({ navigation, route, field }) {
   );
 }
 
-const ExistingFieldEditor = withField(FieldEditor);
+const ExistingFieldEditor = withField(function OwnFieldEditor(props) {
+  const { t } = useTranslation();
+  if (props.isOwner) return <FieldEditor {...props} />;
+  return <EmptyState icon="lock-closed-outline" title={t('members.ownerEditsField')} />;
+});
 
 export default function FieldEditorScreen(props) {
   const { fieldId, draftId } = props.route.params ?? {};
