@@ -35,14 +35,17 @@ export default function JobSummaryCard({ job: { openPlans, entries, fieldsById }
   const [record] = records;
   const content = getSharedContent(record);
   const treatments = records.map(({ treatment }) => treatment ?? {});
-  const area = formatArea(sum(treatments, ({ areaHa }) => areaHa));
+  const areaHa = sum(treatments, (treatment) => treatment.areaHa);
 
   return (
     <Card>
       <ListRow
         icon={getEventIcon(content)}
         title={getEventTitle(t, content)}
-        subtitle={t('jobs.fieldSummary', { count: records.length, area })}
+        subtitle={t(areaHa > 0 ? 'jobs.fieldSummary' : 'results.fieldCount', {
+          count: records.length,
+          area: formatArea(areaHa),
+        })}
         trailing={
           <Badge
             tone={isPlanned ? 'info' : 'success'}
