@@ -19,6 +19,9 @@ export const AMOUNT_KEYS = ['pricePerTonne', 'costPerHa'];
 
 const mapAmounts = (getValue) => Object.fromEntries(AMOUNT_KEYS.map((key) => [key, getValue(key)]));
 
+/** To cents, or finer for a price per bushel, which is quoted in quarters of a cent. */
+const roundAmount = (amount) => Number(amount.toFixed(amount < 100 ? 4 : 2));
+
 /** An amount per unit converts the opposite way to its unit. */
 function createRow(subject, base, unitSystem) {
   const conversions = {
@@ -26,7 +29,7 @@ function createRow(subject, base, unitSystem) {
     costPerHa: getDisplayConversion('ha', unitSystem),
   };
   const initialAmounts = mapAmounts(
-    (key) => base[key] && Number(conversions[key].invert(base[key]).toPrecision(10)),
+    (key) => base[key] && roundAmount(conversions[key].invert(base[key])),
   );
   return {
     ...subject,
