@@ -47,7 +47,7 @@ function AnalysisScreen({ navigation, route, field, grid }) {
         title={t('analysis.empty.title')}
         hint={t('analysis.empty.hint')}
         actionLabel={t('imports.upload.title')}
-        onAction={() => navigation.replace('Uploads', { fieldId: field.id })}
+        onAction={field.canEdit && (() => navigation.replace('Uploads', { fieldId: field.id }))}
       >
         <ExportLinkButton fieldId={field.id} />
       </EmptyState>

@@ -31,7 +31,7 @@ function SensorDevicesScreen({ navigation, field, grid }) {
         title={t('imports.devices.emptyTitle')}
         hint={t('imports.devices.emptyHint')}
         actionLabel={t('imports.upload.title')}
-        onAction={() => navigation.popTo('Uploads', { fieldId })}
+        onAction={field.canEdit && (() => navigation.popTo('Uploads', { fieldId }))}
       />
     );
   }

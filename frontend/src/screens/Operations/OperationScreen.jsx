@@ -51,7 +51,7 @@ function OperationScreen({ navigation, field, isOwner }) {
         title={t('operations.missing.title')}
         hint={t('operations.missing.hint')}
         actionLabel={t('operations.missing.action')}
-        onAction={() => openScreen('Uploads', { kind: 'machine' })}
+        onAction={field.canEdit && (() => openScreen('Uploads', { kind: 'machine' }))}
       />
     );
   }
