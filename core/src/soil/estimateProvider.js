@@ -22,9 +22,7 @@ export const getEstimateKey = ({ source, key }) => `estimate:${source}:${key}`;
 function isSampleDataset(dataset, grid) {
   const { operationType, columns } = dataset;
   if (dataset.geometryType !== 'points' || dataset.isStationary || dataset.taskKey) return false;
-  // A scanner's readings in a cell say more about it than an estimate from merged points.
-  if (operationType === 'soilSampling')
-    return dataset.rowCount <= MAX_ROWS_PER_POINT * Math.max(grid.cellCount, MAX_POINT_COUNT);
+  if (operationType === 'soilSampling') return true;
   if (operationType === 'logger')
     return columns.some(({ quantityId }) => getQuantity(quantityId)?.group === 'laboratory');
   return (
@@ -34,6 +32,11 @@ function isSampleDataset(dataset, grid) {
     dataset.dayKeys.length <= MAX_SURVEY_DAY_COUNT
   );
 }
+
+/** A scanner's readings in a cell say more about it than an estimate from merged points. */
+const isSparseSampling = (dataset, grid) =>
+  isSampleDataset(dataset, grid) &&
+  dataset.rowCount <= MAX_ROWS_PER_POINT * Math.max(grid.cellCount, MAX_POINT_COUNT);
 
 /** One period per sampling round, on the round's last day, so that the slider steps by rounds. */
 function listPeriods({ grid, localization: { translate } }, metric) {
@@ -68,7 +71,7 @@ function listPeriods({ grid, localization: { translate } }, metric) {
 
 /**
  * A continuous map of each sampled column. A metric names the catalogue's `measuredMetric`, and
- * `isDefault` if that has samples alone.
+ * `isDefault` if that has sparse samples alone.
  */
 export const estimateProvider = {
   inputName: 'catalog',
@@ -91,7 +94,7 @@ export const estimateProvider = {
         dayKeys: periods.map(({ lastDayKey }) => lastDayKey),
         periods,
         measuredMetric: metric,
-        isDefault: metric.columns.every(({ dataset }) => isSampleDataset(dataset, context.grid)),
+        isDefault: metric.columns.every(({ dataset }) => isSparseSampling(dataset, context.grid)),
       };
     }),
 
