@@ -1,4 +1,4 @@
-import { buildMetricCatalog } from '@barazda/core';
+import { buildMetricCatalog, createLayerContext, getDefaultSelection } from '@barazda/core';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
@@ -19,7 +19,7 @@ import RejectedRowsCard from './RejectedRowsCard';
 /** An orthophoto has no metric, and lies under any layer. */
 const ORTHOPHOTO_FOCUS = { source: 'maps', dayKeys: [] };
 
-function ImportDetailScreen({ navigation, route, field, isOwner }) {
+function ImportDetailScreen({ navigation, route, field, grid, isOwner }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const { importId, notice } = route.params;
@@ -43,12 +43,11 @@ function ImportDetailScreen({ navigation, route, field, isOwner }) {
   const noticeKey = isDone ? notice === 'duplicate' && notice : record.status;
   const catalog = buildMetricCatalog([record], field.timeZone);
   const metrics = catalog.filter(({ isCategorical }) => !isCategorical);
-  const showOnGrid = ({ source, key, dayKeys }) =>
+  const showOnGrid = (metric) =>
     navigation.popTo('FieldView', {
       fieldId: field.id,
-      source,
-      metricKey: key,
-      dayKey: dayKeys.at(-1),
+      ...getDefaultSelection(createLayerContext({ field, grid, catalog }), metric),
+      dayKey: metric.dayKeys.at(-1),
     });
 
   return (
