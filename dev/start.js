@@ -73,15 +73,17 @@ async function startDevStack() {
       ...(hasData ? [`--import=${EXPORT_DIRECTORY}`] : []),
     ],
   });
-  if (!hasData) await seedEmulators();
-
   const expo = startExpo(['start', isLan ? '--lan' : '--localhost', `--port=${appPort}`]);
   const failure = Promise.race([
     exited.then(() => `The emulators stopped; see ${logPath}.`),
     expo.exited.then((exitCode) => `Expo stopped with code ${exitCode}.`),
   ]).then((message) => Promise.reject(new CommandError(message)));
 
-  await Promise.race([buildWebBundle(`http://${LOOPBACK_HOST}:${appPort}`), failure]);
+  const preparation = Promise.all([
+    buildWebBundle(`http://${LOOPBACK_HOST}:${appPort}`),
+    hasData || seedEmulators(),
+  ]);
+  await Promise.race([preparation, failure]);
   printSummary({ host, isLan, logPath });
   addCleanupTask(() => console.log('\nSaving the data to dev/.data/ and stopping…'));
   await failure;

@@ -1,89 +1,106 @@
-import { randomUUID } from 'node:crypto';
-import {
-  buildGrid,
-  computeAreaHa,
-  computeInteriorPoint,
-  createRecordDocument,
-  createRecordIdentity,
-  createRecordVersion,
-  findCellIndex,
-  findEppoCode,
-  getCell,
-} from '@barazda/core';
-import { doc, setDoc } from 'firebase/firestore';
+import { getCropKey, getDayKey, getPriceId, getSeasonId } from '@barazda/core';
+import { zip } from 'd3-array';
+import { uploadTestFile } from '../../test/support/imports.js';
+import { zipFiles } from '../../test/support/stickFiles.js';
 import { closeClients, createUserClient } from '../stack/userClients.js';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from './accounts.js';
-import { DEMO_FIELDS, DEMO_PLAN } from './demoFields.js';
-import { getDemoTimeMs } from './demoTime.js';
-import { convertToPosition } from './landscape.js';
-import { seedRotation } from './seedRotation.js';
+import { createFarmFiles } from './createFarmFiles.js';
+import { createPrescription } from './createPrescription.js';
+import { DEMO_FIELDS, MAIN_FIELD, TIME_ZONE } from './demoFields.js';
+import { listFieldSeasons } from './schedule.js';
+import { seedRecords } from './seedRecords.js';
+import { formatRainGaugeLog } from './simulateReadings.js';
 
-async function saveRecord(user, collectionName, fieldId, content) {
-  const nowMs = Date.now();
-  const identity = createRecordIdentity(collectionName, { id: randomUUID(), fieldId, user, nowMs });
-  const record = createRecordVersion(
-    collectionName,
-    { ...identity, jobId: content.jobId },
-    content,
-    nowMs,
+/** Returns a Map from each of `fields` to its id. */
+async function seedSharedFields({ owner, ...colleagues }, fields) {
+  const response = await owner.call('importFields', {
+    fields: fields.map(({ name, boundary, cellSizeM }, index) => ({
+      name,
+      boundary,
+      cellSizeM,
+      blockId: `DEMO${1 + (index % 4)}-A-26`,
+      parcelId: String(index + 1),
+    })),
+  });
+  for (const [role, user] of Object.entries(colleagues)) {
+    await owner.call('inviteMember', { email: user.email, role, hasAllFields: true });
+    await user.call('acceptInvites');
+  }
+  return new Map(
+    zip(
+      fields,
+      response.fields.map(({ fieldId }) => fieldId),
+    ),
   );
-  await setDoc(doc(user.firestore, collectionName, record.id), createRecordDocument(record));
-  return record;
 }
 
-function createCellLink({ boundary, cellSizeM }, point) {
-  const grid = buildGrid(boundary, cellSizeM);
-  const { cellId, centroid } = getCell(grid, findCellIndex(grid, ...convertToPosition(point)));
-  return { cellId, position: centroid };
+async function seedSeasons({ users, fields, fieldIds, todayKey }) {
+  for (const field of fields) {
+    for (const { harvestYear, crop, variety, sownOn } of listFieldSeasons(field, todayKey)) {
+      await users.owner.call('saveSeason', {
+        recordId: getSeasonId(fieldIds.get(field), harvestYear),
+        changes: { crop, variety, ...(sownOn < todayKey && { sownOn }) },
+      });
+    }
+  }
 }
 
-function createEntryContent(field, marker, { daysAgo, category, text, point, treatment, harvest }) {
-  return {
-    category,
-    text,
-    harvest,
-    occurredAt: getDemoTimeMs(daysAgo, category === 'harvest' ? 18.5 : 9 + (daysAgo % 5)),
-    ...(point && createCellLink(field, point)),
-    ...(marker && { markerId: marker.id, position: computeInteriorPoint(marker.geometry) }),
-    treatment: treatment && {
-      ...treatment,
-      crop: field.crop,
-      eppoCode: findEppoCode(field.crop),
-      areaHa: Number(computeAreaHa(marker?.geometry ?? field.boundary).toFixed(2)),
-    },
+async function seedPrices({ users, fields, todayKey }) {
+  const prices = fields
+    .flatMap((field) => listFieldSeasons(field, todayKey).slice(0, -1))
+    .flatMap(({ harvestYear, crop, price }) => [
+      [getPriceId({ harvestYear }), { currency: 'HUF' }],
+      [getPriceId({ harvestYear, cropKey: getCropKey(crop) }), price],
+    ]);
+  for (const [recordId, changes] of new Map(prices))
+    await users.owner.call('savePrice', { recordId, changes });
+}
+
+async function seedUploads({ users: { owner }, fields, fieldIds, todayKey, prescription }) {
+  const archive = zipFiles({
+    ...createFarmFiles(fields, todayKey),
+    'spreader.csv': prescription.spreaderLog,
+  });
+  const uploadId = await uploadTestFile(owner, archive, 'farm-data.zip');
+  const preview = await owner.call('previewBatch', { uploadId });
+  const { files, jobs } = await owner.call('importBatch', {
+    uploadId,
+    jobKeys: preview.jobs.map(({ key }) => key),
+  });
+  const failure = files.find(({ status }) => status !== 'ready') ?? jobs.find(({ error }) => error);
+  if (failure)
+    throw new Error(
+      `importBatch left out ${failure.path ?? failure.key}: ${failure.error?.reason ?? failure.status}.`,
+    );
+  // A batch cannot route a file without positions.
+  await owner.call('importCsv', {
+    fieldId: fieldIds.get(MAIN_FIELD),
+    kind: 'sensor',
+    fileName: 'rain-gauge.csv',
+    contentBase64: Buffer.from(formatRainGaugeLog(MAIN_FIELD, todayKey)).toString('base64'),
+  });
+}
+
+/**
+ * Creates `fields` with their data through the real functions and security rules, and returns a Map
+ * of their ids. `users` is `{ owner, member, viewer }`; `fields` include MAIN_FIELD and SAMPLED_FIELD.
+ */
+export async function seedFarm(users, fields) {
+  const todayKey = getDayKey(Date.now(), TIME_ZONE);
+  const fieldIds = await seedSharedFields(users, fields);
+  const farm = {
+    users,
+    fields,
+    fieldIds,
+    todayKey,
+    prescription: createPrescription(MAIN_FIELD, todayKey),
   };
+  await Promise.all([seedSeasons(farm), seedPrices(farm)]);
+  await seedUploads(farm);
+  await seedRecords(farm);
+  return fieldIds;
 }
 
-/** Creates one of DEMO_FIELDS with its data, as `users.owner` and `users.member`. */
-export async function seedField(
-  users,
-  { isShared, uploads = [], markers = [], entries = [], ...field },
-) {
-  const { fieldId } = await users.owner.call('saveField', { ...field, crop: null });
-  await seedRotation(users.owner, { fieldId, crop: field.crop, entries });
-  if (isShared) {
-    await users.owner.call('inviteMember', { fieldId, email: users.member.email });
-    await users.member.call('acceptInvites');
-  }
-
-  for (const { kind, fileName, formatCsv } of uploads) {
-    const contentBase64 = Buffer.from(formatCsv(field)).toString('base64');
-    await users.owner.call('importCsv', { fieldId, kind, fileName, contentBase64 });
-  }
-
-  const markersByName = new Map();
-  for (const { author = 'owner', ...marker } of markers) {
-    const content = { ...marker, kind: marker.geometry.type.toLowerCase() };
-    markersByName.set(marker.name, await saveRecord(users[author], 'markers', fieldId, content));
-  }
-  for (const { author = 'owner', markerName, ...entry } of entries) {
-    const content = createEntryContent(field, markersByName.get(markerName), entry);
-    await saveRecord(users[author], 'events', fieldId, content);
-  }
-  return fieldId;
-}
-
-/** Creates the demo accounts and their farm through the real functions and security rules. */
 export async function seedDemoFarm() {
   const users = {};
   for (const [role, account] of Object.entries(DEMO_ACCOUNTS)) {
@@ -93,14 +110,6 @@ export async function seedDemoFarm() {
       isEmailVerified: true,
     });
   }
-  const plan = { jobId: randomUUID(), assigneeId: users.member.uid };
-  for (const field of DEMO_FIELDS) {
-    const fieldId = await seedField(users, field);
-    if (!field.isShared) continue;
-    await saveRecord(users.owner, 'plans', fieldId, {
-      ...createEntryContent(field, null, DEMO_PLAN),
-      ...plan,
-    });
-  }
+  await seedFarm(users, DEMO_FIELDS);
   await closeClients();
 }
