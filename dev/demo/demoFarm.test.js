@@ -17,11 +17,10 @@ import {
 import { pairs, range } from 'd3-array';
 import { zipFiles } from '../../test/support/stickFiles.js';
 import { importFarm } from '../inspect-farm/inspectFarm.js';
-import { createFarmFiles, createSamplingPlan, OPEN_SAMPLING_DAY_KEY } from './createFarmFiles.js';
-import { createPrescription } from './createPrescription.js';
 import { CONTRACTED_FIELD, DEMO_FIELDS, MAIN_FIELD, SAMPLED_FIELD } from './demoFields.js';
 import { convertToPosition, HOLLOW_POINT, SAND_RIDGE_POINT } from './landscape.js';
 import { findLatestDayKey, getSeason, listFarmJobs, listFieldSeasons } from './schedule.js';
+import { createSamplingPlan, OPEN_SAMPLING_DAY_KEY, simulateFarm } from './simulateFarm.js';
 import { simulateWeighing } from './simulateMachines.js';
 
 const JOB_MONTHS = { spraying: [4, 9], fertilising: [2, 4], tillage: [10, 11] };
@@ -35,14 +34,14 @@ function assertBetween(value, [min, max], label) {
 const assertMonth = (dayKey, months, label) =>
   assertBetween(Number(dayKey.slice(5, 7)), months, label);
 
-async function importFiles(fields, contentsByPath) {
+async function importArchive(fields, bytes) {
   const features = fields.map(({ name, boundary }) => ({
     type: 'Feature',
     properties: { name },
     geometry: boundary,
   }));
   const { contexts, ambiguities, refusedFiles } = await importFarm({
-    files: [{ bytes: zipFiles(contentsByPath), fileName: 'farm.zip' }],
+    files: [{ bytes, fileName: 'farm.zip' }],
     boundaryFile: {
       bytes: Buffer.from(JSON.stringify({ type: 'FeatureCollection', features })),
       fileName: 'fields.geojson',
@@ -88,12 +87,11 @@ test('in every week of a year, work lies in its usual month and only plans lie a
 });
 
 test("the main field's layers agree on its hollow and its sand ridge", async () => {
-  const todayKey = '2027-01-15';
-  const { spreaderLog, zoneMap, content } = createPrescription(MAIN_FIELD, todayKey);
-  const [context] = await importFiles([MAIN_FIELD], {
-    ...createFarmFiles([MAIN_FIELD], todayKey),
-    'spreader.csv': spreaderLog,
-  });
+  const {
+    archive,
+    prescription: { zoneMap, content },
+  } = simulateFarm([MAIN_FIELD], '2027-01-15');
+  const [context] = await importArchive([MAIN_FIELD], archive);
   const { grid, catalog } = context;
   const [hollow, ridge] = [HOLLOW_POINT, SAND_RIDGE_POINT].map((point) =>
     findCellIndex(grid, ...convertToPosition(point)),
@@ -143,9 +141,9 @@ test("the main field's layers agree on its hollow and its sand ridge", async () 
 
 test('the sample files fit the demo farm', async () => {
   const names = ['contractor-stick.zip', 'ndvi-2026-05-20.tif'];
-  const contexts = await importFiles(
+  const contexts = await importArchive(
     DEMO_FIELDS,
-    Object.fromEntries(names.map((name) => [name, readSample(name)])),
+    zipFiles(Object.fromEntries(names.map((name) => [name, readSample(name)]))),
   );
   assert.equal(contexts.length, DEMO_FIELDS.length);
   const [harvest] = await loadHarvests(

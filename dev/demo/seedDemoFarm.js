@@ -1,14 +1,12 @@
-import { getCropKey, getDayKey, getPriceId, getSeasonId } from '@barazda/core';
+import { getCropKey, getPriceId, getSeasonId } from '@barazda/core';
 import { zip } from 'd3-array';
 import { uploadTestFile } from '../../test/support/imports.js';
-import { zipFiles } from '../../test/support/stickFiles.js';
 import { closeClients, createUserClient } from '../stack/userClients.js';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from './accounts.js';
-import { createFarmFiles } from './createFarmFiles.js';
-import { createPrescription } from './createPrescription.js';
-import { DEMO_FIELDS, MAIN_FIELD, TIME_ZONE } from './demoFields.js';
+import { DEMO_FIELDS, MAIN_FIELD } from './demoFields.js';
 import { listFieldSeasons } from './schedule.js';
 import { seedRecords } from './seedRecords.js';
+import { simulateFarm } from './simulateFarm.js';
 import { formatRainGaugeLog } from './simulateReadings.js';
 
 /** Returns a Map from each of `fields` to its id. */
@@ -56,11 +54,7 @@ async function seedPrices({ users, fields, todayKey }) {
     await users.owner.call('savePrice', { recordId, changes });
 }
 
-async function seedUploads({ users: { owner }, fields, fieldIds, todayKey, prescription }) {
-  const archive = zipFiles({
-    ...createFarmFiles(fields, todayKey),
-    'spreader.csv': prescription.spreaderLog,
-  });
+async function seedUploads({ users: { owner }, fieldIds, todayKey, archive }) {
   const uploadId = await uploadTestFile(owner, archive, 'farm-data.zip');
   const preview = await owner.call('previewBatch', { uploadId });
   const { files, jobs } = await owner.call('importBatch', {
@@ -81,20 +75,10 @@ async function seedUploads({ users: { owner }, fields, fieldIds, todayKey, presc
   });
 }
 
-/**
- * Creates `fields` with their data through the real functions and security rules, and returns a Map
- * of their ids. `users` is `{ owner, member, viewer }`; `fields` include MAIN_FIELD and SAMPLED_FIELD.
- */
-export async function seedFarm(users, fields) {
-  const todayKey = getDayKey(Date.now(), TIME_ZONE);
-  const fieldIds = await seedSharedFields(users, fields);
-  const farm = {
-    users,
-    fields,
-    fieldIds,
-    todayKey,
-    prescription: createPrescription(MAIN_FIELD, todayKey),
-  };
+/** Creates a result of `simulateFarm` through the real functions and rules, and returns `fieldIds`. */
+export async function seedFarm(users, simulation) {
+  const fieldIds = await seedSharedFields(users, simulation.fields);
+  const farm = { ...simulation, users, fieldIds };
   await Promise.all([seedSeasons(farm), seedPrices(farm)]);
   await seedUploads(farm);
   await seedRecords(farm);
@@ -102,6 +86,7 @@ export async function seedFarm(users, fields) {
 }
 
 export async function seedDemoFarm() {
+  const simulation = simulateFarm(DEMO_FIELDS);
   const users = {};
   for (const [role, account] of Object.entries(DEMO_ACCOUNTS)) {
     users[role] = await createUserClient({
@@ -110,6 +95,6 @@ export async function seedDemoFarm() {
       isEmailVerified: true,
     });
   }
-  await seedFarm(users, DEMO_FIELDS);
+  await seedFarm(users, simulation);
   await closeClients();
 }

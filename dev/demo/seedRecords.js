@@ -14,10 +14,10 @@ import {
   serializePrescription,
 } from '@barazda/core';
 import { doc, setDoc } from 'firebase/firestore';
-import { createSamplingPlan, OPEN_SAMPLING_DAY_KEY } from './createFarmFiles.js';
 import { MAIN_FIELD, MAIN_FIELD_MARKERS, MAIN_FIELD_NOTES, SAMPLED_FIELD } from './demoFields.js';
 import { convertToPosition } from './landscape.js';
 import { findLatestDayKey, getFarmTimeMs, listFarmJobs, listFieldSeasons } from './schedule.js';
+import { createSamplingPlan, OPEN_SAMPLING_DAY_KEY } from './simulateFarm.js';
 import { simulateWeighing } from './simulateMachines.js';
 
 async function saveRecord(

@@ -3,7 +3,6 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { getZoneOffsetMs } from '@barazda/core';
 import { listIsoxmlFiles, zipFiles } from '../../test/support/stickFiles.js';
-import { createSamplingPlan, OPEN_SAMPLING_DAY_KEY } from './createFarmFiles.js';
 import {
   CONTRACTED_FIELD,
   defineField,
@@ -12,6 +11,7 @@ import {
   TIME_ZONE,
 } from './demoFields.js';
 import { getFarmTimeMs, getSeason } from './schedule.js';
+import { createSamplingPlan, OPEN_SAMPLING_DAY_KEY } from './simulateFarm.js';
 import { simulateSeasonHarvest } from './simulateMachines.js';
 import { createNdviScene } from './simulateMaps.js';
 import { formatConductivitySurvey, formatLabTable } from './simulateReadings.js';

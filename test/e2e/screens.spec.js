@@ -1,6 +1,7 @@
 // Visits the screens of two demo fields, and leaves a screenshot of each in test-results/.
 import { MAIN_FIELD, SAMPLED_FIELD } from '../../dev/demo/demoFields.js';
 import { seedFarm } from '../../dev/demo/seedDemoFarm.js';
+import { simulateFarm } from '../../dev/demo/simulateFarm.js';
 import { createTestUser, getAdminDatabase } from '../support/index.js';
 import { expect, signIn, test } from './support/index.js';
 import { createScreenDriver } from './tour/createScreenDriver.js';
@@ -16,10 +17,11 @@ const CONFIGURATIONS = [
 let owner;
 let fieldIds;
 test.beforeAll(async () => {
+  const simulation = simulateFarm([MAIN_FIELD, SAMPLED_FIELD]);
   owner = await createTestUser({ locale: 'en' });
   const member = await createTestUser({ displayName: 'Test member' });
   const viewer = await createTestUser({ displayName: 'Test viewer' });
-  fieldIds = await seedFarm({ owner, member, viewer }, [MAIN_FIELD, SAMPLED_FIELD]);
+  fieldIds = await seedFarm({ owner, member, viewer }, simulation);
 });
 
 for (const { viewport, ...preferences } of CONFIGURATIONS) {

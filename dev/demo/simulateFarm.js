@@ -1,5 +1,13 @@
-import { addDaysToKey, buildGrid, createPlanMarkers, placeSamplePoints } from '@barazda/core';
-import { MAIN_FIELD } from './demoFields.js';
+import {
+  addDaysToKey,
+  buildGrid,
+  createPlanMarkers,
+  getDayKey,
+  placeSamplePoints,
+} from '@barazda/core';
+import { zipFiles } from '../../test/support/stickFiles.js';
+import { createPrescription } from './createPrescription.js';
+import { MAIN_FIELD, TIME_ZONE } from './demoFields.js';
 import { findLatestDayKey, listFieldSeasons } from './schedule.js';
 import { formatHarvestLog } from './simulateMachines.js';
 import { createElevationModel, createNdviScene } from './simulateMaps.js';
@@ -17,8 +25,7 @@ export function createSamplingPlan(field, dayKey) {
   return createPlanMarkers({ field, fields: [], markers: [], dayKey, positions });
 }
 
-/** By path, the contents of the files that the farm has collected. `fields` include MAIN_FIELD. */
-export function createFarmFiles(fields, todayKey) {
+function createFarmFiles(fields, todayKey) {
   const harvestLogs = fields.flatMap((field) =>
     listFieldSeasons(field, todayKey)
       .slice(-1 - field.logCount, -1)
@@ -43,4 +50,14 @@ export function createFarmFiles(fields, todayKey) {
     'soil-conductivity.csv': formatConductivitySurvey(MAIN_FIELD, stubbleDayKey),
     'soil-probes.csv': formatProbeLog(todayKey),
   };
+}
+
+/**
+ * The `archive` of the files that `fields` have collected; they must include MAIN_FIELD. Call it
+ * before any request, since it blocks for longer than an idle connection stays open.
+ */
+export function simulateFarm(fields, todayKey = getDayKey(Date.now(), TIME_ZONE)) {
+  const { spreaderLog, ...prescription } = createPrescription(MAIN_FIELD, todayKey);
+  const archive = zipFiles({ ...createFarmFiles(fields, todayKey), 'spreader.csv': spreaderLog });
+  return { fields, todayKey, prescription, archive };
 }
