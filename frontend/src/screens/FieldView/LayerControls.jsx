@@ -24,7 +24,9 @@ export default function LayerControls({ field, layerState, onNavigate }) {
   // The spinner takes this height, so that the map keeps its size while a layer loads.
   const [descriptionHeight, setDescriptionHeight] = useState(TYPICAL_DESCRIPTION_HEIGHT);
   const { source, status, error, retry, layer, choice } = layerState;
-  const { emptyRoute } = SOURCE_VIEWS[source];
+  // Without a requested source, the default layer is empty only if the field has no imports at all.
+  const emptyKey = layerState.requestedSource ? source : 'field';
+  const emptyRoute = layerState.requestedSource ? SOURCE_VIEWS[source].emptyRoute : ['Uploads'];
   const { Summary } = getLayerView(layer);
   const isWide = useIsWideLayout();
   const isCompact = useWindowDimensions().height < MIN_FULL_CONTROLS_HEIGHT && !isWide;
@@ -38,7 +40,7 @@ export default function LayerControls({ field, layerState, onNavigate }) {
   const getEmptyMessage = () =>
     source === 'maps' && orthophoto
       ? t('orthophotos.onlyMap', { date: formatDay(getDayKey(orthophoto.timeMs, field.timeZone)) })
-      : t(`fieldView.emptyLayer.${source}`);
+      : t(`fieldView.emptyLayer.${emptyKey}`);
   return (
     <View style={styles.controls}>
       {weighedHarvest && (!layerState.requestedSource || source === 'machine') ? (
@@ -77,7 +79,7 @@ export default function LayerControls({ field, layerState, onNavigate }) {
         <Banner
           tone="neutral"
           message={getEmptyMessage()}
-          actionLabel={t(`fieldView.emptyLayerAction.${source}`)}
+          actionLabel={t(`fieldView.emptyLayerAction.${emptyKey}`)}
           onAction={field.canEdit && (() => onNavigate(...emptyRoute))}
         />
       ) : null}

@@ -2,6 +2,7 @@ import { sortResults } from '@barazda/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import LoadingState from '../../components/LoadingState';
 import { COLORS } from '../../constants/theme';
@@ -58,14 +59,23 @@ function FarmResults({ navigation, fields }) {
       );
     }
     if (refresh.isRefreshing) return <LoadingState />;
+    const canUpload = fields.length === 0 || fields.some(({ canEdit }) => canEdit);
     return (
       <EmptyState
         icon="basket-outline"
         title={t('results.empty.title', { harvestYear })}
         hint={t('results.empty.hint')}
-        actionLabel={t('results.report.title')}
-        onAction={fields.length > 0 && (() => openScreen('Report', { year: String(harvestYear) }))}
-      />
+        actionLabel={t('batches.action')}
+        onAction={canUpload && (() => openScreen('FarmUploads', {}))}
+      >
+        {fields.length > 0 ? (
+          <Button
+            variant="text"
+            label={t('results.report.title')}
+            onPress={() => openScreen('Report', { year: String(harvestYear) })}
+          />
+        ) : null}
+      </EmptyState>
     );
   }
 

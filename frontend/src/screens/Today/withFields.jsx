@@ -11,8 +11,8 @@ export default function withFields(Screen) {
         icon="today-outline"
         title={t('today.noFields.title')}
         hint={t('today.noFields.hint')}
-        actionLabel={t('today.noFields.action')}
-        onAction={() => props.navigation.navigate('FieldEditor', {})}
+        actionLabel={t('batches.action')}
+        onAction={() => props.navigation.navigate('FarmUploads', {})}
       />
     );
     return (
