@@ -7,6 +7,9 @@ export async function visitFarm(page, { t, press, goBack, checkScreen }) {
   await checkScreen('settings', t('settings.units'));
   await press('button', 'team.hint');
   await checkScreen('team', 'Test viewer');
+  await goBack();
+  await press('button', 'storage.title');
+  await checkScreen('storage', t('storage.content.title'));
 }
 
 export async function visitToday(page, { t, press, goBack, openScreen, checkScreen }) {
