@@ -7,7 +7,7 @@ const COLUMNS = [
   { key: 'areaHa', flex: 3, minWidth: 84 },
   { key: 'massTonnes', flex: 3, minWidth: 88 },
   { key: 'yieldTonnesPerHa', flex: 3, minWidth: 92 },
-  { key: 'relativeYieldPct', flex: 3, minWidth: 84 },
+  { key: 'relativeYieldPct', flex: 4, minWidth: 84 },
   { key: 'marginPerHa', flex: 4, minWidth: 120, isMoney: true },
   { key: 'margin', flex: 4, minWidth: 128, isMoney: true },
 ];
