@@ -111,7 +111,7 @@ function packCompanionFiles(uploads) {
 }
 
 /** Imports `files` of `{ bytes, fileName }` in memory. `contexts` has a layer context per field. */
-async function importFarm({ files: uploads, boundaryFile, cellSizeM, dayKey }) {
+export async function importFarm({ files: uploads, boundaryFile, cellSizeM, dayKey }) {
   const givenFields = boundaryFile ? await readFields(boundaryFile) : [];
   const [homeField] = givenFields;
   const parsedFiles = await readBatchFiles(packCompanionFiles(uploads), {
