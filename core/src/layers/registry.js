@@ -21,7 +21,7 @@ import { computeReadingSummary } from './summaries/summarizeReadings.js';
 export const LAYER_SOURCES = ['weather', 'sensor', 'machine', 'entries', 'maps'];
 
 /** A derived provider comes after its inputs. docs/layers.md describes the members. */
-export const LAYER_PROVIDERS = [
+const LAYER_PROVIDERS = [
   { id: 'weather', source: 'weather', ...weatherProvider },
   { id: 'sensor', source: 'sensor', ...sensorProvider },
   { id: 'machine', source: 'machine', ...machineProvider },

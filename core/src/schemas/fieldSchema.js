@@ -1,6 +1,5 @@
 import { number, object, string } from 'yup';
 import { CELL_SIZES_M } from '../boundaries/limits.js';
-import { emailSchema } from './accountSchemas.js';
 
 export const MAX_FIELD_NAME_LENGTH = 60;
 const MAX_FIELD_CROP_LENGTH = 60;
@@ -22,6 +21,3 @@ export const fieldDetailsSchema = object({
   blockId: parcelIdSchema,
   parcelId: parcelIdSchema,
 });
-
-/** Firebase Authentication lower-cases addresses, so invitations do too. */
-export const invitationSchema = object({ email: emailSchema.lowercase() });
