@@ -1,10 +1,12 @@
 export const openSettings = (page) => page.getByRole('tab', { name: 'Settings' }).click();
 
-/** Everything in localStorage and the path of every stored file, as one string. */
+/** Everything in localStorage and the path and text of every stored file, as one string. */
 export function readDeviceData(page) {
   return page.evaluate(async () => {
-    const requests = await (await globalThis.caches.open('barazda-files')).keys();
-    return JSON.stringify([globalThis.localStorage, requests.map(({ url }) => url)]);
+    const cache = await globalThis.caches.open('barazda-files');
+    const readFile = async ({ url }) => [url, await (await cache.match(url))?.text()];
+    const files = await Promise.all((await cache.keys()).map(readFile));
+    return JSON.stringify([globalThis.localStorage, files]);
   });
 }
 
