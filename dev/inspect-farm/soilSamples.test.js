@@ -32,6 +32,14 @@ const TABLES = {
     `B,${EAST},pH,7,`,
     `B,${EAST},Potassium,170,ppm`,
   ],
+  'analytes at different depths': [
+    'sample,lon,lat,sample depth,analyte,result',
+    `A,${WEST},0-30,Potassium,150`,
+    `B,${EAST},0-30,Potassium,170`,
+    `A,${WEST},0-30,pH,6`,
+    `A,${WEST},30-60,pH,8.2`,
+    `B,${EAST},0-30,pH,7`,
+  ],
   'beginning and end depths': [
     'Sample ID,lon,lat,B Depth,E Depth,1:1 Soil pH',
     `A,${WEST},0,8,6`,

@@ -51,11 +51,15 @@ function findSampleArea({ sampleMarkers = [] }, position) {
  * position?, area? }`, and their `depth`: the requested one, or else that of the topsoil.
  */
 export async function loadSamples({ catalog, grid, loadChunk }, { metric, round, depth }) {
-  const findLabelMetric = (quantityId) =>
-    catalog.find((other) => other.source === metric.source && other.quantityId === quantityId) ?? {
-      columns: [],
-      isCategorical: true,
-    };
+  // Each analyte of a long table can be a dataset, whose labels are then a metric of their own.
+  function findLabelMetric(quantityId) {
+    const columns = catalog
+      .filter((other) => other.source === metric.source && other.quantityId === quantityId)
+      .flatMap((other) => other.columns);
+    const findColumn = ({ dataset }) =>
+      columns.find((column) => column.dataset.id === dataset.id) ?? [];
+    return { columns: metric.columns.flatMap(findColumn), isCategorical: true };
+  }
   const rows = await loadRows({
     metrics: [metric, findLabelMetric('sampleId'), findLabelMetric('sampleDepth')],
     period: round,
