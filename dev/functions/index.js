@@ -1,4 +1,5 @@
 import '../stack/disableMetadataLookup.js';
+import './retryLockTimeouts.js';
 import { createFunctions } from '@barazda/backend/createFunctions.js';
 import { createWeatherProviderFromEnvironment } from '@barazda/backend/services/weather/createWeatherProviderFromEnvironment.js';
 import { createFakeWeatherProvider } from '../../test/fakes/createFakeWeatherProvider.js';
