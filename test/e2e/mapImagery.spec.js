@@ -135,7 +135,7 @@ test('shows saved tiles offline after a restart and a new key, until removed', a
   await expectLandmarkAt(page, getMap(page));
 
   await pressButton(page, /^Back$/);
-  await pressButton(page, 'Offline use');
+  await pressButton(page, 'Saved for offline: 1 of 1');
   await expect(page.getByText('Your field works without signal')).toBeVisible();
   await pressButton(page, 'Clear saved data');
   await pressButton(page, 'Clear');

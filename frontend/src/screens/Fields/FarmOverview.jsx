@@ -13,6 +13,7 @@ import CurrentFieldCard from './CurrentFieldCard';
 import FarmBrowser from './FarmBrowser';
 import FarmExportSheet from './FarmExportSheet';
 import FarmSummaryCard from './FarmSummaryCard';
+import OfflineStatusRow from './OfflineStatusRow';
 import VerificationNotice from './VerificationNotice';
 import WalkDraftsCard from './WalkDraftsCard';
 
@@ -56,11 +57,6 @@ export default function FarmOverview({ fields, onNavigate }) {
       label: t('fields.actions.export'),
       onPress: () => setOpenSheetName('export'),
     },
-    {
-      icon: 'cloud-download-outline',
-      label: t('storage.action'),
-      onPress: () => onNavigate('Storage'),
-    },
   ];
   const header = (
     <>
@@ -70,7 +66,9 @@ export default function FarmOverview({ fields, onNavigate }) {
         fields={search.matches}
         actions={actions.filter(Boolean)}
         onUpload={fields.some((field) => field.canEdit) ? () => onNavigate('FarmUploads') : null}
-      />
+      >
+        <OfflineStatusRow fields={fields} onPress={() => onNavigate('Storage')} />
+      </FarmSummaryCard>
       <UnfinishedBatchesCard />
       <WalkDraftsCard onNavigate={onNavigate} />
     </>

@@ -9,7 +9,7 @@ import { COLORS, RADII, SPACING, TOUCH_TARGET } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 
 /** The count and total area of `fields`, with the `actions` that concern the whole farm. */
-export default function FarmSummaryCard({ fields, actions, onUpload }) {
+export default function FarmSummaryCard({ fields, actions, onUpload, children }) {
   const { t } = useTranslation();
   const { formatArea } = useFormatters();
   return (
@@ -43,6 +43,7 @@ export default function FarmSummaryCard({ fields, actions, onUpload }) {
           </Touchable>
         ))}
       </View>
+      {children}
     </View>
   );
 }

@@ -1,9 +1,11 @@
 import { groups } from 'd3-array';
 import { useTranslation } from 'react-i18next';
+import Banner from '../../components/Banner';
 import Card from '../../components/Card';
 import ErrorBanner from '../../components/ErrorBanner';
 import ListRow from '../../components/ListRow';
 import { useFormatters } from '../../hooks/useFormatters';
+import { sortFields } from '../../utils/sortFields';
 
 const MAX_NAMED_FIELD_COUNT = 8;
 const STATE_APPEARANCE = {
@@ -21,12 +23,12 @@ function getStateName({ fieldCount, savedAt, gaps }) {
 
 /** One row for each missing part, with the fields that lack it. */
 function GapRows({ gaps }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const items = gaps.flatMap(({ field, missingParts }) =>
     missingParts.map((partName) => ({ partName, name: field.name })),
   );
   return groups(items, ({ partName }) => partName).map(([partName, partItems]) => {
-    const names = partItems
+    const names = sortFields(partItems, { locale: i18n.language })
       .slice(0, MAX_NAMED_FIELD_COUNT)
       .map(({ name }) => name)
       .join(', ');
@@ -61,7 +63,11 @@ export default function SavedStatusCard({ status }) {
             : t('storage.unsavedHint')
         }
       />
-      <ErrorBanner error={error} />
+      {error?.reason === 'offline' ? (
+        <Banner tone="warning" icon="cloud-offline" message={t('storage.interrupted')} />
+      ) : (
+        <ErrorBanner error={error} />
+      )}
       {stateName === 'partial' && !progress ? <GapRows gaps={gaps} /> : null}
     </Card>
   );
