@@ -6,7 +6,7 @@ import { createFileBackedStore } from '../map/createFileBackedStore';
 import { createOfflineTiles } from '../map/createOfflineTiles';
 import { createFarmSource } from '../seasons/createFarmSource';
 import { createStepRunner, isInterruption } from './createStepRunner';
-import { createFieldStatuses, isFieldDue, isStatusComplete } from './fieldStatuses';
+import { FARM, createFieldStatuses, isFieldDue, isStatusComplete } from './fieldStatuses';
 import { saveFarmRecords } from './saveFarmRecords';
 import { saveFields } from './saveFields';
 import { listFieldsWithoutImagery, saveImagery } from './saveImagery';
@@ -22,8 +22,6 @@ const MAX_RECONNECTION_DELAY_MS = 2 * 60_000;
 const MAX_RETRY_DELAY_MS = 60 * 60_000;
 /** Repeating these unasked would only use up the provider's quota. */
 const FINAL_IMAGERY_REASONS = ['tileServerRefused', 'tilesMissing'];
-/** Has a status like a field's, for the records of the whole farm. */
-const FARM = { id: 'farm' };
 
 /**
  * "Save for offline": its `settings`, and the state `{ progress, error }` of the current or last
@@ -107,8 +105,9 @@ export function createOfflineSaver(session) {
     if (controller || !getSettings().isEnabled) return;
     const fields = farm.getState().data ?? [];
     const isDue = (field) => isSelected(field, statuses.getStatus(field.id));
-    const [dueFields, isFarmDue] = [fields.filter(isDue), isDue(FARM)];
-    if (dueFields.length === 0 && listImageryFields(fields).length === 0) return;
+    const dueFields = fields.filter(isDue);
+    const isFarmDue = fields.length > 0 && isDue(FARM);
+    if (!isFarmDue && dueFields.length === 0 && listImageryFields(fields).length === 0) return;
     controller = new AbortController();
     const { signal } = controller;
     const error = await runPhases({ fields, dueFields, isFarmDue, signal }).catch(

@@ -3,6 +3,9 @@ import { MAX_COPY_AGE_HOURS } from '../../constants/storage';
 import { createCache } from '../cache/createCache';
 import { createFileBackedStore } from '../map/createFileBackedStore';
 
+/** Has a status like a field's, for the records of the whole farm. */
+export const FARM = { id: 'farm' };
+
 /** Changes with the field's boundary and with its latest entry or upload. */
 const getFieldVersion = ({ areaHa, cellSizeM, updatedAt, lastEventAt }) =>
   [areaHa, cellSizeM, updatedAt, lastEventAt].join();
@@ -30,12 +33,16 @@ export function createFieldStatuses(session) {
   // On a full device the statuses hold for this session.
   const setStatuses = (statuses) => store.setValue(statuses).catch(() => {});
 
-  session.getService(createCache).addRemovalListener(async (fieldId) => {
+  async function removeStatus(fieldId) {
     removalTimes.set(fieldId, Date.now());
     await store.loaded;
     const { [fieldId]: status, ...otherStatuses } = store.getState().value;
-    if (status) setStatuses(otherStatuses);
-  });
+    if (status) await setStatuses(otherStatuses);
+  }
+
+  const cache = session.getService(createCache);
+  cache.addRemovalListener(removeStatus);
+  cache.addPurgeListener(() => removeStatus(FARM.id));
 
   return {
     loaded: store.loaded,
