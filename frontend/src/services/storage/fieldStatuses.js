@@ -16,11 +16,9 @@ export const isStatusComplete = (status) => status?.missingParts.length === 0;
 const getAgeHours = (status) =>
   status ? Math.abs(Date.now() - status.savedAt) / HOUR_MS : Infinity;
 
-export const isStatusExpired = (status) => getAgeHours(status) > MAX_COPY_AGE_HOURS;
-
 /** A missing part is tried again after an hour. */
 export const isFieldDue = (field, status) =>
-  isStatusExpired(status) ||
+  getAgeHours(status) > MAX_COPY_AGE_HOURS ||
   status.version !== getFieldVersion(field) ||
   (!isStatusComplete(status) && getAgeHours(status) > 1);
 

@@ -12,6 +12,7 @@ import { getErrorReason } from '../../utils/errorReason';
 import { getFieldGrid } from '../fields/fieldList';
 import { getLiveDeviceRecords, getLiveImports } from '../imports/liveImports';
 import { loadOperationSummary } from '../layers/operationSummaries';
+import { saveOrthophoto } from '../map/saveOrthophoto';
 import { createChunkLoader } from '../readings/createChunkStore';
 import { loadPhoto } from '../records/loadPhoto';
 import { loadCollection, loadEventPage } from '../records/recordSources';
@@ -41,13 +42,14 @@ async function saveCollections(session, fieldId) {
   return Object.fromEntries(await Promise.all(COLLECTION_NAMES.map(loadEntry)));
 }
 
-async function saveCatalog(session, field) {
+async function saveImports(session, field) {
   const imports = await getLiveImports(session, field.id).loadServerData();
   const hasDevices = imports.some(({ manifest }) =>
     manifest?.datasets.some(({ isStationary }) => isStationary),
   );
   const devices = hasDevices ? await getLiveDeviceRecords(session, field.id).loadServerData() : [];
-  return buildMetricCatalog(applySeasonBushelWeights(imports, field), field.timeZone, devices);
+  const seasonImports = applySeasonBushelWeights(imports, field);
+  return { imports, catalog: buildMetricCatalog(seasonImports, field.timeZone, devices) };
 }
 
 async function refuseChunk() {
@@ -98,16 +100,17 @@ export async function saveField(session, field, { layersVersion, runStep }) {
     }
   }
 
-  const [events, records, catalog] = await runStep(() =>
+  const [events, records, { imports, catalog }] = await runStep(() =>
     Promise.all([
       saveEvents(session, field.id),
       saveCollections(session, field.id),
-      saveCatalog(session, field),
+      saveImports(session, field),
     ]),
   );
   const layers = planLayerSteps(session, field, catalog, records);
   await savePart('weather', [() => storeCurrentWeather(session, field.id)]);
   if (layers.version !== layersVersion) await savePart('layers', layers.steps);
+  await savePart('layers', [() => saveOrthophoto(session, field.id, imports)]);
   await savePart('photos', listPhotoSteps(session, events));
   return {
     missingParts: [...missingParts],
