@@ -12,7 +12,8 @@ import { getLiveQuery } from '../firestore/liveSources';
 import { createRecordStore } from '../records/createRecordStore';
 import { parseRecord } from '../records/parseRecord';
 import { createRecordQueue } from '../sync/createRecordQueue';
-import { readStoredDigests } from '../today/farmQueries';
+import { DIGEST_STORAGE_NAME } from '../today/farmQueries';
+import { readStoredDocuments } from '../today/watchFarmQuery';
 
 const COLLECTION_NAMES = ['plans', 'events'];
 const LOADING_STATE = {
@@ -50,7 +51,7 @@ function getJobQuery(session, collectionName, jobId, fieldIds) {
 /** What Today last showed of the job, so that it can be marked done offline without being opened before. */
 function createDigestStore(session, jobId) {
   const store = createStore({ status: 'loading' });
-  readStoredDigests(session).then((digests) =>
+  readStoredDocuments(session, DIGEST_STORAGE_NAME).then((digests) =>
     store.setState({
       status: 'ready',
       plans: digests

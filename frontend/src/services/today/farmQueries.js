@@ -6,21 +6,13 @@ import {
 } from '@barazda/core';
 import { max, min } from 'd3-array';
 import { collection, orderBy, query, where } from 'firebase/firestore';
-import { createCache } from '../cache/createCache';
-import { getFarmCacheKey } from '../cache/storageKeys';
 
 /** Firestore allows 100 filters, counted for each combination of field and source. */
 const FIELDS_PER_EVENT_QUERY = 5;
 
 const listIds = (fields) => fields.map((field) => field.id);
 
-const DIGEST_STORAGE_NAME = 'digests';
-
-/** Resolves to the digests as the device last stored them. */
-export async function readStoredDigests(session) {
-  const copy = await session.getService(createCache).read(getFarmCacheKey(DIGEST_STORAGE_NAME));
-  return copy?.data ?? [];
-}
+export const DIGEST_STORAGE_NAME = 'digests';
 
 /** The digests of `fields`, for `watchFarmQuery`. */
 export function createDigestQuery(fields, userId) {

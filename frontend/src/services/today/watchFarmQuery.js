@@ -8,6 +8,12 @@ const LISTENER_DELAY_MS = 200;
 /** A job on many fields changes their documents one by one. */
 const UPDATE_INTERVAL_MS = 300;
 
+/** Resolves to the documents that `watchFarmQuery` last stored under `storageName`. */
+export async function readStoredDocuments(session, storageName) {
+  const copy = await session.getService(createCache).read(getFarmCacheKey(storageName));
+  return copy?.data ?? [];
+}
+
 /**
  * Calls `onState` with the documents of all `parts` ({ fieldIds, createQuery }) as one live state,
  * which adds `syncedAt`: when the server last confirmed them. Returns a function that stops it.
