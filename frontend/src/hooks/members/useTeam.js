@@ -35,7 +35,11 @@ export function useTeam() {
 
 export function useTeamRefresh() {
   const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({ queryKey: ['team'] });
+  return async () => {
+    // Invalidation alone would join a first load that began before the change.
+    await queryClient.cancelQueries({ queryKey: ['team'] });
+    await queryClient.invalidateQueries({ queryKey: ['team'] });
+  };
 }
 
 /** Returns a function that asks, then removes a `{ name, email }` from all of the user's fields. */
