@@ -44,7 +44,7 @@ test("an orthophoto's tiles go to the fields that it covers, for their readers, 
 
   const parts = [];
   const fields = await listFieldsWithRole(owner, 'owner');
-  await runTestExport(owner, { write: (bytes) => parts.push(Buffer.from(bytes)) }, { fields });
+  await runTestExport(owner, { append: (bytes) => parts.push(Buffer.from(bytes)) }, { fields });
   assert.deepEqual(
     ['records.json', 'maps-readings'].map((name) => Buffer.concat(parts).includes(name)),
     [true, false],
