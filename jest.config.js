@@ -17,10 +17,16 @@ const TRANSFORMED_PACKAGES = [
   'tinyqueue',
 ];
 
+// Android repeats only the tests that render components or use the phone's modules.
+const TEST_FILES = {
+  ios: ['**/*.test.{js,jsx}'],
+  android: ['**/*.test.jsx', '**/{device,location}/*.test.js'],
+};
+
 const defineProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/{frontend,test/screens}/**/*.test.{js,jsx}'],
+  testMatch: TEST_FILES[platform].map((glob) => `<rootDir>/{frontend,test/screens}/${glob}`),
   modulePathIgnorePatterns: ['<rootDir>/(backend|dev|frontend)/dist/'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/jest/nativeMocks.js'],
   transform: { '\\.mjs$': 'babel-jest' },
@@ -31,6 +37,8 @@ const defineProject = (platform) => ({
 });
 
 export default {
-  projects: ['ios', 'android'].map(defineProject),
+  projects: Object.keys(TEST_FILES).map(defineProject),
+  // The default leaves one core unused, which is half of a two-core machine.
+  maxWorkers: 2,
   testTimeout: 120_000,
 };

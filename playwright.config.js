@@ -6,7 +6,8 @@ export default defineConfig({
   testDir: 'test/e2e',
   timeout: 150_000,
   expect: { timeout: 20_000 },
-  workers: 1,
+  // Each test has its own users and fields, so the workers share the emulators.
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: {

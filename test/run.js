@@ -12,7 +12,9 @@ const UNIT_DIRECTORIES = ['core', 'backend', 'dev', 'bench', 'test/fakes'];
 const EMULATOR_DIRECTORIES = ['test/rules', 'test/integration'];
 
 let emulators;
+let appExport;
 const ensureEmulators = () => (emulators ??= startEmulators());
+const ensureServers = () => Promise.all([ensureEmulators(), (appExport ??= serveAppExport())]);
 
 function findTestFiles(directory) {
   return readdirSync(path.join(ROOT_DIRECTORY, directory), { recursive: true })
@@ -46,7 +48,7 @@ const SUITES = {
     return runNodeTests(EMULATOR_DIRECTORIES, args);
   },
   async e2e(args) {
-    await Promise.all([ensureEmulators(), serveAppExport()]);
+    await ensureServers();
     return runPackageBinary('playwright', ['test', ...args]);
   },
 };
@@ -59,8 +61,12 @@ runCommand(async () => {
     throw new CommandError(`Unknown suite "${selectedName}"; expected ${allNames.join(', ')}.`);
   }
   const names = selectedName ? [selectedName] : allNames;
-  if (names.includes('e2e') && !findChromium()) {
-    throw new CommandError('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  if (names.includes('e2e')) {
+    if (!findChromium()) {
+      throw new CommandError('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+    }
+    // Not awaited: the export is mostly single-threaded, so it runs beside the earlier suites.
+    ensureServers();
   }
 
   const failedNames = [];
