@@ -7,6 +7,7 @@ import {
   createLayer,
   findCellIndex,
   getDefaultSelection,
+  listProfileChoices,
   loadHarvests,
   loadLayer,
   matchCrop,
@@ -112,6 +113,13 @@ test("the main field's layers agree on its hollow and its sand ridge", async () 
   const depths = await loadLayer(context, { source: 'maps', metricKey: 'hollowDepth' });
   assertBetween(depths.values[hollow], [30, 90], 'hollow depth');
   assert.equal(depths.values[ridge], 0);
+  const heightChoices = listProfileChoices(context).filter(
+    ({ metric }) => metric.key === 'elevation',
+  );
+  assert.deepEqual(
+    heightChoices.map(({ metric }) => metric.source),
+    ['maps'],
+  );
   const ph = await loadQuantity('ph');
   assertBetween(ph.values[ridge], [5, 5.9], 'ridge pH');
   assertBetween(ph.values[hollow], [6.4, 7.1], 'hollow pH');

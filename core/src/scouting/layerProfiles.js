@@ -3,7 +3,7 @@ import { getMetricLabel } from '../datasets/index.js';
 import { DomainError } from '../DomainError.js';
 import { createLayerContext, listLayerMetrics, loadLayer, resolveLayer } from '../layers/index.js';
 import { getQuantity } from '../quantities/index.js';
-import { getLayerHeights } from '../relief/index.js';
+import { findElevation, getLayerHeights } from '../relief/index.js';
 import { STABILITY_SELECTION, isPerformanceLayer, listMappedMetrics } from '../zones/index.js';
 
 /** A few probes are no field to compare with. */
@@ -25,11 +25,16 @@ const isAboutDrive = ({ source, isPrimary, quantityId, columns }) =>
  */
 export function listProfileChoices(context) {
   const privateMetrics = listLayerMetrics(context, 'maps').filter(({ isPrivate }) => isPrivate);
-  return [...listMappedMetrics(context), ...privateMetrics]
+  const metrics = [...listMappedMetrics(context), ...privateMetrics];
+  const elevationSource = findElevation(metrics)?.selection.source;
+  const repeatsElevation = ({ key, source }) =>
+    key === 'elevation' && source !== (elevationSource ?? source);
+  return metrics
     .filter(
       (metric) =>
         !metric.isTelemetry &&
         !isAboutDrive(metric) &&
+        !repeatsElevation(metric) &&
         metric.key !== STABILITY_SELECTION.metricKey,
     )
     .map(({ source, key }) => resolveLayer(context, { source, metricKey: key }))
