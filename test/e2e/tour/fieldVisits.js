@@ -18,6 +18,7 @@ export async function visitModes(page, { t, press, openFieldScreen, checkScreen 
 export async function visitLayers(page, driver) {
   const { t, press, goBack, openFieldScreen, selectLayer, checkScreen } = driver;
   await openFieldScreen('FieldView');
+  await page.getByTestId('legend').waitFor();
   await page.getByTestId('operation-card').click();
   await checkScreen('harvest', t('operations.steps.title'));
   await press('button', 'operations.cleaning.title');

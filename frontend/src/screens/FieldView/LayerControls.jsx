@@ -33,8 +33,10 @@ export default function LayerControls({ field, layerState, onNavigate }) {
   // Its single days have raw values only, so the raw view can offer them.
   const isOnlyOperation =
     choice?.selection.statistic === 'cleaned' && choice.metric.periods.length === 1;
-  // A harvest without a monitor's log has no layer that could show it.
-  const weighedHarvest = listHarvests(layerState.layerInputs.context).at(-1)?.operation;
+  const { context, inputStates } = layerState.layerInputs;
+  // A harvest without a monitor's log has no layer, and only the catalogue tells if it has one.
+  const weighedHarvest =
+    inputStates.catalog.status !== 'loading' && listHarvests(context).at(-1)?.operation;
   const { formatDay } = useFormatters();
   const orthophoto = useOrthophoto(field.id);
   const getEmptyMessage = () =>
