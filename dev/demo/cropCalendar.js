@@ -49,7 +49,7 @@ export const ROTATION = [
     harvestDay: '07-13',
     yieldTonnesPerHa: 6.3,
     moisturePct: 13,
-    ndviByMonth: { 4: 0.7, 5: 0.84, 6: 0.6, 7: 0.18 },
+    ndviByMonth: { 4: 0.7, 5: 0.84, 6: 0.6, 7: 0.24 },
     price: { pricePerTonne: 76_000, costPerHa: 380_000 },
     jobs: [
       defineNitrogen('02-26', 280),
@@ -97,7 +97,7 @@ export const ROTATION = [
     harvestDay: '06-22',
     yieldTonnesPerHa: 5.9,
     moisturePct: 13,
-    ndviByMonth: { 4: 0.74, 5: 0.8, 6: 0.36, 7: 0.18 },
+    ndviByMonth: { 4: 0.74, 5: 0.8, 6: 0.36, 7: 0.24 },
     price: { pricePerTonne: 64_000, costPerHa: 340_000 },
     jobs: [defineNitrogen('03-04', 220), defineSpraying('04-22', 'Net blotch', '37', [FUNGICIDE])],
   },
@@ -109,7 +109,7 @@ export const ROTATION = [
     harvestDay: '07-01',
     yieldTonnesPerHa: 3.1,
     moisturePct: 8,
-    ndviByMonth: { 4: 0.66, 5: 0.78, 6: 0.5, 7: 0.19 },
+    ndviByMonth: { 4: 0.66, 5: 0.78, 6: 0.5, 7: 0.24 },
     price: { pricePerTonne: 185_000, costPerHa: 480_000 },
     jobs: [
       defineSpraying('09-19', 'Flea beetles', '12', [INSECTICIDE]),

@@ -13,7 +13,7 @@ function createFarmRaster(fields, getValue) {
   return createBandFile((eastM, southM) => {
     const position = frame.toPosition([eastM - SCENE.sizeM / 2, SCENE.sizeM / 2 - southM]);
     const field = fields.find(({ boundary }) => getBoundaryTest(boundary)(...position));
-    return field ? Math.round(100 * getValue(position, field)) / 100 : NaN;
+    return field ? Math.round(1000 * getValue(position, field)) / 1000 : NaN;
   }, SCENE);
 }
 
