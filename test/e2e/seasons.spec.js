@@ -181,7 +181,7 @@ test('a season is edited in the rotation, and survives a mistaken tap', async ({
   await importTestCsv(owner, fieldId, HARVEST_CSV, 'machine');
   await signIn(secondPage, await addTestMember(owner, fieldId));
   await openField(secondPage, 'Test field');
-  await expect(secondPage.getByText('192 cells · Winter wheat 2025')).toBeVisible();
+  await expect(secondPage.getByText('Winter wheat 2025 · 192 cells')).toBeVisible();
   await openRotation(secondPage);
   await pressButton(secondPage, /Early 350/);
   await expect(secondPage.getByText("Only the field's owner can change")).toBeVisible();

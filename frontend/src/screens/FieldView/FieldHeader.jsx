@@ -18,7 +18,7 @@ function FieldTitle({ field, grid, seasonTitle }) {
   return (
     <HeaderTitle
       title={field.name}
-      subtitle={[formatArea(field.areaHa), cellCountText, seasonTitle].filter(Boolean).join(' · ')}
+      subtitle={[formatArea(field.areaHa), seasonTitle, cellCountText].filter(Boolean).join(' · ')}
       actionCount={2}
     />
   );
