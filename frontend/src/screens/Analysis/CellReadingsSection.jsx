@@ -7,13 +7,22 @@ import CellHistoryChart from './CellHistoryChart';
 import CellMetricList from './CellMetricList';
 import CellValueSummary from './CellValueSummary';
 
-export default function CellReadingsSection({ field, grid, cellIndex, layerState, onNavigate }) {
+export default function CellReadingsSection({
+  field,
+  grid,
+  cellIndex,
+  layerState,
+  onNavigate,
+  children,
+}) {
   const { t } = useTranslation();
   const { layer, choice, layerInputs } = layerState;
   const cellProps = { layer, layerInputs, cellIndex };
   return (
     <View style={styles.section}>
-      <CellValueSummary {...cellProps} timeZone={field.timeZone} />
+      <CellValueSummary {...cellProps} timeZone={field.timeZone}>
+        {children}
+      </CellValueSummary>
       <CellMetricList {...cellProps} />
       {hasCellHistory(choice.metric) ? (
         <CellHistoryChart context={layerInputs.context} choice={choice} cellIndex={cellIndex} />

@@ -8,7 +8,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 
 const LISTED_STATISTICS = ['minimum', 'mean', 'maximum'];
 
-export default function CellValueSummary({ layer, cellIndex, timeZone }) {
+export default function CellValueSummary({ layer, cellIndex, timeZone, children }) {
   const { t } = useTranslation();
   const { formatDateTime, formatNumber, formatSummaryValue } = useFormatters();
   const formatPeriod = useFormatPeriod();
@@ -25,10 +25,13 @@ export default function CellValueSummary({ layer, cellIndex, timeZone }) {
 
   if (count === 0 && Number.isNaN(layer.values[cellIndex])) {
     return (
-      <View>
-        {caption}
-        <AppText variant="title">{t('readings.cell.noReadings')}</AppText>
-      </View>
+      <>
+        <View>
+          {caption}
+          <AppText variant="title">{t('readings.cell.noReadings')}</AppText>
+        </View>
+        {children}
+      </>
     );
   }
 
@@ -49,6 +52,7 @@ export default function CellValueSummary({ layer, cellIndex, timeZone }) {
         </AppText>
         <AppText variant="caption">{period.isMap ? period.label : describeReadings()}</AppText>
       </View>
+      {children}
       {count > 1 && !metric.isCategorical ? (
         <StatisticRow
           items={LISTED_STATISTICS.map((statistic) => ({

@@ -18,8 +18,8 @@ export default function CellDetail({ markers, onWalkTo, ...sectionProps }) {
   const cellMarkers = markers.filter(({ geometry }) =>
     doesGeometryTouchCell(grid, cellIndex, geometry),
   );
-  return (
-    <View testID="cell-detail" style={styles.detail}>
+  const findings = (
+    <>
       {/* Its layers must not compete with the one that the user asked for. */}
       {isLoading ? null : <CellExplanation {...sectionProps} />}
       {cellMarkers.map(({ id, name, note, syncStatus }) => (
@@ -42,8 +42,12 @@ export default function CellDetail({ markers, onWalkTo, ...sectionProps }) {
           }
         />
       ))}
+    </>
+  );
+  return (
+    <View testID="cell-detail" style={styles.detail}>
       {isLoading ? <LoadingState /> : null}
-      {CellSection ? <CellSection {...sectionProps} /> : null}
+      {CellSection ? <CellSection {...sectionProps}>{findings}</CellSection> : findings}
       <CellEntriesSection {...sectionProps} />
     </View>
   );

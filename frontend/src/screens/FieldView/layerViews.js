@@ -23,7 +23,10 @@ export const SOURCE_VIEWS = {
 
 const READINGS_VIEW = { Summary: ReadingsLayerSummary, CellSection: CellReadingsSection };
 
-/** By provider id. `Summary` goes above the legend and `CellSection` into Cell detail. */
+/**
+ * By provider id. `Summary` goes above the legend. `CellSection` goes into Cell detail, and shows
+ * its children directly after the cell's value.
+ */
 const PROVIDER_VIEWS = {
   weather: { Summary: WeatherLayerSummary, CellSection: CellWeatherSection },
   sensor: READINGS_VIEW,

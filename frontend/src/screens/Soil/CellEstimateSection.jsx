@@ -8,7 +8,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import CellValueSection from '../FieldView/CellValueSection';
 import { EstimateBasis } from './EstimateSummary';
 
-export default function CellEstimateSection({ grid, cellIndex, layerState }) {
+export default function CellEstimateSection({ grid, cellIndex, layerState, children }) {
   const { t } = useTranslation();
   const { formatDistance, formatSummaryValue } = useFormatters();
   const { layer } = layerState;
@@ -24,6 +24,7 @@ export default function CellEstimateSection({ grid, cellIndex, layerState }) {
         <CellValueSection layerState={layerState} cellIndex={cellIndex} />
         <EstimateBasis layerState={layerState} />
       </View>
+      {children}
       {sample ? (
         <ListRow
           icon="flask-outline"

@@ -9,31 +9,34 @@ import WeatherAttribution from './WeatherAttribution';
 import WeatherFreshnessText from './WeatherFreshnessText';
 import WeatherSummaryDetails from './WeatherSummaryDetails';
 
-export default function CellWeatherSection({ field, layerState, onNavigate }) {
+export default function CellWeatherSection({ field, layerState, onNavigate, children }) {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
   const { day } = layerState.layer;
   const weatherState = layerState.inputState;
 
   return (
-    <Card>
-      <CardHeader
-        title={formatDay(day.dayKey)}
-        badgeLabel={day.period !== 'past' && t(`weather.periods.${day.period}`)}
-      />
-      <WeatherSummaryDetails weatherSummary={day} />
-      <View>
-        <WeatherFreshnessText weatherState={weatherState} timeZone={field.timeZone} />
-        <AppText variant="caption">{t('weather.wholeField')}</AppText>
-        <WeatherAttribution weather={weatherState.weather} />
-      </View>
-      <Button
-        isCompact
-        variant="secondary"
-        icon="partly-sunny-outline"
-        label={t('weather.openDetails')}
-        onPress={() => onNavigate('Weather', { fieldId: field.id })}
-      />
-    </Card>
+    <>
+      <Card>
+        <CardHeader
+          title={formatDay(day.dayKey)}
+          badgeLabel={day.period !== 'past' && t(`weather.periods.${day.period}`)}
+        />
+        <WeatherSummaryDetails weatherSummary={day} />
+        <View>
+          <WeatherFreshnessText weatherState={weatherState} timeZone={field.timeZone} />
+          <AppText variant="caption">{t('weather.wholeField')}</AppText>
+          <WeatherAttribution weather={weatherState.weather} />
+        </View>
+        <Button
+          isCompact
+          variant="secondary"
+          icon="partly-sunny-outline"
+          label={t('weather.openDetails')}
+          onPress={() => onNavigate('Weather', { fieldId: field.id })}
+        />
+      </Card>
+      {children}
+    </>
   );
 }
