@@ -98,7 +98,7 @@ function BaseLayer({ viewport, images, overview, hasOverviewImagery, hasBorders,
       {hasBorders ? (
         <Borders
           viewport={viewport}
-          borders={overview.borders}
+          borders={overview.getBorders()}
           isOnImagery={hasOverviewImagery || images.length > 0}
         />
       ) : null}

@@ -11,5 +11,8 @@ function decodeBorder(values) {
 /** Loads the bundled tiles, borders and settlements, which the web build keeps in a separate chunk. */
 export async function loadOverviewMap() {
   const { borders, settlements, tileImages, tileZoom } = await import('../../../assets/map');
-  return { borders: borders.map(decodeBorder), settlements, tileImages, tileZoom };
+  let decodedBorders;
+  // A large field shows the settlements but never the borders, which are slow to decode.
+  const getBorders = () => (decodedBorders ??= borders.map(decodeBorder));
+  return { getBorders, settlements, tileImages, tileZoom };
 }
