@@ -3,7 +3,8 @@ import { useSyncExternalStore } from 'react';
 import { createFileBackedStore } from '../../services/map/createFileBackedStore';
 import { useSessionService } from '../useSession';
 
-const createTerminalStore = (session) => createFileBackedStore(session, 'terminal.json', null);
+const createTerminalStore = (session) =>
+  createFileBackedStore(session, 'settings/terminal.json', null);
 
 /** `[exportFormat, setExportFormat]` of the user's terminal on this device; null until chosen. */
 export function useTerminal() {

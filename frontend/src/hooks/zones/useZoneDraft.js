@@ -2,7 +2,7 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { createFileBackedStore } from '../../services/map/createFileBackedStore';
 import { useSessionService } from '../useSession';
 
-const createZoneDraftStore = (session) => createFileBackedStore(session, 'zoneDrafts.json', {});
+const createZoneDraftStore = (session) => createFileBackedStore(session, 'drafts/zones.json', {});
 
 /**
  * The unsaved painting of a zone map, or of a new one, for when the app ends before the editor

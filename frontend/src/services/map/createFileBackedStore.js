@@ -20,7 +20,8 @@ export function writeVersionedFile(fileStore, path, value, format = FILE_FORMAT)
 
 /**
  * An observable `{ value, isLoaded }` that is kept in the user's directory, which the cache never
- * evicts. `setValue` takes effect at once and rejects if the file cannot be written.
+ * evicts. A `fileName` under `drafts/` or `settings/` also outlives a sign-out. `setValue` takes
+ * effect at once and rejects if the file cannot be written.
  */
 export function createFileBackedStore(session, fileName, defaultValue) {
   const { fileStore } = session.services;
