@@ -50,8 +50,12 @@ function ScoutingScreen({ navigation, field, grid, canEdit }) {
   const { startRound, showGuidance } = useRoundActions(field);
   const [selection, setSelection] = useSelectionParams();
   const layerInputs = useLayerContext(field, MAPPED_SOURCES);
-  const { context } = layerInputs;
-  const inputSelection = resolveZoneInput(context, selection)?.selection;
+  const { context, inputStates } = layerInputs;
+  // Saved zones can load before the imports, and would then be the default layer.
+  const inputSelection =
+    inputStates.catalog.status === 'loading'
+      ? undefined
+      : resolveZoneInput(context, selection)?.selection;
   const { choice, layer, status, error, retry } = useLayer(layerInputs, inputSelection);
   const { unitSystem } = context.localization;
   const startPosition = useStartPosition();

@@ -39,8 +39,8 @@ function ZoneEditor({ navigation, route, field, context, catalogState, savedZone
   const { formik, choices, inputs, painting, saving } = editor;
   const { zoneMap } = painting;
 
+  if (!savedZoneMap && catalogState.status === 'loading') return <LoadingState />;
   if (!zoneMap && choices.length === 0) {
-    if (catalogState.status === 'loading') return <LoadingState />;
     return (
       <ScrollScreen>
         <ErrorBanner error={catalogState.error} onRetry={catalogState.retry} />
