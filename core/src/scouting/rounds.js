@@ -1,11 +1,14 @@
 import { least, minIndex, sort } from 'd3-array';
 import { computeDistanceM } from '../geometry/index.js';
 import { defineFormat } from '../schemas/formats.js';
+import { HOUR_MS } from '../time/index.js';
 import { MAX_ROUND_NAME_LENGTH, itinerarySchema } from './roundSchema.js';
 
 const ITINERARY_FORMAT = defineFormat('itinerary');
 /** An entry this near to a stop is about that stop, whichever one guidance was leading to. */
 const STOP_RADIUS_M = 50;
+/** Further than this from its start and from each `leftAt`, a round is open but not being walked. */
+const MAX_STEP_OFFSET_MS = 4 * HOUR_MS;
 
 const pickItinerary = (round) =>
   Object.fromEntries(Object.keys(itinerarySchema.fields).map((key) => [key, round[key]]));
@@ -66,13 +69,15 @@ function findEntryStop({ stops, createdBy }, entry) {
  */
 export function listStopNotes(round, events) {
   const { createdAt, finishedAt = Infinity, eventId } = round;
+  const stepTimesMs = [createdAt, ...round.stops.flatMap(({ leftAt }) => leftAt ?? [])];
   const notes = events.filter(
     ({ id, category, treatment, occurredAt }) =>
       ['observation', 'other'].includes(category) &&
       !treatment &&
       id !== eventId &&
       occurredAt >= createdAt &&
-      occurredAt < finishedAt,
+      occurredAt < finishedAt &&
+      stepTimesMs.some((stepMs) => Math.abs(occurredAt - stepMs) <= MAX_STEP_OFFSET_MS),
   );
   return round.stops.map((stop) =>
     sort(

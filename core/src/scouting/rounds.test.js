@@ -3,6 +3,8 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { createRectangleGrid, mapCells } from '../../../test/support/rectangleGrid.js';
 import {
+  DAY_MS,
+  HOUR_MS,
   closeRound,
   computeDistanceM,
   createLayer,
@@ -132,4 +134,19 @@ test('a note attaches to the stop that it lies at, or else to the one being walk
     listStopNotes(round, events).map((notes) => notes.map(({ id }) => id)),
     [['withoutPosition', 'afterLeaving'], ['onTheWay'], ['colleagueAtStop']],
   );
+});
+
+test('a round that is left open takes no notes until it is walked again', () => {
+  const round = parseRound({ ...STORED_ROUND, createdBy: 'walker', createdAt: 1000 });
+  const events = Object.entries({
+    firstDay: HOUR_MS,
+    unrelated: 5 * DAY_MS,
+    lastDay: 10 * DAY_MS - HOUR_MS,
+  }).map(([id, occurredAt]) => ({ id, category: 'observation', createdBy: 'walker', occurredAt }));
+  const listNoteIds = (anyRound) =>
+    listStopNotes(anyRound, events)
+      .flat()
+      .map(({ id }) => id);
+  assert.deepEqual(listNoteIds(round), ['firstDay']);
+  assert.deepEqual(listNoteIds(closeRound(round, 10 * DAY_MS)), ['firstDay', 'lastDay']);
 });
