@@ -36,6 +36,7 @@ function shortenEvent({ text, importSummary, ...event }) {
     importSummary: importSummary && {
       fileName: importSummary.fileName,
       rowsOk: importSummary.rowsOk,
+      source: importSummary.source,
     },
   };
 }

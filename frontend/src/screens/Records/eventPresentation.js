@@ -10,6 +10,7 @@ export const CATEGORY_ICONS = {
 export const SOURCE_ICONS = {
   sensor: 'hardware-chip-outline',
   machine: 'cog-outline',
+  maps: 'layers-outline',
   weather: 'partly-sunny-outline',
 };
 
@@ -22,11 +23,18 @@ export const JOB_ICONS = {
 
 /* These take an event or a plan, which has no `source`. */
 
-export const getEventIcon = (event) =>
-  SOURCE_ICONS[event.source] ?? JOB_ICONS[getJobType(event)] ?? CATEGORY_ICONS[event.category];
+/** A map's event is stored under `sensor` or `machine`. */
+const getDisplayedSource = ({ source = 'user', importSummary }) => importSummary?.source ?? source;
 
-export const getEventTitle = (t, { source = 'user', ...event }) =>
-  t(source === 'user' ? getEntryTitleKey(event) : `records.eventTitles.${source}`);
+export const getEventIcon = (event) =>
+  SOURCE_ICONS[getDisplayedSource(event)] ??
+  JOB_ICONS[getJobType(event)] ??
+  CATEGORY_ICONS[event.category];
+
+export function getEventTitle(t, event) {
+  const source = getDisplayedSource(event);
+  return t(source === 'user' ? getEntryTitleKey(event) : `records.eventTitles.${source}`);
+}
 
 export const joinParts = (parts) => parts.filter(Boolean).join(' · ');
 
