@@ -65,6 +65,11 @@ export function createFormatters({ locale, unitSystem }) {
     formatUnit,
     formatValue,
     formatQuantity,
+    /** All three decimals that can be typed, unless they are the remainder of a conversion. */
+    formatEnteredQuantity(value, unit) {
+      const isConverted = getDisplayConversion(unit, unitSystem).unit !== unit;
+      return formatQuantity(value, unit, isConverted ? undefined : 3);
+    },
     /** The fraction digits of an operation's total, in the unit in which it is displayed. */
     countTotalDigits(total, unit, bushelWeightLb) {
       const { convert } = getDisplayConversion(unit, unitSystem, bushelWeightLb);

@@ -30,6 +30,12 @@ test('quantities follow the language and the unit system', () => {
   ]);
 });
 
+test('an entered quantity keeps three decimals only in its own unit', () => {
+  expect(english.formatEnteredQuantity(474.125, 't')).toBe('474.125\u00A0t');
+  expect(imperial.formatEnteredQuantity(474, 't')).toBe('522.5\u00A0US ton');
+  expect(imperial.formatEnteredQuantity(150, 'kg/ha')).toBe('133.8\u00A0lb/ac');
+});
+
 test('times are shown in the given zone', () => {
   const timeMs = Date.parse('2026-06-30T22:30:00Z');
   expect(hungarian.formatDateTime(timeMs, 'Europe/Budapest')).toBe('2026. júl. 1. 00:30');

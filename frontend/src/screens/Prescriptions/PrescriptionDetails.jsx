@@ -6,7 +6,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 /** A prescription's product and rates from its record alone. Renders nothing for other records. */
 export default function PrescriptionDetails({ record: { product, rates, rateUnit } }) {
   const { t } = useTranslation();
-  const { formatValue } = useFormatters();
+  const { formatEnteredQuantity } = useFormatters();
   if (!rates) return null;
   return (
     <>
@@ -15,7 +15,7 @@ export default function PrescriptionDetails({ record: { product, rates, rateUnit
         <DetailRow
           key={zoneIndex}
           label={formatZoneLabel(t, {}, zoneIndex)}
-          value={formatValue(rate, rateUnit, 3)}
+          value={formatEnteredQuantity(rate, rateUnit)}
         />
       ))}
     </>

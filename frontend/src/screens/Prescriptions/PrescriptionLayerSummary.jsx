@@ -6,7 +6,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 /** The total of a saved prescription's layer, as a link to its screen. */
 export default function PrescriptionLayerSummary({ layerState: { layer }, onNavigate }) {
   const { t } = useTranslation();
-  const { formatValue } = useFormatters();
+  const { formatQuantity } = useFormatters();
   const { prescription } = layer.metric;
   const { amount, amountUnit } = computePrescriptionTotals(prescription, layer.zoneAreasHa);
   return (
@@ -14,7 +14,7 @@ export default function PrescriptionLayerSummary({ layerState: { layer }, onNavi
       isCompact
       variant="secondary"
       icon="color-fill-outline"
-      label={t('prescriptions.total', { amount: formatValue(amount, amountUnit) })}
+      label={t('prescriptions.total', { amount: formatQuantity(amount, amountUnit) })}
       onPress={() => onNavigate('Prescription', { prescriptionId: prescription.id })}
     />
   );

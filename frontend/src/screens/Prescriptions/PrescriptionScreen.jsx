@@ -27,7 +27,7 @@ import { formatSeasonLabel } from './seasonLabels';
 
 function SummaryCard({ field, grid, prescription }) {
   const { t } = useTranslation();
-  const { formatValue } = useFormatters();
+  const { formatQuantity } = useFormatters();
   const { product, seasonId, rates, rateUnit, zoneMap, untreatedMarkers } = prescription;
   const ground = measureTreatedGround(grid, prescription);
   const totals = computePrescriptionTotals(prescription, ground.zoneAreasHa);
@@ -46,7 +46,7 @@ function SummaryCard({ field, grid, prescription }) {
       <RateList zones={zoneMap.zones} ground={ground} rates={rates} rateUnit={rateUnit} />
       <DetailRow
         label={t('prescriptions.meanRate')}
-        value={formatValue(totals.meanRate, rateUnit)}
+        value={formatQuantity(totals.meanRate, rateUnit)}
       />
     </Card>
   );

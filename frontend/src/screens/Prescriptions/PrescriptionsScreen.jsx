@@ -16,10 +16,13 @@ import MissingState, { findPendingState } from './MissingState';
 import { formatSeasonLabel } from './seasonLabels';
 
 function PrescriptionRow({ grid, prescription, onPress }) {
-  const { formatValue } = useFormatters();
+  const { formatQuantity } = useFormatters();
   const { zoneAreasHa } = measureTreatedGround(grid, prescription);
   const { amount, amountUnit, meanRate } = computePrescriptionTotals(prescription, zoneAreasHa);
-  const figures = [formatValue(amount, amountUnit), formatValue(meanRate, prescription.rateUnit)];
+  const figures = [
+    formatQuantity(amount, amountUnit),
+    formatQuantity(meanRate, prescription.rateUnit),
+  ];
   return (
     <ListRow
       icon="color-fill-outline"

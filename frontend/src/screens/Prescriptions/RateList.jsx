@@ -8,7 +8,7 @@ import { UNTREATED_COLOR } from './PrescriptionMap';
 /** Each zone's treated area, with its rate or with `renderInput(zoneIndex)`. */
 export default function RateList({ zones, ground, rates, rateUnit, renderInput }) {
   const { t } = useTranslation();
-  const { formatValue } = useFormatters();
+  const { formatEnteredQuantity } = useFormatters();
   return (
     <>
       {zones.map((zone, zoneIndex) => (
@@ -18,7 +18,7 @@ export default function RateList({ zones, ground, rates, rateUnit, renderInput }
               color={zone.color}
               label={formatZoneLabel(t, zone, zoneIndex)}
               areaHa={ground.zoneAreasHa[zoneIndex]}
-              value={renderInput ? null : formatValue(rates?.[zoneIndex], rateUnit, 3)}
+              value={renderInput ? null : formatEnteredQuantity(rates?.[zoneIndex], rateUnit)}
             />
           </View>
           {renderInput ? <View style={styles.input}>{renderInput(zoneIndex)}</View> : null}
@@ -29,7 +29,7 @@ export default function RateList({ zones, ground, rates, rateUnit, renderInput }
           color={UNTREATED_COLOR}
           label={t('prescriptions.untreated')}
           areaHa={ground.untreatedAreaHa}
-          value={formatValue(0, rateUnit)}
+          value={formatEnteredQuantity(0, rateUnit)}
         />
       ) : null}
     </>

@@ -9,19 +9,19 @@ const MIN_DIFFERENCE_SHARE = 0.001;
 /** The product needed, and its difference from a flat rate. */
 export default function TotalsText({ totals, rateUnit, variant = 'strong' }) {
   const { t } = useTranslation();
-  const { formatValue } = useFormatters();
+  const { formatQuantity } = useFormatters();
   const { amount, amountUnit, excessAmount, flatRate } = totals;
   const direction = excessAmount < 0 ? 'less' : 'more';
   const outcome = Math.abs(excessAmount) <= MIN_DIFFERENCE_SHARE * amount ? 'same' : direction;
   return (
     <View accessible testID="prescription-totals">
       <AppText variant={variant}>
-        {t('prescriptions.total', { amount: formatValue(amount, amountUnit) })}
+        {t('prescriptions.total', { amount: formatQuantity(amount, amountUnit) })}
       </AppText>
       <AppText variant="secondary">
         {t(`prescriptions.flatDifference.${outcome}`, {
-          amount: formatValue(Math.abs(excessAmount), amountUnit),
-          rate: formatValue(flatRate, rateUnit),
+          amount: formatQuantity(Math.abs(excessAmount), amountUnit),
+          rate: formatQuantity(flatRate, rateUnit),
         })}
       </AppText>
     </View>

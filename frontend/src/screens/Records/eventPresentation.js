@@ -38,14 +38,16 @@ export function getEventTitle(t, event) {
 
 export const joinParts = (parts) => parts.filter(Boolean).join(' · ');
 
-export const formatWeighing = (t, { formatQuantity }, { massTonnes, moisturePct }) =>
+export const formatWeighing = (t, formatters, { massTonnes, moisturePct }) =>
   joinParts([
-    formatQuantity(massTonnes, 't', 3),
-    moisturePct && t('operations.withMoisture', { moisture: formatQuantity(moisturePct, '%') }),
+    formatters.formatEnteredQuantity(massTonnes, 't'),
+    moisturePct &&
+      t('operations.withMoisture', { moisture: formatters.formatQuantity(moisturePct, '%') }),
   ]);
 
 /** One or two lines that say what happened, for a list. */
-export function getEventSummary(t, { formatNumber, formatQuantity }, event) {
+export function getEventSummary(t, formatters, event) {
+  const { formatNumber, formatQuantity } = formatters;
   const { weatherSummary, importSummary, treatment, harvest, text } = event;
   if (weatherSummary) {
     const { minTempC, maxTempC, precipMm } = weatherSummary;
@@ -66,7 +68,7 @@ export function getEventSummary(t, { formatNumber, formatQuantity }, event) {
   return joinParts([
     getJobType(event) === 'sowing' && treatment.crop,
     formatProductNames(treatment),
-    harvest && formatWeighing(t, { formatQuantity }, harvest),
+    harvest && formatWeighing(t, formatters, harvest),
     text,
   ]);
 }
