@@ -23,11 +23,13 @@ const mapAmounts = (getValue) => Object.fromEntries(AMOUNT_KEYS.map((key) => [ke
 const roundAmount = (amount) => Number(amount.toFixed(amount < 100 ? 4 : 2));
 
 /** An amount per unit converts the opposite way to its unit. */
+export const getAmountConversions = (unitSystem, bushelWeightLb) => ({
+  pricePerTonne: getDisplayConversion('t', unitSystem, bushelWeightLb),
+  costPerHa: getDisplayConversion('ha', unitSystem),
+});
+
 function createRow(subject, base, unitSystem) {
-  const conversions = {
-    pricePerTonne: getDisplayConversion('t', unitSystem, subject.bushelWeightLb),
-    costPerHa: getDisplayConversion('ha', unitSystem),
-  };
+  const conversions = getAmountConversions(unitSystem, subject.bushelWeightLb);
   const initialAmounts = mapAmounts(
     (key) => base[key] && roundAmount(conversions[key].invert(base[key])),
   );
