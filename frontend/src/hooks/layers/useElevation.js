@@ -5,7 +5,10 @@ import { useLayerContext } from './useLayerContext';
 
 const ELEVATION_SOURCES = [...IMPORT_KINDS, 'maps'];
 
-/** `heightsM` has a height per cell (NaN without a reading), or is null without elevation data. */
+/**
+ * `heightsM` has a height per cell (NaN without a reading), or is null without elevation data.
+ * `isContinuous` is that of `findElevation`.
+ */
 export function useElevation(field) {
   const layerInputs = useLayerContext(field, IMPORT_KINDS);
   const { context } = layerInputs;
@@ -17,5 +20,9 @@ export function useElevation(field) {
     const layerHeightsM = layer && getLayerHeights(layer);
     return layerHeightsM?.some(Number.isFinite) ? layerHeightsM : null;
   }, [layer]);
-  return { heightsM, status: status === 'empty' ? 'ready' : status };
+  return {
+    heightsM,
+    isContinuous: elevation?.isContinuous,
+    status: status === 'empty' ? 'ready' : status,
+  };
 }

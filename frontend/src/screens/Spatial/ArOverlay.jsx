@@ -59,7 +59,9 @@ export default function ArOverlay({
   const { t } = useTranslation();
   const { position, rotation, heightM, raisedHeightM, fix } = usePose(tracker);
   const { tree, blockClasses } = useFieldBlocks({ field, grid, layer });
-  const { heightsM } = useElevation(field);
+  const elevation = useElevation(field);
+  // The height error between two probes would tilt the whole field.
+  const heightsM = elevation.isContinuous ? elevation.heightsM : null;
   const terrain = useMemo(() => createArTerrain(tree, heightsM), [tree, heightsM]);
   const corners = useMemo(() => findBoundaryCorners(field.boundary), [field.boundary]);
   const isFixCurrent = useLocation().fix !== null;
