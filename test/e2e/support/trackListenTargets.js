@@ -3,7 +3,7 @@
 
 /** Sends the `removeTarget` messages that the channel's page no longer can. */
 async function removeTargets({ url, messageCount, targetIds }) {
-  if (!url || targetIds.size === 0) return;
+  if (targetIds.size === 0) return;
   const { VER, database, SID } = Object.fromEntries(url.searchParams);
   const body = new URLSearchParams({ count: targetIds.size, ofs: messageCount });
   [...targetIds].forEach((removeTarget, index) =>
@@ -13,7 +13,8 @@ async function removeTargets({ url, messageCount, targetIds }) {
   await fetch(new URL(`?${query}`, url), { method: 'POST', body });
 }
 
-function recordMessages(channel, body) {
+function recordMessages(channel, request) {
+  const body = new URLSearchParams(request?.postData() ?? '');
   const count = Number(body.get('count'));
   channel.messageCount = Math.max(channel.messageCount, Number(body.get('ofs')) + count);
   for (let index = 0; index < count; index += 1) {
@@ -28,22 +29,32 @@ function recordMessages(channel, body) {
  * remaining ones, for when `context` has closed.
  */
 export function trackListenTargets(context) {
+  const handshakesByPage = new Map();
   const channelsByPage = new Map();
+  const channelsBySessionId = new Map();
   const removals = [];
+  const isListenRequest = (request) => request.url().includes('/Listen/channel?');
+
+  // Responses can be reported out of order, but a handshake's request precedes its session.
+  context.on('request', (request) => {
+    if (isListenRequest(request) && !new URL(request.url()).searchParams.has('SID'))
+      handshakesByPage.set(request.frame().page(), request);
+  });
   context.on('response', (response) => {
     const url = new URL(response.url());
-    if (!url.pathname.endsWith('/Listen/channel') || !response.ok()) return;
-    const page = response.frame().page();
-    if (!url.searchParams.has('SID')) {
+    const sessionId = url.searchParams.get('SID');
+    const isTermination = url.searchParams.get('TYPE') === 'terminate';
+    if (!isListenRequest(response.request()) || !response.ok() || !sessionId || isTermination)
+      return;
+    if (!channelsBySessionId.has(sessionId)) {
+      const page = response.frame().page();
+      const channel = { url, messageCount: 0, targetIds: new Set() };
       if (channelsByPage.has(page)) removals.push(removeTargets(channelsByPage.get(page)));
-      channelsByPage.set(page, { messageCount: 0, targetIds: new Set() });
-    } else if (url.searchParams.get('TYPE') !== 'terminate') {
-      channelsByPage.get(page).url = url;
+      channelsByPage.set(page, channel);
+      channelsBySessionId.set(sessionId, channel);
+      recordMessages(channel, handshakesByPage.get(page));
     }
-    recordMessages(
-      channelsByPage.get(page),
-      new URLSearchParams(response.request().postData() ?? ''),
-    );
+    recordMessages(channelsBySessionId.get(sessionId), response.request());
   });
   return () => Promise.all([...removals, ...[...channelsByPage.values()].map(removeTargets)]);
 }
