@@ -16,7 +16,7 @@ function createGestureCallbacks(controller, handlersRef) {
   }
 
   function endDrag() {
-    drag.target.onEnd?.();
+    drag?.target.onEnd?.();
     drag = null;
     handlersRef.current.onDragChange(null);
   }
