@@ -5,7 +5,8 @@ import { getBlockRings, visitVisibleBlocks } from './blockTree.js';
 import { computeSignedArea, convertToGridPoint } from './rings.js';
 import { formatAreaPath, formatOutlinePath, projectRing } from './view.js';
 
-const MIN_CELL_AREA_PX = 12;
+// From the ground, a cell of this area is about a pixel deep.
+const MIN_CELL_AREA_PX = 64;
 // Bounds the size of a frame from a raised viewpoint, where many more cells are large enough.
 const MAX_DETAIL_RADIUS_CELLS = 16;
 const PORTRAIT_WIDTH_PER_FOCAL_LENGTH = 0.75;
@@ -62,7 +63,8 @@ export function renderArFrame({ tree, blockClasses, camera, zoneIndexes }) {
   const strongLineRadius = Math.sqrt(depthFactor / STRONG_LINE_DEPTH_PX);
   const faintLineRadius = Math.sqrt(depthFactor / FAINT_LINE_DEPTH_PX);
   // A hillside that faces the camera is deeper than level ground.
-  const reliefDepthFactor = camera.focalLengthPx * (terrain?.maxHeight ?? 0);
+  const detailedShare = Math.min(1, MAX_DETAIL_RADIUS_CELLS / Math.sqrt(grid.cellCount));
+  const reliefDepthFactor = camera.focalLengthPx * detailedShare * (terrain?.maxHeight ?? 0);
   // A wider picture holds more cells at each distance.
   const detailRadius =
     MAX_DETAIL_RADIUS_CELLS *
