@@ -12,11 +12,14 @@ const CONFIGURATIONS = [
   { viewport: { width: 360, height: 640 }, locale: 'hu', units: 'metric' },
   { viewport: { width: 1440, height: 900 }, locale: 'en', units: 'imperial' },
 ];
+/** The emulator's locks make seeding take minutes while the other worker writes many records. */
+const SEED_TIMEOUT_MS = 900_000;
 
 // The visits save nothing, so the configurations share one farm.
 let owner;
 let fieldIds;
 test.beforeAll(async () => {
+  test.setTimeout(SEED_TIMEOUT_MS);
   const simulation = simulateFarm([MAIN_FIELD, SAMPLED_FIELD]);
   owner = await createTestUser({ locale: 'en' });
   const member = await createTestUser({ displayName: 'Test member' });
