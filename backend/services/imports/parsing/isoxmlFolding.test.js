@@ -193,6 +193,21 @@ test('two machines that take turns share a column, and a damaged log fails alone
   );
 });
 
+test('logs that divide one machine’s channels among them give each record once', async () => {
+  const tasks = [
+    { channels: [`${RATE} DET3`], log: createLog([[10_000], [20_000], [10_000]]) },
+    { channels: [`${RATE} DET4`], log: createLog([[30_000], [20_000], [10_000]]) },
+    { channels: [`${STATE} DET1`], log: createLog([[1], [1], [0]]) },
+  ];
+  const files = listTaskDataFiles(tasks, SPREADER);
+  files['TASKDATA/TASKDATA.XML'] = files['TASKDATA/TASKDATA.XML'].replace(/<\/TSK><TSK[^>]*>/g, '');
+  const result = await parseContent(createArchive(files));
+  assert.deepEqual(
+    [result.rowsOk, listValues(result, 'appliedRate'), listValues(result, 'workState')],
+    [3, [[(2 * 100 + 6 * 300) / 8, 200, 100]], [[1, 1, 0]]],
+  );
+});
+
 /** Each record is `[terminal time, GPS time or null]`, in hours from midnight of 10 July 2026. */
 async function readClockTimes(records) {
   const encodeTime = (hours) => {

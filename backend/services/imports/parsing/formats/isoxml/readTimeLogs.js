@@ -3,6 +3,7 @@ import { listChildren, readTaskData } from '../../../../files/index.js';
 import { assertColumnCount, assertMachineRowCount } from '../../limits.js';
 import { describeTask } from './describeTask.js';
 import { createClockCorrector, selectTaskOffsetMs } from './gpsClock.js';
+import { joinParallelLogs } from './joinParallelLogs.js';
 import { findQuantity, planTaskColumns } from './planTaskColumns.js';
 import { decodeTimeLog, scanTimeLog } from './timeLog.js';
 
@@ -129,12 +130,11 @@ export function readTimeLogs(unit) {
   }
   const parts = tasks.map((task) => {
     const startRowCount = rowCount;
-    const logs = task.timeLogs.map((timeLog) => {
-      const log = scanTimeLog(timeLog, task.elementsById);
+    const logs = joinParallelLogs(task.timeLogs.map((log) => scanTimeLog(log, task.elementsById)));
+    for (const log of logs) {
       rowCount += log.recordCount;
       if (log.isTruncated) rejectionsByLine.set(++rowCount, 'truncatedRecord');
-      return log;
-    });
+    }
     return {
       ...createTaskPart(task, logs, headings, startRowCount + 1),
       rowCount: rowCount - startRowCount,

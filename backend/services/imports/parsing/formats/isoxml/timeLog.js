@@ -111,28 +111,57 @@ export function scanTimeLog({ header, entry }, elementsById) {
 /** One object shape keeps the record loop monomorphic. */
 const selectScale = ({ offset, multiplier, divisor }) => ({ offset, multiplier, divisor });
 
-/**
- * Writes each record's time and position to `cells` and its channels to the graph's `values`, and
- * calls `visitRecord()`; returns false if that did. A value lasts for its record, unless it is
- * logged on change or is folded with others, which may come in other records.
- */
-export function decodeTimeLog(log, { cells, graph, values, correctClock }, visitRecord) {
-  if (log.recordCount === 0) return true;
-  const { positionFields, prefixByteCount, hasGpsTime, loggedChannels } = log;
-  const slots = loggedChannels.map((item) => (item ? graph.getChannelSlot(item.channel) : -1));
+/** Writes a log's constants to `values`, and returns the position from which `readValues` reads. */
+function createCursor({ entry: { bytes }, loggedChannels }, graph, values) {
   const momentarySlots = [];
   for (const { channel, constant } of loggedChannels.filter(Boolean)) {
     const slot = graph.getChannelSlot(channel);
     if (constant !== null) values[slot] = scaleValue(constant, channel);
     else if (!channel.isHeld && !graph.isOperand(slot)) momentarySlots.push(slot);
   }
+  return {
+    bytes,
+    view: createView(bytes),
+    offset: 0,
+    slots: loggedChannels.map((item) => (item ? graph.getChannelSlot(item.channel) : -1)),
+    scales: loggedChannels.map((item) => item && selectScale(item.channel)),
+    momentarySlots,
+  };
+}
+
+/** Writes the channels of the record at `cursor` to `values`, and returns the mask of their slots. */
+function readValues(cursor, prefixByteCount, slotMasks, values) {
+  const { bytes, view, slots, scales } = cursor;
+  let offset = cursor.offset + prefixByteCount + 1;
+  let changedMask = 0;
+  for (let count = bytes[offset - 1]; count > 0; count--, offset += VALUE_BYTE_COUNT) {
+    const index = bytes[offset];
+    if (slots[index] < 0) continue;
+    values[slots[index]] = scaleValue(view.getInt32(offset + 1, true), scales[index]);
+    changedMask |= slotMasks[slots[index]];
+  }
+  cursor.offset = offset;
+  return changedMask;
+}
+
+/**
+ * Writes each record's time and position to `cells` and its channels to the graph's `values`, and
+ * calls `visitRecord()`; returns false if that did. A value lasts for its record, unless it is
+ * logged on change or is folded with others, which may come in other records.
+ *
+ * @param log An item of `joinParallelLogs`.
+ */
+export function decodeTimeLog(log, { cells, graph, values, correctClock }, visitRecord) {
+  if (log.recordCount === 0) return true;
+  const { positionFields, prefixByteCount, hasGpsTime } = log;
+  const cursors = log.parts.map((part) => createCursor(part, graph, values));
+  const momentarySlots = cursors.flatMap((cursor) => cursor.momentarySlots);
   for (const { cellIndex } of Object.values(POSITION_CELLS)) cells[cellIndex] = NaN;
-  const scales = loggedChannels.map((item) => item && selectScale(item.channel));
   const positionScales = positionFields.map(selectScale);
 
-  const { bytes } = log.entry;
-  const view = createView(bytes);
-  for (let recordIndex = 0, offset = 0; recordIndex < log.recordCount; recordIndex++) {
+  const [{ view }] = cursors;
+  for (let recordIndex = 0; recordIndex < log.recordCount; recordIndex++) {
+    const { offset } = cursors[0];
     cells[0] = readTimeMs(view, offset);
     if (correctClock) {
       cells[0] = correctClock(
@@ -149,14 +178,9 @@ export function decodeTimeLog(log, { cells, graph, values, correctClock }, visit
     }
     // An unavailable coordinate means no fix, which is logged as zeros too.
     if (positionFields.length > 0 && Number.isNaN(cells[1] + cells[2])) cells.fill(0, 1, 3);
-    offset += prefixByteCount + 1;
     let changedMask = 0;
-    for (let count = bytes[offset - 1]; count > 0; count--, offset += VALUE_BYTE_COUNT) {
-      const index = bytes[offset];
-      if (slots[index] < 0) continue;
-      values[slots[index]] = scaleValue(view.getInt32(offset + 1, true), scales[index]);
-      changedMask |= graph.slotMasks[slots[index]];
-    }
+    for (let index = 0; index < cursors.length; index++)
+      changedMask |= readValues(cursors[index], prefixByteCount, graph.slotMasks, values);
     if (recordIndex === 0) graph.runSteps(values);
     else if (changedMask !== 0) graph.runSteps(values, changedMask);
     if (visitRecord() === false) return false;
