@@ -19,7 +19,8 @@ function findMaskedRuns(newer, older) {
   return (newer.device && older.device && newer.timeRuns) || null;
 }
 
-function maskRepeatedRows(slice, newerSlices, maskFlags) {
+/** Sets the `maskFlags` of the rows of `slice` whose time and position are in `newerSlices`. */
+export function maskRepeatedRows(slice, newerSlices, maskFlags) {
   const positionKeysByTime = new Map();
   for (const { times, longitudes, latitudes } of newerSlices) {
     const endIndex = bisectRight(times, slice.times[slice.times.length - 1]);

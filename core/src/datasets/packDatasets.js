@@ -1,11 +1,12 @@
 import { range } from 'd3-array';
 import { getTileKey } from '../map/tiles.js';
 import { isAscending } from '../operations/arrays.js';
+import { computeWorkedAreaHa } from '../operations/fieldTotals.js';
 import { encodeShapes } from '../polygons/index.js';
 import { listTileRuns } from '../rasters/orthophotos.js';
 import { computeDayRuns } from '../readings/dayNumbers.js';
 import { HOUR_MS } from '../time/index.js';
-import { selectValues, summarizeValues } from './createDataset.js';
+import { isMapDataset, selectValues, summarizeValues } from './createDataset.js';
 import { MANIFEST_FORMAT } from './parseImportRecord.js';
 import { computeTimeRuns } from './timeRuns.js';
 
@@ -113,6 +114,8 @@ function packDataset(dataset, timeZone, chunks) {
   return {
     ...properties,
     firstRow: findFirstRow(dataset),
+    ...(dataset.operationType === 'application' &&
+      !isMapDataset(dataset) && { workedAreaHa: computeWorkedAreaHa(dataset) }),
     dayRuns: computeValueDayRuns(times, times, timeZone),
     ...(dataset.isStationary && { timeRuns: computeTimeRuns(sortedTimes.map(Math.round)) }),
     columns: columns.map((column) => describeColumn(column, times, timeZone)),

@@ -154,6 +154,16 @@ export function computeFieldParts(dataset, measures, boundary) {
   };
 }
 
+/** The hectares that a dataset's machine worked, or undefined if it has no rate or no positions. */
+export function computeWorkedAreaHa(dataset) {
+  const { totals, totalsShare, bounds } = dataset;
+  const [rateColumn] = listRateColumns(dataset);
+  if (!rateColumn || !bounds) return undefined;
+  return totals?.area > 0
+    ? totals.area * (totalsShare?.area ?? 1)
+    : sumValues(measureRows(dataset, rateColumn).areasHa);
+}
+
 /**
  * The `{ amount, amountUnit, areaHa, isEstimate }` of a dataset on the field with `boundary`, wet
  * and without cleaning, or null if it is no harvest, sowing or application.

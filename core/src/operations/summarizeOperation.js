@@ -143,8 +143,9 @@ export function summarizeOperation({ grid, datasets, disabledRules = [] }) {
   if (allLogs.length === 0)
     return { values: new Float64Array(grid.cellCount).fill(NaN), operation: null };
 
-  const isHarvest = datasets[0].operationType === 'harvest';
-  const repeatedLogs = isHarvest ? findRepeatedLogs(allLogs) : [];
+  const [{ operationType }] = datasets;
+  const isHarvest = operationType === 'harvest';
+  const repeatedLogs = findRepeatedLogs(allLogs, operationType);
   const logs = allLogs.filter((log) => !repeatedLogs.includes(log));
   const parts = logs.flatMap((log) => log.parts);
   const machineNames = [];

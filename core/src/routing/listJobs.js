@@ -1,9 +1,10 @@
 import { extent, flatGroup, sum } from 'd3-array';
 import { isMapDataset } from '../datasets/index.js';
 import { listOperations } from '../operations/listOperations.js';
+import { countRepeatsOnce } from './countRepeatsOnce.js';
 
 function sumTotals(pieces) {
-  const totalsList = pieces.map(({ totals }) => totals).filter(Boolean);
+  const totalsList = countRepeatsOnce(pieces.filter(({ totals }) => totals));
   if (totalsList.length === 0) return null;
   const [{ amountUnit }] = totalsList;
   return {
@@ -29,7 +30,12 @@ export function listJobs(allPieces) {
   return pieceGroups.flatMap(([field, productName, , fieldPieces]) => {
     // A piece that spans two operations is listed with the first.
     const unlistedPieces = new Set(fieldPieces);
-    return listOperations(fieldPieces.map((piece, id) => ({ ...piece, id })))
+    const datasets = fieldPieces.map((piece, id) => ({
+      ...piece,
+      id,
+      workedAreaHa: piece.totals?.areaHa,
+    }));
+    return listOperations(datasets, field.areaHa)
       .map(({ datasetIds }) =>
         datasetIds
           .map((index) => fieldPieces[index])

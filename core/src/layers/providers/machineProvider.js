@@ -29,7 +29,7 @@ function isRateColumn({ dataset, columnIndex }) {
 }
 
 /** The operations of a metric. One that `isCleaned` has totals, and its raw values as other statistics. */
-function listPeriods({ columns, dayKeys, quantityId }, translate) {
+function listPeriods({ columns, dayKeys, quantityId }, translate, field) {
   const metricDayKeys = new Set(dayKeys);
   const entries = columns.filter(
     ({ dataset, columnIndex }) => dataset.columns[columnIndex].valueCount > 0,
@@ -40,7 +40,7 @@ function listPeriods({ columns, dayKeys, quantityId }, translate) {
     ...dataset,
     dayKeys: dataset.dayKeys.filter((dayKey) => metricDayKeys.has(dayKey)),
   }));
-  return listOperations(datasets).map((operation) => {
+  return listOperations(datasets, field.areaHa).map((operation) => {
     const { datasetIds } = operation;
     const isOperation = operation.dayKeys.length <= MAX_OPERATION_DAY_COUNT;
     // A target stands in for the applied rate only where no file has that.

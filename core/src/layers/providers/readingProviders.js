@@ -19,7 +19,7 @@ export function createReadingProvider(source, listPeriods) {
   return {
     inputName: 'catalog',
 
-    listMetrics: ({ catalog, localization: { translate, language } }) =>
+    listMetrics: ({ field, catalog, localization: { translate, language } }) =>
       catalog
         .filter((metric) => metric.source === source && metric.dayKeys.length > 0)
         .map((metric) => ({
@@ -29,7 +29,7 @@ export function createReadingProvider(source, listPeriods) {
             value,
             label: translate(`readings.statistics.${value}`),
           })),
-          periods: listPeriods(metric, translate),
+          periods: listPeriods(metric, translate, field),
         })),
 
     getVersion: hashSummaryInputs,

@@ -6,7 +6,7 @@ import { overlapsPeriod } from '../../datasets/metricSlices.js';
 import { defineFormat } from '../../schemas/formats.js';
 
 /** Raise this with any change to what `computeReadingSummary` returns for the same rows. */
-export const ALGORITHM_VERSION = 5;
+export const ALGORITHM_VERSION = 6;
 const SUMMARY_FORMAT = defineFormat('cellValues');
 /** Below Firestore's 1 MiB per document, with room for category names that are not ASCII. */
 const MAX_PAYLOAD_LENGTH = 900000;
