@@ -13,6 +13,8 @@ import {
 } from './storageKeys';
 
 const CACHE_FORMAT = defineFormat('cache entry');
+/** A write also needs room for a database journal or a rewritten index. */
+const WRITE_OVERHEAD_BYTES = 500_000;
 
 /**
  * Everything on the device that the server can restore, as files within one size budget. A cache
@@ -73,13 +75,34 @@ export function createCache(session) {
     }, false);
   }
 
-  /** Runs a write that outranks the cache, evicting one field after each failure. */
-  async function retryWithEviction(write) {
+  /** A failed write does not tell: iOS hides its cause, and AsyncStorage can have its own quota. */
+  async function isDiskFull(byteCount) {
+    const path = `${getUserDirectory(session)}/space-probe`;
+    try {
+      await fileStore.writeText(path, ' '.repeat(byteCount));
+    } catch {
+      return true;
+    }
+    await fileStore.remove(path);
+    return false;
+  }
+
+  /**
+   * Runs a write of `byteCount` bytes that outranks the cache. While it fails on a full disk, fields
+   * are evicted one at a time, until they have freed as much as it can need.
+   */
+  async function retryWithEviction(write, byteCount, freedByteCount = 0) {
     try {
       return await write();
     } catch (error) {
-      if (!(await runOperation(() => budget.evictFields(1), false))) throw error;
-      return retryWithEviction(write);
+      const requiredByteCount = byteCount + WRITE_OVERHEAD_BYTES;
+      const evictField = async () =>
+        freedByteCount < requiredByteCount && (await isDiskFull(requiredByteCount))
+          ? budget.evictFields(1)
+          : 0;
+      const evictedByteCount = await runOperation(evictField, 0);
+      if (evictedByteCount === 0) throw error;
+      return retryWithEviction(write, byteCount, freedByteCount + evictedByteCount);
     }
   }
 

@@ -78,6 +78,21 @@ describe('with unsynced work and three fields', () => {
     expect(await cache.countFailedWrites()).toBe(1);
   });
 
+  test('a queue write that fails while files can be stored evicts nothing', async () => {
+    const write = () => Promise.reject(new Error('The quota of localStorage has been exceeded.'));
+    const paths = [...device.files.keys()];
+    await expect(cache.retryWithEviction(write, 100)).rejects.toThrow('localStorage');
+    expect([...device.files.keys()]).toEqual(paths);
+  });
+
+  test('a queue write that keeps failing evicts no more than it could need', async () => {
+    await writeChunk('largest', 1_000_000);
+    device.quota = 0;
+    const write = () => Promise.reject(new Error('I/O error'));
+    await expect(cache.retryWithEviction(write, 100)).rejects.toThrow('I/O error');
+    expect(removedFieldIds).toEqual(['largest']);
+  });
+
   test('a lower limit evicts down to it', async () => {
     cache.setLimit(200);
     await cache.enforceLimit();

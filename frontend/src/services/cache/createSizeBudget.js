@@ -28,7 +28,7 @@ export function createSizeBudget(session, removeField) {
     return estimatedByteCount <= maxUsage || (await measureUsage()) <= maxUsage;
   }
 
-  /** Resolves to whether evicting fields other than `retainedFieldId` freed `byteCount` bytes. */
+  /** Evicts fields other than `retainedFieldId` to free `byteCount` bytes. Resolves to those freed. */
   async function evictFields(byteCount, retainedFieldId) {
     const fields = await fileStore.measureEntries(getFieldsDirectory(session));
     let freedByteCount = 0;
@@ -39,7 +39,7 @@ export function createSizeBudget(session, removeField) {
       freedByteCount += field.byteCount;
     }
     estimatedByteCount -= freedByteCount;
-    return freedByteCount >= byteCount;
+    return freedByteCount;
   }
 
   /** Resolves to whether `byteCount` bytes may be written, after evicting other fields if needed. */

@@ -36,7 +36,7 @@ export function createQueueStorage(session) {
     writeItem(item) {
       const json = JSON.stringify(QUEUE_FORMAT.addVersion(item));
       return cache
-        .retryWithEviction(() => storage.setItem(prefix + item.id, json))
+        .retryWithEviction(() => storage.setItem(prefix + item.id, json), json.length)
         .catch(throwStorageFull);
     },
     removeItem: (itemId) => storage.removeItem(prefix + itemId),
@@ -45,7 +45,7 @@ export function createQueueStorage(session) {
     async writePhoto(item, photoBase64) {
       const photoPath = `${getUserDirectory(session)}/queue/${item.id}_${getSavedAt(item)}`;
       await cache
-        .retryWithEviction(() => fileStore.writeText(photoPath, photoBase64))
+        .retryWithEviction(() => fileStore.writeText(photoPath, photoBase64), photoBase64.length)
         .catch(throwStorageFull);
       return photoPath;
     },
