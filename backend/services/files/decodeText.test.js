@@ -11,6 +11,13 @@ const HEADERS_BY_ENCODING = {
     'IDŐ;HŐMÉRSÉKLET',
     'Čas;Srážky;Teplota půdy',
   ],
+  windows1252: [
+    'Date;Pluie août (mm);Humidité (%)',
+    'Datum;Fläche (m²);Menge (m³)',
+    'Time,Radiation (W/m²),Temp (°C)',
+    'Fecha;Año;Precipitación (mm)',
+    'Dato;Nedbør (mm);Måling',
+  ],
   utf8: ['Hőmérséklet (°C)', 'août;Põld'],
   utf16: ['Hőmérséklet (°C)', 'Time;Rain', 'Time;Rain;1'],
 };
@@ -21,6 +28,13 @@ test('decodes a header that is the only text in its file', () => {
       const text = header + '\r\n2026. 05. 01. 12:00;17,2'.repeat(100);
       assert.equal(decodeText(iconv.encode(text, encoding)).split('\r')[0], header);
     }
+  }
+});
+
+test('UTF-8 is read if the sample ends inside a character', () => {
+  for (const prefix of ['', ' ', '  ']) {
+    const text = prefix + 'ő€'.repeat(100_000);
+    assert.ok(decodeText(Buffer.from(text)) === text);
   }
 });
 
