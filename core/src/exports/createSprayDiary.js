@@ -26,7 +26,9 @@ function listTreatmentColumns(rows, localization, ownColumns) {
   } = createColumnFactories(localization);
   const acreColumn = createQuantityColumn('treatedArea', 'ha', (row) => row.areaHa);
   const listMissingNames = (row) =>
-    row.missingKeys.map((key) => translate(`exports.diary.keys.${key}`));
+    [...row.missingKeys, ...(row.isWeatherMissing ? ['weather'] : [])].map((key) =>
+      translate(`exports.diary.keys.${key}`),
+    );
   return [
     createTimeColumn('time', 'occurredAt'),
     createTextColumn('field', (row) => row.field.name),

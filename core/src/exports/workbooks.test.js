@@ -79,7 +79,7 @@ describe('createSprayDiary', () => {
         longitude: 20.0005,
         useType: 'surfaceUse',
         operator: 'Owner',
-        missing: 'blockId, parcelId',
+        missing: 'blockId, parcelId, weather',
         author: 'Owner',
         syncStatus: 'notSynced',
       },

@@ -62,6 +62,13 @@ it("lists a row per product, with the land unit and the hour's weather", async (
   );
 });
 
+it('names the weather as missing in a spraying whose hour has none', async () => {
+  const products = [{ product: 'A', authorisationNumber: '04.2/1', dose: 1, doseUnit: 'l/ha' }];
+  const events = [createEntry('2026-05-04T05:40Z', products, { growthStage: '32' })];
+  const rows = await readSheetRecords(createSprayDiary([{ field, events }], LOCALIZATION));
+  assert.deepEqual(pickColumns(rows, ['missing']), [['weather']]);
+});
+
 it("sums a season's nutrients over the whole field, its autumn included", async () => {
   const fertilise = (time, product, areaHa = 20) =>
     createEntry(time, [product], { jobType: 'fertilising', areaHa });

@@ -67,7 +67,9 @@ function listEntryRows(field, entry, weather) {
       nutrientRates: computeNutrientRates(product),
       weather,
     };
-    return { ...row, missingKeys: listMissingKeys(row) };
+    // No edit supplies the weather, so it is not among the missingKeys.
+    const isWeatherMissing = row.jobType === 'spraying' && !weather;
+    return { ...row, missingKeys: listMissingKeys(row), isWeatherMissing };
   });
 }
 

@@ -12,7 +12,7 @@ async function loadDiaryRows(session, { fields, firstDayKey, lastDayKey }, signa
   const task = createExportTask(session, signal);
   const job = { session, task, reader: createExportReader(session, task) };
   const loadRecords = (field) =>
-    loadFieldRecords(job, field, ['events'], {
+    loadFieldRecords(job, field, ['events', 'weatherHours'], {
       eventFilter: {
         category: 'treatment',
         ...createDayPeriod(firstDayKey, lastDayKey, field.timeZone),

@@ -73,8 +73,17 @@ export default function DiaryCheck({ request }) {
   if (rows.length === 0) return null;
 
   const fixes = listDiaryFixes(rows);
+  const weatherGapCount = rows.filter(({ isWeatherMissing }) => isWeatherMissing).length;
+  const weatherNotice =
+    weatherGapCount > 0 ? (
+      <Banner tone="warning" message={t('exports.diary.noWeather', { count: weatherGapCount })} />
+    ) : null;
   if (fixes.length === 0)
-    return <Banner tone="success" message={t('exports.diary.complete', { count: rows.length })} />;
+    return (
+      weatherNotice ?? (
+        <Banner tone="success" message={t('exports.diary.complete', { count: rows.length })} />
+      )
+    );
   const incompleteCount = rows.filter(({ missingKeys }) => missingKeys.length > 0).length;
   return (
     <>
@@ -93,6 +102,7 @@ export default function DiaryCheck({ request }) {
           onPress={() => setShownCount(shownCount + NEXT_FIX_COUNT)}
         />
       ) : null}
+      {weatherNotice}
     </>
   );
 }
