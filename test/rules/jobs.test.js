@@ -22,15 +22,26 @@ test('an entry with every key and a photo stays within the limit of 1,000 expres
   const entry = buildEntry(member, fieldId, { ...LIMIT_CHANGES.events, jobId: randomUUID() });
   await writeTestRecord(member, 'events', entry);
   await writeTestRecord(member, 'events', { ...entry, editLog: '{}' });
-  const photoUrl = getPhotoPath(entry.id);
-  const photo = { schemaVersion: 1, fieldId, createdBy: member.uid, contentBase64: 'AAAA' };
-  const batch = writeBatch(member.firestore)
-    .set(
-      doc(member.firestore, 'events', entry.id),
-      createRecordDocument({ ...entry, photoUrl, editLog: '{}' }),
-    )
-    .set(doc(member.firestore, photoUrl), photo);
-  assert.equal(await isAllowed(batch.commit()), true);
+  function writeEntry(id, deleted) {
+    const photoUrl = getPhotoPath(id);
+    const photoReference = doc(member.firestore, photoUrl);
+    const photo = { schemaVersion: 1, fieldId, createdBy: member.uid, contentBase64: 'AAAA' };
+    const batch = writeBatch(member.firestore).set(
+      doc(member.firestore, 'events', id),
+      createRecordDocument({ ...entry, photoUrl, deleted, editLog: '{}' }),
+    );
+    return isAllowed(
+      (deleted ? batch.delete(photoReference) : batch.set(photoReference, photo)).commit(),
+    );
+  }
+  assert.deepEqual(
+    {
+      create: await writeEntry(randomUUID(), false),
+      update: await writeEntry(entry.id, false),
+      delete: await writeEntry(entry.id, true),
+    },
+    { create: true, update: true, delete: true },
+  );
 });
 
 test('an entry cannot leave its job or join another', async () => {
