@@ -1,4 +1,6 @@
+import { isListedUnder } from '../records/eventFilters.js';
 import { DOCUMENT_FORMAT } from '../schemas/formats.js';
+import { getEstimateKey } from '../soil/estimateProvider.js';
 import { addDaysToKey } from '../time/index.js';
 import { convertDayNumbersToKeys, listDatasets, listDayNumbers } from './listDatasets.js';
 import { buildMetricCatalog } from './metricCatalog.js';
@@ -20,6 +22,13 @@ function joinDayKeys(dayKeys) {
   return periods;
 }
 
+/** Its results open as an estimated map. */
+const isLabTable = ({ manifest }) =>
+  manifest.datasets.every(
+    ({ operationType, geometryType, isStationary }) =>
+      operationType === 'soilSampling' && geometryType === 'points' && !isStationary,
+  );
+
 /** The one Event of a finished import, whose id it shares. `periods` are the days of its data. */
 export function createImportEvent(record, timeZone) {
   const { id: importId, fieldId, kind, fileName, rowsOk, rowsRejected, completedAt } = record;
@@ -27,7 +36,13 @@ export function createImportEvent(record, timeZone) {
   const metric = metrics.find(({ isCategorical }) => !isCategorical) ?? metrics[0];
   const importDayKeys = listImportDayKeys(record, timeZone);
   // An orthophoto has no metric.
-  const { source = 'maps', key = '', dayKeys = importDayKeys } = metric ?? {};
+  const {
+    source = 'maps',
+    key = '',
+    dayKeys = importDayKeys,
+  } = metric && isLabTable(record)
+    ? { key: getEstimateKey(metric), dayKeys: metric.dayKeys }
+    : (metric ?? {});
   return DOCUMENT_FORMAT.addVersion({
     fieldId,
     source: kind,
@@ -53,15 +68,17 @@ export function createImportEvent(record, timeZone) {
 
 /**
  * `eventsByDay` of the month `monthKey`, with each import's Event also on the days of its data.
- * The days come from the manifests, because an Event of version 1 does not list them.
+ * With a `source`, only the imports listed under it are added. The days come from the manifests,
+ * because an Event of version 1 does not list them.
  */
-export function addImportEvents(eventsByDay, { imports, monthKey, timeZone }) {
+export function addImportEvents(eventsByDay, { imports, monthKey, timeZone, source }) {
   const result = new Map(eventsByDay);
   for (const record of imports) {
     const dayKeys = listImportDayKeys(record, timeZone).filter((dayKey) =>
       dayKey.startsWith(monthKey),
     );
     const event = dayKeys.length > 0 && { ...createImportEvent(record, timeZone), id: record.id };
+    if (!event || !isListedUnder(event, source)) continue;
     for (const dayKey of dayKeys) {
       const events = result.get(dayKey) ?? [];
       if (!events.some(({ id }) => id === record.id)) result.set(dayKey, [...events, event]);

@@ -21,6 +21,13 @@ export function matchesEventFilter(event, { source, category, startMs, endMs, is
   );
 }
 
+/** The source under which an event or plan is listed. A map's Event is stored as a sensor's or a machine's. */
+export const getDisplayedSource = ({ source = 'user', importSummary }) =>
+  importSummary?.source ?? source;
+
+/** Whether `event` is listed under `source`, which is undefined for all. */
+export const isListedUnder = (event, source) => !source || getDisplayedSource(event) === source;
+
 export function addMonthsToKey(monthKey, monthCount) {
   const [year, month] = monthKey.split('-').map(Number);
   return new Date(Date.UTC(year, month - 1 + monthCount)).toISOString().slice(0, 7);

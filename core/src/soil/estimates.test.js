@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { cross, extent, mean, range } from 'd3-array';
 import { randomLcg } from 'd3-random';
 import { createRectangleGrid, mapCells } from '../../../test/support/rectangleGrid.js';
-import { createDataset } from '../datasets/index.js';
+import { addImportEvents, createDataset, createMemoryImports } from '../datasets/index.js';
 import { computeInteriorPoint, createLocalFrame, createPolygon } from '../geometry/index.js';
 import { findCellIndex } from '../grid/index.js';
 import { createMemoryLayerContext, listLayerMetrics, loadLayer } from '../layers/index.js';
@@ -34,9 +34,9 @@ function computeTrueError(values) {
   return Math.sqrt(mean(values, (value, index) => (value - expected[index]) ** 2));
 }
 
-function createContext(samples, { name = 'pH', depths, ...properties } = {}) {
+function createSampleDataset(samples, { name = 'pH', depths, ...properties } = {}) {
   const readColumn = (getValue) => Float64Array.from(samples, getValue);
-  const dataset = createDataset({
+  return createDataset({
     times: readColumn(({ dayKey = '2026-09-10' }) => Date.parse(`${dayKey}T10:00Z`)),
     longitudes: readColumn(({ position }) => position[0]),
     latitudes: readColumn(({ position }) => position[1]),
@@ -55,11 +55,13 @@ function createContext(samples, { name = 'pH', depths, ...properties } = {}) {
     ],
     ...properties,
   });
-  return createMemoryLayerContext({
-    field: FIELD,
-    files: [{ kind: 'sensor', datasets: [dataset] }],
-  });
 }
+
+const createContext = (...datasetArguments) =>
+  createMemoryLayerContext({
+    field: FIELD,
+    files: [{ kind: 'sensor', datasets: [createSampleDataset(...datasetArguments)] }],
+  });
 
 const POINTS = [
   [10, 20, 5.2],
@@ -104,6 +106,24 @@ test('lab results open as a continuous map, while Sensor keeps the measured cell
   assert.ok(measured.values.filter(Number.isFinite).length <= 60);
 });
 
+test('the calendar lists lab results under Maps, and opens their estimated map', async () => {
+  const samples = generateSamples(30);
+  const { timeZone } = FIELD;
+  const file = { id: 'lab', kind: 'sensor', datasets: [createSampleDataset(samples)] };
+  const { imports } = createMemoryImports([file], timeZone);
+  const listEvents = (source) =>
+    [
+      ...addImportEvents(new Map(), { imports, monthKey: '2026-09', timeZone, source }).values(),
+    ].flat();
+  assert.deepEqual(
+    [undefined, 'maps', 'sensor'].map((source) => listEvents(source).length),
+    [1, 1, 0],
+  );
+  const [{ importSummary }] = listEvents('maps');
+  const { selection, estimate } = await loadLayer(createContext(samples), importSummary);
+  assert.deepEqual([selection.metricKey, estimate.samples.length], [importSummary.metricKey, 30]);
+});
+
 test('noise, constant values and up to five points give the mean', () => {
   const cases = [
     [generateSamples(30, (_, random) => 100 + 200 * random()), 'noPattern'],
@@ -145,6 +165,22 @@ test('thousands of noisy points are averaged, and the stated error includes thei
   assert.ok(points.length <= 300);
   assert.ok(computeTrueError(values) < 0.1);
   assert.ok(Math.abs(typicalError - Math.sqrt(1 / 12)) < 0.04, `typicalError ${typicalError}`);
+});
+
+test('the stated error of averaged points does not understate the error at new samples', () => {
+  const grid = createRectangleGrid(80, 50, 10);
+  for (const [scaleM, count] of cross([12, 40, 150], [320, 600, 3000])) {
+    const allSamples = generateSamples(
+      count + 2000,
+      ([x, y], random) => Math.sin(x / scaleM) * Math.cos(y / scaleM) + 0.4 * random(),
+    );
+    const { values, typicalError } = interpolateSamples(grid, allSamples.slice(0, count));
+    const squaredErrors = allSamples
+      .slice(count)
+      .map(({ position, value }) => (values[findCellIndex(grid, ...position)] - value) ** 2);
+    const ratio = typicalError / Math.sqrt(mean(squaredErrors));
+    assert.ok(ratio > 0.95 && ratio < 1.8, `ratio ${ratio} for ${count} points, scaleM ${scaleM}`);
+  }
 });
 
 test('a fine grid, predicted at a part of its cells, stays close to the truth in each', () => {

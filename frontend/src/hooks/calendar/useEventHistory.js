@@ -1,4 +1,4 @@
-import { compareEvents } from '@barazda/core';
+import { compareEvents, isListedUnder } from '@barazda/core';
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { getEventsSource, loadEventPage } from '../../services/records/recordSources';
@@ -8,7 +8,13 @@ import { useCalendarEvents } from './useCalendarEvents';
 
 const PAGE_SIZE = 50;
 
-const createPageFilter = (source) => ({ source, pageSize: PAGE_SIZE });
+/** No query tells a map's Event from other imports, so these are filtered on the device. */
+const IMPORT_SOURCES = ['sensor', 'machine', 'maps'];
+
+const createPageFilter = (source) => ({
+  ...(IMPORT_SOURCES.includes(source) ? { category: 'import' } : { source }),
+  pageSize: PAGE_SIZE,
+});
 
 /** Keeps the field's newest events on the device, so that its calendar works offline. */
 export function useRecentEventsPrefetch(fieldId) {
@@ -39,8 +45,11 @@ export function useEventHistory(field, source) {
   // Stored events beyond the cursor are hidden, because there may be unread ones between them.
   const cursor = state.isFromCache ? undefined : (oldestPage ?? firstPage)?.[PAGE_SIZE - 1];
   const events = useMemo(
-    () => knownEvents.filter((event) => !cursor || compareEvents(event, cursor) <= 0),
-    [knownEvents, cursor],
+    () =>
+      knownEvents.filter(
+        (event) => isListedUnder(event, source) && (!cursor || compareEvents(event, cursor) <= 0),
+      ),
+    [knownEvents, cursor, source],
   );
 
   return {

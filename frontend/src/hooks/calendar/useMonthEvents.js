@@ -1,9 +1,4 @@
-import {
-  addImportEvents,
-  getMonthRange,
-  groupEventsByDay,
-  matchesEventFilter,
-} from '@barazda/core';
+import { addImportEvents, getMonthRange, groupEventsByDay, isListedUnder } from '@barazda/core';
 import { useMemo } from 'react';
 import { useImports } from '../imports/useImports';
 import { useCalendarEvents } from './useCalendarEvents';
@@ -15,9 +10,10 @@ export function useMonthEvents(field, monthKey, source) {
   const { events, ...state } = useCalendarEvents(field, filter);
   const { imports } = useImports(field.id);
   const eventsByDay = useMemo(() => {
-    const matchingEvents = events.filter((event) => matchesEventFilter(event, { source }));
+    const matchingEvents = events.filter((event) => isListedUnder(event, source));
     return addImportEvents(groupEventsByDay(matchingEvents, timeZone), {
-      imports: imports.filter(({ kind }) => !source || kind === source),
+      imports,
+      source,
       monthKey,
       timeZone,
     });

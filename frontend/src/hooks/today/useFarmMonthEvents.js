@@ -1,4 +1,4 @@
-import { compareEvents, getDayKey, groupByJob, matchesEventFilter } from '@barazda/core';
+import { compareEvents, getDayKey, groupByJob, isListedUnder } from '@barazda/core';
 import { rollup } from 'd3-array';
 import { useMemo } from 'react';
 import { createMonthQuery } from '../../services/today/farmQueries';
@@ -13,7 +13,7 @@ export function useFarmMonthEvents(fields, monthKey, source) {
   const eventsByDay = useMemo(() => {
     const records = [...events, ...openPlans.map((plan) => ({ ...plan, source: 'plan' }))];
     return rollup(
-      records.filter((record) => matchesEventFilter(record, { source })).sort(compareEvents),
+      records.filter((record) => isListedUnder(record, source)).sort(compareEvents),
       (dayRecords) => groupByJob(dayRecords, (record) => record.source),
       (record) => getDayKey(record.occurredAt, fieldsById.get(record.fieldId).timeZone),
     );

@@ -1,4 +1,4 @@
-import { RECORDED_EVENT_SOURCES, getDayKey } from '@barazda/core';
+import { getDayKey } from '@barazda/core';
 import { max } from 'd3-array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,8 +10,6 @@ import withFields from '../Today/withFields';
 import CalendarEventRow from './CalendarEventRow';
 import MonthView from './MonthView';
 import SourceFilter from './SourceFilter';
-
-const SOURCES = [...RECORDED_EVENT_SOURCES, 'plan'];
 
 function FarmCalendarScreen({ fields, navigation }) {
   const { t } = useTranslation();
@@ -42,7 +40,7 @@ function FarmCalendarScreen({ fields, navigation }) {
       source={source}
       dayKey={dayKey}
       onSelectDay={setDayKey}
-      controls={<SourceFilter sources={SOURCES} value={source} onChange={setSource} />}
+      controls={<SourceFilter lastSource="plan" value={source} onChange={setSource} />}
       renderRow={renderRow}
     />
   );

@@ -1,4 +1,4 @@
-import { addDaysToKey, addMonthsToKey } from '@barazda/core';
+import { addDaysToKey, addMonthsToKey, isListedUnder } from '@barazda/core';
 import { range } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -37,7 +37,7 @@ function createMarkedDates(eventsByDay, selectedDayKey, todayKey) {
     dayKeys.map((dayKey) => {
       const events = eventsByDay.get(dayKey) ?? [];
       const sources = Object.keys(SOURCE_COLORS).filter((source) =>
-        events.some((event) => event.source === source),
+        events.some((event) => isListedUnder(event, source)),
       );
       return [
         dayKey,

@@ -15,7 +15,7 @@ import CellValueSection from './CellValueSection';
 /** One row per item of `LAYER_SOURCES`. `emptyRoute` is where to add data. */
 export const SOURCE_VIEWS = {
   weather: { icon: SOURCE_ICONS.weather },
-  sensor: { icon: SOURCE_ICONS.sensor, emptyRoute: ['Uploads', { kind: 'sensor' }] },
+  sensor: { icon: SOURCE_ICONS.sensor, emptyRoute: ['Uploads'] },
   machine: { icon: SOURCE_ICONS.machine, emptyRoute: ['Uploads', { kind: 'machine' }] },
   entries: { icon: 'document-text-outline', emptyRoute: ['EntryEditor'] },
   maps: { icon: 'layers-outline', emptyRoute: ['Uploads'] },

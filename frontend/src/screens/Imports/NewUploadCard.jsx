@@ -8,7 +8,10 @@ import { useServices } from '../../hooks/useServices';
 import { KIND_ICONS } from './ImportSummaryRow';
 import UploadCard from './UploadCard';
 
-export default function NewUploadCard({ field, grid, kind, onChangeKind, onUploaded }) {
+const AUTOMATIC = 'automatic';
+
+/** Without a `kind`, each file's contents decide. */
+export default function NewUploadCard({ field, grid, kind = AUTOMATIC, onChangeKind, onUploaded }) {
   const { t } = useTranslation();
   const { files } = useServices();
   const templateSharing = useMutation({
@@ -39,9 +42,9 @@ export default function NewUploadCard({ field, grid, kind, onChangeKind, onUploa
         <ChoicePicker
           label={t('imports.upload.kind')}
           hint={t(`imports.upload.kindHints.${kind}`)}
-          options={kindOptions}
+          options={[{ value: AUTOMATIC, label: t('imports.upload.automatic') }, ...kindOptions]}
           value={kind}
-          onChange={onChangeKind}
+          onChange={(value) => onChangeKind(value === AUTOMATIC ? undefined : value)}
         />
       }
     >

@@ -62,7 +62,7 @@ function UploadsScreen({ navigation, route, field, grid, canEdit }) {
             <NewUploadCard
               field={field}
               grid={grid}
-              kind={kind ?? 'sensor'}
+              kind={kind}
               onChangeKind={(selectedKind) => navigation.setParams({ kind: selectedKind })}
               onUploaded={(uploadId) => navigation.navigate('Batch', { fieldId, kind, uploadId })}
             />

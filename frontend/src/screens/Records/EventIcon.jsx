@@ -1,3 +1,4 @@
+import { getDisplayedSource } from '@barazda/core';
 import { StyleSheet, View } from 'react-native';
 import Icon from '../../components/Icon';
 import { SOURCE_COLORS } from '../../constants/logColors';
@@ -5,7 +6,7 @@ import { RADII } from '../../constants/theme';
 import { getEventIcon } from './eventPresentation';
 
 export default function EventIcon({ event }) {
-  const { color, backgroundColor } = SOURCE_COLORS[event.source];
+  const { color, backgroundColor } = SOURCE_COLORS[getDisplayedSource(event)];
   return (
     <View style={[StyleSheet.absoluteFill, styles.container, { backgroundColor }]}>
       <Icon name={getEventIcon(event)} color={color} />

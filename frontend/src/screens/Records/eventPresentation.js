@@ -1,4 +1,9 @@
-import { formatProductNames, getEntryTitleKey, getJobType } from '@barazda/core';
+import {
+  formatProductNames,
+  getDisplayedSource,
+  getEntryTitleKey,
+  getJobType,
+} from '@barazda/core';
 
 export const CATEGORY_ICONS = {
   observation: 'eye-outline',
@@ -22,9 +27,6 @@ export const JOB_ICONS = {
 };
 
 /* These take an event or a plan, which has no `source`. */
-
-/** A map's event is stored under `sensor` or `machine`. */
-const getDisplayedSource = ({ source = 'user', importSummary }) => importSummary?.source ?? source;
 
 export const getEventIcon = (event) =>
   SOURCE_ICONS[getDisplayedSource(event)] ??
