@@ -35,7 +35,19 @@ const formatKml = (features, formatProperties) =>
         `<Placemark>${formatProperties(Object.entries(properties))}<Polygon>${geometry.coordinates.map(formatKmlRing).join('')}</Polygon></Placemark>`,
     )
     .join('')}</Document></kml>`;
+const formatWkt = ({ coordinates }) =>
+  `Polygon (${coordinates.map((ring) => `(${ring.map((position) => position.join(' '))})`)})`;
 const WRITERS = {
+  csv: (features) =>
+    Buffer.from(
+      [
+        ['WKT', ...Object.keys(features[0].properties)],
+        ...features.map(({ geometry, properties }) => [
+          `"${formatWkt(geometry)}"`,
+          ...Object.values(properties),
+        ]),
+      ].join('\n'),
+    ),
   geojson: (features) => Buffer.from(JSON.stringify({ type: 'FeatureCollection', features })),
   zip(features) {
     const { shp, dbf } = encodeShapefile(features);
@@ -92,7 +104,17 @@ const SOIL_FEATURES = [
   createFeature({ OBJECTID: 9, Shape_Area: 9000, clay: 20, texture: 'Loam' }, [70, 0, 900, 100]),
 ];
 
-for (const format of ['geojson', 'kml', 'kmz']) {
+test('a WKT polygon that is cut short is refused with its line', async () => {
+  const text = WRITERS.csv(SOIL_FEATURES)
+    .toString()
+    .replace(/\)\)",9,/, '",9,');
+  await assert.rejects(inspectField({ fileName: 'soil.csv', bytes: Buffer.from(text) }), {
+    reason: 'invalidWkt',
+    details: { line: 4 },
+  });
+});
+
+for (const format of ['geojson', 'kml', 'kmz', 'csv']) {
   test(`a soil map as ${format} gives means and classes by area, and no layer of ids or areas`, async () => {
     assert.deepEqual((await inspectField(createFile(SOIL_FEATURES, format))).valuesByHeader, {
       clay: [10, 16, 26, 16],

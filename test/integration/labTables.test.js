@@ -11,6 +11,7 @@ import {
 } from '../support/index.js';
 import { createTestLayerContext } from '../support/readings.js';
 import { buildMarker, writeTestRecord } from '../support/records.js';
+import { zipFiles } from '../support/stickFiles.js';
 
 const { toPosition } = createLocalFrame(TEST_CENTER);
 const DATE_ANSWER = { fixedDayKey: '2026-09-12' };
@@ -47,6 +48,41 @@ async function importTable(user, text, mapping) {
   await user.call('importBatch', { uploadId, answers, jobKeys: table.jobs.map(({ key }) => key) });
   return table;
 }
+
+test('a lab table joins to the boundaries in its own upload, and creates those fields', async () => {
+  const owner = await createTestUser();
+  const features = ['Kút-dűlő', 'Rét', 'Domb'].map((name, index) => ({
+    type: 'Feature',
+    properties: { name },
+    geometry: createRectangle({ center: toPosition([500 * index, 0]), widthM: 400, heightM: 300 }),
+  }));
+  const archive = zipFiles({
+    'lab.csv': HUNGARIAN_TABLE,
+    'parcels.geojson': JSON.stringify({ type: 'FeatureCollection', features }),
+  });
+  const request = {
+    uploadId: await uploadTestFile(owner, archive, 'farm.zip'),
+    answers: [{ filePath: 'lab.csv', mapping: DATE_ANSWER }],
+  };
+  const { jobs } = await owner.call('previewBatch', request);
+  const { fields } = await owner.call('importBatch', {
+    ...request,
+    jobKeys: jobs.map(({ key }) => key),
+  });
+  async function readMeanPh({ id, name }) {
+    const [{ manifest }] = await listDocuments('imports', id);
+    const { mean } = JSON.parse(manifest).datasets[0].columns.find(
+      ({ quantityId }) => quantityId === 'ph',
+    );
+    return `${name} ${mean.toFixed(1)}`;
+  }
+  assert.deepEqual(await Promise.all(fields.map(readMeanPh)), ['Kút-dűlő 6.3', 'Rét 5.2']);
+  const repeated = await owner.call('previewBatch', request);
+  assert.deepEqual(
+    repeated.jobs.map(({ status }) => status),
+    ['imported', 'imported'],
+  );
+});
 
 test('a lab table gives each field its own samples, and the rest only where the user says', async () => {
   const owner = await createTestUser();

@@ -28,6 +28,17 @@ function readGeoJsonFeatures(unit, countShapes) {
   return { features, declaration, skippedCount: featureCount - features.length };
 }
 
+async function readGeoPackageFeatures(unit, countShapes) {
+  const { readGeoPackageLayers } = await import('./readGeoPackageLayers.js');
+  return (await readGeoPackageLayers(unit, countShapes)).map(({ features, ...layer }) => ({
+    ...layer,
+    features: features.map(({ geometry, properties }) => ({
+      geometry,
+      properties: readAttributes(properties),
+    })),
+  }));
+}
+
 /**
  * By format, in order of preference. Each returns one or more layers of
  * `{ features, declaration, name?, skippedCount? }`, in the file's own coordinates.
@@ -35,8 +46,7 @@ function readGeoJsonFeatures(unit, countShapes) {
 const READERS = {
   isoxml: readPartfieldFeatures,
   shapefile: readShapefile,
-  geopackage: async (...args) =>
-    (await import('./readGeoPackageLayers.js')).readGeoPackageLayers(...args),
+  geopackage: readGeoPackageFeatures,
   kml: async (...args) => (await import('./readKmlFeatures.js')).readKmlFeatures(...args),
   geojson: readGeoJsonFeatures,
 };

@@ -2,16 +2,14 @@ import { DomainError, MAX_UPLOAD_BYTES } from '@barazda/core';
 import initSqlJs from 'sql.js';
 import wkx from 'wkx';
 import { assertUnpackedSize } from '../files/index.js';
-import { readAttributes } from './parcelAttributes.js';
 
 /** A view could run any query for any time, so only real tables are read. */
 const TABLES_QUERY = "SELECT name FROM sqlite_master WHERE sql LIKE 'CREATE TABLE%'";
 const METADATA_TABLE_NAMES = ['gpkg_geometry_columns', 'gpkg_spatial_ref_sys'];
 const LAYERS_QUERY = `
   SELECT table_name AS tableName, column_name AS columnName, organization,
-         organization_coordsys_id AS code, definition
-  FROM gpkg_geometry_columns LEFT JOIN gpkg_spatial_ref_sys USING (srs_id)
-  WHERE geometry_type_name NOT LIKE '%POINT'`;
+         organization_coordsys_id AS code, definition, geometry_type_name LIKE '%POINT' AS hasPoints
+  FROM gpkg_geometry_columns LEFT JOIN gpkg_spatial_ref_sys USING (srs_id)`;
 const FLAGS_OFFSET = 3;
 const HEADER_BYTES = 8;
 /** By the envelope code in bits 1 to 3 of the flags. */
@@ -45,13 +43,13 @@ function readLayer(database, { tableName, columnName, ...system }, countShapes) 
     countShapes(0, Math.ceil(blob?.length / MAX_VERTEX_BYTES) || 1);
     const geometry = parseGeometry(blob);
     countShapes(Number(/Polygon/.test(geometry?.type)), 0);
-    return { geometry, properties: readAttributes(properties) };
+    return { geometry, properties };
   });
   return { name: tableName, features, declaration: getDeclaration(system) };
 }
 
-/** Returns the line and polygon layers of a GeoPackage `unit`. */
-export async function readGeoPackageLayers({ entry }, countShapes) {
+/** Returns the line and polygon layers of a GeoPackage `unit`, and its point layers if `includesPoints`. */
+export async function readGeoPackageLayers({ entry }, countShapes, includesPoints) {
   assertUnpackedSize(entry.size, MAX_UPLOAD_BYTES);
   const { Database } = await initSqlJs();
   const database = new Database(entry.bytes);
@@ -64,6 +62,7 @@ export async function readGeoPackageLayers({ entry }, countShapes) {
     }
     return [...queryRows(database, LAYERS_QUERY)]
       .filter(({ tableName }) => tableNames.includes(tableName.toLowerCase()))
+      .filter(({ hasPoints }) => includesPoints || !hasPoints)
       .map((layer) => readLayer(database, layer, countShapes));
   } catch (error) {
     if (error instanceof DomainError) throw error;

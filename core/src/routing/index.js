@@ -1,5 +1,5 @@
 export { describePiece, findCropName } from './describePiece.js';
 export { listJobs } from './listJobs.js';
 export { matchEarlierData } from './matchEarlierData.js';
-export { proposeFields } from './proposeFields.js';
+export { addNewParcels, proposeFields } from './proposeFields.js';
 export { readPiece, routeDatasets } from './routeDatasets.js';

@@ -13,14 +13,30 @@ import { routeDatasets } from './routeDatasets.js';
 const PLACEHOLDER_NAME_PATTERN = /^(n\/?a|-+|none|unknown)$/i;
 const FIELD_COLUMN_PATTERN = /^(field|tabla|schlag|feld|parcel(la|le)?)[ _]?(name|nev|neve|id)?$/;
 
-/** The parcels with work in them, or that a task without positions names. Named ones come first. */
+/** `fields`, and after them each of `parcels` that is not on the ground of an earlier one. */
+export function addNewParcels(fields, parcels) {
+  const measuredFields = fields.map(addMeasures);
+  for (const parcel of parcels) {
+    if (!findFieldOverlap(parcel.boundary, measuredFields))
+      measuredFields.push(addMeasures(parcel));
+  }
+  return measuredFields;
+}
+
+/** The parcels with work in them, or that a task or lab table without positions names. Named ones come first. */
 function listUsedParcels(files) {
   const datasets = files.flatMap((file) => file.datasets);
+  const sampledNames = new Set(
+    datasets
+      .filter(({ sampleLines, fieldReference }) => sampleLines && fieldReference?.id === null)
+      .map(({ fieldReference }) => fieldReference.name),
+  );
   const parcels = files.flatMap((file) => {
     const referenceIds = new Set(file.datasets.map(({ fieldReference }) => fieldReference?.id));
     return file.parcels.map(({ name, boundary, cellSizeM, blockId, parcelId, attributes }) => ({
       ...addMeasures({ name, boundary, cellSizeM, blockId, parcelId, origin: 'boundary' }),
-      isReferenced: Boolean(attributes?.id) && referenceIds.has(attributes.id),
+      isReferenced:
+        (Boolean(attributes?.id) && referenceIds.has(attributes.id)) || sampledNames.has(name),
     }));
   });
   const isUsed = ({ bounds, isReferenced }) =>
@@ -106,10 +122,7 @@ function assignNames(outlines, otherFields, formatName) {
  * @param {(number: number) => string} formatName Names a field that nothing else names.
  */
 export function proposeFields(files, fields, formatName) {
-  const knownFields = fields.map(addMeasures);
-  for (const parcel of listUsedParcels(files)) {
-    if (!findFieldOverlap(parcel.boundary, knownFields)) knownFields.push(parcel);
-  }
+  const knownFields = addNewParcels(fields, listUsedParcels(files));
   const selectionGroups = sort(
     groups(files.flatMap(listSelections), ({ key }) => key),
     ([key]) => key === null,

@@ -1,5 +1,5 @@
 import { posix } from 'node:path';
-import { DomainError, MAX_IMPORT_READINGS, MAX_MACHINE_ROWS } from '@barazda/core';
+import { DomainError, MAX_IMPORT_READINGS, MAX_MACHINE_ROWS, addNewParcels } from '@barazda/core';
 import { sort, sum } from 'd3-array';
 import { parseBoundaryFile } from '../../boundaries/parseBoundaryFile.js';
 import { findTimeZone } from '../../fields/findTimeZone.js';
@@ -99,6 +99,7 @@ export async function readBatchFiles(
 ) {
   const files = listFiles(uploads);
   const mappingsByHeader = new Map();
+  const labFiles = new Set();
   let usage = { rowCount: 0, valueCount: 0 };
 
   async function findSharedMapping(format) {
@@ -108,7 +109,11 @@ export async function readBatchFiles(
     return mappingsByHeader.get(headerHash);
   }
 
-  async function readData(file) {
+  async function readData(file, parcels = []) {
+    async function loadFields() {
+      labFiles.add(file);
+      return addNewParcels(await sampleTargets.loadFields(), parcels);
+    }
     const answers = getMapping(file.path, file.unit);
     const opened = await openDataFile({
       unit: file.unit,
@@ -117,7 +122,7 @@ export async function readBatchFiles(
       timeZone: UNSTATED_ZONE,
       referencePosition,
       defaultDayKey,
-      sampleTargets,
+      sampleTargets: sampleTargets && { loadFields },
       findSavedMapping: findSharedMapping,
     });
     const { mapping, headerHash } = opened;
@@ -149,6 +154,10 @@ export async function readBatchFiles(
       if (requireDomainError(error).reason !== 'noParcels' && hasNoData) file.error = error;
     }
   }
+  // A lab table can name the parcels of any other file, which are known only now.
+  const parcels = files.flatMap((file) => file.parcels);
+  for (const file of parcels.length > 0 ? labFiles : [])
+    file.error = await readData(file, parcels).catch(requireDomainError);
   // Task data with logs has its prescriptions as a file of their own, which can fail by itself.
   for (const { unit, path, name, getTitle, draft } of [...files]) {
     const hasLogs = draft && draft.mapping.tableName !== PRESCRIPTION_TABLE_NAME;

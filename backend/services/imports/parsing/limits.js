@@ -19,6 +19,8 @@ function createLimitAssertion(reason, noun, limit) {
 
 export const assertRowCount = createLimitAssertion('tooManyRows', 'rows', MAX_IMPORT_ROWS);
 export const assertMachineRowCount = createLimitAssertion('tooManyRows', 'rows', MAX_MACHINE_ROWS);
+/** A GeoPackage's features are all in memory as objects. */
+export const assertVertexCount = createLimitAssertion('geoPackageTooLarge', 'vertices', 500_000);
 export const assertDeviceCount = createLimitAssertion(
   'tooManyDevices',
   'devices',

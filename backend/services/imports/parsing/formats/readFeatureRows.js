@@ -7,19 +7,21 @@ import {
   placePoints,
 } from '../../../geodata/index.js';
 import { getCellType } from '../cells/cellTypes.js';
-import { assertColumnCount } from '../limits.js';
+import { assertColumnCount, assertVertexCount } from '../limits.js';
 import { createPolygonSource } from './polygons/createPolygonSource.js';
 import { POSITION_HEADINGS, createNoValuesError } from './readShapefileRows.js';
 
 const POINT_TYPES = ['Point', 'MultiPoint'];
 const POLYGON_TYPES = ['Polygon', 'MultiPolygon'];
+/** These can hold marked places beside their data. */
+const PIN_FORMATS = ['kml', 'geopackage'];
 
 function convertProperty(value) {
   if (typeof value === 'boolean') return Number(value);
   return typeof value === 'string' || typeof value === 'number' ? value : null;
 }
 
-/** A KML point without a numeric attribute only marks a place. */
+/** A point without a numeric attribute only marks a place. */
 const isPin = ({ properties: { name, description, ...attributes } }) =>
   !Object.values(attributes).some((value) => getCellType(convertProperty(value)) === 'number');
 
@@ -75,7 +77,7 @@ function createLayer(unit, readFeature) {
 }
 
 /** The row source of the points, or of the polygons if the points can be their labels. */
-async function readFeatureRows(unit, { featureCount, readFeature, declaration }) {
+export async function readFeatureRows(unit, { featureCount, readFeature, declaration }) {
   const [points, polygons] = [createLayer(unit, readFeature), createLayer(unit, readFeature)];
   const coordinates = new Float64Array(2 * featureCount).fill(NaN);
   const shapeList = createShapeList();
@@ -87,7 +89,7 @@ async function readFeatureRows(unit, { featureCount, readFeature, declaration })
     shapeList.addShape(isPolygon ? readShape(geometry) : []);
     if (isPolygon) polygons.addFeature(index, feature.properties);
     if (geometry && !POINT_TYPES.includes(geometry.type)) continue;
-    if (unit.format === 'kml' && isPin(feature)) continue;
+    if (PIN_FORMATS.includes(unit.format) && isPin(feature)) continue;
     points.addFeature(index, feature.properties);
     const point = getFirstPoint(geometry?.coordinates);
     if (!point.every(Number.isFinite)) continue;
@@ -104,11 +106,41 @@ async function readFeatureRows(unit, { featureCount, readFeature, declaration })
   return points.createSource(await placePoints(coordinates, declaration));
 }
 
-// In both formats, a line number is a feature's number.
+// In these formats, a line number is a feature's number.
 
 export const readGeoJsonRows = (unit) => readFeatureRows(unit, openGeoJson(unit));
 
 export async function readKmlRows(unit) {
   const { openKml } = await import('../../../boundaries/readKmlFeatures.js');
   return readFeatureRows(unit, openKml(unit));
+}
+
+/** One row source for each layer that has values. */
+export async function readGeoPackageRows(unit) {
+  const { readGeoPackageLayers } = await import('../../../boundaries/readGeoPackageLayers.js');
+  let vertexTotal = 0;
+  const countShapes = (_polygonCount, vertexCount) =>
+    assertVertexCount((vertexTotal += vertexCount));
+  const layers = await readGeoPackageLayers(unit, countShapes, true);
+  const sources = [];
+  for (const { name, features, declaration } of layers) {
+    function readFeature(index) {
+      const { fid, ...properties } = features[index].properties;
+      return { ...features[index], properties };
+    }
+    const layerUnit = { ...unit, path: unit.path ? `${unit.path}/${name}` : name };
+    try {
+      sources.push(
+        await readFeatureRows(layerUnit, {
+          featureCount: features.length,
+          readFeature,
+          declaration,
+        }),
+      );
+    } catch (error) {
+      if (error.reason !== 'noPointLayer') throw error;
+    }
+  }
+  if (sources.length === 0) throw createNoValuesError();
+  return sources;
 }

@@ -1,17 +1,18 @@
-import { DomainError } from '@barazda/core';
 import { readTimeLogs } from './isoxml/readTimeLogs.js';
 import { readDelimitedText } from './readDelimitedText.js';
-import { readGeoJsonRows, readKmlRows } from './readFeatureRows.js';
-import { readShapefileRows } from './readShapefileRows.js';
+import { readGeoJsonRows, readGeoPackageRows, readKmlRows } from './readFeatureRows.js';
+import { createNoValuesError, readShapefileRows } from './readShapefileRows.js';
+import { readWktRows } from './readWktRows.js';
 import { readWorkbook } from './readWorkbook.js';
 
 const READERS = {
   isoxml: readTimeLogs,
   shapefile: readShapefileRows,
   geojson: readGeoJsonRows,
+  geopackage: readGeoPackageRows,
   kml: readKmlRows,
   workbook: readWorkbook,
-  text: readDelimitedText,
+  text: (unit, encoding) => readWktRows(unit, readDelimitedText(unit, encoding)),
 };
 
 /**
@@ -26,11 +27,6 @@ const READERS = {
  */
 export async function readRowSources(unit, encoding) {
   if (unit.error) throw unit.error;
-  if (!READERS[unit.format]) {
-    throw new DomainError(
-      'noPointLayer',
-      `A file of format "${unit.format}" is read for boundaries only.`,
-    );
-  }
+  if (!READERS[unit.format]) throw createNoValuesError();
   return [await READERS[unit.format](unit, encoding)].flat();
 }
