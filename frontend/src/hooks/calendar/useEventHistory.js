@@ -1,8 +1,7 @@
 import { compareEvents, isListedUnder } from '@barazda/core';
 import { useMutation } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { getEventsSource, loadEventPage } from '../../services/records/recordSources';
-import { useLiveValue } from '../useLiveValue';
 import { useSession } from '../useSession';
 import { useCalendarEvents } from './useCalendarEvents';
 
@@ -17,11 +16,16 @@ const createPageFilter = (source) => ({
 });
 
 /** Keeps the field's newest events on the device, so that its calendar works offline. */
-export function useRecentEventsPrefetch(fieldId) {
+export function useRecentEventsPrefetch(fieldId, isEnabled) {
   const session = useSession();
-  useLiveValue(getEventsSource(session, fieldId, createPageFilter()));
-  // Daily weather fills that page within 50 days.
-  useLiveValue(getEventsSource(session, fieldId, createPageFilter('user')));
+  useEffect(() => {
+    if (!isEnabled) return undefined;
+    // Daily weather fills the first page within 50 days.
+    const unsubscribers = [createPageFilter(), createPageFilter('user')].map((filter) =>
+      getEventsSource(session, fieldId, filter).subscribe(() => {}),
+    );
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }, [session, fieldId, isEnabled]);
 }
 
 /**

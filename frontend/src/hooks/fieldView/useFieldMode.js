@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useOnSiteStatus } from '../spatial/useOnSiteStatus';
 
 /** Field view's `mode`: 'ar', 'grid' or 'terrain'. AR ends off site or without the camera. */
@@ -13,10 +13,11 @@ export function useFieldMode(field) {
     setMode('grid');
   }, []);
 
-  function selectMode(selectedMode) {
-    setIsCameraDenied(false);
-    setMode(selectedMode);
-  }
-
-  return { mode, selectMode, onSiteStatus, isCameraDenied, handleCameraDenied };
+  return useMemo(() => {
+    function selectMode(selectedMode) {
+      setIsCameraDenied(false);
+      setMode(selectedMode);
+    }
+    return { mode, selectMode, onSiteStatus, isCameraDenied, handleCameraDenied };
+  }, [mode, onSiteStatus, isCameraDenied, handleCameraDenied]);
 }

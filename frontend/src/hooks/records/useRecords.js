@@ -1,27 +1,9 @@
-import { DomainError, locateEntries, mergeQueuedRecords } from '@barazda/core';
+import { locateEntries } from '@barazda/core';
 import { useMemo } from 'react';
-import { createRecordStore } from '../../services/records/createRecordStore';
-import { isFilterFetched } from '../../services/records/fetchedFilters';
+import { createRecordListSource } from '../../services/records/createRecordListSource';
 import { getCollectionSource } from '../../services/records/recordSources';
-import { selectQueueItems } from '../../services/sync/queueItems';
 import { useLiveValue } from '../useLiveValue';
 import { useSession } from '../useSession';
-import { useRecordQueue } from '../sync/useRecordQueue';
-
-const NOT_ON_DEVICE_ERROR = new DomainError(
-  'recordsNotOnDevice',
-  'The query has no stored result, and the server cannot be reached',
-);
-
-function getLoadState({ stored, queue, server, filter, recordCount }) {
-  const { error } = server;
-  if (stored.status !== 'ready' || queue.status !== 'ready') return { status: 'loading', error };
-  if (recordCount > 0) return { status: 'ready', error };
-  if (error?.reason !== 'offline') return { status: server.status, error };
-  return isFilterFetched(stored.fetchedFilters, filter ?? {})
-    ? { status: 'ready', error }
-    : { status: 'error', error: NOT_ON_DEVICE_ERROR };
-}
 
 /**
  * The field's records on the device with the queue merged in, narrowed by `selectRecords` (which
@@ -36,25 +18,19 @@ export function useRecords({ collectionName, fieldId, selectRecords, ...options 
     filter,
     includesDeleted = false,
   } = options;
-  const stored = useLiveValue(
-    session.getService(createRecordStore).getSource(collectionName, fieldId),
+  const source = useMemo(
+    () =>
+      createRecordListSource(session, {
+        collectionName,
+        fieldId,
+        serverSource,
+        filter,
+        selectRecords,
+        includesDeleted,
+      }),
+    [session, collectionName, fieldId, serverSource, filter, selectRecords, includesDeleted],
   );
-  const queue = useRecordQueue();
-  const server = useLiveValue(serverSource);
-
-  const records = useMemo(() => {
-    const items = selectQueueItems(queue.items, collectionName, fieldId);
-    const merged = mergeQueuedRecords(stored.data, items);
-    const visible = merged.filter(({ deleted }) => includesDeleted || !deleted);
-    return selectRecords?.(visible) ?? visible;
-  }, [stored.data, queue.items, collectionName, fieldId, includesDeleted, selectRecords]);
-
-  return {
-    records,
-    serverRecords: server.data,
-    ...getLoadState({ stored, queue, server, filter, recordCount: records.length }),
-    isFromCache: server.isFromCache || server.status === 'error',
-  };
+  return useLiveValue(source);
 }
 
 /** `useRecords` for events, each with the name and current position of its marker. */

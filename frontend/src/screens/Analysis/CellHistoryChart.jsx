@@ -1,4 +1,5 @@
 import {
+  findMetricChunks,
   findNearestCellIndex,
   getDayKey,
   getDayRange,
@@ -8,8 +9,9 @@ import {
   selectHistoryPeriod,
 } from '@barazda/core';
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
 import TimeSeriesChart from '../../components/charts/TimeSeriesChart';
 import ErrorBanner from '../../components/ErrorBanner';
 import LoadingState from '../../components/LoadingState';
@@ -19,13 +21,13 @@ import { useEvents } from '../../hooks/records/useEvents';
 import { usePreferences } from '../../hooks/usePreferences';
 
 const UNUSED_HISTORY_LIFETIME_MS = 30_000;
+/** A history of more documents than this is a download that the user asks for. */
+const MAX_UNREQUESTED_CHUNK_COUNT = 16;
 
-/** A cell's daily values against the field's, with entries on this cell or the whole field. */
-export default function CellHistoryChart({ context, choice: { metric, selection }, cellIndex }) {
+function HistoryChart({ context, choice: { metric, selection }, period, cellIndex }) {
   const { t } = useTranslation();
   const { unitSystem } = usePreferences();
   const { field, grid } = context;
-  const period = selectHistoryPeriod(metric, selection.dayKey, field.timeZone);
   const { data, error, refetch } = useQuery({
     queryKey: ['cellHistories', hashSummaryInputs(context, { metric, period, selection })],
     queryFn: () => loadCellHistories(context, { metric, period }),
@@ -74,5 +76,27 @@ export default function CellHistoryChart({ context, choice: { metric, selection 
         />
       ) : null}
     </>
+  );
+}
+
+/** A cell's daily values against the field's, with entries on this cell or the whole field. */
+export default function CellHistoryChart(props) {
+  const { t } = useTranslation();
+  const [isRequested, setIsRequested] = useState(false);
+  const { metric, selection } = props.choice;
+  const period = selectHistoryPeriod(metric, selection.dayKey, props.context.field.timeZone);
+  const isSmall =
+    metric.source === 'maps' ||
+    findMetricChunks(metric, period).length <= MAX_UNREQUESTED_CHUNK_COUNT;
+  return isSmall || isRequested ? (
+    <HistoryChart {...props} period={period} />
+  ) : (
+    <Button
+      isCompact
+      variant="secondary"
+      icon="analytics-outline"
+      label={t('analysis.history.show')}
+      onPress={() => setIsRequested(true)}
+    />
   );
 }

@@ -1,4 +1,5 @@
 import { getCell, hasCellHistory } from '@barazda/core';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
@@ -17,14 +18,16 @@ export default function CellReadingsSection({
 }) {
   const { t } = useTranslation();
   const { layer, choice, layerInputs } = layerState;
+  // The parts that load other layers follow the first frame.
+  const isValueShown = useDeferredValue(true, false);
   const cellProps = { layer, layerInputs, cellIndex };
   return (
     <View style={styles.section}>
       <CellValueSummary {...cellProps} timeZone={field.timeZone}>
         {children}
       </CellValueSummary>
-      <CellMetricList {...cellProps} />
-      {hasCellHistory(choice.metric) ? (
+      {isValueShown ? <CellMetricList {...cellProps} /> : null}
+      {isValueShown && hasCellHistory(choice.metric) ? (
         <CellHistoryChart context={layerInputs.context} choice={choice} cellIndex={cellIndex} />
       ) : null}
       <Button

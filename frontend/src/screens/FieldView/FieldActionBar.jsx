@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
@@ -16,7 +17,7 @@ const ACTIONS = [
   { routeName: 'Members', icon: 'people-outline', labelKey: 'members', roles: ['owner'] },
 ];
 
-export default function FieldActionBar({ field, onNavigate }) {
+function FieldActionBar({ field, onNavigate }) {
   const { t } = useTranslation();
   const paddingBottom = useBottomInset();
   return (
@@ -39,6 +40,8 @@ export default function FieldActionBar({ field, onNavigate }) {
     </View>
   );
 }
+
+export default memo(FieldActionBar);
 
 const styles = StyleSheet.create({
   bar: {

@@ -1,6 +1,6 @@
 import { findSeason } from '@barazda/core';
 import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect, useState } from 'react';
+import { memo, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import IconButton from '../../components/IconButton';
@@ -34,7 +34,7 @@ function findLayerSeason(field, layer) {
 }
 
 /** Fills the navigation header and renders the menu that it opens. */
-export default function FieldHeader({ field, grid, layer, isOwner, onNavigate }) {
+function FieldHeader({ field, grid, layer, isOwner, onNavigate }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -76,6 +76,8 @@ export default function FieldHeader({ field, grid, layer, isOwner, onNavigate })
     />
   );
 }
+
+export default memo(FieldHeader);
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row' },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Banner from '../../components/Banner';
@@ -14,8 +15,8 @@ import ArToolbar from './ArToolbar';
 
 const MODE_ICONS = { ar: 'scan-outline', grid: 'grid-outline', terrain: 'cube-outline' };
 
-/** The mode segments and the view that they select. */
-export default function FieldModes({ modeState, layerState, onNavigate, ...viewProps }) {
+/** The mode segments and the view that they select. Only AR needs `layerState`. */
+function FieldModes({ modeState, layerState, onNavigate, ...viewProps }) {
   const { t } = useTranslation();
   const { mode, selectMode, onSiteStatus, isCameraDenied, handleCameraDenied } = modeState;
   const { walkTarget, ...mapProps } = viewProps;
@@ -87,6 +88,8 @@ export default function FieldModes({ modeState, layerState, onNavigate, ...viewP
     </View>
   );
 }
+
+export default memo(FieldModes);
 
 const styles = StyleSheet.create({
   container: { flex: 1 },

@@ -1,5 +1,6 @@
 import { useCallback, useLayoutEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { COLORS } from '../../constants/theme';
 import { useFieldLayer } from '../../hooks/fieldView/useFieldLayer';
 import { useFieldMode } from '../../hooks/fieldView/useFieldMode';
@@ -33,7 +34,7 @@ function FieldViewScreen({ navigation, field, grid, isOwner }) {
   const [selectedMarkerIds, setSelectedMarkerIds] = useState([]);
   const roundTarget = useRoundTarget(field);
   const walkTarget = useWalkTarget(markers) ?? roundTarget;
-  useRecentEventsPrefetch(field.id);
+  useRecentEventsPrefetch(field.id, layerState.status !== 'loading');
   useLayoutEffect(() => {
     if (!isFullScreen) return undefined;
     navigation.setOptions({ headerShown: false });
@@ -41,10 +42,9 @@ function FieldViewScreen({ navigation, field, grid, isOwner }) {
   }, [navigation, isFullScreen]);
 
   const selection = layerState.requestedChoice?.selection;
-  const openScreen = useCallback(
+  const openScreen = useLatestCallback(
     (name, params = LAYER_ROUTE_NAMES.includes(name) ? selection : {}) =>
       navigation.navigate(name, { fieldId: field.id, ...params }),
-    [navigation, field.id, selection],
   );
   const showDetail = useCallback(
     (selectedCellIndex = null, markerIds = []) => {
@@ -53,6 +53,7 @@ function FieldViewScreen({ navigation, field, grid, isOwner }) {
     },
     [selectCell],
   );
+  const showMarkers = useCallback((markerIds) => showDetail(null, markerIds), [showDetail]);
   const closeDetail = useCallback(() => showDetail(), [showDetail]);
 
   function setWalkTarget(target) {
@@ -100,14 +101,14 @@ function FieldViewScreen({ navigation, field, grid, isOwner }) {
           field={field}
           grid={grid}
           layer={layerState.layer}
-          layerState={layerState}
+          layerState={isFullScreen ? layerState : null}
           modeState={modeState}
           onNavigate={openScreen}
           markers={markers}
           selectedCellIndex={cellIndex}
           selectedMarkerIds={selectedMarkerIds}
           onSelectCell={showDetail}
-          onSelectMarkers={(markerIds) => showDetail(null, markerIds)}
+          onSelectMarkers={showMarkers}
           walkTarget={walkTarget}
         />
         {isFullScreen ? null : (
