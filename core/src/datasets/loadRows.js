@@ -1,4 +1,4 @@
-import { group, max, sum } from 'd3-array';
+import { group, max } from 'd3-array';
 import { createFlags, listFlaggedIndexes } from '../operations/arrays.js';
 import { createColumnConverter } from '../quantities/index.js';
 import { selectValues } from './createDataset.js';
@@ -32,17 +32,10 @@ async function loadSources({ metrics, period, datasetIds, loadChunk }) {
   );
 }
 
-/** Categories are numbered per dataset, so they are renumbered into the target's. */
-function createCategoryConverter({ categories }, target) {
-  const targetIndexes = categories.map((category) => {
-    const index = target.categories.indexOf(category);
-    return index < 0 ? target.categories.push(category) - 1 : index;
-  });
-  return (value) => targetIndexes[value] ?? NaN;
-}
-
-/** The indexes of the slice's rows that are not masked, or null if none is. */
-function listKeptIndexes(maskFlags, requiredValues) {
+/** The indexes of the slice's rows that are not masked and have a required value, or null if all. */
+function listKeptIndexes({ dataset, newerSources }, slice, requiredValues) {
+  if (newerSources.length === 0 && !requiredValues?.includes(NaN)) return null;
+  const maskFlags = computeMaskFlags(dataset, slice, newerSources);
   for (let index = 0; requiredValues && index < maskFlags.length; index++) {
     if (Number.isNaN(requiredValues[index])) maskFlags[index] = 1;
   }
@@ -50,81 +43,122 @@ function listKeptIndexes(maskFlags, requiredValues) {
   return listFlaggedIndexes(createFlags(maskFlags.length, (index) => !maskFlags[index]));
 }
 
+/** Gives each source its rows in the result, device by device, and each slice its `keptIndexes`. */
+function layOutSources(sources, isValueRequired) {
+  let rowCount = 0;
+  const layOutSource = (source, deviceIndex) => {
+    const startIndex = rowCount;
+    const slices = source.slices.map((slice) => {
+      const keptIndexes = listKeptIndexes(source, slice, isValueRequired ? slice.columns[0] : null);
+      const offset = rowCount;
+      rowCount += (keptIndexes ?? slice.times).length;
+      return { ...slice, keptIndexes, offset };
+    });
+    return { ...source, slices, deviceIndex, startIndex, endIndex: rowCount };
+  };
+  const parts = [...group(sources, ({ dataset }) => dataset.deviceId).values()].flatMap(
+    (deviceSources, deviceIndex) => deviceSources.map((item) => layOutSource(item, deviceIndex)),
+  );
+  return { parts, rowCount };
+}
+
+function copySlices({ slices }, getValues, target) {
+  for (const slice of slices) {
+    const { keptIndexes, offset } = slice;
+    const values = getValues(slice);
+    target.set(keptIndexes ? selectValues(values, keptIndexes) : values, offset);
+  }
+}
+
+function joinRows({ parts, rowCount }) {
+  const rows = {
+    rowCount,
+    datasets: parts.map(({ dataset }) => dataset),
+    times: new Float64Array(rowCount),
+    longitudes: new Float64Array(rowCount),
+    latitudes: new Float64Array(rowCount),
+    datasetIndexes: new Uint32Array(rowCount),
+    deviceIndexes: new Uint32Array(rowCount),
+    deviceFlags: new Uint8Array(rowCount),
+  };
+  parts.forEach((part, datasetIndex) => {
+    const { dataset, deviceIndex, startIndex, endIndex } = part;
+    for (const name of ['times', 'longitudes', 'latitudes'])
+      copySlices(part, (slice) => slice[name], rows[name]);
+    if (datasetIndex > 0) rows.datasetIndexes.fill(datasetIndex, startIndex, endIndex);
+    if (deviceIndex > 0) rows.deviceIndexes.fill(deviceIndex, startIndex, endIndex);
+    const { device, bounds, isVersion1 } = dataset;
+    const position = (device?.isPlaced || !(bounds || isVersion1)) && device?.position;
+    if (!position) return;
+    rows.longitudes.fill(position[0], startIndex, endIndex);
+    rows.latitudes.fill(position[1], startIndex, endIndex);
+    rows.deviceFlags.fill(1, startIndex, endIndex);
+  });
+  return rows;
+}
+
+/** The metrics of a dataset have the same times and positions, unless one of them drops rows. */
+function getSharedRows(layout, { startMs, endMs }, rowCache) {
+  const { parts } = layout;
+  if (parts.some(({ slices }) => slices.some(({ keptIndexes }) => keptIndexes)))
+    return joinRows(layout);
+  const keys = [startMs, endMs, parts.length, ...parts.map(({ dataset }) => dataset)];
+  if (!rowCache.keys?.every((key, index) => key === keys[index]))
+    Object.assign(rowCache, { keys, rows: joinRows(layout) });
+  return rowCache.rows;
+}
+
+/** Categories are numbered per dataset, so they are renumbered into `targetCategories`. */
+function createCategoryConverter({ categories }, targetCategories) {
+  const targetIndexes = categories.map((category) => {
+    const index = targetCategories.indexOf(category);
+    return index < 0 ? targetCategories.push(category) - 1 : index;
+  });
+  if (targetIndexes.every((targetIndex, index) => targetIndex === index)) return null;
+  return (value) => targetIndexes[value] ?? NaN;
+}
+
 function convertValues(values, convertValue) {
   for (let index = 0; index < values.length; index++) values[index] = convertValue(values[index]);
 }
 
-function appendSource(rows, source, { metrics, isValueRequired, deviceIndex }) {
-  const { dataset, columnIndexes, slices, newerSources } = source;
-  const converters = columnIndexes.map((columnIndex, index) => {
-    const column = dataset.columns[columnIndex];
-    if (column?.categories) return createCategoryConverter(column, rows.columns[index]);
-    return column && createColumnConverter(column, metrics[index].unit);
-  });
-  const { device, bounds, isVersion1 } = dataset;
-  const position = (device?.isPlaced || !(bounds || isVersion1)) && device?.position;
-  const startIndex = rows.rowCount;
-  for (const slice of slices) {
-    const maskFlags = computeMaskFlags(dataset, slice, newerSources);
-    const keptIndexes = listKeptIndexes(maskFlags, isValueRequired && slice.columns[0]);
-    const offset = rows.rowCount;
-    const copyValues = (values, target) =>
-      target.set(keptIndexes ? selectValues(values, keptIndexes) : values, offset);
-    rows.rowCount += (keptIndexes ?? maskFlags).length;
-    for (const name of ['times', 'longitudes', 'latitudes']) copyValues(slice[name], rows[name]);
-    slice.columns.forEach((values, index) => {
-      const target = rows.columns[index].values;
-      if (values) copyValues(values, target);
-      else target.fill(NaN, offset, rows.rowCount);
-      if (converters[index])
-        convertValues(target.subarray(offset, rows.rowCount), converters[index]);
-    });
+function joinColumn({ parts, rowCount }, { isCategorical, unit }, metricIndex) {
+  const values = new Float64Array(rowCount);
+  const categories = [];
+  for (const part of parts) {
+    const { dataset, columnIndexes, startIndex, endIndex } = part;
+    const column = dataset.columns[columnIndexes[metricIndex]];
+    if (!column) {
+      values.fill(NaN, startIndex, endIndex);
+      continue;
+    }
+    copySlices(part, (slice) => slice.columns[metricIndex], values);
+    const convertValue = column.categories
+      ? createCategoryConverter(column, categories)
+      : createColumnConverter(column, unit);
+    if (convertValue) convertValues(values.subarray(startIndex, endIndex), convertValue);
   }
-  rows.datasetIndexes.fill(rows.datasets.push(dataset) - 1, startIndex, rows.rowCount);
-  rows.deviceIndexes.fill(deviceIndex, startIndex, rows.rowCount);
-  if (!position) return;
-  rows.longitudes.fill(position[0], startIndex, rows.rowCount);
-  rows.latitudes.fill(position[1], startIndex, rows.rowCount);
-  rows.deviceFlags.fill(1, startIndex, rows.rowCount);
+  return isCategorical ? { values, categories } : { values };
 }
-
-const ROW_ARRAY_TYPES = {
-  times: Float64Array,
-  longitudes: Float64Array,
-  latitudes: Float64Array,
-  datasetIndexes: Uint32Array,
-  deviceIndexes: Uint32Array,
-  deviceFlags: Uint8Array,
-};
 
 /**
  * The rows in `period` of the datasets that have `metrics[0]`, without those that a newer import
  * masks. `columns` has one `{ values, categories? }` per metric, in the metric's unit and with NaN
  * where a row lacks it. `deviceFlags` is 1 for a row that is at its sensor device's position.
+ * Calls with the same `rowCache` object may share all arrays but `columns`, so those are read-only.
  */
-export async function loadRows({ metrics, period = ALL_TIME, isValueRequired, ...options }) {
-  const sources = await loadSources({ metrics, period, ...options });
-  const capacity = sum(sources, ({ slices }) => sum(slices, ({ times }) => times.length));
-  const rows = {
-    rowCount: 0,
-    datasets: [],
-    columns: metrics.map(({ isCategorical }) => ({
-      values: new Float64Array(capacity),
-      ...(isCategorical && { categories: [] }),
-    })),
+export async function loadRows({
+  metrics,
+  period = ALL_TIME,
+  isValueRequired,
+  rowCache = {},
+  ...options
+}) {
+  const layout = layOutSources(await loadSources({ metrics, period, ...options }), isValueRequired);
+  return {
+    ...getSharedRows(layout, period, rowCache),
+    columns: metrics.map((metric, index) => joinColumn(layout, metric, index)),
   };
-  for (const [name, ArrayType] of Object.entries(ROW_ARRAY_TYPES))
-    rows[name] = new ArrayType(capacity);
-
-  [...group(sources, ({ dataset }) => dataset.deviceId).values()].forEach((items, deviceIndex) => {
-    for (const source of items)
-      appendSource(rows, source, { metrics, isValueRequired, deviceIndex });
-  });
-
-  for (const name of Object.keys(ROW_ARRAY_TYPES))
-    rows[name] = rows[name].subarray(0, rows.rowCount);
-  for (const column of rows.columns) column.values = column.values.subarray(0, rows.rowCount);
-  return rows;
 }
 
 /** The rows of `loadRows` in which `metric` has a value, with its `values` and `categories`. */

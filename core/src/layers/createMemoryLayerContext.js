@@ -2,6 +2,17 @@ import { buildMetricCatalog, createMemoryImports } from '../datasets/index.js';
 import { buildGrid } from '../grid/index.js';
 import { applySeasonBushelWeights } from '../operations/index.js';
 import { createLayerContext } from './registry.js';
+import { computeReadingSummary } from './summaries/summarizeReadings.js';
+
+/** Reduces the rows of each version once, as the server does with its stored cell values. */
+function createSummaryLoader() {
+  const promisesByVersion = new Map();
+  return (context, choice) => {
+    if (!promisesByVersion.has(choice.version))
+      promisesByVersion.set(choice.version, computeReadingSummary(context, choice));
+    return promisesByVersion.get(choice.version);
+  };
+}
 
 /** A layer context without storage, over `files` of `{ kind, datasets }`, oldest first. */
 export function createMemoryLayerContext({ field, files, sensorDevices, ...properties }) {
@@ -18,6 +29,7 @@ export function createMemoryLayerContext({ field, files, sensorDevices, ...prope
       sensorDevices,
     ),
     loadChunk,
+    loadSummary: createSummaryLoader(),
     ...properties,
   });
 }

@@ -48,6 +48,7 @@ export function createLayerContext(properties) {
     loadSummary: computeReadingSummary,
     ...properties,
     metricsByProvider: {},
+    rowCache: {},
     // A derived provider cannot import this module, which imports the provider.
     resolveInput: (selection) => resolveLayer(context, selection),
     loadInput: (selection) => loadLayer(context, selection, 'metric'),

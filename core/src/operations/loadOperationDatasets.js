@@ -22,10 +22,10 @@ function listSiblingColumns(catalog, { id, importId, isVersion1 }) {
   );
 }
 
-async function loadColumns({ loadChunk }, entries, period) {
+async function loadColumns({ loadChunk, rowCache }, entries, period) {
   const [{ dataset }] = entries;
   const metrics = entries.map(({ metric }) => metric);
-  const rows = await loadRows({ metrics, period, datasetIds: [dataset.id], loadChunk });
+  const rows = await loadRows({ metrics, period, datasetIds: [dataset.id], loadChunk, rowCache });
   const columns = entries.map(({ column, metric }, index) => ({
     ...column,
     unit: metric.unit,

@@ -39,12 +39,14 @@ function hasMachineLog({ source, columns }, period) {
 }
 
 /** The readings of `metric` in `period`, with their cells and `usesCellGround`. */
-export async function loadLocatedReadings({ grid, loadChunk }, { metric, period, wholePeriod }) {
+export async function loadLocatedReadings(context, { metric, period, wholePeriod }) {
+  const { grid, loadChunk, rowCache } = context;
   const readings = await loadMetricReadings({
     metric,
     period,
     datasetIds: period.datasetIds,
     loadChunk,
+    rowCache,
   });
   // The raw view of a cleaned layer is as plain as a standard CSV's.
   const usesCellGround = hasMachineLog(metric, period) && !wholePeriod?.isCleaned;
