@@ -6,6 +6,7 @@ import {
   getCell,
   getCellGround,
   getDefaultSelection,
+  identifyPiece,
   listValidCellSizes,
   loadHarvests,
   loadLayer,
@@ -132,7 +133,7 @@ export async function importFarm({ files: uploads, boundaryFile, cellSizeM, dayK
       refusedFiles[0]?.error ?? new DomainError('noDataRows', 'The files have only boundaries.')
     );
   }
-  const pieces = await matchPieces(files, () => []);
+  const pieces = await matchPieces(files, () => [], identifyPiece);
   const contexts = [];
   for (const field of fields) {
     const imports = groups(

@@ -164,13 +164,16 @@ export function computeWorkedAreaHa(dataset) {
     : sumValues(measureRows(dataset, rateColumn).areasHa);
 }
 
+export const canComputeTotals = (dataset) =>
+  Boolean(dataset.bounds) && listRateColumns(dataset).length > 0;
+
 /**
  * The `{ amount, amountUnit, areaHa, isEstimate }` of a dataset on the field with `boundary`, wet
  * and without cleaning, or null if it is no harvest, sowing or application.
  */
 export function computeDatasetTotals(dataset, boundary) {
+  if (!canComputeTotals(dataset)) return null;
   const [rateColumn] = listRateColumns(dataset);
-  if (!rateColumn || !dataset.bounds) return null;
   const { parts } = computeFieldParts(dataset, measureRows(dataset, rateColumn), boundary);
   return {
     amount: sum(parts, ({ amount }) => amount),

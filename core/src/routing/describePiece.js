@@ -4,7 +4,7 @@ import { isMapDataset, summarizeValues } from '../datasets/index.js';
 import { getMetricKey } from '../datasets/metricCatalog.js';
 import { computeValueDayRuns, findFirstRow } from '../datasets/packDatasets.js';
 import { createLocalFrame } from '../geometry/index.js';
-import { computeDatasetTotals } from '../operations/index.js';
+import { canComputeTotals, computeDatasetTotals } from '../operations/fieldTotals.js';
 import { listRateColumns } from '../operations/operationColumns.js';
 import { convertDayNumberToKey, expandDayRuns } from '../readings/dayNumbers.js';
 import { matchCrop } from '../seasons/index.js';
@@ -25,7 +25,7 @@ function findMainCategory({ columns }, quantityId) {
   const column = columns.find((item) => item.categories && item.quantityId === quantityId);
   if (!column) return null;
   const counts = new Uint32Array(column.categories.length);
-  for (const value of column.values) counts[value]++;
+  for (let row = 0; row < column.values.length; row++) counts[column.values[row]]++;
   const label = column.categories[maxIndex(counts)];
   // A monitor's numeric code means nothing to the user.
   return /\p{L}/u.test(label ?? '') ? label : null;
@@ -60,11 +60,10 @@ function traceLines(dataset, maxPointCount) {
   return lines.map((line) => simplify(line, TRACK_TOLERANCE_M).map(convertPoint));
 }
 
-/** What the table of a batch and `matchEarlierData` need of a `dataset` on `field`, without its rows. */
-export function describePiece(dataset, field, maxPointCount) {
+/** What `matchEarlierData` needs of a `dataset`, without its rows. */
+export function identifyPiece(dataset) {
   const { name, geometryType, operationType, taskKey, rowCount, times, columns } = dataset;
   const { minimum: firstMs, maximum: lastMs } = summarizeValues(times);
-  const dayRuns = computeValueDayRuns(times, times, field.timeZone);
   const firstRow = findFirstRow(dataset);
   // A table has no tasks, so its rows on one field stand for one.
   const isTableJob = firstRow && isMachineJob(dataset);
@@ -82,14 +81,25 @@ export function describePiece(dataset, field, maxPointCount) {
         ? { ...column, ...summarizeValues(values) }
         : column,
     ),
-    metricKey: getMetricKey(listRateColumns(dataset)[0] ?? columns[0]),
-    dayKeys: expandDayRuns(dayRuns).map(convertDayNumberToKey),
-    cropName: findCropName(dataset),
     productName:
       operationType === 'harvest'
         ? null
         : (dataset.productName ?? findMainCategory(dataset, 'product')),
-    totals: isMapDataset(dataset) ? null : computeDatasetTotals(dataset, field.boundary),
+    hasTotals: !isMapDataset(dataset) && canComputeTotals(dataset),
+  };
+}
+
+/** `identifyPiece`, and what the table of a batch shows of a `dataset` on `field`. */
+export function describePiece(dataset, field, maxPointCount) {
+  const { times, columns } = dataset;
+  const identity = identifyPiece(dataset);
+  const dayRuns = computeValueDayRuns(times, times, field.timeZone);
+  return {
+    ...identity,
+    metricKey: getMetricKey(listRateColumns(dataset)[0] ?? columns[0]),
+    dayKeys: expandDayRuns(dayRuns).map(convertDayNumberToKey),
+    cropName: findCropName(dataset),
+    totals: identity.hasTotals ? computeDatasetTotals(dataset, field.boundary) : null,
     lines: traceLines(dataset, maxPointCount),
   };
 }

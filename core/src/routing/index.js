@@ -1,4 +1,4 @@
-export { describePiece, findCropName } from './describePiece.js';
+export { describePiece, findCropName, identifyPiece } from './describePiece.js';
 export { listJobs } from './listJobs.js';
 export { matchEarlierData } from './matchEarlierData.js';
 export { addNewParcels, proposeFields } from './proposeFields.js';

@@ -14,12 +14,12 @@ const MIN_SAME_ROW_SHARE = 0.99;
 const MAX_MEAN_DIFFERENCE = 0.002;
 
 /** Any export of a job has the same totals, unless its yields were calibrated anew. */
-function hasSameValues(earlier, { columns, totals, rowCount }) {
+function hasSameValues(earlier, { columns, hasTotals, rowCount }) {
   const findNamesake = ({ name, unit }) =>
     earlier.columns.find((column) => column.name === name && column.unit === unit);
   const isCorrected = (column) =>
     Math.abs(column.mean / findNamesake(column)?.mean - 1) > MAX_MEAN_DIFFERENCE;
-  return totals
+  return hasTotals
     ? earlier.rowCount !== rowCount || !columns.some(isCorrected)
     : columns.every((column) => column.categories || findNamesake(column));
 }
@@ -63,7 +63,7 @@ function matchEarlierMap(piece, earlierDatasets) {
 }
 
 /**
- * Compares a result of `describePiece` with the field's `earlierDatasets`. A job that is exported
+ * Compares a result of `identifyPiece` with the field's `earlierDatasets`. A job that is exported
  * again starts with the same row, whatever its file. Returns the `status` ('new', 'continued' or
  * 'existing'), the `earlier` dataset, and the `maskKeys` under which the piece hides its repeats.
  *

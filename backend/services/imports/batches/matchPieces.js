@@ -6,7 +6,7 @@ const MACHINE_DEVICE_ID = 'machines';
 /** Before simplification, for all tracks of the map together and for one of them. */
 const MAX_TRACK_POINT_COUNTS = { total: 150_000, piece: 5000 };
 
-function describePieces(files) {
+function describePieces(files, describeRows) {
   const pieceCount = files.flatMap(({ pieces }) => pieces).length;
   const { total, piece: maxPointCount } = MAX_TRACK_POINT_COUNTS;
   const pointCount = Math.min(maxPointCount, total / pieceCount);
@@ -14,7 +14,7 @@ function describePieces(files) {
     const firstRows = new Map(file.datasets.map((dataset) => [dataset, findFirstRow(dataset)]));
     return file.pieces.map((piece) => ({
       ...piece,
-      ...describePiece(readPiece(piece), piece.field, pointCount),
+      ...describeRows(readPiece(piece), piece.field, pointCount),
       file,
       fileHash: file.fileHash,
       fileFirstRow: firstRows.get(piece.dataset),
@@ -38,9 +38,10 @@ function matchPiece(piece, earlierDatasets) {
 /**
  * The described pieces of routed `files`, in their order, each compared with its field's
  * `loadEarlierDatasets(field)`. Of two copies of a job in the files, only the longer one is returned.
+ * A caller that shows no table passes `identifyPiece` as `describeRows`.
  */
-export async function matchPieces(files, loadEarlierDatasets) {
-  const pieces = describePieces(files);
+export async function matchPieces(files, loadEarlierDatasets, describeRows = describePiece) {
+  const pieces = describePieces(files, describeRows);
   async function matchFieldPieces([field, fieldPieces]) {
     const storedDatasets = await loadEarlierDatasets(field);
     const acceptedPieces = [];
@@ -50,7 +51,7 @@ export async function matchPieces(files, loadEarlierDatasets) {
       ({ dataset }) => !dataset.totals,
     )) {
       const repeat = matchPiece(piece, acceptedPieces);
-      if (repeat.status === 'existing' || (repeat.earlier && piece.totals)) continue;
+      if (repeat.status === 'existing' || (repeat.earlier && piece.hasTotals)) continue;
       const { maskKeys, ...match } = matchPiece(piece, storedDatasets);
       const product = Buffer.from(piece.productName ?? '')
         .toString('base64url')
