@@ -5,19 +5,15 @@ const MASK_BAND = { index: 0, scale: 1, offset: 0, noData: 0, minimum: 0 };
 /** Larger values are fill values, such as the largest Float32. */
 const MAX_VALUE = 1e30;
 
-function copyRow(
-  samples,
-  sampleIndex,
-  stride,
-  target,
-  startIndex,
-  endIndex,
-  { scale, offset, noData, minimum },
-) {
-  for (let index = startIndex; index < endIndex; index++) {
-    const value = samples[sampleIndex + (index - startIndex) * stride];
-    const isValid = value !== noData && value > minimum && value < MAX_VALUE;
-    target[index] = isValid ? value * scale + offset : NaN;
+/** Writes `length` values of `band`, from every `stride`-th of `samples`, to `target`. */
+function copyRow(samples, sampleIndex, stride, target, targetIndex, length, band) {
+  // Unary plus unboxes the numbers once, instead of for each pixel.
+  const [scale, offset, noData, minimum] = [+band.scale, +band.offset, +band.noData, +band.minimum];
+  for (let index = 0; index < length; index++) {
+    const value = samples[sampleIndex + index * stride];
+    if (value > minimum && value < MAX_VALUE && value !== noData)
+      target[targetIndex + index] = value * scale + offset;
+    else target[targetIndex + index] = NaN;
   }
 }
 
@@ -38,7 +34,7 @@ function createBandReader(image) {
       for (let row = Math.max(y, top); row < Math.min(y + blockHeight, bottom); row++) {
         const sampleIndex = offset + stride * ((row - y) * blockWidth + startColumn - x);
         const index = (row - top) * (right - left) + startColumn - left;
-        copyRow(samples, sampleIndex, stride, values, index, index + length, band);
+        copyRow(samples, sampleIndex, stride, values, index, length, band);
       }
     }
     const [ys, xs] = [listStarts(top, bottom, blockHeight), listStarts(left, right, blockWidth)];

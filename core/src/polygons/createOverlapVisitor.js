@@ -35,6 +35,23 @@ const listBoxPlanes = (left, top, right, bottom) => [
   createAxisPlane(1, bottom, -1),
 ];
 
+/** The part of `rings` in one column of the grid if `axis` is 0, and in one row if 1. */
+const clipToBand = (rings, axis, index) =>
+  clipRings(
+    clipRings(rings, createAxisPlane(axis, index, 1)),
+    createAxisPlane(axis, index + 1, -1),
+  );
+
+function measureClippedArea(rings, planes) {
+  let area = 0;
+  for (let ring of rings) {
+    for (let index = 0; index < planes.length && ring.length > 2; index++)
+      ring = clipRing(ring, planes[index]);
+    if (ring.length > 2) area += computeSignedArea(ring);
+  }
+  return area;
+}
+
 /** Any ring is the signed sum of a fan of triangles, and a triangle is convex enough to clip by. */
 function listTriangles(ring, cellIndex) {
   return range(2, ring.length).flatMap((index) => {
@@ -52,21 +69,24 @@ function createGroundLister(grid) {
   const boundaryRings = convertToGridRings(grid, grid.boundary);
   const getKey = ({ row, column }) => row * grid.columnCount + column;
   const extensionsBySquare = group(getCellGround(grid).extensions, getKey);
+  const ringsByColumn = new Map();
   const partsBySquare = new Map();
   return (row, column) => {
     const key = getKey({ row, column });
+    const cellIndex = findCellIndexAt(grid, row, column);
+    if (cellIndex < 0 && !extensionsBySquare.has(key)) return [];
     if (!partsBySquare.has(key)) {
-      const rings = listBoxPlanes(column, row, column + 1, row + 1).reduce(
-        clipRings,
-        boundaryRings,
-      );
-      const cellIndex = findCellIndexAt(grid, row, column);
+      if (!ringsByColumn.has(column))
+        ringsByColumn.set(column, clipToBand(boundaryRings, 0, column));
+      const rings = clipToBand(ringsByColumn.get(column), 1, row);
       const triangles = rings.flatMap((ring) =>
         cellIndex >= 0
           ? listTriangles(ring, cellIndex)
-          : (extensionsBySquare.get(key) ?? []).flatMap((extension) =>
-              listTriangles(extension.clipToCell(ring), extension.cellIndex),
-            ),
+          : extensionsBySquare
+              .get(key)
+              .flatMap((extension) =>
+                listTriangles(extension.clipToCell(ring), extension.cellIndex),
+              ),
       );
       partsBySquare.set(key, [...group(triangles, (triangle) => triangle.cellIndex)]);
     }
@@ -90,7 +110,7 @@ export function createOverlapVisitor(grid) {
     for (const [cellIndex, triangles] of listGroundParts(row, column)) {
       let groundArea = 0;
       for (const { sign, planes } of triangles)
-        groundArea += sign * sumAreas(planes.reduce(clipRings, rings));
+        groundArea += sign * measureClippedArea(rings, planes);
       if (Math.abs(groundArea) > MIN_AREA) visit(cellIndex, Math.abs(groundArea));
     }
   }

@@ -1,12 +1,24 @@
 import { createDataset, selectValues } from '../datasets/createDataset.js';
+import { listFlaggedIndexes } from '../operations/arrays.js';
 
 function listFilledIndexes(columns, pixelCount) {
-  const indexes = new Int32Array(pixelCount);
-  let count = 0;
-  let index = 0;
-  const hasValue = ({ values }) => !Number.isNaN(values[index]);
-  for (; index < pixelCount; index++) if (columns.some(hasValue)) indexes[count++] = index;
-  return indexes.subarray(0, count);
+  const flags = new Uint8Array(pixelCount);
+  for (const { values } of columns) {
+    for (let index = 0; index < pixelCount; index++)
+      if (!Number.isNaN(values[index])) flags[index] = 1;
+  }
+  return listFlaggedIndexes(flags);
+}
+
+/** One coordinate of the centre of each pixel. */
+function placePixels(pixelIndexes, width, origin, columnStep, rowStep) {
+  const degrees = new Float64Array(pixelIndexes.length);
+  for (let row = 0, y = 0; row < pixelIndexes.length; row++) {
+    while (pixelIndexes[row] >= (y + 1) * width) y++;
+    const x = pixelIndexes[row] - y * width;
+    degrees[row] = origin + (x + 0.5) * columnStep + (y + 0.5) * rowStep;
+  }
+  return degrees;
 }
 
 /**
@@ -14,16 +26,11 @@ function listFilledIndexes(columns, pixelCount) {
  * each column's `values` run row by row, with NaN for no data.
  */
 export function createRasterDataset({ width, height, origin, timeMs, columns, ...properties }) {
-  const [[columnLon, columnLat], [rowLon, rowLat]] = properties.pixelSteps;
+  const [columnStep, rowStep] = properties.pixelSteps;
   const pixelIndexes = listFilledIndexes(columns, width * height);
-  const longitudes = new Float64Array(pixelIndexes.length);
-  const latitudes = new Float64Array(pixelIndexes.length);
-  for (let row = 0; row < pixelIndexes.length; row++) {
-    const x = (pixelIndexes[row] % width) + 0.5;
-    const y = Math.floor(pixelIndexes[row] / width) + 0.5;
-    longitudes[row] = origin[0] + x * columnLon + y * rowLon;
-    latitudes[row] = origin[1] + x * columnLat + y * rowLat;
-  }
+  const [longitudes, latitudes] = [0, 1].map((axis) =>
+    placePixels(pixelIndexes, width, origin[axis], columnStep[axis], rowStep[axis]),
+  );
   return createDataset({
     ...properties,
     geometryType: 'raster',

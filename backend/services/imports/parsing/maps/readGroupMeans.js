@@ -14,10 +14,16 @@ function createSpanFinder({ boundary, origin, pixelSteps, width }) {
   const { toPixel, toPosition } = createPixelFrame(origin, pixelSteps);
   const measureStepM = (step) => Math.hypot(...createLocalFrame(origin).toLocal(toPosition(step)));
   const margin = MARGIN_M / Math.min(measureStepM([1, 0]), measureStepM([0, 1]));
-  const edges = pairs(boundary.coordinates[0].map(toPixel));
+  const edges = pairs(boundary.coordinates[0].map(toPixel), ([x, y], [endX, endY]) => ({
+    x,
+    y,
+    endX,
+    endY,
+  }));
   return (top, bottom) => {
     const columns = [];
-    for (const [[x, y], [endX, endY]] of edges) {
+    for (const { x, y, endX, endY } of edges) {
+      if (Math.max(y, endY) < top - margin || Math.min(y, endY) > bottom + margin) continue;
       if (y >= top - margin && y <= bottom + margin) columns.push(x);
       for (const row of [top - margin, bottom + margin]) {
         if (y < row !== endY < row) columns.push(x + ((endX - x) * (row - y)) / (endY - y));
@@ -28,45 +34,58 @@ function createSpanFinder({ boundary, origin, pixelSteps, width }) {
   };
 }
 
-/** Returns a function that rounds to `DIGIT_COUNT` digits. Neighbouring values share their scale. */
-function createRounder() {
-  let [magnitude, scale] = [0, 1];
-  return (value) => {
-    const size = Math.abs(value);
+/** Rounds `values` to `DIGIT_COUNT` digits in place. Neighbouring values share their scale. */
+function roundValues(values) {
+  let magnitude = 0;
+  let scale = 1;
+  for (let index = 0; index < values.length; index++) {
+    const size = Math.abs(values[index]);
     if (size > 0 && (size > magnitude || 10 * size <= magnitude)) {
       const exponent = Math.ceil(Math.log10(size));
-      [magnitude, scale] = [10 ** exponent, 10 ** Math.max(0, DIGIT_COUNT - exponent)];
+      magnitude = 10 ** exponent;
+      scale = 10 ** Math.max(0, DIGIT_COUNT - exponent);
     }
-    return Math.round(value * scale) / scale;
-  };
+    values[index] = Math.round(values[index] * scale) / scale;
+  }
+  return values;
 }
 
-/** The mean of a rectangle of `values`, or its first value if `maxCount` is 1. */
-function computeMean(values, rowLength, left, top, size, maxCount) {
-  const right = Math.min(rowLength, left + size);
-  const endIndex = Math.min(values.length, (top + size) * rowLength);
-  let total = 0;
-  let count = 0;
-  for (let rowIndex = top * rowLength; rowIndex < endIndex; rowIndex += rowLength) {
-    for (let index = rowIndex + left; index < rowIndex + right && count < maxCount; index++) {
-      if (Number.isNaN(values[index])) continue;
-      total += values[index];
-      count++;
+/** Writes to `means` the mean of each `size` columns of `values`, which are rows of `rowLength`. */
+function averageGroups(values, rowLength, size, means) {
+  for (let group = 0; group < means.length; group++) {
+    const left = group * size;
+    const width = Math.min(size, rowLength - left);
+    let total = 0;
+    let count = 0;
+    for (let start = left; start < values.length; start += rowLength) {
+      count += width;
+      for (let index = start, end = start + width; index < end; index++) {
+        const value = values[index];
+        if (Number.isNaN(value)) count--;
+        else total += value;
+      }
     }
+    means[group] = total / count;
   }
-  return total / count;
+}
+
+/** `averageGroups` for classes, which have no mean: each group takes its first value. */
+function sampleGroups(values, rowLength, size, samples) {
+  for (let index = values.length - 1; index >= 0; index--) {
+    if (!Number.isNaN(values[index]))
+      samples[Math.floor((index % rowLength) / size)] = values[index];
+  }
 }
 
 /**
  * Reduces a band's `window` to `width` × `height` groups of `factor` × `factor` pixels, a strip at
- * a time. Groups far from `boundary` are not read. Classes have no mean, so a group takes its first.
+ * a time. Groups far from `boundary` are not read.
  */
 export async function readGroupMeans({ readValues, isCategorical, ...plan }) {
   const { levelIndex, window, factor, width, height } = plan;
   const means = new Float64Array(width * height).fill(NaN);
   const getSpan = createSpanFinder(plan);
-  const roundValue = createRounder();
-  const maxCount = isCategorical ? 1 : factor ** 2;
+  const reduceGroups = isCategorical ? sampleGroups : averageGroups;
   const stripHeight = Math.ceil(PIXELS_PER_STRIP / (width * factor ** 2));
   for (let top = 0; top < height; top += stripHeight) {
     const bottom = Math.min(height, top + stripHeight);
@@ -78,13 +97,14 @@ export async function readGroupMeans({ readValues, isCategorical, ...plan }) {
     const values = await readValues(levelIndex, strip);
     const rowLength = strip[2] - strip[0];
     for (let row = top; row < bottom; row++) {
-      for (let column = left; column < right; column++) {
-        const [x, y] = [(column - left) * factor, (row - top) * factor];
-        means[row * width + column] = roundValue(
-          computeMean(values, rowLength, x, y, factor, maxCount),
-        );
-      }
+      const startIndex = (row - top) * factor * rowLength;
+      reduceGroups(
+        values.subarray(startIndex, startIndex + factor * rowLength),
+        rowLength,
+        factor,
+        means.subarray(row * width + left, row * width + right),
+      );
     }
   }
-  return means;
+  return roundValues(means);
 }
