@@ -2,7 +2,7 @@ import { decodeText } from '../files/index.js';
 
 const [SPACE, COMMA, MINUS, POINT, ZERO] = [...' ,-.0'].map((character) => character.charCodeAt(0));
 const POWERS_OF_TEN = Float64Array.from({ length: 23 }, (_, exponent) => Number(`1e${exponent}`));
-const WORD_BYTES = 4;
+const WORD_BYTES = 8;
 
 export const isNumericField = ({ type }) => type === 'N' || type === 'F';
 
@@ -60,14 +60,18 @@ export function readFieldValue(field, bytes, offset, encoding) {
   return /^([12]\d{3})(\d\d)(\d\d)$/.exec(text)?.slice(1).join('-') ?? '';
 }
 
-/** Whether `field` has the same bytes in the records at `offset` and `otherOffset` of `view`. */
+/**
+ * Whether `field` has the same bytes in the records at `offset` and `otherOffset` of `view`. They
+ * are compared eight at a time as floats, so a shorter field, or bytes that spell NaN, give false.
+ */
 export function isFieldEqual({ recordOffset, length }, view, offset, otherOffset) {
   if (length < WORD_BYTES) return false;
   for (let index = recordOffset + length - WORD_BYTES; index > recordOffset; index -= WORD_BYTES) {
-    if (view.getInt32(offset + index, true) !== view.getInt32(otherOffset + index, true))
+    if (view.getFloat64(offset + index, true) !== view.getFloat64(otherOffset + index, true))
       return false;
   }
   return (
-    view.getInt32(offset + recordOffset, true) === view.getInt32(otherOffset + recordOffset, true)
+    view.getFloat64(offset + recordOffset, true) ===
+    view.getFloat64(otherOffset + recordOffset, true)
   );
 }

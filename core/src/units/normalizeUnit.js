@@ -33,7 +33,8 @@ const DEFINITIONS_BY_SYMBOL = new Map(UNIT_DEFINITIONS.map((unit) => [unit.symbo
 const DEFINITIONS_BY_KEY = new Map(UNIT_DEFINITIONS.map((unit) => [getUnitKey(unit.symbol), unit]));
 
 export function findUnitDefinition(text) {
-  return DEFINITIONS_BY_SYMBOL.get(text) ?? DEFINITIONS_BY_KEY.get(getUnitKey(text ?? '')) ?? null;
+  if (!text) return null;
+  return DEFINITIONS_BY_SYMBOL.get(text) ?? DEFINITIONS_BY_KEY.get(getUnitKey(text)) ?? null;
 }
 
 /** Returns the canonical spelling of a known unit, or the trimmed `text`. */

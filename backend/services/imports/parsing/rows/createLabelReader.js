@@ -1,6 +1,7 @@
 import { MAX_CATEGORY_COUNT, MAX_LABEL_LENGTH } from '@barazda/core';
 import { isStandardMissingValue } from '../cells/missingValues.js';
 import { getCellText, isEmptyCell, truncateText } from '../cells/text.js';
+import { memoizeLast } from './memoizeLast.js';
 
 /** The cell as the name of a category or device, or null. */
 export function getLabel(cell) {
@@ -15,7 +16,7 @@ export function getLabel(cell) {
  */
 export function createLabelReader(categories) {
   const indexesByCell = new Map();
-  return (cell) => {
+  function findIndex(cell) {
     let index = indexesByCell.get(cell);
     if (index !== undefined || categories.length > MAX_CATEGORY_COUNT) return index ?? NaN;
     const label = getLabel(cell);
@@ -23,5 +24,6 @@ export function createLabelReader(categories) {
     if (index < 0) index = categories.push(label) - 1;
     indexesByCell.set(cell, index);
     return index;
-  };
+  }
+  return memoizeLast(findIndex);
 }

@@ -5,22 +5,13 @@ import { findNumericTimestampFormat, MAX_TIME_MS } from '../cells/numericTimesta
 import { getTimeOfDayMs, parseUtcOffset, SECOND_MS, splitDateTime } from '../cells/times.js';
 import { findRoleIndex, getSampleNumbers } from '../mapping/columnValues.js';
 import { createTimeOfDayReader } from './createTimeOfDayReader.js';
+import { memoizeLast } from './memoizeLast.js';
 
 const ISO_PATTERN = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d:\d\d(\.\d{3})?(Z|[+-]\d\d:\d\d)?$/;
 const ZONE_STEP_MS = HOUR_MS / 4;
 
 const readTwoDigits = (text, index) =>
   text.charCodeAt(index) * 10 + text.charCodeAt(index + 1) - 11 * '0'.charCodeAt(0);
-
-/** Consecutive rows mostly share their date and offset. */
-function memoizeLast(compute) {
-  let lastInput = null;
-  let lastResult = NaN;
-  return (input) => {
-    if (input !== lastInput) [lastInput, lastResult] = [input, compute(input)];
-    return lastResult;
-  };
-}
 
 /** Zone transitions fall on quarter hours, so the offset is looked up once for each. */
 function createWallTimeConverter(timeZone) {

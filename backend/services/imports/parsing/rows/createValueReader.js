@@ -111,6 +111,12 @@ export function createValueReader(table, mapping, row, counts) {
         valueCount++;
         continue;
       }
+      // The others are mostly channels that the record does not log.
+      if (Number.isNaN(cell) && !lookUpMetric) {
+        values[position] = NaN;
+        counts.missingValueCount++;
+        continue;
+      }
       const value = parseNumber(cell, decimalMark);
       values[position] = value;
       if (isMissingValue(cell, value)) {
