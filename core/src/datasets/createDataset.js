@@ -28,15 +28,15 @@ export function inferOperationType(columns, isStationary) {
   return hasGroup('laboratory') ? 'soilSampling' : 'survey';
 }
 
-/** `{ count, minimum, maximum, mean }` of a typed array, without its NaN. */
-export function summarizeValues(values) {
+/** `{ count, minimum, maximum, mean }` of a typed array, without NaN and items whose `flags` are 0. */
+export function summarizeValues(values, flags) {
   let count = 0;
   let total = 0;
   let minimum = Infinity;
   let maximum = -Infinity;
   for (let index = 0; index < values.length; index++) {
     const value = values[index];
-    if (Number.isNaN(value)) continue;
+    if (Number.isNaN(value) || (flags && flags[index] === 0)) continue;
     count++;
     total += value;
     if (value < minimum) minimum = value;

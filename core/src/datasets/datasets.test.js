@@ -195,6 +195,39 @@ test('a moving source that the user calls the same loses only its repeated rows'
   ]);
 });
 
+test('metrics share cached rows only if they have the same period and miss no value', async () => {
+  const { catalog, loadChunk } = importFiles([
+    {
+      hours: [0, 1, 2],
+      columns: [
+        ['First', '', [1, 2, 3]],
+        ['Second', '', [4, 5, 6]],
+        ['Sparse', '', [7, NaN, 9]],
+      ],
+    },
+    { hours: [5], columns: [['Other', '', [10]]] },
+  ]);
+  const rowCache = {};
+  const loadMetric = (name, period) =>
+    loadMetricReadings({
+      metric: catalog.find((metric) => metric.name === name),
+      period,
+      loadChunk,
+      rowCache,
+    });
+  const listRows = ({ times, values }) =>
+    Array.from(times, (timeMs, row) => `${(timeMs - START_MS) / HOUR_MS}:${values[row]}`).join();
+
+  const [first, second] = [await loadMetric('First'), await loadMetric('Second')];
+  assert.equal(second.times, first.times);
+  assert.deepEqual([first, second].map(listRows), ['0:1,1:2,2:3', '0:4,1:5,2:6']);
+  assert.equal(listRows(await loadMetric('Sparse')), '0:7,2:9');
+  assert.equal(listRows(await loadMetric('Other')), '5:10');
+  assert.equal(listRows(await loadMetric('First')), '0:1,1:2,2:3');
+  const laterPeriod = { startMs: START_MS + HOUR_MS, endMs: Infinity };
+  assert.equal(listRows(await loadMetric('Second', laterPeriod)), '1:5,2:6');
+});
+
 test('a device’s record places its rows and names its latest value', async () => {
   const record = { deviceId: 'gauge', name: 'Gate', position: [20.2, 47.1] };
   const field = importFiles([createGaugeFile([1, 2], 3), createGaugeFile([30], NaN)], [record]);

@@ -6,11 +6,11 @@ import { computeReadingSummary } from './summaries/summarizeReadings.js';
 
 /** Reduces the rows of each version once, as the server does with its stored cell values. */
 function createSummaryLoader() {
-  const promisesByVersion = new Map();
-  return (context, choice) => {
-    if (!promisesByVersion.has(choice.version))
-      promisesByVersion.set(choice.version, computeReadingSummary(context, choice));
-    return promisesByVersion.get(choice.version);
+  const summariesByVersion = new Map();
+  return async (context, choice) => {
+    if (!summariesByVersion.has(choice.version))
+      summariesByVersion.set(choice.version, await computeReadingSummary(context, choice));
+    return summariesByVersion.get(choice.version);
   };
 }
 

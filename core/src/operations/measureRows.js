@@ -80,14 +80,17 @@ function flagGrainRows({ times }, rates, workFlags, order) {
   return flags;
 }
 
-function multiplyInPlace(products, values) {
-  for (let row = 0; row < values.length; row++) products[row] *= values[row] > 0 ? values[row] : 0;
+/** `scale` × `values` × `factors` in each row; 0 where one is missing or negative, or `flags` is 0. */
+function multiplyColumns(scale, values, factors, flags) {
+  const products = new Float32Array(values.length);
+  const roundedScale = Math.fround(scale);
+  for (let row = 0; row < values.length; row++) {
+    const factor = factors ? factors[row] : 1;
+    if (values[row] > 0 && factor > 0 && (!flags || flags[row]))
+      products[row] = Math.fround(roundedScale * values[row]) * factor;
+  }
   return products;
 }
-
-/** The product of `columns` and `factor` in each row, with 0 for a missing or negative one. */
-const multiplyColumns = (factor, ...columns) =>
-  columns.reduce(multiplyInPlace, new Float32Array(columns[0].length).fill(factor));
 
 /** `widths`, with `defaultM` for a missing or negative one. */
 function fillWidths(count, widths, defaultM) {

@@ -1,5 +1,5 @@
 import { estimatePositiveMedian } from './arrays.js';
-import { readColumnValues } from './operationColumns.js';
+import { LABEL_QUANTITY_IDS, readColumnValues } from './operationColumns.js';
 
 /** How long a value holds when the following rows have none. Settings are logged on change. */
 const MEASUREMENT_HOLD_MS = 10_000;
@@ -36,10 +36,11 @@ function convertCounterToSteps(values, order) {
   return riseCount > 20 * (fallCount + 1) ? steps : values;
 }
 
-/** The values of each role that has any, with one value for each row. */
+/** The values of each numeric role that has any, with one value for each row. */
 export function readSeries({ times, operationType, hasSwathAreas }, columns, order) {
   const series = {};
   for (const [role, column] of Object.entries(columns)) {
+    if (LABEL_QUANTITY_IDS.includes(role)) continue;
     const isSetting =
       SETTING_ROLES.includes(role) || (role === 'rate' && operationType !== 'harvest');
     let values = readColumnValues(column, role);

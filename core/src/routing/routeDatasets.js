@@ -1,7 +1,9 @@
-import { bisectRight, extent, groups, sort, sum } from 'd3-array';
-import { isMapDataset, selectDatasetRows } from '../datasets/index.js';
+import { bisectRight, groups, sort, sum } from 'd3-array';
+import { selectValues } from '../datasets/createDataset.js';
+import { isMapDataset, selectDatasetRows, summarizeValues } from '../datasets/index.js';
 import { computeAreaHa } from '../geometry/index.js';
 import { getMarginTest } from '../grid/marginTest.js';
+import { listRuns } from '../operations/arrays.js';
 import { divideTotals } from '../operations/fieldTotals.js';
 import { MAX_GAP_DAYS } from '../operations/listOperations.js';
 import { clipShapes, computeShapeBounds, listShapesOnField } from '../polygons/index.js';
@@ -55,7 +57,8 @@ function hasOnlyTurns({ longitudes, latitudes }, visited, worked, isReferenced) 
 
 function groupRowIndexes(fieldIndexes, workedFields) {
   const counts = new Int32Array(Math.max(0, ...workedFields.map((item) => item.fieldIndex)) + 1);
-  for (const fieldIndex of fieldIndexes) if (fieldIndex !== NO_FIELD) counts[fieldIndex]++;
+  for (const [start, end] of listRuns(fieldIndexes))
+    if (fieldIndexes[start] !== NO_FIELD) counts[fieldIndexes[start]] += end - start;
   const groups = Array.from(counts, (count) => new Int32Array(count));
   for (let row = fieldIndexes.length - 1; row >= 0; row--) {
     const fieldIndex = fieldIndexes[row];
@@ -71,9 +74,10 @@ function groupRowIndexes(fieldIndexes, workedFields) {
 /** A machine's table can hold several years of one field, and each of them is a job of its own. */
 function splitAtLongGaps(piece, { times }) {
   const maxGapMs = (MAX_GAP_DAYS + 1) * DAY_MS;
-  const [firstMs, lastMs] = extent(piece.rowIndexes, (row) => times[row]);
+  const pieceTimes = selectValues(times, piece.rowIndexes);
+  const { minimum: firstMs, maximum: lastMs } = summarizeValues(pieceTimes);
   if (lastMs - firstMs <= maxGapMs) return [piece];
-  const startTimes = Float64Array.from(piece.rowIndexes, (row) => times[row])
+  const startTimes = pieceTimes
     .sort()
     .filter((timeMs, index, sorted) => timeMs - sorted[index - 1] > maxGapMs);
   return groups(piece.rowIndexes, (row) => bisectRight(startTimes, times[row])).map(
@@ -160,13 +164,15 @@ export function routeDatasets(datasets, fields) {
 /** A label that only other fields' rows have, such as another client's name, must not be stored. */
 function dropUnusedCategories(column) {
   if (!column.categories) return column;
-  const usedIndexes = [...new Set(column.values)].filter((index) => index >= 0);
-  const newIndexes = new Map(usedIndexes.map((index, newIndex) => [index, newIndex]));
-  return {
-    ...column,
-    categories: usedIndexes.map((index) => column.categories[index]),
-    values: column.values.map((index) => newIndexes.get(index) ?? NaN),
-  };
+  const categories = [];
+  const newIndexes = [];
+  const values = column.values.slice();
+  for (let row = 0; row < values.length; row++) {
+    const index = values[row];
+    if (index >= 0)
+      values[row] = newIndexes[index] ??= categories.push(column.categories[index]) - 1;
+  }
+  return { ...column, categories, values };
 }
 
 /** The dataset of a piece. It copies the piece's rows, so callers hold one at a time. */

@@ -1,29 +1,45 @@
+import { summarizeValues } from '../../datasets/index.js';
 import { OUTSIDE_GRID, WHOLE_FIELD } from './locateReadings.js';
+
+function addRun(sums, slot, { times, values }, startIndex, endIndex) {
+  let total = sums.total[slot];
+  let minimum = sums.minimum[slot];
+  let maximum = sums.maximum[slot];
+  let latestMs = sums.latestTimes[slot];
+  for (let index = startIndex; index < endIndex; index++) {
+    const value = values[index];
+    total += value;
+    if (value < minimum) minimum = value;
+    if (value > maximum) maximum = value;
+    if (times[index] > latestMs) latestMs = times[index];
+  }
+  sums.counts[slot] += endIndex - startIndex;
+  sums.total[slot] = total;
+  sums.minimum[slot] = minimum;
+  sums.maximum[slot] = maximum;
+  sums.latestTimes[slot] = latestMs;
+}
 
 /**
  * Per-cell counts, totals, extremes and latest times of located readings. A reading without
  * coordinates counts once in every cell. A cell without readings has a count of 0 and NaN elsewhere.
  */
-export function aggregateCells({ times, values, cellIndexes }, cellCount) {
+export function aggregateCells(readings, cellCount) {
+  const { cellIndexes } = readings;
   // The extra slot collects the field-wide readings.
   const counts = new Uint32Array(cellCount + 1);
   const total = new Float64Array(cellCount + 1);
   const minimum = new Float64Array(cellCount + 1).fill(Infinity);
   const maximum = new Float64Array(cellCount + 1).fill(-Infinity);
   const latestTimes = new Float64Array(cellCount + 1).fill(-Infinity);
+  const sums = { counts, total, minimum, maximum, latestTimes };
   let outsideCount = 0;
-  for (let index = 0; index < values.length; index++) {
-    const slot = cellIndexes[index] === WHOLE_FIELD ? cellCount : cellIndexes[index];
-    if (slot === OUTSIDE_GRID) {
-      outsideCount++;
-      continue;
-    }
-    const value = values[index];
-    counts[slot]++;
-    total[slot] += value;
-    if (value < minimum[slot]) minimum[slot] = value;
-    if (value > maximum[slot]) maximum[slot] = value;
-    if (times[index] > latestTimes[slot]) latestTimes[slot] = times[index];
+  // Consecutive readings mostly share their cell.
+  for (let start = 0, end = 1; start < cellIndexes.length; start = end++) {
+    const cellIndex = cellIndexes[start];
+    while (end < cellIndexes.length && cellIndexes[end] === cellIndex) end++;
+    if (cellIndex === OUTSIDE_GRID) outsideCount += end - start;
+    else addRun(sums, cellIndex === WHOLE_FIELD ? cellCount : cellIndex, readings, start, end);
   }
 
   const mean = new Float64Array(cellCount);
@@ -50,17 +66,6 @@ export function aggregateCells({ times, values, cellIndexes }, cellCount) {
 
 /** Count, mean and range of the readings inside the boundary, or null if there is none. */
 export function aggregateField({ values, fieldFlags }) {
-  let readingCount = 0;
-  let total = 0;
-  let minimum = Infinity;
-  let maximum = -Infinity;
-  for (let index = 0; index < values.length; index++) {
-    if (!fieldFlags[index]) continue;
-    const value = values[index];
-    readingCount++;
-    total += value;
-    if (value < minimum) minimum = value;
-    if (value > maximum) maximum = value;
-  }
-  return readingCount > 0 ? { readingCount, mean: total / readingCount, minimum, maximum } : null;
+  const { count, mean, minimum, maximum } = summarizeValues(values, fieldFlags);
+  return count > 0 ? { readingCount: count, mean, minimum, maximum } : null;
 }

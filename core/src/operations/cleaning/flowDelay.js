@@ -1,6 +1,6 @@
-import { cross, group, groups, least, median, range } from 'd3-array';
+import { group, groups, least, median, range } from 'd3-array';
 import { clampValue } from '../../clampValue.js';
-import { listRuns } from '../arrays.js';
+import { createFlags, listFlaggedIndexes, listRuns } from '../arrays.js';
 import { FLAGS, OFF_PASS_FLAGS } from './reasons.js';
 import { createStripIndex, listStrips, measureAlong } from './strips.js';
 
@@ -15,22 +15,44 @@ const MAX_PASS_DIFFERENCE_RATIO = 0.25;
 /** A delay must reduce the mismatch to this share of that without one. */
 const MAX_MISMATCH_RATIO = 0.97;
 const MIN_PASS_COUNT = 5;
+/** In seconds. Rounding must not make a delay of whole steps fall between two points. */
+const CLOCK_TOLERANCE_S = 0.01;
 
-/** Returns `readLater(values, point, delayS)`, which is NaN beyond the point's segment. */
-function createDelayedReader({ durations, segments }, usual) {
+/**
+ * Returns `locateLater(points, delaysS)`, which finds where the machine is that much later than at
+ * each point: at `fractions` of the step after `befores`, which is -1 beyond the point's segment.
+ */
+function createDelayLocator({ durations, segments }, usual) {
   const clock = new Float64Array(durations);
   for (let point = 1; point < clock.length; point++) clock[point] += clock[point - 1];
-  return (values, point, delayS) => {
-    const time = clock[point] + delayS;
-    let before = clampValue(point + Math.floor(delayS / usual.duration), 0, clock.length - 1);
-    while (before < clock.length - 1 && clock[before + 1] <= time + 0.01) before++;
-    while (before >= 0 && clock[before] > time + 0.01) before--;
-    if (before < 0 || segments[before] !== segments[point]) return NaN;
-    if (time - clock[before] < 0.01) return values[before];
-    if (before === clock.length - 1 || segments[before + 1] !== segments[point]) return NaN;
-    const fraction = (time - clock[before]) / durations[before + 1];
-    return values[before] + fraction * (values[before + 1] - values[before]);
+  return (points, delaysS) => {
+    const lastPoint = clock.length - 1;
+    const usualDuration = usual.duration;
+    const befores = new Int32Array(points.length).fill(-1);
+    const fractions = new Float64Array(points.length);
+    for (let index = 0; index < points.length; index++) {
+      const point = points[index];
+      const time = clock[point] + delaysS[index];
+      let before = clampValue(point + Math.floor(delaysS[index] / usualDuration), 0, lastPoint) | 0;
+      while (before < lastPoint && clock[before + 1] <= time + CLOCK_TOLERANCE_S) before++;
+      while (before >= 0 && clock[before] > time + CLOCK_TOLERANCE_S) before--;
+      if (before < 0 || segments[before] !== segments[point]) continue;
+      if (time - clock[before] >= CLOCK_TOLERANCE_S) {
+        if (before === lastPoint || segments[before + 1] !== segments[point]) continue;
+        fractions[index] = (time - clock[before]) / durations[before + 1];
+      }
+      befores[index] = before;
+    }
+    return { befores, fractions };
   };
+}
+
+/** Interpolates `values` at item `index` of a result of `locateLater`. */
+function readLater(values, { befores, fractions }, index) {
+  const before = befores[index];
+  if (before < 0) return NaN;
+  if (fractions[index] === 0) return values[before];
+  return values[before] + fractions[index] * (values[before + 1] - values[before]);
 }
 
 /** Points of one machine with the nearest that it passed the other way, `offsetS` from abreast. */
@@ -113,25 +135,40 @@ function removeSpikes(values) {
   return medians;
 }
 
+/** `points` has the two points of each pair in turn, and `locations` is their `locateLater`. */
+function measureMismatch({ smoothSeries, divisors }, points, locations, usualRate) {
+  let total = 0;
+  let count = 0;
+  for (let index = 0; index < points.length; index += 2) {
+    const difference =
+      readLater(smoothSeries, locations, index) / divisors[points[index]] -
+      readLater(smoothSeries, locations, index + 1) / divisors[points[index + 1]];
+    if (Number.isNaN(difference)) continue;
+    const ratio = Math.min(Math.abs(difference) / usualRate, MAX_DIFFERENCE_RATIO);
+    total += ratio * ratio;
+    count++;
+  }
+  // A longer delay leaves more points without a value, which must not count in its favour.
+  return count > 0 ? (total * (points.length / 2)) / count ** 2 : Infinity;
+}
+
 /** The `{ delayS, model }` with which opposite passes agree best. */
-function fitDelay(pairs, models, readLater, usual) {
-  const measureMismatch = (model, delayS) => {
-    const { divisors } = model;
-    const series = (model.smoothSeries ??= removeSpikes(model.series));
-    let total = 0;
-    let count = 0;
-    for (const { point, other, offsetS } of pairs) {
-      const difference =
-        readLater(series, point, delayS) / divisors[point] -
-        readLater(series, other, delayS + offsetS) / divisors[other];
-      if (Number.isNaN(difference)) continue;
-      total += Math.min(Math.abs(difference) / usual.rate, MAX_DIFFERENCE_RATIO) ** 2;
-      count++;
-    }
-    // A longer delay leaves more points without a value, which must not count in its favour.
-    return { delayS, model, mismatch: count > 0 ? (total * pairs.length) / count ** 2 : Infinity };
-  };
-  const fits = cross(models, DELAYS_S, measureMismatch);
+function fitDelay(pairs, models, locateLater, usual) {
+  const points = new Int32Array(pairs.flatMap(({ point, other }) => [point, other]));
+  const offsetsS = new Float64Array(pairs.flatMap(({ offsetS }) => [0, offsetS]));
+  const delaysS = new Float64Array(points.length);
+  const locationsByDelay = DELAYS_S.map((delayS) => {
+    for (let index = 0; index < points.length; index++) delaysS[index] = delayS + offsetsS[index];
+    return locateLater(points, delaysS);
+  });
+  const fits = models.flatMap((model) => {
+    model.smoothSeries ??= removeSpikes(model.series);
+    return DELAYS_S.map((delayS, index) => ({
+      delayS,
+      model,
+      mismatch: measureMismatch(model, points, locationsByDelay[index], usual.rate),
+    }));
+  });
   const best = least(fits, ({ mismatch }) => mismatch);
   const undelayed = fits[DELAYS_S.indexOf(0)];
   // The constant keeps rounding errors in a uniform field from counting as a gain.
@@ -144,7 +181,7 @@ function fitDelay(pairs, models, readLater, usual) {
  */
 export function correctFlowDelay(track, usual, machineCount) {
   const { flags, machines } = track;
-  const readLater = createDelayedReader(track, usual);
+  const locateLater = createDelayLocator(track, usual);
   const models = listDelayModels(track);
   const strips = listStrips(track, track.rates, (point) => flags[point] === 0);
   const stripsByMachine = group(strips, ({ machine }) => machine);
@@ -161,14 +198,18 @@ export function correctFlowDelay(track, usual, machineCount) {
         : [],
     );
     return pairs.length >= MIN_PAIR_COUNT
-      ? fitDelay(pairs, models, readLater, usual)
+      ? fitDelay(pairs, models, locateLater, usual)
       : { delayS: measureRiseTime(track, machine, usual), model: models[1] };
   });
   const values = track.rates.slice();
-  for (let point = 0; point < values.length; point++) {
-    const { delayS, model } = fits[machines[point]];
-    if (delayS !== 0)
-      values[point] = readLater(model.series, point, delayS) / model.divisors[point];
-  }
+  fits.forEach(({ delayS, model: { series, divisors } }, machine) => {
+    if (delayS === 0) return;
+    const points = listFlaggedIndexes(
+      createFlags(machines.length, (point) => machines[point] === machine),
+    );
+    const locations = locateLater(points, new Float64Array(points.length).fill(delayS));
+    for (let index = 0; index < points.length; index++)
+      values[points[index]] = readLater(series, locations, index) / divisors[points[index]];
+  });
   return { values, delaysS: fits.map(({ delayS }) => delayS) };
 }
