@@ -19,14 +19,14 @@ const ZONE_INPUT = {
 };
 
 /** Yield zones, a prescription for the field's latest fertilising, and the spreader's log of it. */
-export function createPrescription(field, todayKey) {
+export async function createPrescription(field, todayKey) {
   const grid = buildGrid(field.boundary, field.cellSizeM);
   const seasons = listFieldSeasons(field, todayKey);
   const values = mapCellCentroids(grid, (position) =>
     mean(seasons.slice(0, -1), ({ harvestYear }) => getProductivity(position, harvestYear)),
   );
   const layer = createLayer({ metric: { isPerformance: true }, values: Float32Array.from(values) });
-  const zones = createZones(grid, [layer], ZONE_SETTINGS, { translate: String });
+  const zones = await createZones(grid, [layer], ZONE_SETTINGS, { translate: String });
 
   const isDoneFertilising = ({ treatment, dayKey }) =>
     treatment.jobType === 'fertilising' && dayKey < todayKey;

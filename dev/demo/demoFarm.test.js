@@ -91,7 +91,7 @@ test("the main field's layers agree on its hollow and its sand ridge", async () 
   const {
     archive,
     prescription: { zoneMap, content },
-  } = simulateFarm([MAIN_FIELD], '2027-01-15');
+  } = await simulateFarm([MAIN_FIELD], '2027-01-15');
   const [context] = await importArchive([MAIN_FIELD], archive);
   const { grid, catalog } = context;
   const [hollow, ridge] = [HOLLOW_POINT, SAND_RIDGE_POINT].map((point) =>

@@ -86,7 +86,7 @@ export async function seedFarm(users, simulation) {
 }
 
 export async function seedDemoFarm() {
-  const simulation = simulateFarm(DEMO_FIELDS);
+  const simulation = await simulateFarm(DEMO_FIELDS);
   const users = {};
   for (const [role, account] of Object.entries(DEMO_ACCOUNTS)) {
     users[role] = await createUserClient({

@@ -56,8 +56,8 @@ function createFarmFiles(fields, todayKey) {
  * The `archive` of the files that `fields` have collected; they must include MAIN_FIELD. Call it
  * before any request, since it blocks for longer than an idle connection stays open.
  */
-export function simulateFarm(fields, todayKey = getDayKey(Date.now(), TIME_ZONE)) {
-  const { spreaderLog, ...prescription } = createPrescription(MAIN_FIELD, todayKey);
+export async function simulateFarm(fields, todayKey = getDayKey(Date.now(), TIME_ZONE)) {
+  const { spreaderLog, ...prescription } = await createPrescription(MAIN_FIELD, todayKey);
   const archive = zipFiles({ ...createFarmFiles(fields, todayKey), 'spreader.csv': spreaderLog });
   return { fields, todayKey, prescription, archive };
 }

@@ -54,7 +54,8 @@ async function createPrescription(context, { layer: layerName, thresholds, rates
     thresholds,
     minAreaHa: getDefaultPatchAreaHa(field.areaHa),
   };
-  const zoneMap = layer && !layer.categories && createZones(grid, [layer], settings, LOCALIZATION);
+  const zoneMap =
+    layer && !layer.categories && (await createZones(grid, [layer], settings, LOCALIZATION));
   if (!zoneMap) return null;
   // A range without ground has no zone, so a zone's range follows from its level, not its index.
   const getRate = ({ level, description }) =>

@@ -20,7 +20,7 @@ let owner;
 let fieldIds;
 test.beforeAll(async () => {
   test.setTimeout(SEED_TIMEOUT_MS);
-  const simulation = simulateFarm([MAIN_FIELD, SAMPLED_FIELD]);
+  const simulation = await simulateFarm([MAIN_FIELD, SAMPLED_FIELD]);
   owner = await createTestUser({ locale: 'en' });
   const member = await createTestUser({ displayName: 'Test member' });
   const viewer = await createTestUser({ displayName: 'Test viewer' });

@@ -63,6 +63,7 @@ export function createExportWriter({ writeBytes, yieldControl }) {
   }
 
   return {
+    yieldControl,
     addFile,
     addBase64File: (path, contentBase64) => addFile(path, strToU8(atob(contentBase64), true)),
     /** Writes what remains. Resolves to `{ extension, mimeType }`, or null if no file was added. */

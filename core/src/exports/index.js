@@ -1,4 +1,4 @@
-export { encodeJson } from './contentStreams.js';
+export { encodeContent, encodeJson } from './contentStreams.js';
 export * from './createCellValuesWorkbook.js';
 export * from './createExportWriter.js';
 export * from './createRecordsWorkbook.js';

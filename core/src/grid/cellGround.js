@@ -67,13 +67,14 @@ function divideEdgeSquare(grid, row, column, rings) {
 }
 
 function computeCellGround(grid) {
-  const areas = new Float64Array(grid.cellCount);
-  const squareFlags = new Uint8Array(grid.cellCount);
+  const areas = new Float64Array(grid.cellCount).fill(1);
+  const squareFlags = new Uint8Array(grid.cellCount).fill(1);
   const extensions = [];
 
+  /** Descends only into the squares that the boundary crosses. */
   function visitSquare(row, column, size, parentRings) {
-    const rings = parentRings && clipToSquare(parentRings, column, row, size);
-    if (rings?.length === 0) return;
+    const rings = clipToSquare(parentRings, column, row, size);
+    if (!rings?.length) return;
     if (size > 1) {
       const half = size / 2;
       visitSquare(row, column, half, rings);
@@ -87,8 +88,8 @@ function computeCellGround(grid) {
       extensions.push(...divideEdgeSquare(grid, row, column, rings));
       return;
     }
-    areas[cellIndex] = rings ? sum(rings, computeSignedArea) : 1;
-    squareFlags[cellIndex] = rings ? 0 : 1;
+    areas[cellIndex] = sum(rings, computeSignedArea);
+    squareFlags[cellIndex] = 0;
   }
 
   const rootSize = 2 ** Math.ceil(Math.log2(Math.max(grid.rowCount, grid.columnCount)));

@@ -11,7 +11,7 @@ const MIN_FEATURE_AREA_HA = 1e-5;
  * GeoJSON features that together equal the field: one Polygon per contiguous part of a zone.
  * Untreated ground has a rate of 0, because a terminal applies its default rate in a gap.
  */
-export function buildRateFeatures(grid, prescription) {
+export async function buildRateFeatures(grid, prescription, yieldControl) {
   const { zoneMap, rates, rateUnit, product, untreatedMarkers } = prescription;
   const createFeatures = (polygons, zoneNumber, rate) =>
     polygons
@@ -24,14 +24,12 @@ export function buildRateFeatures(grid, prescription) {
   const markerPolygons = untreatedMarkers.map(({ geometry }) => geometry);
   const getZoneIndex = ({ classIndex }) => classIndex;
   const regions = sort(findCellRegions(grid, zoneMap.zoneIndexes), getZoneIndex);
-  return [
-    ...groups(regions, getZoneIndex).flatMap(([zoneIndex, zoneRegions]) =>
-      createFeatures(
-        outlineRegions(grid, zoneRegions, markerPolygons),
-        zoneIndex + 1,
-        rates[zoneIndex],
-      ),
-    ),
-    ...createFeatures(outlineUntreatedGround(grid, prescription), UNTREATED_ZONE_NUMBER, 0),
-  ];
+  const features = [];
+  for (const [zoneIndex, zoneRegions] of groups(regions, getZoneIndex)) {
+    await yieldControl?.();
+    const polygons = outlineRegions(grid, zoneRegions, markerPolygons);
+    features.push(...createFeatures(polygons, zoneIndex + 1, rates[zoneIndex]));
+  }
+  const untreatedPolygons = outlineUntreatedGround(grid, prescription);
+  return [...features, ...createFeatures(untreatedPolygons, UNTREATED_ZONE_NUMBER, 0)];
 }

@@ -69,7 +69,7 @@ function convertToRawValue(rate, rateUnit) {
  * The raw setpoint `values` of an ISOBUS grid, row by row from its south-west `origin`. Only a
  * pixel that lies wholly on treated ground has a rate.
  */
-export function buildRateGrid(grid, prescription) {
+export async function buildRateGrid(grid, prescription, yieldControl) {
   const edges = [grid.boundary, ...outlineUntreatedGround(grid, prescription)].flatMap(
     ({ coordinates }) => coordinates.flatMap((ring) => pairs(ring)),
   );
@@ -79,8 +79,9 @@ export function buildRateGrid(grid, prescription) {
   const fillRun = (value, row, startColumn, endColumn) =>
     values.fill(value, row * columnCount + startColumn, row * columnCount + endColumn);
 
-  const features = buildRateFeatures(grid, prescription);
+  const features = await buildRateFeatures(grid, prescription, yieldControl);
   for (const [rate, rateFeatures] of groups(features, ({ properties }) => properties.RATE)) {
+    await yieldControl?.();
     const rawValue = convertToRawValue(rate, prescription.rateUnit);
     const shapes = rateFeatures.map(({ geometry }) => createShape(geometry));
     for (const [row, runs] of rasterizeShapes(shapes, origin, steps)) {

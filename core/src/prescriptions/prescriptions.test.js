@@ -77,11 +77,11 @@ function createIrregularCase(seed) {
   return { grid, prescription, amount, random, getExpectedRate };
 }
 
-test('the polygons equal the boundary, hold the total, and give every point its own rate', () => {
+test('the polygons equal the boundary, hold the total, and give every point its own rate', async () => {
   for (const { grid, prescription, amount, random, getExpectedRate } of range(9).map(
     createIrregularCase,
   )) {
-    const features = buildRateFeatures(grid, prescription);
+    const features = await buildRateFeatures(grid, prescription);
     assertRatio(
       sum(features, ({ geometry }) => computeAreaHa(geometry)),
       computeAreaHa(grid.boundary),
@@ -104,9 +104,9 @@ test('the polygons equal the boundary, hold the total, and give every point its 
   }
 });
 
-test('an ISOBUS grid has a rate only wholly on treated ground, and holds the total within 1%', () => {
+test('an ISOBUS grid has a rate only wholly on treated ground, and holds the total within 1%', async () => {
   for (const { grid, prescription, amount, getExpectedRate } of range(3).map(createIrregularCase)) {
-    const { origin, steps, columnCount, values } = buildRateGrid(grid, prescription);
+    const { origin, steps, columnCount, values } = await buildRateGrid(grid, prescription);
     const pixelAreaM2 = steps[0] * frame.metersPerDegreeLon * steps[1] * frame.metersPerDegreeLat;
     assertRatio((sum(values) * pixelAreaM2) / 1e6, amount, 0.01);
     values.forEach((value, index) => {
@@ -123,12 +123,13 @@ test('an ISOBUS grid has a rate only wholly on treated ground, and holds the tot
   }
 });
 
-test('the ISOBUS grid of the largest field stays within a million cells', () => {
+test('the ISOBUS grid of the largest field stays within a million cells', async () => {
   const grid = buildGrid(createRectangle(7000, 7000), 50);
-  assert.ok(buildRateGrid(grid, parsePrescription(STORED_RECORD, grid)).values.length <= 1e6);
+  const { values } = await buildRateGrid(grid, parsePrescription(STORED_RECORD, grid));
+  assert.ok(values.length <= 1e6);
 });
 
-test('a rate that ISOBUS would overflow or round away is refused', () => {
+test('a rate that ISOBUS would overflow or round away is refused', async () => {
   assert.equal(validateRate(215_000, 'l/ha'), 'rateTooLarge');
   assert.equal(validateRate(4_500_000, 'seeds/ha'), undefined);
   assert.deepEqual(
@@ -136,7 +137,7 @@ test('a rate that ISOBUS would overflow or round away is refused', () => {
     ['rateRequired', 'invalidRate', 'invalidRate', 'invalidRate'],
   );
   const prescription = parsePrescription({ ...STORED_RECORD, rates: [0.015, 1] }, rectangleGrid);
-  assert.throws(() => buildRateGrid(rectangleGrid, prescription), {
+  await assert.rejects(buildRateGrid(rectangleGrid, prescription), {
     reason: 'rateTooSmallForIsobus',
   });
 });

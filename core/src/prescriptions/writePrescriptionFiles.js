@@ -21,7 +21,8 @@ export const getPrescriptionFileName = (field, { id, product }) =>
 
 async function writeShapefiles(writer, tasks, directories) {
   for (const { name, grid, prescription } of tasks) {
-    const files = Object.entries(encodeShapefile(buildRateFeatures(grid, prescription)));
+    const features = await buildRateFeatures(grid, prescription, writer.yieldControl);
+    const files = Object.entries(encodeShapefile(features));
     for (const [directory, [extension, content]] of cross(directories, files)) {
       await writer.addFile(`${directory}${name}.${extension}`, content);
     }
@@ -30,7 +31,7 @@ async function writeShapefiles(writer, tasks, directories) {
 
 async function writeGeoJsonFiles(writer, tasks) {
   for (const { name, grid, prescription } of tasks) {
-    const features = buildRateFeatures(grid, prescription);
+    const features = await buildRateFeatures(grid, prescription, writer.yieldControl);
     await writer.addFile(`${name}.geojson`, encodeJson({ type: 'FeatureCollection', features }));
   }
 }

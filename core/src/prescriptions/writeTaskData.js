@@ -42,7 +42,8 @@ function formatPartfield(id, { name, boundary }) {
 
 /** Writes a type 2 grid's binary file, and resolves to its element. */
 async function writeGrid(writer, number, { grid, prescription }) {
-  const { origin, steps, columnCount, rowCount, values } = buildRateGrid(grid, prescription);
+  const rateGrid = await buildRateGrid(grid, prescription, writer.yieldControl);
+  const { origin, steps, columnCount, rowCount, values } = rateGrid;
   const fileName = `GRD${String(number).padStart(5, '0')}`;
   // The format is little-endian, like every platform that the app runs on.
   await writer.addFile(`TASKDATA/${fileName}.BIN`, new Uint8Array(values.buffer));

@@ -5,7 +5,12 @@ import { NO_DATA_CLASS } from '../layers/createLayer.js';
 import { clusterCells } from './clusterCells.js';
 import { computeEqualAreaBreaks } from './equalAreaBreaks.js';
 import { isPerformanceLayer, isStrengthLayer } from './layerMeaning.js';
-import { applyMedianFilter, fillDataGaps, smoothZones } from './smoothing.js';
+import {
+  applyMajorityFilter,
+  applyMedianFilter,
+  fillDataGaps,
+  mergeSmallRegions,
+} from './smoothing.js';
 
 export const ZONE_METHODS = ['naturalBreaks', 'equalArea', 'thresholds'];
 export const ZONE_COUNTS = [2, 3, 4, 5, 6];
@@ -80,7 +85,7 @@ export function resolveZoneMethod(layers, requestedMethod) {
 }
 
 /** `groups` has the cell indexes of each zone. `descriptions`, `colors` and `levels` are optional. */
-function classifyCells(grid, layers, settings, formatValue) {
+async function classifyCells(grid, layers, settings, { formatValue, yieldControl }) {
   const { zoneCount, thresholds, minAreaHa } = settings;
   const [layer] = layers;
   const method = resolveZoneMethod(layers, settings.method);
@@ -90,6 +95,7 @@ function classifyCells(grid, layers, settings, formatValue) {
     columns.some(({ values }) => !Number.isNaN(values[cellIndex])),
   );
   if (cellIndexes.length === 0) return null;
+  await yieldControl?.();
   const [{ values }] = columns;
   const splitCells = (breaks) => groupByBreaks(values, cellIndexes, breaks);
 
@@ -116,14 +122,17 @@ function classifyCells(grid, layers, settings, formatValue) {
 }
 
 /**
- * The `{ grid, zones, zoneIndexes, isHigherStronger }` of a zone map, or null if no cell has a value.
- * Ground far from any value is a last zone, and `mergedZoneCount` counts those lost to smoothing.
+ * Resolves to a zone map's `{ grid, zones, zoneIndexes, isHigherStronger }`, or to null if no cell has
+ * a value. Ground far from any value is a last zone, and `mergedZoneCount` counts those lost to
+ * smoothing.
  *
  * @param {{ method: string, zoneCount?: number, thresholds?: number[], minAreaHa: number }} settings
- * @param {{ translate: Function, formatValue: Function }} localization for the zones' descriptions
+ * @param {{ translate: Function, formatValue: Function, yieldControl?: Function }} options
+ *   `yieldControl` is awaited between the stages.
  */
-export function createZones(grid, layers, settings, { translate, formatValue }) {
-  const classification = classifyCells(grid, layers, settings, formatValue);
+export async function createZones(grid, layers, settings, options) {
+  const { translate, yieldControl } = options;
+  const classification = await classifyCells(grid, layers, settings, options);
   if (!classification) return null;
   const { groups, descriptions, levels } = classification;
   const { colors = createFixedScale(range(groups.length - 1)).colors } = classification;
@@ -141,8 +150,12 @@ export function createZones(grid, layers, settings, { translate, formatValue }) 
     for (const cellIndex of cellIndexes) candidateIndexes[cellIndex] = index;
   });
   if (settings.minAreaHa > 0) {
+    await yieldControl?.();
     fillDataGaps(grid, candidateIndexes, groups.length);
-    smoothZones(grid, candidateIndexes, candidates.length, settings.minAreaHa);
+    applyMajorityFilter(grid, candidateIndexes, candidates.length);
+    await yieldControl?.();
+    mergeSmallRegions(grid, candidateIndexes, candidates.length, settings.minAreaHa);
+    await yieldControl?.();
   }
 
   const usedIndexes = sort(new Set(candidateIndexes));

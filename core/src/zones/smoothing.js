@@ -51,7 +51,7 @@ export function fillDataGaps(grid, zoneIndexes, noDataIndex) {
 }
 
 /** Moves each cell whose zone is rare in its 3 × 3 window to the window's most frequent zone. */
-function applyMajorityFilter(grid, zoneIndexes, zoneCount) {
+export function applyMajorityFilter(grid, zoneIndexes, zoneCount) {
   const neighbors = getNeighbors(grid);
   const counts = new Uint8Array(zoneCount);
   let hasChanged = true;
@@ -75,7 +75,7 @@ function applyMajorityFilter(grid, zoneIndexes, zoneCount) {
 }
 
 /** Joins each region under `minAreaHa`, smallest first, to the zone that borders most of it. */
-function mergeSmallRegions(grid, zoneIndexes, zoneCount, minAreaHa) {
+export function mergeSmallRegions(grid, zoneIndexes, zoneCount, minAreaHa) {
   const neighbors = getNeighbors(grid);
   const { areasHa } = getCellGround(grid);
   // The boundary can cut cells, so a region is certainly large only at a multiple of the count.
@@ -101,10 +101,4 @@ function mergeSmallRegions(grid, zoneIndexes, zoneCount, minAreaHa) {
     if (edgeCounts[targetIndex] === 0) continue;
     for (const cellIndex of cellIndexes) zoneIndexes[cellIndex] = targetIndex;
   }
-}
-
-/** Removes single cells, ragged borders and regions under `minAreaHa` from `zoneIndexes`, in place. */
-export function smoothZones(grid, zoneIndexes, zoneCount, minAreaHa) {
-  applyMajorityFilter(grid, zoneIndexes, zoneCount);
-  mergeSmallRegions(grid, zoneIndexes, zoneCount, minAreaHa);
 }

@@ -99,7 +99,7 @@ test('two mapped seasons give the stability layers, and zones ranked by class', 
   const relativeLayer = await loadLayer(context, { source: 'maps', metricKey: 'relativeYield' });
   assert.deepEqual([...relativeLayer.values].map(Math.round), [85, 115, 100]);
   const layer = await loadLayer(context, STABILITY_SELECTION);
-  const zoneMap = createZones(context.grid, [layer], { minAreaHa: 0 }, context.localization);
+  const zoneMap = await createZones(context.grid, [layer], { minAreaHa: 0 }, context.localization);
   assert.deepEqual(
     [...zoneMap.zoneIndexes].map((index) => zoneMap.zones[index].level),
     [-1, 1, 0],

@@ -41,33 +41,33 @@ const listAreasHa = (zoneMap, zoneGrid = grid) =>
   computeZoneAreasHa(zoneGrid, zoneMap).map((areaHa) => Number(areaHa.toFixed(2)));
 const createNoise = (deviation) => randomNormal.source(randomLcg(1))(0, deviation);
 
-test('three distinct rates give three zones, also with mixed cells between them', () => {
+test('three distinct rates give three zones, also with mixed cells between them', async () => {
   const getRate = ({ column }) => [100, 150][Math.floor(column / 4)] ?? 200;
   const getMixedRate = (cell) =>
     cell.column === 8 && cell.row < 3 ? 190 + cell.row : getRate(cell);
   for (const method of ['naturalBreaks', 'equalArea']) {
     for (const zoneCount of [3, 5]) {
       assert.deepEqual(
-        listAreasHa(computeZones([createTestLayer(getRate)], { method, zoneCount })),
+        listAreasHa(await computeZones([createTestLayer(getRate)], { method, zoneCount })),
         [5, 5, 40],
       );
     }
-    const areasHa = listAreasHa(computeZones([createTestLayer(getMixedRate)], { method }));
+    const areasHa = listAreasHa(await computeZones([createTestLayer(getMixedRate)], { method }));
     assert.deepEqual(areasHa.map(Math.round), [5, 5, 40]);
   }
 });
 
-test('equal area divides a skewed layer evenly', () => {
+test('equal area divides a skewed layer evenly', async () => {
   const layer = createTestLayer(({ column }) => column ** 3);
   assert.deepEqual(
-    listAreasHa(computeZones([layer], { method: 'equalArea', zoneCount: 4 })),
+    listAreasHa(await computeZones([layer], { method: 'equalArea', zoneCount: 4 })),
     [12.5, 12.5, 12.5, 12.5],
   );
 });
 
-test('a value equal to a threshold is not below it, and an empty range is no zone', () => {
+test('a value equal to a threshold is not below it, and an empty range is no zone', async () => {
   const layer = createTestLayer(({ column }) => 4.7 + column / 10, 'ph');
-  const zoneMap = computeZones([layer], {
+  const zoneMap = await computeZones([layer], {
     method: 'thresholds',
     thresholds: [6.3, 5.5, 5.5, 3, undefined],
   });
@@ -83,13 +83,13 @@ test('a value equal to a threshold is not below it, and an empty range is no zon
   assert.equal(zoneMap.isHigherStronger, false);
 });
 
-test('a categorical layer gives its classes', () => {
+test('a categorical layer gives its classes', async () => {
   const layer = createLayer({
     values: mapCells(grid, ({ column }) => Number(column < 10)),
     scaleType: 'categorical',
     scale: createCategoricalScale(['Altigo', 'Cellule']),
   });
-  const zoneMap = computeZones([layer]);
+  const zoneMap = await computeZones([layer]);
   assert.deepEqual(
     zoneMap.zones.map(({ description }) => description),
     ['Altigo', 'Cellule'],
@@ -97,53 +97,53 @@ test('a categorical layer gives its classes', () => {
   assert.deepEqual(listAreasHa(zoneMap), [37.5, 12.5]);
 });
 
-test('clusters recover three soils from noisy layers, ordered by yield and repeatably', () => {
+test('clusters recover three soils from noisy layers, ordered by yield and repeatably', async () => {
   const getSoil = ({ row, column }) => (column < 10 ? 0 : 1 + Number(row < 10));
   const getNoise = createNoise(0.2);
   const layers = [
     createTestLayer((cell) => 40 * ([1, 0, 1][getSoil(cell)] + getNoise()), 'conductivity'),
     createTestLayer((cell) => [5, 6, 6.3][getSoil(cell)] + getNoise(), 'yield'),
   ];
-  const { zoneIndexes, zones, isHigherStronger } = computeZones(layers);
+  const { zoneIndexes, zones, isHigherStronger } = await computeZones(layers);
   const matchCount = sum(
     mapCells(grid, getSoil),
     (soil, cellIndex) => soil === zoneIndexes[cellIndex],
   );
   assert.ok(matchCount >= 0.99 * grid.cellCount, `${matchCount} cells match`);
   assert.deepEqual([zones.map(({ level }) => level), isHigherStronger], [[-1, 0, 1], true]);
-  assert.deepEqual(computeZones(layers).zoneIndexes, zoneIndexes);
+  assert.deepEqual((await computeZones(layers)).zoneIndexes, zoneIndexes);
 });
 
-test('a narrow gap joins its neighbours, and ground far from any value is a zone of its own', () => {
+test('a narrow gap joins its neighbours, and ground far from any value is a zone of its own', async () => {
   const layer = createTestLayer(({ column }) =>
     column === 3 || column >= 20 ? NaN : Number(column >= 10),
   );
-  const zoneMap = computeZones([layer]);
+  const zoneMap = await computeZones([layer]);
   assert.deepEqual(listAreasHa(zoneMap), [12.5, 15, 22.5]);
   assert.equal(zoneMap.zones[2].description, 'common.noData');
-  assert.equal(computeZones([createTestLayer(() => NaN)]), null);
+  assert.equal(await computeZones([createTestLayer(() => NaN)]), null);
 });
 
-test('a patch of the minimum size is kept, and a smaller one is reported as merged', () => {
+test('a patch of the minimum size is kept, and a smaller one is reported as merged', async () => {
   const layer = createTestLayer(({ row, column }) =>
     Number(row < 4 || row > 7 || column < 4 || column > 7),
   );
-  assert.deepEqual(listAreasHa(computeZones([layer], { minAreaHa: 1 })), [1, 49]);
-  const zoneMap = computeZones([layer], { minAreaHa: 2 });
+  assert.deepEqual(listAreasHa(await computeZones([layer], { minAreaHa: 1 })), [1, 49]);
+  const zoneMap = await computeZones([layer], { minAreaHa: 2 });
   assert.deepEqual([listAreasHa(zoneMap), zoneMap.mergedZoneCount], [[50], 1]);
 });
 
-test('every cell has a zone, and no patch is under the minimum size', () => {
+test('every cell has a zone, and no patch is under the minimum size', async () => {
   const settingsArbitrary = fc.record({
     method: fc.constantFrom(...ZONE_METHODS),
     zoneCount: fc.integer({ min: 2, max: 6 }),
     minAreaHa: fc.constantFrom(0.25, 1),
     thresholds: fc.constant([-0.5, 0.5]),
   });
-  const property = fc.property(
+  const property = fc.asyncProperty(
     settingsArbitrary,
     fc.array(fc.nat(), { minLength: 1, maxLength: 2 }),
-    (settings, seeds) => {
+    async (settings, seeds) => {
       const layers = seeds
         .map(randomLcg)
         .map((random) =>
@@ -151,14 +151,14 @@ test('every cell has a zone, and no patch is under the minimum size', () => {
             random() < 0.1 ? NaN : Math.sin(column / 5) + 2 * random() - 1,
           ),
         );
-      const zoneMap = computeZones(layers, settings);
+      const zoneMap = await computeZones(layers, settings);
       assert.equal(Math.round(sum(listAreasHa(zoneMap))), 50);
       for (const { cells } of findCellRegions(grid, zoneMap.zoneIndexes)) {
         assert.ok(cells.length / 16 >= settings.minAreaHa, `A patch has ${cells.length} cells`);
       }
     },
   );
-  fc.assert(property, { seed: 1, numRuns: 30 });
+  await fc.assert(property, { seed: 1, numRuns: 30 });
 });
 
 test('a stroke paints the cells along it, also from outside the field, and a tap paints one', () => {

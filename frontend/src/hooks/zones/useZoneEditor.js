@@ -2,7 +2,6 @@ import {
   MAX_THRESHOLD_COUNT,
   MAX_ZONE_MAP_NAME_LENGTH,
   ZONE_METHODS,
-  createZones,
   getDefaultPatchAreaHa,
   resolveSavedInput,
   resolveZoneInput,
@@ -11,15 +10,15 @@ import {
 } from '@barazda/core';
 import { useMutation } from '@tanstack/react-query';
 import { useFormik } from 'formik';
-import { useEffect, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useEffect, useRef, useState } from 'react';
 import { useRecordActions } from '../records/useRecordActions';
 import { useDiscardGuard } from '../useDiscardGuard';
-import { useFormatters } from '../useFormatters';
+import { useComputedZones } from './useComputedZones';
 import { useFormatInput, useInputLayers } from './useInputLayers';
 import { usePainting } from './usePainting';
 
 const DEFAULT_ZONE_COUNT = 3;
+const NO_LAYERS = [];
 
 /** `params` are the route's: a layer selection, and optionally `method` and `thresholds` ('5.5;6'). */
 function createInitialValues(field, savedZoneMap, { method, thresholds = '', ...selection }) {
@@ -40,8 +39,6 @@ function createInitialValues(field, savedZoneMap, { method, thresholds = '', ...
 
 /** The state of a new zone map, which follows its settings, or of `savedZoneMap`. */
 export function useZoneEditor({ context, savedZoneMap, params, getDraft, setDraft, onSaved }) {
-  const { t } = useTranslation();
-  const { formatValue } = useFormatters();
   const formatInput = useFormatInput();
   const { field, grid } = context;
   const { saveRecord } = useRecordActions(field);
@@ -56,11 +53,9 @@ export function useZoneEditor({ context, savedZoneMap, params, getDraft, setDraf
     : selections.flatMap((selection) => resolveZoneInput(context, selection) ?? []);
   const inputs = useInputLayers(context, choices);
   const { layers } = inputs;
-  const baseZoneMap = useMemo(() => {
-    if (savedZoneMap || layers.length === 0) return savedZoneMap;
-    return createZones(grid, layers, settings, { translate: t, formatValue });
-  }, [savedZoneMap, grid, layers, settings, t, formatValue]);
-  const painting = usePainting(grid, baseZoneMap, draft?.record);
+  const computed = useComputedZones(grid, savedZoneMap ? NO_LAYERS : layers, settings);
+  const painting = usePainting(grid, savedZoneMap ?? computed.zoneMap, draft?.record);
+  const isComputing = computed.isComputing && !painting.isPainted;
   const method = resolveZoneMethod(layers.length > 0 ? layers : choices, settings.method);
   const hasThresholds =
     settings.thresholds.some(Number.isFinite) && !settings.thresholds.includes(NaN);
@@ -127,7 +122,9 @@ export function useZoneEditor({ context, savedZoneMap, params, getDraft, setDraf
     defaultName,
     saving,
     isRestored: Boolean(draft) && painting.isPainted,
-    isComplete: Boolean(painting.zoneMap) && (method !== 'thresholds' || hasThresholds),
+    isComputing,
+    isComplete:
+      Boolean(painting.zoneMap) && !isComputing && (method !== 'thresholds' || hasThresholds),
     setSelections,
     saveZoneMap: () => saving.mutate(undefined, { onSuccess: leaveEditor }),
   };

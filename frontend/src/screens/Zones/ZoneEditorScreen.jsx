@@ -98,8 +98,8 @@ function ZoneEditor({ navigation, route, field, context, catalogState, savedZone
           <Banner tone="warning" icon="cloud-offline" message={t('layers.outdated')} />
         ) : null}
         {tab === 'settings' ? <ZoneSettings context={context} editor={editor} /> : null}
-        {inputs.isLoading && !zoneMap ? <LoadingState /> : null}
-        {inputs.layers.length > 0 && !zoneMap ? <NoCellDataState /> : null}
+        {(inputs.isLoading || editor.isComputing) && !zoneMap ? <LoadingState /> : null}
+        {inputs.layers.length > 0 && !editor.isComputing && !zoneMap ? <NoCellDataState /> : null}
         {isPainting ? <BrushPicker painting={painting} /> : null}
         <FormTextField
           name="name"

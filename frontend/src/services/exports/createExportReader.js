@@ -105,6 +105,7 @@ export function createExportReader(session, task) {
   async function downloadChunk(fieldId, chunkId) {
     const document = await loadFieldDocument(fieldId, `readings/${chunkId}`);
     if (!document) throw new DomainError('exportDataChanged', `Chunk ${chunkId} was deleted`);
+    await task.yieldControl();
     const parts = decodeChunk(document.payload);
     const size = sum(Object.values(parts), ({ byteLength }) => byteLength);
     chunks.set(chunkId, Promise.resolve(parts), { size });

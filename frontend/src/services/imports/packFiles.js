@@ -4,6 +4,7 @@ import {
   MAX_UPLOAD_BYTES,
   BYTES_PER_MEGABYTE,
   UPLOAD_PART_BYTES,
+  encodeContent,
 } from '@barazda/core';
 import { sort, sum } from 'd3-array';
 import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
@@ -72,11 +73,14 @@ export async function packFiles({ readBytes }, pickedFiles, { signal, onProgress
     for (let offset = 0; offset < file.size; offset += UPLOAD_PART_BYTES) {
       if (signal.aborted) throw new Error('Packing was aborted.');
       const byteCount = Math.min(UPLOAD_PART_BYTES, file.size - offset);
-      entry.push(await readBytes(file, offset, byteCount), offset + byteCount === file.size);
+      for (const piece of encodeContent(await readBytes(file, offset, byteCount))) {
+        entry.push(piece);
+        await yieldToEventLoop();
+      }
       flushChunks();
       onProgress((readByteCount += byteCount) / totalByteCount);
-      await yieldToEventLoop();
     }
+    entry.push(new Uint8Array(0), true);
     checksum = (Math.imul(checksum, 31) + entry.crc) | 0;
   }
   archive.end();

@@ -1,6 +1,7 @@
 import { UPLOAD_PART_BYTES, assertUploadSize, getUploadLimitBytes } from '@barazda/core';
+import { fromByteArray } from 'base64-js';
 import { range } from 'd3-array';
-import { Bytes, doc, getDocFromServer } from 'firebase/firestore';
+import { doc, getDocFromServer } from 'firebase/firestore';
 import pMap from 'p-map';
 import { packFiles } from './packFiles';
 
@@ -28,8 +29,7 @@ export async function uploadFiles(session, files, { signal, onProgress }) {
   async function sendPart(functionName, request, partIndex) {
     const offset = partIndex * UPLOAD_PART_BYTES;
     const bytes = await source.readPart(offset, Math.min(UPLOAD_PART_BYTES, byteCount - offset));
-    // eslint-disable-next-line es-x/no-uint8array-prototype-tobase64 -- This is Firestore's method.
-    const contentBase64 = Bytes.fromUint8Array(bytes).toBase64();
+    const contentBase64 = fromByteArray(bytes);
     return session.callFunction(
       functionName,
       { ...request, contentBase64 },
