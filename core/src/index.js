@@ -10,6 +10,7 @@ export * from './layers/index.js';
 export * from './location/index.js';
 export * from './map/index.js';
 export * from './members/index.js';
+export * from './memoizeByObject.js';
 export * from './operations/index.js';
 export * from './polygons/index.js';
 export * from './prescriptions/index.js';

@@ -1,6 +1,7 @@
 import { pairs, sum } from 'd3-array';
 import { vec2 } from 'gl-matrix';
 import polylabel from 'polylabel';
+import { memoizeByObject } from '../memoizeByObject.js';
 import { computeDistanceM, findNearestEdgePosition } from './distance.js';
 import { createLocalFrame } from './localFrame.js';
 import { computeAreaHa, computeCentroid, containsPosition } from './polygon.js';
@@ -12,7 +13,7 @@ const RELATIVE_PRECISION = 0.1;
 const MAX_PERIMETER_STEP_COUNT = 20_000;
 
 // Maps ask for the same polygons on every frame.
-const interiorPointsByPolygon = new WeakMap();
+const getInteriorPoint = memoizeByObject(findInteriorPoint);
 
 function findInteriorPoint(polygon) {
   const centroid = computeCentroid(polygon);
@@ -38,9 +39,5 @@ function findInteriorPoint(polygon) {
  * every edge, as in any convex shape, and otherwise the position farthest from the edges.
  */
 export function computeInteriorPoint(geometry) {
-  if (geometry.type === 'Point') return geometry.coordinates;
-  if (!interiorPointsByPolygon.has(geometry)) {
-    interiorPointsByPolygon.set(geometry, findInteriorPoint(geometry));
-  }
-  return interiorPointsByPolygon.get(geometry);
+  return geometry.type === 'Point' ? geometry.coordinates : getInteriorPoint(geometry);
 }

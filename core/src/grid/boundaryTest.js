@@ -1,7 +1,7 @@
 import { computeBounds } from '../geometry/index.js';
+import { memoizeByObject } from '../memoizeByObject.js';
 
 const BAND_COUNT = 256;
-const boundaryTests = new WeakMap();
 
 function createBoundaryTest(boundary) {
   const [, south, , north] = computeBounds(boundary);
@@ -35,7 +35,4 @@ function createBoundaryTest(boundary) {
  * `containsPosition` visits every edge, which is too slow for a machine's rows in a surveyed
  * boundary of 2,000 vertices.
  */
-export function getBoundaryTest(boundary) {
-  if (!boundaryTests.has(boundary)) boundaryTests.set(boundary, createBoundaryTest(boundary));
-  return boundaryTests.get(boundary);
-}
+export const getBoundaryTest = memoizeByObject(createBoundaryTest);

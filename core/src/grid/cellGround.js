@@ -1,5 +1,6 @@
 import { least, sum } from 'd3-array';
 import { computeAreaHa } from '../geometry/index.js';
+import { memoizeByObject } from '../memoizeByObject.js';
 import { clipRing, clipToSquare, computeSignedArea, convertToGridRings } from '../spatial/rings.js';
 import { findCellIndexAt, findNearestCell } from './cells.js';
 
@@ -14,8 +15,6 @@ const SQUARE_CORNERS = [
   [1, 1],
   [0, 1],
 ];
-
-const groundsByGrid = new WeakMap();
 
 /** The half-plane, for `clipRing`, that is nearer to the centroid of `cell` than of `otherCell`. */
 function createBisector(cell, otherCell) {
@@ -107,10 +106,7 @@ function computeCellGround(grid) {
  * whose ground is exactly its square. `extensions` are the parts of the edge squares, each with its
  * `cellIndex`, the square's `row` and `column`, and a convex `ring` that the boundary has not cut.
  */
-export function getCellGround(grid) {
-  if (!groundsByGrid.has(grid)) groundsByGrid.set(grid, computeCellGround(grid));
-  return groundsByGrid.get(grid);
-}
+export const getCellGround = memoizeByObject(computeCellGround);
 
 /** The area and the area-weighted mean of `values` over those of `cellIndexes` that have one. */
 export function measureCells(grid, values, cellIndexes = values.keys()) {

@@ -2,6 +2,7 @@
 import { greatest } from 'd3-array';
 import polygonClipping from 'polygon-clipping';
 import { computeAreaHa } from '../geometry/index.js';
+import { memoizeByObject } from '../memoizeByObject.js';
 import { convertToGridRings, snapCoordinate } from '../spatial/rings.js';
 import { getCellGround } from './cellGround.js';
 import { traceRegionRings } from './cellRegions.js';
@@ -64,14 +65,8 @@ export function outlineRegion(grid, region) {
   return greatest(outlineRegions(grid, [region]), computeAreaHa);
 }
 
-// Maps ask for the selected cell's outline on every frame.
-const lastOutlinesByGrid = new WeakMap();
-
-/** A cell's ground as a GeoJSON Polygon. */
-export function getCellOutline(grid, cellIndex) {
-  if (lastOutlinesByGrid.get(grid)?.cellIndex !== cellIndex) {
-    const cells = [{ ...getCell(grid, cellIndex), cellIndex }];
-    lastOutlinesByGrid.set(grid, { cellIndex, outline: outlineRegion(grid, { cells }) });
-  }
-  return lastOutlinesByGrid.get(grid).outline;
-}
+/** A cell's ground as a GeoJSON Polygon. Maps ask for the selected cell's on every frame. */
+export const getCellOutline = memoizeByObject(
+  (grid, cellIndex) => outlineRegion(grid, { cells: [{ ...getCell(grid, cellIndex), cellIndex }] }),
+  (cellIndex) => cellIndex,
+);

@@ -1,3 +1,4 @@
+import { memoizeByObject } from '../memoizeByObject.js';
 import { getBoundaryTest } from './boundaryTest.js';
 import { buildGrid } from './buildGrid.js';
 import { findNearestCell } from './cells.js';
@@ -5,8 +6,6 @@ import { findNearestCell } from './cells.js';
 /** A machine turns, and its receiver drifts, up to this far outside the field that it works. */
 const MARGIN_M = 30;
 const RESOLUTION_M = 3;
-
-const marginTests = new WeakMap();
 
 /** Measures to the nearest cell of a fine grid, which does not slow down with the vertex count. */
 function createMarginTest(boundary) {
@@ -26,7 +25,4 @@ function createMarginTest(boundary) {
 }
 
 /** Returns `isNear(longitude, latitude)`: inside `boundary` or within 30 m of it. */
-export function getMarginTest(boundary) {
-  if (!marginTests.has(boundary)) marginTests.set(boundary, createMarginTest(boundary));
-  return marginTests.get(boundary);
-}
+export const getMarginTest = memoizeByObject(createMarginTest);

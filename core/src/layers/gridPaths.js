@@ -1,4 +1,5 @@
 import { findCellIndexAt, findNearestCell, getCellGround } from '../grid/index.js';
+import { memoizeByObject } from '../memoizeByObject.js';
 import { convertToGridRings } from '../spatial/rings.js';
 import { NO_DATA_CLASS } from './createLayer.js';
 
@@ -8,16 +9,12 @@ const EDGE_PROBE_FRACTION = 1e-4;
 const formatPoint = ([x, y]) => `${Math.round(x * 1000) / 1000} ${Math.round(y * 1000) / 1000}`;
 const formatRing = (ring) => `M${ring.map(formatPoint).join('L')}z`;
 
-const extensionPathsByGrid = new WeakMap();
-
-function getExtensionPaths(grid) {
-  if (!extensionPathsByGrid.has(grid)) {
-    const { extensions } = getCellGround(grid);
-    const paths = extensions.map(({ cellIndex, ring }) => ({ cellIndex, path: formatRing(ring) }));
-    extensionPathsByGrid.set(grid, paths);
-  }
-  return extensionPathsByGrid.get(grid);
-}
+const getExtensionPaths = memoizeByObject((grid) =>
+  getCellGround(grid).extensions.map(({ cellIndex, ring }) => ({
+    cellIndex,
+    path: formatRing(ring),
+  })),
+);
 
 /** The SVG path, in cell units, to which the other paths are clipped. Holes wind the other way. */
 export function buildGridClipPath(grid) {

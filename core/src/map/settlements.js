@@ -1,3 +1,4 @@
+import { memoizeByObject } from '../memoizeByObject.js';
 import { removeAccents } from '../removeAccents.js';
 import { doBoundsIntersect } from './mapViewport.js';
 
@@ -10,8 +11,6 @@ const LABEL_GAP_PX = 18;
 const LABEL_ROW_HEIGHT_PX = 34;
 const VIEW_AREA_PER_CANDIDATE_PX2 = 5000;
 
-const searchKeyCache = new WeakMap();
-
 function normalizeNames(text) {
   return removeAccents(text.toLowerCase())
     .replace(/['’]/g, '')
@@ -20,13 +19,8 @@ function normalizeNames(text) {
     .replace(/[- ]+/g, ' ');
 }
 
-function getSearchKeys(settlements) {
-  if (!searchKeyCache.has(settlements)) {
-    // One call for all names: Hermes delegates each normalize() to the operating system.
-    searchKeyCache.set(settlements, normalizeNames(settlements.names.join('\n')).split('\n'));
-  }
-  return searchKeyCache.get(settlements);
-}
+// One call for all names: Hermes delegates each normalize() to the operating system.
+const getSearchKeys = memoizeByObject(({ names }) => normalizeNames(names.join('\n')).split('\n'));
 
 function getSettlement({ names, longitudes, latitudes, regionIndexes, regions }, index) {
   return {

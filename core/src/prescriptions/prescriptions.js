@@ -1,5 +1,6 @@
 import { sum } from 'd3-array';
 import { clipPolygonsToField, getCellGround } from '../grid/index.js';
+import { memoizeByObject } from '../memoizeByObject.js';
 import { createOverlapVisitor } from '../polygons/createOverlapVisitor.js';
 import { createShape } from '../polygons/shapes.js';
 import { parseMarkerGeometry } from '../records/markerGeometry.js';
@@ -43,8 +44,7 @@ function parseUntreatedMarkers(json) {
   }
 }
 
-/** A `prescriptions` record with its prescription on `grid`, or null if it cannot be read whole. */
-export function parsePrescription(record, grid) {
+function decodePrescription(record, grid) {
   if (!prescriptionSchema.isValidSync(record, { strict: true })) return null;
   const { zoneMapName: name, zoneDefinition: definition, zoneCells: cells } = record;
   const zoneMap = parseZoneMap({ name, definition, cells }, grid);
@@ -54,6 +54,9 @@ export function parsePrescription(record, grid) {
   const isWhole = untreatedMarkers && zoneMap?.zones.length === record.rates.length;
   return isWhole ? { ...record, zoneMap, untreatedMarkers } : null;
 }
+
+/** A `prescriptions` record with its prescription on `grid`, or null if it cannot be read whole. */
+export const parsePrescription = memoizeByObject(decodePrescription, (grid) => grid);
 
 /** The markers' ground inside the field, as Polygons that do not overlap. */
 export const outlineUntreatedGround = (grid, { untreatedMarkers }) =>

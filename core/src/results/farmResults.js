@@ -1,10 +1,9 @@
 import { group, groups, index, max, mode, sort, sum } from 'd3-array';
+import { memoizeByObject } from '../memoizeByObject.js';
 import { applyQueueItem, mergeQueuedRecords } from '../records/index.js';
 import { getHarvestSummary, isHarvestSummaryCurrent, isWeighing } from './harvestSummary.js';
 import { addMargin } from './prices.js';
 import { listSeasonResults } from './seasonResults.js';
-
-const cachedResultsByField = new WeakMap();
 
 const affectsWeighing = (item) => [item.record, applyQueueItem(item).record].some(isWeighing);
 
@@ -15,14 +14,16 @@ function applyQueuedEntries({ logs, weighings }, queueItems) {
 }
 
 /** Cached, so that a price or a change to one field does not recompute the others. */
+const getSyncedResults = memoizeByObject(
+  (field, harvestYear, localization) =>
+    listSeasonResults({ field, localization }, getHarvestSummary(field), harvestYear),
+  (harvestYear, { language }) => `${harvestYear} ${language}`,
+);
+
 function listFieldResults(field, harvestYear, localization, queueItems) {
-  const listResults = (summary) => listSeasonResults({ field, localization }, summary, harvestYear);
-  if (queueItems) return listResults(applyQueuedEntries(getHarvestSummary(field), queueItems));
-  const key = `${harvestYear} ${localization.language}`;
-  if (cachedResultsByField.get(field)?.key !== key) {
-    cachedResultsByField.set(field, { key, results: listResults(getHarvestSummary(field)) });
-  }
-  return cachedResultsByField.get(field).results;
+  if (!queueItems) return getSyncedResults(field, harvestYear, localization);
+  const summary = applyQueuedEntries(getHarvestSummary(field), queueItems);
+  return listSeasonResults({ field, localization }, summary, harvestYear);
 }
 
 /** The totals of `results`. The margin covers those that have one, and is missing if none has. */

@@ -5,6 +5,7 @@ import {
   hashSummaryInputs,
   hashValue,
 } from '../layers/summaries/storedSummaries.js';
+import { memoizeByObject } from '../memoizeByObject.js';
 import { BUSHEL_UNIT } from '../quantities/index.js';
 import { defineFormat } from '../schemas/formats.js';
 import { listSeasons } from '../seasons/index.js';
@@ -20,8 +21,6 @@ export const MAX_SUMMARY_REQUEST_FIELD_COUNT = 20;
 const SUMMARY_FORMAT = defineFormat('harvest summary');
 const EMPTY_SUMMARY = { logs: [], weighings: [] };
 
-const summariesByField = new WeakMap();
-
 export const isWeighing = (event) =>
   event?.category === 'harvest' && !event.deleted && Boolean(event.harvest);
 
@@ -32,10 +31,7 @@ function parseSummary(json) {
   return isReadable ? SUMMARY_FORMAT.migrateValue(stored) : EMPTY_SUMMARY;
 }
 
-export function getHarvestSummary(field) {
-  if (!summariesByField.has(field)) summariesByField.set(field, parseSummary(field.harvestSummary));
-  return summariesByField.get(field);
-}
+export const getHarvestSummary = memoizeByObject((field) => parseSummary(field.harvestSummary));
 
 /** `updatedAt` moves with every edit of the boundary or cell size. */
 function getInputKey(field, dependsOnSeasons) {

@@ -1,4 +1,5 @@
 import { sort } from 'd3-array';
+import { memoizeByObject } from '../memoizeByObject.js';
 import { DAY_MS, getDayKey } from '../time/index.js';
 import { matchCrop } from './crops.js';
 import { UNLISTED_CROP, getHarvestYear } from './getHarvestYear.js';
@@ -36,12 +37,7 @@ function createSchedule(season) {
   };
 }
 
-const schedulesBySeason = new WeakMap();
-
-function getSchedule(season) {
-  if (!schedulesBySeason.has(season)) schedulesBySeason.set(season, createSchedule(season));
-  return schedulesBySeason.get(season);
-}
+const getSchedule = memoizeByObject(createSchedule);
 
 const getMiddleMs = ([startMs, endMs]) => (startMs + endMs) / 2;
 

@@ -1,4 +1,5 @@
 import { sort } from 'd3-array';
+import { memoizeByObject } from '../memoizeByObject.js';
 import { computeRecordChanges } from '../records/recordChanges.js';
 import { getDayKey } from '../time/index.js';
 import { findEppoCode, getCropKey, matchCrop } from './crops.js';
@@ -86,7 +87,7 @@ function createSeason({ editLog, ...record }) {
 }
 
 // Matching crop names is most of the cost of finding a season, which farm screens do for every field.
-const seasonsByRecord = new WeakMap();
+const getSeason = memoizeByObject(createSeason);
 
 /**
  * The seasons of a field's document (with its `id`), oldest first: `{ id, harvestYear, sequence,
@@ -95,8 +96,5 @@ const seasonsByRecord = new WeakMap();
  */
 export function listSeasons(field) {
   const records = listSeasonRecords(field).filter(isSeasonActive);
-  return sort(records, ({ id }) => id).map((record) => {
-    if (!seasonsByRecord.has(record)) seasonsByRecord.set(record, createSeason(record));
-    return seasonsByRecord.get(record);
-  });
+  return sort(records, ({ id }) => id).map((record) => getSeason(record));
 }

@@ -1,6 +1,7 @@
 import { sum } from 'd3-array';
 
 import { computeCentroid } from '../geometry/index.js';
+import { memoizeByObject } from '../memoizeByObject.js';
 import { HOUR_MS } from '../time/index.js';
 import { listFrostNights } from './listFrostNights.js';
 import { assessSprayHours, mergeSprayPeriods } from './sprayWindows.js';
@@ -9,13 +10,11 @@ import { assessSprayHours, mergeSprayPeriods } from './sprayWindows.js';
 const AREA_HEIGHT_DEGREES = 0.0313;
 
 // Today asks for every field's area whenever one field changes.
-const centroidsByBoundary = new WeakMap();
+const getCentroid = memoizeByObject(computeCentroid);
 
 /** Fields share their weather if they have one owner and time zone, and centroids in one square. */
 export function getWeatherAreaKey({ ownerId, timeZone, boundary }) {
-  if (!centroidsByBoundary.has(boundary))
-    centroidsByBoundary.set(boundary, computeCentroid(boundary));
-  const [longitude, latitude] = centroidsByBoundary.get(boundary);
+  const [longitude, latitude] = getCentroid(boundary);
   const row = Math.round(latitude / AREA_HEIGHT_DEGREES);
   const widthDegrees = AREA_HEIGHT_DEGREES / Math.cos((row * AREA_HEIGHT_DEGREES * Math.PI) / 180);
   return [ownerId, timeZone, row, Math.round(longitude / widthDegrees)].join(' ');

@@ -1,4 +1,5 @@
 import { findCellIndexAt } from '../grid/index.js';
+import { memoizeByObject } from '../memoizeByObject.js';
 
 /** North, south, west and east, which share an edge with the cell, then the four corners. */
 const ROW_STEPS = [-1, 1, 0, 0, -1, -1, 1, 1];
@@ -6,8 +7,6 @@ const COLUMN_STEPS = [0, 0, -1, 1, -1, 1, -1, 1];
 
 export const NEIGHBOR_COUNT = 8;
 export const EDGE_NEIGHBOR_COUNT = 4;
-
-const neighborsByGrid = new WeakMap();
 
 function computeNeighbors(grid) {
   const neighbors = new Int32Array(grid.cellCount * NEIGHBOR_COUNT);
@@ -27,10 +26,7 @@ function computeNeighbors(grid) {
 }
 
 /** `NEIGHBOR_COUNT` cell indexes per cell, with -1 where the grid has none. */
-export function getNeighbors(grid) {
-  if (!neighborsByGrid.has(grid)) neighborsByGrid.set(grid, computeNeighbors(grid));
-  return neighborsByGrid.get(grid);
-}
+export const getNeighbors = memoizeByObject(computeNeighbors);
 
 /** The Set of `startIndex` and the cells that edges connect to it through cells that `isIncluded`. */
 export function collectConnectedCells(grid, startIndex, isIncluded, maxCellCount = Infinity) {

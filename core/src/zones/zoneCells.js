@@ -38,5 +38,6 @@ export function decodeZoneCells(encodedCells, grid) {
     storedIndexes.fill(zoneRuns[index], offset, offset + zoneRuns[index + 1]);
     offset += zoneRuns[index + 1];
   }
-  return resampleZoneCells(storedGrid, storedIndexes, grid);
+  const isSameGrid = JSON.stringify(gridDocument) === JSON.stringify(serializeGrid(grid));
+  return isSameGrid ? storedIndexes : resampleZoneCells(storedGrid, storedIndexes, grid);
 }

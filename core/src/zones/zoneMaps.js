@@ -1,6 +1,7 @@
 import { mode, range } from 'd3-array';
 import { getCellGround, measureCells } from '../grid/index.js';
 import { createLayer } from '../layers/createLayer.js';
+import { memoizeByObject } from '../memoizeByObject.js';
 import { defineFormat } from '../schemas/formats.js';
 import { decodeZoneCells, encodeZoneCells } from './zoneCells.js';
 import { zoneDefinitionSchema } from './zoneMapSchema.js';
@@ -25,8 +26,7 @@ export function serializeZoneMap({ grid, name, inputs, zones, isHigherStronger, 
   };
 }
 
-/** A `zoneMaps` record with its zone map on `grid`, or null if this version cannot read it. */
-export function parseZoneMap(record, grid) {
+function decodeZoneMap(record, grid) {
   try {
     const { inputs, zones, isHigherStronger } = zoneDefinitionSchema.validateSync(
       ZONE_DEFINITION_FORMAT.migrateValue(JSON.parse(record.definition)),
@@ -39,6 +39,9 @@ export function parseZoneMap(record, grid) {
     return null;
   }
 }
+
+/** A `zoneMaps` record with its zone map on `grid`, or null if this version cannot read it. */
+export const parseZoneMap = memoizeByObject(decodeZoneMap, (grid) => grid);
 
 /** The area of each zone. They add up to the field's. */
 export function computeZoneAreasHa(grid, { zones, zoneIndexes }) {

@@ -31,10 +31,10 @@ const SIDE_RAIL_OPTIONS = {
   tabBarActiveBackgroundColor: COLORS.tint,
 };
 
-export default function TabNavigator() {
+export default function TabNavigator({ navigation }) {
   const { t } = useTranslation();
   const session = useSession();
-  useEffect(() => startResultsPrefetch(session), [session]);
+  useEffect(() => startResultsPrefetch(session, navigation), [session, navigation]);
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   return (

@@ -1,4 +1,5 @@
 import { getMetricLabel } from '../../datasets/index.js';
+import { memoizeByObject } from '../../memoizeByObject.js';
 import { getUnitDimension } from '../../units/normalizeUnit.js';
 import { listAllTimePeriods } from '../selection.js';
 import { hashSummaryInputs } from '../summaries/storedSummaries.js';
@@ -17,31 +18,26 @@ function listStatistics({ isCategorical, isSummable, quantityId, unit }) {
 
 export function createReadingProvider(source, listPeriods) {
   // Every open screen has a context of its own, and a new one after each change to any input.
-  const cachedMetricsByCatalog = new WeakMap();
-
-  const describeMetrics = ({ field, catalog, localization: { translate, language } }) =>
-    catalog
-      .filter((metric) => metric.source === source && metric.dayKeys.length > 0)
-      .map((metric) => ({
-        ...metric,
-        label: getMetricLabel(metric, language),
-        statistics: listStatistics(metric).map((value) => ({
-          value,
-          label: translate(`readings.statistics.${value}`),
+  const describeMetrics = memoizeByObject(
+    (catalog, { field, localization: { translate, language } }) =>
+      catalog
+        .filter((metric) => metric.source === source && metric.dayKeys.length > 0)
+        .map((metric) => ({
+          ...metric,
+          label: getMetricLabel(metric, language),
+          statistics: listStatistics(metric).map((value) => ({
+            value,
+            label: translate(`readings.statistics.${value}`),
+          })),
+          periods: listPeriods(metric, translate, field),
         })),
-        periods: listPeriods(metric, translate, field),
-      }));
+    ({ field, localization }) => `${localization.language} ${field.areaHa}`,
+  );
 
   return {
     inputName: 'catalog',
 
-    listMetrics(context) {
-      const { catalog, field, localization } = context;
-      const key = `${localization.language} ${field.areaHa}`;
-      if (cachedMetricsByCatalog.get(catalog)?.key !== key)
-        cachedMetricsByCatalog.set(catalog, { key, metrics: describeMetrics(context) });
-      return cachedMetricsByCatalog.get(catalog).metrics;
-    },
+    listMetrics: (context) => describeMetrics(context.catalog, context),
 
     getVersion: hashSummaryInputs,
 

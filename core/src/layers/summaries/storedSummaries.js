@@ -3,6 +3,7 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { min, sort } from 'd3-array';
 import { getMetricVersion } from '../../datasets/index.js';
 import { overlapsPeriod } from '../../datasets/metricSlices.js';
+import { memoizeByObject } from '../../memoizeByObject.js';
 import { defineFormat } from '../../schemas/formats.js';
 
 /** Raise this with any change to what `computeReadingSummary` returns for the same rows. */
@@ -13,17 +14,13 @@ const MAX_PAYLOAD_LENGTH = 900000;
 /** Only the largest grids need fewer digits than the first. */
 const DIGIT_COUNTS = [12, 7, 5, 3];
 
-const gridHashes = new WeakMap();
-
 /** 32 hexadecimal digits that identify a JSON value. */
 export const hashValue = (value) =>
   bytesToHex(sha256(utf8ToBytes(JSON.stringify(value)))).slice(0, 32);
 
-export function hashGrid(grid) {
-  if (!gridHashes.has(grid))
-    gridHashes.set(grid, hashValue([grid.boundary.coordinates, grid.cellSizeM]));
-  return gridHashes.get(grid);
-}
+export const hashGrid = memoizeByObject((grid) =>
+  hashValue([grid.boundary.coordinates, grid.cellSizeM]),
+);
 
 /** Identifies the summary of a layer choice by its data, grid, settings and algorithm version. */
 export function hashSummaryInputs({ field, grid }, { metric, period, selection }) {

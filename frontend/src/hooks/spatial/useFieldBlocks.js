@@ -1,15 +1,8 @@
-import { buildBlockTree, computeBlockClasses } from '@barazda/core';
+import { buildBlockTree, computeBlockClasses, memoizeByObject } from '@barazda/core';
 import { useMemo } from 'react';
 
 // Outlives the views, so that switching between AR and 3D does not rebuild the tree.
-const treesByGrid = new WeakMap();
-
-function getBlockTree(grid, boundary) {
-  if (treesByGrid.get(grid)?.boundary !== boundary) {
-    treesByGrid.set(grid, { boundary, tree: buildBlockTree(grid, boundary) });
-  }
-  return treesByGrid.get(grid).tree;
-}
+const getBlockTree = memoizeByObject(buildBlockTree, (boundary) => boundary);
 
 export function useFieldBlocks({ field, grid, layer }) {
   const tree = getBlockTree(grid, field.boundary);

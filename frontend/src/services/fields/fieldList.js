@@ -1,10 +1,10 @@
-import { buildGrid, computeBounds, getFieldRole } from '@barazda/core';
+import { buildGrid, computeBounds, getFieldRole, memoizeByObject } from '@barazda/core';
 import { collection, query, where } from 'firebase/firestore';
 import { createCache } from '../cache/createCache';
 import { getLiveQuery } from '../firestore/liveSources';
 import { waitForSourceData } from '../firestore/waitForSourceData';
 
-const gridsByBoundary = new WeakMap();
+const getGrid = memoizeByObject(buildGrid, (cellSizeM) => cellSizeM);
 
 /** Keeps `boundary` identical when only another key changes, so that layers are not recomputed. */
 function createFieldParser({ user }) {
@@ -48,12 +48,7 @@ export function getFieldListSource(session) {
  * Builds the grid with the code that wrote the `gridCells` document. That needs no read, works for
  * a field never opened online, and cannot disagree with the boundary after an edit.
  */
-export function getFieldGrid({ boundary, cellSizeM }) {
-  if (gridsByBoundary.get(boundary)?.cellSizeM !== cellSizeM) {
-    gridsByBoundary.set(boundary, buildGrid(boundary, cellSizeM));
-  }
-  return gridsByBoundary.get(boundary);
-}
+export const getFieldGrid = ({ boundary, cellSizeM }) => getGrid(boundary, cellSizeM);
 
 /** Resolves to true once the list has the field in a version that `isCurrent`, or else to false. */
 export function waitUntilFieldListed(session, fieldId, isCurrent = () => true) {

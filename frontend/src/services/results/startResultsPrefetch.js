@@ -9,9 +9,10 @@ const FIELDS_PER_SLICE = 10;
 
 /**
  * Once the farm has a harvest, stores the prices for offline use and fills the cache of
- * `computeFarmResults`, so that Results opens at once. Returns a function that stops it.
+ * `computeFarmResults`, so that Results opens at once. It computes only while `navigation` has the
+ * focus, so never beside an opening field. Returns a function that stops it.
  */
-export function startResultsPrefetch(session) {
+export function startResultsPrefetch(session, navigation) {
   const farm = session.getService(createFarmSource);
   let timer;
   let unsubscribeFromPrices;
@@ -24,6 +25,7 @@ export function startResultsPrefetch(session) {
     const localization = { language: session.services.preferences.getValues().locale };
     for (let start = 0; start < fields.length; start += FIELDS_PER_SLICE) {
       await yieldToEventLoop();
+      if (!navigation.isFocused()) return;
       const slice = fields.slice(start, start + FIELDS_PER_SLICE);
       computeFarmResults(slice, { harvestYear, prices: new Map(), localization });
     }
@@ -35,9 +37,11 @@ export function startResultsPrefetch(session) {
   }
 
   const unsubscribeFromFarm = farm.subscribe(schedulePrefetch);
+  const unsubscribeFromFocus = navigation.addListener('focus', schedulePrefetch);
   schedulePrefetch();
   return () => {
     clearTimeout(timer);
+    unsubscribeFromFocus();
     unsubscribeFromFarm();
     unsubscribeFromPrices?.();
   };
