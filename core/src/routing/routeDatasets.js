@@ -1,9 +1,9 @@
-import { bisectRight, groups, sort, sum } from 'd3-array';
+import { bisectRight, groups, range, sort, sum } from 'd3-array';
 import { selectValues } from '../datasets/createDataset.js';
 import { isMapDataset, selectDatasetRows, summarizeValues } from '../datasets/index.js';
 import { computeAreaHa } from '../geometry/index.js';
 import { getMarginTest } from '../grid/marginTest.js';
-import { listRuns } from '../operations/arrays.js';
+import { listRuns, sumValues } from '../operations/arrays.js';
 import { divideTotals } from '../operations/fieldTotals.js';
 import { MAX_GAP_DAYS } from '../operations/listOperations.js';
 import { clipShapes, computeShapeBounds, listShapesOnField } from '../polygons/index.js';
@@ -19,40 +19,42 @@ const MIN_TURNING_ROW_COUNT = 200;
 
 const normalizeName = (name) => name?.trim().toLowerCase() || null;
 
-/** The field that contains each row, and the working rows and visits of each field that has any. */
+/** The field that contains each row, and the work and visits of each field that has any work. */
 function listVisitedFields(dataset, fields, findFieldIndex) {
-  const { rowCount, times, longitudes, latitudes } = dataset;
+  const { rowCount, longitudes, latitudes } = dataset;
   const { workFlags } = getWorkFlags(dataset);
   const fieldIndexes = new Int32Array(rowCount);
+  for (let row = 0; row < rowCount; row++)
+    fieldIndexes[row] = findFieldIndex(longitudes[row], latitudes[row]);
   const visitedFields = [];
-  for (let row = 0; row < rowCount; row++) {
-    const fieldIndex = findFieldIndex(longitudes[row], latitudes[row]);
-    fieldIndexes[row] = fieldIndex;
+  for (const [start, end] of listRuns(fieldIndexes)) {
+    const fieldIndex = fieldIndexes[start];
     if (fieldIndex === NO_FIELD) continue;
-    visitedFields[fieldIndex] ??= {
-      fieldIndex,
-      boundary: fields[fieldIndex].boundary,
-      workRows: [],
-      visitCount: 0,
-      durationMs: 0,
-    };
-    const visited = visitedFields[fieldIndex];
-    if (workFlags[row]) visited.workRows.push(row);
-    if (fieldIndexes[row - 1] !== fieldIndex) visited.visitCount++;
-    else if (workFlags[row]) visited.durationMs += Math.abs(times[row] - times[row - 1]);
+    const { boundary } = fields[fieldIndex];
+    visitedFields[fieldIndex] ??= { fieldIndex, boundary, visits: [], workRowCount: 0 };
+    visitedFields[fieldIndex].visits.push([start, end]);
+    visitedFields[fieldIndex].workRowCount += sumValues(workFlags.subarray(start, end));
   }
-  return { fieldIndexes, visitedFields: visitedFields.filter(({ workRows }) => workRows.length) };
+  return { fieldIndexes, visitedFields: visitedFields.filter(({ workRowCount }) => workRowCount) };
 }
 
-function hasOnlyTurns({ longitudes, latitudes }, visited, worked, isReferenced) {
-  const getDensity = ({ workRows, boundary }) => workRows.length / computeAreaHa(boundary);
+function hasOnlyTurns(dataset, visited, worked, isReferenced) {
+  if (worked.workRowCount < MIN_TURNING_ROW_COUNT) return false;
+  const { times, longitudes, latitudes } = dataset;
+  const { workFlags } = getWorkFlags(dataset);
+  const sumWorkRows = (getValue) =>
+    sum(visited.visits, ([start, end]) =>
+      sum(range(start, end), (row) => workFlags[row] && getValue(row, row === start)),
+    );
+  const getStepMs = (row, isFirst) => (isFirst ? 0 : Math.abs(times[row] - times[row - 1]));
+  const getDensity = ({ workRowCount, boundary }) => workRowCount / computeAreaHa(boundary);
   const isBrief =
-    visited.durationMs / visited.visitCount <= TURNS.maxVisitMs &&
-    getDensity(visited) < TURNS.maxRelativeDensity * getDensity(worked);
-  if (worked.workRows.length < MIN_TURNING_ROW_COUNT || !(isBrief || isReferenced)) return false;
+    getDensity(visited) < TURNS.maxRelativeDensity * getDensity(worked) &&
+    sumWorkRows(getStepMs) / visited.visits.length <= TURNS.maxVisitMs;
+  if (!(isBrief || isReferenced)) return false;
   const isNear = getMarginTest(worked.boundary);
-  const nearCount = sum(visited.workRows, (row) => isNear(longitudes[row], latitudes[row]));
-  return nearCount >= TURNS.minNearShare * visited.workRows.length;
+  const nearCount = sumWorkRows((row) => isNear(longitudes[row], latitudes[row]));
+  return nearCount >= TURNS.minNearShare * visited.workRowCount;
 }
 
 function groupRowIndexes(fieldIndexes, workedFields) {
@@ -90,7 +92,7 @@ function routePoints(dataset, fields, findFieldIndex) {
   const { fieldIndexes, visitedFields } = listVisitedFields(dataset, fields, findFieldIndex);
   // The terminal and the app need not call a field the same, so a reference means the main field.
   const workedFields = [];
-  for (const visited of sort(visitedFields, ({ workRows }) => -workRows.length)) {
+  for (const visited of sort(visitedFields, ({ workRowCount }) => -workRowCount)) {
     const isTurningGround = (worked, rank) =>
       hasOnlyTurns(dataset, visited, worked, rank === 0 && Boolean(fieldReference));
     if (!workedFields.some(isTurningGround)) workedFields.push(visited);
