@@ -65,11 +65,29 @@ function* readRecordBlocks(entry, { headerLength, recordLength, recordCount }) {
 }
 
 /** The records of a machine's sections repeat most values, which are then decoded once. */
-function readChangedValues({ fields, values, encoding }, bytes, view, offset, previousOffset) {
+function readCells(cursor, bytes, view, offset, previousOffset) {
+  const { fields, cellIndexes, values, cells, encoding } = cursor;
   for (let index = 0; index < fields.length; index++) {
+    const cellIndex = cellIndexes[index];
     if (previousOffset < 0 || !isFieldEqual(fields[index], view, offset, previousOffset))
-      values[index] = readFieldValue(fields[index], bytes, offset, encoding);
+      cells[cellIndex] = values[index] = readFieldValue(fields[index], bytes, offset, encoding);
+    // A store into a long-lived array costs the garbage collector more than a comparison.
+    else if (cells[cellIndex] !== values[index]) cells[cellIndex] = values[index];
   }
+}
+
+/** Visits the records in `bytes`, and returns false if `visitRecord` did. */
+function visitBlock(cursor, bytes, visitRecord, isSelected) {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  let previousOffset = -1;
+  for (let offset = 0; offset < bytes.length; offset += cursor.recordLength) {
+    const recordIndex = cursor.recordIndex++;
+    if (isSelected?.(recordIndex) === false || bytes[offset] === DELETED_RECORD_FLAG) continue;
+    readCells(cursor, bytes, view, offset, previousOffset);
+    previousOffset = offset;
+    if (visitRecord(recordIndex) === false) return false;
+  }
+  return true;
 }
 
 /**
@@ -108,23 +126,18 @@ export function openDbfTable(entry, { cpgText, encoding: chosenEncoding }) {
   }));
 
   function forEachRecord(cells, fieldIndexes, visitRecord, isSelected) {
-    const firstCellIndex = cells.length - fields.length;
-    // `visitRecord` may overwrite `cells`, so the previous record's values are kept apart.
-    const values = fieldIndexes.map(() => null);
-    const selection = { fields: fieldIndexes.map((index) => fields[index]), values, encoding };
-    let recordIndex = 0;
-    for (const bytes of readRecordBlocks(entry, { headerLength, recordLength, recordCount })) {
-      const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-      let previousOffset = -1;
-      for (let offset = 0; offset < bytes.length; offset += recordLength, recordIndex++) {
-        if (bytes[offset] === DELETED_RECORD_FLAG || isSelected?.(recordIndex) === false) continue;
-        readChangedValues(selection, bytes, view, offset, previousOffset);
-        previousOffset = offset;
-        for (let index = 0; index < values.length; index++)
-          cells[firstCellIndex + fieldIndexes[index]] = values[index];
-        if (visitRecord(recordIndex) === false) return;
-      }
-    }
+    const cursor = {
+      fields: fieldIndexes.map((index) => fields[index]),
+      cellIndexes: fieldIndexes.map((index) => cells.length - fields.length + index),
+      // `visitRecord` may overwrite `cells`, so the previous record's values are kept apart.
+      values: fieldIndexes.map(() => null),
+      cells,
+      encoding,
+      recordLength,
+      recordIndex: 0,
+    };
+    for (const bytes of readRecordBlocks(entry, { headerLength, recordLength, recordCount }))
+      if (!visitBlock(cursor, bytes, visitRecord, isSelected)) return;
   }
 
   return { fields, recordCount, encoding, forEachRecord };

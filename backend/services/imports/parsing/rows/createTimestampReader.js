@@ -26,10 +26,11 @@ function createTimestampCellReader(column, dateOrder) {
   const numericFormat = findNumericTimestampFormat(getSampleNumbers(column));
   const getDayMs = memoizeLast((text) => parseDate(text, dateOrder));
   const getOffsetMs = memoizeLast((text) => (text ? parseUtcOffset(text) : null));
+  const { index } = column;
   const isNumeric = column.type === 'number' && numericFormat !== null;
 
   return (cells, parts) => {
-    const cell = cells[column.index] ?? '';
+    const cell = cells[index] ?? '';
     if (typeof cell === 'string' && ISO_PATTERN.test(cell)) {
       const hasFraction = cell[19] === '.';
       const second = readTwoDigits(cell, 17) + (hasFraction ? cell.slice(20, 23) / SECOND_MS : 0);
@@ -85,6 +86,7 @@ export function createTimestampReader(table, mapping) {
   const readDayMs = !timestampColumn && createDayReader(mapping);
   const readTimeOfDay = createTimeOfDayReader(table, mapping.columns);
   const offsetIndex = findRoleIndex(mapping.columns, 'utcOffset');
+  const { isMidnightEndOfDay } = mapping;
   const parts = { dayMs: NaN, timeOfDayMs: NaN, offsetMs: null };
 
   function readTimestamp(cells) {
@@ -97,7 +99,7 @@ export function createTimestampReader(table, mapping) {
     }
     if (offsetIndex >= 0) parts.offsetMs ??= parseUtcOffset(String(cells[offsetIndex]));
 
-    const isEndOfDay = mapping.isMidnightEndOfDay && parts.timeOfDayMs % DAY_MS === 0;
+    const isEndOfDay = isMidnightEndOfDay && parts.timeOfDayMs % DAY_MS === 0;
     const wallTimeMs = parts.dayMs + parts.timeOfDayMs - (isEndOfDay ? SECOND_MS : 0);
     if (Number.isNaN(wallTimeMs)) return NaN;
     return parts.offsetMs === null ? convertWallTime(wallTimeMs) : wallTimeMs - parts.offsetMs;
@@ -105,11 +107,14 @@ export function createTimestampReader(table, mapping) {
   if (!timestampColumn || readTimeOfDay || offsetIndex >= 0) return readTimestamp;
 
   // The rows of a machine's sections, and of a long file's metrics, repeat one timestamp.
+  const { index } = timestampColumn;
   let lastCell = NaN;
   let lastTimeMs = NaN;
   return (cells) => {
-    if (cells[timestampColumn.index] !== lastCell) lastTimeMs = readTimestamp(cells);
-    lastCell = cells[timestampColumn.index];
+    if (cells[index] !== lastCell) {
+      lastCell = cells[index];
+      lastTimeMs = readTimestamp(cells);
+    }
     return lastTimeMs;
   };
 }
