@@ -168,7 +168,8 @@ export async function loadMetricReadings({ metric, ...options }) {
     metrics: [metric],
     isValueRequired: true,
   });
-  return { ...rows, ...columns[0] };
+  const [{ values, categories }] = columns;
+  return { values, ...(categories && { categories }), ...rows };
 }
 
 /** Reads backwards from the end of `period`, so that years of data cost one block. */

@@ -56,12 +56,17 @@ function describeColumn({ values, ...column }, times, timeZone) {
   };
 }
 
-/** The earliest row that has a position, by which another export of the same job is recognised. */
-export function findFirstRow({ times, longitudes, latitudes }) {
+function findFirstIndex(times, longitudes) {
   let first = -1;
   for (let row = 0; row < times.length; row++) {
     if ((first < 0 || times[row] < times[first]) && !Number.isNaN(longitudes[row])) first = row;
   }
+  return first;
+}
+
+/** The earliest row that has a position, by which another export of the same job is recognised. */
+export function findFirstRow({ times, longitudes, latitudes }) {
+  const first = findFirstIndex(times, longitudes);
   return first < 0
     ? null
     : { timeMs: times[first], position: [longitudes[first], latitudes[first]] };

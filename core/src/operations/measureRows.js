@@ -66,7 +66,7 @@ function estimatePassSpacing({ xs, ys }, areaFlags, lengthM, squareSizeM) {
 }
 
 /** 1 for a row whose yield is grain: a working row, or a new value just after one. */
-function flagGrainRows({ times }, rates, workFlags, order) {
+function flagGrainRows(times, rates, workFlags, order) {
   const flags = workFlags.slice();
   for (let index = 1, lastWorkMs = -Infinity; index < order.length; index++) {
     const row = order[index];
@@ -138,7 +138,7 @@ export function measureRows(dataset, rateColumn, frame = createLocalFrame(datase
         1 / SQUARE_METERS_PER_HECTARE,
         series.wetYield ?? rates,
         distances,
-        isHarvest ? flagGrainRows(dataset, rates, workFlags, trace.order) : workFlags,
+        isHarvest ? flagGrainRows(dataset.times, rates, workFlags, trace.order) : workFlags,
       )
     : new Float32Array(count);
 

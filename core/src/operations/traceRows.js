@@ -118,11 +118,14 @@ function mergeSections(rows, order, rowSegments, hasSections) {
     ys[point] += (rows.ys[row] - ys[point]) / rowCount;
     pointIndexes[row] = point;
   }
-  const entries = Object.entries({ xs, ys, times, segments }).map(([name, values]) => [
-    name,
-    values.subarray(0, point + 1),
-  ]);
-  return { pointIndexes, points: Object.fromEntries(entries) };
+  const count = point + 1;
+  const points = {
+    xs: xs.subarray(0, count),
+    ys: ys.subarray(0, count),
+    times: times.subarray(0, count),
+    segments: segments.subarray(0, count),
+  };
+  return { pointIndexes, points };
 }
 
 /** Points with one timestamp share the time since the previous one. */

@@ -1,9 +1,9 @@
 import { createDataset, selectValues } from '../datasets/createDataset.js';
 import { listFlaggedIndexes } from '../operations/arrays.js';
 
-function listFilledIndexes(columns, pixelCount) {
+function listFilledIndexes(bands, pixelCount) {
   const flags = new Uint8Array(pixelCount);
-  for (const { values } of columns) {
+  for (const values of bands) {
     for (let index = 0; index < pixelCount; index++)
       if (!Number.isNaN(values[index])) flags[index] = 1;
   }
@@ -27,7 +27,10 @@ function placePixels(pixelIndexes, width, origin, columnStep, rowStep) {
  */
 export function createRasterDataset({ width, height, origin, timeMs, columns, ...properties }) {
   const [columnStep, rowStep] = properties.pixelSteps;
-  const pixelIndexes = listFilledIndexes(columns, width * height);
+  const pixelIndexes = listFilledIndexes(
+    columns.map(({ values }) => values),
+    width * height,
+  );
   const [longitudes, latitudes] = [0, 1].map((axis) =>
     placePixels(pixelIndexes, width, origin[axis], columnStep[axis], rowStep[axis]),
   );

@@ -104,12 +104,14 @@ function estimateOffsets({ longitudes, latitudes, values }, rows, sessions, orig
 /** The mean of the `heightsM` that are within `toleranceM` of their median, to the millimetre. */
 function averageHeights(heightsM, toleranceM) {
   const medianM = computeMedian(heightsM.slice());
-  const flags = createFlags(
-    heightsM.length,
-    (index) => Math.abs(heightsM[index] - medianM) <= toleranceM,
-  );
-  const count = sumValues(flags);
-  return Math.round(1000 * (count > 0 ? sumValues(heightsM, flags) / count : medianM)) / 1000;
+  let totalM = 0;
+  let count = 0;
+  for (let index = 0; index < heightsM.length; index++) {
+    if (Math.abs(heightsM[index] - medianM) > toleranceM) continue;
+    totalM += heightsM[index];
+    count++;
+  }
+  return Math.round(1000 * (count > 0 ? totalM / count : medianM)) / 1000;
 }
 
 /**
@@ -125,12 +127,15 @@ export function levelElevations(readings, grid) {
   );
   if (rows.length === 0) return cellHeightsM;
   const sessions = assignSessions(readings);
-  const offsetsM = selectValues(estimateOffsets(readings, rows, sessions, grid.origin), sessions);
-  const meanOffsetM = sumValues(selectValues(offsetsM, rows)) / rows.length;
+  const offsetsM = estimateOffsets(readings, rows, sessions, grid.origin);
   const sortedRows = sortByKeys(rows, cellIndexes, grid.cellCount - 1);
   const heightsM = selectValues(values, sortedRows);
-  for (let index = 0; index < heightsM.length; index++)
-    heightsM[index] = heightsM[index] - offsetsM[sortedRows[index]] + meanOffsetM;
+  if (offsetsM.some(Boolean)) {
+    const rowOffsetsM = selectValues(offsetsM, sessions);
+    const meanOffsetM = sumValues(selectValues(rowOffsetsM, rows)) / rows.length;
+    for (let index = 0; index < heightsM.length; index++)
+      heightsM[index] = heightsM[index] - rowOffsetsM[sortedRows[index]] + meanOffsetM;
+  }
   const toleranceM = MAX_DEVIATION_M + MAX_GRADIENT * grid.cellSizeM;
   for (const [start, end] of listRuns(selectValues(cellIndexes, sortedRows))) {
     const cellIndex = cellIndexes[sortedRows[start]];

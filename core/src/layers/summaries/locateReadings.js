@@ -55,5 +55,5 @@ export function locateReadings(readings, grid, usesCellGround) {
   const cellIndexes = usesCellGround
     ? (locations.groundIndexes ??= locateGround(readings, grid, locations))
     : locations.cellIndexes;
-  return { ...readings, cellIndexes, fieldFlags: locations.fieldFlags };
+  return { cellIndexes, fieldFlags: locations.fieldFlags, ...readings };
 }

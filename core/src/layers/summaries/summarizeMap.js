@@ -16,15 +16,18 @@ async function loadMapDataset({ loadChunk }, metric, entry) {
   return { ...rows, shapes, pixelSteps: dataset.pixelSteps };
 }
 
+function visitRows(values, visitRow, addValue) {
+  let row = 0;
+  const visitOverlap = (cellIndex, area) => addValue(cellIndex, area, values[row]);
+  for (; row < values.length; row++) if (!Number.isNaN(values[row])) visitRow(row, visitOverlap);
+}
+
 /** Calls `addValue(cellIndex, area, value)` for each part of a cell, with a category's label. */
 function visitValues(grid, datasets, addValue) {
   for (const dataset of datasets) {
     const [{ values, categories }] = dataset.columns;
-    const visitRow = createGroundVisitor(grid, dataset);
-    let row = 0;
-    const visitOverlap = (cellIndex, area) =>
-      addValue(cellIndex, area, categories ? categories[values[row]] : values[row]);
-    for (; row < values.length; row++) if (!Number.isNaN(values[row])) visitRow(row, visitOverlap);
+    const addLabel = (cellIndex, area, index) => addValue(cellIndex, area, categories[index]);
+    visitRows(values, createGroundVisitor(grid, dataset), categories ? addLabel : addValue);
   }
 }
 

@@ -52,12 +52,12 @@ export async function loadLocatedReadings(context, { metric, period, wholePeriod
   const usesCellGround = hasMachineLog(metric, period) && !wholePeriod?.isCleaned;
   const hasEmptySamples = usesCellGround && SAMPLED_QUANTITY_IDS.includes(metric.quantityId);
   return {
+    usesCellGround,
     ...locateReadings(
       hasEmptySamples ? removeZeroReadings(readings) : readings,
       grid,
       usesCellGround,
     ),
-    usesCellGround,
   };
 }
 

@@ -18,33 +18,35 @@ const MIN_PASS_COUNT = 5;
 /** In seconds. Rounding must not make a delay of whole steps fall between two points. */
 const CLOCK_TOLERANCE_S = 0.01;
 
-/**
- * Returns `locateLater(points, delaysS)`, which finds where the machine is that much later than at
- * each point: at `fractions` of the step after `befores`, which is -1 beyond the point's segment.
- */
-function createDelayLocator({ durations, segments }, usual) {
+/** `clock` has the seconds from the start of the track to each point. */
+function createTimeline({ durations, segments }, usual) {
   const clock = new Float64Array(durations);
   for (let point = 1; point < clock.length; point++) clock[point] += clock[point - 1];
-  return (points, delaysS) => {
-    const lastPoint = clock.length - 1;
-    const usualDuration = usual.duration;
-    const befores = new Int32Array(points.length).fill(-1);
-    const fractions = new Float64Array(points.length);
-    for (let index = 0; index < points.length; index++) {
-      const point = points[index];
-      const time = clock[point] + delaysS[index];
-      let before = clampValue(point + Math.floor(delaysS[index] / usualDuration), 0, lastPoint) | 0;
-      while (before < lastPoint && clock[before + 1] <= time + CLOCK_TOLERANCE_S) before++;
-      while (before >= 0 && clock[before] > time + CLOCK_TOLERANCE_S) before--;
-      if (before < 0 || segments[before] !== segments[point]) continue;
-      if (time - clock[before] >= CLOCK_TOLERANCE_S) {
-        if (before === lastPoint || segments[before + 1] !== segments[point]) continue;
-        fractions[index] = (time - clock[before]) / durations[before + 1];
-      }
-      befores[index] = before;
+  return { clock, durations, segments, usualDuration: usual.duration };
+}
+
+/**
+ * Where the machine is `delaysS` later than at each of `points`: at `fractions` of the step after
+ * `befores`, which is -1 beyond the point's segment.
+ */
+function locateLater({ clock, durations, segments, usualDuration }, points, delaysS) {
+  const lastPoint = clock.length - 1;
+  const befores = new Int32Array(points.length).fill(-1);
+  const fractions = new Float64Array(points.length);
+  for (let index = 0; index < points.length; index++) {
+    const point = points[index];
+    const time = clock[point] + delaysS[index];
+    let before = clampValue(point + Math.floor(delaysS[index] / usualDuration), 0, lastPoint) | 0;
+    while (before < lastPoint && clock[before + 1] <= time + CLOCK_TOLERANCE_S) before++;
+    while (before >= 0 && clock[before] > time + CLOCK_TOLERANCE_S) before--;
+    if (before < 0 || segments[before] !== segments[point]) continue;
+    if (time - clock[before] >= CLOCK_TOLERANCE_S) {
+      if (before === lastPoint || segments[before + 1] !== segments[point]) continue;
+      fractions[index] = (time - clock[before]) / durations[before + 1];
     }
-    return { befores, fractions };
-  };
+    befores[index] = before;
+  }
+  return { befores, fractions };
 }
 
 /** Interpolates `values` at item `index` of a result of `locateLater`. */
@@ -153,13 +155,13 @@ function measureMismatch({ smoothSeries, divisors }, points, locations, usualRat
 }
 
 /** The `{ delayS, model }` with which opposite passes agree best. */
-function fitDelay(pairs, models, locateLater, usual) {
+function fitDelay(pairs, models, timeline, usual) {
   const points = new Int32Array(pairs.flatMap(({ point, other }) => [point, other]));
   const offsetsS = new Float64Array(pairs.flatMap(({ offsetS }) => [0, offsetS]));
   const delaysS = new Float64Array(points.length);
   const locationsByDelay = DELAYS_S.map((delayS) => {
     for (let index = 0; index < points.length; index++) delaysS[index] = delayS + offsetsS[index];
-    return locateLater(points, delaysS);
+    return locateLater(timeline, points, delaysS);
   });
   const fits = models.flatMap((model) => {
     model.smoothSeries ??= removeSpikes(model.series);
@@ -181,7 +183,7 @@ function fitDelay(pairs, models, locateLater, usual) {
  */
 export function correctFlowDelay(track, usual, machineCount) {
   const { flags, machines } = track;
-  const locateLater = createDelayLocator(track, usual);
+  const timeline = createTimeline(track, usual);
   const models = listDelayModels(track);
   const strips = listStrips(track, track.rates, (point) => flags[point] === 0);
   const stripsByMachine = group(strips, ({ machine }) => machine);
@@ -198,7 +200,7 @@ export function correctFlowDelay(track, usual, machineCount) {
         : [],
     );
     return pairs.length >= MIN_PAIR_COUNT
-      ? fitDelay(pairs, models, locateLater, usual)
+      ? fitDelay(pairs, models, timeline, usual)
       : { delayS: measureRiseTime(track, machine, usual), model: models[1] };
   });
   const values = track.rates.slice();
@@ -207,7 +209,7 @@ export function correctFlowDelay(track, usual, machineCount) {
     const points = listFlaggedIndexes(
       createFlags(machines.length, (point) => machines[point] === machine),
     );
-    const locations = locateLater(points, new Float64Array(points.length).fill(delayS));
+    const locations = locateLater(timeline, points, new Float64Array(points.length).fill(delayS));
     for (let index = 0; index < points.length; index++)
       values[points[index]] = readLater(series, locations, index) / divisors[points[index]];
   });
