@@ -3,13 +3,11 @@ import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import EmptyState from '../../components/EmptyState';
 import ErrorBanner from '../../components/ErrorBanner';
-import LoadingState from '../../components/LoadingState';
+import MissingRecord from '../../components/MissingRecord';
 import ScrollScreen from '../../components/ScrollScreen';
 import { useImport } from '../../hooks/imports/useImport';
 import { useImportActions } from '../../hooks/imports/useImportActions';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
 import withField from '../withField';
 import ImportBadges from './ImportBadges';
 import ImportMetricsCard from './ImportMetricsCard';
@@ -21,20 +19,18 @@ const ORTHOPHOTO_FOCUS = { source: 'maps', dayKeys: [] };
 
 function ImportDetailScreen({ navigation, route, field, grid, isOwner }) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const { importId, notice } = route.params;
   const { record, isLoading, error } = useImport(field.id, importId);
   const actions = useImportActions({ field, record, isOwner, onDeleted: navigation.goBack });
 
   if (!record) {
-    if (isLoading || actions.isDeleting) return <LoadingState />;
     return (
-      <EmptyState
+      <MissingRecord
+        isLoading={isLoading || actions.isDeleting}
+        error={error}
         icon="document-outline"
         title={t('imports.detail.missingTitle')}
-        hint={error ? getErrorMessage(error) : t('imports.detail.missingHint')}
-        actionLabel={t('common.back')}
-        onAction={navigation.goBack}
+        hint={t('imports.detail.missingHint')}
       />
     );
   }

@@ -1,8 +1,7 @@
 import { decodeGeometry } from '@barazda/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import EmptyState from '../../components/EmptyState';
-import LoadingState from '../../components/LoadingState';
+import MissingRecord from '../../components/MissingRecord';
 import { useMarkers } from '../../hooks/markers/useMarkers';
 import { useRecordActions } from '../../hooks/records/useRecordActions';
 import withField from '../withField';
@@ -21,15 +20,12 @@ function MarkerEditorScreen({ navigation, route, field, grid }) {
   if (listedMarker && !marker) setMarker(listedMarker);
 
   if (markerId && !(marker && canModify(marker))) {
-    if (status === 'loading') return <LoadingState />;
     if (status === 'error') return <MarkersErrorState error={error} />;
     return (
-      <EmptyState
+      <MissingRecord
+        isLoading={status === 'loading'}
         icon="location-outline"
-        tone="warning"
         title={marker ? t('errors.forbidden') : t('markers.editor.missingTitle')}
-        actionLabel={t('common.back')}
-        onAction={navigation.goBack}
       />
     );
   }

@@ -22,7 +22,7 @@ function EntryEditorScreen({ field, grid, route: { params }, navigation }) {
   }, [navigation, params.eventId, t]);
 
   if (draft === undefined) return <LoadingState />;
-  if (params.eventId && !base) return isLoading ? <LoadingState /> : <MissingEvent error={error} />;
+  if (params.eventId && !base) return <MissingEvent isLoading={isLoading} error={error} />;
   return (
     <EntryForm
       key={draft ? 'restored' : 'new'}

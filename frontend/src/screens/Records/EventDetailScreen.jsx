@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
-import LoadingState from '../../components/LoadingState';
 import ScrollScreen from '../../components/ScrollScreen';
 import { SPACING } from '../../constants/theme';
 import { useCalendarEvent } from '../../hooks/calendar/useCalendarEvents';
@@ -38,7 +37,7 @@ function EventDetailScreen({ field, grid, route, navigation }) {
   });
 
   if (!event && !deletion.isIdle && !deletion.isError) return null;
-  if (!event) return isLoading ? <LoadingState /> : <MissingEvent error={error} />;
+  if (!event) return <MissingEvent isLoading={isLoading} error={error} />;
 
   const cellIndex = findEntryCellIndex(grid, event.position);
   const focus = getGridFocus(event, grid, cellIndex);

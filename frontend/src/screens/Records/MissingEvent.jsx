@@ -1,19 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import EmptyState from '../../components/EmptyState';
+import MissingRecord from '../../components/MissingRecord';
 
-export default function MissingEvent({ error }) {
+export default function MissingEvent({ isLoading, error }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isOffline = error?.reason === 'recordsNotOnDevice';
   return (
-    <EmptyState
+    <MissingRecord
+      isLoading={isLoading}
       icon={isOffline ? 'cloud-offline-outline' : 'trash-outline'}
-      tone="neutral"
       title={t(isOffline ? 'records.event.offlineTitle' : 'records.event.missingTitle')}
       hint={t(isOffline ? 'records.event.offlineHint' : 'records.event.missingHint')}
-      actionLabel={t('common.back')}
-      onAction={navigation.goBack}
     />
   );
 }

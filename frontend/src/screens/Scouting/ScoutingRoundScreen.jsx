@@ -1,16 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
 import ErrorBanner from '../../components/ErrorBanner';
-import LoadingState from '../../components/LoadingState';
+import MissingRecord from '../../components/MissingRecord';
 import ScrollScreen from '../../components/ScrollScreen';
 import { useConfirmedDeletion } from '../../hooks/fields/useConfirmedDeletion';
 import { useRecordActions } from '../../hooks/records/useRecordActions';
 import { useRoundActions } from '../../hooks/scouting/useRoundActions';
 import { useRounds } from '../../hooks/scouting/useRounds';
 import { useDialog } from '../../hooks/useDialog';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { COLUMNS_PAGE_STYLE } from '../Analysis/Columns';
 import SyncFailurePanel from '../Sync/SyncFailurePanel';
 import withField from '../withField';
@@ -19,7 +17,6 @@ import RoundSummary from './RoundSummary';
 function ScoutingRoundScreen({ navigation, route, field, grid }) {
   const { t } = useTranslation();
   const { confirm } = useDialog();
-  const getErrorMessage = useErrorMessage();
   const { rounds, activeRound, status, error } = useRounds(field);
   const { showGuidance, finishRound, reopenStop } = useRoundActions(field);
   const { canModify, deleteRecord } = useRecordActions(field);
@@ -31,14 +28,13 @@ function ScoutingRoundScreen({ navigation, route, field, grid }) {
   );
 
   if (!round) {
-    return status === 'loading' ? (
-      <LoadingState />
-    ) : (
-      <EmptyState
+    return (
+      <MissingRecord
+        isLoading={status === 'loading'}
+        error={error}
         icon="footsteps-outline"
-        tone="warning"
         title={t('scouting.round.missingTitle')}
-        hint={error ? getErrorMessage(error) : t('scouting.round.missingHint')}
+        hint={t('scouting.round.missingHint')}
         actionLabel={t('scouting.rounds')}
         onAction={() => navigation.popTo('Scouting', { fieldId: field.id })}
       />
