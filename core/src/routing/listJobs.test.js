@@ -4,7 +4,7 @@ import { convertRowsToDataset } from '../../../test/fakes/simulateHarvest.js';
 import { assertClose, createPassRows, createRectangle } from '../../../test/support/passRows.js';
 import { createMemoryLayerContext, loadLayer, resolveLayer } from '../layers/index.js';
 import { HOUR_MS } from '../time/index.js';
-import { describePiece, listJobs, readPiece, routeDatasets } from './index.js';
+import { describePiece, listJobs, proposeFields, readPiece, routeDatasets } from './index.js';
 
 const field = { boundary: createRectangle(0, 200), areaHa: 4, cellSizeM: 25, timeZone: 'UTC' };
 
@@ -76,6 +76,21 @@ for (const [header, rate] of [
 
     it('counts twice if the other file has another rate', () =>
       assertTotals([rows, exportAgain(createRows(header, rate / 2))], [[6 * rate, 8]]));
+  });
+}
+
+for (const widthM of [10, 12, 18, 24]) {
+  it(`a field outlined from passes ${widthM} m wide includes their outer edges`, async () => {
+    const rows = createPassRows(() => ({ 'Applied rate (l/ha)': 200, 'Width (m)': widthM }), {
+      passCount: 10,
+      spacingM: widthM,
+    });
+    const datasets = [convertRowsToDataset(rows)];
+    const [outline] = proposeFields([{ datasets, parcels: [], getTitle: () => '' }], [], String);
+    const files = [{ kind: 'machine', datasets }];
+    const context = createMemoryLayerContext({ field: { ...field, ...outline }, files });
+    assertClose([(await loadLayer(context, {})).operation.rate], [200], 0.01);
+    assertClose([outline.areaHa], [widthM / 5], 0.1);
   });
 }
 

@@ -1,6 +1,10 @@
-import { extent, max, sort, sum } from 'd3-array';
+import { extent, greatest, max, sort, sum } from 'd3-array';
 import simplify from 'simplify-js';
+import { selectDatasetRows } from '../datasets/index.js';
 import { computeAreaHa, createLocalFrame } from '../geometry/index.js';
+import { estimatePositiveMedian } from '../operations/arrays.js';
+import { measureRows } from '../operations/measureRows.js';
+import { listRateColumns } from '../operations/operationColumns.js';
 import { clusterRows } from './clusterRows.js';
 import { isMachineJob } from './describePiece.js';
 import { isSwathSelection, maskSwaths } from './maskSwaths.js';
@@ -22,6 +26,9 @@ const MIN_TRACK_POSITION_COUNT = 500;
 const SAMPLE_CLOSING_RADIUS = 100;
 const MIN_SAMPLE_MARGIN_M = 25;
 const MIN_AREA_HA = 0.1;
+const WIDTH_SAMPLE_ROW_COUNT = 2000;
+/** A wider implement is a column in another unit. */
+const MAX_WIDTH_M = 50;
 const SIMPLIFICATION_TOLERANCE_PIXELS = 1.1;
 
 const countRows = (selections) => sum(selections, ({ rowIndexes }) => rowIndexes.length);
@@ -71,8 +78,22 @@ export function convertToPolygons(mask, frame, pixelM) {
     .filter(({ coordinates }) => coordinates.length > 0);
 }
 
+/** In pixels, how far the implement reaches beyond the pixel of its track, or 0 if no file says. */
+function measureSwathRadius(selections) {
+  const { dataset, rowIndexes } = greatest(selections, (item) => item.rowIndexes.length);
+  const [rateColumn] = listRateColumns(dataset);
+  if (!rateColumn) return 0;
+  const sample = {
+    ...selectDatasetRows(dataset, rowIndexes.slice(0, WIDTH_SAMPLE_ROW_COUNT)),
+    totals: null,
+  };
+  const { widths, isEstimate } = measureRows(sample, listRateColumns(sample)[0]);
+  const widthM = estimatePositiveMedian(widths);
+  return !isEstimate && widthM <= MAX_WIDTH_M ? Math.floor(widthM / 2 / TRACK_PIXEL_M) : 0;
+}
+
 /** A morphological closing joins the passes, and an opening then removes the roads. */
-function outlineTrack(points) {
+function outlineTrack(points, swathRadius) {
   const trackMask = rasterizePoints(points, TRACK_PIXEL_M);
   let dilatedMask = trackMask;
   const pixelCount = countSharedPixels(trackMask, trackMask);
@@ -85,16 +106,21 @@ function outlineTrack(points) {
     const coreMask = erodeMask(dilatedMask, closingRadius + ROAD_RADIUS);
     const mask = dilateMask(coreMask, ROAD_RADIUS + marginRadius);
     const enclosedCount = countSharedPixels(mask, trackMask);
-    candidates.push({ mask, enclosedCount });
+    candidates.push({ mask, enclosedCount, marginRadius });
     if (enclosedCount >= MIN_ENCLOSED_SHARE * pixelCount) break;
   }
   const requiredCount = MIN_ENCLOSED_SHARE * max(candidates, ({ enclosedCount }) => enclosedCount);
-  const { mask } = candidates.find(({ enclosedCount }) => enclosedCount >= requiredCount);
-  return convertToPolygons(mask, points.frame, TRACK_PIXEL_M);
+  const { mask, marginRadius } = candidates.find(
+    ({ enclosedCount }) => enclosedCount >= requiredCount,
+  );
+  const swathMask =
+    swathRadius > marginRadius ? dilateMask(mask, swathRadius - marginRadius) : mask;
+  return convertToPolygons(swathMask, points.frame, TRACK_PIXEL_M);
 }
 
 function outlineCluster(selections) {
-  if (!selections.every(isSwathSelection)) return outlineTrack(listPoints(selections));
+  if (!selections.every(isSwathSelection))
+    return outlineTrack(listPoints(selections), measureSwathRadius(selections));
   const { mask, frame } = maskSwaths(selections);
   return convertToPolygons(mask, frame, 1);
 }

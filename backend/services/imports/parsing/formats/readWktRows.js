@@ -26,7 +26,7 @@ function readHeader(rows, wktIndex) {
   const units = nextRow && !nextRow[wktIndex] ? nextRow : null;
   return {
     header: rows[headerIndex]?.map((name, column) =>
-      units?.[column] ? `${name} (${units[column]})` : name,
+      /[^\s-]/.test(units?.[column] ?? '') ? `${name} (${units[column]})` : name,
     ),
     dataIndex: headerIndex + (units ? 2 : 1),
   };
