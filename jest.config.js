@@ -1,21 +1,24 @@
-// Dependencies that publish ES modules or JSX, which Jest must transform.
-const TRANSFORMED_PACKAGES = [
+// Dependencies that publish JSX, Flow or worklets, which need the app's Babel preset.
+const REACT_NATIVE_PACKAGES = [
   '@?react-native',
   '@?expo',
-  '@?firebase',
   '@gorhom',
-  '@noble',
   '@react-navigation',
   '@shopify/flash-list',
+  'standard-navigation',
+];
+const ES_MODULE_PACKAGES = [
+  '@?firebase',
+  '@noble',
   'd3-',
   'internmap',
   'magvar',
   'p-map',
   'polylabel',
   'robust-predicates',
-  'standard-navigation',
   'tinyqueue',
 ];
+const ES_MODULE_PATTERN = `(/core/src/|/node_modules/(${ES_MODULE_PACKAGES.join('|')})).*\\.m?js$`;
 
 // Android repeats only the tests that render components or use the phone's modules.
 const TEST_FILES = {
@@ -29,9 +32,12 @@ const defineProject = (platform) => ({
   testMatch: TEST_FILES[platform].map((glob) => `<rootDir>/{frontend,test/screens}/${glob}`),
   modulePathIgnorePatterns: ['<rootDir>/(backend|dev|frontend)/dist/'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/jest/nativeMocks.js'],
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: {
+    [ES_MODULE_PATTERN]: '<rootDir>/test/jest/convertToCommonJs.cjs',
+    '\\.mjs$': 'babel-jest',
+  },
   transformIgnorePatterns: [
-    `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+    `/node_modules/(?!${[...REACT_NATIVE_PACKAGES, ...ES_MODULE_PACKAGES].join('|')})`,
     '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
   ],
 });

@@ -1,4 +1,5 @@
 // Visits the screens of two demo fields, and leaves a screenshot of each in test-results/.
+// Files run in alphabetical order, and this one takes longest.
 import { MAIN_FIELD, SAMPLED_FIELD } from '../../dev/demo/demoFields.js';
 import { seedFarm } from '../../dev/demo/seedDemoFarm.js';
 import { simulateFarm } from '../../dev/demo/simulateFarm.js';
