@@ -59,4 +59,16 @@ test('a sampling plan goes to the lab, and the results come back as a map', asyn
     /6\.(49|5).*Estimated from 12 samples\. Typically ±0\.\d+\spH/,
   );
   await expect(page.getByTestId('layer-point')).toHaveCount(12);
+
+  await openScreen('Calendar');
+  for (const view of ['Month', 'List']) {
+    await page.getByRole('tab', { name: view }).click();
+    await page.getByRole('radio', { name: 'Sensor', exact: true }).click();
+    await expect(getButton(page, /lab\.csv/)).toBeHidden();
+    await page.getByRole('radio', { name: 'Maps', exact: true }).click();
+    await expect(getButton(page, /^Map import.*lab\.csv/)).toBeVisible();
+  }
+  await getButton(page, /lab\.csv/).click();
+  await getButton(page, 'Show on the grid').click();
+  await expect(page.getByTestId('estimate-summary')).toContainText('Estimated from 12 samples');
 });

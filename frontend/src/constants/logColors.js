@@ -5,7 +5,7 @@ export const SOURCE_COLORS = {
   user: TONES.success,
   sensor: { color: '#A21CAF', backgroundColor: '#FAE8FF' },
   machine: { color: '#D97706', backgroundColor: TONES.warning.backgroundColor },
-  maps: { color: '#0F766E', backgroundColor: '#CCFBF1' },
+  maps: { color: '#64748B', backgroundColor: '#F1F5F9' },
   weather: { color: '#0284C7', backgroundColor: '#E0F2FE' },
   plan: TONES.info,
 };

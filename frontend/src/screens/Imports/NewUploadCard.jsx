@@ -5,7 +5,6 @@ import Button from '../../components/Button';
 import ChoicePicker from '../../components/ChoicePicker';
 import ErrorBanner from '../../components/ErrorBanner';
 import { useServices } from '../../hooks/useServices';
-import { KIND_ICONS } from './ImportSummaryRow';
 import UploadCard from './UploadCard';
 
 const AUTOMATIC = 'automatic';
@@ -32,7 +31,6 @@ export default function NewUploadCard({ field, grid, kind = AUTOMATIC, onChangeK
   const kindOptions = IMPORT_KINDS.map((value) => ({
     value,
     label: t(`readings.kinds.${value}`),
-    icon: KIND_ICONS[value],
   }));
   return (
     <UploadCard
