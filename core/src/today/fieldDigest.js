@@ -1,7 +1,7 @@
 import { groups, sort } from 'd3-array';
 
 import { getEarliestHarvestDayKey, listOpenPlans } from '../jobs/index.js';
-import { EVENT_SOURCES } from '../records/index.js';
+import { EVENT_SOURCES, getMonthRange } from '../records/index.js';
 import { getDayKey } from '../time/index.js';
 
 /** The sources of what people enter or upload. */
@@ -68,3 +68,7 @@ export function buildFieldDigest({ latestEvents, treatments, plans, jobEntries, 
 /** True if the field's last event lies in the future, or one that did has since happened. */
 export const isLastEventOutdated = ({ lastEventAt, nextEventAt }, nowMs) =>
   lastEventAt > nowMs + EVENT_CLOCK_TOLERANCE_MS || (nextEventAt ?? Infinity) <= nowMs;
+
+/** False if the field's event times rule out an entry or upload in the month. */
+export const canHaveEventsIn = ({ lastEventAt, nextEventAt, timeZone }, monthKey) =>
+  Boolean(nextEventAt) || (lastEventAt ?? -Infinity) >= getMonthRange(monthKey, timeZone).startMs;

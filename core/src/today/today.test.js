@@ -8,6 +8,7 @@ import {
   DAY_MS,
   HOUR_MS,
   buildFieldDigest,
+  canHaveEventsIn,
   computeCentroid,
   createPolygon,
   getWeatherAreaKey,
@@ -204,6 +205,26 @@ describe('farm records', () => {
     assert.deepEqual(
       fields.map((field) => isLastEventOutdated(field, NOW_MS)),
       [false, false, true, true],
+    );
+  });
+});
+
+describe('canHaveEventsIn', () => {
+  it('rules out a field whose events all precede the month', () => {
+    // May begins at 22:00 UTC in Budapest.
+    const startMs = Date.UTC(2026, 3, 30, 22);
+    const eventTimes = [
+      { lastEventAt: null },
+      { lastEventAt: startMs - 1 },
+      { lastEventAt: startMs },
+      { lastEventAt: Date.UTC(2026, 8) },
+      { lastEventAt: null, nextEventAt: startMs - 1 },
+    ];
+    assert.deepEqual(
+      eventTimes.map((times) =>
+        canHaveEventsIn({ ...times, timeZone: 'Europe/Budapest' }, '2026-05'),
+      ),
+      [false, false, true, true, true],
     );
   });
 });

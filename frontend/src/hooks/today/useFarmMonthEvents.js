@@ -1,4 +1,10 @@
-import { compareEvents, getDayKey, groupByJob, isListedUnder } from '@barazda/core';
+import {
+  canHaveEventsIn,
+  compareEvents,
+  getDayKey,
+  groupByJob,
+  isListedUnder,
+} from '@barazda/core';
 import { rollup } from 'd3-array';
 import { useMemo } from 'react';
 import { createMonthQuery } from '../../services/today/farmQueries';
@@ -8,7 +14,11 @@ import { useFarmQuery, useFarmRecords } from './useFarmQuery';
 /** `useMonthEvents` for all `fields`, with one row per job. Open plans have the source 'plan'. */
 export function useFarmMonthEvents(fields, monthKey, source) {
   const { openPlans, fieldsById } = useFarmDigest(fields);
-  const { data, ...state } = useFarmQuery(createMonthQuery, fields, monthKey);
+  const queriedFields = useMemo(
+    () => fields.filter((field) => canHaveEventsIn(field, monthKey)),
+    [fields, monthKey],
+  );
+  const { data, ...state } = useFarmQuery(createMonthQuery, queriedFields, monthKey);
   const events = useFarmRecords('events', data, fieldsById);
   const eventsByDay = useMemo(() => {
     const records = [...events, ...openPlans.map((plan) => ({ ...plan, source: 'plan' }))];
