@@ -11,6 +11,7 @@ import CropField from '../../components/seasons/CropField';
 import { useJob } from '../../hooks/jobs/useJob';
 import { useJobForm } from '../../hooks/jobs/useJobForm';
 import { useRestoredDraft } from '../../hooks/records/useEntryDraft';
+import Columns, { COLUMNS_PAGE_STYLE } from '../Analysis/Columns';
 import FarmLoader from '../Fields/FarmLoader';
 import FieldPicker from '../Fields/FieldPicker';
 import SaveFooter from '../Records/SaveFooter';
@@ -34,6 +35,7 @@ function JobForm({ job, ...formOptions }) {
   return (
     <FormikProvider value={formik}>
       <ScrollScreen
+        contentStyle={COLUMNS_PAGE_STYLE}
         footer={<SaveFooter error={form.saveError} isPlan={isPlan} isLoading={form.isSaving} />}
       >
         <JobOfflineBanner job={job} />
@@ -44,25 +46,31 @@ function JobForm({ job, ...formOptions }) {
             onAction={form.discardDraft}
           />
         ) : null}
-        <JobTypePicker />
-        <FieldPicker
-          label={t('jobs.fields')}
-          fields={fields}
-          selectedIds={values.fieldIds}
-          error={getError('fieldIds')}
-          onChange={(fieldIds) => setFieldValue('fieldIds', fieldIds)}
-        />
-        <DateTimeField
-          label={t('records.editor.occurredAt')}
-          value={values.occurredAt}
-          timeZone={firstField.timeZone}
-          error={getError('occurredAt')}
-          onChange={(occurredAt) => setFieldValue('occurredAt', occurredAt)}
-        />
-        {isPlan ? <PlanFields fieldIds={values.fieldIds} /> : null}
-        {values.treatment.jobType === 'sowing' ? <CropField name="treatment.crop" /> : null}
-        <TreatmentFields fieldId={firstField.id} areaHa={areaHa} />
-        <FormTextField name="text" multiline label={t('records.editor.text')} />
+        <Columns>
+          <>
+            <JobTypePicker />
+            <FieldPicker
+              label={t('jobs.fields')}
+              fields={fields}
+              selectedIds={values.fieldIds}
+              error={getError('fieldIds')}
+              onChange={(fieldIds) => setFieldValue('fieldIds', fieldIds)}
+            />
+            <DateTimeField
+              label={t('records.editor.occurredAt')}
+              value={values.occurredAt}
+              timeZone={firstField.timeZone}
+              error={getError('occurredAt')}
+              onChange={(occurredAt) => setFieldValue('occurredAt', occurredAt)}
+            />
+            {isPlan ? <PlanFields fieldIds={values.fieldIds} /> : null}
+            {values.treatment.jobType === 'sowing' ? <CropField name="treatment.crop" /> : null}
+          </>
+          <>
+            <TreatmentFields fieldId={firstField.id} areaHa={areaHa} />
+            <FormTextField name="text" multiline label={t('records.editor.text')} />
+          </>
+        </Columns>
       </ScrollScreen>
     </FormikProvider>
   );

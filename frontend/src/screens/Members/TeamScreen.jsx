@@ -6,6 +6,7 @@ import ListRow from '../../components/ListRow';
 import LoadingState from '../../components/LoadingState';
 import ScrollScreen from '../../components/ScrollScreen';
 import { useOwnFields, useTeam } from '../../hooks/members/useTeam';
+import Columns, { COLUMNS_PAGE_STYLE } from '../Analysis/Columns';
 import InvitationCard from './InvitationCard';
 import RoleBadges, { ROLE_APPEARANCES } from './RoleBadges';
 
@@ -32,26 +33,28 @@ export default function TeamScreen({ navigation }) {
   const ownFields = useOwnFields();
   const { people, isLoading, error, retry } = useTeam();
   return (
-    <ScrollScreen>
-      <Card title={t('team.listTitle')}>
-        <ErrorBanner error={error} onRetry={retry} />
-        {isLoading ? <LoadingState /> : null}
-        {people.length === 0 && !isLoading && !error ? (
-          <AppText variant="secondary">{t('team.empty')}</AppText>
-        ) : null}
-        {people.map((person) => (
-          <ListRow
-            key={person.email}
-            {...ROLE_APPEARANCES[person.role]}
-            title={person.displayName}
-            subtitle={describeAccess(person, ownFields, t)}
-            onPress={() => navigation.navigate('TeamPerson', { email: person.email })}
-          >
-            <RoleBadges role={person.role} isInvited={!person.userId} />
-          </ListRow>
-        ))}
-      </Card>
-      <InvitationCard />
+    <ScrollScreen contentStyle={COLUMNS_PAGE_STYLE}>
+      <Columns>
+        <Card title={t('team.listTitle')}>
+          <ErrorBanner error={error} onRetry={retry} />
+          {isLoading ? <LoadingState /> : null}
+          {people.length === 0 && !isLoading && !error ? (
+            <AppText variant="secondary">{t('team.empty')}</AppText>
+          ) : null}
+          {people.map((person) => (
+            <ListRow
+              key={person.email}
+              {...ROLE_APPEARANCES[person.role]}
+              title={person.displayName}
+              subtitle={describeAccess(person, ownFields, t)}
+              onPress={() => navigation.navigate('TeamPerson', { email: person.email })}
+            >
+              <RoleBadges role={person.role} isInvited={!person.userId} />
+            </ListRow>
+          ))}
+        </Card>
+        <InvitationCard />
+      </Columns>
     </ScrollScreen>
   );
 }

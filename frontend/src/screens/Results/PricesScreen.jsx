@@ -19,12 +19,15 @@ import { AMOUNT_KEYS, usePriceForm } from '../../hooks/results/usePriceForm';
 import { usePrices } from '../../hooks/results/usePrices';
 import { useResultsYear } from '../../hooks/results/useResultsYear';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { COLUMNS_PAGE_STYLE } from '../Analysis/Columns';
 import FarmLoader from '../Fields/FarmLoader';
 import { listPriceSubjects } from './priceSubjects';
 
 function PriceForm({ isIncomplete, ...formInputs }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  const isWide = useIsWideLayout();
   const { form, rows } = usePriceForm(formInputs);
   const { harvestYear } = formInputs;
   const { currency, amounts } = form.values;
@@ -37,7 +40,13 @@ function PriceForm({ isIncomplete, ...formInputs }) {
       ? t('results.prices.fieldOnly', { name: field.name })
       : t('seasons.title', { crop: cropName, harvestYear });
     return (
-      <Card key={base.id} role="group" aria-label={title} title={title}>
+      <Card
+        key={base.id}
+        role="group"
+        aria-label={title}
+        title={title}
+        style={isWide && styles.wideCard}
+      >
         <View style={styles.inputs}>
           {AMOUNT_KEYS.map((key) => (
             <View key={key} style={styles.input}>
@@ -68,10 +77,12 @@ function PriceForm({ isIncomplete, ...formInputs }) {
     </>
   );
   return (
-    <ScrollScreen footer={footer}>
+    <ScrollScreen footer={footer} contentStyle={COLUMNS_PAGE_STYLE}>
       {isIncomplete ? <Banner tone="warning" message={t('results.prices.notOnDevice')} /> : null}
       <Banner icon="lock-closed" tone="neutral" message={t('results.prices.hint')} />
-      <FormikProvider value={form}>{rows.map(renderRow)}</FormikProvider>
+      <View style={[styles.cards, isWide && styles.wideCards]}>
+        <FormikProvider value={form}>{rows.map(renderRow)}</FormikProvider>
+      </View>
       <ChoicePicker
         label={t('results.prices.currency')}
         hint={t('results.prices.currencyHint', { harvestYear })}
@@ -127,6 +138,9 @@ export default function PricesScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
+  cards: { gap: SPACING.page },
+  wideCards: { flexDirection: 'row', flexWrap: 'wrap' },
+  wideCard: { flexBasis: '40%', flexGrow: 1, maxWidth: '50%' },
   inputs: { flexDirection: 'row', gap: SPACING.medium },
   input: { flex: 1 },
 });
