@@ -5,6 +5,7 @@ import ConfirmDialog from './ConfirmDialog';
 import Toast from './Toast';
 
 const TOAST_DURATION_MS = 3000;
+const PENDING_TOAST_DELAY_MS = 1000;
 
 export default function DialogProvider({ children }) {
   const [[request], setRequests] = useState([]);
@@ -14,10 +15,18 @@ export default function DialogProvider({ children }) {
     confirm: (options) =>
       new Promise((resolve) => setRequests((requests) => [...requests, { options, resolve }])),
     showToast: (text) => setToast({ text }),
+    showToastUntil(text, promise) {
+      const pendingToast = { text, isPending: true };
+      const timer = setTimeout(() => setToast(pendingToast), PENDING_TOAST_DELAY_MS);
+      return promise.finally(() => {
+        clearTimeout(timer);
+        setToast((current) => (current === pendingToast ? null : current));
+      });
+    },
   }));
 
   useEffect(() => {
-    if (!toast) return undefined;
+    if (!toast || toast.isPending) return undefined;
     const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);

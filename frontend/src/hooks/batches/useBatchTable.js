@@ -1,7 +1,8 @@
-import { keepPreviousData, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { FILE_CALL_OPTIONS } from '../../services/imports/uploads';
-import { SHARED_QUERY_OPTIONS, mergeMappingChoices } from '../imports/useImportPreview';
+import { mergeMappingChoices } from '../imports/useImportPreview';
+import { SHARED_QUERY_OPTIONS, usePreviewQuery } from '../imports/usePreviewQuery';
 import { usePreferences } from '../usePreferences';
 import { useSession } from '../useSession';
 import { useBatchRecords } from './useBatchRecords';
@@ -24,15 +25,10 @@ export function useBatchTable({ uploadId, fieldId, kind }) {
   });
   const request = { uploadId, fieldId, kind, locale, answers };
   const queryKey = ['batchTable', uploadId, request];
-  const query = useQuery({
-    queryKey,
-    queryFn: async () => ({
-      ...(await session.callFunction('previewBatch', request, FILE_CALL_OPTIONS)),
-      finishedAt,
-    }),
-    placeholderData: keepPreviousData,
-    ...SHARED_QUERY_OPTIONS,
-  });
+  const query = usePreviewQuery(queryKey, async () => ({
+    ...(await session.callFunction('previewBatch', request, FILE_CALL_OPTIONS)),
+    finishedAt,
+  }));
   // A failed update keeps the last table on screen.
   const [table, setTable] = useState(null);
   if (query.data && query.data !== table) setTable(query.data);

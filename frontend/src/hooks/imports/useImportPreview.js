@@ -1,11 +1,10 @@
-import { keepPreviousData, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { FILE_CALL_OPTIONS } from '../../services/imports/uploads';
 import { usePreferences } from '../usePreferences';
 import { useSession } from '../useSession';
+import { SHARED_QUERY_OPTIONS, usePreviewQuery } from './usePreviewQuery';
 
 const NO_CHOICES = { mapping: {}, deviceId: null };
-/** Bridges the moment in which one screen of the preview replaces another. */
-export const SHARED_QUERY_OPTIONS = { staleTime: Infinity, gcTime: 200 };
 
 /** Another sheet has other columns, and another encoding other column names. */
 export const mergeMappingChoices = ({ columns, ...settings }, changes) =>
@@ -38,12 +37,7 @@ export function useImportPreview({ fieldId, uploadId, filePath, importId }) {
     ...SHARED_QUERY_OPTIONS,
   });
   const request = { fieldId, uploadId, filePath, importId, ...choices };
-  const query = useQuery({
-    queryKey: ['importPreview', request],
-    queryFn: () => loadPreview(session, request),
-    placeholderData: keepPreviousData,
-    ...SHARED_QUERY_OPTIONS,
-  });
+  const query = usePreviewQuery(['importPreview', request], () => loadPreview(session, request));
   const updateChoices = (getChanges) =>
     queryClient.setQueryData(choicesKey, (current = NO_CHOICES) => ({
       ...current,

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useHasElapsed } from '../useHasElapsed';
 import { useIsOnline } from '../useIsOnline';
 import { useRecordQueue } from './useRecordQueue';
 
@@ -9,21 +9,11 @@ export const SLOW_SYNC_MS = 2000;
 export function useSyncSummary() {
   const isOnline = useIsOnline();
   const { items } = useRecordQueue();
-  const [isSlow, setIsSlow] = useState(false);
   const countItems = (status) => items.filter((item) => item.displayStatus === status).length;
-  const hasPendingItems = countItems('pending') > 0;
-
-  useEffect(() => {
-    if (!hasPendingItems) return undefined;
-    const timer = setTimeout(() => setIsSlow(true), SLOW_SYNC_MS);
-    return () => {
-      clearTimeout(timer);
-      setIsSlow(false);
-    };
-  }, [hasPendingItems]);
+  const isSlow = useHasElapsed(countItems('pending') > 0, SLOW_SYNC_MS);
 
   if (!isOnline) return { state: 'offline', count: countItems('pending') + countItems('failed') };
   const state = ['failed', 'superseded', 'replaced'].find(countItems);
   if (state) return { state, count: countItems(state) };
-  return { state: hasPendingItems && isSlow ? 'syncing' : null, count: items.length };
+  return { state: isSlow ? 'syncing' : null, count: items.length };
 }

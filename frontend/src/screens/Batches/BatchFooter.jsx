@@ -4,6 +4,7 @@ import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
 import ProgressBar from '../../components/ProgressBar';
 import ScreenFooter from '../../components/ScreenFooter';
+import StallBanner from '../../components/StallBanner';
 import { SPACING } from '../../constants/theme';
 
 /** The batch's progress and main button. `children` go beside that button. */
@@ -18,6 +19,11 @@ export default function BatchFooter({ batch: { query }, actions, jobs, onDone, c
   return (
     <ScreenFooter>
       <ErrorBanner error={query.error ?? actions.error} onRetry={query.error && query.refetch} />
+      <StallBanner
+        isWaiting={isWaiting || query.isFetching}
+        progress={progress?.doneCount}
+        onRetry={query.isFetching ? query.refetch : () => actions.importJobs(batchJobs)}
+      />
       {progress ? (
         <ProgressBar
           label={t('batches.progress', {

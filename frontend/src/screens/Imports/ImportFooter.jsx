@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
+import StallBanner from '../../components/StallBanner';
 import { useFormatters } from '../../hooks/useFormatters';
 
 export default function ImportFooter({
@@ -12,8 +13,9 @@ export default function ImportFooter({
   isRefused,
   isUpdating,
   isImporting,
-  error,
-  onRetry,
+  importError,
+  previewError,
+  onUpdate,
   onImport,
 }) {
   const { t } = useTranslation();
@@ -30,7 +32,11 @@ export default function ImportFooter({
 
   return (
     <>
-      <ErrorBanner error={error} onRetry={onRetry} />
+      <ErrorBanner error={previewError ?? importError} onRetry={previewError && onUpdate} />
+      <StallBanner
+        isWaiting={isImporting || isUpdating}
+        onRetry={isImporting ? onImport : onUpdate}
+      />
       {status ? (
         <AppText variant="secondary" role="status" style={styles.status}>
           {status}

@@ -67,8 +67,9 @@ function PreviewForm({ field, grid, navigation, route, preview, draft }) {
       isRefused={Boolean(refusal || query.error)}
       isUpdating={query.isFetching}
       isImporting={importing.isPending}
-      error={query.error ?? importing.error}
-      onRetry={query.error ? query.refetch : undefined}
+      importError={importing.error}
+      previewError={query.error}
+      onUpdate={query.refetch}
       onImport={() => importing.mutate(undefined, { onSuccess: showResult })}
     />
   );

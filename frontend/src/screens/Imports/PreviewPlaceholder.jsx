@@ -1,13 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState';
 import LoadingState from '../../components/LoadingState';
+import StallBanner from '../../components/StallBanner';
+import { READABLE_STYLE } from '../../constants/theme';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 
 /** Stands in for a preview `query` that has no data: it is loading, refused or not reachable. */
 export default function PreviewPlaceholder({ query: { error, isFetching, refetch }, onBack }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  if (isFetching || !error) return <LoadingState label={t('mapping.readingFile')} />;
+  if (isFetching || !error)
+    return (
+      <LoadingState label={t('mapping.readingFile')}>
+        <StallBanner isWaiting onRetry={refetch} style={READABLE_STYLE} />
+      </LoadingState>
+    );
   const isFileRefused = error.code === 'functions/invalid-argument';
   return (
     <EmptyState
