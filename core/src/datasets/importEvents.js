@@ -1,6 +1,6 @@
 import { isListedUnder } from '../records/eventFilters.js';
 import { DOCUMENT_FORMAT } from '../schemas/formats.js';
-import { getEstimateKey } from '../soil/estimateProvider.js';
+import { getEstimateKey } from '../soil/getEstimateKey.js';
 import { addDaysToKey } from '../time/index.js';
 import { convertDayNumbersToKeys, listDatasets, listDayNumbers } from './listDatasets.js';
 import { buildMetricCatalog } from './metricCatalog.js';

@@ -4,6 +4,7 @@ import { listOperations } from '../operations/listOperations.js';
 import { getQuantity } from '../quantities/index.js';
 import { createDayPeriod } from '../time/index.js';
 import { estimateCells } from './estimateCells.js';
+import { getEstimateKey } from './getEstimateKey.js';
 import { MAX_POINT_COUNT } from './interpolateSamples.js';
 import { listDepths, loadSamples } from './loadSamples.js';
 import { getPlanName } from './samplingPlans.js';
@@ -14,9 +15,6 @@ const TOPSOIL = 'estimate';
 const MAX_SURVEY_DAY_COUNT = 31;
 /** A sampled point has a row for each depth. */
 const MAX_ROWS_PER_POINT = 3;
-
-/** The key under Maps of the estimate for a catalogue metric. */
-export const getEstimateKey = ({ source, key }) => `estimate:${source}:${key}`;
 
 /** Laboratory results, or a survey with fewer points than the field has cells. */
 function isSampleDataset(dataset, grid) {

@@ -2,16 +2,17 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { joinParts } from '../Records/eventPresentation';
 
 /** The colour, name and area of a zone or a legend's class, with the text `value` on the right. */
-export default function ClassRow({ color, label, areaHa, value }) {
+export default function ClassRow({ color, label, areaHa, note, value }) {
   const { formatArea } = useFormatters();
   return (
     <View accessible style={styles.row}>
       <View style={[styles.swatch, { backgroundColor: color }]} />
       <View style={styles.name}>
         <AppText variant="strong">{label}</AppText>
-        <AppText variant="secondary">{formatArea(areaHa)}</AppText>
+        <AppText variant="secondary">{joinParts([formatArea(areaHa), note])}</AppText>
       </View>
       <AppText variant="strong">{value}</AppText>
     </View>

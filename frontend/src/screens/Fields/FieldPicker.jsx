@@ -13,16 +13,19 @@ import InputGroup from '../../components/InputGroup';
 import PanelHeader from '../../components/PanelHeader';
 import ScreenFooter from '../../components/ScreenFooter';
 import SelectButton from '../../components/SelectButton';
-import { COLORS, SPACING } from '../../constants/theme';
+import { COLORS, RADII, SPACING } from '../../constants/theme';
 import { useFieldSearch } from '../../hooks/fields/useFieldSearch';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import FarmBrowser from './FarmBrowser';
+import FarmMap from './FarmMap';
 
 /** A multiple choice among `fields`: by their crop now or in `year`, from a list, or on the map. */
 export default function FieldPicker({ label, fields, selectedIds, onChange, error, year }) {
   const { t } = useTranslation();
   const { formatArea } = useFormatters();
   const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
   const [isOpen, setIsOpen] = useState(false);
   const [farmYear] = useState(() => findFarmYear(fields, Date.now()));
   const harvestYear = year ?? farmYear;
@@ -39,6 +42,9 @@ export default function FieldPicker({ label, fields, selectedIds, onChange, erro
       ),
     ]);
   }
+
+  const toggleField = (field) => toggleFields([field]);
+  const getMapColor = (field) => (isChecked(field) ? COLORS.accent : COLORS.card);
 
   const selectedFields = fields.filter(isChecked);
   const summary =
@@ -71,6 +77,11 @@ export default function FieldPicker({ label, fields, selectedIds, onChange, erro
         icon="map-outline"
         onPress={() => setIsOpen(true)}
       />
+      {isWide && fields.length > 1 ? (
+        <View style={styles.map}>
+          <FarmMap fields={fields} getColor={getMapColor} onPressField={toggleField} />
+        </View>
+      ) : null}
       <AppModal isOpen={isOpen} label={label} onRequestClose={closePicker}>
         <GestureHandlerRootView style={[styles.page, { paddingTop: insets.top }]}>
           <PanelHeader title={label} subtitle={summary} onClose={closePicker} />
@@ -85,8 +96,8 @@ export default function FieldPicker({ label, fields, selectedIds, onChange, erro
               />
             }
             isChecked={isChecked}
-            getMapColor={(field) => (isChecked(field) ? COLORS.accent : COLORS.card)}
-            onPressField={(field) => toggleFields([field])}
+            getMapColor={getMapColor}
+            onPressField={toggleField}
           />
           <ScreenFooter>
             <Button label={t('common.done')} onPress={closePicker} />
@@ -99,6 +110,7 @@ export default function FieldPicker({ label, fields, selectedIds, onChange, erro
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small },
+  map: { height: 340, overflow: 'hidden', borderRadius: RADII.card },
   page: { flex: 1, backgroundColor: COLORS.page },
   selectAll: { paddingLeft: SPACING.tiny, paddingRight: SPACING.medium + 1 },
 });

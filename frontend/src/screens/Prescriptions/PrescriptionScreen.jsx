@@ -43,7 +43,7 @@ function SummaryCard({ field, grid, prescription }) {
         zoneMap={zoneMap}
         untreatedMarkers={untreatedMarkers}
       />
-      <RateList zones={zoneMap.zones} ground={ground} rates={rates} rateUnit={rateUnit} />
+      <RateList zoneMap={zoneMap} ground={ground} rates={rates} rateUnit={rateUnit} />
       <DetailRow
         label={t('prescriptions.meanRate')}
         value={formatQuantity(totals.meanRate, rateUnit)}

@@ -6,17 +6,23 @@ import ClassRow from '../Analysis/ClassRow';
 import { UNTREATED_COLOR } from './PrescriptionMap';
 
 /** Each zone's treated area, with its rate or with `renderInput(zoneIndex)`. */
-export default function RateList({ zones, ground, rates, rateUnit, renderInput }) {
+export default function RateList({ zoneMap, ground, rates, rateUnit, renderInput }) {
   const { t } = useTranslation();
   const { formatEnteredQuantity } = useFormatters();
+  const context = zoneMap.isHigherStronger ? 'strength' : undefined;
+  const describeLevel = ({ level, description }) =>
+    !description && Math.abs(level) === 1
+      ? t(`prescriptions.levels.${level > 0 ? 'highest' : 'lowest'}`, { context })
+      : null;
   return (
     <>
-      {zones.map((zone, zoneIndex) => (
+      {zoneMap.zones.map((zone, zoneIndex) => (
         <View key={zoneIndex} testID="rate-row" style={styles.row}>
           <View style={styles.zone}>
             <ClassRow
               color={zone.color}
               label={formatZoneLabel(t, zone, zoneIndex)}
+              note={describeLevel(zone)}
               areaHa={ground.zoneAreasHa[zoneIndex]}
               value={renderInput ? null : formatEnteredQuantity(rates?.[zoneIndex], rateUnit)}
             />

@@ -74,7 +74,7 @@ export default function RatesCard({ form, zoneMap }) {
         <SpreadFields formik={formik} isHigherStronger={zoneMap.isHigherStronger} />
       ) : null}
       <RateList
-        zones={zoneMap.zones}
+        zoneMap={zoneMap}
         ground={ground}
         rates={rates}
         rateUnit={rateUnit}

@@ -139,8 +139,13 @@ export default function PricesScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   cards: { gap: SPACING.page },
-  wideCards: { flexDirection: 'row', flexWrap: 'wrap' },
-  wideCard: { flexBasis: '40%', flexGrow: 1, maxWidth: '50%' },
+  wideCards: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 0,
+  },
+  wideCard: { width: '49%' },
   inputs: { flexDirection: 'row', gap: SPACING.medium },
   input: { flex: 1 },
 });

@@ -12,6 +12,7 @@ import { usePrices } from '../../hooks/results/usePrices';
 import { useResultsYear } from '../../hooks/results/useResultsYear';
 import { usePreferences } from '../../hooks/usePreferences';
 import { sortFields } from '../../utils/sortFields';
+import Columns, { COLUMNS_PAGE_STYLE } from '../Analysis/Columns';
 import ExportFooter from '../Exports/ExportFooter';
 import FarmLoader from '../Fields/FarmLoader';
 import FieldPicker from '../Fields/FieldPicker';
@@ -45,28 +46,33 @@ function ReportForm({ fields, fieldId }) {
 
   return (
     <ScrollScreen
+      contentStyle={COLUMNS_PAGE_STYLE}
       footer={<ExportFooter exporting={exporting} request={request} isConnected={!isFromCache} />}
     >
       <HeaderYearSwitch harvestYear={harvestYear} onChange={setHarvestYear} />
-      <AppText variant="secondary">{t('results.report.hint')}</AppText>
-      <FieldPicker
-        label={t('results.report.fields')}
-        fields={fields}
-        year={harvestYear}
-        selectedIds={selectedIds}
-        onChange={setSelectedIds}
-      />
-      {selectedFields.some(({ role }) => role === 'owner') ? (
-        <Card>
-          <CheckboxRow
-            icon="cash-outline"
-            title={t('results.report.includeMoney')}
-            subtitle={t('results.report.includeMoneyHint')}
-            isChecked={hasMoney}
-            onChange={setHasMoney}
-          />
-        </Card>
-      ) : null}
+      <Columns>
+        <FieldPicker
+          label={t('results.report.fields')}
+          fields={fields}
+          year={harvestYear}
+          selectedIds={selectedIds}
+          onChange={setSelectedIds}
+        />
+        <>
+          <AppText variant="secondary">{t('results.report.hint')}</AppText>
+          {selectedFields.some(({ role }) => role === 'owner') ? (
+            <Card>
+              <CheckboxRow
+                icon="cash-outline"
+                title={t('results.report.includeMoney')}
+                subtitle={t('results.report.includeMoneyHint')}
+                isChecked={hasMoney}
+                onChange={setHasMoney}
+              />
+            </Card>
+          ) : null}
+        </>
+      </Columns>
     </ScrollScreen>
   );
 }
