@@ -28,6 +28,11 @@ test('the stored readings open in Grid, 3D, AR and Analysis', async () => {
   await pressControl('button', /^Metric:/);
   await pressControl('radio', /Yield/);
   expect(await findText(/Field mean: 7\.75\st\/ha/)).toBeVisible();
+  await pressControl('button', 'Hide the controls');
+  expect(screen.queryByRole('button', { name: /^Metric:/ })).toBeNull();
+  expect(screen.getByTestId('legend')).toBeVisible();
+  await pressControl('button', 'Show the controls');
+  expect(screen.getByRole('button', { name: /^Metric:/ })).toBeVisible();
   await pressControl('tab', '3D');
   expect(await findText(/^Elevation .* exaggerated/)).toBeVisible();
   await pressControl('tab', 'AR');

@@ -5,6 +5,11 @@ import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import ProgressBar from '../../components/ProgressBar';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useHasElapsed } from '../../hooks/useHasElapsed';
+import { useIsOnline } from '../../hooks/useIsOnline';
+
+/** After a start, stored data shows for this long before the missing server counts as offline. */
+const CONNECTION_TIMEOUT_MS = 10_000;
 
 function ExportProgress({ exporting: { progressStore, cancel } }) {
   const { t } = useTranslation();
@@ -37,10 +42,13 @@ function ExportResult({ exporting: { isSuccess, error, data: fileName, variables
 
 export default function ExportFooter({ exporting, request, isConnected }) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const hasTimedOut = useHasElapsed(!isConnected, CONNECTION_TIMEOUT_MS);
+  const isConnecting = !isConnected && isOnline && !hasTimedOut;
   if (exporting.isPending) return <ExportProgress exporting={exporting} />;
   return (
     <>
-      {isConnected ? (
+      {isConnected || isConnecting ? (
         <ExportResult exporting={exporting} />
       ) : (
         <Banner
@@ -53,7 +61,7 @@ export default function ExportFooter({ exporting, request, isConnected }) {
       <Button
         label={t('exports.action')}
         icon="download-outline"
-        isLoading={exporting.isPending}
+        isLoading={isConnecting}
         isDisabled={!isConnected || !request}
         onPress={() => exporting.mutate(request)}
       />

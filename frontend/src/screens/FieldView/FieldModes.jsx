@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import GridMap from '../../components/field/GridMap';
+import IconButton from '../../components/IconButton';
 import SegmentedControl from '../../components/SegmentedControl';
 import { COLORS, RADII, SHADOWS, SPACING } from '../../constants/theme';
 import ArView from '../Spatial/ArView';
@@ -16,7 +17,14 @@ import ArToolbar from './ArToolbar';
 const MODE_ICONS = { ar: 'scan-outline', grid: 'grid-outline', terrain: 'cube-outline' };
 
 /** The mode segments and the view that they select. Only AR needs `layerState`. */
-function FieldModes({ modeState, layerState, onNavigate, ...viewProps }) {
+function FieldModes({
+  modeState,
+  layerState,
+  onNavigate,
+  isMapEnlarged,
+  onEnlargeMap,
+  ...viewProps
+}) {
   const { t } = useTranslation();
   const { mode, selectMode, onSiteStatus, isCameraDenied, handleCameraDenied } = modeState;
   const { walkTarget, ...mapProps } = viewProps;
@@ -57,7 +65,18 @@ function FieldModes({ modeState, layerState, onNavigate, ...viewProps }) {
   return (
     <View style={styles.container}>
       <View style={styles.toolbar}>
-        {modeControl}
+        <View style={styles.modeRow}>
+          <View style={styles.container}>{modeControl}</View>
+          {onEnlargeMap ? (
+            <IconButton
+              variant="tinted"
+              icon={isMapEnlarged ? 'contract-outline' : 'expand-outline'}
+              label={t(isMapEnlarged ? 'fieldView.showControls' : 'fieldView.hideControls')}
+              isDisabled={!mapProps.layer}
+              onPress={() => onEnlargeMap(!isMapEnlarged)}
+            />
+          ) : null}
+        </View>
         <OnSiteNotice status={onSiteStatus} />
         {isCameraDenied ? <Banner tone="warning" message={t('fieldView.cameraDenied')} /> : null}
         {guidance}
@@ -101,6 +120,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.medium,
     paddingVertical: 6,
   },
+  modeRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
   view: { flex: 1, overflow: 'hidden' },
   scouting: {
     position: 'absolute',

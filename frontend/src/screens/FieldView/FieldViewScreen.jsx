@@ -32,6 +32,7 @@ function FieldViewScreen({ navigation, field, grid, isOwner }) {
   const layerState = useFieldLayer(field);
   const { markers } = useMarkers(field.id);
   const [selectedMarkerIds, setSelectedMarkerIds] = useState([]);
+  const [isMapEnlarged, setIsMapEnlarged] = useState(false);
   const roundTarget = useRoundTarget(field);
   const walkTarget = useWalkTarget(markers) ?? roundTarget;
   useRecentEventsPrefetch(field.id, layerState.status !== 'loading');
@@ -110,11 +111,18 @@ function FieldViewScreen({ navigation, field, grid, isOwner }) {
           onSelectCell={showDetail}
           onSelectMarkers={showMarkers}
           walkTarget={walkTarget}
+          isMapEnlarged={isMapEnlarged}
+          onEnlargeMap={isWide ? null : setIsMapEnlarged}
         />
         {isFullScreen ? null : (
           <View style={[styles.panel, isWide ? styles.sidePanel : bottomPanelStyle]}>
             <ScrollView alwaysBounceVertical={false}>
-              <LayerControls field={field} layerState={layerState} onNavigate={openScreen} />
+              <LayerControls
+                field={field}
+                layerState={layerState}
+                isLegendOnly={isMapEnlarged && !isWide}
+                onNavigate={openScreen}
+              />
               {isWide ? renderDetail() : null}
             </ScrollView>
             <FieldActionBar field={field} onNavigate={openScreen} />

@@ -19,7 +19,7 @@ const TYPICAL_DESCRIPTION_HEIGHT = 74;
 /** A shorter phone shows fewer rows of controls, to leave their height to the field. */
 const MIN_FULL_CONTROLS_HEIGHT = 720;
 
-export default function LayerControls({ field, layerState, onNavigate }) {
+export default function LayerControls({ field, layerState, isLegendOnly, onNavigate }) {
   const { t } = useTranslation();
   // The spinner takes this height, so that the map keeps its size while a layer loads.
   const [descriptionHeight, setDescriptionHeight] = useState(TYPICAL_DESCRIPTION_HEIGHT);
@@ -43,6 +43,13 @@ export default function LayerControls({ field, layerState, onNavigate }) {
     source === 'maps' && orthophoto
       ? t('orthophotos.onlyMap', { date: formatDay(getDayKey(orthophoto.timeMs, field.timeZone)) })
       : t(`fieldView.emptyLayer.${emptyKey}`);
+  if (isLegendOnly && layer) {
+    return (
+      <View style={styles.controls}>
+        <Legend layer={layer} />
+      </View>
+    );
+  }
   return (
     <View style={styles.controls}>
       {weighedHarvest && (!layerState.requestedSource || source === 'machine') ? (

@@ -20,8 +20,11 @@ import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import FarmBrowser from './FarmBrowser';
 import FarmMap from './FarmMap';
 
-/** A multiple choice among `fields`: by their crop now or in `year`, from a list, or on the map. */
-export default function FieldPicker({ label, fields, selectedIds, onChange, error, year }) {
+/**
+ * A multiple choice among `fields`: by their crop now or in `year`, from a list, or on the map.
+ * With `hasMap`, a wide screen shows that map in the form itself.
+ */
+export default function FieldPicker({ label, fields, selectedIds, onChange, error, year, hasMap }) {
   const { t } = useTranslation();
   const { formatArea } = useFormatters();
   const insets = useSafeAreaInsets();
@@ -77,7 +80,7 @@ export default function FieldPicker({ label, fields, selectedIds, onChange, erro
         icon="map-outline"
         onPress={() => setIsOpen(true)}
       />
-      {isWide && fields.length > 1 ? (
+      {hasMap && isWide && fields.length > 1 ? (
         <View style={styles.map}>
           <FarmMap fields={fields} getColor={getMapColor} onPressField={toggleField} />
         </View>

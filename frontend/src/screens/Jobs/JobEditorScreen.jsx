@@ -50,6 +50,7 @@ function JobForm({ job, ...formOptions }) {
           <>
             <JobTypePicker />
             <FieldPicker
+              hasMap
               label={t('jobs.fields')}
               fields={fields}
               selectedIds={values.fieldIds}

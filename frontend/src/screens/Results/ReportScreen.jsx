@@ -52,6 +52,7 @@ function ReportForm({ fields, fieldId }) {
       <HeaderYearSwitch harvestYear={harvestYear} onChange={setHarvestYear} />
       <Columns>
         <FieldPicker
+          hasMap
           label={t('results.report.fields')}
           fields={fields}
           year={harvestYear}
