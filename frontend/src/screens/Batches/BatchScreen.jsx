@@ -132,11 +132,15 @@ function BatchTable({ batch, navigation, route }) {
 
 export default function BatchScreen({ navigation, route }) {
   const batch = useBatchTable(route.params);
-  const isSingleFieldFile = batch.table?.isSingleFieldFile;
+  const { isSingleFieldFile, fileName, files = [], jobs = [] } = batch.table ?? {};
+  const hasOnlyBoundaries =
+    jobs.length === 0 && files.length > 0 && files.every(({ status }) => status === 'boundaries');
   useEffect(() => {
     if (isSingleFieldFile) navigation.replace('ImportPreview', route.params);
-  }, [isSingleFieldFile, navigation, route.params]);
-  if (!batch.table || isSingleFieldFile)
+    else if (hasOnlyBoundaries)
+      navigation.replace('BoundaryImport', { uploadId: route.params.uploadId, fileName });
+  }, [isSingleFieldFile, hasOnlyBoundaries, fileName, navigation, route.params]);
+  if (!batch.table || isSingleFieldFile || hasOnlyBoundaries)
     return <PreviewPlaceholder query={batch.query} onBack={navigation.goBack} />;
   return <BatchTable batch={batch} navigation={navigation} route={route} />;
 }

@@ -93,7 +93,8 @@ export default function ParcelPreview({
         />
       </View>
       <ScreenFooter>
-        <ErrorBanner error={error} />
+        {/* After a lost response, the fields arrive and nothing is left to retry. */}
+        <ErrorBanner error={selectableCount > 0 ? error : null} />
         {progress ? (
           <ProgressBar
             label={t('fields.import.progress', progress)}

@@ -11,6 +11,7 @@ import ScrollScreen from '../../components/ScrollScreen';
 import { useLayer } from '../../hooks/layers/useLayer';
 import { useLayerContext } from '../../hooks/layers/useLayerContext';
 import { useSelectionParams } from '../../hooks/layers/useSelectionParams';
+import Columns, { COLUMNS_PAGE_STYLE } from '../Analysis/Columns';
 import { getPricesParams } from '../Results/priceSubjects';
 import SyncBanner from '../Sync/SyncBanner';
 import withField from '../withField';
@@ -58,41 +59,47 @@ function OperationScreen({ navigation, field, isOwner }) {
   return (
     <>
       <SyncBanner />
-      <ScrollScreen>
+      <ScrollScreen contentStyle={COLUMNS_PAGE_STYLE}>
         <ErrorBanner error={error} onRetry={retry} />
         {operation ? (
-          <>
-            <ResultCard
-              operation={operation}
-              isOutdated={layer?.isOutdated}
-              canEdit={field.canEdit}
-              onNavigate={openScreen}
-            />
-            <CalculationCard
-              operation={operation}
-              onEditCrop={isOwner && (() => openScreen('Season', { seasonId: operation.seasonId }))}
-            />
-            {operationType === 'harvest' ? (
-              <WeighingsCard field={field} operation={operation} onNavigate={openScreen} />
-            ) : null}
-            {operationType === 'harvest' && isOwner ? (
-              <Card>
-                <ListRow
-                  icon="cash-outline"
-                  title={t('results.prices.title')}
-                  subtitle={t('results.prices.purpose')}
-                  onPress={() => openScreen('Prices', getPricesParams(operation))}
-                />
-              </Card>
-            ) : null}
-            <SharesCard operation={operation} />
-            {operationType === 'harvest' && layer ? (
-              <CleaningLinkCard
+          <Columns>
+            <>
+              <ResultCard
                 operation={operation}
-                onPress={() => openScreen('Cleaning', selection)}
+                isOutdated={layer?.isOutdated}
+                canEdit={field.canEdit}
+                onNavigate={openScreen}
               />
-            ) : null}
-          </>
+              <CalculationCard
+                operation={operation}
+                onEditCrop={
+                  isOwner && (() => openScreen('Season', { seasonId: operation.seasonId }))
+                }
+              />
+            </>
+            <>
+              {operationType === 'harvest' ? (
+                <WeighingsCard field={field} operation={operation} onNavigate={openScreen} />
+              ) : null}
+              {operationType === 'harvest' && isOwner ? (
+                <Card>
+                  <ListRow
+                    icon="cash-outline"
+                    title={t('results.prices.title')}
+                    subtitle={t('results.prices.purpose')}
+                    onPress={() => openScreen('Prices', getPricesParams(operation))}
+                  />
+                </Card>
+              ) : null}
+              <SharesCard operation={operation} />
+              {operationType === 'harvest' && layer ? (
+                <CleaningLinkCard
+                  operation={operation}
+                  onPress={() => openScreen('Cleaning', selection)}
+                />
+              ) : null}
+            </>
+          </Columns>
         ) : null}
       </ScrollScreen>
     </>

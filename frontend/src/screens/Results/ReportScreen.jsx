@@ -50,6 +50,7 @@ function ReportForm({ fields, fieldId }) {
       footer={<ExportFooter exporting={exporting} request={request} isConnected={!isFromCache} />}
     >
       <HeaderYearSwitch harvestYear={harvestYear} onChange={setHarvestYear} />
+      <AppText variant="secondary">{t('results.report.hint')}</AppText>
       <Columns>
         <FieldPicker
           hasMap
@@ -59,20 +60,17 @@ function ReportForm({ fields, fieldId }) {
           selectedIds={selectedIds}
           onChange={setSelectedIds}
         />
-        <>
-          <AppText variant="secondary">{t('results.report.hint')}</AppText>
-          {selectedFields.some(({ role }) => role === 'owner') ? (
-            <Card>
-              <CheckboxRow
-                icon="cash-outline"
-                title={t('results.report.includeMoney')}
-                subtitle={t('results.report.includeMoneyHint')}
-                isChecked={hasMoney}
-                onChange={setHasMoney}
-              />
-            </Card>
-          ) : null}
-        </>
+        {selectedFields.some(({ role }) => role === 'owner') ? (
+          <Card>
+            <CheckboxRow
+              icon="cash-outline"
+              title={t('results.report.includeMoney')}
+              subtitle={t('results.report.includeMoneyHint')}
+              isChecked={hasMoney}
+              onChange={setHasMoney}
+            />
+          </Card>
+        ) : null}
       </Columns>
     </ScrollScreen>
   );

@@ -25,6 +25,8 @@ export default function ResultsOverview({ table, priceState, onNavigate }) {
       .filter(({ price }) => price === null)
       .map(({ cropName, fieldName }) => cropName ?? fieldName),
   );
+  // Shared fields count towards the tonnes, but have no margin.
+  const context = results.some((result) => !('price' in result)) ? 'ownFields' : undefined;
   const buttonProps = { isCompact: true, variant: 'secondary', style: !isWide && styles.stretched };
 
   return (
@@ -35,7 +37,7 @@ export default function ResultsOverview({ table, priceState, onNavigate }) {
           items={['areaHa', 'massTonnes', 'margin']
             .filter((key) => key in farmTotal && (isWide || key !== 'areaHa'))
             .map((key) => ({
-              label: t(`results.totals.${key}`),
+              label: t(`results.totals.${key}`, { context }),
               value: texts[key],
               color: key === 'margin' ? getMarginColor(farmTotal) : undefined,
             }))}

@@ -8,6 +8,7 @@ import ScrollScreen from '../../components/ScrollScreen';
 import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useWeather } from '../../hooks/weather/useWeather';
+import Columns, { COLUMNS_PAGE_STYLE } from '../Analysis/Columns';
 import withField from '../withField';
 import CurrentWeatherCard from './CurrentWeatherCard';
 import FrostBanner from './FrostBanner';
@@ -44,22 +45,30 @@ function WeatherScreen({ field }) {
 
   const cardProps = { field, weatherState };
   return (
-    <ScrollScreen>
+    <ScrollScreen contentStyle={COLUMNS_PAGE_STYLE}>
       {failureReason ? <Banner message={t(`errors.${failureReason}`)} {...failureProps} /> : null}
-      <View style={styles.current}>
-        <CurrentWeatherCard {...cardProps} />
-        <View style={styles.source}>
-          <AppText variant="caption">
-            {t('weather.lastUpdated', { time: formatDateTime(weather.fetchedAt, field.timeZone) })}
-          </AppText>
-          <WeatherAttribution weather={weather} />
-        </View>
-      </View>
-      <FrostBanner {...cardProps} />
-      <SprayWindowsCard {...cardProps} />
-      <HourlyChartCard {...cardProps} />
-      <OutlookCard {...cardProps} />
-      <WeatherTotalsCard {...cardProps} />
+      <Columns>
+        <>
+          <View style={styles.current}>
+            <CurrentWeatherCard {...cardProps} />
+            <View style={styles.source}>
+              <AppText variant="caption">
+                {t('weather.lastUpdated', {
+                  time: formatDateTime(weather.fetchedAt, field.timeZone),
+                })}
+              </AppText>
+              <WeatherAttribution weather={weather} />
+            </View>
+          </View>
+          <FrostBanner {...cardProps} />
+          <SprayWindowsCard {...cardProps} />
+        </>
+        <>
+          <HourlyChartCard {...cardProps} />
+          <OutlookCard {...cardProps} />
+          <WeatherTotalsCard {...cardProps} />
+        </>
+      </Columns>
     </ScrollScreen>
   );
 }
