@@ -134,4 +134,10 @@ test('a batch finishes through a failed request, a lost response and a reload', 
   await expect(getSummary(page)).toContainText('Imported');
   await getButton(page, 'Done').click();
   await expect(page.getByText('2 fields', { exact: true })).toBeVisible();
+
+  await test.step('a file of boundaries alone opens the boundary import', async () => {
+    await getButton(page, 'Upload data').click();
+    await pickFile(page, 'Choose files', 'dev/samples/three-parcels.geojson');
+    await expect(getButton(page, 'Create 3 fields')).toBeVisible();
+  });
 });
