@@ -7,6 +7,10 @@ import { expect, expectAccessible, getButton, goBack, signIn, test } from './sup
 import { restartOffline } from './support/log.js';
 import { recordFirestoreResponses } from './support/recordFirestoreResponses.js';
 
+/** A document's path and listener. The field list is left out, because the Fields tab reads it. */
+const READ_PATTERN =
+  /"name": ?"[^"]*\/documents\/(?!fields\/)([^"]*)"[^]*?"targetIds": ?\[\s*(\d+)/g;
+
 /** 300 entries would keep the emulator's triggers busy for a minute. */
 async function seedDigests(owner, fields) {
   const batch = getAdminDatabase().batch();
@@ -68,8 +72,9 @@ test('Today answers for 300 shared fields with one read each, and again offline'
   await page.getByRole('tab', { name: 'Today' }).click();
   await expectAnswers();
   const responseText = await page.evaluate(() => window.firestoreResponseText);
-  // The field list is left out, because the Fields tab reads it.
-  const readCount = responseText.match(/"name": ?"[^"]*\/documents\/(?!fields\/)/g).length;
+  // The emulator resends a listener's documents after a reconnection, which production does not.
+  const reads = Array.from(responseText.matchAll(READ_PATTERN), (match) => match.slice(1).join());
+  const readCount = new Set(reads).size;
   expect(readCount).toBeGreaterThanOrEqual(300);
   expect(readCount).toBeLessThan(350);
   await expectAccessible(page);
