@@ -38,7 +38,7 @@ function PrescriptionEditor({ navigation, field, grid, zoneMap, prescription }) 
   const { formik, totals, untreatedMarkers } = form;
   const footer = (
     <>
-      {totals ? <TotalsText totals={totals} rateUnit={formik.values.rateUnit} /> : null}
+      <TotalsText totals={totals} rateUnit={formik.values.rateUnit} />
       {formik.submitCount > 0 && !formik.isValid ? (
         <Banner tone="error" message={t('prescriptions.editor.invalid')} />
       ) : null}
