@@ -5,6 +5,8 @@ import { Zip, ZipDeflate, strToU8 } from 'fflate';
 
 /** Encoding and compressing this many characters or bytes takes a few milliseconds. */
 const PIECE_LENGTH = 65_536;
+/** Yielded where the compressor has no output yet, so that the writer can still pause. */
+const NO_BYTES = new Uint8Array(0);
 
 /** `content` as Uint8Arrays of about `PIECE_LENGTH`. */
 export function* encodeContent(content) {
@@ -16,7 +18,8 @@ export function* encodeContent(content) {
     }
   }
   for (const piece of isWhole ? [content] : content) {
-    if (typeof piece !== 'string') yield* splitBytes(piece);
+    if (piece === NO_BYTES) yield piece;
+    else if (typeof piece !== 'string') yield* splitBytes(piece);
     else if ((text += piece).length >= PIECE_LENGTH) {
       yield* splitBytes(strToU8(text));
       text = '';
@@ -39,9 +42,9 @@ export function createZipEncoder() {
       zip.add(entry);
       for (const bytes of encodeContent(content)) {
         entry.push(bytes);
-        yield* output.splice(0);
+        yield* output.length > 0 ? output.splice(0) : [NO_BYTES];
       }
-      entry.push(new Uint8Array(0), true);
+      entry.push(NO_BYTES, true);
       yield* output.splice(0);
     },
     *encodeEnd() {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
-import { range, sum } from 'd3-array';
+import { pairs, range, sum } from 'd3-array';
 import fc from 'fast-check';
 import { unzipSync } from 'fflate';
 
@@ -9,6 +9,7 @@ import { exportReadingFiles } from '../../../test/support/exportReadingFiles.js'
 import { readSheetRecords } from '../../../test/support/readSheetRecords.js';
 import { createDataset } from '../datasets/index.js';
 import { MAX_TEXT_FILE_BYTES } from '../schemas/index.js';
+import { createWorkbook } from './createWorkbook.js';
 import { formatDecimal } from './formatDecimal.js';
 import { createExportWriter, createFileName, forEachPrefetched } from './index.js';
 
@@ -200,6 +201,17 @@ describe('createExportWriter', () => {
     });
     await writer.addFile('a.csv', 'first');
     await assert.rejects(writer.addFile('b.csv', generateRows()), /stopped/);
+  });
+
+  it('pauses regularly within an archived workbook that compresses well', async () => {
+    let rowCount = 0;
+    const rowCountsAtPauses = [];
+    const writer = createWriter(async () => rowCountsAtPauses.push(rowCount));
+    const columns = [{ header: 'Note', getValue: () => ++rowCount && 'Aphids' }];
+    await writer.addFile('a.csv', 'first');
+    await writer.addFile('b.xlsx', createWorkbook([{ name: 'A', rows: range(20_000), columns }]));
+    assert.equal(rowCountsAtPauses.at(-1), 20_000);
+    assert.ok(pairs(rowCountsAtPauses).every(([before, after]) => after - before < 1000));
   });
 });
 
