@@ -66,23 +66,25 @@ async function startDevStack() {
   const hasData = existsSync(SEED_MARKER_PATH) && existsSync(EXPORT_DIRECTORY);
 
   mkdirSync(DATA_DIRECTORY, { recursive: true });
-  const { exited, logPath } = await startEmulators({
+  const emulators = startEmulators({
     host: isLan ? '0.0.0.0' : LOOPBACK_HOST,
     extraArguments: [
       `--export-on-exit=${EXPORT_DIRECTORY}`,
       ...(hasData ? [`--import=${EXPORT_DIRECTORY}`] : []),
     ],
   });
+  // The first bundle takes longest, so it does not wait for the emulators.
   const expo = startExpo(['start', isLan ? '--lan' : '--localhost', `--port=${appPort}`]);
+  const bundling = buildWebBundle(`http://${LOOPBACK_HOST}:${appPort}`);
+  // A failure is reported below, after the emulators' own.
+  bundling.catch(() => {});
+  const { exited, logPath } = await emulators;
   const failure = Promise.race([
     exited.then(() => `The emulators stopped; see ${logPath}.`),
     expo.exited.then((exitCode) => `Expo stopped with code ${exitCode}.`),
   ]).then((message) => Promise.reject(new CommandError(message)));
 
-  const preparation = Promise.all([
-    buildWebBundle(`http://${LOOPBACK_HOST}:${appPort}`),
-    hasData || seedEmulators(),
-  ]);
+  const preparation = Promise.all([bundling, hasData || seedEmulators()]);
   await Promise.race([preparation, failure]);
   printSummary({ host, isLan, logPath });
   addCleanupTask(() => console.log('\nSaving the data to dev/.data/ and stopping…'));
