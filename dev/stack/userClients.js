@@ -3,6 +3,7 @@ import { DOCUMENT_FORMAT } from '@barazda/core';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { getAuth, signInWithEmailAndPassword } from 'firebase/auth';
 import { getFirestore, setLogLevel } from 'firebase/firestore';
+import { setLogLevel as setLiteLogLevel } from 'firebase/firestore/lite';
 import { getFunctions, httpsCallable } from 'firebase/functions';
 import { connectEmulators } from '../connectEmulators.js';
 import { FIREBASE_CONFIG, FUNCTIONS_REGION } from '../project.js';
@@ -14,6 +15,7 @@ const openApps = [];
 
 // A refused write already rejects its promise; the SDK's log line would only repeat it.
 setLogLevel('silent');
+setLiteLogLevel('silent');
 
 /** Returns a signed-out client of the emulators, subject to the same rules as the app. */
 export function createAnonymousClient() {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { before, test } from 'node:test';
 import { range } from 'd3-array';
 import { Timestamp, WriteBatch } from 'firebase-admin/firestore';
-import { doc, getDocFromServer, setDoc } from 'firebase/firestore';
+import { doc, getDoc, getFirestore, setDoc } from 'firebase/firestore/lite';
 import { cleanUpImports } from '../../backend/routes/imports.js';
 import { QUOTAS } from '../../backend/services/account/quotas.js';
 import { importDataFile } from '../../backend/services/imports/importDataFile.js';
@@ -49,17 +49,16 @@ test('an upload resumes with its missing parts, and only its uploader uses or re
     'uploadExpired',
   );
   await owner.call('cancelUpload', { uploadId });
-  const getPart = (user, index) => doc(user.firestore, 'uploadParts', `${uploadId}_${index}`);
-  const parts = await Promise.all(
-    range(3).map((index) => getDocFromServer(getPart(member, index))),
-  );
+  const getPart = (user, index) =>
+    doc(getFirestore(user.firestore.app), 'uploadParts', `${uploadId}_${index}`);
+  const parts = await Promise.all(range(3).map((index) => getDoc(getPart(member, index))));
   assert.equal(
     Buffer.concat(parts.map((part) => part.get('content').toUint8Array())).toString(),
     text,
   );
-  await assert.rejects(getDocFromServer(getPart(owner, 0)), { code: 'permission-denied' });
+  await assert.rejects(getDoc(getPart(owner, 0)), { code: 'permission-denied' });
   for (const collectionName of ['uploads', 'uploadParts', 'sensorDevices']) {
-    const writing = setDoc(doc(member.firestore, collectionName, 'own'), {
+    const writing = setDoc(doc(getFirestore(member.firestore.app), collectionName, 'own'), {
       fieldId,
       createdBy: member.uid,
     });

@@ -6,21 +6,19 @@ import {
   loadLayer,
   parseImportRecord,
 } from '@barazda/core';
-import {
-  collection,
-  doc,
-  getDocFromServer,
-  getDocsFromServer,
-  query,
-  where,
-} from 'firebase/firestore';
+import * as firestoreLite from 'firebase/firestore/lite';
 
-/** A layer context that reads with the user's own client. `readCounter.count` counts its documents. */
-export async function createTestLayerContext(user, { fieldId, grid }) {
+/**
+ * A layer context that reads as `user`. `readCounter.count` counts its documents. The default `sdk`
+ * opens no stream: the emulator's sometimes fails, and the full SDK then backs off for a minute.
+ */
+export async function createTestLayerContext(user, { fieldId, grid }, sdk = firestoreLite) {
+  const { collection, doc, getDoc, getDocs, query, where } = sdk;
+  const firestore = sdk.getFirestore(user.firestore.app);
   const timeZone = 'Europe/Budapest';
   const [{ docs }, devices] = await Promise.all(
     ['imports', 'sensorDevices'].map((name) =>
-      getDocsFromServer(query(collection(user.firestore, name), where('fieldId', '==', fieldId))),
+      getDocs(query(collection(firestore, name), where('fieldId', '==', fieldId))),
     ),
   );
   const imports = docs.map((document) => {
@@ -34,9 +32,7 @@ export async function createTestLayerContext(user, { fieldId, grid }) {
   const readCounter = { count: docs.length + devices.size };
   const downloadChunk = async (chunkId) => {
     readCounter.count++;
-    return decodeChunk(
-      (await getDocFromServer(doc(user.firestore, 'readings', chunkId))).get('payload'),
-    );
+    return decodeChunk((await getDoc(doc(firestore, 'readings', chunkId))).get('payload'));
   };
   const chunks = {};
   const loadChunk = ({ importId, chunkIndex }) => {
@@ -58,8 +54,8 @@ export async function createTestLayerContext(user, { fieldId, grid }) {
 }
 
 /** A layer's summary, computed from its rows, with `readCount`; null if the source has no data. */
-export async function loadTestLayer(user, field, selection = {}) {
-  const context = await createTestLayerContext(user, field);
+export async function loadTestLayer(user, field, selection = {}, sdk) {
+  const context = await createTestLayerContext(user, field, sdk);
   const layer = await loadLayer(context, { source: 'sensor', ...selection });
   return layer && { ...layer.summary, readCount: context.readCounter.count };
 }
