@@ -16,16 +16,15 @@ const createPageFilter = (source) => ({
 });
 
 /** Keeps the field's newest events on the device, so that its calendar works offline. */
-export function useRecentEventsPrefetch(fieldId, isEnabled) {
+export function useRecentEventsPrefetch(fieldId) {
   const session = useSession();
   useEffect(() => {
-    if (!isEnabled) return undefined;
     // Daily weather fills the first page within 50 days.
     const unsubscribers = [createPageFilter(), createPageFilter('user')].map((filter) =>
       getEventsSource(session, fieldId, filter).subscribe(() => {}),
     );
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
-  }, [session, fieldId, isEnabled]);
+  }, [session, fieldId]);
 }
 
 /**

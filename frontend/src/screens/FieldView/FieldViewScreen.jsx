@@ -35,7 +35,7 @@ function FieldViewScreen({ navigation, field, grid, isOwner }) {
   const [isMapEnlarged, setIsMapEnlarged] = useState(false);
   const roundTarget = useRoundTarget(field);
   const walkTarget = useWalkTarget(markers) ?? roundTarget;
-  useRecentEventsPrefetch(field.id, layerState.status !== 'loading');
+  useRecentEventsPrefetch(field.id);
   useLayoutEffect(() => {
     if (!isFullScreen) return undefined;
     navigation.setOptions({ headerShown: false });
