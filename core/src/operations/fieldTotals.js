@@ -154,18 +154,18 @@ export function computeFieldParts(dataset, measures, boundary) {
   };
 }
 
+export const canComputeTotals = (dataset) =>
+  Boolean(dataset.bounds) && listRateColumns(dataset).length > 0;
+
 /** The hectares that a dataset's machine worked, or undefined if it has no rate or no positions. */
 export function computeWorkedAreaHa(dataset) {
-  const { totals, totalsShare, bounds } = dataset;
+  if (!canComputeTotals(dataset)) return undefined;
+  const { totals, totalsShare } = dataset;
   const [rateColumn] = listRateColumns(dataset);
-  if (!rateColumn || !bounds) return undefined;
   return totals?.area > 0
     ? totals.area * (totalsShare?.area ?? 1)
     : sumValues(measureRows(dataset, rateColumn).areasHa);
 }
-
-export const canComputeTotals = (dataset) =>
-  Boolean(dataset.bounds) && listRateColumns(dataset).length > 0;
 
 /**
  * The `{ amount, amountUnit, areaHa, isEstimate }` of a dataset on the field with `boundary`, wet

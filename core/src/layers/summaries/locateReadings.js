@@ -1,9 +1,8 @@
 import { findCellIndex, findNearestCellIndex, getBoundaryTest } from '../../grid/index.js';
+import { memoizeByObject } from '../../memoizeByObject.js';
 
 export const OUTSIDE_GRID = -1;
 export const WHOLE_FIELD = -2;
-
-const locationsByRows = new WeakMap();
 
 /** Each row's square and whether it is on the field. A sensor device's row has the nearest cell. */
 function locateSquares({ longitudes, latitudes, deviceFlags }, grid, { cellIndexes, fieldFlags }) {
@@ -33,17 +32,16 @@ function locateGround({ longitudes, latitudes }, grid, { cellIndexes, fieldFlags
 }
 
 /** The metrics that share their rows in `loadRows` are located once. */
-function getLocations(readings, grid) {
-  const { longitudes } = readings;
-  if (locationsByRows.get(longitudes)?.grid !== grid) {
+const getLocations = memoizeByObject(
+  (longitudes, grid, readings) => {
     const cellIndexes = new Int32Array(longitudes.length);
     const fieldFlags = new Uint8Array(longitudes.length).fill(1);
-    const locations = { grid, cellIndexes, fieldFlags, groundIndexes: null };
+    const locations = { cellIndexes, fieldFlags, groundIndexes: null };
     locateSquares(readings, grid, locations);
-    locationsByRows.set(longitudes, locations);
-  }
-  return locationsByRows.get(longitudes);
-}
+    return locations;
+  },
+  (grid) => grid,
+);
 
 /**
  * Adds two columns: `cellIndexes` (a cell, OUTSIDE_GRID or WHOLE_FIELD) and `fieldFlags` (1 for a
@@ -51,7 +49,7 @@ function getLocations(readings, grid) {
  * `usesCellGround`, whose ground does. A sensor device's belongs to the nearest cell.
  */
 export function locateReadings(readings, grid, usesCellGround) {
-  const locations = getLocations(readings, grid);
+  const locations = getLocations(readings.longitudes, grid, readings);
   const cellIndexes = usesCellGround
     ? (locations.groundIndexes ??= locateGround(readings, grid, locations))
     : locations.cellIndexes;
